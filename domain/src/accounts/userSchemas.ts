@@ -1,0 +1,52 @@
+import { z } from 'zod';
+
+import { instantSchema } from '../dates/calendarDate';
+import { currencySchema } from '../money/currencies';
+import { planSchema } from '../plans/planLimits';
+import { emailSchema, idSchema, singleLineTextSchema } from '../text/textSchemas';
+
+export const MIN_PASSWORD_LENGTH = 8;
+const MAX_PASSWORD_LENGTH = 128;
+
+export const passwordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
+
+/** The fields that the lender sets. */
+export const profileSchema = z.object({
+  displayName: singleLineTextSchema.min(1).max(80),
+  homeCurrency: currencySchema,
+  timeZone: singleLineTextSchema.min(1).max(64).describe('An IANA time zone name'),
+  locale: z
+    .string()
+    .regex(
+      /^[a-z]{2,3}(-[A-Z][a-z]{3})?(-([A-Z]{2}|\d{3}))?$/,
+      'must be a BCP 47 tag without extensions, such as en-US',
+    ),
+});
+export type Profile = z.infer<typeof profileSchema>;
+
+export const signUpSchema = profileSchema
+  .partial({ homeCurrency: true, timeZone: true, locale: true })
+  .extend({ email: emailSchema, password: passwordSchema });
+export type SignUpRequest = z.infer<typeof signUpSchema>;
+
+export const signInSchema = z.object({
+  email: emailSchema,
+  password: z.string().min(1).max(MAX_PASSWORD_LENGTH),
+});
+export type SignInRequest = z.infer<typeof signInSchema>;
+
+export const updateUserSchema = profileSchema.partial();
+export type UpdateUserRequest = z.infer<typeof updateUserSchema>;
+
+export const userSchema = profileSchema.extend({
+  id: idSchema,
+  authUid: z.string(),
+  email: z.string().nullable(),
+  plan: planSchema,
+  utcOffsetMinutes: z.int().describe('The current offset of timeZone, positive east of UTC'),
+  createdAt: instantSchema,
+});
+export type User = z.infer<typeof userSchema>;
+
+export const sessionSchema = z.object({ token: z.string(), user: userSchema });
+export type Session = z.infer<typeof sessionSchema>;

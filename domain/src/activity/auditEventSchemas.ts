@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+import { instantSchema } from '../dates/calendarDate';
+import { currencySchema } from '../money/currencies';
+import { idSchema } from '../text/textSchemas';
+
+export const auditEventTypeSchema = z.enum([
+  'created',
+  'edited',
+  'reminder_sent',
+  'reminder_failed',
+  'viewed',
+  'claimed_paid',
+  'paid',
+  'claim_rejected',
+  'cancelled',
+  'opted_out',
+  'opted_in',
+]);
+export type AuditEventType = z.infer<typeof auditEventTypeSchema>;
+
+export const auditEventSchema = z.object({
+  id: z.string(),
+  ownerId: idSchema,
+  debtId: idSchema,
+  type: auditEventTypeSchema,
+  actor: z.enum(['lender', 'debtor', 'system']),
+  at: instantSchema,
+  detail: z
+    .string()
+    .nullable()
+    .describe(
+      'edited: the changed field names, comma-separated. ' +
+        'reminder_sent, reminder_failed, opted_out, opted_in: the channel. ' +
+        "claimed_paid: the debtor's message.",
+    ),
+  amountMinor: z.int().describe('The amount that the event concerned when it happened'),
+  currency: currencySchema,
+  debtTitle: z.string(),
+  debtorName: z.string(),
+});
+export type AuditEvent = z.infer<typeof auditEventSchema>;

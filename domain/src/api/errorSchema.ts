@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+import { DEBT_VIOLATION_CODES } from '../debts/debtRules';
+
+const errorCodeSchema = z.enum([
+  ...DEBT_VIOLATION_CODES,
+  'invalid_input',
+  'sms_unavailable',
+  'not_signed_in',
+  'invalid_credentials',
+  'plan_limit_reached',
+  'pro_required',
+  'purchase_rejected',
+  'not_found',
+  'email_taken',
+  'id_taken',
+  'invalid_status',
+  'debtor_in_use',
+  'address_in_use',
+  'debtor_opted_out',
+  'payload_too_large',
+  'unsupported_media_type',
+  'idempotency_key_reused',
+  'reminder_cooldown',
+  'rate_limited',
+  'internal_error',
+  'service_unavailable',
+]);
+export type ErrorCode = z.infer<typeof errorCodeSchema>;
+
+export const errorResponseSchema = z.object({
+  code: errorCodeSchema,
+  message: z.string(),
+  fieldErrors: z.record(z.string(), z.string()).optional(),
+});
+export type ErrorResponse = z.infer<typeof errorResponseSchema>;

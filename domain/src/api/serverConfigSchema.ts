@@ -1,0 +1,9 @@
+import { z } from 'zod';
+
+/** The response of `GET /config`. */
+export const serverConfigSchema = z.object({
+  publicUrl: z.string().describe('The base URL of debtor links, without a trailing slash'),
+  smsAvailable: z.boolean(),
+  purchasesAvailable: z.boolean(),
+});
+export type ServerConfig = z.infer<typeof serverConfigSchema>;

@@ -1,0 +1,19 @@
+import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
+
+/**
+ * Converts typed or pasted `text` to E.164. A number without a calling code is read as a national
+ * number of `regionCode` (ISO 3166-1). Returns null when its length is impossible in its country.
+ */
+export function normalizePhoneNumber(text: string, regionCode: string | null): string | null {
+  const region = regionCode?.toUpperCase() ?? '';
+  const phoneNumber = parsePhoneNumberFromString(
+    text.normalize('NFKC'),
+    isSupportedCountry(region) ? region : undefined,
+  );
+  return phoneNumber?.isPossible() ? phoneNumber.number : null;
+}
+
+/** Groups the digits of an E.164 number for display: `+44 20 7946 0123`. */
+export function formatPhoneNumber(e164Number: string): string {
+  return parsePhoneNumberFromString(e164Number)?.formatInternational() ?? e164Number;
+}

@@ -1,0 +1,72 @@
+import { z } from 'zod';
+
+import { debtStatusSchema } from './debtStatus';
+import { calendarDateSchema, instantSchema } from '../dates/calendarDate';
+import { amountMinorSchema, currencySchema } from '../money/currencies';
+import { recurrenceSchema } from '../recurrence/cycleDates';
+import {
+  channelSchema,
+  channelsSchema,
+  reminderIntervalSchema,
+} from '../reminders/reminderSettings';
+import {
+  allowBlank,
+  idSchema,
+  multilineTextSchema,
+  singleLineTextSchema,
+} from '../text/textSchemas';
+
+/** The fields that the lender sets. */
+export const debtFieldsSchema = z.object({
+  debtorId: idSchema,
+  title: singleLineTextSchema.min(1).max(100),
+  amountMinor: amountMinorSchema,
+  currency: currencySchema,
+  startDate: calendarDateSchema,
+  dueDate: calendarDateSchema,
+  recurrence: recurrenceSchema,
+  reminderIntervalDays: reminderIntervalSchema,
+  channels: channelsSchema,
+  notes: allowBlank(multilineTextSchema.max(2000)),
+});
+export type DebtFields = z.infer<typeof debtFieldsSchema>;
+
+const submittedAtSchema = instantSchema
+  .optional()
+  .describe('When the lender pressed Save. The default and the maximum is the current time.');
+
+export const createDebtSchema = debtFieldsSchema.extend({
+  id: idSchema.optional(),
+  recurrence: recurrenceSchema.default('none'),
+  notes: debtFieldsSchema.shape.notes.default(null),
+  submittedAt: submittedAtSchema,
+});
+export type CreateDebtRequest = z.infer<typeof createDebtSchema>;
+
+export const updateDebtSchema = debtFieldsSchema
+  .partial()
+  .extend({ submittedAt: submittedAtSchema });
+export type UpdateDebtRequest = z.infer<typeof updateDebtSchema>;
+
+export const debtSchema = debtFieldsSchema.extend({
+  id: idSchema,
+  ownerId: idSchema,
+  debtorName: z.string().describe('Kept after the debtor is deleted'),
+  outstandingMinor: z.int().describe('0 for a paid debt'),
+  status: debtStatusSchema,
+  parentSeriesId: idSchema.nullable(),
+  nextReminderAt: instantSchema.nullable(),
+  lastManualReminderAt: instantSchema.nullable().describe('The last accepted "Send now"'),
+  failedChannels: z.array(channelSchema).describe('Channels whose latest send attempt failed'),
+  reminderDeferral: z
+    .enum(['address_limit', 'lender_limit', 'unverified_limit'])
+    .nullable()
+    .describe('The daily limit for which a reminder is waiting'),
+  viewToken: z.string(),
+  lastViewedAt: instantSchema.nullable(),
+  claimedAt: instantSchema.nullable().describe('Null unless the debt is claimed'),
+  claimMessage: z.string().nullable(),
+  createdAt: instantSchema,
+  updatedAt: instantSchema,
+});
+export type Debt = z.infer<typeof debtSchema>;

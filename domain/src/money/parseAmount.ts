@@ -1,0 +1,120 @@
+import {
+  CURRENCIES,
+  type Currency,
+  getMaxAmountMinor,
+  getMinorDigits,
+  isCurrency,
+} from './currencies';
+import { getDecimalSeparator } from './formatAmount';
+
+export type AmountErrorReason =
+  | 'empty'
+  | 'not_a_number'
+  | 'not_positive'
+  | 'ambiguous_separator'
+  | 'too_many_decimals'
+  | 'currency_mismatch'
+  | 'too_large';
+
+export type ParsedAmount =
+  { ok: true; amountMinor: number } | { ok: false; reason: AmountErrorReason };
+
+const MAX_TEXT_LENGTH = 64;
+
+/** A symbol (`€`, `US$`), an ISO 4217 code, or a customary abbreviation (`kr.`, `zł`). */
+const CURRENCY_MARKER = [
+  '[a-z]{0,3}[$€£¥₹₩₪₱฿₺円元원]',
+  'euros?|dollars?|pesos?',
+  ...CURRENCIES,
+  '(?:kr|fr|rs)\\.?|zł|kč|lei|ft|tl|rm|r',
+].join('|');
+const CURRENCY_MARKER_PATTERN = new RegExp(`^(?:${CURRENCY_MARKER})|(?:${CURRENCY_MARKER})$`, 'gi');
+
+/** `50,-` and `50.–` mean a whole amount. */
+const WHOLE_AMOUNT_SUFFIX_PATTERN = /[.,][-–]+$/;
+const UNGROUPED_INTEGER_PATTERN = /^\d*$/;
+/** Groups of three digits, or the Indian groups of two before the last group. */
+const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([.,'’ ])(?:(?:\d{3}\1)*|(?:\d{2}\1)+)\d{3}$/;
+const SINGLE_SEPARATOR_PATTERN = /^[1-9]\d{0,2}([.,])\d{3}$/;
+const DECIMAL_PATTERN = /^(.*)([.,])(\d*)$/;
+
+/** Converts full-width forms, no-break spaces and Arabic-Indic numerals to ASCII. */
+function normalizeCharacters(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/[\u0660-\u0669\u06F0-\u06F9]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/\u066B/g, '.')
+    .replace(/\u066C/g, ' ')
+    .replace(/\p{Cf}/gu, '')
+    .trim();
+}
+
+/** Returns the digits on each side of the decimal separator, or null for a malformed number. */
+function splitDigits(numberText: string): { integer: string; fraction: string } | null {
+  if (!/\d/.test(numberText)) {
+    return null;
+  }
+  if (isInteger(numberText)) {
+    return { integer: numberText.replace(/\D/g, ''), fraction: '' };
+  }
+  const [, integerText = '', separator, fraction = ''] = DECIMAL_PATTERN.exec(numberText) ?? [];
+  if (!separator || integerText.includes(separator) || !isInteger(integerText)) {
+    return null;
+  }
+  return { integer: integerText.replace(/\D/g, ''), fraction };
+}
+
+function isInteger(text: string): boolean {
+  return UNGROUPED_INTEGER_PATTERN.test(text) || GROUPED_INTEGER_PATTERN.test(text);
+}
+
+function parseNumber(numberText: string, currency: Currency, locale: string): ParsedAmount {
+  if (SINGLE_SEPARATOR_PATTERN.exec(numberText)?.[1] === getDecimalSeparator(locale)) {
+    return { ok: false, reason: 'ambiguous_separator' };
+  }
+  const digits = splitDigits(numberText);
+  if (!digits) {
+    return { ok: false, reason: 'not_a_number' };
+  }
+
+  const minorDigits = getMinorDigits(currency);
+  const fraction = digits.fraction.replace(/0+$/, '');
+  if (fraction.length > minorDigits) {
+    return { ok: false, reason: 'too_many_decimals' };
+  }
+
+  const amountMinor = Number(digits.integer + fraction.padEnd(minorDigits, '0'));
+  if (amountMinor === 0) {
+    return { ok: false, reason: 'not_positive' };
+  }
+  if (amountMinor > getMaxAmountMinor(currency)) {
+    return { ok: false, reason: 'too_large' };
+  }
+  return { ok: true, amountMinor };
+}
+
+/**
+ * Parses typed or pasted `text` into minor units of `currency`. A comma or a point may be the
+ * decimal separator. A single separator before exactly three digits is grouping, unless it is the
+ * decimal separator of `locale`, in which case the input is ambiguous.
+ */
+export function parseAmount(text: string, currency: Currency, locale: string): ParsedAmount {
+  const normalizedText = normalizeCharacters(text);
+  if (normalizedText === '') {
+    return { ok: false, reason: 'empty' };
+  }
+  if (normalizedText.length > MAX_TEXT_LENGTH) {
+    return { ok: false, reason: 'not_a_number' };
+  }
+
+  const code = /(?:^|[^A-Z])([A-Z]{3})(?![A-Z])/.exec(normalizedText.toUpperCase())?.[1];
+  if (isCurrency(code) && code !== currency) {
+    return { ok: false, reason: 'currency_mismatch' };
+  }
+
+  const numberText = normalizedText.replace(CURRENCY_MARKER_PATTERN, '').trim();
+  if (/^[-−–]/.test(numberText)) {
+    return { ok: false, reason: 'not_positive' };
+  }
+  return parseNumber(numberText.replace(WHOLE_AMOUNT_SUFFIX_PATTERN, ''), currency, locale);
+}

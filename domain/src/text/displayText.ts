@@ -1,0 +1,22 @@
+const FIRST_STRONG_ISOLATE = '\u2068';
+const POP_DIRECTIONAL_ISOLATE = '\u2069';
+
+/**
+ * A flag, or one code point with its combining marks, skin tone and zero-width-joined parts.
+ * Hermes has no `Intl.Segmenter`.
+ */
+const FIRST_GRAPHEME_PATTERN =
+  /^(?:[\u{1F1E6}-\u{1F1FF}]{2}|.(?:\p{M}|[\u{1F3FB}-\u{1F3FF}]|[\u{E0020}-\u{E007F}]|\u200D.)*)/u;
+
+export function getFirstGrapheme(text: string): string {
+  return FIRST_GRAPHEME_PATTERN.exec(text)?.[0] ?? '';
+}
+
+const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08FF\u200F\u202B\u202E\u2067\uFB1D-\uFDFF\uFE70-\uFEFC]/;
+
+/** Wraps right-to-left `text` in a bidirectional isolate, so that it cannot reorder a sentence. */
+export function isolateText(text: string): string {
+  return RIGHT_TO_LEFT_PATTERN.test(text)
+    ? `${FIRST_STRONG_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}`
+    : text;
+}

@@ -1,0 +1,37 @@
+import { z } from 'zod';
+
+/** PostgreSQL cannot store NUL, and UTF-8 cannot encode an unpaired surrogate. */
+const UNSTORABLE_CHARACTER_PATTERN = /[\0\uD800-\uDFFF]/u;
+
+const storableTextSchema = z
+  .string()
+  .refine((text) => !UNSTORABLE_CHARACTER_PATTERN.test(text), {
+    error: 'must not contain a NUL character or an unpaired surrogate',
+  })
+  .normalize('NFC');
+
+/** Trimmed text in which each run of whitespace or control characters becomes one space. */
+export const singleLineTextSchema = storableTextSchema
+  .overwrite((text) => text.replace(/[\s\p{Cc}]+/gu, ' '))
+  .trim();
+
+/** Trimmed text with LF line endings. */
+export const multilineTextSchema = storableTextSchema
+  .overwrite((text) => text.replace(/\r\n?/g, '\n'))
+  .trim();
+
+export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
+
+/** Lowercase, as PostgreSQL returns it, so that ids can be compared as strings. */
+export const idSchema = z.uuid().toLowerCase();
+
+/** Extends `schema` to accept null and blank text, both of which are parsed as null. */
+export function allowBlank(
+  schema: z.ZodType<string, string>,
+): z.ZodType<string | null, string | null> {
+  return z
+    .string()
+    .nullable()
+    .transform((text) => (text?.trim() ? text : null))
+    .pipe(schema.nullable());
+}
