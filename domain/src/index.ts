@@ -21,4 +21,5 @@ export * from './recurrence/cycleDates';
 export * from './recurrence/seriesSchemas';
 export * from './reminders/reminderSettings';
 export * from './text/displayText';
+export * from './text/searchText';
 export * from './text/textSchemas';

@@ -1,0 +1,66 @@
+import { emailSchema, type Instant, instantSchema, planSchema } from '@dueleaf/domain';
+import type { Server } from '@dueleaf/server/src/createServer';
+import { changePlanByEmail } from '@dueleaf/server/src/features/plans/changePlan';
+import type { HttpApp } from '@dueleaf/server/src/http/createHttpApp';
+import { z } from 'zod';
+
+import type { SettableClock } from './fakes/settableClock';
+import { billingOutcomeSchema, type Fakes } from './fakes/startFakes';
+
+export interface DevTools {
+  server: Server;
+  clock: SettableClock;
+  fakes: Fakes;
+}
+
+/** A JSON boolean, or the value of a checkbox, which a form omits when it is unchecked. */
+const flagSchema = z.union([z.boolean(), z.stringbool()]).default(false);
+
+async function moveClock({ server, clock }: DevTools, instant: Instant): Promise<void> {
+  // A send that is still in flight belongs to the old time.
+  await server.jobRunner.runDueJobs();
+  clock.setTime(instant);
+  await server.jobRunner.runDueJobs();
+}
+
+export function registerDevRoutes(app: HttpApp, tools: DevTools): void {
+  const { server, clock, fakes } = tools;
+
+  app.get('/dev/messages', () => fakes.messages);
+
+  app.get('/dev/clock', () => ({ now: clock.getTime() }));
+
+  app.post('/dev/clock', {
+    schema: { body: z.object({ now: instantSchema }) },
+    handler: async ({ body }) => {
+      await moveClock(tools, body.now);
+      return { now: clock.getTime() };
+    },
+  });
+
+  app.post('/dev/plan', {
+    schema: { body: z.object({ email: emailSchema, plan: planSchema }) },
+    handler: async ({ body }) => {
+      await changePlanByEmail(server.context, body.email, body.plan);
+      return body;
+    },
+  });
+
+  app.get('/dev/billing', () => ({ outcome: fakes.controls.billingOutcome }));
+
+  app.post('/dev/billing', {
+    schema: { body: z.object({ outcome: billingOutcomeSchema }) },
+    handler: ({ body }) => {
+      fakes.controls.billingOutcome = body.outcome;
+      return body;
+    },
+  });
+
+  app.post('/dev/outages', {
+    schema: { body: z.object({ email: flagSchema, sms: flagSchema }) },
+    handler: ({ body }) => {
+      fakes.controls.outages = body;
+      return body;
+    },
+  });
+}

@@ -1,0 +1,13 @@
+const COMBINING_ACCENT_PATTERN = /[\u0300-\u036F]/g;
+
+/** Removes case, accents and typographic variants, so that `jose` finds `José`. */
+export function normalizeSearchText(text: string): string {
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(COMBINING_ACCENT_PATTERN, '')
+    .normalize('NFC')
+    .replace(/[‘’]/g, "'")
+    .replace(/\s+/g, ' ')
+    .trim();
+}

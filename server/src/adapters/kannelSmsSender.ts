@@ -1,0 +1,32 @@
+import type { SmsSender } from '../services';
+import { isGsmText } from '../text/gsmAlphabet';
+
+const DEFAULT_TIMEOUT_MS = 30_000;
+const ACCEPTED_STATUS = 202;
+const UCS2_CODING = '2';
+
+/** `gatewayUrl` is Kannel's `/cgi-bin/sendsms`, with `username`, `password` and `from` as query. */
+export function createKannelSmsSender(
+  gatewayUrl: string,
+  timeoutMs = DEFAULT_TIMEOUT_MS,
+): SmsSender {
+  return {
+    async sendSms({ to, text }) {
+      const url = new URL(gatewayUrl);
+      url.searchParams.set('to', to);
+      url.searchParams.set('text', text);
+      url.searchParams.set('charset', 'UTF-8');
+      if (!isGsmText(text)) {
+        // In its default coding, Kannel replaces each character outside GSM-7 with "?".
+        url.searchParams.set('coding', UCS2_CODING);
+      }
+
+      const response = await fetch(url, { signal: AbortSignal.timeout(timeoutMs) });
+      const responseText = await response.text();
+      if (response.status !== ACCEPTED_STATUS) {
+        throw new Error(`The SMS gateway answered ${response.status}: ${responseText}`);
+      }
+      return { providerMessageId: null };
+    },
+  };
+}

@@ -1,0 +1,66 @@
+import { createDatabase, createPool } from './database/connection';
+import { migrateDatabase } from './database/migrateDatabase';
+import { createHttpApp, type HttpApp, type HttpOptions } from './http/createHttpApp';
+import { type IpRateLimits, registerRoutes } from './http/registerRoutes';
+import { createJobRunner, type JobRunner } from './jobs/jobRunner';
+import type { ServerContext, Services } from './services';
+
+interface ServerDependencies extends HttpOptions {
+  databaseUrl: string;
+  services: Services;
+  ipRateLimits: IpRateLimits;
+  jobConcurrency: number;
+  /** Adds plugins or hooks that must run before those of every route. */
+  configureApp?: (app: HttpApp) => void;
+}
+
+export interface Server {
+  app: HttpApp;
+  context: ServerContext;
+  jobRunner: JobRunner;
+  /** Finishes the requests and jobs in flight, then closes every connection. */
+  close: () => Promise<void>;
+}
+
+const REQUEST_CONNECTION_COUNT = 10;
+
+/** The job queue's own connections: one listens for new jobs, and one runs the cron schedule. */
+const QUEUE_CONNECTION_COUNT = 2;
+
+/** Migrates the database and builds the server. The caller starts `app` and `jobRunner`. */
+export async function createServer(dependencies: ServerDependencies): Promise<Server> {
+  const { databaseUrl, services, ipRateLimits, jobConcurrency } = dependencies;
+  const app = await createHttpApp(dependencies);
+  const onError = (error: Error): void => app.log.error(error, 'Database connection failed');
+
+  // Jobs have their own pool, so that hanging sends cannot take the connections of requests.
+  const requestPool = createPool({
+    databaseUrl,
+    maxConnectionCount: REQUEST_CONNECTION_COUNT,
+    onError,
+  });
+  const jobPool = createPool({
+    databaseUrl,
+    maxConnectionCount: jobConcurrency + QUEUE_CONNECTION_COUNT,
+    onError,
+  });
+  await migrateDatabase(jobPool);
+
+  const context = { ...services, database: createDatabase(requestPool), logger: app.log };
+  dependencies.configureApp?.(app);
+  registerRoutes(app, context, ipRateLimits);
+  const jobRunner = createJobRunner({
+    services,
+    pool: jobPool,
+    concurrency: jobConcurrency,
+    logger: app.log,
+  });
+
+  async function close(): Promise<void> {
+    await Promise.all([app.close(), jobRunner.stop()]);
+    services.emailSender.close();
+    await Promise.all([requestPool.end(), jobPool.end()]);
+  }
+
+  return { app, context, jobRunner, close };
+}

@@ -1,0 +1,52 @@
+import type { Instant } from '@dueleaf/domain';
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+
+import type { Tables } from './tables';
+
+/** A connection pool, a single connection or a transaction. */
+export type Database = Kysely<Tables>;
+
+/** The first parameter of repository functions, which limit every query to `ownerId`. */
+export interface OwnerScope {
+  database: Database;
+  ownerId: string;
+  now: Instant;
+}
+
+interface PoolOptions {
+  databaseUrl: string;
+  maxConnectionCount: number;
+  onError: (error: Error) => void;
+}
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+/** Returns values in the domain's representation: number, CalendarDate and Instant. */
+function createTypeParsers(): pg.CustomTypesConfig {
+  const parsers = new pg.TypeOverrides();
+  parsers.setTypeParser(pg.types.builtins.INT8, Number);
+  parsers.setTypeParser(pg.types.builtins.DATE, String);
+  parsers.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text).toISOString());
+  return parsers;
+}
+
+export function createPool({ databaseUrl, maxConnectionCount, onError }: PoolOptions): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: maxConnectionCount,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    types: createTypeParsers(),
+  });
+  // Without these listeners, a lost connection (idle or checked out) would end the process.
+  pool.on('error', onError);
+  pool.on('connect', (client) => client.on('error', onError));
+  return pool;
+}
+
+export function createDatabase(pool: pg.Pool): Database {
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin()],
+  });
+}

@@ -1,0 +1,42 @@
+import { readdir, readFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { Logger, runMigrations } from 'graphile-worker';
+import { type Migration, Migrator, sql } from 'kysely';
+import type pg from 'pg';
+
+import { runWithAdvisoryLock } from './advisoryLock';
+import { createDatabase } from './connection';
+
+const MIGRATION_DIRECTORY = path.join(import.meta.dirname, 'migrations');
+
+function createMigration(fileName: string): Migration {
+  return {
+    async up(database) {
+      const statements = await readFile(path.join(MIGRATION_DIRECTORY, fileName), 'utf8');
+      await sql.raw(statements).execute(database);
+    },
+  };
+}
+
+async function getMigrations(): Promise<Record<string, Migration>> {
+  const fileNames = (await readdir(MIGRATION_DIRECTORY)).filter((name) => name.endsWith('.sql'));
+  return Object.fromEntries(fileNames.map((fileName) => [fileName, createMigration(fileName)]));
+}
+
+/** Applies the job queue's migrations and ours. Several processes may call it at once. */
+export async function migrateDatabase(pool: pg.Pool): Promise<void> {
+  await runWithAdvisoryLock(createDatabase(pool), 'migrations', async (connection) => {
+    await runMigrations({ pgPool: pool, logger: new Logger(() => () => {}) });
+
+    const migrator = new Migrator({
+      db: connection,
+      provider: { getMigrations },
+      allowUnorderedMigrations: true,
+    });
+    const { error } = await migrator.migrateToLatest();
+    if (error) {
+      throw new Error('A database migration failed', { cause: error });
+    }
+  });
+}

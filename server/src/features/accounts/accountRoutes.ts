@@ -1,0 +1,35 @@
+import { updateUserSchema, userSchema } from '@dueleaf/domain';
+
+import { revokeSession } from './sessions';
+import { updateProfile } from './updateProfile';
+import { findUser, serializeUser } from './userResponse';
+import type { HttpApp } from '../../http/createHttpApp';
+import { getBearerToken } from '../../http/requireSession';
+import { noContentSchema } from '../../http/routeSchemas';
+import type { ServerContext } from '../../services';
+import { handleWrite } from '../idempotency/handleWrite';
+
+export function registerAccountRoutes(app: HttpApp, context: ServerContext): void {
+  app.post('/auth/signout', {
+    schema: { summary: 'Revoke the session token', response: { 204: noContentSchema } },
+    handler: async (request, reply) => {
+      await revokeSession(request.scope, getBearerToken(request));
+      return reply.status(204).send();
+    },
+  });
+
+  app.get('/me', {
+    schema: { summary: 'Get the signed-in user', response: { 200: userSchema } },
+    handler: ({ scope }) => serializeUser(scope.lender, scope.now),
+  });
+
+  app.patch('/me', {
+    schema: { summary: 'Edit the profile', body: updateUserSchema, response: { 200: userSchema } },
+    handler: ({ body }, reply) =>
+      handleWrite(context, reply, {
+        statusCode: 200,
+        execute: (transaction) => updateProfile(transaction, body),
+        findRecord: findUser,
+      }),
+  });
+}

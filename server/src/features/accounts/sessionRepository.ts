@@ -1,0 +1,47 @@
+import type { Instant } from '@dueleaf/domain';
+
+import type { UserRow } from './userRepository';
+import type { Database, OwnerScope } from '../../database/connection';
+
+export async function insertSession(
+  { database, ownerId, now }: OwnerScope,
+  tokenHash: Buffer,
+): Promise<void> {
+  await database.insertInto('sessions').values({ tokenHash, ownerId, lastUsedAt: now }).execute();
+}
+
+export function findSessionUser(
+  database: Database,
+  tokenHash: Buffer,
+): Promise<(UserRow & { lastUsedAt: Instant }) | undefined> {
+  return database
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.ownerId')
+    .selectAll('users')
+    .select('sessions.lastUsedAt')
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
+}
+
+export async function renewSession(
+  { database, ownerId, now }: OwnerScope,
+  tokenHash: Buffer,
+): Promise<void> {
+  await database
+    .updateTable('sessions')
+    .set({ lastUsedAt: now })
+    .where('ownerId', '=', ownerId)
+    .where('tokenHash', '=', tokenHash)
+    .execute();
+}
+
+export async function deleteSession(
+  { database, ownerId }: OwnerScope,
+  tokenHash: Buffer,
+): Promise<void> {
+  await database
+    .deleteFrom('sessions')
+    .where('ownerId', '=', ownerId)
+    .where('tokenHash', '=', tokenHash)
+    .execute();
+}

@@ -1,0 +1,48 @@
+import type { Session } from '@dueleaf/domain';
+
+import type { LenderScope } from './lenderTransaction';
+import { deleteSession, findSessionUser, insertSession, renewSession } from './sessionRepository';
+import type { UserRow } from './userRepository';
+import { serializeUser } from './userResponse';
+import type { OwnerScope } from '../../database/connection';
+import { ApiError } from '../../http/ApiError';
+import { computeSha256, createSessionToken } from '../../security/tokens';
+import type { ServerContext } from '../../services';
+import { DAY_MS, getElapsedMs, HOUR_MS } from '../../time/instants';
+
+const IDLE_TIMEOUT_MS = 90 * DAY_MS;
+
+/** Renewing on every request would turn each read into a write. */
+const RENEWAL_INTERVAL_MS = HOUR_MS;
+
+export async function createSession(
+  { database, clock }: ServerContext,
+  user: UserRow,
+): Promise<Session> {
+  const now = clock.getTime();
+  const token = createSessionToken();
+  await insertSession({ database, ownerId: user.id, now }, computeSha256(token));
+  return { token, user: serializeUser(user, now) };
+}
+
+export async function authenticateSession(
+  { database, clock }: ServerContext,
+  token: string,
+): Promise<LenderScope> {
+  const now = clock.getTime();
+  const tokenHash = computeSha256(token);
+  const lender = await findSessionUser(database, tokenHash);
+  if (!lender || getElapsedMs(lender.lastUsedAt, now) >= IDLE_TIMEOUT_MS) {
+    throw new ApiError('not_signed_in', 'The bearer token is missing, unknown or expired');
+  }
+
+  const scope = { database, ownerId: lender.id, lender, now };
+  if (getElapsedMs(lender.lastUsedAt, now) >= RENEWAL_INTERVAL_MS) {
+    await renewSession(scope, tokenHash);
+  }
+  return scope;
+}
+
+export function revokeSession(scope: OwnerScope, token: string): Promise<void> {
+  return deleteSession(scope, computeSha256(token));
+}

@@ -1,0 +1,44 @@
+import type { Insertable, Selectable, Updateable } from 'kysely';
+
+import type { Database, OwnerScope } from '../../database/connection';
+import type { Tables } from '../../database/tables';
+
+export type UserRow = Selectable<Tables['users']>;
+
+/** Returns undefined when `values.email` is taken. */
+export function insertUser(
+  database: Database,
+  values: Insertable<Tables['users']>,
+): Promise<UserRow | undefined> {
+  return database
+    .insertInto('users')
+    .values(values)
+    .onConflict((conflict) => conflict.column('email').doNothing())
+    .returningAll()
+    .executeTakeFirst();
+}
+
+export function findUserByEmail(database: Database, email: string): Promise<UserRow | undefined> {
+  return database.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+}
+
+export function findUserRow(database: Database, id: string): Promise<UserRow | undefined> {
+  return database.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+/** Holds the row's lock until the transaction `database` ends. */
+export function lockUser(database: Database, id: string): Promise<UserRow | undefined> {
+  return database
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+}
+
+export async function updateUserRow(
+  { database, ownerId }: OwnerScope,
+  values: Updateable<Tables['users']>,
+): Promise<void> {
+  await database.updateTable('users').set(values).where('id', '=', ownerId).execute();
+}

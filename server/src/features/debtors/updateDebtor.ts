@@ -1,0 +1,64 @@
+import {
+  type Channel,
+  CHANNELS,
+  type Debtor,
+  getChannelAddress,
+  type UpdateDebtorRequest,
+} from '@dueleaf/domain';
+
+import { findDebtor, listChannelsInUse, updateDebtorRow } from './debtorRepository';
+import { createFieldError, throwNotFound } from '../../http/ApiError';
+import { createLinkToken } from '../../security/tokens';
+import type { LenderTransaction } from '../accounts/lenderTransaction';
+import { listOpenDebtRows, updateDebtRows } from '../debts/debtRepository';
+
+async function checkRequiredAddresses(
+  transaction: LenderTransaction,
+  debtor: Debtor,
+): Promise<void> {
+  for (const channel of await listChannelsInUse(transaction, debtor.id)) {
+    if (getChannelAddress(debtor, channel) === null) {
+      const field = channel === 'email' ? 'email' : 'phone';
+      const message = `${field} is required while an open debt or active series uses ${channel}`;
+      throw createFieldError('address_in_use', field, message);
+    }
+  }
+}
+
+/** The old links may be with the wrong person, and the old addresses' failures no longer apply. */
+async function resetDebtLinks(
+  transaction: LenderTransaction,
+  debtorId: string,
+  replacedChannels: Channel[],
+): Promise<void> {
+  const debts = await listOpenDebtRows(transaction, debtorId);
+  await updateDebtRows(
+    transaction,
+    debts.map((debt) => ({
+      id: debt.id,
+      viewToken: createLinkToken(),
+      failedChannels: debt.failedChannels.filter((channel) => !replacedChannels.includes(channel)),
+    })),
+  );
+}
+
+export async function updateDebtor(
+  transaction: LenderTransaction,
+  id: string,
+  request: UpdateDebtorRequest,
+): Promise<string> {
+  const previous = (await findDebtor(transaction, id)) ?? throwNotFound('debtor', id);
+  const debtor = { ...previous, ...request };
+
+  const replacedChannels = CHANNELS.filter((channel) => {
+    const previousAddress = getChannelAddress(previous, channel);
+    return previousAddress !== null && previousAddress !== getChannelAddress(debtor, channel);
+  });
+  if (replacedChannels.length > 0) {
+    await checkRequiredAddresses(transaction, debtor);
+    await resetDebtLinks(transaction, id, replacedChannels);
+  }
+
+  await updateDebtorRow(transaction, id, debtor);
+  return id;
+}

@@ -1,0 +1,114 @@
+import { OPEN_STATUSES } from '@dueleaf/domain';
+import {
+  type Insertable,
+  type Selectable,
+  type SelectQueryBuilder,
+  sql,
+  type Updateable,
+} from 'kysely';
+
+import type { OwnerScope } from '../../database/connection';
+import type { Tables } from '../../database/tables';
+
+export type DebtRow = Selectable<Tables['debts']>;
+export type DebtUpdate = Updateable<Tables['debts']>;
+
+export function selectDebtRows({
+  database,
+  ownerId,
+}: OwnerScope): SelectQueryBuilder<Tables, 'debts', DebtRow> {
+  return database.selectFrom('debts').selectAll().where('ownerId', '=', ownerId);
+}
+
+export function findDebtRow(scope: OwnerScope, id: string): Promise<DebtRow | undefined> {
+  return selectDebtRows(scope).where('id', '=', id).executeTakeFirst();
+}
+
+export function listOpenDebtRows(scope: OwnerScope, debtorId?: string): Promise<DebtRow[]> {
+  const query = selectDebtRows(scope).where('status', 'in', OPEN_STATUSES);
+  return (debtorId ? query.where('debtorId', '=', debtorId) : query).execute();
+}
+
+/** Stops counting at `maxCount`, so that the cost does not grow with the account. */
+export async function countOpenDebts(
+  { database, ownerId }: OwnerScope,
+  maxCount: number,
+): Promise<number> {
+  const rows = await database
+    .selectFrom('debts')
+    .select('id')
+    .where('ownerId', '=', ownerId)
+    .where('status', 'in', OPEN_STATUSES)
+    .limit(maxCount)
+    .execute();
+  return rows.length;
+}
+
+/** Returns undefined when `values.id` is taken. */
+export function insertDebt(
+  { database, ownerId, now }: OwnerScope,
+  values: Omit<Insertable<Tables['debts']>, 'ownerId' | 'createdAt' | 'updatedAt'>,
+): Promise<DebtRow | undefined> {
+  return database
+    .insertInto('debts')
+    .values({ ...values, ownerId, createdAt: now, updatedAt: now })
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returningAll()
+    .executeTakeFirst();
+}
+
+export function updateDebtRow(
+  { database, ownerId, now }: OwnerScope,
+  id: string,
+  values: DebtUpdate,
+): Promise<DebtRow> {
+  return database
+    .updateTable('debts')
+    .set({ ...values, updatedAt: now })
+    .where('ownerId', '=', ownerId)
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** Updates many debts in one statement. All `updates` must have the same properties. */
+export async function updateDebtRows(
+  { database, ownerId, now }: OwnerScope,
+  updates: (DebtUpdate & { id: string })[],
+): Promise<void> {
+  if (!updates[0]) {
+    return;
+  }
+  const rows = updates.map(convertKeysToSnakeCase);
+  const assignments = Object.keys(updates[0])
+    .filter((column) => column !== 'id')
+    .map((column) => sql`${sql.ref(column)} = ${sql.ref(`updates.${column}`)}`);
+  await sql`
+    UPDATE debts SET ${sql.join(assignments)}, updated_at = ${now}
+    FROM json_populate_recordset(NULL::debts, ${JSON.stringify(rows)}) AS updates
+    WHERE debts.owner_id = ${ownerId} AND debts.id = updates.id
+  `.execute(database);
+}
+
+/** Kysely converts identifiers, but not the keys of a JSON parameter. */
+function convertKeysToSnakeCase(values: object): object {
+  return Object.fromEntries(
+    Object.entries(values).map(([key, value]) => [
+      key.replace(/[A-Z]/g, '_$&').toLowerCase(),
+      value,
+    ]),
+  );
+}
+
+/** Returns whether the debt existed. */
+export async function deleteDebtRow(
+  { database, ownerId }: OwnerScope,
+  id: string,
+): Promise<boolean> {
+  const { numDeletedRows } = await database
+    .deleteFrom('debts')
+    .where('ownerId', '=', ownerId)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  return numDeletedRows > 0;
+}

@@ -1,0 +1,92 @@
+import {
+  type Debt,
+  type DebtStatus,
+  normalizeSearchText,
+  type Page,
+  type PageQuery,
+} from '@dueleaf/domain';
+import { type SelectQueryBuilder, sql } from 'kysely';
+
+import type { OwnerScope } from '../../database/connection';
+import { createNewestFirstOrder, fetchPage } from '../../database/pagination';
+import type { Tables } from '../../database/tables';
+
+interface DebtListQuery extends PageQuery {
+  status?: DebtStatus[];
+  debtorId?: string;
+  search?: string;
+}
+
+const NEWEST_FIRST = createNewestFirstOrder('debts');
+
+/** A field from another table needs a trigger that marks the debt in `record_changes`. */
+function selectDebts({
+  database,
+  ownerId,
+}: OwnerScope): SelectQueryBuilder<Tables, 'debts' | 'debtors', Debt> {
+  return database
+    .selectFrom('debts')
+    .innerJoin('debtors', 'debtors.id', 'debts.debtorId')
+    .select((builder) => [
+      'debts.id',
+      'debts.ownerId',
+      'debtorId',
+      'debtors.name as debtorName',
+      'title',
+      'amountMinor',
+      'outstandingMinor',
+      'currency',
+      'startDate',
+      'dueDate',
+      'recurrence',
+      'parentSeriesId',
+      'notes',
+      'status',
+      'reminderIntervalDays',
+      'channels',
+      'failedChannels',
+      'nextReminderAt',
+      'lastManualReminderAt',
+      builder
+        .selectFrom('deliveries')
+        .select('deferral')
+        .whereRef('deliveries.debtId', '=', 'debts.id')
+        .where('deferral', 'is not', null)
+        .limit(1)
+        .as('reminderDeferral'),
+      'viewToken',
+      'lastViewedAt',
+      'claimedAt',
+      'claimMessage',
+      'debts.createdAt',
+      'updatedAt',
+    ])
+    .where('debts.ownerId', '=', ownerId);
+}
+
+export function findDebt(scope: OwnerScope, id: string): Promise<Debt | undefined> {
+  return selectDebts(scope).where('debts.id', '=', id).executeTakeFirst();
+}
+
+export function listDebtsById(scope: OwnerScope, ids: string[]): Promise<Debt[]> {
+  return selectDebts(scope).where('debts.id', 'in', ids).execute();
+}
+
+export function listDebts(
+  scope: OwnerScope,
+  { status, debtorId, search, ...pageQuery }: DebtListQuery,
+): Promise<Page<Debt>> {
+  let query = selectDebts(scope);
+  if (status) {
+    query = query.where('status', 'in', status);
+  }
+  if (debtorId) {
+    query = query.where('debtorId', '=', debtorId);
+  }
+  if (search) {
+    query = query
+      .where('debtors.ownerId', '=', scope.ownerId)
+      .where(sql`strpos(debtors.search_name, ${normalizeSearchText(search)})`, '>', 0);
+  }
+  return fetchPage(query, NEWEST_FIRST, pageQuery);
+}

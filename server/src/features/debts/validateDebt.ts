@@ -1,0 +1,53 @@
+import {
+  type DebtFields,
+  findAddedProFeature,
+  findDebtViolations,
+  type Instant,
+} from '@dueleaf/domain';
+
+import { ApiError, createFieldError, throwNotFound } from '../../http/ApiError';
+import { getLocalDate } from '../../time/timeZones';
+import type { LenderTransaction } from '../accounts/lenderTransaction';
+import { findDebtor } from '../debtors/debtorRepository';
+import { requireProPlan } from '../plans/planChecks';
+
+interface ValidationOptions {
+  submittedAt?: Instant;
+  /** The stored fields of an edited debt. What they already use stays allowed. */
+  previous?: DebtFields;
+}
+
+/** Throws unless the lender may save a debt with `fields`. */
+export async function validateDebt(
+  transaction: LenderTransaction,
+  fields: DebtFields,
+  { submittedAt, previous }: ValidationOptions,
+): Promise<void> {
+  const { lender, now, today, isSmsAvailable } = transaction;
+  const debtor =
+    (await findDebtor(transaction, fields.debtorId)) ?? throwNotFound('debtor', fields.debtorId);
+
+  const violations = findDebtViolations(fields, {
+    debtor,
+    submittedDate:
+      submittedAt && submittedAt < now ? getLocalDate(submittedAt, lender.timeZone) : today,
+    previousStartDate: previous?.startDate,
+  });
+  if (violations[0]) {
+    const fieldErrors = Object.fromEntries(
+      violations.map(({ field, message }) => [field, message]),
+    );
+    throw new ApiError(violations[0].code, violations[0].message, { fieldErrors });
+  }
+
+  const addsSms = fields.channels.includes('sms') && !previous?.channels.includes('sms');
+  if (addsSms && !isSmsAvailable) {
+    const message = 'channels includes sms, but this server has no SMS gateway';
+    throw createFieldError('sms_unavailable', 'channels', message);
+  }
+
+  const proFeature = findAddedProFeature(fields, previous);
+  if (proFeature) {
+    requireProPlan(lender, proFeature);
+  }
+}

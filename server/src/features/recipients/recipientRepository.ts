@@ -1,0 +1,109 @@
+import type { CalendarDate, Channel } from '@dueleaf/domain';
+import { type Selectable, sql } from 'kysely';
+
+import type { Database, OwnerScope } from '../../database/connection';
+import type { Tables } from '../../database/tables';
+import { createLinkToken } from '../../security/tokens';
+
+export type Recipient = Selectable<Tables['recipients']>;
+
+export interface MessageCounts {
+  recipientCount: number;
+  lenderCount: number;
+}
+
+export async function findOrInsertRecipient(
+  { database, ownerId }: OwnerScope,
+  channel: Channel,
+  address: string,
+): Promise<Recipient> {
+  const addressHash = sql<Buffer>`hash_address(${address})`;
+  const recipient = await database
+    .selectFrom('recipients')
+    .selectAll()
+    .where('ownerId', '=', ownerId)
+    .where('addressHash', '=', addressHash)
+    .executeTakeFirst();
+  if (recipient) {
+    return recipient;
+  }
+  return database
+    .insertInto('recipients')
+    .values({ ownerId, channel, addressHash, unsubscribeToken: createLinkToken() })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export function findRecipientByToken(
+  database: Database,
+  unsubscribeToken: string,
+): Promise<Recipient | undefined> {
+  return database
+    .selectFrom('recipients')
+    .selectAll()
+    .where('unsubscribeToken', '=', unsubscribeToken)
+    .executeTakeFirst();
+}
+
+/** Returns whether the stored state changed. */
+export async function updateOptOut(
+  { database, ownerId, now }: OwnerScope,
+  recipientId: string,
+  isOptedOut: boolean,
+): Promise<boolean> {
+  const { numUpdatedRows } = await database
+    .updateTable('recipients')
+    .set({ optedOutAt: isOptedOut ? now : null })
+    .where('ownerId', '=', ownerId)
+    .where('id', '=', recipientId)
+    .where('optedOutAt', isOptedOut ? 'is' : 'is not', null)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
+}
+
+export async function listDebtorIdsOfRecipient(
+  { database, ownerId }: OwnerScope,
+  { addressHash }: Recipient,
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('debtors')
+    .select('id')
+    .where('ownerId', '=', ownerId)
+    .where(sql<boolean>`${addressHash} IN (hash_address(email), hash_address(phone))`)
+    .execute();
+  return rows.map((row) => row.id);
+}
+
+export function getMessageCounts(
+  { database, ownerId }: OwnerScope,
+  recipientId: string,
+  localDate: CalendarDate,
+): Promise<MessageCounts> {
+  const recipientSum = sql`sum(message_count) FILTER (WHERE recipient_id = ${recipientId})`;
+  return database
+    .selectFrom('dailyMessageCounts')
+    .select([
+      sql<number>`coalesce(${recipientSum}, 0)`.as('recipientCount'),
+      sql<number>`coalesce(sum(message_count), 0)`.as('lenderCount'),
+    ])
+    .where('ownerId', '=', ownerId)
+    .where('localDate', '=', localDate)
+    .executeTakeFirstOrThrow();
+}
+
+export async function addToMessageCount(
+  { database, ownerId }: OwnerScope,
+  recipientId: string,
+  localDate: CalendarDate,
+  delta: number,
+): Promise<void> {
+  await database
+    .insertInto('dailyMessageCounts')
+    .values({ ownerId, recipientId, localDate, messageCount: delta })
+    .onConflict((conflict) =>
+      conflict.columns(['recipientId', 'localDate']).doUpdateSet((builder) => ({
+        messageCount: builder('dailyMessageCounts.messageCount', '+', delta),
+      })),
+    )
+    .execute();
+}

@@ -1,0 +1,31 @@
+import type { Insertable } from 'kysely';
+
+import type { OwnerScope } from '../../database/connection';
+import type { Tables } from '../../database/tables';
+
+export async function insertReminder(
+  { database, ownerId, now }: OwnerScope,
+  values: Omit<Insertable<Tables['reminders']>, 'ownerId' | 'sentAt'>,
+): Promise<void> {
+  await database
+    .insertInto('reminders')
+    .values({ ...values, ownerId, sentAt: now })
+    .execute();
+}
+
+export async function hasSentReminder(
+  { database, ownerId }: OwnerScope,
+  debtId: string,
+  recipientId: string,
+): Promise<boolean> {
+  const row = await database
+    .selectFrom('reminders')
+    .select('id')
+    .where('ownerId', '=', ownerId)
+    .where('debtId', '=', debtId)
+    .where('recipientId', '=', recipientId)
+    .where('result', '=', 'sent')
+    .limit(1)
+    .executeTakeFirst();
+  return row !== undefined;
+}

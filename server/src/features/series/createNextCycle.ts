@@ -1,0 +1,15 @@
+import { getCycleSchedule, getNextCycleFields } from './cycles';
+import { type SeriesRow, updateSeriesRow } from './seriesRepository';
+import type { LenderTransaction } from '../accounts/lenderTransaction';
+import { storeNewDebt } from '../debts/storeNewDebt';
+
+export async function createNextCycle(
+  transaction: LenderTransaction,
+  series: SeriesRow,
+): Promise<void> {
+  const fields = { ...getNextCycleFields(series), parentSeriesId: series.id };
+  await storeNewDebt(transaction, fields, 'system');
+
+  const schedule = getCycleSchedule(series, series.nextCycleIndex + 1, transaction.lender.timeZone);
+  await updateSeriesRow(transaction, series.id, schedule);
+}

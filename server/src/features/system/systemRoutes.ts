@@ -1,0 +1,33 @@
+import { serverConfigSchema } from '@dueleaf/domain';
+import { z } from 'zod';
+
+import { pingDatabase } from './systemRepository';
+import { ApiError } from '../../http/ApiError';
+import type { HttpApp } from '../../http/createHttpApp';
+import type { ServerContext } from '../../services';
+
+export function registerSystemRoutes(app: HttpApp, context: ServerContext): void {
+  app.get('/health', {
+    schema: {
+      summary: 'Check that the server can reach its database',
+      response: { 200: z.object({ status: z.string() }) },
+    },
+    handler: async () => {
+      await pingDatabase(context.database).catch((cause: unknown) => {
+        throw new ApiError('service_unavailable', 'The database is unreachable', { cause });
+      });
+      return { status: 'ok' };
+    },
+  });
+
+  app.get('/config', {
+    schema: { summary: 'Get what this server offers', response: { 200: serverConfigSchema } },
+    handler: () => ({
+      publicUrl: context.getPublicUrl(),
+      smsAvailable: context.smsSender !== null,
+      purchasesAvailable: context.purchaseVerifier !== null,
+    }),
+  });
+
+  app.get('/openapi.json', { schema: { hide: true }, handler: () => app.swagger() });
+}

@@ -1,0 +1,65 @@
+import type { IncomingMessage, Server, ServerResponse } from 'node:http';
+
+import etag from '@fastify/etag';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+
+import { throwNotFound } from './ApiError';
+import { sendJsonError } from './errorHandler';
+import { createLoggerOptions, type LoggingOptions } from './logging';
+import { OPENAPI_OPTIONS } from './openApi';
+
+export type HttpApp = FastifyInstance<
+  Server,
+  IncomingMessage,
+  ServerResponse,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+export interface HttpOptions {
+  logging: LoggingOptions;
+  /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header is trusted. */
+  trustedProxies?: string;
+}
+
+const MAX_BODY_BYTES = 256 * 1024;
+const REQUEST_TIMEOUT_MS = 5 * 60 * 1000;
+
+/** Many clients send `Content-Type: application/json` on a POST or DELETE without a body. */
+function acceptEmptyJsonBody(app: HttpApp): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body === '' ? done(null) : parseJson(request, body, done)),
+  );
+}
+
+/** Creates a Fastify instance with the behaviour that all routes share. */
+export async function createHttpApp({ logging, trustedProxies }: HttpOptions): Promise<HttpApp> {
+  const app = fastify({
+    logger: createLoggerOptions(logging),
+    trustProxy: trustedProxies,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: sendJsonError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler(validatorCompiler);
+  // Response schemas type the handlers and the OpenAPI document. Stored data is not parsed again,
+  // so a repository selects exactly the fields of a response.
+  app.setSerializerCompiler(() => (body) => JSON.stringify(body));
+  app.setErrorHandler(sendJsonError);
+  app.setNotFoundHandler((request) => throwNotFound('route', `${request.method} ${request.url}`));
+  acceptEmptyJsonBody(app);
+
+  await app.register(helmet);
+  await app.register(etag);
+  await app.register(rateLimit, { global: false });
+  await app.register(swagger, OPENAPI_OPTIONS);
+  return app;
+}

@@ -1,0 +1,28 @@
+import type { FastifyServerOptions, LogLevel } from 'fastify';
+
+export interface LoggingOptions {
+  level: LogLevel;
+  /** Receives one JSON line per entry. The default is standard output. */
+  stream?: { write: (line: string) => void };
+}
+
+export function createLoggerOptions(options: LoggingOptions): FastifyServerOptions['logger'] {
+  return {
+    ...options,
+    serializers: {
+      // The route pattern replaces the URL, which can hold a link token or a searched name.
+      req: (request) => ({
+        method: request.method,
+        route: request.routeOptions.url,
+        remoteAddress: request.ip,
+      }),
+      // The other properties of a PostgreSQL error can hold row values or connection settings.
+      err: (error) => ({
+        type: error.name,
+        code: error.code,
+        message: error.message,
+        stack: error.stack ?? '',
+      }),
+    },
+  };
+}

@@ -1,0 +1,59 @@
+import type { HttpApp } from './createHttpApp';
+import { requireSession } from './requireSession';
+import { registerAccountRoutes } from '../features/accounts/accountRoutes';
+import { registerAuthRoutes } from '../features/accounts/authRoutes';
+import { registerActivityRoutes } from '../features/activity/activityRoutes';
+import { registerBalanceRoutes } from '../features/balances/balanceRoutes';
+import { registerChangeRoutes } from '../features/changes/changeRoutes';
+import { registerDebtorRoutes } from '../features/debtors/debtorRoutes';
+import { registerDebtRoutes } from '../features/debts/debtRoutes';
+import { registerPlanRoutes } from '../features/plans/planRoutes';
+import { registerRateRoutes } from '../features/rates/rateRoutes';
+import { registerReminderRoutes } from '../features/reminders/reminderRoutes';
+import { registerSeriesRoutes } from '../features/series/seriesRoutes';
+import { registerSystemRoutes } from '../features/system/systemRoutes';
+import type { ServerContext } from '../services';
+import { MINUTE_MS } from '../time/instants';
+
+/** Each process counts separately. */
+export interface IpRateLimits {
+  authRequestsPerMinute: number;
+  pageRequestsPerMinute: number;
+}
+
+/** Encapsulates the hooks, parsers and error handler that `configureGroup` adds. */
+function registerGroup(app: HttpApp, configureGroup: (group: HttpApp) => void): void {
+  app.register((group: HttpApp, _options, done) => {
+    configureGroup(group);
+    done();
+  });
+}
+
+function limitRequestsPerIp(group: HttpApp, requestsPerMinute: number): void {
+  group.addHook('onRequest', group.rateLimit({ max: requestsPerMinute, timeWindow: MINUTE_MS }));
+}
+
+export function registerRoutes(app: HttpApp, context: ServerContext, limits: IpRateLimits): void {
+  registerGroup(app, (publicGroup) => {
+    registerSystemRoutes(publicGroup, context);
+    registerRateRoutes(publicGroup, context);
+  });
+
+  registerGroup(app, (authGroup) => {
+    limitRequestsPerIp(authGroup, limits.authRequestsPerMinute);
+    registerAuthRoutes(authGroup, context);
+  });
+
+  registerGroup(app, (lenderGroup) => {
+    requireSession(lenderGroup, context);
+    registerAccountRoutes(lenderGroup, context);
+    registerPlanRoutes(lenderGroup, context);
+    registerChangeRoutes(lenderGroup);
+    registerDebtorRoutes(lenderGroup, context);
+    registerDebtRoutes(lenderGroup, context);
+    registerReminderRoutes(lenderGroup, context);
+    registerSeriesRoutes(lenderGroup, context);
+    registerActivityRoutes(lenderGroup);
+    registerBalanceRoutes(lenderGroup);
+  });
+}

@@ -1,0 +1,21 @@
+import { createInstance, type TFunction } from 'i18next';
+
+import { en } from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+const i18n = createInstance();
+await i18n.init({
+  resources: { en: { translation: en } },
+  fallbackLng: 'en',
+  // Translations are plain text. The HTML templates escape them.
+  interpolation: { escapeValue: false },
+});
+
+export function getTranslator(locale: string): TFunction {
+  return i18n.getFixedT(locale);
+}

@@ -1,0 +1,36 @@
+import type { Channel } from '@dueleaf/domain';
+import { sql } from 'kysely';
+
+import type { Database } from '../database/connection';
+
+/** Payloads hold only ids. A job reads the current state when it runs. */
+export interface JobPayloads {
+  advanceSchedule: { ownerId: string };
+  sendReminders: { ownerId: string; debtorId: string; channel: Channel };
+}
+
+/** A lower number runs first. */
+export const JOB_PRIORITIES = { high: -1, normal: 0 };
+
+/** Enqueues one job per payload, unless an equal job is waiting. It commits with `database`. */
+export async function enqueueJobs<TaskName extends keyof JobPayloads>(
+  database: Database,
+  taskName: TaskName,
+  payloads: JobPayloads[TaskName][],
+  priority: keyof typeof JOB_PRIORITIES,
+): Promise<void> {
+  if (payloads.length === 0) {
+    return;
+  }
+  const specs = payloads.map((payload) => ({
+    identifier: taskName,
+    payload,
+    job_key: [taskName, priority, ...Object.values(payload)].join(':'),
+    priority: JOB_PRIORITIES[priority],
+  }));
+  await sql`
+    SELECT count(*) FROM graphile_worker.add_jobs(ARRAY(
+      SELECT json_populate_recordset(NULL::graphile_worker.job_spec, ${JSON.stringify(specs)})
+    ))
+  `.execute(database);
+}

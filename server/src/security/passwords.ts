@@ -1,0 +1,23 @@
+import { hash, verify } from '@node-rs/argon2';
+
+/** Keyboards differ in how they compose accented characters. */
+function normalizePassword(password: string): string {
+  return password.normalize('NFKC');
+}
+
+/** The library's defaults are Argon2id with 19 MiB and two iterations. */
+export function hashPassword(password: string): Promise<string> {
+  return hash(normalizePassword(password));
+}
+
+/** Takes as long for a null `passwordHash`, so that timing does not reveal which accounts exist. */
+export async function verifyPassword(
+  password: string,
+  passwordHash: string | null,
+): Promise<boolean> {
+  if (passwordHash === null) {
+    await hashPassword(password);
+    return false;
+  }
+  return verify(passwordHash, normalizePassword(password));
+}

@@ -1,0 +1,52 @@
+import { config as loadDotenv } from 'dotenv';
+import { z } from 'zod';
+
+import { CommandError } from './command';
+
+const HTTP_PROTOCOL_PATTERN = /^https?$/;
+
+/** Each error message completes the sentence "Set NAME to". */
+export const productionSettingsSchema = z.object({
+  DATABASE_URL: z
+    .string('a PostgreSQL URL, such as postgres://user:password@localhost/dueleaf')
+    .regex(/^postgres(ql)?:\/\//),
+  PUBLIC_URL: z
+    .url({
+      protocol: HTTP_PROTOCOL_PATTERN,
+      abort: true,
+      error: 'the origin at which debtors reach this server, such as https://dueleaf.example.com',
+    })
+    .refine((url) => new URL(url).pathname === '/', 'an origin without a path')
+    .transform((url) => new URL(url).origin),
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    error: 'an SMTP URL, such as smtps://user:password@mail.example.com',
+  }),
+  EMAIL_FROM: z.string('the sender, such as "Dueleaf <reminders@example.com>"').includes('@'),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number('a port number from 0 to 65535').int().min(0).max(65_535).default(3000),
+  SMS_GATEWAY_URL: z
+    .url({ protocol: HTTP_PROTOCOL_PATTERN, error: "the URL of Kannel's /cgi-bin/sendsms" })
+    .optional(),
+  RATES_FILE: z.string().optional(),
+  TRUSTED_PROXIES: z.string().optional(),
+  JOB_CONCURRENCY: z.coerce.number('an integer from 1 to 100').int().min(1).max(100).default(10),
+  LOG_LEVEL: z
+    .enum(['debug', 'info', 'warn', 'error', 'silent'], 'debug, info, warn, error or silent')
+    .default('info'),
+});
+
+/** Reads the environment, then `.env` in the working directory. An empty value counts as unset. */
+export function readSettings<Settings>(schema: z.ZodType<Settings>): Settings {
+  loadDotenv({ quiet: true });
+  const variables = Object.entries(process.env).filter(([, value]) => value !== '');
+
+  const result = schema.safeParse(Object.fromEntries(variables));
+  if (!result.success) {
+    const lines = result.error.issues.map(
+      (issue) => `Set ${issue.path.join()} to ${issue.message}`,
+    );
+    throw new CommandError(lines.join('\n'));
+  }
+  return result.data;
+}

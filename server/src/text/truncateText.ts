@@ -1,0 +1,13 @@
+const ELLIPSIS = '...';
+
+const graphemeSegmenter = new Intl.Segmenter();
+
+/** Shortens `text` to `maxLength` graphemes, ellipsis included, so that no emoji is split. */
+export function truncateText(text: string, maxLength: number): string {
+  const graphemes = Array.from(graphemeSegmenter.segment(text), ({ segment }) => segment);
+  if (graphemes.length <= maxLength) {
+    return text;
+  }
+  const prefix = graphemes.slice(0, maxLength - ELLIPSIS.length).join('');
+  return prefix.trimEnd() + ELLIPSIS;
+}

@@ -1,0 +1,20 @@
+import type { Instant } from '@dueleaf/domain';
+
+export const MINUTE_MS = 60 * 1000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export function addMilliseconds(instant: Instant, durationMs: number): Instant {
+  return new Date(Date.parse(instant) + durationMs).toISOString();
+}
+
+/** Negative when `end` is before `start`. */
+export function getElapsedMs(start: Instant, end: Instant): number {
+  return Date.parse(end) - Date.parse(start);
+}
+
+/** Whether `instant` is in the `durationMs` that begin at `start`, excluding their end. */
+export function isWithinDuration(start: Instant, durationMs: number, instant: Instant): boolean {
+  const elapsedMs = getElapsedMs(start, instant);
+  return elapsedMs >= 0 && elapsedMs < durationMs;
+}
