@@ -4,6 +4,7 @@ import { changePlanByEmail } from '@dueleaf/server/src/features/plans/changePlan
 import type { HttpApp } from '@dueleaf/server/src/http/createHttpApp';
 import { z } from 'zod';
 
+import { renderDevPage } from './devPage/renderDevPage';
 import type { SettableClock } from './fakes/settableClock';
 import { billingOutcomeSchema, type Fakes } from './fakes/startFakes';
 
@@ -25,6 +26,10 @@ async function moveClock({ server, clock }: DevTools, instant: Instant): Promise
 
 export function registerDevRoutes(app: HttpApp, tools: DevTools): void {
   const { server, clock, fakes } = tools;
+
+  app.get('/dev', { helmet: { contentSecurityPolicy: false } }, (_request, reply) =>
+    reply.type('text/html; charset=utf-8').send(renderDevPage(clock, fakes)),
+  );
 
   app.get('/dev/messages', () => fakes.messages);
 

@@ -1,16 +1,10 @@
-import type { AddressInfo } from 'node:net';
-
-import { createServer, type Server } from '@dueleaf/server/src/createServer';
 import { runCommand, throwDatabaseUnavailable } from '@dueleaf/server/src/startup/command';
-import { closeOnSignal, startListening } from '@dueleaf/server/src/startup/serverLifecycle';
+import { closeOnSignal } from '@dueleaf/server/src/startup/serverLifecycle';
 import { productionSettingsSchema, readSettings } from '@dueleaf/server/src/startup/settings';
-import cors from '@fastify/cors';
 
-import { registerDevRoutes } from './devRoutes';
-import { createSettableClock } from './fakes/settableClock';
-import { startFakes } from './fakes/startFakes';
 import { createDatabaseIfMissing, getLocalDatabaseUrl } from './localDatabase';
-import { getLocalUrl, getNetworkUrl } from './serverUrls';
+import { SEED_ACCOUNTS, TEST_PASSWORD } from './seed/seedData';
+import { startDevServer } from './startDevServer';
 
 const devSettingsSchema = productionSettingsSchema
   .pick({ DATABASE_URL: true, PUBLIC_URL: true, HOST: true, PORT: true })
@@ -21,33 +15,16 @@ await runCommand(async () => {
   const databaseUrl = getLocalDatabaseUrl();
   await createDatabaseIfMissing(databaseUrl).catch(throwDatabaseUnavailable);
 
-  const clock = createSettableClock();
-  const fakes = await startFakes(clock);
-  let publicUrl = '';
-  const server: Server = await createServer({
+  const { localUrl, publicUrl, close } = await startDevServer({
     databaseUrl,
-    services: { ...fakes.services, getPublicUrl: () => publicUrl },
-    ipRateLimits: { authRequestsPerMinute: 1_000_000, pageRequestsPerMinute: 1_000_000 },
-    jobConcurrency: 4,
-    logging: { level: 'error' },
-    configureApp: (app) => {
-      // The browser preview runs on Metro's origin.
-      app.register(cors, {
-        methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
-        exposedHeaders: ['ETag', 'Retry-After'],
-      });
-    },
+    host: settings.HOST,
+    port: settings.PORT,
+    publicUrl: settings.PUBLIC_URL,
   });
-  registerDevRoutes(server.app, { server, clock, fakes });
+  closeOnSignal(close);
 
-  await startListening(server, settings.HOST, settings.PORT);
-  const boundAddress = server.app.server.address() as AddressInfo;
-  publicUrl = settings.PUBLIC_URL ?? getNetworkUrl(boundAddress);
-  await server.jobRunner.start();
-  closeOnSignal(async () => {
-    await server.close();
-    await fakes.close();
-  });
-
-  console.log(`Dueleaf API: ${getLocalUrl(boundAddress)}`);
+  const emails = SEED_ACCOUNTS.map((account) => account.email);
+  console.log(`Dueleaf API: ${localUrl}`);
+  console.log(`Sent messages and controls: ${publicUrl}/dev`);
+  console.log(`Test logins: ${emails.join(' and ')}, password ${TEST_PASSWORD}`);
 });

@@ -1,14 +1,17 @@
 import type { HttpApp } from './createHttpApp';
+import { configurePages } from './pages';
 import { requireSession } from './requireSession';
 import { registerAccountRoutes } from '../features/accounts/accountRoutes';
 import { registerAuthRoutes } from '../features/accounts/authRoutes';
 import { registerActivityRoutes } from '../features/activity/activityRoutes';
 import { registerBalanceRoutes } from '../features/balances/balanceRoutes';
 import { registerChangeRoutes } from '../features/changes/changeRoutes';
+import { registerDebtorPageRoutes } from '../features/debtorPage/debtorPageRoutes';
 import { registerDebtorRoutes } from '../features/debtors/debtorRoutes';
 import { registerDebtRoutes } from '../features/debts/debtRoutes';
 import { registerPlanRoutes } from '../features/plans/planRoutes';
 import { registerRateRoutes } from '../features/rates/rateRoutes';
+import { registerOptOutRoutes } from '../features/recipients/optOutRoutes';
 import { registerReminderRoutes } from '../features/reminders/reminderRoutes';
 import { registerSeriesRoutes } from '../features/series/seriesRoutes';
 import { registerSystemRoutes } from '../features/system/systemRoutes';
@@ -22,11 +25,18 @@ export interface IpRateLimits {
 }
 
 /** Encapsulates the hooks, parsers and error handler that `configureGroup` adds. */
-function registerGroup(app: HttpApp, configureGroup: (group: HttpApp) => void): void {
-  app.register((group: HttpApp, _options, done) => {
-    configureGroup(group);
-    done();
-  });
+function registerGroup(
+  app: HttpApp,
+  prefix: string,
+  configureGroup: (group: HttpApp) => void,
+): void {
+  app.register(
+    (group: HttpApp, _options, done) => {
+      configureGroup(group);
+      done();
+    },
+    { prefix },
+  );
 }
 
 function limitRequestsPerIp(group: HttpApp, requestsPerMinute: number): void {
@@ -34,17 +44,29 @@ function limitRequestsPerIp(group: HttpApp, requestsPerMinute: number): void {
 }
 
 export function registerRoutes(app: HttpApp, context: ServerContext, limits: IpRateLimits): void {
-  registerGroup(app, (publicGroup) => {
+  registerGroup(app, '', (publicGroup) => {
     registerSystemRoutes(publicGroup, context);
     registerRateRoutes(publicGroup, context);
   });
 
-  registerGroup(app, (authGroup) => {
+  registerGroup(app, '', (authGroup) => {
     limitRequestsPerIp(authGroup, limits.authRequestsPerMinute);
     registerAuthRoutes(authGroup, context);
   });
 
-  registerGroup(app, (lenderGroup) => {
+  registerGroup(app, '/d', (debtorPageGroup) => {
+    configurePages(debtorPageGroup);
+    limitRequestsPerIp(debtorPageGroup, limits.pageRequestsPerMinute);
+    registerDebtorPageRoutes(debtorPageGroup, context);
+  });
+
+  // No per-IP limit: a mail provider sends the one-click opt-outs of all its users.
+  registerGroup(app, '/u', (optOutGroup) => {
+    configurePages(optOutGroup);
+    registerOptOutRoutes(optOutGroup, context);
+  });
+
+  registerGroup(app, '', (lenderGroup) => {
     requireSession(lenderGroup, context);
     registerAccountRoutes(lenderGroup, context);
     registerPlanRoutes(lenderGroup, context);

@@ -44,11 +44,12 @@ function getContactUpdate(previous: DebtRow, edited: DebtRow): DebtUpdate {
     const { failedChannels, channels } = edited;
     return { failedChannels: failedChannels.filter((channel) => channels.includes(channel)) };
   }
-  // The previous debtor must lose access to the page.
+  // The previous debtor must lose access to the page, and the new one must not read their message.
   return {
     viewToken: createLinkToken(),
     lastViewedAt: null,
     lastViewPushAt: null,
+    claimMessage: null,
     failedChannels: [],
   };
 }

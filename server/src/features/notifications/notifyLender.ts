@@ -10,7 +10,7 @@ interface NotificationEvent {
 
 export async function notifyLender(
   transaction: LenderTransaction,
-  debt: Debt,
+  debt: Pick<Debt, 'id' | 'debtorName' | 'title' | 'outstandingMinor' | 'currency'>,
   { type, channel }: NotificationEvent,
 ): Promise<void> {
   const { locale } = transaction.lender;

@@ -3,9 +3,14 @@ import { type Selectable, sql } from 'kysely';
 
 import type { Database, OwnerScope } from '../../database/connection';
 import type { Tables } from '../../database/tables';
-import { createLinkToken } from '../../security/tokens';
+import { createLinkToken, isLinkToken } from '../../security/tokens';
 
 export type Recipient = Selectable<Tables['recipients']>;
+
+export interface LinkedRecipient extends Recipient {
+  lenderName: string;
+  locale: string;
+}
 
 export interface MessageCounts {
   recipientCount: number;
@@ -34,13 +39,18 @@ export async function findOrInsertRecipient(
     .executeTakeFirstOrThrow();
 }
 
-export function findRecipientByToken(
+export async function findLinkedRecipient(
   database: Database,
   unsubscribeToken: string,
-): Promise<Recipient | undefined> {
+): Promise<LinkedRecipient | undefined> {
+  if (!isLinkToken(unsubscribeToken)) {
+    return undefined;
+  }
   return database
     .selectFrom('recipients')
-    .selectAll()
+    .innerJoin('users', 'users.id', 'recipients.ownerId')
+    .selectAll('recipients')
+    .select(['users.displayName as lenderName', 'users.locale'])
     .where('unsubscribeToken', '=', unsubscribeToken)
     .executeTakeFirst();
 }

@@ -1,0 +1,72 @@
+import type { Instant } from '@dueleaf/domain';
+import { signUpWithEmail } from '@dueleaf/server/src/features/accounts/emailAuthentication';
+import { runLenderTransaction } from '@dueleaf/server/src/features/accounts/lenderTransaction';
+import {
+  findUserByEmail,
+  updateUserRow,
+} from '@dueleaf/server/src/features/accounts/userRepository';
+import { changePlan } from '@dueleaf/server/src/features/plans/changePlan';
+import type { ServerContext } from '@dueleaf/server/src/services';
+import { addMilliseconds, DAY_MS } from '@dueleaf/server/src/time/instants';
+
+import { SEED_ACCOUNTS, type SeedAccount, TEST_PASSWORD } from './seedData';
+import { listSeedSteps, type SeedStep } from './seedSteps';
+import type { DevTools } from '../devRoutes';
+
+const ACCOUNT_AGE_MS = 45 * DAY_MS;
+
+async function createAccount(context: ServerContext, account: SeedAccount): Promise<string> {
+  const { email, profile, plan } = account;
+  const { user } = await signUpWithEmail(context, { ...profile, email, password: TEST_PASSWORD });
+  await runLenderTransaction(context, user.id, async (transaction) => {
+    await updateUserRow(transaction, { emailVerifiedAt: transaction.now });
+    await changePlan(transaction, plan);
+  });
+  return user.id;
+}
+
+async function findNextDueTime({ database }: ServerContext): Promise<Instant | undefined> {
+  const row = await database
+    .selectFrom('debts')
+    .select('nextReminderAt as dueAt')
+    .union(database.selectFrom('series').select('nextCycleAt as dueAt'))
+    .orderBy('dueAt')
+    .limit(1)
+    .executeTakeFirst();
+  return row?.dueAt ?? undefined;
+}
+
+/** Stops the clock at each reminder and cycle on the way to `endTime`. */
+async function runSchedulerUntil({ server, clock }: DevTools, endTime: Instant): Promise<void> {
+  let dueAt = await findNextDueTime(server.context);
+  while (dueAt && dueAt < endTime) {
+    clock.setTime(dueAt);
+    await server.jobRunner.runDueJobs();
+    dueAt = await findNextDueTime(server.context);
+  }
+  clock.setTime(endTime);
+}
+
+/** Creates the test logins that do not exist, and replays their history through the use cases. */
+export async function seedDatabase(tools: DevTools): Promise<void> {
+  const { server, clock } = tools;
+  const now = clock.getTime();
+
+  const steps: SeedStep[] = [];
+  clock.setTime(addMilliseconds(now, -ACCOUNT_AGE_MS));
+  for (const account of SEED_ACCOUNTS) {
+    if (!(await findUserByEmail(server.context.database, account.email))) {
+      steps.push(...listSeedSteps(account, await createAccount(server.context, account), now));
+    }
+  }
+
+  for (const step of steps.sort((left, right) => left.at.localeCompare(right.at))) {
+    await runSchedulerUntil(tools, step.at);
+    await runLenderTransaction(server.context, step.ownerId, step.execute);
+    await server.jobRunner.runDueJobs();
+  }
+  if (steps.length > 0) {
+    await runSchedulerUntil(tools, now);
+  }
+  clock.setTime(new Date().toISOString());
+}

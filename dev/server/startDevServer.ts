@@ -1,0 +1,72 @@
+import { EventEmitter, once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+
+import { createServer } from '@dueleaf/server/src/createServer';
+import { startListening } from '@dueleaf/server/src/startup/serverLifecycle';
+import cors from '@fastify/cors';
+
+import { registerDevRoutes } from './devRoutes';
+import { createSettableClock } from './fakes/settableClock';
+import { startFakes } from './fakes/startFakes';
+import { seedDatabase } from './seed/seedDatabase';
+import { getLocalUrl, getNetworkUrl } from './serverUrls';
+
+interface DevServerOptions {
+  databaseUrl: string;
+  host: string;
+  port: number;
+  publicUrl?: string;
+}
+
+interface DevServer {
+  localUrl: string;
+  publicUrl: string;
+  close: () => Promise<void>;
+}
+
+/** The browser preview runs on Metro's origin. */
+const CORS_OPTIONS = {
+  methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
+  exposedHeaders: ['ETag', 'Retry-After'],
+};
+
+export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
+  const clock = createSettableClock();
+  const fakes = await startFakes(clock);
+
+  // Seeded messages need the real port for their links, so the server listens first. Requests wait
+  // until seeding ends, because it moves the clock.
+  const startupEvents = new EventEmitter();
+  const seeded = once(startupEvents, 'seeded');
+  let publicUrl = '';
+
+  const server = await createServer({
+    databaseUrl: options.databaseUrl,
+    services: { ...fakes.services, getPublicUrl: () => publicUrl },
+    ipRateLimits: { authRequestsPerMinute: 1_000_000, pageRequestsPerMinute: 1_000_000 },
+    jobConcurrency: 4,
+    logging: { level: 'error' },
+    configureApp: (app) => {
+      app.register(cors, CORS_OPTIONS);
+      app.addHook('onRequest', async () => {
+        await seeded;
+      });
+    },
+  });
+  const tools = { server, clock, fakes };
+  registerDevRoutes(server.app, tools);
+
+  await startListening(server, options.host, options.port);
+  const boundAddress = server.app.server.address() as AddressInfo;
+  publicUrl = options.publicUrl ?? getNetworkUrl(boundAddress);
+
+  await seedDatabase(tools);
+  await server.jobRunner.start();
+  startupEvents.emit('seeded');
+
+  async function close(): Promise<void> {
+    await server.close();
+    await fakes.close();
+  }
+  return { localUrl: getLocalUrl(boundAddress), publicUrl, close };
+}

@@ -1,0 +1,60 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import formbody from '@fastify/formbody';
+import type { FastifyError, FastifyReply } from 'fastify';
+
+import type { HttpApp } from './createHttpApp';
+import { prepareErrorResponse } from './errorHandler';
+import { computeSha256 } from '../security/tokens';
+import { renderTemplate } from '../templates/renderTemplate';
+
+/** The locale of pages that belong to no lender. */
+const DEFAULT_LOCALE = 'en';
+
+const STYLES = ['base.css', 'components.css', 'forms.css']
+  .map((name) => readFileSync(path.join(import.meta.dirname, '../templates/pages', name), 'utf8'))
+  .join('')
+  // Browsers hash an inline style sheet after normalizing its line endings.
+  .replaceAll('\r', '');
+
+const PAGE_HEADERS = {
+  'cache-control': 'no-store',
+  'referrer-policy': 'no-referrer',
+  'x-robots-tag': 'noindex, nofollow',
+  // No upgrade-insecure-requests, which would break the forms over plain HTTP on a local network.
+  'content-security-policy': [
+    "default-src 'none'",
+    `style-src 'sha256-${computeSha256(STYLES).toString('base64')}'`,
+    'img-src data:',
+    "form-action 'self'",
+    "base-uri 'none'",
+    "frame-ancestors 'none'",
+  ].join('; '),
+};
+
+export function sendPage(
+  reply: FastifyReply,
+  templateName: string,
+  locale: string,
+  data: object,
+): FastifyReply {
+  const html = renderTemplate(`pages/${templateName}`, locale, { ...data, styles: STYLES });
+  return reply.headers(PAGE_HEADERS).type('text/html; charset=utf-8').send(html);
+}
+
+/** Every unknown token gets this page, so that nothing has to be kept of a deleted record. */
+export function sendGonePage(reply: FastifyReply): FastifyReply {
+  return sendPage(reply.status(410), 'error', DEFAULT_LOCALE, { reason: 'gone' });
+}
+
+/** Makes the encapsulated `app` accept form posts and answer errors with a page. */
+export function configurePages(app: HttpApp): void {
+  app.register(formbody);
+  app.setNotFoundHandler((_request, reply) => sendGonePage(reply));
+  app.setErrorHandler<FastifyError>((error, _request, reply) => {
+    const { code } = prepareErrorResponse(error, reply);
+    const reason = code === 'rate_limited' || code === 'payload_too_large' ? code : 'unexpected';
+    return sendPage(reply, 'error', DEFAULT_LOCALE, { reason });
+  });
+}
