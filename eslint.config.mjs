@@ -26,6 +26,7 @@ const IMPORT_ZONES = [
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '{mobile,dev/mobile}/{android,ios}', '**/test-results']),
   javascript.configs.recommended,
+  { plugins: importPlugin.flatConfigs.recommended.plugins },
   {
     files: ['mobile/**', 'dev/mobile/**'].map((path) => `${path}/*.{js,ts,tsx}`),
     extends: [expoConfig],
@@ -33,7 +34,7 @@ export default defineConfig(
   {
     files: ['**/*.{ts,tsx,mts}'],
     extends: [typescript.configs.recommendedTypeChecked],
-    plugins: { import: importPlugin },
+
     languageOptions: { parserOptions: { projectService: true } },
     settings: {
       ...importPlugin.flatConfigs.typescript.settings,
@@ -44,7 +45,10 @@ export default defineConfig(
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-non-null-assertion': 'error',
-      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
       '@typescript-eslint/switch-exhaustiveness-check': [
         'error',
         { considerDefaultExhaustiveForUnions: true },

@@ -1,0 +1,69 @@
+export type ColorScheme = 'light' | 'dark';
+
+const LIGHT_PALETTE = {
+  background: '#F5F7FB',
+  surface: '#FFFFFF',
+  card: 'rgba(255, 255, 255, 0.6)',
+  hairline: 'rgba(16, 28, 54, 0.08)',
+  input: 'rgba(255, 255, 255, 0.8)',
+  outline: 'rgba(16, 28, 54, 0.2)',
+  pressed: 'rgba(16, 28, 54, 0.07)',
+  shadow: 'rgba(16, 28, 54, 0.08)',
+  text: '#101C36',
+  secondaryText: '#4A5A78',
+  accent: '#15803D',
+  accentGradient: '#0F8575',
+  accentText: '#166534',
+  accentContainer: '#E3F4E9',
+  onAccent: '#FFFFFF',
+  success: '#166534',
+  successContainer: '#E3F4E9',
+  error: '#B02A3D',
+  errorContainer: '#FDEBEE',
+  info: '#2E5FBF',
+  infoContainer: '#E9EFFC',
+  warning: '#8A5705',
+  warningContainer: '#FCF1D8',
+  neutral: '#4A5A78',
+  neutralContainer: '#E6EAF1',
+};
+
+export type Palette = typeof LIGHT_PALETTE;
+export type PaletteColor = keyof Palette;
+
+const DARK_PALETTE: Palette = {
+  background: '#0B1120',
+  surface: '#162032',
+  card: 'rgba(30, 41, 64, 0.6)',
+  hairline: 'rgba(255, 255, 255, 0.13)',
+  input: 'rgba(30, 41, 64, 0.8)',
+  outline: 'rgba(255, 255, 255, 0.24)',
+  pressed: 'rgba(255, 255, 255, 0.08)',
+  shadow: 'rgba(0, 0, 0, 0.24)',
+  text: '#E6ECF6',
+  secondaryText: '#9DACC4',
+  accent: '#4ADE80',
+  accentGradient: '#2DD4A7',
+  accentText: '#4ADE80',
+  accentContainer: '#14472A',
+  onAccent: '#06240F',
+  success: '#4ADE80',
+  successContainer: '#14472A',
+  error: '#FB8A8A',
+  errorContainer: '#4F1B23',
+  info: '#7FA9F0',
+  infoContainer: '#1C2C4A',
+  warning: '#FBBF24',
+  warningContainer: '#41320F',
+  neutral: '#B4C0D4',
+  neutralContainer: '#2A3650',
+};
+
+export const PALETTES: Record<ColorScheme, Palette> = { light: LIGHT_PALETTE, dark: DARK_PALETTE };
+
+/** A meaning that has a foreground colour and a matching container colour. */
+export type Tone = 'accent' | 'success' | 'error' | 'info' | 'warning' | 'neutral';
+
+export function getToneColor(tone: Tone): PaletteColor {
+  return tone === 'accent' ? 'accentText' : tone;
+}

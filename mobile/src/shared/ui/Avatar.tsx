@@ -1,0 +1,29 @@
+import { getFirstGrapheme } from '@dueleaf/domain';
+import type { ReactNode } from 'react';
+import { Avatar as PaperAvatar } from 'react-native-paper';
+
+import { getAvatarColors } from '../theme/avatarColors';
+import { useTheme } from '../theme/theme';
+import { FONT_FAMILIES } from '../theme/typography';
+
+interface AvatarProps {
+  name: string;
+  size?: number;
+}
+
+export function Avatar({ name, size = 44 }: AvatarProps): ReactNode {
+  const { backgroundColor, color } = getAvatarColors(name, useTheme().colorScheme);
+  const initials = name.split(' ', 2).map(getFirstGrapheme).join('').toUpperCase();
+
+  return (
+    <PaperAvatar.Text
+      aria-hidden
+      label={initials}
+      size={size}
+      color={color}
+      maxFontSizeMultiplier={1}
+      style={{ backgroundColor }}
+      labelStyle={{ fontFamily: FONT_FAMILIES.bold, fontSize: size * 0.35, lineHeight: size }}
+    />
+  );
+}

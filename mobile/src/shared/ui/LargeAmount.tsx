@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+
+import { AppText } from './AppText';
+import type { PaletteColor } from '../theme/palette';
+
+interface LargeAmountProps {
+  text: string;
+  color?: PaletteColor;
+}
+
+/** An amount on one line. It shrinks to fit, because a cut amount would read as another one. */
+export function LargeAmount({ text, color }: LargeAmountProps): ReactNode {
+  return (
+    <AppText
+      variant="amount"
+      color={color}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={1.3}
+    >
+      {text}
+    </AppText>
+  );
+}

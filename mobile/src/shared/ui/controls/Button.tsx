@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+
+import { Tappable } from './Tappable';
+import { CONTROL_HEIGHT, RADIUS, SPACING } from '../../theme/metrics';
+import type { PaletteColor } from '../../theme/palette';
+import { useTheme } from '../../theme/theme';
+import { AppText } from '../AppText';
+import { Icon, type IconName } from '../Icon';
+
+const VARIANT_COLORS = {
+  filled: { background: 'accent', border: 'accent', label: 'onAccent' },
+  outline: { background: 'surface', border: 'accent', label: 'accentText' },
+  destructive: { background: 'surface', border: 'error', label: 'error' },
+} satisfies Record<string, Record<string, PaletteColor>>;
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANT_COLORS;
+  icon?: IconName;
+  isDisabled?: boolean;
+  isLoading?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'filled',
+  icon,
+  isDisabled = false,
+  isLoading = false,
+}: ButtonProps): ReactNode {
+  const { palette } = useTheme();
+  const colors = VARIANT_COLORS[variant];
+
+  return (
+    <Tappable
+      onPress={onPress}
+      disabled={isDisabled || isLoading}
+      aria-busy={isLoading}
+      style={[
+        styles.button,
+        { backgroundColor: palette[colors.background], borderColor: palette[colors.border] },
+      ]}
+    >
+      {isLoading && <ActivityIndicator size={18} color={palette[colors.label]} />}
+      {icon && !isLoading && <Icon name={icon} size={18} color={colors.label} />}
+      <AppText variant="strongBody" color={colors.label} isCentered style={styles.label}>
+        {label}
+      </AppText>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    minHeight: CONTROL_HEIGHT,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Tappable } from './Tappable';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/metrics';
+import { useTheme } from '../../theme/theme';
+import { AppText } from '../AppText';
+import { Icon, type IconName } from '../Icon';
+import { Row } from '../Stack';
+
+interface ChipProps {
+  label: string;
+  role: 'radio' | 'checkbox';
+  isSelected: boolean;
+  onPress: () => void;
+  icon?: IconName;
+}
+
+export function Chip({ label, role, isSelected, onPress, icon }: ChipProps): ReactNode {
+  const { palette } = useTheme();
+  const color = isSelected ? 'accentText' : 'secondaryText';
+  const surface = isSelected
+    ? { backgroundColor: palette.accentContainer, borderColor: palette.accent }
+    : { backgroundColor: palette.input, borderColor: palette.hairline };
+
+  return (
+    <Tappable role={role} aria-checked={isSelected} onPress={onPress} style={styles.touchTarget}>
+      <Row gap="xs" style={[styles.chip, surface]}>
+        {icon && <Icon name={icon} size={15} color={color} />}
+        <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
+          {label}
+        </AppText>
+      </Row>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  touchTarget: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
+  chip: {
+    minHeight: 36,
+    minWidth: 52,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.capsule,
+    borderWidth: 1,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+import { Switch } from 'react-native-paper';
+
+interface ToggleProps {
+  label: string;
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+export function Toggle({ label, isOn, onChange }: ToggleProps): ReactNode {
+  return <Switch aria-label={label} value={isOn} onValueChange={onChange} hitSlop={10} />;
+}

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import type { ToastContent } from './showToast';
+import { RADIUS, SPACING } from '../../theme/metrics';
+import { useTheme } from '../../theme/theme';
+import { AppText } from '../AppText';
+import { TextButton } from '../controls/TextButton';
+import { Icon } from '../Icon';
+import { Row } from '../Stack';
+
+/** Keeps the toast below the header, so that it does not cover the back button. */
+const HEADER_HEIGHT = 60;
+
+function ToastCard({ tone, message, action }: ToastContent): ReactNode {
+  const { palette } = useTheme();
+
+  return (
+    <Row
+      gap="md"
+      style={[styles.card, { backgroundColor: palette.surface, borderColor: palette.outline }]}
+    >
+      <Icon name={tone === 'error' ? 'alert-circle' : 'checkmark-circle'} size={22} color={tone} />
+      <AppText variant="strongSmall" style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <TextButton
+          label={action.label}
+          onPress={() => {
+            Toast.hide();
+            action.onPress();
+          }}
+        />
+      )}
+    </Row>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  // A hidden toast stays mounted off screen, where a screen reader would still find it.
+  message: ({ props, isVisible }: ToastConfigParams<ToastContent>) =>
+    isVisible && <ToastCard {...props} />,
+};
+
+export function ToastHost(): ReactNode {
+  const insets = useSafeAreaInsets();
+
+  return <Toast config={TOAST_CONFIG} type="message" topOffset={insets.top + HEADER_HEIGHT} />;
+}
+
+const styles = StyleSheet.create({
+  card: {
+    alignSelf: 'stretch',
+    marginHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.panel,
+    borderWidth: 1,
+    boxShadow: '0 8px 24px rgba(0, 0, 0, 0.18)',
+  },
+  message: { flex: 1, paddingVertical: SPACING.lg },
+});

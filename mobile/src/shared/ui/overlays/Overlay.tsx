@@ -1,0 +1,72 @@
+import { type PropsWithChildren, type ReactNode, use, useEffect, useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { ReactNativeModal } from 'react-native-modal';
+import { Portal } from 'react-native-paper';
+
+import { OverlayContext } from './OverlayHost';
+import { SPACING } from '../../theme/metrics';
+import { useTheme } from '../../theme/theme';
+
+export interface OverlayState {
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+interface OverlayProps extends OverlayState, PropsWithChildren {
+  placement: 'center' | 'bottom';
+}
+
+/**
+ * A backdrop with content above it. It is rendered in a portal and not in a native modal, because
+ * iOS ignores a request to present a modal or a system picker while another modal is closing.
+ */
+export function Overlay({ isVisible, onClose, placement, children }: OverlayProps): ReactNode {
+  const registerOverlay = use(OverlayContext);
+  const [isOnScreen, setIsOnScreen] = useState(false);
+  // The animation library reads a duration of 0 as its default of one second.
+  const durationMs = useTheme().isMotionReduced ? 1 : 220;
+
+  useEffect(() => {
+    if (isVisible) {
+      Keyboard.dismiss();
+      return registerOverlay?.();
+    }
+  }, [isVisible, registerOverlay]);
+
+  // Mounting on demand makes this overlay's Android back handler the first to be called.
+  if (!isVisible && !isOnScreen) {
+    return null;
+  }
+  return (
+    <Portal>
+      <ReactNativeModal
+        isVisible={isVisible}
+        coverScreen={false}
+        onBackdropPress={onClose}
+        onBackButtonPress={onClose}
+        onAccessibilityEscape={onClose}
+        onModalWillShow={() => setIsOnScreen(true)}
+        onModalHide={() => setIsOnScreen(false)}
+        animationIn={placement === 'bottom' ? 'slideInUp' : 'fadeIn'}
+        animationOut={placement === 'bottom' ? 'slideOutDown' : 'fadeOut'}
+        animationInTiming={durationMs}
+        animationOutTiming={durationMs}
+        backdropTransitionInTiming={durationMs}
+        backdropTransitionOutTiming={durationMs}
+        backdropColor="#060B16"
+        backdropOpacity={0.6}
+        useNativeDriver
+        aria-hidden={!isVisible}
+        style={[styles[placement], !isVisible && styles.closing]}
+      >
+        {children}
+      </ReactNativeModal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  center: { margin: SPACING.lg, justifyContent: 'center' },
+  bottom: { margin: 0, justifyContent: 'flex-end' },
+  closing: { pointerEvents: 'none' },
+});
