@@ -1,0 +1,24 @@
+import type { AuditEvent, AuditEventType, Page } from '@dueleaf/domain';
+
+import { baseApi } from './baseApi';
+
+export interface ActivityFilter {
+  debtId?: string;
+  type?: AuditEventType;
+}
+
+export const activityApi = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    getActivity: build.infiniteQuery<Page<AuditEvent>, ActivityFilter, string | null>({
+      query: ({ queryArg, pageParam }) => ({
+        url: '/activity',
+        params: { ...queryArg, cursor: pageParam },
+      }),
+      infiniteQueryOptions: {
+        initialPageParam: null,
+        getNextPageParam: (lastPage) => lastPage.nextCursor,
+      },
+      providesTags: ['AccountData'],
+    }),
+  }),
+});

@@ -1,0 +1,27 @@
+import type { AxiosRequestConfig } from 'axios';
+
+import type { RequestResult } from './requestResult';
+import { type SessionState, signedOut } from '../session/sessionSlice';
+import type { Thunk } from '../store/Thunk';
+
+/** Sends `request` with the current session's token, and signs out when the server rejects it. */
+export function sendApiRequest<Data>(
+  request: AxiosRequestConfig,
+): Thunk<Promise<RequestResult<Data>>, { session: SessionState }> {
+  return async (dispatch, getState, { sendRequest }) => {
+    const { session } = getState();
+    const result = await sendRequest<Data>({
+      ...request,
+      headers: { ...request.headers, Authorization: session && `Bearer ${session.token}` },
+    });
+
+    // The response to an earlier session's request must not reach the current account's state.
+    if (getState().session !== session) {
+      return { error: { code: 'not_signed_in', status: 401 } };
+    }
+    if (session && result.error?.status === 401) {
+      dispatch(signedOut('expired'));
+    }
+    return result;
+  };
+}

@@ -1,0 +1,12 @@
+import type { ServerConfig } from '@dueleaf/domain';
+
+import { baseApi } from './baseApi';
+
+export const serverConfigApi = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    getServerConfig: build.query<ServerConfig, void>({
+      query: () => ({ url: '/config' }),
+      providesTags: ['ServerData'],
+    }),
+  }),
+});

@@ -1,0 +1,57 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { RefusalNotice } from '../offline/RefusalNotice';
+import type { QueuedWrite } from '../offline/writes';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/controls/Button';
+import { Header } from '../ui/layout/Header';
+import { Screen } from '../ui/layout/Screen';
+import { ScrollContent } from '../ui/layout/ScrollContent';
+
+interface EditorScreenProps<Values extends FieldValues, Output> extends PropsWithChildren {
+  title: string;
+  form: UseFormReturn<Values, unknown, Output>;
+  /** The refused write that this editor corrects. */
+  refusedWrite?: QueuedWrite;
+  onSave: (values: Output) => void;
+}
+
+/** A scrolling form with Save fixed above the keyboard. */
+export function EditorScreen<Values extends FieldValues, Output>({
+  title,
+  form,
+  refusedWrite,
+  onSave,
+  children,
+}: EditorScreenProps<Values, Output>): ReactNode {
+  const { t } = useTranslation();
+  // The invalid field may be scrolled out of view, where Save would seem to do nothing.
+  const hasErrors = Object.keys(form.formState.errors).length > 0;
+
+  return (
+    <Screen
+      header={<Header title={title} />}
+      footer={
+        <>
+          {hasErrors && (
+            <AppText variant="label" color="error" isCentered>
+              {t('common.checkFields')}
+            </AppText>
+          )}
+          <Button
+            icon="checkmark"
+            label={t('common.save')}
+            onPress={() => void form.handleSubmit(onSave)()}
+          />
+        </>
+      }
+    >
+      <ScrollContent>
+        <RefusalNotice write={refusedWrite} />
+        {children}
+      </ScrollContent>
+    </Screen>
+  );
+}

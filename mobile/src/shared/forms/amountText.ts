@@ -1,0 +1,25 @@
+import { type Currency, formatDecimalAmount, getDecimalSeparator } from '@dueleaf/domain';
+import { formatWithMask, type MaskArray } from 'react-native-mask-input';
+
+/** A thin space, which cannot be mistaken for a decimal separator in any locale. */
+const GROUP_SEPARATOR = '\u2009';
+
+/**
+ * Returns a mask that groups the leading digits of `text` in threes and leaves every other
+ * character in place, so that `parseAmount` judges exactly what the user typed or pasted.
+ */
+export function createAmountMask(text = ''): MaskArray {
+  const characters = text.replaceAll(GROUP_SEPARATOR, '');
+  const digitCount = characters.search(/\D|$/);
+
+  return characters.split('').flatMap((_character, index) => {
+    const startsGroup = index > 0 && index < digitCount && (digitCount - index) % 3 === 0;
+    return startsGroup ? [GROUP_SEPARATOR, /\d/] : [/[^\u2009]/];
+  });
+}
+
+/** Formats a stored amount as the initial text of an amount field. */
+export function formatAmountText(amountMinor: number, currency: Currency, locale: string): string {
+  const text = formatDecimalAmount(amountMinor, currency).replace('.', getDecimalSeparator(locale));
+  return formatWithMask({ text, mask: createAmountMask }).masked;
+}

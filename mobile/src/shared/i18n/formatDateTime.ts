@@ -1,0 +1,25 @@
+import moment from 'moment';
+
+const DATE_TIME_STYLES = {
+  day: { month: 'short', day: 'numeric' },
+  dayWithYear: { year: 'numeric', month: 'short', day: 'numeric' },
+  time: { hour: 'numeric', minute: '2-digit' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+const formatterCache = new Map<string, Intl.DateTimeFormat>();
+
+/** Formats an ISO 8601 date, or date and time, that has no offset. No time zone shifts it. */
+export function formatDateTime(
+  localDateTime: string,
+  style: keyof typeof DATE_TIME_STYLES,
+  locale: string,
+): string {
+  // Hermes rejects some timeZone options, so both parsing and formatting use the device's zone.
+  const date = moment(localDateTime).toDate();
+  // A formatter keeps the zone in which it was created, and the device can change zones.
+  const cacheKey = `${locale} ${style} ${date.getTimezoneOffset()}`;
+  const formatter =
+    formatterCache.get(cacheKey) ?? new Intl.DateTimeFormat(locale, DATE_TIME_STYLES[style]);
+  formatterCache.set(cacheKey, formatter);
+  return formatter.format(date);
+}

@@ -1,0 +1,41 @@
+import type { ProFeature } from '@dueleaf/domain';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type PaywallReason = ProFeature | 'debtLimit' | 'upgrade';
+
+export type TabParams = {
+  Home: undefined;
+  Debts: undefined;
+  Debtors: undefined;
+  Activity: undefined;
+  Settings: undefined;
+};
+
+/** An editor's `refusedKey` is the idempotency key of the refused write that it corrects. */
+export type StackParams = {
+  Welcome: undefined;
+  SignIn: undefined;
+  SignUp: undefined;
+
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  DebtDetail: { debtId: string };
+  DebtEditor: { debtId?: string; debtorId?: string; refusedKey?: string };
+  DebtorDetail: { debtorId: string };
+  DebtorEditor: { debtorId?: string; refusedKey?: string; isForDebt?: boolean };
+  SeriesList: undefined;
+  SeriesEditor: { seriesId: string; refusedKey?: string };
+  /** After a purchase, the paywall goes back, or on to the editor if `nextEditorParams` is set. */
+  Paywall: { reason: PaywallReason; nextEditorParams?: { debtorId?: string } };
+  UnsentChanges: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's typing hook.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging.
+    interface RootParamList extends StackParams {}
+  }
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS } from '../theme/metrics';
+import { useTheme } from '../theme/theme';
+import { Avatar } from '../ui/Avatar';
+import { Icon } from '../ui/Icon';
+
+interface RecordAvatarProps {
+  name: string;
+  isPending: boolean;
+}
+
+/** A row's avatar. While the row has an unsent write, it is dimmed and carries a clock. */
+export function RecordAvatar({ name, isPending }: RecordAvatarProps): ReactNode {
+  const { t } = useTranslation();
+  const backgroundColor = useTheme().palette.warningContainer;
+
+  if (!isPending) {
+    return <Avatar name={name} />;
+  }
+  return (
+    <View role="img" aria-label={t('sync.pending')}>
+      <View style={styles.dimmed}>
+        <Avatar name={name} />
+      </View>
+      <View style={[styles.clock, { backgroundColor }]}>
+        <Icon name="time-outline" size={16} color="warning" />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dimmed: { opacity: 0.5 },
+  clock: { position: 'absolute', right: -4, bottom: -4, padding: 2, borderRadius: RADIUS.capsule },
+});

@@ -1,0 +1,96 @@
+import {
+  type Balance,
+  type Debt,
+  type Debtor,
+  isOpenStatus,
+  normalizeSearchText,
+  sumByCurrency,
+  type User,
+} from '@dueleaf/domain';
+import { createSelector } from '@reduxjs/toolkit';
+
+import { applyWrites } from './applyWrites';
+import { selectEffectiveWrites } from './queueSelectors';
+import type { OmittedBalances } from './recordsSlice';
+import { sortByNewest } from './sortRecords';
+import { groupDebtsByDebtor, sumUnpaidDebts } from './unpaidBalances';
+import type { RootState } from '../store/rootState';
+
+const NO_DEBTS: Debt[] = [];
+
+function selectServerUser(state: RootState): User {
+  if (!state.session) {
+    throw new Error('Account selectors require a session, but state.session is null');
+  }
+  return state.cache.records.user ?? state.session.user;
+}
+
+/** The server's records with the queued writes applied. Every screen reads through this. */
+export const selectAccount = createSelector(
+  [(state: RootState) => state.cache.records, selectServerUser, selectEffectiveWrites],
+  (records, user, writes) => applyWrites({ ...records, user }, writes),
+);
+
+export function selectAreRecordsLoaded(state: RootState): boolean {
+  return state.cache.records.user !== null;
+}
+
+export function selectOmittedBalances(state: RootState): OmittedBalances | null {
+  return state.cache.records.omittedBalances;
+}
+
+export function selectUser(state: RootState): User {
+  return selectAccount(state).user;
+}
+
+export function selectDebt(state: RootState, debtId = ''): Debt | undefined {
+  return selectAccount(state).debts[debtId];
+}
+
+export function selectDebtor(state: RootState, debtorId = ''): Debtor | undefined {
+  return selectAccount(state).debtors[debtorId];
+}
+
+export const selectDebts = createSelector(
+  [(state: RootState) => selectAccount(state).debts],
+  (debts) => sortByNewest(debts),
+);
+
+export const selectSeriesList = createSelector(
+  [(state: RootState) => selectAccount(state).series],
+  (series) => sortByNewest(series),
+);
+
+/** Sorted by name. `localeCompare` is avoided because each call crosses into native code in Hermes. */
+export const selectDebtors = createSelector(
+  [(state: RootState) => selectAccount(state).debtors],
+  (debtors) =>
+    Object.values(debtors)
+      .map((debtor) => ({ debtor, sortKey: `${normalizeSearchText(debtor.name)}\t${debtor.id}` }))
+      .sort((left, right) => (left.sortKey < right.sortKey ? -1 : 1))
+      .map(({ debtor }) => debtor),
+);
+
+export const selectOpenDebtCount = createSelector(
+  [selectDebts],
+  (debts) => debts.filter((debt) => isOpenStatus(debt.status)).length,
+);
+
+export const selectBalances = createSelector(
+  [selectDebts, selectOmittedBalances],
+  (debts, omitted) => sumByCurrency([...sumUnpaidDebts(debts), ...(omitted?.total ?? [])]),
+);
+
+const selectDebtsByDebtor = createSelector([selectDebts], groupDebtsByDebtor);
+
+export function selectDebtsOfDebtor(state: RootState, debtorId: string): Debt[] {
+  return selectDebtsByDebtor(state)[debtorId] ?? NO_DEBTS;
+}
+
+export const selectDebtorBalances = createSelector(
+  [
+    selectDebtsOfDebtor,
+    (state: RootState, debtorId: string) => selectOmittedBalances(state)?.byDebtorId[debtorId],
+  ],
+  (debts, omitted = []): Balance[] => sumByCurrency([...sumUnpaidDebts(debts), ...omitted]),
+);

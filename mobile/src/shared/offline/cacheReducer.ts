@@ -1,0 +1,32 @@
+import type { AuditEvent, ServerConfig } from '@dueleaf/domain';
+import { combineReducers, createReducer } from '@reduxjs/toolkit';
+
+import { recordsSlice } from './recordsSlice';
+import { activityApi } from '../api/activityApi';
+import { serverConfigApi } from '../api/serverConfigApi';
+import { signedOut } from '../session/sessionSlice';
+
+/** The first page of the unfiltered activity feed. */
+const recentEventsReducer = createReducer<AuditEvent[]>([], (builder) => {
+  builder.addCase(signedOut, () => []);
+  builder.addMatcher(activityApi.endpoints.getActivity.matchFulfilled, (events, action) => {
+    const { debtId, type } = action.meta.arg.originalArgs;
+    return debtId || type ? events : action.payload.pages[0]?.items;
+  });
+});
+
+const serverConfigReducer = createReducer<ServerConfig | null>(null, (builder) => {
+  builder.addMatcher(
+    serverConfigApi.endpoints.getServerConfig.matchFulfilled,
+    (_config, action) => action.payload,
+  );
+});
+
+/** Server data that is persisted for offline use. All of it can be fetched again. */
+export const cacheReducer = combineReducers({
+  records: recordsSlice.reducer,
+  recentEvents: recentEventsReducer,
+  serverConfig: serverConfigReducer,
+});
+
+export type CacheState = ReturnType<typeof cacheReducer>;

@@ -1,0 +1,38 @@
+import type { ChangeSet } from '@dueleaf/domain';
+
+import { changesPulled } from './recordsSlice';
+import { selectIsOffline } from './syncStatusSlice';
+import { baseApi } from '../api/baseApi';
+import type { RequestFailure, RequestResult } from '../api/requestResult';
+import { sendApiRequest } from '../api/sendApiRequest';
+import type { AppThunk } from '../store/rootState';
+
+/** Fetches every page of changes after the stored cursor, and applies all of them or none. */
+export function pullChanges(): AppThunk<Promise<RequestFailure | null>> {
+  return async (dispatch, getState) => {
+    const storedCursor = getState().cache.records.cursor;
+    const changeSets: ChangeSet[] = [];
+    let position = { cursor: storedCursor, hasMore: true };
+
+    while (position.hasMore) {
+      const { data, error }: RequestResult<ChangeSet> = await dispatch(
+        sendApiRequest<ChangeSet>({ url: '/changes', params: { cursor: position.cursor } }),
+      );
+      if (error) {
+        return error;
+      }
+      changeSets.push(data);
+      position = data;
+    }
+
+    const wasOffline = selectIsOffline(getState());
+    dispatch(changesPulled(changeSets));
+
+    if (wasOffline) {
+      dispatch(baseApi.util.invalidateTags(['AccountData', 'ServerData']));
+    } else if (position.cursor !== storedCursor) {
+      dispatch(baseApi.util.invalidateTags(['AccountData']));
+    }
+    return null;
+  };
+}

@@ -1,0 +1,73 @@
+import type { Balance, ChangeSet, Debt, Debtor, Series, User } from '@dueleaf/domain';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import isEqual from 'lodash.isequal';
+
+import { signedOut } from '../session/sessionSlice';
+
+export interface RecordTables {
+  debtors: Record<string, Debtor>;
+  debts: Record<string, Debt>;
+  series: Record<string, Series>;
+}
+
+/** The sums of the unpaid debts that did not fit in storage. */
+export interface OmittedBalances {
+  total: Balance[];
+  byDebtorId: Record<string, Balance[]>;
+}
+
+/** The signed-in account's records as the server last reported them, without queued writes. */
+export interface RecordsState extends RecordTables {
+  /** Null until the first pull. */
+  user: User | null;
+  cursor: string | null;
+  /** Null unless the records were restored from a truncated copy. */
+  omittedBalances: OmittedBalances | null;
+}
+
+function createEmptyRecords(): RecordsState {
+  return { user: null, debtors: {}, debts: {}, series: {}, cursor: null, omittedBalances: null };
+}
+
+function updateTable<Item extends { id: string }>(
+  table: Record<string, Item>,
+  changedItems: Item[],
+  deletedIds: string[],
+): void {
+  for (const item of changedItems) {
+    table[item.id] = item;
+  }
+  for (const id of deletedIds) {
+    delete table[id];
+  }
+}
+
+function applyChangeSet(records: RecordsState, changeSet: ChangeSet): void {
+  if (changeSet.isReset) {
+    Object.assign(records, createEmptyRecords());
+  }
+  updateTable(records.debtors, changeSet.debtors, changeSet.deletedIds);
+  updateTable(records.debts, changeSet.debts, changeSet.deletedIds);
+  updateTable(records.series, changeSet.series, changeSet.deletedIds);
+  records.cursor = changeSet.cursor;
+
+  // Every response carries the user. Keeping an equal one avoids a render and a storage write.
+  if (!isEqual(records.user, changeSet.user)) {
+    records.user = changeSet.user;
+  }
+}
+
+export const recordsSlice = createSlice({
+  name: 'records',
+  initialState: createEmptyRecords,
+  reducers: {
+    changesPulled(records, action: PayloadAction<ChangeSet[]>) {
+      action.payload.forEach((changeSet) => applyChangeSet(records, changeSet));
+    },
+  },
+  extraReducers: (builder) => {
+    builder.addCase(signedOut, createEmptyRecords);
+  },
+});
+
+export const { changesPulled } = recordsSlice.actions;

@@ -1,0 +1,41 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { changesPulled } from './recordsSlice';
+import type { FailureCode } from '../api/requestResult';
+import { signedIn } from '../session/sessionSlice';
+
+export interface SyncStatusState {
+  /** True without a network, and also while the server cannot be reached over one. */
+  isOffline: boolean;
+  /** For each storage key, whether its latest write failed. */
+  storageFailures: Record<string, boolean>;
+}
+
+const initialState: SyncStatusState = { isOffline: false, storageFailures: {} };
+
+function markOnline(status: SyncStatusState): void {
+  status.isOffline = false;
+}
+
+export const syncStatusSlice = createSlice({
+  name: 'syncStatus',
+  initialState,
+  reducers: {
+    connectionLost(status, _action: PayloadAction<FailureCode>) {
+      status.isOffline = true;
+    },
+    storageWriteSettled(status, action: PayloadAction<{ key: string; hasFailed: boolean }>) {
+      status.storageFailures[action.payload.key] = action.payload.hasFailed;
+    },
+  },
+  extraReducers: (builder) => {
+    builder.addCase(changesPulled, markOnline).addCase(signedIn, markOnline);
+  },
+  selectors: {
+    selectIsOffline: (status) => status.isOffline,
+    selectHasStorageFailed: (status) => Object.values(status.storageFailures).includes(true),
+  },
+});
+
+export const { connectionLost, storageWriteSettled } = syncStatusSlice.actions;
+export const { selectIsOffline, selectHasStorageFailed } = syncStatusSlice.selectors;

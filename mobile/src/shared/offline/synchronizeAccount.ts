@@ -1,0 +1,23 @@
+import { pullChanges } from './pullChanges';
+import { sendQueuedWrites } from './sendQueuedWrites';
+import { connectionLost } from './syncStatusSlice';
+import type { AppThunk } from '../store/rootState';
+
+/** Sends the queued writes, then pulls the server's changes. Resolves with whether both succeeded. */
+export function synchronizeAccount(): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState) => {
+    const sendFailure = await dispatch(sendQueuedWrites());
+    if (!getState().session) {
+      return false;
+    }
+
+    // After a write without any response, a pull would only wait for a second timeout.
+    const isUnanswered = sendFailure !== null && sendFailure.status === undefined;
+    const connectionFailure = isUnanswered ? sendFailure : await dispatch(pullChanges());
+
+    if (connectionFailure && connectionFailure.code !== 'not_signed_in') {
+      dispatch(connectionLost(connectionFailure.code));
+    }
+    return !sendFailure && !connectionFailure;
+  };
+}

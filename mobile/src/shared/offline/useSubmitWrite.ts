@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import { enqueueWrite } from './enqueueWrite';
+import { writeDiscarded } from './writeQueueSlice';
+import type { Write } from './writes';
+import { useAppDispatch } from '../store/storeHooks';
+import { showToast } from '../ui/feedback/showToast';
+
+/** Returns false, after telling the lender, when the queue is full. */
+type SubmitWrite = (write: Write, replacedKey?: string) => boolean;
+
+export function useSubmitWrite(): SubmitWrite {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+
+  return (write, replacedKey) => {
+    const changesNothing = 'fields' in write && Object.keys(write.fields).length === 0;
+    if (changesNothing) {
+      if (replacedKey) {
+        dispatch(writeDiscarded(replacedKey));
+      }
+      return true;
+    }
+
+    const isEnqueued = dispatch(enqueueWrite(write, replacedKey));
+    if (!isEnqueued) {
+      showToast({ tone: 'error', message: t('sync.queueFull') });
+    }
+    return isEnqueued;
+  };
+}

@@ -1,0 +1,74 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { changesPulled } from './recordsSlice';
+import { findDependentWrites } from './writeDependencies';
+import type { QueuedWrite } from './writes';
+import type { FailureCode } from '../api/requestResult';
+
+export interface WriteQueueState {
+  /** Oldest first. Writes of a signed-out account wait here for its next sign-in. */
+  writes: QueuedWrite[];
+}
+
+const initialState: WriteQueueState = { writes: [] };
+
+function findWrite(queue: WriteQueueState, idempotencyKey: string): QueuedWrite | undefined {
+  return queue.writes.find((write) => write.idempotencyKey === idempotencyKey);
+}
+
+/** Removes a write and its dependents from `queue`, and returns the dependents. */
+function removeWrite(queue: WriteQueueState, idempotencyKey: string): QueuedWrite[] {
+  const removedWrite = findWrite(queue, idempotencyKey);
+  const dependents = removedWrite ? findDependentWrites(queue.writes, [removedWrite]) : [];
+  queue.writes = queue.writes.filter(
+    (write) => write !== removedWrite && !dependents.includes(write),
+  );
+  return dependents;
+}
+
+export const writeQueueSlice = createSlice({
+  name: 'writeQueue',
+  initialState,
+  reducers: {
+    /** With `replacedKey`, the write corrects a refused one, whose dependents move behind it. */
+    writeEnqueued(queue, action: PayloadAction<{ write: QueuedWrite; replacedKey?: string }>) {
+      const { write, replacedKey } = action.payload;
+      const dependents = replacedKey ? removeWrite(queue, replacedKey) : [];
+      queue.writes.push(write, ...dependents);
+    },
+
+    writeAccepted(queue, { payload: idempotencyKey }: PayloadAction<string>) {
+      const write = findWrite(queue, idempotencyKey);
+      if (write) {
+        write.status = 'accepted';
+      }
+    },
+
+    writeRefused(queue, action: PayloadAction<{ idempotencyKey: string; code: FailureCode }>) {
+      const write = findWrite(queue, action.payload.idempotencyKey);
+      if (write) {
+        write.status = 'refused';
+        write.refusalCode = action.payload.code;
+      }
+    },
+
+    writeDiscarded(queue, { payload: idempotencyKey }: PayloadAction<string>) {
+      removeWrite(queue, idempotencyKey);
+    },
+
+    ownerWritesDiscarded(queue, { payload: ownerId }: PayloadAction<string>) {
+      queue.writes = queue.writes.filter((write) => write.ownerId !== ownerId);
+    },
+  },
+  extraReducers: (builder) => {
+    // Sending and pulling never overlap, so a pull includes the effect of every accepted write.
+    builder.addCase(changesPulled, (queue) => {
+      if (queue.writes.some((write) => write.status === 'accepted')) {
+        queue.writes = queue.writes.filter((write) => write.status !== 'accepted');
+      }
+    });
+  },
+});
+
+export const { writeEnqueued, writeAccepted, writeRefused, writeDiscarded, ownerWritesDiscarded } =
+  writeQueueSlice.actions;

@@ -1,0 +1,48 @@
+import type { Session } from '@dueleaf/domain';
+
+import type { Billing } from './Billing';
+import type { DatePicker } from './DatePicker';
+import type { SendRequest } from '../api/requestResult';
+
+export interface Clock {
+  getNow(): Date;
+}
+
+/** Encrypted storage for the session token and the account that it belongs to. */
+export interface SessionStorage {
+  readSession(): Promise<Session | null>;
+  writeSession(session: Session): Promise<void>;
+  deleteSession(): Promise<void>;
+}
+
+/** Key-value storage for cached records and queued writes. */
+export interface StateStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface NetworkMonitor {
+  /** Returns the function that unsubscribes `listener`. */
+  subscribe(listener: (isConnected: boolean) => void): () => void;
+}
+
+export interface DeviceRegion {
+  /** ISO 3166-1 alpha-2. */
+  regionCode: string | null;
+  currencyCode: string | null;
+  timeZone: string | null;
+}
+
+/** Everything that an entry point hands to `createApp`. */
+export interface AppServices {
+  apiUrl: string;
+  clock: Clock;
+  deviceRegion: DeviceRegion;
+  sessionStorage: SessionStorage;
+  stateStorage: StateStorage;
+  networkMonitor: NetworkMonitor;
+  DatePicker: DatePicker;
+  generateUuid: () => string;
+  createBilling: (sendRequest: SendRequest) => Billing;
+}

@@ -1,0 +1,17 @@
+import type { Dispatch, Thunk } from './Thunk';
+import type { baseApi } from '../api/baseApi';
+import type { CacheState } from '../offline/cacheReducer';
+import type { SyncStatusState } from '../offline/syncStatusSlice';
+import type { WriteQueueState } from '../offline/writeQueueSlice';
+import type { SessionState } from '../session/sessionSlice';
+
+export interface RootState {
+  session: SessionState;
+  cache: CacheState;
+  writeQueue: WriteQueueState;
+  syncStatus: SyncStatusState;
+  api: ReturnType<typeof baseApi.reducer>;
+}
+
+export type AppDispatch = Dispatch<RootState>;
+export type AppThunk<Result = void> = Thunk<Result, RootState>;
