@@ -1,0 +1,15 @@
+import type { Session } from '@dueleaf/domain';
+
+import type { SessionStorage, StateStorage } from '../../../mobile/src/shared/services/AppServices';
+
+const SESSION_KEY = 'session';
+
+/** Keeps the session unencrypted in `storage`, where no keychain exists. */
+export function createPlainSessionStorage(storage: StateStorage): SessionStorage {
+  return {
+    readSession: async () =>
+      JSON.parse((await storage.getItem(SESSION_KEY)) ?? 'null') as Session | null,
+    writeSession: (session) => storage.setItem(SESSION_KEY, JSON.stringify(session)),
+    deleteSession: () => storage.removeItem(SESSION_KEY),
+  };
+}

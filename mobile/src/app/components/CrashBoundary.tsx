@@ -1,0 +1,23 @@
+import { Component, type PropsWithChildren, type ReactNode } from 'react';
+
+import { FailureScreen } from './FailureScreen';
+
+interface CrashBoundaryState {
+  hasCrashed: boolean;
+}
+
+/** Replaces a tree that threw while rendering. The store lives outside, so no write is lost. */
+export class CrashBoundary extends Component<PropsWithChildren, CrashBoundaryState> {
+  override state: CrashBoundaryState = { hasCrashed: false };
+
+  static getDerivedStateFromError(): CrashBoundaryState {
+    return { hasCrashed: true };
+  }
+
+  override render(): ReactNode {
+    if (this.state.hasCrashed) {
+      return <FailureScreen cause="crash" onRetry={() => this.setState({ hasCrashed: false })} />;
+    }
+    return this.props.children;
+  }
+}

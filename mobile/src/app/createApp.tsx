@@ -1,0 +1,25 @@
+import type { ComponentType, ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { Startup } from './components/Startup';
+import { createI18n } from '../shared/i18n/createI18n';
+import type { AppServices } from '../shared/services/AppServices';
+
+/** Returns the root component. Production, development and tests differ only in `services`. */
+export function createApp(services: AppServices): ComponentType {
+  const i18n = createI18n();
+
+  return function App(): ReactNode {
+    return (
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <I18nextProvider i18n={i18n}>
+            <Startup services={services} i18n={i18n} />
+          </I18nextProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    );
+  };
+}

@@ -1,0 +1,91 @@
+import {
+  combineReducers,
+  configureStore,
+  createListenerMiddleware,
+  type Store,
+  type TypedStartListening,
+} from '@reduxjs/toolkit';
+import { type Persistor, persistStore } from 'redux-persist';
+
+import { persistSlice, readStoredState } from './storedState';
+import { baseApi } from '../shared/api/baseApi';
+import type { SendRequest } from '../shared/api/requestResult';
+import { cacheReducer } from '../shared/offline/cacheReducer';
+import { storageWriteSettled, syncStatusSlice } from '../shared/offline/syncStatusSlice';
+import { writeQueueSlice } from '../shared/offline/writeQueueSlice';
+import type { AppServices, StateStorage } from '../shared/services/AppServices';
+import { sessionSlice, signedIn, signedOut } from '../shared/session/sessionSlice';
+import type { AppDispatch, RootState } from '../shared/store/rootState';
+import type { ThunkDependencies } from '../shared/store/Thunk';
+
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+export type StartListening = TypedStartListening<RootState, AppDispatch>;
+
+interface PersistedStore {
+  store: AppStore;
+  persistor: Persistor;
+  startListening: StartListening;
+}
+
+/** Resolves with the rehydrated store. Rejects, having written nothing, if storage is unreadable. */
+export async function createStore(
+  services: AppServices,
+  sendRequest: SendRequest,
+): Promise<PersistedStore> {
+  const { stateStorage, sessionStorage } = services;
+  const storedState = await readStoredState(services);
+
+  async function reportStorageWrite(key: string, storageWrite: Promise<void>): Promise<void> {
+    const [result] = await Promise.allSettled([storageWrite]);
+    store.dispatch(storageWriteSettled({ key, hasFailed: result.status === 'rejected' }));
+  }
+
+  const storage: StateStorage = {
+    getItem: (key) => stateStorage.getItem(key),
+    setItem: (key, value) => reportStorageWrite(key, stateStorage.setItem(key, value)),
+    removeItem: (key) => stateStorage.removeItem(key),
+  };
+  const thunkDependencies: ThunkDependencies = {
+    services,
+    sendRequest,
+    flushStorage: () => persistor.flush(),
+  };
+  const { middleware, startListening } = createListenerMiddleware<RootState, AppDispatch>();
+
+  const store: AppStore = configureStore({
+    reducer: combineReducers({
+      session: sessionSlice.reducer,
+      cache: persistSlice('cache', cacheReducer, { storedState, storage }),
+      writeQueue: persistSlice('writeQueue', writeQueueSlice.reducer, { storedState, storage }),
+      syncStatus: syncStatusSlice.reducer,
+      api: baseApi.reducer,
+    }),
+    preloadedState: { session: storedState.session },
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: thunkDependencies },
+        // Both checks traverse every record on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(middleware, baseApi.middleware),
+    // The default waits for an animation frame, which never comes in the background.
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
+  });
+
+  startListening({
+    actionCreator: signedIn,
+    effect: (action) => reportStorageWrite('session', sessionStorage.writeSession(action.payload)),
+  });
+  startListening({
+    actionCreator: signedOut,
+    effect: () => {
+      store.dispatch(baseApi.util.resetApiState());
+      return reportStorageWrite('session', sessionStorage.deleteSession());
+    },
+  });
+
+  const persistor = await new Promise<Persistor>((resolve) => {
+    const createdPersistor = persistStore(store, null, () => resolve(createdPersistor));
+  });
+  return { store, persistor, startListening };
+}

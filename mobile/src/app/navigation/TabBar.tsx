@@ -1,0 +1,69 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { TabParams } from '../../shared/navigation/routeParams';
+import { useTheme } from '../../shared/theme/theme';
+import { AppText } from '../../shared/ui/AppText';
+import { Tappable } from '../../shared/ui/controls/Tappable';
+import { Icon, type IconName } from '../../shared/ui/Icon';
+
+const TAB_ICONS: Record<keyof TabParams, IconName> = {
+  Home: 'home-outline',
+  Debts: 'list-outline',
+  Debtors: 'people-outline',
+  Activity: 'pulse-outline',
+  Settings: 'settings-outline',
+};
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation();
+  const { palette } = useTheme();
+  const surface = { backgroundColor: palette.surface, borderColor: palette.hairline };
+
+  return (
+    <View role="tablist" style={[styles.bar, surface, { paddingBottom: insets.bottom }]}>
+      {state.routes.map((route, index) => {
+        const name = route.name as keyof TabParams;
+        const isSelected = index === state.index;
+        const color = isSelected ? 'accentText' : 'secondaryText';
+
+        return (
+          <Tappable
+            key={route.key}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <Icon name={TAB_ICONS[name]} size={24} color={color} />
+            <AppText
+              variant="caption"
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.2}
+            >
+              {t(`common.tabs.${name}`)}
+            </AppText>
+            <View style={[styles.dot, isSelected && { backgroundColor: palette.accent }]} />
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', borderTopWidth: 1 },
+  tab: {
+    flex: 1,
+    height: 70,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+    paddingTop: 4,
+  },
+  dot: { width: 5, height: 5, borderRadius: 2.5 },
+});

@@ -1,0 +1,52 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+import type { AxiosRequestConfig } from 'axios';
+import type { i18n } from 'i18next';
+
+import { type AppStore, createStore } from './createStore';
+import { startSyncAlerts } from './startSyncAlerts';
+import { baseApi } from '../shared/api/baseApi';
+import { createHttpClient } from '../shared/api/createHttpClient';
+import { sendApiRequest } from '../shared/api/sendApiRequest';
+import { createSyncEngine } from '../shared/offline/createSyncEngine';
+import { writeDiscarded, writeEnqueued } from '../shared/offline/writeQueueSlice';
+import type { AppServices } from '../shared/services/AppServices';
+import type { RuntimeServices } from '../shared/services/useServices';
+import { signedIn } from '../shared/session/sessionSlice';
+
+export interface Runtime {
+  store: AppStore;
+  services: RuntimeServices;
+  stop(): Promise<void>;
+}
+
+/** Starts everything that lives outside the component tree. */
+export async function startRuntime(services: AppServices, translator: i18n): Promise<Runtime> {
+  const { store, persistor, startListening } = await createStore(
+    services,
+    createHttpClient(services.apiUrl),
+  );
+  const syncEngine = createSyncEngine(store, services.networkMonitor);
+  const billing = services.createBilling(<Data>(request: AxiosRequestConfig) =>
+    store.dispatch(sendApiRequest<Data>(request)),
+  );
+
+  startSyncAlerts(startListening, syncEngine, translator.t);
+  startListening({
+    matcher: isAnyOf(signedIn, writeEnqueued, writeDiscarded),
+    effect: () => syncEngine.synchronize(),
+  });
+  void syncEngine.synchronize();
+
+  return {
+    store,
+    services: { ...services, syncEngine, billing },
+    async stop() {
+      // Android can mount the app again in the same process. From then on, storage belongs to
+      // the new runtime, so this one must not write after its requests in flight are answered.
+      const flush = persistor.flush();
+      persistor.pause();
+      await Promise.all([flush, syncEngine.stop()]);
+      store.dispatch(baseApi.util.resetApiState());
+    },
+  };
+}

@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from 'react';
+import { SectionList, StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+
+import { EventRow } from './EventRow';
+import { FeedPlaceholder } from './FeedPlaceholder';
+import { useFormatters } from '../../../shared/i18n/useFormatters';
+import { useRefreshControl } from '../../../shared/offline/useRefresh';
+import { SPACING } from '../../../shared/theme/metrics';
+import { useLocalTime } from '../../../shared/time/useLocalTime';
+import { GroupHeading } from '../../../shared/ui/GroupHeading';
+import { CardSegment } from '../../../shared/ui/lists/CardSegment';
+import type { ActivityFeed } from '../hooks/useActivity';
+import { groupEventsByDay } from '../model/activityEntries';
+
+interface ActivityListProps {
+  feed: ActivityFeed;
+  header: ReactElement;
+  emptyContent: ReactNode;
+}
+
+export function ActivityList({ feed, header, emptyContent }: ActivityListProps): ReactNode {
+  const { getLocalDate } = useLocalTime();
+  const { formatRelativeDay } = useFormatters();
+  const refreshControl = useRefreshControl();
+
+  return (
+    <SectionList
+      sections={groupEventsByDay(feed.events, getLocalDate)}
+      renderSectionHeader={({ section }) => (
+        <View style={styles.spaced}>
+          <GroupHeading title={formatRelativeDay(section.key)} />
+        </View>
+      )}
+      renderItem={({ item, index, section }) => (
+        <CardSegment index={index} rowCount={section.data.length}>
+          <EventRow event={item.event} repeatCount={item.repeatCount} isUnderDayHeading />
+        </CardSegment>
+      )}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <View style={styles.spaced}>
+          <FeedPlaceholder status={feed.status}>{emptyContent}</FeedPlaceholder>
+        </View>
+      }
+      ListFooterComponent={feed.isLoadingMore ? <ActivityIndicator style={styles.spaced} /> : null}
+      onEndReached={feed.hasMore ? feed.loadMore : undefined}
+      stickySectionHeadersEnabled={false}
+      refreshControl={refreshControl}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl },
+  spaced: { paddingVertical: SPACING.sm },
+});

@@ -1,0 +1,60 @@
+import type { AuditEvent } from '@dueleaf/domain';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../../../shared/i18n/useFormatters';
+import { joinDetails } from '../../../shared/text/joinDetails';
+import { AppText } from '../../../shared/ui/AppText';
+import { IconTile } from '../../../shared/ui/IconTile';
+import { ListRow } from '../../../shared/ui/lists/ListRow';
+import { Column } from '../../../shared/ui/Stack';
+import { describeEvent } from '../model/describeEvent';
+import { EVENT_APPEARANCE } from '../model/eventAppearance';
+
+interface EventRowProps {
+  event: AuditEvent;
+  repeatCount: number;
+  /** In a debt's own history, the row neither names nor opens the debt. */
+  isInHistory?: boolean;
+  isUnderDayHeading?: boolean;
+}
+
+export const EventRow = memo(function EventRow({
+  event,
+  repeatCount,
+  isInHistory = false,
+  isUnderDayHeading = false,
+}: EventRowProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatMoney, formatTime, formatInstant } = useFormatters();
+  const debtorMessage = event.type === 'claimed_paid' && event.detail;
+
+  function openDebt(): void {
+    navigation.navigate('DebtDetail', { debtId: event.debtId });
+  }
+
+  return (
+    <ListRow onPress={isInHistory ? undefined : openDebt}>
+      <IconTile {...EVENT_APPEARANCE[event.type]} />
+      <Column isFlexible>
+        <AppText variant="small">
+          {describeEvent(event, formatMoney(event.amountMinor, event.currency), t)}
+        </AppText>
+        {debtorMessage && (
+          <AppText variant="subtitle" numberOfLines={isInHistory ? undefined : 2}>
+            {t('common.quotation', { text: debtorMessage })}
+          </AppText>
+        )}
+        <AppText variant="subtitle" color="secondaryText" numberOfLines={1}>
+          {joinDetails([
+            isUnderDayHeading ? formatTime(event.at) : formatInstant(event.at),
+            repeatCount > 1 && t('activity.repeatCount', { count: repeatCount }),
+            !isInHistory && event.debtTitle,
+          ])}
+        </AppText>
+      </Column>
+    </ListRow>
+  );
+});

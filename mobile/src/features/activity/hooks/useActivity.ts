@@ -1,0 +1,41 @@
+import type { AuditEvent } from '@dueleaf/domain';
+import { useMemo } from 'react';
+
+import { activityApi, type ActivityFilter } from '../../../shared/api/activityApi';
+import { selectIsOffline } from '../../../shared/offline/syncStatusSlice';
+import { useAppSelector } from '../../../shared/store/storeHooks';
+import { EVENT_APPEARANCE } from '../model/eventAppearance';
+
+export interface ActivityFeed {
+  events: AuditEvent[];
+  /** Unless the status is `loaded`, `events` holds the matching events that are stored offline. */
+  status: 'loading' | 'unavailable' | 'loaded';
+  hasMore: boolean;
+  isLoadingMore: boolean;
+  loadMore: () => void;
+}
+
+export function useActivity({ debtId, type }: ActivityFilter): ActivityFeed {
+  const query = activityApi.useGetActivityInfiniteQuery({ debtId, type });
+  const storedEvents = useAppSelector((state) => state.cache.recentEvents);
+  const isOffline = useAppSelector(selectIsOffline);
+  const pages = query.currentData?.pages;
+
+  const events = useMemo(
+    () =>
+      (pages?.flatMap((page) => page.items) ?? storedEvents)
+        .filter((event) => (!debtId || event.debtId === debtId) && (!type || event.type === type))
+        // A newer server may report a type that this version cannot describe.
+        .filter((event) => event.type in EVENT_APPEARANCE),
+    [pages, storedEvents, debtId, type],
+  );
+  const statusWithoutPages = query.isError || isOffline ? 'unavailable' : 'loading';
+
+  return {
+    events,
+    status: pages ? 'loaded' : statusWithoutPages,
+    hasMore: query.hasNextPage,
+    isLoadingMore: query.isFetchingNextPage,
+    loadMore: () => void query.fetchNextPage(),
+  };
+}

@@ -1,0 +1,27 @@
+import type { AuditEvent, Channel, DebtFields } from '@dueleaf/domain';
+import type { TFunction } from 'i18next';
+
+function listChangedFields(detail: string | null, t: TFunction): string {
+  const fieldNames = (detail ?? '').split(/,\s*/) as (keyof DebtFields)[];
+  const labels = fieldNames.map((name) => t([`activity.fields.${name}`, 'activity.fields.other']));
+  return [...new Set(labels)].join(', ');
+}
+
+/** Returns one sentence for `event`. `amount` is its formatted amount. */
+export function describeEvent(event: AuditEvent, amount: string, t: TFunction): string {
+  const values = { name: event.debtorName, amount };
+
+  switch (event.type) {
+    case 'created':
+      return t(`activity.events.${event.actor === 'system' ? 'cycle_created' : 'created'}`, values);
+    case 'edited':
+      return t('activity.events.edited', { ...values, fields: listChangedFields(event.detail, t) });
+    case 'reminder_sent':
+    case 'reminder_failed':
+    case 'opted_out':
+    case 'opted_in':
+      return t(`activity.events.${event.type}.${event.detail as Channel}`, values);
+    default:
+      return t(`activity.events.${event.type}`, values);
+  }
+}

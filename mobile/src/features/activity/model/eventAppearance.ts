@@ -1,0 +1,18 @@
+import type { AuditEventType } from '@dueleaf/domain';
+
+import type { Tone } from '../../../shared/theme/palette';
+import type { IconName } from '../../../shared/ui/Icon';
+
+export const EVENT_APPEARANCE: Record<AuditEventType, { icon: IconName; tone: Tone }> = {
+  created: { icon: 'add-circle-outline', tone: 'success' },
+  edited: { icon: 'create-outline', tone: 'neutral' },
+  reminder_sent: { icon: 'paper-plane-outline', tone: 'info' },
+  reminder_failed: { icon: 'alert-circle-outline', tone: 'error' },
+  viewed: { icon: 'eye-outline', tone: 'neutral' },
+  claimed_paid: { icon: 'chatbubble-ellipses-outline', tone: 'warning' },
+  paid: { icon: 'checkmark-circle-outline', tone: 'success' },
+  claim_rejected: { icon: 'arrow-undo-outline', tone: 'error' },
+  cancelled: { icon: 'close-circle-outline', tone: 'neutral' },
+  opted_out: { icon: 'notifications-off-outline', tone: 'warning' },
+  opted_in: { icon: 'notifications-outline', tone: 'info' },
+};

@@ -1,0 +1,49 @@
+import { type AuditEventType, auditEventTypeSchema } from '@dueleaf/domain';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FilterChips } from '../../../shared/ui/controls/FilterChips';
+import { NoResults } from '../../../shared/ui/feedback/NoResults';
+import { Placeholder } from '../../../shared/ui/feedback/Placeholder';
+import { Header } from '../../../shared/ui/layout/Header';
+import { Screen } from '../../../shared/ui/layout/Screen';
+import { ActivityList } from '../components/ActivityList';
+import { useActivity } from '../hooks/useActivity';
+
+const TYPE_FILTERS = ['all', ...auditEventTypeSchema.options] as const;
+
+export function ActivityScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useState<AuditEventType | 'all'>('all');
+  const feed = useActivity({ type: filter === 'all' ? undefined : filter });
+
+  return (
+    <Screen header={<Header isTab title={t('common.tabs.Activity')} />}>
+      <ActivityList
+        feed={feed}
+        header={
+          <FilterChips
+            label={t('activity.filterLabel')}
+            options={TYPE_FILTERS.map((value) => ({
+              value,
+              label: t(`activity.filters.${value}`),
+            }))}
+            value={filter}
+            onChange={setFilter}
+          />
+        }
+        emptyContent={
+          filter === 'all' ? (
+            <Placeholder
+              icon="pulse-outline"
+              title={t('activity.empty.title')}
+              message={t('activity.empty.message')}
+            />
+          ) : (
+            <NoResults onShowAll={() => setFilter('all')} />
+          )
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,22 @@
+import { ownerWritesDiscarded } from '../../../shared/offline/writeQueueSlice';
+import { signedOut } from '../../../shared/session/sessionSlice';
+import type { AppThunk } from '../../../shared/store/rootState';
+
+/** Clears the account from this device at once, and revokes its token if the server is reachable. */
+export function signOut(): AppThunk {
+  return (dispatch, getState, { sendRequest }) => {
+    const { session } = getState();
+    if (!session) {
+      return;
+    }
+
+    dispatch(ownerWritesDiscarded(session.user.id));
+    dispatch(signedOut('requested'));
+    void sendRequest({
+      method: 'POST',
+      url: '/auth/signout',
+      data: {},
+      headers: { Authorization: `Bearer ${session.token}` },
+    });
+  };
+}

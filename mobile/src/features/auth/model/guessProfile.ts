@@ -1,0 +1,18 @@
+import { isCurrency, type Profile } from '@dueleaf/domain';
+
+import type { DeviceRegion } from '../../../shared/services/AppServices';
+
+/** Excludes `GMT+03:00` and `Etc/Unknown`, which devices report but are not IANA names. */
+const IANA_ZONE_PATTERN = /^[A-Za-z]+\/(?!Unknown)/;
+
+/** Returns a new account's regional settings. The server chooses a default for each absent one. */
+export function guessProfile(
+  { currencyCode, timeZone }: DeviceRegion,
+  locale: string,
+): Partial<Omit<Profile, 'displayName'>> {
+  return {
+    locale,
+    homeCurrency: isCurrency(currencyCode) ? currencyCode : undefined,
+    timeZone: timeZone && IANA_ZONE_PATTERN.test(timeZone) ? timeZone : undefined,
+  };
+}

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { ScreenProps } from '../../../shared/navigation/routeParams';
+import { SPACING } from '../../../shared/theme/metrics';
+import { AppText } from '../../../shared/ui/AppText';
+import { Screen } from '../../../shared/ui/layout/Screen';
+import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
+import { Logo } from '../../../shared/ui/Logo';
+import { Column } from '../../../shared/ui/Stack';
+import { FooterLink } from '../components/FooterLink';
+import { GradientButton } from '../components/GradientButton';
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <Screen>
+      <ScrollContent contentContainerStyle={styles.content}>
+        <Column gap="md" style={styles.introduction}>
+          <Logo size={96} />
+          <AppText variant="display" role="heading">
+            {t('common.appName')}
+          </AppText>
+          <AppText color="secondaryText" isCentered>
+            {t('auth.tagline')}
+          </AppText>
+        </Column>
+        <GradientButton
+          icon="mail-outline"
+          label={t('auth.continueWithEmail')}
+          onPress={() => navigation.navigate('SignUp')}
+        />
+        <FooterLink
+          question={t('auth.hasAccount')}
+          label={t('auth.signIn')}
+          onPress={() => navigation.navigate('SignIn')}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: SPACING.xl },
+  introduction: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: SPACING.lg,
+  },
+});

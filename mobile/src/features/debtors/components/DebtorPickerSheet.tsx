@@ -1,0 +1,57 @@
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { selectDebtors } from '../../../shared/offline/accountSelectors';
+import { useAppSelector } from '../../../shared/store/storeHooks';
+import { IconTile } from '../../../shared/ui/IconTile';
+import { ListRow } from '../../../shared/ui/lists/ListRow';
+import { RowText } from '../../../shared/ui/lists/RowText';
+import type { OverlayState } from '../../../shared/ui/overlays/Overlay';
+import { PickerSheet } from '../../../shared/ui/overlays/PickerSheet';
+import { formatMainAddress } from '../model/formatMainAddress';
+
+interface DebtorPickerSheetProps extends OverlayState {
+  selectedId?: string;
+  onSelect: (debtorId: string) => void;
+  onCreate: () => void;
+}
+
+export function DebtorPickerSheet({
+  selectedId,
+  onCreate,
+  ...sheetProps
+}: DebtorPickerSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const debtors = useAppSelector(selectDebtors);
+  const options = useMemo(
+    () =>
+      debtors.map((debtor) => ({
+        id: debtor.id,
+        title: debtor.name,
+        subtitle: formatMainAddress(debtor),
+      })),
+    [debtors],
+  );
+
+  return (
+    <PickerSheet
+      {...sheetProps}
+      hasAvatars
+      title={t('debtors.choose')}
+      searchLabel={t('debtors.search')}
+      options={options}
+      selectedId={selectedId}
+      header={
+        <ListRow
+          onPress={() => {
+            sheetProps.onClose();
+            onCreate();
+          }}
+        >
+          <IconTile icon="person-add-outline" size={40} />
+          <RowText title={t('debtors.new')} />
+        </ListRow>
+      }
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import type { Debtor } from '@dueleaf/domain';
+import { useNavigation } from '@react-navigation/native';
+import isEqual from 'lodash.isequal';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useFormatters } from '../../../shared/i18n/useFormatters';
+import { selectDebtorBalances } from '../../../shared/offline/accountSelectors';
+import { selectIsRecordPending } from '../../../shared/offline/queueSelectors';
+import { RecordAvatar } from '../../../shared/offline/RecordAvatar';
+import { useAppSelector } from '../../../shared/store/storeHooks';
+import { Badge } from '../../../shared/ui/Badge';
+import { ListRow } from '../../../shared/ui/lists/ListRow';
+import { RowText } from '../../../shared/ui/lists/RowText';
+import { Column } from '../../../shared/ui/Stack';
+import { formatMainAddress } from '../model/formatMainAddress';
+
+export const DebtorRow = memo(function DebtorRow({ debtor }: { debtor: Debtor }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatMoney } = useFormatters();
+  const balances = useAppSelector((state) => selectDebtorBalances(state, debtor.id), isEqual);
+  const isPending = useAppSelector((state) => selectIsRecordPending(state, debtor.id));
+
+  return (
+    <ListRow onPress={() => navigation.navigate('DebtorDetail', { debtorId: debtor.id })}>
+      <RecordAvatar name={debtor.name} isPending={isPending} />
+      <RowText title={debtor.name} subtitle={formatMainAddress(debtor) ?? t('debtors.noAddress')} />
+      <Column gap="xs" style={styles.balances}>
+        {balances.map(({ amountMinor, currency }) => (
+          <Badge
+            key={currency}
+            tone="accent"
+            variant="smallAmount"
+            label={formatMoney(amountMinor, currency)}
+          />
+        ))}
+        {balances.length === 0 && <Badge tone="neutral" label={t('debtors.owesNothing')} />}
+      </Column>
+    </ListRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  balances: { alignItems: 'flex-end' },
+});

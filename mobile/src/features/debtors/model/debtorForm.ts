@@ -1,0 +1,53 @@
+import {
+  type DebtorFields,
+  debtorFieldsSchema,
+  formatPhoneNumber,
+  normalizePhoneNumber,
+} from '@dueleaf/domain';
+import { formatIncompletePhoneNumber, isSupportedCountry } from 'libphonenumber-js';
+import type { MaskArray } from 'react-native-mask-input';
+import { z } from 'zod';
+
+export type DebtorFormFields = Pick<DebtorFields, 'name' | 'email' | 'phone'>;
+
+export interface DebtorFormValues {
+  name: string;
+  email: string | null;
+  phone: string;
+}
+
+/** The server's schema, except that the phone number may be a national number of `regionCode`. */
+export function createDebtorFormSchema(
+  regionCode: string | null,
+): z.ZodType<DebtorFormFields, DebtorFormValues> {
+  const { name, email } = debtorFieldsSchema.shape;
+  const phone = z
+    .string()
+    .trim()
+    .refine((text) => text === '' || normalizePhoneNumber(text, regionCode) !== null)
+    .transform((text) => normalizePhoneNumber(text, regionCode));
+
+  return z.object({ name, email, phone });
+}
+
+export function createDebtorFormValues(fields: Partial<DebtorFormFields>): DebtorFormValues {
+  return {
+    name: fields.name ?? '',
+    email: fields.email ?? '',
+    phone: fields.phone ? formatPhoneNumber(fields.phone) : '',
+  };
+}
+
+/** Returns a mask that groups the digits of `text`. Text with other characters stays as it is. */
+export function createPhoneMask(text: string, regionCode: string | null): MaskArray {
+  if (!/^\+?[\d ]*$/.test(text)) {
+    return text.split('').map(() => /./);
+  }
+  const region = regionCode && isSupportedCountry(regionCode) ? regionCode : undefined;
+  // Only spaces separate the groups: a closing parenthesis would reappear after each backspace.
+  return formatIncompletePhoneNumber(text, region)
+    .replace(/[^+\d]+/g, ' ')
+    .trim()
+    .split('')
+    .map((character) => (character === ' ' ? character : /[+\d]/));
+}

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ScreenProps } from '../../../shared/navigation/routeParams';
+import { selectDebtor, selectDebtsOfDebtor } from '../../../shared/offline/accountSelectors';
+import { MissingRecordScreen } from '../../../shared/offline/MissingRecordScreen';
+import { RecordList } from '../../../shared/offline/RecordList';
+import { useAppSelector } from '../../../shared/store/storeHooks';
+import { Button } from '../../../shared/ui/controls/Button';
+import { Screen } from '../../../shared/ui/layout/Screen';
+import { SectionTitle } from '../../../shared/ui/SectionTitle';
+import { Column } from '../../../shared/ui/Stack';
+import { DebtRow } from '../../debts/components/DebtRow';
+import { NoDebts } from '../../debts/components/NoDebts';
+import { useAddDebt } from '../../debts/hooks/useAddDebt';
+import { DebtorCard } from '../components/DebtorCard';
+import { DebtorHeader } from '../components/DebtorHeader';
+
+export function DebtorDetailScreen({ route }: ScreenProps<'DebtorDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const { debtorId } = route.params;
+  const debtor = useAppSelector((state) => selectDebtor(state, debtorId));
+  const debts = useAppSelector((state) => selectDebtsOfDebtor(state, debtorId));
+  const addDebt = useAddDebt(debtorId);
+
+  if (!debtor) {
+    return <MissingRecordScreen />;
+  }
+  return (
+    <Screen
+      header={<DebtorHeader debtor={debtor} />}
+      footer={debts.length > 0 && <Button icon="add" label={t('debts.add')} onPress={addDebt} />}
+    >
+      <RecordList
+        items={debts}
+        renderRow={(debt) => <DebtRow debt={debt} />}
+        header={
+          <Column gap="md">
+            <DebtorCard debtor={debtor} />
+            <SectionTitle icon="list-outline" title={t('common.tabs.Debts')} />
+          </Column>
+        }
+        emptyContent={<NoDebts debtorId={debtorId} />}
+      />
+    </Screen>
+  );
+}

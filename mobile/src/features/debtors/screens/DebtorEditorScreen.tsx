@@ -1,0 +1,95 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactNode, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { EditorScreen } from '../../../shared/forms/EditorScreen';
+import { EmailField } from '../../../shared/forms/EmailField';
+import { getChangedFields } from '../../../shared/forms/getChangedFields';
+import { TextField } from '../../../shared/forms/TextField';
+import { useQueuedSave } from '../../../shared/forms/useQueuedSave';
+import type { ScreenProps } from '../../../shared/navigation/routeParams';
+import { selectDebtor } from '../../../shared/offline/accountSelectors';
+import { selectRefusedWrite } from '../../../shared/offline/queueSelectors';
+import { useServices } from '../../../shared/services/useServices';
+import { useAppSelector } from '../../../shared/store/storeHooks';
+import { Card } from '../../../shared/ui/Card';
+import {
+  createDebtorFormSchema,
+  createDebtorFormValues,
+  createPhoneMask,
+  type DebtorFormFields,
+} from '../model/debtorForm';
+
+export function DebtorEditorScreen({ navigation, route }: ScreenProps<'DebtorEditor'>): ReactNode {
+  const { t } = useTranslation();
+  const { debtorId, refusedKey, isForDebt } = route.params;
+  const { deviceRegion, generateUuid } = useServices();
+  const [originalDebtor] = useState(useAppSelector((state) => selectDebtor(state, debtorId)));
+  const refusedWrite = useAppSelector((state) => selectRefusedWrite(state, refusedKey));
+  const isRefusedForm =
+    refusedWrite?.type === 'createDebtor' || refusedWrite?.type === 'updateDebtor';
+
+  const form = useForm({
+    resolver: zodResolver(createDebtorFormSchema(deviceRegion.regionCode)),
+    defaultValues: createDebtorFormValues({
+      ...originalDebtor,
+      ...(isRefusedForm && refusedWrite.fields),
+    }),
+  });
+  const saveWrite = useQueuedSave(form.formState.isDirty, refusedKey);
+
+  function saveDebtor(fields: DebtorFormFields): void {
+    if (originalDebtor) {
+      const changedFields = getChangedFields(fields, originalDebtor);
+      saveWrite({ type: 'updateDebtor', recordId: originalDebtor.id, fields: changedFields });
+      return;
+    }
+    const recordId = refusedWrite?.type === 'createDebtor' ? refusedWrite.recordId : generateUuid();
+    saveWrite(
+      { type: 'createDebtor', recordId, fields: { ...fields, contactRef: null } },
+      isForDebt
+        ? () => navigation.popTo('DebtEditor', { debtorId: recordId }, { merge: true })
+        : undefined,
+    );
+  }
+
+  return (
+    <EditorScreen
+      title={t(originalDebtor ? 'debtors.edit' : 'debtors.new')}
+      form={form}
+      refusedWrite={refusedWrite}
+      onSave={saveDebtor}
+    >
+      <Card>
+        <TextField
+          control={form.control}
+          name="name"
+          label={t('debtors.name')}
+          invalidMessage={t('common.invalidName')}
+          autoCapitalize="words"
+          autoComplete="off"
+          autoFocus={!originalDebtor}
+          onNext={() => form.setFocus('email')}
+        />
+        <EmailField
+          control={form.control}
+          name="email"
+          hint={t('debtors.emailHint')}
+          autoComplete="off"
+          onNext={() => form.setFocus('phone')}
+        />
+        <TextField
+          control={form.control}
+          name="phone"
+          label={t('debtors.phone')}
+          hint={t('debtors.phoneHint')}
+          invalidMessage={t('debtors.invalidPhone')}
+          inputMode="tel"
+          autoComplete="off"
+          mask={(text = '') => createPhoneMask(text, deviceRegion.regionCode)}
+        />
+      </Card>
+    </EditorScreen>
+  );
+}

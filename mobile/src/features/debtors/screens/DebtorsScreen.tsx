@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { selectDebtors } from '../../../shared/offline/accountSelectors';
+import { RecordList } from '../../../shared/offline/RecordList';
+import { useAppSelector } from '../../../shared/store/storeHooks';
+import { filterBySearch } from '../../../shared/text/search';
+import { AddButton } from '../../../shared/ui/controls/AddButton';
+import { SearchInput } from '../../../shared/ui/controls/SearchInput';
+import { NoResults } from '../../../shared/ui/feedback/NoResults';
+import { Placeholder } from '../../../shared/ui/feedback/Placeholder';
+import { Header } from '../../../shared/ui/layout/Header';
+import { Screen } from '../../../shared/ui/layout/Screen';
+import { DebtorRow } from '../components/DebtorRow';
+
+export function DebtorsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const debtors = useAppSelector(selectDebtors);
+  const [searchText, setSearchText] = useState('');
+  const query = useDeferredValue(searchText);
+  const matchingDebtors = useMemo(
+    () =>
+      filterBySearch(debtors, query, ({ name, email, phone }) => [name, email, phone].join(' ')),
+    [debtors, query],
+  );
+
+  function addDebtor(): void {
+    navigation.navigate('DebtorEditor', {});
+  }
+
+  return (
+    <Screen header={<Header isTab title={t('common.tabs.Debtors')} />}>
+      <RecordList
+        items={matchingDebtors}
+        renderRow={(debtor) => <DebtorRow debtor={debtor} />}
+        header={
+          <SearchInput label={t('debtors.search')} value={searchText} onChange={setSearchText} />
+        }
+        emptyContent={
+          debtors.length === 0 ? (
+            <Placeholder
+              icon="people-outline"
+              title={t('debtors.empty.title')}
+              message={t('debtors.empty.message')}
+              action={{ icon: 'add', label: t('debtors.add'), onPress: addDebtor }}
+            />
+          ) : (
+            <NoResults onShowAll={() => setSearchText('')} />
+          )
+        }
+      />
+      {debtors.length > 0 && <AddButton label={t('debtors.add')} onPress={addDebtor} />}
+    </Screen>
+  );
+}

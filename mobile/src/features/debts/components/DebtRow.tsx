@@ -1,0 +1,48 @@
+import { type Debt, isOpenStatus } from '@dueleaf/domain';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { StatusBadge } from './StatusBadge';
+import { useFormatters } from '../../../shared/i18n/useFormatters';
+import { selectIsRecordPending } from '../../../shared/offline/queueSelectors';
+import { RecordAvatar } from '../../../shared/offline/RecordAvatar';
+import { useAppSelector } from '../../../shared/store/storeHooks';
+import { AppText } from '../../../shared/ui/AppText';
+import { ListRow } from '../../../shared/ui/lists/ListRow';
+import { RowText } from '../../../shared/ui/lists/RowText';
+import { Column } from '../../../shared/ui/Stack';
+import { getDisplayedAmountMinor } from '../model/getDisplayedAmountMinor';
+
+export const DebtRow = memo(function DebtRow({ debt }: { debt: Debt }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatMoney, formatDay } = useFormatters();
+  const isPending = useAppSelector((state) => selectIsRecordPending(state, debt.id));
+
+  return (
+    <ListRow onPress={() => navigation.navigate('DebtDetail', { debtId: debt.id })}>
+      <RecordAvatar name={debt.debtorName} isPending={isPending} />
+      <RowText
+        title={debt.debtorName}
+        subtitle={debt.title}
+        caption={t('debts.dueOn', { date: formatDay(debt.dueDate) })}
+      />
+      <Column gap="xs" style={styles.trailing}>
+        <AppText
+          variant="smallAmount"
+          color={isOpenStatus(debt.status) && !isPending ? 'accentText' : 'secondaryText'}
+          maxFontSizeMultiplier={1.4}
+        >
+          {formatMoney(getDisplayedAmountMinor(debt), debt.currency)}
+        </AppText>
+        <StatusBadge debt={debt} />
+      </Column>
+    </ListRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  trailing: { alignItems: 'flex-end' },
+});

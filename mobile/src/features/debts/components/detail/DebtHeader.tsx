@@ -1,0 +1,49 @@
+import { type Debt, isOpenStatus } from '@dueleaf/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SquareButton } from '../../../../shared/ui/controls/SquareButton';
+import { Header } from '../../../../shared/ui/layout/Header';
+import { MenuSheet } from '../../../../shared/ui/overlays/MenuSheet';
+import { useOverlay } from '../../../../shared/ui/overlays/useOverlay';
+import { useDebtActions } from '../../hooks/useDebtActions';
+
+export function DebtHeader({ debt }: { debt: Debt }): ReactNode {
+  const { t } = useTranslation();
+  const { editDebt, changeStatus, deleteDebt } = useDebtActions(debt);
+  const [menu, openMenu] = useOverlay();
+  const isOpen = isOpenStatus(debt.status);
+
+  return (
+    <Header title={t('debts.debt')}>
+      <SquareButton
+        icon="create-outline"
+        label={t(isOpen ? 'debts.edit' : 'debts.editNotes')}
+        onPress={editDebt}
+      />
+      <SquareButton icon="ellipsis-horizontal" label={t('common.moreActions')} onPress={openMenu} />
+      <MenuSheet
+        {...menu}
+        title={debt.title}
+        items={[
+          debt.status === 'claimed' && {
+            icon: 'checkmark-circle-outline',
+            label: t('debts.markPaid'),
+            onPress: () => changeStatus('mark-paid'),
+          },
+          isOpen && {
+            icon: 'close-circle-outline',
+            label: t('debts.cancel'),
+            onPress: () => changeStatus('cancel'),
+          },
+          {
+            icon: 'trash-outline',
+            label: t('debts.delete'),
+            isDestructive: true,
+            onPress: deleteDebt,
+          },
+        ]}
+      />
+    </Header>
+  );
+}

@@ -1,0 +1,53 @@
+import type { Debt } from '@dueleaf/domain';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useFormatters } from '../../../../shared/i18n/useFormatters';
+import { selectDebtor } from '../../../../shared/offline/accountSelectors';
+import { PendingBadge } from '../../../../shared/offline/PendingBadge';
+import { selectIsRecordPending } from '../../../../shared/offline/queueSelectors';
+import { useAppSelector } from '../../../../shared/store/storeHooks';
+import { SPACING } from '../../../../shared/theme/metrics';
+import { AppText } from '../../../../shared/ui/AppText';
+import { Avatar } from '../../../../shared/ui/Avatar';
+import { Icon } from '../../../../shared/ui/Icon';
+import { LargeAmount } from '../../../../shared/ui/LargeAmount';
+import { ListRow } from '../../../../shared/ui/lists/ListRow';
+import { Panel } from '../../../../shared/ui/lists/Panel';
+import { RowText } from '../../../../shared/ui/lists/RowText';
+import { Column, Row } from '../../../../shared/ui/Stack';
+import { formatMainAddress } from '../../../debtors/model/formatMainAddress';
+import { getDisplayedAmountMinor } from '../../model/getDisplayedAmountMinor';
+import { StatusBadge } from '../StatusBadge';
+
+export function DebtSummaryCard({ debt }: { debt: Debt }): ReactNode {
+  const navigation = useNavigation();
+  const { formatMoney } = useFormatters();
+  const debtor = useAppSelector((state) => selectDebtor(state, debt.debtorId));
+  const isPending = useAppSelector((state) => selectIsRecordPending(state, debt.id));
+
+  return (
+    <Panel>
+      <ListRow
+        onPress={debtor && (() => navigation.navigate('DebtorDetail', { debtorId: debtor.id }))}
+      >
+        <Avatar name={debt.debtorName} />
+        <RowText title={debt.debtorName} subtitle={debtor && formatMainAddress(debtor)} />
+        {debtor && <Icon name="chevron-forward" size={16} />}
+      </ListRow>
+      <Column gap="xs" style={styles.amount}>
+        <AppText color="secondaryText">{debt.title}</AppText>
+        <LargeAmount text={formatMoney(getDisplayedAmountMinor(debt), debt.currency)} />
+        <Row isWrapping>
+          <StatusBadge debt={debt} />
+          {isPending && <PendingBadge />}
+        </Row>
+      </Column>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  amount: { padding: SPACING.lg },
+});

@@ -1,0 +1,60 @@
+import { addDays, type CalendarDate, countDaysBetween } from '@dueleaf/domain';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CalendarField } from '../../../../shared/forms/CalendarField';
+import { useLocalTime } from '../../../../shared/time/useLocalTime';
+import { Row } from '../../../../shared/ui/Stack';
+import type { DebtForm } from '../../hooks/useDebtForm';
+
+interface DateFieldsProps {
+  form: DebtForm;
+  canChangeStartDate: boolean;
+}
+
+export function DateFields({ form: { control }, canChangeStartDate }: DateFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const { today } = useLocalTime();
+  const start = useController({ control, name: 'startDate', rules: { deps: 'dueDate' } });
+  const due = useController({ control, name: 'dueDate' });
+
+  /** A start date past the due date moves the due date with it, keeping the term. */
+  function selectStartDate(startDate: CalendarDate): void {
+    if (startDate > due.field.value) {
+      due.field.onChange(addDays(startDate, countDaysBetween(start.field.value, due.field.value)));
+    }
+    start.field.onChange(startDate);
+  }
+
+  return (
+    <Row gap="md" isWrapping style={styles.row}>
+      {canChangeStartDate && (
+        <View style={styles.cell}>
+          <CalendarField
+            label={t('debts.startDate')}
+            value={start.field.value}
+            minimumDate={today}
+            error={start.fieldState.error?.message}
+            onSelect={selectStartDate}
+          />
+        </View>
+      )}
+      <View style={styles.cell}>
+        <CalendarField
+          label={t('debts.dueDate')}
+          value={due.field.value}
+          minimumDate={start.field.value}
+          error={due.fieldState.error?.message}
+          onSelect={due.field.onChange}
+        />
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start' },
+  cell: { flexGrow: 1, flexBasis: 120 },
+});

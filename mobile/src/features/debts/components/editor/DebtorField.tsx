@@ -1,0 +1,77 @@
+import type { Debtor } from '@dueleaf/domain';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useServerConfig } from '../../../../shared/api/useServerConfig';
+import { SelectField } from '../../../../shared/forms/SelectField';
+import { selectAccount } from '../../../../shared/offline/accountSelectors';
+import { useAppSelector } from '../../../../shared/store/storeHooks';
+import { Avatar } from '../../../../shared/ui/Avatar';
+import { useOverlay } from '../../../../shared/ui/overlays/useOverlay';
+import { DebtorPickerSheet } from '../../../debtors/components/DebtorPickerSheet';
+import type { DebtForm } from '../../hooks/useDebtForm';
+
+interface DebtorFieldProps {
+  form: DebtForm;
+  /** Selected whenever it changes: the debtor editor returns a new debtor through it. */
+  routeDebtorId: string | undefined;
+}
+
+export function DebtorField({ form, routeDebtorId }: DebtorFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { debtors, user } = useAppSelector(selectAccount);
+  const canSendSms = useServerConfig()?.smsAvailable && user.plan === 'pro';
+  const [sheet, openSheet] = useOverlay();
+  const { field, fieldState } = useController({
+    control: form.control,
+    name: 'debtorId',
+    rules: { deps: 'channels' },
+  });
+  const debtor = debtors[field.value];
+
+  /** A debtor with a single address can be reminded in only one way. */
+  function selectOnlyChannel({ email, phone }: Debtor): void {
+    if (email && !phone) {
+      form.setValue('channels', ['email']);
+    } else if (phone && !email && canSendSms) {
+      form.setValue('channels', ['sms']);
+    }
+  }
+
+  function selectDebtor(debtorId: string): void {
+    const selectedDebtor = debtors[debtorId];
+    if (selectedDebtor) {
+      selectOnlyChannel(selectedDebtor);
+      field.onChange(debtorId);
+    }
+  }
+
+  const selectRouteDebtor = useEffectEvent(selectDebtor);
+  useEffect(() => {
+    if (routeDebtorId) {
+      selectRouteDebtor(routeDebtorId);
+    }
+  }, [routeDebtorId]);
+
+  return (
+    <>
+      <SelectField
+        label={t('debts.editor.debtor')}
+        text={debtor?.name ?? t('debtors.choose')}
+        isPlaceholder={!debtor}
+        leading={debtor && <Avatar name={debtor.name} size={32} />}
+        error={fieldState.error?.message}
+        onPress={openSheet}
+      />
+      <DebtorPickerSheet
+        {...sheet}
+        selectedId={debtor?.id}
+        onSelect={selectDebtor}
+        onCreate={() => navigation.navigate('DebtorEditor', { isForDebt: true })}
+      />
+    </>
+  );
+}

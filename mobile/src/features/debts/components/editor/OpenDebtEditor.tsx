@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AmountFields } from './AmountFields';
+import { DateFields } from './DateFields';
+import { DebtorField } from './DebtorField';
+import { MissingAddressNotice } from './MissingAddressNotice';
+import { NotesField } from './NotesField';
+import { RecurrenceField } from './RecurrenceField';
+import { ReminderFields } from './ReminderFields';
+import { ReminderPreview } from './ReminderPreview';
+import { TitleField } from './TitleField';
+import { EditorScreen } from '../../../../shared/forms/EditorScreen';
+import type { ScreenProps } from '../../../../shared/navigation/routeParams';
+import { Card } from '../../../../shared/ui/Card';
+import { useDebtEditor } from '../../hooks/useDebtEditor';
+
+/** The editor of a new or open debt. */
+export function OpenDebtEditor(props: ScreenProps<'DebtEditor'>): ReactNode {
+  const { t } = useTranslation();
+  const { form, originalDebt, refusedWrite, saveDebt } = useDebtEditor(props);
+
+  return (
+    <EditorScreen
+      title={t(originalDebt ? 'debts.edit' : 'debts.editor.newDebt')}
+      form={form}
+      refusedWrite={refusedWrite}
+      onSave={saveDebt}
+    >
+      <Card>
+        <AmountFields form={form} autoFocus={!originalDebt && !refusedWrite} />
+        <DebtorField form={form} routeDebtorId={props.route.params.debtorId} />
+        <MissingAddressNotice form={form} />
+        <TitleField form={form} />
+        <DateFields form={form} canChangeStartDate={originalDebt?.status !== 'claimed'} />
+      </Card>
+      <Card>
+        <ReminderFields form={form} />
+        <ReminderPreview form={form} debt={originalDebt} />
+      </Card>
+      <Card>
+        <RecurrenceField form={form} isNewDebt={!originalDebt} />
+      </Card>
+      <Card>
+        <NotesField control={form.control} name="notes" />
+      </Card>
+    </EditorScreen>
+  );
+}

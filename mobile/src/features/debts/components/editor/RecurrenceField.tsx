@@ -1,0 +1,47 @@
+import { getCycleDate, RECURRENCES } from '@dueleaf/domain';
+import type { ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Field } from '../../../../shared/forms/Field';
+import { useFormatters } from '../../../../shared/i18n/useFormatters';
+import { ChipGroup } from '../../../../shared/ui/controls/ChipGroup';
+import { useProGate } from '../../../plans/hooks/useProGate';
+import type { DebtForm } from '../../hooks/useDebtForm';
+
+interface RecurrenceFieldProps {
+  form: DebtForm;
+  /** The next cycle of a stored debt depends on its series, so only a new debt previews it. */
+  isNewDebt: boolean;
+}
+
+export function RecurrenceField({ form: { control }, isNewDebt }: RecurrenceFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDay } = useFormatters();
+  const { isLocked, runWithPro } = useProGate('recurrence');
+  const { value, onChange } = useController({ control, name: 'recurrence' }).field;
+  const startDate = useWatch({ control, name: 'startDate' });
+  const nextCycleDate = isNewDebt && value !== 'none' && getCycleDate(startDate, value, 1);
+
+  return (
+    <Field
+      label={t('series.repeat')}
+      hint={
+        nextCycleDate ? t('series.nextCycleHint', { date: formatDay(nextCycleDate) }) : undefined
+      }
+    >
+      <ChipGroup
+        label={t('series.repeat')}
+        options={RECURRENCES.map((recurrence) => ({
+          value: recurrence,
+          label: t(`series.recurrences.${recurrence}`),
+          icon: isLocked && recurrence !== 'none' ? 'lock-closed-outline' : undefined,
+        }))}
+        value={value}
+        onChange={(recurrence) =>
+          recurrence === 'none' ? onChange(recurrence) : runWithPro(() => onChange(recurrence))
+        }
+      />
+    </Field>
+  );
+}

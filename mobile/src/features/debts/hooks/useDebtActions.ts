@@ -1,0 +1,49 @@
+import type { Debt, LenderStatusAction } from '@dueleaf/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../../../shared/i18n/useFormatters';
+import { useSubmitWrite } from '../../../shared/offline/useSubmitWrite';
+import { useConfirmation } from '../../../shared/ui/overlays/ConfirmationProvider';
+
+interface DebtActions {
+  editDebt: () => void;
+  /** Asks for confirmation first, as does `deleteDebt`. */
+  changeStatus: (action: LenderStatusAction) => void;
+  deleteDebt: () => void;
+}
+
+export function useDebtActions(debt: Debt): DebtActions {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatMoney } = useFormatters();
+  const requestConfirmation = useConfirmation();
+  const submitWrite = useSubmitWrite();
+
+  function askBefore(action: LenderStatusAction | 'delete', onConfirm: () => void): void {
+    const values = {
+      name: debt.debtorName,
+      amount: formatMoney(debt.outstandingMinor, debt.currency),
+    };
+    requestConfirmation({
+      title: t(`debts.dialogs.${action}.title`, values),
+      message: t(`debts.dialogs.${action}.message`, values),
+      confirmLabel: t(`debts.dialogs.${action}.confirm`),
+      cancelLabel: t('debts.dialogs.goBack'),
+      isDestructive: action !== 'mark-paid' && action !== 'confirm',
+      onConfirm,
+    });
+  }
+
+  return {
+    editDebt: () => navigation.navigate('DebtEditor', { debtId: debt.id }),
+    changeStatus: (action) =>
+      askBefore(action, () => submitWrite({ type: 'changeDebtStatus', recordId: debt.id, action })),
+    deleteDebt: () =>
+      askBefore('delete', () => {
+        if (submitWrite({ type: 'deleteDebt', recordId: debt.id })) {
+          navigation.goBack();
+        }
+      }),
+  };
+}

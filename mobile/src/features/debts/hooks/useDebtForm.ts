@@ -1,0 +1,25 @@
+import type { CalendarDate, DebtFields } from '@dueleaf/domain';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useLocale } from '../../../shared/i18n/useLocale';
+import { selectAccount } from '../../../shared/offline/accountSelectors';
+import { useAppSelector } from '../../../shared/store/storeHooks';
+import { useLocalTime } from '../../../shared/time/useLocalTime';
+import { createDebtFormValues, type DebtFormValues } from '../model/debtFormValues';
+import { validateDebtForm } from '../model/validateDebtForm';
+
+export type DebtForm = UseFormReturn<DebtFormValues, unknown, DebtFields>;
+
+export function useDebtForm(initialFields: DebtFields, previousStartDate?: CalendarDate): DebtForm {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const { today } = useLocalTime();
+  const debtors = useAppSelector((state) => selectAccount(state).debtors);
+
+  return useForm<DebtFormValues, unknown, DebtFields>({
+    defaultValues: createDebtFormValues(initialFields, locale),
+    resolver: (values) =>
+      validateDebtForm(values, { debtors, locale, t, submittedDate: today, previousStartDate }),
+  });
+}

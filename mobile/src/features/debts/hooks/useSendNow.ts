@@ -1,0 +1,82 @@
+import { type Debt, getHourAtOffset, isHourInSendWindow } from '@dueleaf/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useChannelProblems } from './useChannelProblems';
+import { showFailureToast } from '../../../shared/api/failureMessages';
+import { useFormatters } from '../../../shared/i18n/useFormatters';
+import { selectUser } from '../../../shared/offline/accountSelectors';
+import { selectIsOffline } from '../../../shared/offline/syncStatusSlice';
+import { useServices } from '../../../shared/services/useServices';
+import { useAppSelector } from '../../../shared/store/storeHooks';
+import { useClockValue } from '../../../shared/time/useClockValue';
+import { showToast } from '../../../shared/ui/feedback/showToast';
+import { useConfirmation } from '../../../shared/ui/overlays/ConfirmationProvider';
+import { useSendReminderMutation } from '../api/remindersApi';
+import { getCooldownEnd } from '../model/reminderAvailability';
+
+interface SendNow {
+  /** Why the action is disabled, in the lender's words. */
+  disabledReason: string | null;
+  isSending: boolean;
+  requestSend: () => void;
+}
+
+function useDisabledReason(debt: Debt): string | null {
+  const { t } = useTranslation();
+  const { formatInstant } = useFormatters();
+  const isOffline = useAppSelector(selectIsOffline);
+  const { hasUsableChannel } = useChannelProblems(debt);
+  const cooldownEnd = getCooldownEnd(debt);
+  const isInCooldown = useClockValue((now) => cooldownEnd !== null && now < cooldownEnd);
+
+  if (isOffline) {
+    return t('reminders.sendNow.offline');
+  }
+  if (!hasUsableChannel) {
+    return t('reminders.sendNow.noChannel');
+  }
+  return cooldownEnd && isInCooldown
+    ? t('reminders.sendNow.cooldown', { time: formatInstant(cooldownEnd) })
+    : null;
+}
+
+export function useSendNow(debt: Debt): SendNow {
+  const { t } = useTranslation();
+  const { clock, generateUuid, syncEngine } = useServices();
+  const { formatTime } = useFormatters();
+  const { utcOffsetMinutes } = useAppSelector(selectUser);
+  const requestConfirmation = useConfirmation();
+  const [postReminder] = useSendReminderMutation();
+  const [isSending, setIsSending] = useState(false);
+
+  async function sendReminder(idempotencyKey: string): Promise<void> {
+    setIsSending(true);
+    // Queued corrections go first, so that the message has the amount and address on screen.
+    await syncEngine.synchronize();
+    const { error } = await postReminder({ debtId: debt.id, idempotencyKey });
+    if (error) {
+      showFailureToast(error, t, () => void sendReminder(idempotencyKey));
+    } else {
+      showToast({ tone: 'success', message: t('reminders.sendNow.accepted') });
+    }
+    await syncEngine.synchronize({ needsFollowUp: true });
+    setIsSending(false);
+  }
+
+  function requestSend(): void {
+    const now = clock.getNow().toISOString();
+    if (isHourInSendWindow(getHourAtOffset(now, utcOffsetMinutes))) {
+      void sendReminder(generateUuid());
+      return;
+    }
+    requestConfirmation({
+      title: t('reminders.sendNow.outsideWindow.title', { time: formatTime(now) }),
+      message: t('reminders.sendNow.outsideWindow.message', { name: debt.debtorName }),
+      confirmLabel: t('reminders.sendNow.outsideWindow.confirm'),
+      onConfirm: () => void sendReminder(generateUuid()),
+    });
+  }
+
+  return { disabledReason: useDisabledReason(debt), isSending, requestSend };
+}

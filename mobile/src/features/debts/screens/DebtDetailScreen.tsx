@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+
+import type { ScreenProps } from '../../../shared/navigation/routeParams';
+import { selectDebt } from '../../../shared/offline/accountSelectors';
+import { MissingRecordScreen } from '../../../shared/offline/MissingRecordScreen';
+import { useRefreshControl } from '../../../shared/offline/useRefresh';
+import { useAppSelector } from '../../../shared/store/storeHooks';
+import { Screen } from '../../../shared/ui/layout/Screen';
+import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
+import { DebtHistory } from '../../activity/components/DebtHistory';
+import { ActiveDebtButtons } from '../components/detail/ActiveDebtButtons';
+import { ClaimCard } from '../components/detail/ClaimCard';
+import { DebtFacts } from '../components/detail/DebtFacts';
+import { DebtHeader } from '../components/detail/DebtHeader';
+import { DebtSummaryCard } from '../components/detail/DebtSummaryCard';
+import { ReminderNotices } from '../components/detail/ReminderNotices';
+
+export function DebtDetailScreen({ route }: ScreenProps<'DebtDetail'>): ReactNode {
+  const debt = useAppSelector((state) => selectDebt(state, route.params.debtId));
+  const refreshControl = useRefreshControl();
+
+  if (!debt) {
+    return <MissingRecordScreen />;
+  }
+  return (
+    <Screen
+      header={<DebtHeader debt={debt} />}
+      footer={debt.status === 'active' && <ActiveDebtButtons debt={debt} />}
+    >
+      <ScrollContent refreshControl={refreshControl}>
+        <DebtSummaryCard debt={debt} />
+        {debt.status === 'claimed' && <ClaimCard debt={debt} />}
+        <ReminderNotices debt={debt} />
+        <DebtFacts debt={debt} />
+        <DebtHistory debtId={debt.id} />
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { selectDebts } from '../../../shared/offline/accountSelectors';
+import { RecordList } from '../../../shared/offline/RecordList';
+import { useAppSelector } from '../../../shared/store/storeHooks';
+import { useLocalTime } from '../../../shared/time/useLocalTime';
+import { AddButton } from '../../../shared/ui/controls/AddButton';
+import { FilterChips } from '../../../shared/ui/controls/FilterChips';
+import { SearchInput } from '../../../shared/ui/controls/SearchInput';
+import { SquareButton } from '../../../shared/ui/controls/SquareButton';
+import { NoResults } from '../../../shared/ui/feedback/NoResults';
+import { Header } from '../../../shared/ui/layout/Header';
+import { Screen } from '../../../shared/ui/layout/Screen';
+import { Column } from '../../../shared/ui/Stack';
+import { DebtRow } from '../components/DebtRow';
+import { NoDebts } from '../components/NoDebts';
+import { useAddDebt } from '../hooks/useAddDebt';
+import { DEBT_FILTERS, type DebtFilter, filterDebts } from '../model/filterDebts';
+
+export function DebtsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { today } = useLocalTime();
+  const addDebt = useAddDebt();
+  const debts = useAppSelector(selectDebts);
+  const [filter, setFilter] = useState<DebtFilter>('all');
+  const [searchText, setSearchText] = useState('');
+  const query = useDeferredValue(searchText);
+  const matchingDebts = useMemo(
+    () => filterDebts(debts, { filter, query, today }),
+    [debts, filter, query, today],
+  );
+
+  function clearFilters(): void {
+    setFilter('all');
+    setSearchText('');
+  }
+
+  return (
+    <Screen
+      header={
+        <Header isTab title={t('common.tabs.Debts')}>
+          <SquareButton
+            icon="repeat-outline"
+            label={t('series.title')}
+            onPress={() => navigation.navigate('SeriesList')}
+          />
+        </Header>
+      }
+    >
+      <RecordList
+        items={matchingDebts}
+        renderRow={(debt) => <DebtRow debt={debt} />}
+        header={
+          <Column gap="sm">
+            <SearchInput label={t('debts.search')} value={searchText} onChange={setSearchText} />
+            <FilterChips
+              label={t('debts.filterLabel')}
+              options={DEBT_FILTERS.map((value) => ({
+                value,
+                label: t(`debts.statuses.${value}`),
+              }))}
+              value={filter}
+              onChange={setFilter}
+            />
+          </Column>
+        }
+        emptyContent={debts.length === 0 ? <NoDebts /> : <NoResults onShowAll={clearFilters} />}
+      />
+      {debts.length > 0 && <AddButton label={t('debts.add')} onPress={addDebt} />}
+    </Screen>
+  );
+}

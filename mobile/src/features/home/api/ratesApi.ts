@@ -1,0 +1,12 @@
+import type { ExchangeRates } from '@dueleaf/domain';
+
+import { baseApi } from '../../../shared/api/baseApi';
+
+export const { useGetRatesQuery } = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    getRates: build.query<ExchangeRates, void>({
+      query: () => ({ url: '/rates' }),
+      providesTags: ['ServerData'],
+    }),
+  }),
+});

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CARD_OVERLAP, CurrencySums } from './CurrencySums';
+import { useFormatters } from '../../../shared/i18n/useFormatters';
+import { selectBalances, selectUser } from '../../../shared/offline/accountSelectors';
+import { useAppSelector } from '../../../shared/store/storeHooks';
+import { RADIUS, SPACING } from '../../../shared/theme/metrics';
+import { useTheme } from '../../../shared/theme/theme';
+import { AppText } from '../../../shared/ui/AppText';
+import { Icon } from '../../../shared/ui/Icon';
+import { LargeAmount } from '../../../shared/ui/LargeAmount';
+import { Column, Row } from '../../../shared/ui/Stack';
+import { useConvertedTotal } from '../hooks/useConvertedTotal';
+
+export function BalanceCard(): ReactNode {
+  const { t } = useTranslation();
+  const backgroundColor = useTheme().palette.accent;
+  const { formatMoney, formatDay } = useFormatters();
+  const balances = useAppSelector(selectBalances);
+  const { homeCurrency } = useAppSelector(selectUser);
+  const total = useConvertedTotal(balances, homeCurrency);
+  const hasSums = balances.length > 0;
+
+  return (
+    <View testID="balance">
+      <Column gap="xs" style={[styles.card, hasSums && styles.overlapped, { backgroundColor }]}>
+        <Row>
+          <Icon name="wallet-outline" size={18} color="onAccent" />
+          <AppText variant="strongSmall" color="onAccent" role="heading">
+            {t('home.balance')}
+          </AppText>
+        </Row>
+        {total.status === 'available' ? (
+          <LargeAmount color="onAccent" text={formatMoney(total.amountMinor, homeCurrency)} />
+        ) : (
+          <AppText variant="sectionTitle" color="onAccent" style={styles.note}>
+            {t(`home.conversion.${total.status}`)}
+          </AppText>
+        )}
+        {total.status === 'available' && total.rateDate && (
+          <AppText variant="subtitle" color="onAccent">
+            {t('home.conversion.rateDate', { date: formatDay(total.rateDate) })}
+          </AppText>
+        )}
+      </Column>
+      {hasSums && <CurrencySums balances={balances} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: SPACING.lg, borderRadius: RADIUS.card },
+  overlapped: {
+    paddingBottom: SPACING.md + CARD_OVERLAP,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+  },
+  note: { paddingVertical: 7 },
+});

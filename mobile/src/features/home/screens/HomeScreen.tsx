@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { selectDebts } from '../../../shared/offline/accountSelectors';
+import { RecordsGate } from '../../../shared/offline/RecordsGate';
+import { useRefreshControl } from '../../../shared/offline/useRefresh';
+import { useAppSelector } from '../../../shared/store/storeHooks';
+import { Button } from '../../../shared/ui/controls/Button';
+import { Header } from '../../../shared/ui/layout/Header';
+import { Screen } from '../../../shared/ui/layout/Screen';
+import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
+import { Logo } from '../../../shared/ui/Logo';
+import { NoDebts } from '../../debts/components/NoDebts';
+import { useAddDebt } from '../../debts/hooks/useAddDebt';
+import { BalanceCard } from '../components/BalanceCard';
+import { RecentActivity } from '../components/RecentActivity';
+
+export function HomeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const hasDebts = useAppSelector((state) => selectDebts(state).length > 0);
+  const refreshControl = useRefreshControl();
+  const addDebt = useAddDebt();
+
+  return (
+    <Screen
+      header={
+        <Header isTab title={t('common.appName')}>
+          <Logo size={44} />
+        </Header>
+      }
+    >
+      <ScrollContent refreshControl={refreshControl}>
+        <RecordsGate>
+          <BalanceCard />
+          {hasDebts ? (
+            <>
+              <Button icon="add" label={t('debts.add')} onPress={addDebt} />
+              <RecentActivity />
+            </>
+          ) : (
+            <NoDebts />
+          )}
+        </RecordsGate>
+      </ScrollContent>
+    </Screen>
+  );
+}

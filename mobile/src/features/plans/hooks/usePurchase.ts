@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PurchaseOutcome } from '../../../shared/services/Billing';
+import { useServices } from '../../../shared/services/useServices';
+import { showToast } from '../../../shared/ui/feedback/showToast';
+
+type BillingOperation = 'buy' | 'restore';
+type BillingResult = PurchaseOutcome | 'nothingToRestore' | 'failed';
+
+interface Purchase {
+  activeOperation: BillingOperation | null;
+  problem: Exclude<BillingResult, 'purchased' | 'cancelled'> | null;
+  startOperation: (operation: BillingOperation) => Promise<void>;
+}
+
+export function usePurchase(onUpgraded: () => void): Purchase {
+  const { t } = useTranslation();
+  const { billing, syncEngine } = useServices();
+  const [activeOperation, setActiveOperation] = useState<BillingOperation | null>(null);
+  const [problem, setProblem] = useState<Purchase['problem']>(null);
+
+  async function callBilling(operation: BillingOperation): Promise<BillingResult> {
+    if (operation === 'restore') {
+      return (await billing.restore()) === 'pro' ? 'purchased' : 'nothingToRestore';
+    }
+    // An upgrade on another device may not have been pulled yet, and must not be bought twice.
+    return (await billing.getPlan()) === 'pro' ? 'purchased' : billing.buy();
+  }
+
+  async function startOperation(operation: BillingOperation): Promise<void> {
+    setActiveOperation(operation);
+    setProblem(null);
+    const result = await callBilling(operation).catch(() => 'failed' as const);
+
+    if (result === 'purchased') {
+      await syncEngine.synchronize();
+      showToast({ tone: 'success', message: t('plans.upgraded') });
+      onUpgraded();
+    } else if (result !== 'cancelled') {
+      setProblem(result);
+    }
+    setActiveOperation(null);
+  }
+
+  return { activeOperation, problem, startOperation };
+}

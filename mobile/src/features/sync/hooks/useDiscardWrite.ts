@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
+
+import { selectUnsentWrites } from '../../../shared/offline/queueSelectors';
+import { findDependentWrites } from '../../../shared/offline/writeDependencies';
+import { writeDiscarded } from '../../../shared/offline/writeQueueSlice';
+import type { QueuedWrite } from '../../../shared/offline/writes';
+import type { RootState } from '../../../shared/store/rootState';
+import { useConfirmation } from '../../../shared/ui/overlays/ConfirmationProvider';
+
+/** Returns a function that, after confirmation, discards `write` and the writes that need it. */
+export function useDiscardWrite(write: QueuedWrite): () => void {
+  const { t } = useTranslation();
+  const store = useStore<RootState>();
+  const requestConfirmation = useConfirmation();
+
+  return () => {
+    const count = findDependentWrites(selectUnsentWrites(store.getState()), [write]).length;
+    requestConfirmation({
+      title: t('sync.discardDialog.title'),
+      message:
+        count > 0
+          ? t('sync.discardDialog.withDependents', { count })
+          : t('sync.discardDialog.message'),
+      confirmLabel: t('common.discard.confirm'),
+      isDestructive: true,
+      onConfirm: () => store.dispatch(writeDiscarded(write.idempotencyKey)),
+    });
+  };
+}
