@@ -1,0 +1,33 @@
+const TRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  'immer',
+  'react-redux',
+];
+
+function createProject(platform, testMatch) {
+  return {
+    preset: `jest-expo/${platform}`,
+    testMatch,
+    globalSetup: '<rootDir>/test/setup/startServers.ts',
+    globalTeardown: '<rootDir>/test/setup/stopServers.ts',
+    setupFilesAfterEnv: ['<rootDir>/test/setup/configureTests.ts'],
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`],
+    // The preset has no working XMLHttpRequest, so requests use axios's Node build.
+    moduleNameMapper: { '^axios$': require.resolve('axios') },
+  };
+}
+
+module.exports = {
+  // Each worker has a server process of its own.
+  maxWorkers: 2,
+  testTimeout: 120_000,
+  projects: [
+    createProject('android', ['<rootDir>/**/*.test.{ts,tsx}']),
+    createProject('ios', ['<rootDir>/{test/acceptance,src/native}/**/*.test.{ts,tsx}']),
+  ],
+};

@@ -1,0 +1,12 @@
+const cleanups = [];
+
+/** Registers `cleanup` to run after the current test. The last registered runs first. */
+export function addCleanup(cleanup) {
+  cleanups.push(cleanup);
+}
+
+export async function runCleanups() {
+  while (cleanups.length > 0) {
+    await cleanups.pop()();
+  }
+}
