@@ -29,7 +29,7 @@ function getQuotedDatabaseName(databaseUrl: string): string {
   return pg.escapeIdentifier(decodeURIComponent(encodedName));
 }
 
-async function executeStatement(databaseUrl: string, statement: string): Promise<void> {
+export async function executeStatement(databaseUrl: string, statement: string): Promise<void> {
   const client = new pg.Client({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,

@@ -5,7 +5,7 @@ import { type IpRateLimits, registerRoutes } from './http/registerRoutes';
 import { createJobRunner, type JobRunner } from './jobs/jobRunner';
 import type { ServerContext, Services } from './services';
 
-interface ServerDependencies extends HttpOptions {
+export interface ServerDependencies extends HttpOptions {
   databaseUrl: string;
   services: Services;
   ipRateLimits: IpRateLimits;

@@ -30,6 +30,6 @@ await runCommand(async () => {
   });
 
   await startListening(server, settings.HOST, settings.PORT);
-  await server.jobRunner.start();
   closeOnSignal(server.close);
+  await server.jobRunner.start();
 });

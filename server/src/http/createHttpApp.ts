@@ -46,6 +46,8 @@ export async function createHttpApp({ logging, trustedProxies }: HttpOptions): P
     trustProxy: trustedProxies,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    // A link that a mail client has joined to other text must still reach the 410 page.
+    routerOptions: { maxParamLength: 2000 },
     frameworkErrors: sendJsonError,
   }).withTypeProvider<ZodTypeProvider>();
 

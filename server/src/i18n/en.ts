@@ -10,7 +10,7 @@ export const en = {
     first: {
       subject: '{{lenderName}} sent you a payment request for “{{title}}”',
       introduction:
-        '{{lenderName}} has made a note of what you owe, so that neither of you has to keep it in mind.',
+        '{{lenderName}} has made a note of what you owe, so that it’s easy for you both to keep track.',
     },
     upcoming: {
       subject: 'A reminder from {{lenderName}} about “{{title}}”',
@@ -92,7 +92,7 @@ export const en = {
     },
     claim: {
       heading: 'Already paid?',
-      text: 'Let {{lenderName}} know, and the reminders will stop.',
+      text: 'Tell {{lenderName}}, and reminders will stop.',
       messageLabel: 'Message (optional)',
       messagePlaceholder: 'How and when did you pay?',
       messageError: 'Please use ordinary text of up to {{maxLength}} characters.',

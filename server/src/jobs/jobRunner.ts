@@ -42,18 +42,23 @@ export function createJobRunner({
     noHandleSignals: true,
     logger: new Logger(() => (level, message) => logger[LOG_METHODS[level]](message)),
   };
-  let runner: Runner | undefined;
+  let startedRunner: Promise<Runner> | undefined;
+
+  async function startRunner(): Promise<Runner> {
+    await enqueueDueWork(context);
+    const taskList = createTaskList(context, (error) => logger.error(error, 'A job failed'));
+    return run({ ...queueOptions, taskList, crontab: CRONTAB });
+  }
 
   return {
     async start() {
-      const taskList = createTaskList(context, (error) => logger.error(error, 'A job failed'));
-      runner = await run({ ...queueOptions, taskList, crontab: CRONTAB });
-      await enqueueDueWork(context);
+      startedRunner = startRunner();
+      await startedRunner;
     },
 
     async stop() {
+      const runner = await startedRunner;
       await runner?.stop();
-      runner = undefined;
     },
 
     async runDueJobs() {

@@ -33,15 +33,23 @@
 }
 
 .amount {
-  font-size: 2.75rem;
+  margin: 2px 0;
   font-variant-numeric: tabular-nums;
   font-weight: 800;
   letter-spacing: -0.02em;
   line-height: 1.25;
 }
 
-.amount-long {
-  font-size: min(2.25rem, 7.5vw);
+.amount-large {
+  font-size: 2.75rem;
+}
+
+.amount-medium {
+  font-size: min(2.75rem, 10vw);
+}
+
+.amount-small {
+  font-size: min(2rem, 6.8vw);
 }
 
 .details {

@@ -1,0 +1,62 @@
+import { createServer, type ServerResponse } from 'node:http';
+
+import { expect, it } from 'vitest';
+
+import { listenOnLoopback } from '../../../test/loopbackServer';
+import { createKannelSmsSender } from '../kannelSmsSender';
+
+const MESSAGE = { to: '+442079460123', text: 'Tom & José: €5 + tip' };
+
+function acceptMessage(response: ServerResponse) {
+  response.writeHead(202).end('0: Accepted for delivery');
+}
+
+async function startGatewayStub(respond = acceptMessage) {
+  const queries: object[] = [];
+  const host = await listenOnLoopback(
+    createServer((request, response) => {
+      queries.push(Object.fromEntries(new URLSearchParams(request.url!.split('?')[1])));
+      respond(response);
+    }),
+  );
+  return {
+    url: `http://${host}/cgi-bin/sendsms?username=user&password=secret&from=Dueleaf`,
+    queries,
+  };
+}
+
+it('adds the message to the query of the gateway URL', async () => {
+  const gateway = await startGatewayStub();
+
+  await createKannelSmsSender(gateway.url).sendSms(MESSAGE);
+
+  expect(gateway.queries).toEqual([
+    { ...MESSAGE, username: 'user', password: 'secret', from: 'Dueleaf', charset: 'UTF-8' },
+  ]);
+});
+
+it('selects UCS-2 for text outside GSM-7', async () => {
+  const gateway = await startGatewayStub();
+
+  await createKannelSmsSender(gateway.url).sendSms({ ...MESSAGE, text: 'Привет' });
+
+  expect(gateway.queries).toMatchObject([{ text: 'Привет', coding: '2' }]);
+});
+
+it("rejects with the gateway's refusal", async () => {
+  const gateway = await startGatewayStub((response) =>
+    response.writeHead(403).end('Authorization failed for sendsms'),
+  );
+
+  await expect(createKannelSmsSender(gateway.url).sendSms(MESSAGE)).rejects.toThrow(
+    'The SMS gateway answered 403: Authorization failed for sendsms',
+  );
+});
+
+it('times out when the gateway does not answer', async () => {
+  const gateway = await startGatewayStub(() => {});
+
+  await expect(createKannelSmsSender(gateway.url, 50).sendSms(MESSAGE)).rejects.toMatchObject({
+    name: 'TimeoutError',
+  });
+});

@@ -1,0 +1,74 @@
+import { expect, it } from 'vitest';
+
+import { countSeptets, isGsmText } from '../../../text/gsmAlphabet';
+import type { ReminderContent } from '../reminderContent';
+import { composeReminderSms } from '../reminderSms';
+
+const DEBT_URL = `https://dueleaf.example.com/d/${'d'.repeat(32)}`;
+const UNSUBSCRIBE_URL = `https://dueleaf.example.com/u/${'u'.repeat(32)}`;
+
+function composeText(overrides: Partial<ReminderContent> = {}) {
+  return composeReminderSms({
+    wording: 'upcoming',
+    isOverdue: false,
+    locale: 'en-US',
+    to: '+442079460123',
+    lenderName: 'Lena Fischer',
+    debtorName: 'Sam Carter',
+    title: 'Taxi',
+    outstandingMinor: 125_000,
+    currency: 'EUR',
+    dueDate: '2027-06-01',
+    debtUrl: DEBT_URL,
+    unsubscribeUrl: UNSUBSCRIBE_URL,
+    ...overrides,
+  }).text;
+}
+
+it('states the debt and both links', () => {
+  expect(composeText()).toBe(
+    `A reminder from Lena Fischer: €1,250.00 for "Taxi" is due Jun 1, 2027. Details: ${DEBT_URL}\n` +
+      `Opt out: ${UNSUBSCRIBE_URL}`,
+  );
+});
+
+it.each(['first', 'upcoming', 'overdue'] as const)(
+  'fits the longest %s text in two segments',
+  (wording) => {
+    const text = composeText({
+      wording,
+      lenderName: 'n'.repeat(80),
+      title: '[t]'.repeat(33),
+      outstandingMinor: 1_000_000_000,
+      currency: 'CHF',
+    });
+
+    expect(isGsmText(text)).toBe(true);
+    expect(countSeptets(text)).toBeLessThanOrEqual(306);
+  },
+);
+
+it.each([
+  [{ locale: 'fr-FR' }, '1 250,00 €'],
+  [{ locale: 'en-IN', currency: 'INR' }, 'INR 1250.00'],
+  [{ locale: 'ru-RU' }, 'due 2027-06-01'],
+  [{ lenderName: 'José María Wałęsa' }, 'José Maria Walesa'],
+  [{ title: 'Sam’s share – May' }, "Sam's share - May"],
+] as const)('keeps %j within GSM-7 as %j', (overrides, expectedText) => {
+  const text = composeText(overrides);
+
+  expect(text).toContain(expectedText);
+  expect(isGsmText(text)).toBe(true);
+});
+
+it('keeps a name in another script', () => {
+  expect(composeText({ lenderName: 'Андрей' })).toContain('from Андрей:');
+});
+
+it('does not split an emoji when it shortens a name', () => {
+  const emoji = '\u{1F469}\u200D\u{1F52C}';
+
+  const text = composeText({ lenderName: `${'n'.repeat(36)}${emoji.repeat(6)}` });
+
+  expect(text).toContain(`n${emoji}...:`);
+});

@@ -1,0 +1,57 @@
+import { beforeAll, expect, it } from 'vitest';
+
+import { testDatabaseUrl } from '../../../../test/createTestServer';
+import { runSimulation } from '../../../../test/simulation/runSimulation';
+
+const SEED = Number(process.env.SIMULATION_SEED ?? 2027);
+const SIMULATION_TIMEOUT_MS = 300_000;
+
+let result: Awaited<ReturnType<typeof runSimulation>>;
+
+beforeAll(async () => {
+  result = await runSimulation(testDatabaseUrl, SEED);
+}, SIMULATION_TIMEOUT_MS);
+
+it.each(['scheduled', 'immediate', 'retry'])('exercises more than 50 %s sends', (kind) => {
+  const sends = result.observations.filter(({ expectedKind }) => expectedKind === kind);
+
+  expect(sends.length).toBeGreaterThan(50);
+});
+
+it('sends no duplicate and nothing early', () => {
+  const extraSends = result.observations.filter(
+    ({ expectedKind, attemptCount }) => !expectedKind || attemptCount > 1,
+  );
+
+  expect(extraSends).toEqual([]);
+});
+
+it('loses no reminder', () => {
+  expect(result.observations.filter(({ attemptCount }) => attemptCount === 0)).toEqual([]);
+});
+
+it('starts no scheduled send outside the window', () => {
+  const nightSends = result.observations.filter(
+    ({ isInWindow, expectedKind }) => !isInWindow && expectedKind !== 'immediate',
+  );
+
+  expect(nightSends).toEqual([]);
+});
+
+it('sends nothing for a debt that is not active', () => {
+  expect(result.observations.filter(({ status }) => status !== 'active')).toEqual([]);
+});
+
+it('alerts the lender once per failed retry', () => {
+  const failedRetries = result.observations.filter(
+    ({ expectedKind, hasFailed }) => expectedKind === 'retry' && hasFailed,
+  );
+
+  expect(result.pushes.filter(({ type }) => type === 'reminder_failed')).toHaveLength(
+    failedRetries.length,
+  );
+});
+
+it('creates twelve debts of each monthly series', () => {
+  expect(result.cyclesPerLender.map((cycles) => cycles.length)).toEqual([12, 12, 12, 12, 12]);
+});

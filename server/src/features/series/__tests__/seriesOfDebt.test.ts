@@ -1,0 +1,56 @@
+import { expect, it } from 'vitest';
+
+import { setUpSeries } from './seriesFixture';
+import { createDebtor } from '../../../../test/factories';
+import { fetchSeries } from '../../../../test/queries';
+
+it('starts a series without past cycles when an edit adds recurrence', async () => {
+  const { server, lender, debt } = await setUpSeries({ recurrence: 'none' });
+  server.setTime('2027-05-10T10:00:00Z');
+
+  const response = await lender.patch(`/debts/${debt.id}`, { recurrence: 'monthly' });
+
+  expect(await fetchSeries(lender)).toMatchObject([
+    { id: response.body.parentSeriesId, anchorDate: '2027-03-01', nextCycleDate: '2027-06-01' },
+  ]);
+});
+
+it.each([
+  [{ recurrence: 'none' }, { active: false, nextCycleDate: null }],
+  [{ recurrence: 'biweekly' }, { cadence: 'biweekly', nextCycleDate: '2027-03-15' }],
+  [{ startDate: '2027-05-05' }, { anchorDate: '2027-05-05', nextCycleDate: '2027-06-05' }],
+  [{ amountMinor: 1 }, { template: { amountMinor: 5000 } }],
+])('after the edit %j of its only debt, the series has %j', async (fields, expectedSeries) => {
+  const { lender, debt } = await setUpSeries({ recurrence: 'monthly', amountMinor: 5000 });
+
+  await lender.patch(`/debts/${debt.id}`, fields);
+
+  expect(await fetchSeries(lender)).toMatchObject([expectedSeries]);
+});
+
+it('moves the series to the corrected debtor of its only debt', async () => {
+  const { lender, debt } = await setUpSeries();
+  const { id: debtorId } = await createDebtor(lender);
+
+  await lender.patch(`/debts/${debt.id}`, { debtorId });
+
+  expect(await fetchSeries(lender)).toMatchObject([{ debtorId }]);
+});
+
+it('keeps the series when one of several debts moves to another debtor', async () => {
+  const { server, lender, debt } = await setUpSeries();
+  await server.runJobsAt('2027-04-01T00:00:00Z');
+
+  await lender.patch(`/debts/${debt.id}`, { debtorId: (await createDebtor(lender)).id });
+
+  expect(await fetchSeries(lender)).toMatchObject([{ debtorId: debt.debtorId }]);
+});
+
+it('does not turn a series on when its only debt is corrected', async () => {
+  const { lender, debt, seriesUrl } = await setUpSeries();
+  await lender.patch(seriesUrl, { active: false });
+
+  await lender.patch(`/debts/${debt.id}`, { dueDate: '2027-07-01' });
+
+  expect(await fetchSeries(lender)).toMatchObject([{ active: false }]);
+});

@@ -1,0 +1,48 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+
+import { onTestFinished, vi } from 'vitest';
+
+const SETTING_NAMES = [
+  'DATABASE_URL',
+  'PUBLIC_URL',
+  'SMTP_URL',
+  'EMAIL_FROM',
+  'SMS_GATEWAY_URL',
+  'HOST',
+];
+
+/** Runs the entry point `scriptPath`, relative to the repository root, until the test ends. */
+export function startProcess(scriptPath: string, settings: object, scriptArguments: string[] = []) {
+  // An empty variable hides the developer's .env value, and counts as unset.
+  const emptySettings = Object.fromEntries(SETTING_NAMES.map((name) => [name, '']));
+  const child = spawn(process.execPath, ['--import', 'tsx', scriptPath, ...scriptArguments], {
+    cwd: fileURLToPath(new URL('../..', import.meta.url)),
+    env: { ...process.env, ...emptySettings, PORT: '0', LOG_LEVEL: 'info', ...settings },
+  });
+  let output = '';
+  child.stdout.on('data', (chunk) => (output += chunk));
+  child.stderr.on('data', (chunk) => (output += chunk));
+  const closed = once(child, 'close');
+
+  async function waitForExit() {
+    const [exitCode] = await closed;
+    return { exitCode, output };
+  }
+
+  function terminate() {
+    child.kill('SIGTERM');
+    return waitForExit();
+  }
+
+  /** Resolves with the first loopback URL that the process prints. */
+  function waitForUrl() {
+    return vi.waitUntil(() => /http:\/\/127\.0\.0\.1:\d+/.exec(output)?.[0], { timeout: 50_000 });
+  }
+
+  onTestFinished(async () => {
+    await terminate();
+  });
+  return { waitForExit, waitForUrl, terminate };
+}

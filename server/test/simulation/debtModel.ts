@@ -1,0 +1,90 @@
+import type { Channel, Debt } from '@dueleaf/domain';
+
+// A reference model of the reminder rules. It shares no code with the scheduler: it works on local
+// wall-clock times from Intl, as milliseconds, and never computes when a send window opens.
+
+const HOUR_MS = 60 * 60 * 1000;
+const DAY_MS = 24 * HOUR_MS;
+
+interface PendingSend {
+  earliestTime: number;
+  kind: 'scheduled' | 'immediate' | 'retry';
+}
+
+export interface DebtModel extends Pick<
+  Debt,
+  'id' | 'viewToken' | 'status' | 'startDate' | 'channels' | 'reminderIntervalDays'
+> {
+  /** The last reminder, or null when `resumeTime` determines the next one. */
+  lastReminderTime: number | null;
+  resumeTime: number;
+  pendingSends: Map<Channel, PendingSend>;
+}
+
+export function getWallTime(instant: string, timeZone: string) {
+  const localText = new Date(instant).toLocaleString('sv-SE', { timeZone });
+  return Date.parse(`${localText.replace(' ', 'T')}Z`);
+}
+
+export function getWallDate(wallTime: number) {
+  return new Date(wallTime).toISOString().slice(0, 10);
+}
+
+export function isInWindow(wallTime: number) {
+  const hour = new Date(wallTime).getUTCHours();
+  return hour >= 9 && hour < 20;
+}
+
+export function createDebtModel(debt: Debt, wallTime: number): DebtModel {
+  const status = debt.startDate > getWallDate(wallTime) ? 'scheduled' : 'active';
+  return { ...debt, status, lastReminderTime: null, resumeTime: 0, pendingSends: new Map() };
+}
+
+export function setStatus(model: DebtModel, status: DebtModel['status'], wallTime: number) {
+  const todayAtNine = Date.parse(`${getWallDate(wallTime)}T09:00Z`);
+  model.status = status;
+  model.lastReminderTime = null;
+  model.resumeTime = wallTime < todayAtNine ? todayAtNine : todayAtNine + DAY_MS;
+  model.pendingSends.clear();
+}
+
+export function startReminder(model: DebtModel, wallTime: number, immediateChannels: Channel[]) {
+  model.lastReminderTime = wallTime;
+  for (const channel of model.channels.filter((candidate) => !model.pendingSends.has(candidate))) {
+    const kind = immediateChannels.includes(channel) ? 'immediate' : 'scheduled';
+    model.pendingSends.set(channel, { earliestTime: wallTime, kind });
+  }
+}
+
+/** Advances `model` by one scheduler run, and returns the sends that the run must attempt. */
+export function predictAttempts(
+  model: DebtModel,
+  wallTime: number,
+  failingChannels: readonly Channel[],
+) {
+  if (model.status === 'scheduled' && model.startDate <= getWallDate(wallTime)) {
+    model.status = 'active';
+  }
+  const { lastReminderTime, reminderIntervalDays, resumeTime } = model;
+  const dueTime = lastReminderTime ? lastReminderTime + reminderIntervalDays * DAY_MS : resumeTime;
+  if (model.status === 'active' && dueTime <= wallTime && isInWindow(wallTime)) {
+    startReminder(model, wallTime, []);
+  }
+
+  const attempts = Array.from(model.pendingSends, ([channel, send]) => ({
+    ...send,
+    channel,
+  })).filter(
+    ({ kind, earliestTime }) =>
+      kind === 'immediate' || (earliestTime <= wallTime && isInWindow(wallTime)),
+  );
+  for (const { channel, kind } of attempts) {
+    model.pendingSends.delete(channel);
+    if (!failingChannels.includes(channel)) {
+      model.lastReminderTime = wallTime;
+    } else if (kind !== 'retry') {
+      model.pendingSends.set(channel, { earliestTime: wallTime + HOUR_MS, kind: 'retry' });
+    }
+  }
+  return attempts;
+}

@@ -1,0 +1,102 @@
+import assert from 'node:assert/strict';
+
+import { addDays, addMonths, type Debt, getNextStatus, isOpenStatus } from '@dueleaf/domain';
+
+import {
+  createDebtModel,
+  type DebtModel,
+  getWallDate,
+  getWallTime,
+  setStatus,
+  startReminder,
+} from './debtModel';
+import type { SimulationStep } from './simulationSteps';
+import { createDebt, createDebtor, createLender, type DebtOptions } from '../factories';
+import { fetchAllItems } from '../queries';
+import type { TestServer } from '../startTestServer';
+
+const MAX_OPEN_DEBT_COUNT = 2;
+const SERIES_ANCHOR_DATE = '2027-01-31';
+
+export type SimulatedLender = Awaited<ReturnType<typeof createSimulatedLender>>;
+
+/** A lender who acts through the API, and keeps a model of each debt. */
+export async function createSimulatedLender(server: TestServer, timeZone: string) {
+  const api = await createLender(server, { timeZone, plan: 'pro', isEmailVerified: true });
+  const models: DebtModel[] = [];
+  const getCurrentWallTime = () => getWallTime(server.context.clock.getTime(), timeZone);
+
+  async function addDebt(options: DebtOptions) {
+    const debtor = await createDebtor(api, { email: `debtor${models.length}@example.com` });
+    const debt = await createDebt(api, { ...options, debtorId: debtor.id, dueDate: '2028-06-01' });
+    const model = createDebtModel(debt, getCurrentWallTime());
+    if (model.status === 'active' && model.channels.includes('email')) {
+      startReminder(model, getCurrentWallTime(), ['email']);
+    }
+    models.push(model);
+    return debt;
+  }
+
+  async function editDebt(model: DebtModel, settings: SimulationStep['settings']) {
+    assert.equal((await api.patch(`/debts/${model.id}`, settings)).status, 200);
+    Object.assign(model, settings);
+    model.pendingSends = new Map(
+      [...model.pendingSends].filter(([channel]) => settings.channels.includes(channel)),
+    );
+  }
+
+  async function sendNow(model: DebtModel) {
+    if ((await api.post(`/debts/${model.id}/remind`)).status === 202) {
+      model.pendingSends.clear();
+      startReminder(model, getCurrentWallTime(), model.channels);
+    }
+  }
+
+  async function applyAction({ action, debtIndex, startDelayDays, settings }: SimulationStep) {
+    const openModels = models.filter((candidate) => isOpenStatus(candidate.status));
+    const model = openModels[debtIndex % openModels.length];
+    if (action === 'create' && openModels.length < MAX_OPEN_DEBT_COUNT) {
+      await addDebt({
+        ...settings,
+        startDate: addDays(getWallDate(getCurrentWallTime()), startDelayDays),
+      });
+    }
+    if (!model || action === 'create' || action === 'none') {
+      return;
+    }
+    if (action === 'edit') {
+      return editDebt(model, settings);
+    }
+    if (action === 'remind') {
+      return sendNow(model);
+    }
+    await api.post(
+      action === 'claim' ? `/d/${model.viewToken}/claim` : `/debts/${model.id}/${action}`,
+    );
+    const nextStatus = getNextStatus(model.status, action);
+    if (nextStatus) {
+      setStatus(model, nextStatus, getCurrentWallTime());
+    }
+  }
+
+  const seriesDebt = await addDebt({
+    startDate: SERIES_ANCHOR_DATE,
+    recurrence: 'monthly',
+    reminderIntervalDays: 14,
+  });
+  const fetchCycles = () => fetchAllItems<Debt>(api, `/debts?debtorId=${seriesDebt.debtorId}`);
+  let cycleIndex = 1;
+
+  /** Adds a model for the series' next debt once its start date has come. */
+  async function trackNewCycle() {
+    const cycleDate = addMonths(SERIES_ANCHOR_DATE, cycleIndex);
+    if (cycleDate <= getWallDate(getCurrentWallTime())) {
+      const debt = (await fetchCycles()).find((cycle) => cycle.startDate === cycleDate);
+      assert(debt, `The cycle of ${cycleDate} in ${timeZone} was not created`);
+      models.push(createDebtModel(debt, getCurrentWallTime()));
+      cycleIndex += 1;
+    }
+  }
+
+  return { models, getCurrentWallTime, applyAction, trackNewCycle, fetchCycles };
+}

@@ -1,0 +1,52 @@
+import { createApiClient } from './apiClient';
+import { startFakes } from '../../dev/server/fakes/startFakes';
+import { createServer, type ServerDependencies } from '../src/createServer';
+import type { Services } from '../src/services';
+
+export interface TestServerOptions extends Partial<Omit<ServerDependencies, 'services'>> {
+  now?: string;
+  services?: Partial<Services>;
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+/** Builds the production server on the dev fakes. Its clock and jobs move only when told to. */
+export async function startTestServer(
+  databaseUrl: string,
+  { now = '2027-03-01T10:00:00Z', services, ...dependencies }: TestServerOptions = {},
+) {
+  let currentTime = now;
+  const fakes = await startFakes({ getTime: () => new Date(currentTime).toISOString() });
+  const logLines: string[] = [];
+  const server = await createServer({
+    databaseUrl,
+    services: { ...fakes.services, getPublicUrl: () => 'https://dueleaf.example', ...services },
+    ipRateLimits: { authRequestsPerMinute: 10_000, pageRequestsPerMinute: 10_000 },
+    jobConcurrency: 1,
+    logging: { level: 'info', stream: { write: (line) => logLines.push(line) } },
+    ...dependencies,
+  });
+
+  function setTime(instant: string) {
+    currentTime = instant;
+  }
+
+  return {
+    ...server,
+    ...createApiClient(server.app),
+    ...fakes.messages,
+    database: server.context.database,
+    outages: fakes.controls.outages,
+    logLines,
+    setTime,
+    runDueJobs: server.jobRunner.runDueJobs,
+    async runJobsAt(instant: string) {
+      setTime(instant);
+      await server.jobRunner.runDueJobs();
+    },
+    async close() {
+      await server.close();
+      await fakes.close();
+    },
+  };
+}
