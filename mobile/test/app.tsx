@@ -4,10 +4,14 @@ import { createDevice } from './device';
 import { pressButton, selectTab } from './interactions';
 import { createApp } from '../src/app/createApp';
 
-/** Starts the whole app on `device`. Calling it again after `screen.unmount()` is a restart. */
 export function renderApp(device) {
   const App = createApp(device.services);
   render(<App />);
+}
+
+export async function restartApp(device) {
+  await screen.unmountAsync();
+  renderApp(device);
 }
 
 /** Starts the app on a new device, and waits for Home, or for Welcome if there is no `lender`. */

@@ -44,6 +44,14 @@ export async function fillNewDebt({ amount = '50', debtor = 'Ana Ruiz', title = 
   await enterText('What is it for?', title);
 }
 
+export async function signUp(email, password = PASSWORD) {
+  await pressButton('Continue with email');
+  await enterText('Your name', 'Lena Lender');
+  await enterText('Email', email);
+  await enterText('Password', password);
+  await pressButton('Create account');
+}
+
 export async function signIn(email, password = PASSWORD) {
   await pressButton('Sign in');
   await enterText('Email', email);

@@ -22,8 +22,9 @@ export async function setClock(now) {
   await callServer('POST', '/dev/clock', { now });
 }
 
+/** Advances the clock by a second, so that the request's latency cannot set it back. */
 export function runDueJobs() {
-  return setClock(serverClock.getNow().toISOString());
+  return setClock(new Date(serverClock.getNow().getTime() + 1000).toISOString());
 }
 
 export function generateEmail() {

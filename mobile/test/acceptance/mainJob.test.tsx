@@ -1,11 +1,11 @@
 import { launchApp, openDebt } from '../app';
 import {
-  enterText,
   expectBalance,
   expectText,
   fillNewDebt,
   pressButton,
   selectTab,
+  signUp,
 } from '../interactions';
 import {
   claimPaid,
@@ -13,7 +13,6 @@ import {
   generateEmail,
   getPushesFor,
   openDebtorPage,
-  PASSWORD,
   setClock,
 } from '../server';
 
@@ -21,11 +20,7 @@ describe('check 1: a new account', () => {
   it('opens to an empty Home with a balance of 0', async () => {
     await launchApp();
 
-    await pressButton('Continue with email');
-    await enterText('Your name', 'Lena Lender');
-    await enterText('Email', generateEmail());
-    await enterText('Password', PASSWORD);
-    await pressButton('Create account');
+    await signUp(generateEmail());
 
     await expectText('No debts yet');
     await expectBalance('€0.00');

@@ -18,7 +18,7 @@ const LIGHT_PALETTE = {
   onAccent: '#FFFFFF',
   success: '#166534',
   successContainer: '#E3F4E9',
-  error: '#B02A3D',
+  error: '#AD283B',
   errorContainer: '#FDEBEE',
   info: '#2E5FBF',
   infoContainer: '#E9EFFC',

@@ -33,7 +33,7 @@ export function DebtorDetailScreen({ route }: ScreenProps<'DebtorDetail'>): Reac
     >
       <RecordList
         items={debts}
-        renderRow={(debt) => <DebtRow debt={debt} />}
+        renderRow={(debt) => <DebtRow debt={debt} isDebtorKnown />}
         header={
           <Column gap="md">
             <DebtorCard debtor={debtor} />

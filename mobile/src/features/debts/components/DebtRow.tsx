@@ -15,7 +15,13 @@ import { RowText } from '../../../shared/ui/lists/RowText';
 import { Column } from '../../../shared/ui/Stack';
 import { getDisplayedAmountMinor } from '../model/getDisplayedAmountMinor';
 
-export const DebtRow = memo(function DebtRow({ debt }: { debt: Debt }): ReactNode {
+interface DebtRowProps {
+  debt: Debt;
+  /** Omits the name and avatar, in a list of one debtor's debts. */
+  isDebtorKnown?: boolean;
+}
+
+export const DebtRow = memo(function DebtRow({ debt, isDebtorKnown }: DebtRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney, formatDay } = useFormatters();
@@ -23,10 +29,12 @@ export const DebtRow = memo(function DebtRow({ debt }: { debt: Debt }): ReactNod
 
   return (
     <ListRow onPress={() => navigation.navigate('DebtDetail', { debtId: debt.id })}>
-      <RecordAvatar name={debt.debtorName} isPending={isPending} />
+      {(isPending || !isDebtorKnown) && (
+        <RecordAvatar name={debt.debtorName} isPending={isPending} />
+      )}
       <RowText
-        title={debt.debtorName}
-        subtitle={debt.title}
+        title={isDebtorKnown ? debt.title : debt.debtorName}
+        subtitle={isDebtorKnown ? null : debt.title}
         caption={t('debts.dueOn', { date: formatDay(debt.dueDate) })}
       />
       <Column gap="xs" style={styles.trailing}>

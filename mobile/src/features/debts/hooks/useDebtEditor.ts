@@ -50,8 +50,10 @@ export function useDebtEditor({ navigation, route }: ScreenProps<'DebtEditor'>):
     if (originalDebt) {
       const changedFields = getChangedFields(fields, originalDebt);
       saveWrite({ type: 'updateDebt', recordId: originalDebt.id, fields: changedFields });
+    } else if (refusedWrite) {
+      saveWrite({ type: 'createDebt', recordId: refusedWrite.recordId, fields });
     } else {
-      const recordId = refusedWrite?.recordId ?? generateUuid();
+      const recordId = generateUuid();
       saveWrite({ type: 'createDebt', recordId, fields }, () =>
         navigation.replace('DebtDetail', { debtId: recordId }),
       );

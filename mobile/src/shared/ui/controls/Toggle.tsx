@@ -8,5 +8,7 @@ interface ToggleProps {
 }
 
 export function Toggle({ label, isOn, onChange }: ToggleProps): ReactNode {
-  return <Switch aria-label={label} value={isOn} onValueChange={onChange} hitSlop={10} />;
+  return (
+    <Switch accessible aria-label={label} value={isOn} onValueChange={onChange} hitSlop={10} />
+  );
 }

@@ -18,7 +18,7 @@ export function CardSegment({ index, rowCount, children }: CardSegmentProps): Re
     <View
       style={[
         getCardSurface(palette),
-        index === 0 ? styles.first : styles.following,
+        index === 0 ? styles.first : { borderTopWidth: 0 },
         index === rowCount - 1 && styles.last,
       ]}
     >
@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS.card,
     overflow: 'hidden',
   },
-  following: { borderTopWidth: 0 },
+
   last: {
     borderBottomLeftRadius: RADIUS.card,
     borderBottomRightRadius: RADIUS.card,

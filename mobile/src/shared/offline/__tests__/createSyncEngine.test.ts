@@ -1,0 +1,59 @@
+import { AppState } from 'react-native';
+
+import { addCleanup } from '../../../../test/cleanups';
+import { createSyncEngine } from '../createSyncEngine';
+
+const SIGNED_IN_STATE = { session: { user: { id: 'lender-1' } }, writeQueue: { writes: [] } };
+
+/** Starts an engine whose runs all end with `hasSucceeded`, and records their times in seconds. */
+function startEngine({ hasSucceeded }) {
+  const runTimes = [];
+  const store = {
+    getState: () => SIGNED_IN_STATE,
+    dispatch: async () => {
+      runTimes.push(Date.now() / 1000);
+      return hasSucceeded;
+    },
+  };
+  const engine = createSyncEngine(store, { subscribe: () => jest.fn() });
+  addCleanup(engine.stop);
+  engine.synchronize();
+  return runTimes;
+}
+
+function emitAppState(appState) {
+  AppState.addEventListener.mock.lastCall[1](appState);
+}
+
+beforeEach(() => jest.useFakeTimers({ now: 0 }));
+afterEach(() => jest.useRealTimers());
+
+describe('createSyncEngine', () => {
+  it('polls every 30 seconds', async () => {
+    const runTimes = startEngine({ hasSucceeded: true });
+
+    await jest.advanceTimersByTimeAsync(70_000);
+
+    expect(runTimes).toEqual([0, 30, 60]);
+  });
+
+  it('retries with a doubling delay that is capped at 30 seconds', async () => {
+    const runTimes = startEngine({ hasSucceeded: false });
+
+    await jest.advanceTimersByTimeAsync(100_000);
+
+    expect(runTimes).toEqual([0, 1, 3, 7, 15, 31, 61, 91]);
+  });
+
+  it('stops polling in the background and resumes at once in the foreground', async () => {
+    const runTimes = startEngine({ hasSucceeded: true });
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    emitAppState('background');
+    await jest.advanceTimersByTimeAsync(90_000);
+    emitAppState('active');
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(runTimes).toEqual([0, 100]);
+  });
+});

@@ -1,0 +1,121 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
+import { createDevice } from '../../../../test/device';
+import { buildDebt } from '../../../../test/records';
+import { buildDebtCreation, buildDebtorCreation, startTestRuntime } from '../../../../test/runtime';
+import { createLender } from '../../../../test/server';
+import { selectBalances, selectDebtorBalances, selectDebts } from '../accountSelectors';
+import { selectUnsentWrites } from '../queueSelectors';
+import { changesPulled } from '../recordsSlice';
+
+async function startOffline() {
+  const lender = await createLender();
+  const device = await createDevice(lender);
+  device.network.disconnect();
+  const runtime = await startTestRuntime(device);
+  return { lender, device, runtime, storage: device.services.stateStorage };
+}
+
+describe('reading the stored queue', () => {
+  async function storeOneWrite() {
+    const context = await startOffline();
+    context.runtime.enqueue(buildDebtorCreation());
+    await context.runtime.stop();
+    return context;
+  }
+
+  it('waits for a read that takes longer than the 5 s default of redux-persist', async () => {
+    const { device, storage } = await storeOneWrite();
+    jest
+      .spyOn(storage, 'getItem')
+      .mockImplementationOnce((key) => delay(5500).then(() => storage.values.get(key)));
+
+    const runtime = await startTestRuntime(device);
+
+    expect(runtime.select(selectUnsentWrites)).toHaveLength(1);
+  });
+
+  it('writes nothing after a failed read', async () => {
+    const { device, storage } = await storeOneWrite();
+    jest.spyOn(storage, 'getItem').mockRejectedValueOnce(new Error('Disk I/O error'));
+    const setItem = jest.spyOn(storage, 'setItem');
+
+    await expect(startTestRuntime(device)).rejects.toThrow('Disk I/O error');
+
+    expect(setItem).not.toHaveBeenCalled();
+  });
+
+  it('restores the queue when the cache is corrupt', async () => {
+    const { device, storage } = await storeOneWrite();
+    storage.values.set('persist:cache', '{"records');
+
+    const runtime = await startTestRuntime(device);
+
+    expect(runtime.select(selectUnsentWrites)).toHaveLength(1);
+  });
+});
+
+describe('a full queue', () => {
+  it('refuses further writes and stays under 1.5 MB', async () => {
+    const { runtime, storage } = await startOffline();
+
+    const results = Array.from({ length: 300 }, () =>
+      runtime.enqueue(buildDebtCreation({ notes: '借'.repeat(2000) })),
+    );
+
+    await runtime.stop();
+    expect(results.at(-1)).toBe(false);
+    expect(Buffer.byteLength(storage.values.get('persist:writeQueue'))).toBeLessThan(1_500_000);
+  });
+});
+
+describe('an account of 10,000 debts', () => {
+  /** Every second debt is paid, and the debt with the highest index is the newest. */
+  async function restartWithLargeAccount() {
+    const { lender, device, runtime, storage } = await startOffline();
+    const debts = Array.from({ length: 10_000 }, (_, index) =>
+      buildDebt({
+        title: `Debt ${index}`,
+        amountMinor: 100,
+        notes: '"借"'.repeat(30),
+        status: index % 2 === 0 ? 'active' : 'paid',
+        createdAt: new Date(index * 1000).toISOString(),
+      }),
+    );
+    const changeSet = await lender.callApi('GET', '/changes');
+    runtime.dispatch(changesPulled([{ ...changeSet, debts, debtors: [{ id: 'debtor-1' }] }]));
+    await runtime.stop();
+    return { device, storage, runtime: await startTestRuntime(device) };
+  }
+
+  it('is stored in under 1.5 MB', async () => {
+    const { storage } = await restartWithLargeAccount();
+
+    expect(Buffer.byteLength(storage.values.get('persist:cache'))).toBeLessThan(1_500_000);
+  });
+
+  it('keeps open debts first, newest first', async () => {
+    const { runtime } = await restartWithLargeAccount();
+
+    const titles = runtime.select(selectDebts).map((debt) => debt.title);
+
+    expect(titles.slice(0, 3)).toEqual(['Debt 9998', 'Debt 9996', 'Debt 9994']);
+  });
+
+  it('counts the omitted debts in the balance and in their debtor’s sum', async () => {
+    const { runtime } = await restartWithLargeAccount();
+
+    const expected = [{ currency: 'EUR', amountMinor: 500_000 }];
+    expect(runtime.select(selectBalances)).toEqual(expected);
+    expect(runtime.select((state) => selectDebtorBalances(state, 'debtor-1'))).toEqual(expected);
+  });
+
+  it('is replaced by a complete pull once online', async () => {
+    const { device, runtime } = await restartWithLargeAccount();
+
+    device.network.reconnect();
+    await runtime.synchronize();
+
+    expect(runtime.select(selectBalances)).toEqual([]);
+  });
+});

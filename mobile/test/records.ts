@@ -1,0 +1,22 @@
+import { randomUUID } from 'node:crypto';
+
+import { buildDebtFields } from './server';
+
+/** Builds a debt as the server reports it, for tests of pure functions. */
+export function buildDebt(fields = {}) {
+  return {
+    ...buildDebtFields(),
+    id: randomUUID(),
+    debtorId: 'debtor-1',
+    debtorName: 'Ana Ruiz',
+    outstandingMinor: fields.amountMinor ?? 5000,
+    status: 'active',
+    failedChannels: [],
+    createdAt: '2027-03-01T10:00:00.000Z',
+    ...fields,
+  };
+}
+
+export function indexById(records) {
+  return Object.fromEntries(records.map((record) => [record.id, record]));
+}
