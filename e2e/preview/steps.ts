@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect } from '@playwright/test';
+
+export function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+export function enterText(page, name, text) {
+  return page.getByRole('textbox', { name, exact: true }).fill(text);
+}
+
+export async function signUp(page) {
+  await pressButton(page, 'Continue with email');
+  await enterText(page, 'Your name', 'Lena Lender');
+  await enterText(page, 'Email', `${randomUUID()}@example.com`);
+  await enterText(page, 'Password', 'correct horse battery');
+  await pressButton(page, 'Create account');
+}
+
+/** Adds a debt in euros for a new debtor, and returns the debtor's email address. */
+export async function addEuroDebt(page, amount) {
+  const debtorEmail = `${randomUUID()}@example.com`;
+  await pressButton(page, 'Add debt');
+  await enterText(page, 'Amount', amount);
+  await enterText(page, 'What is it for?', 'Concert tickets');
+  await pressButton(page, /^Currency/);
+  await page.getByRole('radio', { name: 'EUR' }).click();
+  await pressButton(page, /^Who owes you/);
+  await pressButton(page, 'New debtor');
+  await enterText(page, 'Name', 'Ana Ruiz');
+  await enterText(page, 'Email', debtorEmail);
+  await pressButton(page, 'Save');
+  await page.getByRole('heading', { name: 'New debt', exact: true }).waitFor();
+  await pressButton(page, 'Save');
+  await page.getByText('Reminder emailed to Ana Ruiz').filter({ visible: true }).waitFor();
+  return debtorEmail;
+}
+
+export async function fetchLatestEmail(page, apiUrl, address) {
+  const { emails } = await (await page.request.get(`${apiUrl}/dev/messages`)).json();
+  return emails.findLast((email) => email.to === address);
+}
+
+/** Shows `email` in a new tab and follows its link to the debtor page. */
+export async function followEmailLink(context, email) {
+  const debtorPage = await context.newPage();
+  await debtorPage.setContent(email.html);
+  await debtorPage.locator('a[href*="/d/"]').first().click();
+  await expect(debtorPage).toHaveURL(/\/d\//);
+  return debtorPage;
+}
+
+/** Makes the app synchronize at once, instead of at its next poll. */
+export function triggerPoll(page) {
+  return page.evaluate(() => dispatchEvent(new Event('online')));
+}
