@@ -1,0 +1,7 @@
+import type { LocalFile } from './files';
+
+export interface Sharing {
+  copyText(text: string): Promise<void>;
+  shareText(text: string): Promise<void>;
+  shareFile(file: Omit<LocalFile, 'sizeBytes'>): Promise<void>;
+}

@@ -1,0 +1,57 @@
+import type { ComponentType, Ref } from 'react';
+
+import type { Permission } from './Permission';
+
+export interface LocalFile {
+  uri: string;
+  fileName: string;
+  mimeType: string;
+  sizeBytes: number;
+}
+
+/** Each method resolves with null on cancellation. A photo is an upright, reduced JPEG. */
+export interface FilePicker {
+  takePhoto(): Promise<LocalFile | null>;
+  pickPhoto(): Promise<LocalFile | null>;
+  pickPdf(): Promise<LocalFile | null>;
+}
+
+export interface ViewfinderHandle {
+  /** Resolves with an upright, reduced JPEG. */
+  capturePhoto(): Promise<LocalFile>;
+}
+
+export interface ViewfinderProps {
+  ref: Ref<ViewfinderHandle>;
+  isTorchOn: boolean;
+  onReady: () => void;
+  onError: () => void;
+}
+
+export interface Camera {
+  permission: Permission;
+  /** Fills its parent with the back camera's preview. */
+  Viewfinder: ComponentType<ViewfinderProps>;
+}
+
+export interface DownloadRequest {
+  url: string;
+  token: string;
+  fileName: string;
+  /** A file that was already downloaded under this key is not downloaded again. */
+  cacheKey: string;
+}
+
+export interface FileStore {
+  /** Copies `file` to storage that survives a restart and an app update, under the UUID `key`. */
+  saveCopy(key: string, file: LocalFile): Promise<void>;
+  /** Resolves with null if no copy exists. */
+  getCopyUri(key: string): Promise<string | null>;
+  listCopyKeys(): Promise<string[]>;
+  deleteCopy(key: string): Promise<void>;
+  /** Returns the value that `FormData.append` needs to upload `file`. */
+  createFormPart(file: LocalFile): Promise<Blob>;
+  /** Resolves with a local URI. Rejects, leaving nothing behind, unless the response is 2xx. */
+  downloadFile(request: DownloadRequest): Promise<string>;
+  deleteDownloads(): Promise<void>;
+}
