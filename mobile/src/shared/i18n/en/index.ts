@@ -1,29 +1,35 @@
 import activity from './activity.json';
 import auth from './auth.json';
 import common from './common.json';
+import contacts from './contacts.json';
 import debtors from './debtors.json';
 import debts from './debts.json';
 import errors from './errors.json';
 import home from './home.json';
 import money from './money.json';
+import notifications from './notifications.json';
 import plans from './plans.json';
 import reminders from './reminders.json';
 import series from './series.json';
 import settings from './settings.json';
 import sync from './sync.json';
+import widget from './widget.json';
 
 export const en = {
   activity,
   auth,
   common,
+  contacts,
   debtors,
   debts,
   errors,
   home,
   money,
+  notifications,
   plans,
   reminders,
   series,
   settings,
   sync,
+  widget,
 };

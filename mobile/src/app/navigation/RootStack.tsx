@@ -1,0 +1,47 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+
+import { MainTabs } from './MainTabs';
+import { SignInScreen } from '../../features/auth/screens/SignInScreen';
+import { SignUpScreen } from '../../features/auth/screens/SignUpScreen';
+import { WelcomeScreen } from '../../features/auth/screens/WelcomeScreen';
+import { DebtorDetailScreen } from '../../features/debtors/screens/DebtorDetailScreen';
+import { DebtorEditorScreen } from '../../features/debtors/screens/DebtorEditorScreen';
+import { DebtDetailScreen } from '../../features/debts/screens/DebtDetailScreen';
+import { DebtEditorScreen } from '../../features/debts/screens/DebtEditorScreen';
+import { PaywallScreen } from '../../features/plans/screens/PaywallScreen';
+import { SeriesEditorScreen } from '../../features/series/screens/SeriesEditorScreen';
+import { SeriesListScreen } from '../../features/series/screens/SeriesListScreen';
+import { UnsentChangesScreen } from '../../features/sync/screens/UnsentChangesScreen';
+import type { StackParams } from '../../shared/navigation/routeParams';
+import { useTheme } from '../../shared/theme/theme';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+export function RootStack({ isSignedIn }: { isSignedIn: boolean }): ReactNode {
+  const animation = useTheme().isMotionReduced ? 'none' : 'default';
+
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      {isSignedIn ? (
+        <>
+          <Stack.Screen name="Tabs" component={MainTabs} />
+          <Stack.Screen name="DebtDetail" component={DebtDetailScreen} />
+          <Stack.Screen name="DebtEditor" component={DebtEditorScreen} />
+          <Stack.Screen name="DebtorDetail" component={DebtorDetailScreen} />
+          <Stack.Screen name="DebtorEditor" component={DebtorEditorScreen} />
+          <Stack.Screen name="SeriesList" component={SeriesListScreen} />
+          <Stack.Screen name="SeriesEditor" component={SeriesEditorScreen} />
+          <Stack.Screen name="Paywall" component={PaywallScreen} />
+          <Stack.Screen name="UnsentChanges" component={UnsentChangesScreen} />
+        </>
+      ) : (
+        <>
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="SignUp" component={SignUpScreen} />
+        </>
+      )}
+    </Stack.Navigator>
+  );
+}
