@@ -1,12 +1,12 @@
 import { emailSchema, type Instant, instantSchema, planSchema } from '@dueleaf/domain';
-import type { Server } from '@dueleaf/server/src/createServer';
-import { changePlanByEmail } from '@dueleaf/server/src/features/plans/changePlan';
-import type { HttpApp } from '@dueleaf/server/src/http/createHttpApp';
 import { z } from 'zod';
 
 import { renderDevPage } from './devPage/renderDevPage';
 import type { SettableClock } from './fakes/settableClock';
 import { billingOutcomeSchema, type Fakes } from './fakes/startFakes';
+import type { Server } from '../../server/src/createServer';
+import { changePlanByEmail } from '../../server/src/features/plans/changePlan';
+import type { HttpApp } from '../../server/src/http/createHttpApp';
 
 export interface DevTools {
   server: Server;

@@ -1,10 +1,9 @@
-import { runCommand, throwDatabaseUnavailable } from '@dueleaf/server/src/startup/command';
-import { closeOnSignal } from '@dueleaf/server/src/startup/serverLifecycle';
-import { productionSettingsSchema, readSettings } from '@dueleaf/server/src/startup/settings';
-
 import { createDatabaseIfMissing, getLocalDatabaseUrl } from './localDatabase';
 import { SEED_ACCOUNTS, TEST_PASSWORD } from './seed/seedData';
 import { startDevServer } from './startDevServer';
+import { runCommand, throwDatabaseUnavailable } from '../../server/src/startup/command';
+import { closeOnSignal } from '../../server/src/startup/serverLifecycle';
+import { productionSettingsSchema, readSettings } from '../../server/src/startup/settings';
 
 const devSettingsSchema = productionSettingsSchema
   .pick({ DATABASE_URL: true, PUBLIC_URL: true, HOST: true, PORT: true })

@@ -1,8 +1,6 @@
 import { EventEmitter, once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 
-import { createServer } from '@dueleaf/server/src/createServer';
-import { startListening } from '@dueleaf/server/src/startup/serverLifecycle';
 import cors from '@fastify/cors';
 
 import { registerDevRoutes } from './devRoutes';
@@ -10,6 +8,8 @@ import { createSettableClock } from './fakes/settableClock';
 import { startFakes } from './fakes/startFakes';
 import { seedDatabase } from './seed/seedDatabase';
 import { getLocalUrl, getNetworkUrl } from './serverUrls';
+import { createServer } from '../../server/src/createServer';
+import { startListening } from '../../server/src/startup/serverLifecycle';
 
 interface DevServerOptions {
   databaseUrl: string;

@@ -1,5 +1,6 @@
 import type { Instant } from '@dueleaf/domain';
-import type { Clock } from '@dueleaf/server/src/services';
+
+import type { Clock } from '../../../server/src/services';
 
 export interface SettableClock extends Clock {
   setTime: (instant: Instant) => void;

@@ -1,7 +1,11 @@
 import type { Instant } from '@dueleaf/domain';
-import { createFileRateSource } from '@dueleaf/server/src/adapters/fileRateSource';
-import { createSmtpEmailSender } from '@dueleaf/server/src/adapters/smtpEmailSender';
-import { storedPushSender } from '@dueleaf/server/src/adapters/storedPushSender';
+import { isValidPhoneNumber } from 'libphonenumber-js';
+import { z } from 'zod';
+
+import { type ReceivedEmail, startSmtpSink } from './smtpSink';
+import { createFileRateSource } from '../../../server/src/adapters/fileRateSource';
+import { createSmtpEmailSender } from '../../../server/src/adapters/smtpEmailSender';
+import { storedPushSender } from '../../../server/src/adapters/storedPushSender';
 import type {
   Clock,
   PurchaseVerifier,
@@ -10,11 +14,7 @@ import type {
   Services,
   SmsMessage,
   SmsSender,
-} from '@dueleaf/server/src/services';
-import { isValidPhoneNumber } from 'libphonenumber-js';
-import { z } from 'zod';
-
-import { type ReceivedEmail, startSmtpSink } from './smtpSink';
+} from '../../../server/src/services';
 
 export const billingOutcomeSchema = z.enum(['purchased', 'failed', 'cancelled']);
 

@@ -1,16 +1,16 @@
 import type { Instant } from '@dueleaf/domain';
-import { signUpWithEmail } from '@dueleaf/server/src/features/accounts/emailAuthentication';
-import { runLenderTransaction } from '@dueleaf/server/src/features/accounts/lenderTransaction';
-import {
-  findUserByEmail,
-  updateUserRow,
-} from '@dueleaf/server/src/features/accounts/userRepository';
-import { changePlan } from '@dueleaf/server/src/features/plans/changePlan';
-import type { ServerContext } from '@dueleaf/server/src/services';
-import { addMilliseconds, DAY_MS } from '@dueleaf/server/src/time/instants';
 
 import { SEED_ACCOUNTS, type SeedAccount, TEST_PASSWORD } from './seedData';
 import { listSeedSteps, type SeedStep } from './seedSteps';
+import { signUpWithEmail } from '../../../server/src/features/accounts/emailAuthentication';
+import { runLenderTransaction } from '../../../server/src/features/accounts/lenderTransaction';
+import {
+  findUserByEmail,
+  updateUserRow,
+} from '../../../server/src/features/accounts/userRepository';
+import { changePlan } from '../../../server/src/features/plans/changePlan';
+import type { ServerContext } from '../../../server/src/services';
+import { addMilliseconds, DAY_MS } from '../../../server/src/time/instants';
 import type { DevTools } from '../devRoutes';
 
 const ACCOUNT_AGE_MS = 45 * DAY_MS;

@@ -1,19 +1,19 @@
 import { randomUUID } from 'node:crypto';
 
 import { addDays, createDebtSchema, type Instant } from '@dueleaf/domain';
-import type { LenderTransaction } from '@dueleaf/server/src/features/accounts/lenderTransaction';
-import { claimDebt } from '@dueleaf/server/src/features/debtorPage/claimDebt';
-import { findLinkedDebt } from '@dueleaf/server/src/features/debtorPage/debtLinkRepository';
-import { recordView } from '@dueleaf/server/src/features/debtorPage/recordView';
-import { createDebtor } from '@dueleaf/server/src/features/debtors/createDebtor';
-import { changeDebtStatus } from '@dueleaf/server/src/features/debts/changeDebtStatus';
-import { createDebt } from '@dueleaf/server/src/features/debts/createDebt';
-import { findDebtRow } from '@dueleaf/server/src/features/debts/debtRepository';
-import { throwNotFound } from '@dueleaf/server/src/http/ApiError';
-import { addMilliseconds, MINUTE_MS } from '@dueleaf/server/src/time/instants';
-import { getInstantAtHour, getLocalDate } from '@dueleaf/server/src/time/timeZones';
 
 import type { SeedAccount, SeedDebt, SeedEvent } from './seedData';
+import type { LenderTransaction } from '../../../server/src/features/accounts/lenderTransaction';
+import { claimDebt } from '../../../server/src/features/debtorPage/claimDebt';
+import { findLinkedDebt } from '../../../server/src/features/debtorPage/debtLinkRepository';
+import { recordView } from '../../../server/src/features/debtorPage/recordView';
+import { createDebtor } from '../../../server/src/features/debtors/createDebtor';
+import { changeDebtStatus } from '../../../server/src/features/debts/changeDebtStatus';
+import { createDebt } from '../../../server/src/features/debts/createDebt';
+import { findDebtRow } from '../../../server/src/features/debts/debtRepository';
+import { throwNotFound } from '../../../server/src/http/ApiError';
+import { addMilliseconds, MINUTE_MS } from '../../../server/src/time/instants';
+import { getInstantAtHour, getLocalDate } from '../../../server/src/time/timeZones';
 
 export interface SeedStep {
   at: Instant;
