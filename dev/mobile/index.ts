@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import type * as BrowserModule from './browser/createBrowserServices';
 import { createDevClock } from './fakes/createDevClock';
 import { createFakeBilling } from './fakes/createFakeBilling';
+import { createFakeIdentityProviders } from './fakes/createFakeIdentityProviders';
 import { getDevApiUrl } from './getDevApiUrl';
 import { createApp } from '../../mobile/src/app/createApp';
 import type * as NativeModule from '../../mobile/src/native/createNativeServices';
@@ -26,6 +27,7 @@ registerRootComponent(
   createApp({
     ...createPlatformServices(apiUrl),
     clock: createDevClock(apiUrl),
+    identityProviders: createFakeIdentityProviders('demo'),
     createBilling: createFakeBilling,
   }),
 );

@@ -2,9 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { TextInput } from 'react-native';
 
+import { createFakeCamera } from './fakes/camera';
+import { createFakeFilePicker, createFakeFileStore } from './fakes/files';
 import { startNetwork } from './network';
 import { serverClock } from './server';
 import { createFakeBilling } from '../../dev/mobile/fakes/createFakeBilling';
+import { createFakeIdentityProviders } from '../../dev/mobile/fakes/createFakeIdentityProviders';
 import { createPlainSessionStorage } from '../../dev/mobile/fakes/createPlainSessionStorage';
 
 function createMemoryStorage() {
@@ -31,12 +34,22 @@ export async function createDevice(lender?, serviceOverrides = {}) {
   const network = await startNetwork();
   const services = {
     apiUrl: network.url,
+    appVersion: '1.2.3',
     clock: serverClock,
     deviceRegion: { regionCode: 'US', currencyCode: 'EUR', timeZone: 'Europe/Berlin' },
     sessionStorage: createPlainSessionStorage(createMemoryStorage()),
     stateStorage: createMemoryStorage(),
     networkMonitor: network.monitor,
     DatePicker: TextDatePicker,
+    identityProviders: createFakeIdentityProviders(randomUUID()),
+    filePicker: createFakeFilePicker(),
+    camera: createFakeCamera(),
+    fileStore: createFakeFileStore(),
+    sharing: {
+      copyText: jest.fn().mockResolvedValue(),
+      shareText: jest.fn().mockResolvedValue(),
+      shareFile: jest.fn().mockResolvedValue(),
+    },
     generateUuid: randomUUID,
     createBilling: createFakeBilling,
     ...serviceOverrides,

@@ -1,6 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { browserCamera } from './browserCamera';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserFilePicker } from './browserFilePicker';
+import { browserFileStore } from './browserFileStore';
+import { browserSharing } from './browserSharing';
+import { version } from '../../../mobile/package.json';
 import { createServerBilling } from '../../../mobile/src/native/createServerBilling';
 import { readDeviceRegion } from '../../../mobile/src/native/readDeviceRegion';
 import type { AppServices, NetworkMonitor } from '../../../mobile/src/shared/services/AppServices';
@@ -19,12 +24,18 @@ const networkMonitor: NetworkMonitor = {
 export function createBrowserServices(apiUrl: string): AppServices {
   return {
     apiUrl,
+    appVersion: version,
     clock: { getNow: () => new Date() },
     deviceRegion: readDeviceRegion(),
     sessionStorage: createPlainSessionStorage(AsyncStorage),
     stateStorage: AsyncStorage,
     networkMonitor,
     DatePicker: BrowserDatePicker,
+    identityProviders: {},
+    filePicker: browserFilePicker,
+    camera: browserCamera,
+    fileStore: browserFileStore,
+    sharing: browserSharing,
     generateUuid: () => crypto.randomUUID(),
     createBilling: createServerBilling,
   };

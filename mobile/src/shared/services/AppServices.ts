@@ -2,6 +2,9 @@ import type { Session } from '@dueleaf/domain';
 
 import type { Billing } from './Billing';
 import type { DatePicker } from './DatePicker';
+import type { Camera, FilePicker, FileStore } from './files';
+import type { IdentityProviders } from './IdentityProvider';
+import type { Sharing } from './Sharing';
 import type { SendRequest } from '../api/requestResult';
 
 export interface Clock {
@@ -37,12 +40,18 @@ export interface DeviceRegion {
 /** Everything that an entry point hands to `createApp`. */
 export interface AppServices {
   apiUrl: string;
+  appVersion: string;
   clock: Clock;
   deviceRegion: DeviceRegion;
   sessionStorage: SessionStorage;
   stateStorage: StateStorage;
   networkMonitor: NetworkMonitor;
   DatePicker: DatePicker;
+  identityProviders: IdentityProviders;
+  filePicker: FilePicker;
+  camera: Camera;
+  fileStore: FileStore;
+  sharing: Sharing;
   generateUuid: () => string;
   createBilling: (sendRequest: SendRequest) => Billing;
 }

@@ -11,6 +11,7 @@ export interface LocalFile {
 
 /** Each method resolves with null on cancellation. A photo is an upright, reduced JPEG. */
 export interface FilePicker {
+  /** Rejects unless the permission of `Camera` is granted. */
   takePhoto(): Promise<LocalFile | null>;
   pickPhoto(): Promise<LocalFile | null>;
   pickPdf(): Promise<LocalFile | null>;

@@ -1,0 +1,47 @@
+import {
+  getPhotoScale,
+  JPEG_QUALITY,
+  PHOTO_FILE,
+} from '../../../mobile/src/native/files/photoFormat';
+import type { FilePicker, LocalFile } from '../../../mobile/src/shared/services/files';
+
+function selectFile(accept: string): Promise<File | null> {
+  return new Promise((resolve) => {
+    const input = Object.assign(document.createElement('input'), { type: 'file', accept });
+    input.addEventListener('change', () => resolve(input.files?.[0] ?? null));
+    input.addEventListener('cancel', () => resolve(null));
+    input.click();
+  });
+}
+
+export async function encodeJpeg(source: ImageBitmapSource): Promise<LocalFile> {
+  const bitmap = await createImageBitmap(source);
+  const scale = getPhotoScale(bitmap);
+  const canvas = new OffscreenCanvas(bitmap.width * scale, bitmap.height * scale);
+  canvas.getContext('2d')?.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
+
+  const blob = await canvas.convertToBlob({ type: PHOTO_FILE.mimeType, quality: JPEG_QUALITY });
+  return { ...PHOTO_FILE, uri: URL.createObjectURL(blob), sizeBytes: blob.size };
+}
+
+async function pickPhoto(): Promise<LocalFile | null> {
+  const file = await selectFile('image/*');
+  return file && encodeJpeg(file);
+}
+
+export const browserFilePicker: FilePicker = {
+  takePhoto: pickPhoto,
+  pickPhoto,
+  async pickPdf() {
+    const mimeType = 'application/pdf';
+    const file = await selectFile(mimeType);
+    return (
+      file && {
+        uri: URL.createObjectURL(file),
+        fileName: file.name,
+        mimeType,
+        sizeBytes: file.size,
+      }
+    );
+  },
+};

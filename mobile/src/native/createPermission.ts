@@ -1,0 +1,28 @@
+import { type PermissionResponse, PermissionStatus as ExpoStatus } from 'expo';
+
+import type { Permission, PermissionStatus } from '../shared/services/Permission';
+
+function toPermissionStatus({
+  granted,
+  status,
+  canAskAgain,
+}: PermissionResponse): PermissionStatus {
+  if (granted) {
+    return 'granted';
+  }
+  if (status === ExpoStatus.UNDETERMINED) {
+    return 'undetermined';
+  }
+  return canAskAgain ? 'denied' : 'blocked';
+}
+
+/** Adapts the pair of permission functions that an Expo module exports. */
+export function createPermission(
+  getPermission: () => Promise<PermissionResponse>,
+  requestPermission: () => Promise<PermissionResponse>,
+): Permission {
+  return {
+    getStatus: async () => toPermissionStatus(await getPermission()),
+    request: async () => toPermissionStatus(await requestPermission()),
+  };
+}

@@ -1,0 +1,40 @@
+import { CameraView, Camera as ExpoCamera } from 'expo-camera';
+import { type ReactNode, useImperativeHandle, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { convertToJpeg } from './convertToJpeg';
+import type { Camera, ViewfinderProps } from '../../shared/services/files';
+import { createPermission } from '../createPermission';
+
+function Viewfinder({ ref, isTorchOn, onReady, onError }: ViewfinderProps): ReactNode {
+  const cameraView = useRef<CameraView>(null);
+
+  useImperativeHandle(ref, () => ({
+    async capturePhoto() {
+      if (!cameraView.current) {
+        throw new Error('capturePhoto was called after Viewfinder unmounted');
+      }
+      const { uri } = await cameraView.current.takePictureAsync();
+      return convertToJpeg(uri);
+    },
+  }));
+
+  return (
+    <CameraView
+      ref={cameraView}
+      facing="back"
+      enableTorch={isTorchOn}
+      onCameraReady={onReady}
+      onMountError={onError}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+export const camera: Camera = {
+  permission: createPermission(
+    ExpoCamera.getCameraPermissionsAsync,
+    ExpoCamera.requestCameraPermissionsAsync,
+  ),
+  Viewfinder,
+};

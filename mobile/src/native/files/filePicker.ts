@@ -1,0 +1,32 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import {
+  type ImagePickerResult,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+} from 'expo-image-picker';
+
+import { convertToJpeg } from './convertToJpeg';
+import type { FilePicker, LocalFile } from '../../shared/services/files';
+
+const PDF_MIME_TYPE = 'application/pdf';
+
+async function convertPickedPhoto({ assets }: ImagePickerResult): Promise<LocalFile | null> {
+  return assets?.[0] ? convertToJpeg(assets[0].uri) : null;
+}
+
+export const filePicker: FilePicker = {
+  takePhoto: async () => convertPickedPhoto(await launchCameraAsync({ mediaTypes: 'images' })),
+  pickPhoto: async () =>
+    convertPickedPhoto(await launchImageLibraryAsync({ mediaTypes: 'images' })),
+
+  async pickPdf() {
+    const { assets } = await getDocumentAsync({ type: PDF_MIME_TYPE, copyToCacheDirectory: true });
+    if (!assets?.[0]) {
+      return null;
+    }
+    const { uri, name } = assets[0];
+    // Some Android document providers report no size, so it is read from the copy.
+    return { uri, fileName: name, mimeType: PDF_MIME_TYPE, sizeBytes: new File(uri).size };
+  },
+};
