@@ -17,17 +17,29 @@ export type StackParams = {
   Welcome: undefined;
   SignIn: undefined;
   SignUp: undefined;
+  ForgotPassword: { email: string };
+  NewPassword: { email: string };
 
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   DebtDetail: { debtId: string };
   DebtEditor: { debtId?: string; debtorId?: string; refusedKey?: string };
   DebtorDetail: { debtorId: string };
-  DebtorEditor: { debtorId?: string; refusedKey?: string; isForDebt?: boolean };
+  DebtorEditor: {
+    debtorId?: string;
+    refusedKey?: string;
+    isForDebt?: boolean;
+    initialName?: string;
+  };
   SeriesList: undefined;
   SeriesEditor: { seriesId: string; refusedKey?: string };
   /** After a purchase, the paywall goes back, or on to the editor if `nextEditorParams` is set. */
   Paywall: { reason: PaywallReason; nextEditorParams?: { debtorId?: string } };
   UnsentChanges: undefined;
+  NameEditor: undefined;
+  AccountEmail: undefined;
+  VerifyEmail: { email: string };
+  ChangePassword: undefined;
+  DeleteAccount: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

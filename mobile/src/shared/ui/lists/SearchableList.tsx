@@ -12,7 +12,7 @@ interface SearchableListProps<Item> {
   items: readonly Item[];
   getSearchText: (item: Item) => string;
   renderRow: (item: Item) => ReactElement;
-  header?: ReactElement;
+  header?: ReactElement | ((query: string) => ReactElement);
 }
 
 /** A search field above a virtualized list, for use in a tall sheet. */
@@ -40,7 +40,7 @@ export function SearchableList<Item extends { id: string }>({
         data={matchingItems}
         renderItem={({ item }) => renderRow(item)}
         keyboardShouldPersistTaps="handled"
-        ListHeaderComponent={header}
+        ListHeaderComponent={typeof header === 'function' ? header(query) : header}
         ListEmptyComponent={
           <AppText color="secondaryText" isCentered style={styles.empty}>
             {query && t('common.noResults.title')}

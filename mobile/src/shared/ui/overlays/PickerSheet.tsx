@@ -21,7 +21,7 @@ interface PickerSheetProps<Id extends string> extends OverlayState {
   selectedId: Id | undefined;
   onSelect: (id: Id) => void;
   hasAvatars?: boolean;
-  header?: ReactElement;
+  header?: ReactElement | ((query: string) => ReactElement);
 }
 
 function getOptionText(option: PickerOption): string {

@@ -70,7 +70,9 @@ export function DebtorField({ form, routeDebtorId }: DebtorFieldProps): ReactNod
         {...sheet}
         selectedId={debtor?.id}
         onSelect={selectDebtor}
-        onCreate={() => navigation.navigate('DebtorEditor', { isForDebt: true })}
+        onCreate={(initialName?: string) =>
+          navigation.navigate('DebtorEditor', { isForDebt: true, initialName })
+        }
       />
     </>
   );
