@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { TextInput } from 'react-native';
 
+import { createFakeAddressBook } from './fakes/addressBook';
 import { createFakeCamera } from './fakes/camera';
 import { createFakeFilePicker, createFakeFileStore } from './fakes/files';
 import { startNetwork } from './network';
@@ -50,6 +51,7 @@ export async function createDevice(lender?, serviceOverrides = {}) {
       shareText: jest.fn().mockResolvedValue(),
       shareFile: jest.fn().mockResolvedValue(),
     },
+    addressBook: createFakeAddressBook(),
     generateUuid: randomUUID,
     createBilling: createFakeBilling,
     ...serviceOverrides,

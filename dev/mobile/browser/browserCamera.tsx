@@ -1,8 +1,8 @@
 import { type ReactNode, useImperativeHandle, useRef } from 'react';
 
 import { encodeJpeg } from './browserFilePicker';
-import { createBrowserPermission } from './createBrowserPermission';
 import type { Camera, ViewfinderProps } from '../../../mobile/src/shared/services/files';
+import { createStoredPermission } from '../fakes/createStoredPermission';
 
 const RECEIPT_ROWS = [
   ['Trattoria Verde', ''],
@@ -51,4 +51,4 @@ function Viewfinder({ ref, isTorchOn, onReady, onError }: ViewfinderProps): Reac
 }
 
 /** A camera that always points at the same drawn receipt. */
-export const browserCamera: Camera = { permission: createBrowserPermission('camera'), Viewfinder };
+export const browserCamera: Camera = { permission: createStoredPermission('camera'), Viewfinder };

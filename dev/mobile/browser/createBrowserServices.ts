@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { browserAddressBook } from './browserAddressBook';
 import { browserCamera } from './browserCamera';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFilePicker } from './browserFilePicker';
@@ -36,6 +37,7 @@ export function createBrowserServices(apiUrl: string): AppServices {
     camera: browserCamera,
     fileStore: browserFileStore,
     sharing: browserSharing,
+    addressBook: browserAddressBook,
     generateUuid: () => crypto.randomUUID(),
     createBilling: createServerBilling,
   };

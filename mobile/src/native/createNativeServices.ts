@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
+import { addressBook } from './addressBook';
 import { createServerBilling } from './createServerBilling';
 import { camera } from './files/camera';
 import { filePicker } from './files/filePicker';
@@ -29,6 +30,7 @@ export function createNativeServices(apiUrl: string): AppServices {
     camera,
     fileStore,
     sharing,
+    addressBook,
     generateUuid: randomUUID,
     createBilling: createServerBilling,
   };

@@ -2,12 +2,8 @@ import { type PermissionResponse, PermissionStatus as ExpoStatus } from 'expo';
 
 import type { Permission, PermissionStatus } from '../shared/services/Permission';
 
-function toPermissionStatus({
-  granted,
-  status,
-  canAskAgain,
-}: PermissionResponse): PermissionStatus {
-  if (granted) {
+function toPermissionStatus({ status, canAskAgain }: PermissionResponse): PermissionStatus {
+  if (status === ExpoStatus.GRANTED) {
     return 'granted';
   }
   if (status === ExpoStatus.UNDETERMINED) {

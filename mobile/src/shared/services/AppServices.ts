@@ -1,5 +1,6 @@
 import type { Session } from '@dueleaf/domain';
 
+import type { AddressBook } from './AddressBook';
 import type { Billing } from './Billing';
 import type { DatePicker } from './DatePicker';
 import type { Camera, FilePicker, FileStore } from './files';
@@ -52,6 +53,7 @@ export interface AppServices {
   camera: Camera;
   fileStore: FileStore;
   sharing: Sharing;
+  addressBook: AddressBook;
   generateUuid: () => string;
   createBilling: (sendRequest: SendRequest) => Billing;
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { selectDebtors } from '../../../shared/offline/accountSelectors';
@@ -8,6 +8,8 @@ import { ListRow } from '../../../shared/ui/lists/ListRow';
 import { RowText } from '../../../shared/ui/lists/RowText';
 import type { OverlayState } from '../../../shared/ui/overlays/Overlay';
 import { PickerSheet } from '../../../shared/ui/overlays/PickerSheet';
+import { ContactImportSheet } from '../../contacts/components/ContactImportSheet';
+import { useContactImport } from '../../contacts/hooks/useContactImport';
 import { formatMainAddress } from '../model/formatMainAddress';
 
 interface DebtorPickerSheetProps extends OverlayState {
@@ -23,6 +25,7 @@ export function DebtorPickerSheet({
 }: DebtorPickerSheetProps): ReactNode {
   const { t } = useTranslation();
   const debtors = useAppSelector(selectDebtors);
+  const contactImport = useContactImport();
   const options = useMemo(
     () =>
       debtors.map((debtor) => ({
@@ -33,25 +36,52 @@ export function DebtorPickerSheet({
     [debtors],
   );
 
+  // Selected after a render, because only then does the parent's `onSelect` know the new debtor.
+  const [importedDebtor, setImportedDebtor] = useState<{ id: string }>();
+  const selectDebtor = useEffectEvent(sheetProps.onSelect);
+  useEffect(() => {
+    if (importedDebtor) {
+      selectDebtor(importedDebtor.id);
+    }
+  }, [importedDebtor]);
+
   return (
-    <PickerSheet
-      {...sheetProps}
-      hasAvatars
-      title={t('debtors.choose')}
-      searchLabel={t('debtors.search')}
-      options={options}
-      selectedId={selectedId}
-      header={
-        <ListRow
-          onPress={() => {
-            sheetProps.onClose();
-            onCreate();
-          }}
-        >
-          <IconTile icon="person-add-outline" size={40} />
-          <RowText title={t('debtors.new')} />
-        </ListRow>
-      }
-    />
+    <>
+      <PickerSheet
+        {...sheetProps}
+        isVisible={sheetProps.isVisible && !contactImport.sheet.isVisible}
+        hasAvatars
+        title={t('debtors.choose')}
+        searchLabel={t('debtors.search')}
+        options={options}
+        selectedId={selectedId}
+        header={
+          <>
+            <ListRow
+              onPress={() => {
+                sheetProps.onClose();
+                onCreate();
+              }}
+            >
+              <IconTile icon="person-add-outline" size={40} />
+              <RowText title={t('debtors.new')} />
+            </ListRow>
+            {contactImport.isAvailable && (
+              <ListRow onPress={contactImport.openSheet}>
+                <IconTile icon="book-outline" size={40} />
+                <RowText title={t('contacts.import')} />
+              </ListRow>
+            )}
+          </>
+        }
+      />
+      <ContactImportSheet
+        {...contactImport.sheet}
+        onChoose={(id) => {
+          sheetProps.onClose();
+          setImportedDebtor({ id });
+        }}
+      />
+    </>
   );
 }

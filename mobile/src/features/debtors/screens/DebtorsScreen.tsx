@@ -7,17 +7,22 @@ import { RecordList } from '../../../shared/offline/RecordList';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { filterBySearch } from '../../../shared/text/search';
 import { AddButton } from '../../../shared/ui/controls/AddButton';
+import { Button } from '../../../shared/ui/controls/Button';
 import { SearchInput } from '../../../shared/ui/controls/SearchInput';
 import { NoResults } from '../../../shared/ui/feedback/NoResults';
 import { Placeholder } from '../../../shared/ui/feedback/Placeholder';
 import { Header } from '../../../shared/ui/layout/Header';
 import { Screen } from '../../../shared/ui/layout/Screen';
+import { Column } from '../../../shared/ui/Stack';
+import { ContactImportSheet } from '../../contacts/components/ContactImportSheet';
+import { useContactImport } from '../../contacts/hooks/useContactImport';
 import { DebtorRow } from '../components/DebtorRow';
 
 export function DebtorsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const debtors = useAppSelector(selectDebtors);
+  const contactImport = useContactImport();
   const [searchText, setSearchText] = useState('');
   const query = useDeferredValue(searchText);
   const matchingDebtors = useMemo(
@@ -36,7 +41,17 @@ export function DebtorsScreen(): ReactNode {
         items={matchingDebtors}
         renderRow={(debtor) => <DebtorRow debtor={debtor} />}
         header={
-          <SearchInput label={t('debtors.search')} value={searchText} onChange={setSearchText} />
+          <Column gap="md">
+            <SearchInput label={t('debtors.search')} value={searchText} onChange={setSearchText} />
+            {contactImport.isAvailable && (
+              <Button
+                variant="outline"
+                icon="book-outline"
+                label={t('contacts.import')}
+                onPress={contactImport.openSheet}
+              />
+            )}
+          </Column>
         }
         emptyContent={
           debtors.length === 0 ? (
@@ -52,6 +67,7 @@ export function DebtorsScreen(): ReactNode {
         }
       />
       {debtors.length > 0 && <AddButton label={t('debtors.add')} onPress={addDebtor} />}
+      <ContactImportSheet {...contactImport.sheet} />
     </Screen>
   );
 }

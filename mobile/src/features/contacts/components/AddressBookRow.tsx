@@ -1,0 +1,77 @@
+import { memo, type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AddressChoices } from './AddressChoices';
+import { selectDebtors } from '../../../shared/offline/accountSelectors';
+import type { AddressBookEntry } from '../../../shared/services/AddressBook';
+import { useServices } from '../../../shared/services/useServices';
+import { useAppSelector } from '../../../shared/store/storeHooks';
+import { Avatar } from '../../../shared/ui/Avatar';
+import { Icon } from '../../../shared/ui/Icon';
+import { ListRow } from '../../../shared/ui/lists/ListRow';
+import { RowText } from '../../../shared/ui/lists/RowText';
+import { formatMainAddress } from '../../debtors/model/formatMainAddress';
+import { findMatchingDebtor } from '../model/findMatchingDebtor';
+import type { ContactChoice } from '../model/importContacts';
+import { getDefaultFields, normalizeContact } from '../model/normalizeContact';
+
+interface AddressBookRowProps {
+  entry: AddressBookEntry;
+  choice: ContactChoice | undefined;
+  canChooseDebtor: boolean;
+  onChange: (entryId: string, choice: ContactChoice | undefined) => void;
+}
+
+export const AddressBookRow = memo(function AddressBookRow({
+  entry,
+  choice,
+  canChooseDebtor,
+  onChange,
+}: AddressBookRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { regionCode } = useServices().deviceRegion;
+  const contact = useMemo(() => normalizeContact(entry, regionCode), [entry, regionCode]);
+  const debtor = useAppSelector((state) => findMatchingDebtor(selectDebtors(state), contact));
+  const fields = choice?.fields ?? getDefaultFields(contact);
+
+  if (contact.name === '') {
+    return null;
+  }
+
+  const address = formatMainAddress(fields) ?? t('debtors.noAddress');
+  const summary = (
+    <>
+      <Avatar name={contact.name} size={40} />
+      <RowText
+        title={contact.name}
+        subtitle={debtor ? t('contacts.isDebtor', { name: debtor.name }) : address}
+      />
+    </>
+  );
+
+  if (debtor && !canChooseDebtor) {
+    return <ListRow>{summary}</ListRow>;
+  }
+  return (
+    <>
+      <ListRow
+        role="checkbox"
+        aria-checked={choice !== undefined}
+        onPress={() => onChange(entry.id, choice ? undefined : { contact, fields })}
+      >
+        {summary}
+        <Icon
+          name={choice ? 'checkbox' : 'square-outline'}
+          color={choice ? 'accent' : 'secondaryText'}
+          size={24}
+        />
+      </ListRow>
+      {choice && !debtor && (
+        <AddressChoices
+          {...choice}
+          onChange={(newFields) => onChange(entry.id, { contact, fields: newFields })}
+        />
+      )}
+    </>
+  );
+});

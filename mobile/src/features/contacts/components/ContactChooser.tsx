@@ -1,0 +1,86 @@
+import { type ReactNode, useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AddressBookPlaceholder } from './AddressBookPlaceholder';
+import { AddressBookRow } from './AddressBookRow';
+import type { AddressBookEntry } from '../../../shared/services/AddressBook';
+import { SPACING } from '../../../shared/theme/metrics';
+import { useTheme } from '../../../shared/theme/theme';
+import { AppText } from '../../../shared/ui/AppText';
+import { Button } from '../../../shared/ui/controls/Button';
+import { SearchableList } from '../../../shared/ui/lists/SearchableList';
+import { Column } from '../../../shared/ui/Stack';
+import { useAddressBookEntries } from '../hooks/useAddressBookEntries';
+import type { ContactChoice } from '../model/importContacts';
+
+interface ContactChooserProps {
+  /** When a debt's debtor is being chosen, a contact who is already a debtor can be chosen too. */
+  isChoosingDebtor: boolean;
+  onSubmit: (choices: ContactChoice[]) => void;
+}
+
+function getSearchText({ name, emails, phones }: AddressBookEntry): string {
+  return [name, ...emails, ...phones, ...phones.map((phone) => phone.replace(/[^+\d]/g, ''))].join(
+    ' ',
+  );
+}
+
+export function ContactChooser({ isChoosingDebtor, onSubmit }: ContactChooserProps): ReactNode {
+  const { t } = useTranslation();
+  const borderColor = useTheme().palette.hairline;
+  const [entries, reloadEntries] = useAddressBookEntries();
+  const [choicesById, setChoicesById] = useState<Record<string, ContactChoice | undefined>>({});
+  const choices = Object.values(choicesById).filter((choice) => choice !== undefined);
+
+  const setChoice = useCallback((entryId: string, choice: ContactChoice | undefined) => {
+    setChoicesById((current) => ({ ...current, [entryId]: choice }));
+  }, []);
+
+  if (typeof entries === 'string' || entries.length === 0) {
+    return (
+      <Column style={styles.placeholder}>
+        <AddressBookPlaceholder
+          status={typeof entries === 'string' ? entries : 'empty'}
+          onRetry={reloadEntries}
+        />
+      </Column>
+    );
+  }
+  return (
+    <>
+      <SearchableList
+        searchLabel={t('contacts.search')}
+        items={entries}
+        getSearchText={getSearchText}
+        renderRow={(entry) => (
+          <AddressBookRow
+            entry={entry}
+            choice={choicesById[entry.id]}
+            canChooseDebtor={isChoosingDebtor}
+            onChange={setChoice}
+          />
+        )}
+      />
+      <Column gap="sm" style={[styles.footer, { borderColor }]}>
+        <AppText variant="subtitle" color="secondaryText" isCentered>
+          {t('contacts.privacy')}
+        </AppText>
+        <Button
+          label={
+            isChoosingDebtor && choices.length === 1
+              ? t('contacts.choose', { name: choices[0]?.fields.name })
+              : t('contacts.add', { count: choices.length })
+          }
+          isDisabled={choices.length === 0}
+          onPress={() => onSubmit(choices)}
+        />
+      </Column>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  placeholder: { padding: SPACING.lg },
+  footer: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm, borderTopWidth: 1 },
+});

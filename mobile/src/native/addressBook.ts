@@ -1,0 +1,29 @@
+import {
+  Contact,
+  ContactField,
+  ContactsSortOrder,
+  getPermissionsAsync,
+  requestPermissionsAsync,
+} from 'expo-contacts';
+
+import { createPermission } from './createPermission';
+import type { AddressBook } from '../shared/services/AddressBook';
+
+const FIELDS = [ContactField.FULL_NAME, ContactField.EMAILS, ContactField.PHONES] as const;
+
+export const addressBook: AddressBook = {
+  permission: createPermission(getPermissionsAsync, requestPermissionsAsync),
+
+  async readEntries() {
+    const contacts = await Contact.getAllDetails(FIELDS, {
+      sortOrder: ContactsSortOrder.GivenName,
+    });
+    // Both lists are nullable in the native records, although the types say otherwise.
+    return contacts.map(({ id, fullName, emails, phones }) => ({
+      id,
+      name: fullName ?? '',
+      emails: (emails ?? []).flatMap((email) => email.address ?? []),
+      phones: (phones ?? []).flatMap((phone) => phone.number ?? []),
+    }));
+  },
+};
