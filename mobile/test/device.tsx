@@ -31,13 +31,19 @@ function TextDatePicker({ isVisible, onSelect, onClose }) {
 }
 
 /** Returns the services of a phone on which `lender`, if given, is signed in. */
-export async function createDevice(lender?, serviceOverrides = {}) {
+export async function createDevice(lender?, { deviceRegion, ...serviceOverrides } = {}) {
   const network = await startNetwork();
   const services = {
     apiUrl: network.url,
     appVersion: '1.2.3',
     clock: serverClock,
-    deviceRegion: { regionCode: 'US', currencyCode: 'EUR', timeZone: 'Europe/Berlin' },
+    deviceRegion: {
+      languageTag: 'en-US',
+      regionCode: 'US',
+      currencyCode: 'EUR',
+      timeZone: 'Europe/Berlin',
+      ...deviceRegion,
+    },
     sessionStorage: createPlainSessionStorage(createMemoryStorage()),
     stateStorage: createMemoryStorage(),
     networkMonitor: network.monitor,
@@ -49,6 +55,7 @@ export async function createDevice(lender?, serviceOverrides = {}) {
     sharing: {
       copyText: jest.fn().mockResolvedValue(),
       shareText: jest.fn().mockResolvedValue(),
+      openFile: jest.fn().mockResolvedValue(),
       shareFile: jest.fn().mockResolvedValue(),
     },
     addressBook: createFakeAddressBook(),

@@ -7,6 +7,10 @@ export const browserSharing: Sharing = {
     alert(text);
     return Promise.resolve();
   },
+  openFile({ uri }) {
+    open(uri);
+    return Promise.resolve();
+  },
   shareFile({ uri, fileName }) {
     Object.assign(document.createElement('a'), { href: uri, download: fileName }).click();
     return Promise.resolve();

@@ -2,8 +2,16 @@ import { getCalendars, getLocales } from 'expo-localization';
 
 import type { DeviceRegion } from '../shared/services/AppServices';
 
+/** Regional preferences, as in `de-DE-u-mu-celsius`. */
+const EXTENSIONS_PATTERN = /-\w-.*/;
+
 export function readDeviceRegion(): DeviceRegion {
-  const [{ regionCode, currencyCode }] = getLocales();
+  const [{ languageTag, regionCode, currencyCode }] = getLocales();
   const [{ timeZone }] = getCalendars();
-  return { regionCode, currencyCode, timeZone };
+  return {
+    languageTag: languageTag.replace(EXTENSIONS_PATTERN, ''),
+    regionCode,
+    currencyCode,
+    timeZone,
+  };
 }

@@ -11,5 +11,6 @@ export const sharing: Sharing = {
   async shareText(text) {
     await Share.share({ message: text });
   },
+  openFile: ({ uri, mimeType }) => shareAsync(uri, { mimeType }),
   shareFile: ({ uri, fileName, mimeType }) => shareAsync(uri, { mimeType, dialogTitle: fileName }),
 };

@@ -32,6 +32,8 @@ export interface NetworkMonitor {
 }
 
 export interface DeviceRegion {
+  /** BCP 47, without extensions. */
+  languageTag: string;
   /** ISO 3166-1 alpha-2. */
   regionCode: string | null;
   currencyCode: string | null;

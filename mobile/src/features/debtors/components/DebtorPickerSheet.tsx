@@ -15,7 +15,7 @@ import { formatMainAddress } from '../model/formatMainAddress';
 interface DebtorPickerSheetProps extends OverlayState {
   selectedId?: string;
   onSelect: (debtorId: string) => void;
-  onCreate: () => void;
+  onCreate: (searchText: string) => void;
 }
 
 export function DebtorPickerSheet({
@@ -55,12 +55,12 @@ export function DebtorPickerSheet({
         searchLabel={t('debtors.search')}
         options={options}
         selectedId={selectedId}
-        header={
+        header={(searchText) => (
           <>
             <ListRow
               onPress={() => {
                 sheetProps.onClose();
-                onCreate();
+                onCreate(searchText.trim());
               }}
             >
               <IconTile icon="person-add-outline" size={40} />
@@ -73,7 +73,7 @@ export function DebtorPickerSheet({
               </ListRow>
             )}
           </>
-        }
+        )}
       />
       <ContactImportSheet
         {...contactImport.sheet}

@@ -1,3 +1,4 @@
+import { getChannelAddress } from '@dueleaf/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -6,11 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { EditorScreen } from '../../../shared/forms/EditorScreen';
 import { EmailField } from '../../../shared/forms/EmailField';
 import { getChangedFields } from '../../../shared/forms/getChangedFields';
-import { TextField } from '../../../shared/forms/TextField';
+import { TextField, TRANSLATED_ERROR_TYPE } from '../../../shared/forms/TextField';
 import { useQueuedSave } from '../../../shared/forms/useQueuedSave';
 import type { ScreenProps } from '../../../shared/navigation/routeParams';
 import { selectDebtor } from '../../../shared/offline/accountSelectors';
-import { selectRefusedWrite } from '../../../shared/offline/queueSelectors';
+import { useRefusedWrite } from '../../../shared/offline/useRefusedWrite';
 import { useServices } from '../../../shared/services/useServices';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { Card } from '../../../shared/ui/Card';
@@ -20,19 +21,22 @@ import {
   createPhoneMask,
   type DebtorFormFields,
 } from '../model/debtorForm';
+import { selectChannelsInUse } from '../model/selectChannelsInUse';
 
 export function DebtorEditorScreen({ navigation, route }: ScreenProps<'DebtorEditor'>): ReactNode {
   const { t } = useTranslation();
-  const { debtorId, refusedKey, isForDebt } = route.params;
+  const { debtorId, refusedKey, isForDebt, initialName } = route.params;
   const { deviceRegion, generateUuid } = useServices();
   const [originalDebtor] = useState(useAppSelector((state) => selectDebtor(state, debtorId)));
-  const refusedWrite = useAppSelector((state) => selectRefusedWrite(state, refusedKey));
+  const refusedWrite = useRefusedWrite(refusedKey);
+  const channelsInUse = useAppSelector((state) => selectChannelsInUse(state, debtorId ?? ''));
   const isRefusedForm =
     refusedWrite?.type === 'createDebtor' || refusedWrite?.type === 'updateDebtor';
 
   const form = useForm({
     resolver: zodResolver(createDebtorFormSchema(deviceRegion.regionCode)),
     defaultValues: createDebtorFormValues({
+      name: initialName,
       ...originalDebtor,
       ...(isRefusedForm && refusedWrite.fields),
     }),
@@ -40,6 +44,12 @@ export function DebtorEditorScreen({ navigation, route }: ScreenProps<'DebtorEdi
   const saveWrite = useQueuedSave(form.formState.isDirty, refusedKey);
 
   function saveDebtor(fields: DebtorFormFields): void {
+    const missingChannel = channelsInUse.find((channel) => !getChannelAddress(fields, channel));
+    if (missingChannel) {
+      const error = { type: TRANSLATED_ERROR_TYPE, message: t('errors.address_in_use') };
+      form.setError(missingChannel === 'email' ? 'email' : 'phone', error, { shouldFocus: true });
+      return;
+    }
     if (originalDebtor) {
       const changedFields = getChangedFields(fields, originalDebtor);
       saveWrite({ type: 'updateDebtor', recordId: originalDebtor.id, fields: changedFields });
