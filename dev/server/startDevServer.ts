@@ -43,7 +43,11 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const server = await createServer({
     databaseUrl: options.databaseUrl,
     services: { ...fakes.services, getPublicUrl: () => publicUrl },
-    ipRateLimits: { authRequestsPerMinute: 1_000_000, pageRequestsPerMinute: 1_000_000 },
+    ipRateLimits: {
+      signUpsPerHour: 1_000_000,
+      authRequestsPerMinute: 1_000_000,
+      pageRequestsPerMinute: 1_000_000,
+    },
     jobConcurrency: 4,
     logging: { level: 'error' },
     configureApp: (app) => {

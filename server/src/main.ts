@@ -1,12 +1,25 @@
 import { createFileRateSource } from './adapters/fileRateSource';
+import { createFacebookVerifier } from './adapters/identity/facebookVerifier';
+import { createGoogleVerifier } from './adapters/identity/googleVerifier';
 import { createKannelSmsSender } from './adapters/kannelSmsSender';
 import { createSmtpEmailSender } from './adapters/smtpEmailSender';
 import { storedPushSender } from './adapters/storedPushSender';
 import { systemClock } from './adapters/systemClock';
 import { createServer } from './createServer';
-import { checkDatabaseConnection, runCommand } from './startup/command';
+import type { FacebookVerifier } from './services';
+import { checkDatabaseConnection, CommandError, runCommand } from './startup/command';
 import { closeOnSignal, startListening } from './startup/serverLifecycle';
 import { productionSettingsSchema, readSettings } from './startup/settings';
+
+function configureFacebook(appId?: string, appSecret?: string): FacebookVerifier | null {
+  if (appId && appSecret) {
+    return createFacebookVerifier(appId, appSecret);
+  }
+  if (appId || appSecret) {
+    throw new CommandError('Set both FACEBOOK_APP_ID and FACEBOOK_APP_SECRET, or neither');
+  }
+  return null;
+}
 
 await runCommand(async () => {
   const settings = readSettings(productionSettingsSchema);
@@ -20,10 +33,14 @@ await runCommand(async () => {
       smsSender: settings.SMS_GATEWAY_URL ? createKannelSmsSender(settings.SMS_GATEWAY_URL) : null,
       pushSender: storedPushSender,
       purchaseVerifier: null,
+      googleVerifier: settings.GOOGLE_CLIENT_IDS
+        ? createGoogleVerifier(settings.GOOGLE_CLIENT_IDS)
+        : null,
+      facebookVerifier: configureFacebook(settings.FACEBOOK_APP_ID, settings.FACEBOOK_APP_SECRET),
       rateSource: createFileRateSource(settings.RATES_FILE),
       getPublicUrl: () => settings.PUBLIC_URL,
     },
-    ipRateLimits: { authRequestsPerMinute: 20, pageRequestsPerMinute: 120 },
+    ipRateLimits: { signUpsPerHour: 20, authRequestsPerMinute: 20, pageRequestsPerMinute: 120 },
     jobConcurrency: settings.JOB_CONCURRENCY,
     logging: { level: settings.LOG_LEVEL },
     trustedProxies: settings.TRUSTED_PROXIES,

@@ -1,4 +1,4 @@
-import type { AuditEventType, ExchangeRates, Instant } from '@dueleaf/domain';
+import type { ExchangeRates, Instant, NotificationType } from '@dueleaf/domain';
 import type { FastifyBaseLogger } from 'fastify';
 
 import type { Database, OwnerScope } from './database/connection';
@@ -39,7 +39,7 @@ export interface SmsSender {
 
 export interface PushMessage {
   debtId: string;
-  type: AuditEventType;
+  type: NotificationType;
   title: string;
   body: string;
 }
@@ -52,6 +52,24 @@ export interface PushSender {
 export interface PurchaseVerifier {
   verifyPurchase: (purchaseToken: string, userId: string) => Promise<boolean>;
 }
+
+export interface ProviderIdentity {
+  subject: string;
+  displayName?: string;
+  email?: string;
+  isEmailVerified: boolean;
+}
+
+export interface IdentityVerifier<Credentials> {
+  /** Resolves with null for invalid `credentials`, and rejects when the provider is unreachable. */
+  verifyIdentity: (credentials: Credentials) => Promise<ProviderIdentity | null>;
+}
+
+export type GoogleVerifier = IdentityVerifier<{ idToken: string }>;
+
+export type FacebookVerifier = IdentityVerifier<
+  { accessToken: string } | { idToken: string; nonce: string }
+>;
 
 export interface RateSource {
   loadRates: () => Promise<Omit<ExchangeRates, 'fetchedAt'>>;
@@ -66,6 +84,9 @@ export interface Services {
   pushSender: PushSender;
   /** Null when the server cannot verify purchases, and therefore rejects them all. */
   purchaseVerifier: PurchaseVerifier | null;
+  /** Each is null when its provider is not configured. */
+  googleVerifier: GoogleVerifier | null;
+  facebookVerifier: FacebookVerifier | null;
   rateSource: RateSource;
   /** The origin of debtor links. With port 0 it is known only once the server listens. */
   getPublicUrl: () => string;

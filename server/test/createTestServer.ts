@@ -12,7 +12,12 @@ import {
 export const testDatabaseUrl = generateTestDatabaseUrl();
 
 beforeAll(() => createLocalDatabase(testDatabaseUrl, inject('templateDatabaseUrl')));
-beforeEach(() => executeStatement(testDatabaseUrl, 'DELETE FROM users; DELETE FROM rate_cache'));
+beforeEach(() =>
+  executeStatement(
+    testDatabaseUrl,
+    'DELETE FROM users; DELETE FROM rate_cache; DELETE FROM rate_limit_counters',
+  ),
+);
 afterAll(() => dropDatabase(testDatabaseUrl));
 
 /** Starts a server that closes with the current test. The servers of one test share a database. */

@@ -21,7 +21,11 @@ export async function startTestServer(
   const server = await createServer({
     databaseUrl,
     services: { ...fakes.services, getPublicUrl: () => 'https://dueleaf.example', ...services },
-    ipRateLimits: { authRequestsPerMinute: 10_000, pageRequestsPerMinute: 10_000 },
+    ipRateLimits: {
+      signUpsPerHour: 10_000,
+      authRequestsPerMinute: 10_000,
+      pageRequestsPerMinute: 10_000,
+    },
     jobConcurrency: 1,
     logging: { level: 'info', stream: { write: (line) => logLines.push(line) } },
     ...dependencies,

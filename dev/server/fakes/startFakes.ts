@@ -2,6 +2,7 @@ import type { Instant } from '@dueleaf/domain';
 import { isValidPhoneNumber } from 'libphonenumber-js';
 import { z } from 'zod';
 
+import { fakeFacebookVerifier, fakeGoogleVerifier } from './fakeIdentityVerifiers';
 import { type ReceivedEmail, startSmtpSink } from './smtpSink';
 import { createFileRateSource } from '../../../server/src/adapters/fileRateSource';
 import { createSmtpEmailSender } from '../../../server/src/adapters/smtpEmailSender';
@@ -77,6 +78,8 @@ export async function startFakes(clock: Clock): Promise<Fakes> {
     smsSender,
     pushSender,
     purchaseVerifier: fakePurchaseVerifier,
+    googleVerifier: fakeGoogleVerifier,
+    facebookVerifier: fakeFacebookVerifier,
     rateSource: createFileRateSource(),
   };
   return { services, messages, controls, close: smtpSink.close };

@@ -2,8 +2,9 @@ import { z } from 'zod';
 
 import { instantSchema } from '../dates/calendarDate';
 import { currencySchema } from '../money/currencies';
+import { notificationTypeSchema } from '../notifications/notificationSchemas';
 import { planSchema } from '../plans/planLimits';
-import { emailSchema, idSchema, singleLineTextSchema } from '../text/textSchemas';
+import { allowBlank, emailSchema, idSchema, singleLineTextSchema } from '../text/textSchemas';
 
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
@@ -35,14 +36,23 @@ export const signInSchema = z.object({
 });
 export type SignInRequest = z.infer<typeof signInSchema>;
 
-export const updateUserSchema = profileSchema.partial();
+export const updateUserSchema = profileSchema
+  .extend({
+    pushToken: allowBlank(singleLineTextSchema.max(1024)),
+    notificationSettings: z.partialRecord(notificationTypeSchema, z.boolean()),
+  })
+  .partial();
 export type UpdateUserRequest = z.infer<typeof updateUserSchema>;
 
 export const userSchema = profileSchema.extend({
   id: idSchema,
   authUid: z.string(),
   email: z.string().nullable(),
+  emailVerified: z.boolean(),
+  hasPassword: z.boolean(),
   plan: planSchema,
+  pushToken: z.string().nullable(),
+  notificationSettings: z.record(notificationTypeSchema, z.boolean()),
   utcOffsetMinutes: z.int().describe('The current offset of timeZone, positive east of UTC'),
   createdAt: instantSchema,
 });

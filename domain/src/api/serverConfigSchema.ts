@@ -3,6 +3,7 @@ import { z } from 'zod';
 /** The response of `GET /config`. */
 export const serverConfigSchema = z.object({
   publicUrl: z.string().describe('The base URL of debtor links, without a trailing slash'),
+  providers: z.object({ google: z.boolean(), facebook: z.boolean() }),
   smsAvailable: z.boolean(),
   purchasesAvailable: z.boolean(),
 });

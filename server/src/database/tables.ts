@@ -11,6 +11,7 @@ import type {
   DebtorFields,
   DebtStatus,
   Instant,
+  NotificationType,
   Plan,
   Profile,
   SeriesTemplate,
@@ -28,6 +29,8 @@ interface UsersTable extends Profile {
   emailVerifiedAt: Instant | null;
   passwordHash: string | null;
   plan: Generated<Plan>;
+  pushToken: string | null;
+  disabledNotificationTypes: Generated<NotificationType[]>;
   revision: GeneratedAlways<number>;
   revisionEpoch: Generated<string>;
   createdAt: Instant;
@@ -36,6 +39,26 @@ interface UsersTable extends Profile {
 interface SessionsTable extends OwnedRow {
   tokenHash: Buffer;
   lastUsedAt: Instant;
+}
+
+interface IdentitiesTable extends OwnedRow {
+  provider: 'google' | 'facebook';
+  subject: string;
+}
+
+interface EmailCodesTable extends OwnedRow {
+  purpose: 'verify_email' | 'reset_password';
+  email: string;
+  codeHash: Buffer | null;
+  sendAt: Instant | null;
+  expiresAt: Instant;
+  attemptCount: number;
+}
+
+interface RateLimitCountersTable {
+  keyHash: Buffer;
+  requestCount: number;
+  expiresAt: Instant;
 }
 
 interface IdempotencyRecordsTable extends OwnedRow {
@@ -96,7 +119,7 @@ interface AuditEventsTable extends OwnedRow, Balance {
 interface NotificationsTable extends OwnedRow {
   id: GeneratedAlways<number>;
   debtId: string;
-  type: AuditEventType;
+  type: NotificationType;
   title: string;
   body: string;
   createdAt: Instant;
@@ -156,6 +179,9 @@ interface RateCacheTable {
 export interface Tables {
   users: UsersTable;
   sessions: SessionsTable;
+  identities: IdentitiesTable;
+  emailCodes: EmailCodesTable;
+  rateLimitCounters: RateLimitCountersTable;
   idempotencyRecords: IdempotencyRecordsTable;
   debtors: DebtorsTable;
   series: SeriesTable;

@@ -10,7 +10,7 @@ import { computeSha256 } from '../security/tokens';
 import { renderTemplate } from '../templates/renderTemplate';
 
 /** The locale of pages that belong to no lender. */
-const DEFAULT_LOCALE = 'en';
+export const DEFAULT_LOCALE = 'en';
 
 const STYLES = ['base.css', 'components.css', 'forms.css']
   .map((name) => readFileSync(path.join(import.meta.dirname, '../templates/pages', name), 'utf8'))

@@ -2,7 +2,8 @@ import type { HttpApp } from './createHttpApp';
 import { configurePages } from './pages';
 import { requireSession } from './requireSession';
 import { registerAccountRoutes } from '../features/accounts/accountRoutes';
-import { registerAuthRoutes } from '../features/accounts/authRoutes';
+import { registerAuthRoutes, registerSignUpRoute } from '../features/accounts/authRoutes';
+import { registerCredentialRoutes } from '../features/accounts/credentialRoutes';
 import { registerActivityRoutes } from '../features/activity/activityRoutes';
 import { registerBalanceRoutes } from '../features/balances/balanceRoutes';
 import { registerChangeRoutes } from '../features/changes/changeRoutes';
@@ -14,12 +15,14 @@ import { registerRateRoutes } from '../features/rates/rateRoutes';
 import { registerOptOutRoutes } from '../features/recipients/optOutRoutes';
 import { registerReminderRoutes } from '../features/reminders/reminderRoutes';
 import { registerSeriesRoutes } from '../features/series/seriesRoutes';
+import { registerArticleRoutes } from '../features/system/articleRoutes';
 import { registerSystemRoutes } from '../features/system/systemRoutes';
 import type { ServerContext } from '../services';
-import { MINUTE_MS } from '../time/instants';
+import { HOUR_MS, MINUTE_MS } from '../time/instants';
 
 /** Each process counts separately. */
 export interface IpRateLimits {
+  signUpsPerHour: number;
   authRequestsPerMinute: number;
   pageRequestsPerMinute: number;
 }
@@ -39,24 +42,30 @@ function registerGroup(
   );
 }
 
-function limitRequestsPerIp(group: HttpApp, requestsPerMinute: number): void {
-  group.addHook('onRequest', group.rateLimit({ max: requestsPerMinute, timeWindow: MINUTE_MS }));
+function limitRequestsPerIp(group: HttpApp, maxCount: number, windowMs: number): void {
+  group.addHook('onRequest', group.rateLimit({ max: maxCount, timeWindow: windowMs }));
 }
 
 export function registerRoutes(app: HttpApp, context: ServerContext, limits: IpRateLimits): void {
   registerGroup(app, '', (publicGroup) => {
     registerSystemRoutes(publicGroup, context);
+    registerArticleRoutes(publicGroup);
     registerRateRoutes(publicGroup, context);
   });
 
+  registerGroup(app, '', (signUpGroup) => {
+    limitRequestsPerIp(signUpGroup, limits.signUpsPerHour, HOUR_MS);
+    registerSignUpRoute(signUpGroup, context);
+  });
+
   registerGroup(app, '', (authGroup) => {
-    limitRequestsPerIp(authGroup, limits.authRequestsPerMinute);
+    limitRequestsPerIp(authGroup, limits.authRequestsPerMinute, MINUTE_MS);
     registerAuthRoutes(authGroup, context);
   });
 
   registerGroup(app, '/d', (debtorPageGroup) => {
     configurePages(debtorPageGroup);
-    limitRequestsPerIp(debtorPageGroup, limits.pageRequestsPerMinute);
+    limitRequestsPerIp(debtorPageGroup, limits.pageRequestsPerMinute, MINUTE_MS);
     registerDebtorPageRoutes(debtorPageGroup, context);
   });
 
@@ -69,6 +78,7 @@ export function registerRoutes(app: HttpApp, context: ServerContext, limits: IpR
   registerGroup(app, '', (lenderGroup) => {
     requireSession(lenderGroup, context);
     registerAccountRoutes(lenderGroup, context);
+    registerCredentialRoutes(lenderGroup, context);
     registerPlanRoutes(lenderGroup, context);
     registerChangeRoutes(lenderGroup);
     registerDebtorRoutes(lenderGroup, context);

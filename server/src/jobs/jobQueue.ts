@@ -1,12 +1,14 @@
 import type { Channel } from '@dueleaf/domain';
 import { sql } from 'kysely';
 
-import type { Database } from '../database/connection';
+import type { Database, OwnerScope } from '../database/connection';
+import type { Tables } from '../database/tables';
 
 /** Payloads hold only ids. A job reads the current state when it runs. */
 export interface JobPayloads {
   advanceSchedule: { ownerId: string };
   sendReminders: { ownerId: string; debtorId: string; channel: Channel };
+  sendEmailCode: Pick<Tables['emailCodes'], 'ownerId' | 'purpose'>;
 }
 
 /** A lower number runs first. */
@@ -32,5 +34,12 @@ export async function enqueueJobs<TaskName extends keyof JobPayloads>(
     SELECT count(*) FROM graphile_worker.add_jobs(ARRAY(
       SELECT json_populate_recordset(NULL::graphile_worker.job_spec, ${JSON.stringify(specs)})
     ))
+  `.execute(database);
+}
+
+/** A job that is already running is left to finish. */
+export async function removeJobsOfOwner({ database, ownerId }: OwnerScope): Promise<void> {
+  await sql`
+    SELECT graphile_worker.remove_job(key) FROM graphile_worker.jobs WHERE strpos(key, ${ownerId}) > 0
   `.execute(database);
 }

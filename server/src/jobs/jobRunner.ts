@@ -24,7 +24,10 @@ interface JobRunnerOptions {
   logger: FastifyBaseLogger;
 }
 
-const CRONTAB = `* * * * * enqueueDueWork ?priority=${JOB_PRIORITIES.high}`;
+const CRONTAB = [
+  `* * * * * enqueueDueWork ?priority=${JOB_PRIORITIES.high}`,
+  '20 * * * * deleteExpiredRecords',
+].join('\n');
 
 /** The queue reports every finished job at its info level. */
 const LOG_METHODS = { error: 'error', warning: 'warn', info: 'debug', debug: 'trace' } as const;

@@ -1,8 +1,10 @@
 import type { Task, TaskList } from 'graphile-worker';
 
+import { sendEmailCode } from '../features/emailCodes/sendEmailCode';
 import { sendReminders } from '../features/reminders/sendReminders';
 import { advanceSchedule } from '../features/schedule/advanceSchedule';
 import { enqueueDueWork } from '../features/schedule/enqueueDueWork';
+import { deleteExpiredRecords } from '../features/system/deleteExpiredRecords';
 import type { ServerContext } from '../services';
 
 /**
@@ -25,5 +27,7 @@ export function createTaskList(
     enqueueDueWork: createTask(enqueueDueWork),
     advanceSchedule: createTask(advanceSchedule),
     sendReminders: createTask(sendReminders),
+    sendEmailCode: createTask(sendEmailCode),
+    deleteExpiredRecords: createTask(deleteExpiredRecords),
   };
 }

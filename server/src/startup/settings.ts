@@ -28,6 +28,12 @@ export const productionSettingsSchema = z.object({
   SMS_GATEWAY_URL: z
     .url({ protocol: HTTP_PROTOCOL_PATTERN, error: "the URL of Kannel's /cgi-bin/sendsms" })
     .optional(),
+  GOOGLE_CLIENT_IDS: z
+    .string()
+    .transform((ids) => ids.split(',').map((id) => id.trim()))
+    .optional(),
+  FACEBOOK_APP_ID: z.string().optional(),
+  FACEBOOK_APP_SECRET: z.string().optional(),
   RATES_FILE: z.string().optional(),
   TRUSTED_PROXIES: z.string().optional(),
   JOB_CONCURRENCY: z.coerce.number('an integer from 1 to 100').int().min(1).max(100).default(10),

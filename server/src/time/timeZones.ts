@@ -1,4 +1,9 @@
-import { CALENDAR_DATE_FORMAT, type CalendarDate, type Instant } from '@dueleaf/domain';
+import {
+  CALENDAR_DATE_FORMAT,
+  type CalendarDate,
+  type Instant,
+  type TimeZoneList,
+} from '@dueleaf/domain';
 import moment from 'moment-timezone';
 
 // The zone data of Node, PostgreSQL and moment-timezone differ, so only this module reads any.
@@ -12,6 +17,15 @@ export function isTimeZone(name: string): boolean {
 
 export function getUtcOffsetMinutes(instant: Instant, timeZone: string): number {
   return moment.tz(Date.parse(instant), timeZone).utcOffset();
+}
+
+/** Lists UTC and the zones of every country, which excludes deprecated aliases. */
+export function listTimeZones(now: Instant): TimeZoneList['timeZones'] {
+  const countryZones = moment.tz
+    .countries()
+    .flatMap((country) => moment.tz.zonesForCountry(country));
+  const names = [...new Set([...countryZones, 'UTC'])].sort();
+  return names.map((name) => ({ name, utcOffsetMinutes: getUtcOffsetMinutes(now, name) }));
 }
 
 export function getLocalDate(instant: Instant, timeZone: string): CalendarDate {

@@ -1,5 +1,7 @@
 import { updateUserSchema, userSchema } from '@dueleaf/domain';
 
+import { deleteAccount } from './deleteAccount';
+import { runLenderTransaction } from './lenderTransaction';
 import { revokeSession } from './sessions';
 import { updateProfile } from './updateProfile';
 import { findUser, serializeUser } from './userResponse';
@@ -31,5 +33,17 @@ export function registerAccountRoutes(app: HttpApp, context: ServerContext): voi
         execute: (transaction) => updateProfile(transaction, body),
         findRecord: findUser,
       }),
+  });
+
+  app.delete('/me', {
+    schema: {
+      summary: 'Erase the account and all of its data',
+      response: { 204: noContentSchema },
+    },
+    // Not through handleWrite, because no idempotency record can outlive the account.
+    handler: async ({ scope }, reply) => {
+      await runLenderTransaction(context, scope.ownerId, deleteAccount);
+      return reply.status(204).send();
+    },
   });
 }

@@ -1,33 +1,32 @@
-import type { Profile, Session, SignInRequest, SignUpRequest } from '@dueleaf/domain';
+import type { Session, SignInRequest, SignUpRequest } from '@dueleaf/domain';
 
+import { createUser } from './createUser';
+import { requestEmailVerification, throwEmailTaken } from './emailVerification';
+import { runLenderTransaction } from './lenderTransaction';
 import { createSession } from './sessions';
-import { findUserByEmail, insertUser } from './userRepository';
-import { validateTimeZone } from './validateTimeZone';
-import { ApiError, createFieldError } from '../../http/ApiError';
+import { findUserByEmail } from './userRepository';
+import { ApiError } from '../../http/ApiError';
 import { hashPassword, verifyPassword } from '../../security/passwords';
 import type { ServerContext } from '../../services';
+import { consumeRateLimit, resetRateLimit } from '../rateLimits/accountRateLimits';
 
-const DEFAULT_PROFILE: Omit<Profile, 'displayName'> = {
-  homeCurrency: 'EUR',
-  timeZone: 'UTC',
-  locale: 'en-US',
-};
+function throwInvalidCredentials(): never {
+  throw new ApiError('invalid_credentials', 'email or password is incorrect');
+}
 
 export async function signUpWithEmail(
   context: ServerContext,
-  { email, password, ...profileFields }: SignUpRequest,
+  { email, password, ...profile }: SignUpRequest,
 ): Promise<Session> {
-  const profile = { ...DEFAULT_PROFILE, ...profileFields };
-  validateTimeZone(profile.timeZone);
   const passwordHash = await hashPassword(password);
 
   return context.database.transaction().execute(async (database) => {
-    const createdAt = context.clock.getTime();
-    const user = await insertUser(database, { ...profile, email, passwordHash, createdAt });
-    if (!user) {
-      throw createFieldError('email_taken', 'email', `email ${email} already has an account`);
-    }
-    return createSession({ ...context, database }, user);
+    const now = context.clock.getTime();
+    const lender =
+      (await createUser(database, now, profile, { email, passwordHash })) ?? throwEmailTaken(email);
+    const scope = { database, ownerId: lender.id, lender, now };
+    await requestEmailVerification(scope);
+    return createSession(scope);
   });
 }
 
@@ -35,10 +34,21 @@ export async function signInWithEmail(
   context: ServerContext,
   { email, password }: SignInRequest,
 ): Promise<Session> {
-  const user = await findUserByEmail(context.database, email);
+  const { database, clock } = context;
+  await consumeRateLimit({ database, now: clock.getTime() }, 'passwordAttempts', email);
+  const user = await findUserByEmail(database, email);
   const isPasswordCorrect = await verifyPassword(password, user?.passwordHash ?? null);
   if (!user || !isPasswordCorrect) {
-    throw new ApiError('invalid_credentials', 'email or password is incorrect');
+    throwInvalidCredentials();
   }
-  return createSession(context, user);
+
+  const session = await runLenderTransaction(context, user.id, async (transaction) => {
+    // A reset may have replaced the password while it was being verified.
+    if (transaction.lender.passwordHash !== user.passwordHash) {
+      throwInvalidCredentials();
+    }
+    await resetRateLimit(transaction, 'passwordAttempts', email);
+    return createSession(transaction);
+  });
+  return session ?? throwInvalidCredentials();
 }

@@ -45,3 +45,18 @@ export async function deleteSession(
     .where('tokenHash', '=', tokenHash)
     .execute();
 }
+
+export async function deleteSessions(
+  { database, ownerId }: OwnerScope,
+  { exceptTokenHash }: { exceptTokenHash?: Buffer } = {},
+): Promise<void> {
+  const query = database.deleteFrom('sessions').where('ownerId', '=', ownerId);
+  await (exceptTokenHash ? query.where('tokenHash', '<>', exceptTokenHash) : query).execute();
+}
+
+export async function deleteSessionsUnusedSince(
+  database: Database,
+  instant: Instant,
+): Promise<void> {
+  await database.deleteFrom('sessions').where('lastUsedAt', '<=', instant).execute();
+}

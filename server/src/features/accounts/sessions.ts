@@ -1,28 +1,29 @@
-import type { Session } from '@dueleaf/domain';
+import type { Instant, Session } from '@dueleaf/domain';
 
 import type { LenderScope } from './lenderTransaction';
-import { deleteSession, findSessionUser, insertSession, renewSession } from './sessionRepository';
-import type { UserRow } from './userRepository';
+import {
+  deleteSession,
+  deleteSessionsUnusedSince,
+  findSessionUser,
+  insertSession,
+  renewSession,
+} from './sessionRepository';
 import { serializeUser } from './userResponse';
-import type { OwnerScope } from '../../database/connection';
+import type { Database, OwnerScope } from '../../database/connection';
 import { ApiError } from '../../http/ApiError';
 import { computeSha256, createSessionToken } from '../../security/tokens';
 import type { ServerContext } from '../../services';
-import { DAY_MS, getElapsedMs, HOUR_MS } from '../../time/instants';
+import { addMilliseconds, DAY_MS, getElapsedMs, HOUR_MS } from '../../time/instants';
 
 const IDLE_TIMEOUT_MS = 90 * DAY_MS;
 
 /** Renewing on every request would turn each read into a write. */
 const RENEWAL_INTERVAL_MS = HOUR_MS;
 
-export async function createSession(
-  { database, clock }: ServerContext,
-  user: UserRow,
-): Promise<Session> {
-  const now = clock.getTime();
+export async function createSession(scope: LenderScope): Promise<Session> {
   const token = createSessionToken();
-  await insertSession({ database, ownerId: user.id, now }, computeSha256(token));
-  return { token, user: serializeUser(user, now) };
+  await insertSession(scope, computeSha256(token));
+  return { token, user: serializeUser(scope.lender, scope.now) };
 }
 
 export async function authenticateSession(
@@ -45,4 +46,8 @@ export async function authenticateSession(
 
 export function revokeSession(scope: OwnerScope, token: string): Promise<void> {
   return deleteSession(scope, computeSha256(token));
+}
+
+export function deleteExpiredSessions(database: Database, now: Instant): Promise<void> {
+  return deleteSessionsUnusedSince(database, addMilliseconds(now, -IDLE_TIMEOUT_MS));
 }

@@ -1,19 +1,23 @@
-import type { UpdateUserRequest } from '@dueleaf/domain';
+import { NOTIFICATION_TYPES, type UpdateUserRequest } from '@dueleaf/domain';
 
 import type { LenderTransaction } from './lenderTransaction';
 import { updateUserRow } from './userRepository';
+import { getNotificationSettings } from './userResponse';
 import { validateTimeZone } from './validateTimeZone';
 import { applyTimeZone } from '../schedule/applyTimeZone';
 
 export async function updateProfile(
   transaction: LenderTransaction,
-  request: UpdateUserRequest,
+  { notificationSettings, ...fields }: UpdateUserRequest,
 ): Promise<string> {
   const { lender } = transaction;
-  const timeZone = request.timeZone ?? lender.timeZone;
+  const timeZone = fields.timeZone ?? lender.timeZone;
   validateTimeZone(timeZone);
 
-  await updateUserRow(transaction, { ...request, timeZone });
+  const settings = { ...getNotificationSettings(lender), ...notificationSettings };
+  const disabledNotificationTypes = NOTIFICATION_TYPES.filter((type) => !settings[type]);
+
+  await updateUserRow(transaction, { ...fields, disabledNotificationTypes });
   if (timeZone !== lender.timeZone) {
     await applyTimeZone(transaction, timeZone);
   }

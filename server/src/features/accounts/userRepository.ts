@@ -42,3 +42,7 @@ export async function updateUserRow(
 ): Promise<void> {
   await database.updateTable('users').set(values).where('id', '=', ownerId).execute();
 }
+
+export async function deleteUserRow({ database, ownerId }: OwnerScope): Promise<void> {
+  await database.deleteFrom('users').where('id', '=', ownerId).execute();
+}

@@ -22,7 +22,7 @@ export function composeReminderEmail(content: ReminderContent): EmailMessage {
     introduction: t(`email.${wording}.introduction`, values),
     due: t(content.isOverdue ? 'debt.wasDueOn' : 'debt.dueOn', values),
     alreadyPaid: t('email.alreadyPaid', values),
-    sentBy: t(replyTo ? 'email.sentByWithReply' : 'email.sentBy', values),
+    footer: t(replyTo ? 'email.sentByWithReply' : 'email.sentBy', values),
   };
 
   const paragraphs = [
@@ -31,7 +31,7 @@ export function composeReminderEmail(content: ReminderContent): EmailMessage {
     `${values.title}\n${values.amount}\n${texts.due}`,
     `${t('email.viewDetails')}:\n${debtUrl}`,
     texts.alreadyPaid,
-    `${texts.sentBy}\n${t('email.unsubscribe')}: ${unsubscribeUrl}`,
+    `${texts.footer}\n${t('email.unsubscribe')}: ${unsubscribeUrl}`,
   ];
   return {
     to,

@@ -1,10 +1,16 @@
-import { type Channel, type Debt, formatAmount, isolateText } from '@dueleaf/domain';
+import {
+  type Channel,
+  type Debt,
+  formatAmount,
+  isolateText,
+  type NotificationType,
+} from '@dueleaf/domain';
 
 import { getTranslator } from '../../i18n/translator';
 import type { LenderTransaction } from '../accounts/lenderTransaction';
 
 interface NotificationEvent {
-  type: 'viewed' | 'claimed_paid' | 'reminder_failed';
+  type: NotificationType;
   channel?: Channel;
 }
 
@@ -13,7 +19,11 @@ export async function notifyLender(
   debt: Pick<Debt, 'id' | 'debtorName' | 'title' | 'outstandingMinor' | 'currency'>,
   { type, channel }: NotificationEvent,
 ): Promise<void> {
-  const { locale } = transaction.lender;
+  const { locale, disabledNotificationTypes } = transaction.lender;
+  if (disabledNotificationTypes.includes(type)) {
+    return;
+  }
+
   const t = getTranslator(locale);
   const values = {
     debtorName: isolateText(debt.debtorName),

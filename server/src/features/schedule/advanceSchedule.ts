@@ -5,6 +5,7 @@ import { enqueueJobs, type JobPayloads } from '../../jobs/jobQueue';
 import type { ServerContext } from '../../services';
 import { type LenderTransaction, runLenderTransaction } from '../accounts/lenderTransaction';
 import { updateDebtRows } from '../debts/debtRepository';
+import { listUnsentEmailCodes } from '../emailCodes/emailCodeRepository';
 import { listDueSendTargets } from '../reminders/deliveryRepository';
 import { queueReminders } from '../reminders/queueReminders';
 import { createNextCycle } from '../series/createNextCycle';
@@ -59,6 +60,8 @@ async function processBatch(transaction: LenderTransaction): Promise<boolean> {
 
   const targets = await listDueSendTargets(transaction);
   await enqueueJobs(transaction.database, 'sendReminders', targets, 'normal');
+  const unsentCodes = await listUnsentEmailCodes(transaction);
+  await enqueueJobs(transaction.database, 'sendEmailCode', unsentCodes, 'high');
   return false;
 }
 

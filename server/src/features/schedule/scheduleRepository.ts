@@ -12,6 +12,7 @@ export async function listOwnersWithDueWork(database: Database, now: Instant): P
     .union(database.selectFrom('debts').select('ownerId').where('nextReminderAt', '<=', now))
     .union(database.selectFrom('series').select('ownerId').where('nextCycleAt', '<=', now))
     .union(database.selectFrom('deliveries').select('ownerId').where('sendAt', '<=', now))
+    .union(database.selectFrom('emailCodes').select('ownerId').where('sendAt', '<=', now))
     .execute();
   return rows.map((row) => row.ownerId);
 }

@@ -1,10 +1,11 @@
-import { serverConfigSchema } from '@dueleaf/domain';
+import { serverConfigSchema, timeZoneListSchema } from '@dueleaf/domain';
 import { z } from 'zod';
 
 import { pingDatabase } from './systemRepository';
 import { ApiError } from '../../http/ApiError';
 import type { HttpApp } from '../../http/createHttpApp';
 import type { ServerContext } from '../../services';
+import { listTimeZones } from '../../time/timeZones';
 
 export function registerSystemRoutes(app: HttpApp, context: ServerContext): void {
   app.get('/health', {
@@ -24,9 +25,21 @@ export function registerSystemRoutes(app: HttpApp, context: ServerContext): void
     schema: { summary: 'Get what this server offers', response: { 200: serverConfigSchema } },
     handler: () => ({
       publicUrl: context.getPublicUrl(),
+      providers: {
+        google: context.googleVerifier !== null,
+        facebook: context.facebookVerifier !== null,
+      },
       smsAvailable: context.smsSender !== null,
       purchasesAvailable: context.purchaseVerifier !== null,
     }),
+  });
+
+  app.get('/time-zones', {
+    schema: {
+      summary: 'List the time zones to choose from',
+      response: { 200: timeZoneListSchema },
+    },
+    handler: () => ({ timeZones: listTimeZones(context.clock.getTime()) }),
   });
 
   app.get('/openapi.json', { schema: { hide: true }, handler: () => app.swagger() });

@@ -7,6 +7,7 @@ import {
 import { describe, expect, it } from 'vitest';
 
 import { createTestServer } from '../../../test/createTestServer';
+import { buildSignUpRequest } from '../../../test/factories';
 import { setUpDebt, setUpLender, setUpRemindedDebt } from '../../../test/fixtures';
 import { fetchAllItems, getUnsubscribePath } from '../../../test/queries';
 
@@ -84,7 +85,7 @@ describe('responses', () => {
 });
 
 describe('per-IP limits', () => {
-  const ipRateLimits = { authRequestsPerMinute: 1, pageRequestsPerMinute: 1 };
+  const ipRateLimits = { signUpsPerHour: 1, authRequestsPerMinute: 1, pageRequestsPerMinute: 1 };
   const credentials = { email: 'lena@example.com', password: 'wrong password' };
 
   it.each([
@@ -99,6 +100,14 @@ describe('per-IP limits', () => {
     });
 
     expect(response.status).toBe(expectedStatus);
+  });
+
+  it('limits sign-ups', async () => {
+    const { server } = await setUpLender({ ipRateLimits });
+
+    const response = await server.post('/auth/email/signup', buildSignUpRequest());
+
+    expect(response).toMatchObject({ status: 429, body: { code: 'rate_limited' } });
   });
 
   it('tells a debtor over the limit when to retry', async () => {

@@ -145,6 +145,18 @@ dd {
   font-size: 1rem;
 }
 
+article h1 {
+  font-size: 1.625rem;
+}
+
+article h2 {
+  margin-top: 20px;
+}
+
+article.card p {
+  font-size: 1rem;
+}
+
 .tone-accent {
   background: var(--accent-container);
   color: var(--accent);

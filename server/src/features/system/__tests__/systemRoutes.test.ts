@@ -30,3 +30,20 @@ it('generates the OpenAPI description of a route from its schemas', async () => 
     responses: { 201: expect.any(Object), default: expect.any(Object) },
   });
 });
+
+it('lists time zones with their current offsets', async () => {
+  const server = await createTestServer({ now: '2027-07-01T10:00:00Z' });
+
+  const { timeZones } = (await server.get('/time-zones')).body;
+
+  expect(timeZones).toContainEqual({ name: 'Europe/Berlin', utcOffsetMinutes: 120 });
+});
+
+it.each([
+  ['/privacy', '<h2>What you record</h2>'],
+  ['/delete-account', '<h2>What is erased</h2>'],
+])('serves the page %s', async (url, expectedHtml) => {
+  const server = await createTestServer();
+
+  expect((await server.get(url)).body).toContain(expectedHtml);
+});

@@ -1,0 +1,32 @@
+import type { Instant, Profile } from '@dueleaf/domain';
+
+import { insertUser, type UserRow } from './userRepository';
+import { validateTimeZone } from './validateTimeZone';
+import type { Database } from '../../database/connection';
+import { getTranslator } from '../../i18n/translator';
+
+const DEFAULT_PROFILE: Omit<Profile, 'displayName'> = {
+  homeCurrency: 'EUR',
+  timeZone: 'UTC',
+  locale: 'en-US',
+};
+
+/** Returns undefined when `credentials.email` is taken. */
+export function createUser(
+  database: Database,
+  createdAt: Instant,
+  profile: Partial<Profile>,
+  credentials: Partial<Pick<UserRow, 'email' | 'emailVerifiedAt' | 'passwordHash'>>,
+): Promise<UserRow | undefined> {
+  const { homeCurrency, timeZone, locale } = { ...DEFAULT_PROFILE, ...profile };
+  validateTimeZone(timeZone);
+  const displayName = profile.displayName ?? getTranslator(locale)('defaultDisplayName');
+  return insertUser(database, {
+    ...credentials,
+    displayName,
+    homeCurrency,
+    timeZone,
+    locale,
+    createdAt,
+  });
+}

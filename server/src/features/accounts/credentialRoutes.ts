@@ -1,0 +1,71 @@
+import {
+  changePasswordSchema,
+  emailRequestSchema,
+  userSchema,
+  verifyEmailSchema,
+} from '@dueleaf/domain';
+
+import { changePassword } from './changePassword';
+import { requestEmailVerification, verifyEmail } from './emailVerification';
+import { findUser } from './userResponse';
+import type { HttpApp } from '../../http/createHttpApp';
+import { getBearerToken } from '../../http/requireSession';
+import { noContentSchema } from '../../http/routeSchemas';
+import type { ServerContext } from '../../services';
+import { recordCodeAttempt } from '../emailCodes/emailCodes';
+import { handleWrite } from '../idempotency/handleWrite';
+
+export function registerCredentialRoutes(app: HttpApp, context: ServerContext): void {
+  app.post('/auth/email/verify', {
+    schema: {
+      summary: 'Verify the email with its code',
+      body: verifyEmailSchema,
+      response: { 200: userSchema },
+    },
+    handler: async ({ scope, body }, reply) => {
+      await recordCodeAttempt(context, scope.ownerId, 'verify_email');
+      await handleWrite(context, reply, {
+        statusCode: 200,
+        execute: (transaction) => verifyEmail(transaction, body.code),
+        findRecord: findUser,
+      });
+    },
+  });
+
+  app.post('/auth/email/verify/resend', {
+    schema: { summary: "Send a new code to the account's email", response: { 202: userSchema } },
+    handler: (_request, reply) =>
+      handleWrite(context, reply, {
+        statusCode: 202,
+        execute: requestEmailVerification,
+        findRecord: findUser,
+      }),
+  });
+
+  app.post('/me/email', {
+    schema: {
+      summary: 'Send a code to an email that is to replace a missing or unverified one',
+      body: emailRequestSchema,
+      response: { 202: userSchema },
+    },
+    handler: ({ body }, reply) =>
+      handleWrite(context, reply, {
+        statusCode: 202,
+        execute: (transaction) => requestEmailVerification(transaction, body.email),
+        findRecord: findUser,
+      }),
+  });
+
+  app.post('/me/password', {
+    schema: {
+      summary: 'Change the password, and revoke the other sessions',
+      body: changePasswordSchema,
+      response: { 204: noContentSchema },
+    },
+    // Not through handleWrite, whose idempotency record would be a fast hash of the passwords.
+    handler: async (request, reply) => {
+      await changePassword(context, request.scope, getBearerToken(request), request.body);
+      return reply.status(204).send();
+    },
+  });
+}

@@ -1,0 +1,49 @@
+import type { ConfirmResetRequest } from '@dueleaf/domain';
+
+import { runLenderTransaction } from './lenderTransaction';
+import { deleteSessions } from './sessionRepository';
+import { findUserByEmail, updateUserRow } from './userRepository';
+import { hashPassword } from '../../security/passwords';
+import type { ServerContext } from '../../services';
+import { deleteEmailCode } from '../emailCodes/emailCodeRepository';
+import {
+  limitCodeRequests,
+  queueEmailCode,
+  recordCodeAttempt,
+  redeemEmailCode,
+  throwInvalidCode,
+} from '../emailCodes/emailCodes';
+import { resetRateLimit } from '../rateLimits/accountRateLimits';
+
+/** Succeeds and fails in the same way whether or not `email` has an account. */
+export async function requestPasswordReset(context: ServerContext, email: string): Promise<void> {
+  const { database, clock } = context;
+  await limitCodeRequests({ database, now: clock.getTime() }, 'reset_password', email);
+  const user = await findUserByEmail(database, email);
+  if (user) {
+    await runLenderTransaction(context, user.id, (transaction) =>
+      queueEmailCode(transaction, 'reset_password', email),
+    );
+  }
+}
+
+export async function confirmPasswordReset(
+  context: ServerContext,
+  { email, code, password }: ConfirmResetRequest,
+): Promise<void> {
+  const passwordHash = await hashPassword(password);
+  const user = (await findUserByEmail(context.database, email)) ?? throwInvalidCode();
+  await recordCodeAttempt(context, user.id, 'reset_password');
+
+  await runLenderTransaction(context, user.id, async (transaction) => {
+    // A code that went to the account's previous email is no longer valid.
+    if ((await redeemEmailCode(transaction, 'reset_password', code)) !== email) {
+      throwInvalidCode();
+    }
+    // The code proves ownership of the email. Whoever registered it before loses all access.
+    await updateUserRow(transaction, { passwordHash, emailVerifiedAt: transaction.now });
+    await deleteSessions(transaction);
+    await deleteEmailCode(transaction, 'verify_email');
+    await resetRateLimit(transaction, 'passwordAttempts', email);
+  });
+}

@@ -1,0 +1,84 @@
+import {
+  type CodePurpose,
+  deleteEmailCode,
+  findEmailCode,
+  upsertEmailCode,
+} from './emailCodeRepository';
+import type { OwnerScope } from '../../database/connection';
+import { createFieldError } from '../../http/ApiError';
+import { enqueueJobs } from '../../jobs/jobQueue';
+import { computeSha256 } from '../../security/tokens';
+import type { ServerContext } from '../../services';
+import { addMilliseconds, MINUTE_MS } from '../../time/instants';
+import { type LenderTransaction, runLenderTransaction } from '../accounts/lenderTransaction';
+import { consumeRateLimit, type RateLimitScope } from '../rateLimits/accountRateLimits';
+
+export const CODE_LIFETIME_MINUTES = 10;
+const MAX_ATTEMPT_COUNT = 5;
+
+export function throwInvalidCode(): never {
+  throw createFieldError('invalid_code', 'code', 'code is incorrect, expired or already used');
+}
+
+/** Throws when too many codes of `purpose` were requested for `key`, an email or a user id. */
+export async function limitCodeRequests(
+  scope: RateLimitScope,
+  purpose: CodePurpose,
+  key: string,
+): Promise<void> {
+  await consumeRateLimit(scope, 'hourlyCodeRequests', `${purpose}:${key}`);
+  await consumeRateLimit(scope, 'dailyCodeRequests', `${purpose}:${key}`);
+}
+
+/** Has a new code sent to `email`, and invalidates the previous code of `purpose`. */
+export async function queueEmailCode(
+  scope: OwnerScope,
+  purpose: CodePurpose,
+  email: string,
+): Promise<void> {
+  const { database, ownerId, now } = scope;
+  await upsertEmailCode(scope, {
+    purpose,
+    email,
+    codeHash: null,
+    sendAt: now,
+    expiresAt: addMilliseconds(now, CODE_LIFETIME_MINUTES * MINUTE_MS),
+    attemptCount: 0,
+  });
+  await enqueueJobs(database, 'sendEmailCode', [{ ownerId, purpose }], 'high');
+}
+
+/** Must precede `redeemEmailCode`. It commits on its own, so a refusal does not roll it back. */
+export async function recordCodeAttempt(
+  context: ServerContext,
+  ownerId: string,
+  purpose: CodePurpose,
+): Promise<void> {
+  await runLenderTransaction(context, ownerId, async (transaction) => {
+    const emailCode = await findEmailCode(transaction, purpose);
+    if (emailCode) {
+      await upsertEmailCode(transaction, {
+        ...emailCode,
+        attemptCount: emailCode.attemptCount + 1,
+      });
+    }
+  });
+}
+
+/** Deletes a valid `code` and returns the email to which it was sent. Throws for any other. */
+export async function redeemEmailCode(
+  transaction: LenderTransaction,
+  purpose: CodePurpose,
+  code: string,
+): Promise<string> {
+  const emailCode = await findEmailCode(transaction, purpose);
+  if (
+    !emailCode?.codeHash?.equals(computeSha256(code)) ||
+    emailCode.attemptCount > MAX_ATTEMPT_COUNT ||
+    emailCode.expiresAt <= transaction.now
+  ) {
+    throwInvalidCode();
+  }
+  await deleteEmailCode(transaction, purpose);
+  return emailCode.email;
+}

@@ -1,0 +1,82 @@
+import { randomInt } from 'node:crypto';
+
+import { EMAIL_CODE_LENGTH } from '@dueleaf/domain';
+
+import {
+  type CodePurpose,
+  deleteEmailCode,
+  findEmailCode,
+  upsertEmailCode,
+} from './emailCodeRepository';
+import { runWithAdvisoryLock } from '../../database/advisoryLock';
+import type { JobPayloads } from '../../jobs/jobQueue';
+import { computeSha256 } from '../../security/tokens';
+import type { ServerContext } from '../../services';
+import { addMilliseconds, MINUTE_MS } from '../../time/instants';
+import { type LenderTransaction, runLenderTransaction } from '../accounts/lenderTransaction';
+import { type CodeEmailContent, composeCodeEmail } from '../messages/codeEmail';
+
+/** A failed send is repeated, with a new code, until the request expires. */
+const RETRY_DELAY_MS = MINUTE_MS;
+
+async function generateDueCode(
+  transaction: LenderTransaction,
+  purpose: CodePurpose,
+): Promise<CodeEmailContent | null> {
+  const { now, lender } = transaction;
+  const emailCode = await findEmailCode(transaction, purpose);
+  if (!emailCode?.sendAt || emailCode.sendAt > now) {
+    return null;
+  }
+  if (emailCode.expiresAt <= now) {
+    await deleteEmailCode(transaction, purpose);
+    return null;
+  }
+
+  const code = String(randomInt(10 ** EMAIL_CODE_LENGTH)).padStart(EMAIL_CODE_LENGTH, '0');
+  await upsertEmailCode(transaction, { ...emailCode, codeHash: computeSha256(code) });
+  return { purpose, code, to: emailCode.email, locale: lender.locale };
+}
+
+async function recordResult(
+  transaction: LenderTransaction,
+  { purpose, code }: CodeEmailContent,
+  isSent: boolean,
+): Promise<void> {
+  const emailCode = await findEmailCode(transaction, purpose);
+  // A request that replaced the code during the send has yet to be sent.
+  if (emailCode?.codeHash?.equals(computeSha256(code))) {
+    const sendAt = isSent ? null : addMilliseconds(transaction.now, RETRY_DELAY_MS);
+    await upsertEmailCode(transaction, { ...emailCode, sendAt });
+  }
+}
+
+async function attemptSend(context: ServerContext, content: CodeEmailContent): Promise<boolean> {
+  try {
+    await context.emailSender.sendEmail(composeCodeEmail(content));
+    return true;
+  } catch (error) {
+    context.logger.warn(error, 'A code could not be sent');
+    return false;
+  }
+}
+
+/** The job that generates and emails a requested code. */
+export async function sendEmailCode(
+  context: ServerContext,
+  { ownerId, purpose }: JobPayloads['sendEmailCode'],
+): Promise<void> {
+  const lockName = `sendEmailCode:${ownerId}:${purpose}`;
+  await runWithAdvisoryLock(context.database, lockName, async (database) => {
+    const lockedContext = { ...context, database };
+    const content = await runLenderTransaction(lockedContext, ownerId, (transaction) =>
+      generateDueCode(transaction, purpose),
+    );
+    if (content) {
+      const isSent = await attemptSend(context, content);
+      await runLenderTransaction(lockedContext, ownerId, (transaction) =>
+        recordResult(transaction, content, isSent),
+      );
+    }
+  });
+}

@@ -1,0 +1,124 @@
+import type { InjectOptions } from 'fastify';
+import { expect, it } from 'vitest';
+import { z } from 'zod';
+
+import { createTestServer } from '../../../test/createTestServer';
+import { buildDebtRequest, createLender } from '../../../test/factories';
+import { createPopulatedAccount } from '../../../test/populatedAccount';
+
+const PUBLIC_ROUTES = [
+  'GET /config',
+  'GET /d/:viewToken',
+  'GET /delete-account',
+  'GET /health',
+  'GET /openapi.json',
+  'GET /privacy',
+  'GET /rates',
+  'GET /time-zones',
+  'GET /u/:unsubscribeToken',
+  'POST /auth/email/reset',
+  'POST /auth/email/reset/confirm',
+  'POST /auth/email/signin',
+  'POST /auth/email/signup',
+  'POST /auth/facebook',
+  'POST /auth/google',
+  'POST /d/:viewToken/claim',
+  'POST /u/:unsubscribeToken',
+  'POST /u/:unsubscribeToken/resubscribe',
+];
+
+type Account = Awaited<ReturnType<typeof createPopulatedAccount>>;
+
+interface Route {
+  method: InjectOptions['method'];
+  url: string;
+  schema?: { body?: z.ZodType };
+}
+
+/** Collects the routes as they are registered, so that a new route is tested automatically. */
+async function setUpRouteList() {
+  const routes: Route[] = [];
+  const server = await createTestServer({
+    configureApp: (app) =>
+      app.addHook('onRoute', (route) => void routes.push({ ...route } as Route)),
+  });
+  await server.app.ready();
+  return { server, routes: routes.filter((route) => route.method !== 'HEAD') };
+}
+
+function hasIdInBody({ schema }: Route) {
+  const jsonSchema =
+    schema?.body && z.toJSONSchema(schema.body, { io: 'input', unrepresentable: 'any' });
+  return /\wIds?":/.test(JSON.stringify(jsonSchema));
+}
+
+/** Sends a request that is valid on every route, apart from whose records its ids name. */
+function sendRequest(
+  { method, url }: Route,
+  caller: Account,
+  idOwners: { path: Account; body: Account },
+) {
+  const path = url.replace(
+    /(\w+)\/:id/,
+    (_match, name) => `${name}/${idOwners.path.idsByResource[name]}`,
+  );
+  const body = buildDebtRequest(idOwners.body.idsByResource.debtors);
+  return caller.lender.request(method, path, body);
+}
+
+async function listRoutesNotAnswering(
+  status: number,
+  routes: Route[],
+  send: (route: Route) => Promise<{ status: number }>,
+) {
+  expect(routes).not.toEqual([]);
+  const responses = await Promise.all(routes.map(send));
+  return routes
+    .filter((_route, index) => responses[index].status !== status)
+    .map(({ method, url }) => `${method} ${url}`)
+    .sort();
+}
+
+it('answers 401 without a token on all but the public routes', async () => {
+  const { server, routes } = await setUpRouteList();
+
+  const openRoutes = await listRoutesNotAnswering(401, routes, ({ method, url }) =>
+    server.request(method, url),
+  );
+
+  expect(openRoutes).toEqual(PUBLIC_ROUTES);
+});
+
+it.each([
+  [
+    'path',
+    (route: Route) =>
+      route.url.includes(':') && !PUBLIC_ROUTES.includes(`${route.method} ${route.url}`),
+  ],
+  ['body', hasIdInBody],
+])("answers 404 on every route for another lender's id in the %s", async (location, takesId) => {
+  const { server, routes } = await setUpRouteList();
+  const caller = await createPopulatedAccount(server);
+  const idOwners = { path: caller, body: caller, [location]: await createPopulatedAccount(server) };
+
+  const exposedRoutes = await listRoutesNotAnswering(404, routes.filter(takesId), (route) =>
+    sendRequest(route, caller, idOwners),
+  );
+
+  expect(exposedRoutes).toEqual([]);
+});
+
+it.each([
+  ['/debts', { items: [] }],
+  ['/debtors', { items: [] }],
+  ['/series', { items: [] }],
+  ['/activity', { items: [] }],
+  ['/balance', { balances: [] }],
+  ['/changes', { debtors: [], debts: [], series: [], deletedIds: [] }],
+])("omits another lender's records from %s", async (url, expectedBody) => {
+  const server = await createTestServer();
+  await createPopulatedAccount(server);
+  const lender = await createLender(server);
+
+  expect((await lender.get(url)).body).toMatchObject(expectedBody);
+});
