@@ -1,0 +1,81 @@
+/**
+ * Lowercase and without accents, in English, German, Dutch, French, Spanish and Italian.
+ * `phrases` match anywhere in a label. `labels` match only a whole label, because they also occur
+ * in the names of products: "Rib Tips", "Summer Roll", "Imported Beer".
+ */
+export type Keywords = { phrases: string[]; labels: string[] };
+
+function defineKeywords(phrases: string, labels = ''): Keywords {
+  return { phrases: splitList(phrases), labels: splitList(labels) };
+}
+
+/** Removes spaces too, because recognition loses them. */
+function splitList(list: string): string[] {
+  return list.replace(/\s/g, '').split(',').filter(Boolean);
+}
+
+export const KEYWORDS = {
+  total: defineKeywords(
+    `total, amount due, amt due, balance due, bal due, amount payable, amount incl, to pay,
+     please pay, pay this amount, bill amount, nett, gesamt, gesamtbetrag, gesamtsumme, endsumme,
+     endbetrag, rechnungsbetrag, zahlbetrag, summe inkl, zu zahlen, te betalen, a payer, montant du,
+     a pagar, da pagare, 合計, 合计, 总计`,
+    `balance, due, tl, ttl, tot, payable, summe, summe brutto, betrag, montant, solde, importe,
+     importo`,
+  ),
+  subtotal: defineKeywords(
+    `subtotal, subtot, subttl, sbtl, total excl, total excluding, total before, total sales excluding,
+     food total, item total, zwischensumme, sous total, total ht, imponibile, base imponible, 小計, 小计`,
+    'amount, net amount, net, netto, items, sub',
+  ),
+  tax: defineKeywords(
+    `tax, taxes, sales tax, vat, gst, hst, pst, qst, sst, cgst, sgst, mwst, ust, steuer,
+     mehrwertsteuer, btw, tva, tps, tvq, tvh, iva, impuesto, 税`,
+    'tx',
+  ),
+  tip: defineKeywords(
+    `gratuity, grat, service charge, serv charge, service chg, service fee, svc, srv, surcharge,
+     tip amount, tip added, trinkgeld, fooi, pourboire, propina, mancia`,
+    'tip, tips, service, bedienung, servicio, servizio',
+  ),
+  rounding: defineKeywords(
+    'rounding, round adj, round off, rnd, adj, rundung, afronding, arrondi, redondeo, arrotondamento',
+    'round, adjustment',
+  ),
+  discount: defineKeywords(
+    `discount, disc, coupon, promo, promotion, voucher, rabatt, nachlass, gutschein, korting, remise,
+     rabais, descuento, dto, sconto`,
+  ),
+  tendered: defineKeywords(
+    `cash, tender, tendered, paid, payment, received, accepted, card, credit, debit, visa, mastercard,
+     master, maestro, amex, american express, discover, interac, eftpos, contactless, gegeben, geg,
+     bar, bargeld, barzahlung, ec, karte, girocard, kartenzahlung, contant, pin, pinnen, betaald,
+     especes, comptant, carte, cb, efectivo, entregado, tarjeta, contanti, pagamento, pagato`,
+    'pay',
+  ),
+  change: defineKeywords(
+    'change due, cash change, your change, ruckgeld, zuruck, wechselgeld, wisselgeld, rendu, monnaie',
+    'change, change amt, cg, terug, cambio, vuelto, resto, 釣',
+  ),
+  /** Numbers that are no part of the bill. */
+  note: defineKeywords(
+    `total qty, total quantity, item count, items sold, saved, savings, points, tel, phone, fax,
+     gespart, punkte, anzahl`,
+    `total items, table, guest, guests, covers, check, order, ticket, receipt, receipt no, invoice,
+     invoice no, no, date, time, tisch, datum, mesa, tavolo`,
+  ),
+  /** Headings of the suggested tips and of the tax table. */
+  footerHeading: defineKeywords(
+    `suggested, suggestion, recommended, tip guide, gratuity guide, quick guide, convenience, summary,
+     analysis, breakdown, suggere, sugerida, suggerita`,
+  ),
+  columnHeading: defineKeywords(
+    `qty, quantity, description, price, amount, menge, preis, aantal, prijs, qte, prix, cantidad,
+     precio, descrizione, prezzo`,
+  ),
+};
+
+/** Currencies and units of quantity, which say nothing about a row. */
+export const UNIT_WORDS = splitList(
+  'euro, euros, rm, rs, kr, ft, yen, won, x, ea, each, pc, pcs, pkt, ctn, unit, stk, stuck, kg, lb',
+);

@@ -1,0 +1,76 @@
+import type { Currency } from '@dueleaf/domain';
+
+import type { ParsedReceipt } from '../parsedReceipt';
+import type { WorkerRequest, WorkerResponse } from './messages';
+import { startWorker, type Worker } from './startWorker';
+
+export type RecognitionQueue = {
+  /** Rejects on an unreadable image, a timeout, a crash or a full queue. */
+  recognize(imageUri: string, currency: Currency): Promise<ParsedReceipt>;
+  /** Rejects the pending requests and waits for the worker to exit. */
+  close(): Promise<void>;
+};
+
+type QueueOptions = {
+  workerUrl: URL;
+  /** Includes the time in the queue. */
+  timeoutMs: number;
+  /** Includes the running request. */
+  maxPendingCount: number;
+  idleTimeoutMs: number;
+};
+
+/** Runs requests in order on one worker process, which is started on demand. */
+export function createRecognitionQueue(options: QueueOptions): RecognitionQueue {
+  const { workerUrl, timeoutMs, maxPendingCount, idleTimeoutMs } = options;
+  let worker: Worker | undefined;
+  let idleTimer: NodeJS.Timeout | undefined;
+  let queueTail: Promise<unknown> = Promise.resolve();
+  let pendingCount = 0;
+  let isClosed = false;
+
+  // A waiting request needs no timer: every request ahead of it has an earlier deadline.
+  async function runRequest(request: WorkerRequest, deadlineMs: number): Promise<WorkerResponse> {
+    if (isClosed) {
+      return { errorMessage: 'the queue is closed' };
+    }
+    if (!worker?.isRunning()) {
+      worker = startWorker(workerUrl);
+    }
+    return worker.sendRequest(request, Math.max(deadlineMs - performance.now(), 0));
+  }
+
+  function finishRequest(): void {
+    pendingCount -= 1;
+    if (pendingCount === 0) {
+      idleTimer = setTimeout(() => void worker?.stop(), idleTimeoutMs).unref();
+    }
+  }
+
+  return {
+    async recognize(imageUri, currency) {
+      if (pendingCount >= maxPendingCount) {
+        throw new Error(`The recognition queue is full: maxPendingCount is ${maxPendingCount}`);
+      }
+      pendingCount += 1;
+      clearTimeout(idleTimer);
+
+      const deadlineMs = performance.now() + timeoutMs;
+      const pendingResponse = queueTail
+        .then(() => runRequest({ imageUri, currency }, deadlineMs))
+        .finally(finishRequest);
+      queueTail = Promise.allSettled([pendingResponse]);
+
+      const response = await pendingResponse;
+      if ('errorMessage' in response) {
+        throw new Error(`Recognition of ${imageUri} failed: ${response.errorMessage}`);
+      }
+      return response.receipt;
+    },
+
+    async close() {
+      isClosed = true;
+      await worker?.stop();
+    },
+  };
+}
