@@ -28,6 +28,18 @@ export async function openDebt(title = 'Concert tickets') {
   await screen.findByText('History');
 }
 
+export async function launchOnDebt(lender, serviceOverrides?) {
+  const device = await launchApp(lender, serviceOverrides);
+  await openDebt();
+  return device;
+}
+
+export async function launchOnSettings(lender, serviceOverrides?) {
+  const device = await launchApp(lender, serviceOverrides);
+  await selectTab('Settings');
+  return device;
+}
+
 export async function openDebtor(name = 'Ana Ruiz') {
   await selectTab('Debtors');
   await pressButton(name);

@@ -10,8 +10,8 @@ export function pressButton(name) {
   return pressByRole('button', name);
 }
 
-export function selectTab(name) {
-  return pressByRole('tab', name);
+export async function selectTab(name) {
+  fireEvent.press(await screen.findByTestId(`tab-${name}`));
 }
 
 export function selectOption(name) {

@@ -7,13 +7,14 @@ import {
 } from '@reduxjs/toolkit';
 import { type Persistor, persistStore } from 'redux-persist';
 
+import { createRetryingStorage } from './createRetryingStorage';
 import { persistSlice, readStoredState } from './storedState';
 import { baseApi } from '../shared/api/baseApi';
 import type { SendRequest } from '../shared/api/requestResult';
 import { cacheReducer } from '../shared/offline/cacheReducer';
 import { storageWriteSettled, syncStatusSlice } from '../shared/offline/syncStatusSlice';
 import { writeQueueSlice } from '../shared/offline/writeQueueSlice';
-import type { AppServices, StateStorage } from '../shared/services/AppServices';
+import type { AppServices } from '../shared/services/AppServices';
 import { sessionSlice, signedIn, signedOut } from '../shared/session/sessionSlice';
 import type { AppDispatch, RootState } from '../shared/store/rootState';
 import type { ThunkDependencies } from '../shared/store/Thunk';
@@ -35,20 +36,18 @@ export async function createStore(
   const { stateStorage, sessionStorage } = services;
   const storedState = await readStoredState(services);
 
-  async function reportStorageWrite(key: string, storageWrite: Promise<void>): Promise<void> {
-    const [result] = await Promise.allSettled([storageWrite]);
-    store.dispatch(storageWriteSettled({ key, hasFailed: result.status === 'rejected' }));
+  async function reportSessionWrite(sessionWrite: Promise<void>): Promise<void> {
+    const [{ status }] = await Promise.allSettled([sessionWrite]);
+    store.dispatch(storageWriteSettled({ key: 'session', hasFailed: status === 'rejected' }));
   }
 
-  const storage: StateStorage = {
-    getItem: (key) => stateStorage.getItem(key),
-    setItem: (key, value) => reportStorageWrite(key, stateStorage.setItem(key, value)),
-    removeItem: (key) => stateStorage.removeItem(key),
-  };
+  const storage = createRetryingStorage(stateStorage, (result) =>
+    store.dispatch(storageWriteSettled(result)),
+  );
   const thunkDependencies: ThunkDependencies = {
     services,
     sendRequest,
-    flushStorage: () => persistor.flush(),
+    flushStorage: () => persistor.flush().then(() => storage.retryFailedWrites()),
   };
   const { middleware, startListening } = createListenerMiddleware<RootState, AppDispatch>();
 
@@ -74,13 +73,13 @@ export async function createStore(
 
   startListening({
     actionCreator: signedIn,
-    effect: (action) => reportStorageWrite('session', sessionStorage.writeSession(action.payload)),
+    effect: (action) => reportSessionWrite(sessionStorage.writeSession(action.payload)),
   });
   startListening({
     actionCreator: signedOut,
     effect: () => {
       store.dispatch(baseApi.util.resetApiState());
-      return reportStorageWrite('session', sessionStorage.deleteSession());
+      return reportSessionWrite(sessionStorage.deleteSession());
     },
   });
 

@@ -1,13 +1,14 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import type { TabParams } from '../../shared/navigation/routeParams';
 import { useTheme } from '../../shared/theme/theme';
 import { AppText } from '../../shared/ui/AppText';
 import { Tappable } from '../../shared/ui/controls/Tappable';
 import { Icon, type IconName } from '../../shared/ui/Icon';
+import { useIsKeyboardVisible } from '../../shared/ui/layout/useIsKeyboardVisible';
 
 const TAB_ICONS: Record<keyof TabParams, IconName> = {
   Home: 'home-outline',
@@ -22,6 +23,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const { palette } = useTheme();
   const surface = { backgroundColor: palette.surface, borderColor: palette.hairline };
 
+  if (useIsKeyboardVisible()) {
+    return <View style={{ height: insets.bottom }} />;
+  }
   return (
     <View role="tablist" style={[styles.bar, surface, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
@@ -32,7 +36,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         return (
           <Tappable
             key={route.key}
-            role="tab"
+            // VoiceOver has no trait for the tab role.
+            role={Platform.OS === 'ios' ? 'button' : 'tab'}
+            testID={`tab-${name}`}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}

@@ -1,18 +1,26 @@
 import type { ErrorResponse } from '@dueleaf/domain';
-import { AxiosError, type AxiosRequestConfig, create, isAxiosError } from 'axios';
+import { type AxiosRequestConfig, type AxiosResponse, create, isAxiosError } from 'axios';
 
 import type { RequestFailure, RequestResult, SendRequest } from './requestResult';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
+const TIMER_TOLERANCE_MS = 100;
 
-function toRequestFailure(error: AxiosError<Partial<ErrorResponse> | undefined>): RequestFailure {
-  const { response } = error;
+function toRequestFailure(
+  response: AxiosResponse<Partial<ErrorResponse> | undefined> | undefined,
+  durationMs: number,
+): RequestFailure {
   if (typeof response?.data?.code === 'string') {
-    const { code, fieldErrors } = response.data;
-    return { code, status: response.status, fieldErrors };
+    return { code: response.data.code, status: response.status };
   }
-  // An error page without our `code` comes from a proxy or a captive portal, not from the API.
-  return { code: error.code === AxiosError.ETIMEDOUT ? 'timeout' : 'network_error' };
+  // A proxy's size limit refuses the same request every time.
+  if (response?.status === 413) {
+    return { code: 'payload_too_large', status: 413 };
+  }
+  // Any other response without our `code` comes from a proxy or a captive portal. Android reports
+  // a timeout as a network error, so only the duration tells them apart.
+  const hasTimedOut = durationMs >= REQUEST_TIMEOUT_MS - TIMER_TOLERANCE_MS;
+  return { code: hasTimedOut ? 'timeout' : 'network_error' };
 }
 
 export function createHttpClient(apiUrl: string): SendRequest {
@@ -21,16 +29,17 @@ export function createHttpClient(apiUrl: string): SendRequest {
     timeout: REQUEST_TIMEOUT_MS,
     responseType: 'json',
     // Strict parsing turns a captive portal's HTML page with status 200 into an error.
-    transitional: { silentJSONParsing: false, clarifyTimeoutError: true },
+    transitional: { silentJSONParsing: false },
   });
 
   return async <Data>(request: AxiosRequestConfig): Promise<RequestResult<Data>> => {
+    const startTimeMs = Date.now();
     try {
       const { data } = await client.request<Data>(request);
       return { data };
     } catch (error) {
       if (isAxiosError<Partial<ErrorResponse>>(error)) {
-        return { error: toRequestFailure(error) };
+        return { error: toRequestFailure(error.response, Date.now() - startTimeMs) };
       }
       throw error;
     }

@@ -1,4 +1,4 @@
-import type { ErrorCode, ErrorResponse } from '@dueleaf/domain';
+import type { ErrorCode } from '@dueleaf/domain';
 import type { AxiosRequestConfig } from 'axios';
 
 export type FailureCode = ErrorCode | 'timeout' | 'network_error';
@@ -7,7 +7,6 @@ export interface RequestFailure {
   code: FailureCode;
   /** The HTTP status. Absent when the API did not answer. */
   status?: number;
-  fieldErrors?: ErrorResponse['fieldErrors'];
 }
 
 export type RequestResult<Data> =

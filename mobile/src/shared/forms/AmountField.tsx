@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { createAmountMask, formatAmountText } from './amountText';
 import { TextField, type TextFieldProps } from './TextField';
-import { useLocale } from '../i18n/useLocale';
+import { useInputLocale } from '../i18n/useLocale';
 import { FONT_FAMILIES } from '../theme/typography';
 
 interface AmountFieldProps<Values extends FieldValues, Output> extends TextFieldProps<
@@ -19,7 +19,7 @@ export function AmountField<Values extends FieldValues, Output>({
   currency,
   ...fieldProps
 }: AmountFieldProps<Values, Output>): ReactNode {
-  const locale = useLocale();
+  const locale = useInputLocale();
 
   return (
     <TextField

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
 import { AppText } from '../ui/AppText';
+import { useAnnouncement } from '../ui/feedback/useAnnouncement';
 import { Column } from '../ui/Stack';
 
 export interface FieldProps {
@@ -12,12 +13,14 @@ export interface FieldProps {
 
 /** A control with its label above and its hint or error below. */
 export function Field({ label, hint, error, children }: PropsWithChildren<FieldProps>): ReactNode {
+  useAnnouncement(error);
+
   return (
     <Column gap="xs">
       <AppText variant="label">{label}</AppText>
       {children}
       {error && (
-        <AppText variant="subtitle" color="error" role="alert" aria-live="polite">
+        <AppText variant="subtitle" color="error" role="alert">
           {error}
         </AppText>
       )}

@@ -56,6 +56,9 @@ export function TextField<Values extends FieldValues, Output>({
       <TextInput
         mode="outlined"
         aria-label={label}
+        accessibilityHint={error ? errorMessage : hint}
+        // A multiline input grows instead, so that the screen can keep its caret above the keyboard.
+        scrollEnabled={!inputProps.multiline}
         keyboardAppearance={colorScheme}
         placeholderTextColor={palette.secondaryText}
         contentStyle={inputProps.multiline && styles.multilineContent}

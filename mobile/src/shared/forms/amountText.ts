@@ -10,7 +10,7 @@ const GROUP_SEPARATOR = '\u2009';
  */
 export function createAmountMask(text = ''): MaskArray {
   const characters = text.replaceAll(GROUP_SEPARATOR, '');
-  const digitCount = characters.search(/\D|$/);
+  const digitCount = characters.search(/^0|\D|$/);
 
   return characters.split('').flatMap((_character, index) => {
     const startsGroup = index > 0 && index < digitCount && (digitCount - index) % 3 === 0;

@@ -10,7 +10,7 @@ import type { Write } from '../offline/writes';
  */
 export function useQueuedSave(
   isDirty: boolean,
-  refusedKey: string | undefined,
+  refusedKey?: string,
 ): (write: Write, leaveScreen?: () => void) => void {
   const navigation = useNavigation();
   const submitWrite = useSubmitWrite();

@@ -11,7 +11,7 @@ import type { RequestFailure } from '../api/requestResult';
 export function useRequestSubmit<Values extends FieldValues, Output, Data>(
   form: UseFormReturn<Values, unknown, Output>,
   startMutation: (values: Output) => { unwrap: () => Promise<Data> },
-  onSuccess: (data: Data, values: Output) => void,
+  onSuccess: (data: Data, values: Output) => unknown,
 ): () => void {
   const { t } = useTranslation();
 
@@ -23,7 +23,7 @@ export function useRequestSubmit<Values extends FieldValues, Output, Data>(
     }
   }
 
-  function sendValues(values: Output): Promise<void> {
+  function sendValues(values: Output): Promise<unknown> {
     return startMutation(values)
       .unwrap()
       .then((data) => onSuccess(data, values), handleFailure);

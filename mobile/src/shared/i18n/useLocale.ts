@@ -9,3 +9,8 @@ export function useLocale(): string {
 
   return regionCode ? `${language}-${regionCode}` : language;
 }
+
+/** Returns the device's own locale, which decides the decimal separator on its keypad. */
+export function useInputLocale(): string {
+  return useServices().deviceRegion.languageTag;
+}

@@ -1,6 +1,7 @@
 import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 
+import { useServices } from '../services/useServices';
 import { showToast } from '../ui/feedback/showToast';
 
 /** Returns a function that opens `url` in another app, and says so when no app can. */
@@ -10,4 +11,11 @@ export function useOpenUrl(): (url: string) => void {
   return (url) => {
     openURL(url).catch(() => showToast({ tone: 'error', message: t('common.noAppForLink') }));
   };
+}
+
+export function useOpenPrivacyPage(): () => void {
+  const { apiUrl } = useServices();
+  const openUrl = useOpenUrl();
+
+  return () => openUrl(`${apiUrl}/privacy`);
 }

@@ -1,8 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { selectOmittedBalances } from './accountSelectors';
+import { selectUnsentWrites } from './queueSelectors';
 import { RecordsGate } from './RecordsGate';
+import { isCreation } from './writes';
+import { getFailureMessage } from '../api/failureMessages';
 import { useAppSelector } from '../store/storeHooks';
 import { Placeholder } from '../ui/feedback/Placeholder';
 import { Header } from '../ui/layout/Header';
@@ -10,19 +14,35 @@ import { Screen } from '../ui/layout/Screen';
 import { ScrollContent } from '../ui/layout/ScrollContent';
 
 /** Replaces a detail screen or an editor whose record is not among the account's records. */
-export function MissingRecordScreen(): ReactNode {
+export function MissingRecordScreen({ recordId }: { recordId?: string }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const reason = useAppSelector(selectOmittedBalances) ? 'notStored' : 'deleted';
+  const unsavedCreation = useAppSelector(selectUnsentWrites).find(
+    (write) => write.recordId === recordId && isCreation(write),
+  );
 
   return (
     <Screen header={<Header />}>
       <ScrollContent>
         <RecordsGate>
-          <Placeholder
-            icon="help-outline"
-            title={t('common.missingRecord.title')}
-            message={t(`common.missingRecord.${reason}`)}
-          />
+          {unsavedCreation?.refusalCode ? (
+            <Placeholder
+              icon="alert-outline"
+              title={t('sync.notSaved')}
+              message={getFailureMessage(unsavedCreation.refusalCode, t)}
+              action={{
+                label: t('sync.review'),
+                onPress: () => navigation.navigate('UnsentChanges'),
+              }}
+            />
+          ) : (
+            <Placeholder
+              icon="help-outline"
+              title={t('common.missingRecord.title')}
+              message={t(`common.missingRecord.${reason}`)}
+            />
+          )}
         </RecordsGate>
       </ScrollContent>
     </Screen>

@@ -1,9 +1,11 @@
 import {
   type Balance,
+  type CalendarDate,
   type Debt,
   type Debtor,
   isOpenStatus,
   normalizeSearchText,
+  type Series,
   sumByCurrency,
   type User,
 } from '@dueleaf/domain';
@@ -25,10 +27,34 @@ function selectServerUser(state: RootState): User {
   return state.cache.records.user ?? state.session.user;
 }
 
+function selectLocalDate(state: RootState): CalendarDate {
+  return state.syncStatus.localDate;
+}
+
+/** A scheduled debt starts on its date even when the server cannot be reached to say so. */
+const selectStartedDebts = createSelector(
+  [(state: RootState) => state.cache.records.debts, selectLocalDate],
+  (storedDebts, today) => {
+    const debts = { ...storedDebts };
+    for (const debt of Object.values(storedDebts)) {
+      if (debt.status === 'scheduled' && debt.startDate <= today) {
+        debts[debt.id] = { ...debt, status: 'active' };
+      }
+    }
+    return debts;
+  },
+);
+
 /** The server's records with the queued writes applied. Every screen reads through this. */
 export const selectAccount = createSelector(
-  [(state: RootState) => state.cache.records, selectServerUser, selectEffectiveWrites],
-  (records, user, writes) => applyWrites({ ...records, user }, writes),
+  [
+    (state: RootState) => state.cache.records,
+    selectStartedDebts,
+    selectServerUser,
+    selectLocalDate,
+    selectEffectiveWrites,
+  ],
+  (records, debts, user, today, writes) => applyWrites({ ...records, debts, user, today }, writes),
 );
 
 export function selectAreRecordsLoaded(state: RootState): boolean {
@@ -49,6 +75,10 @@ export function selectDebt(state: RootState, debtId = ''): Debt | undefined {
 
 export function selectDebtor(state: RootState, debtorId = ''): Debtor | undefined {
   return selectAccount(state).debtors[debtorId];
+}
+
+export function selectSeries(state: RootState, seriesId: string | null): Series | undefined {
+  return selectAccount(state).series[seriesId ?? ''];
 }
 
 export const selectDebts = createSelector(

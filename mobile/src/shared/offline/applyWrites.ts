@@ -1,8 +1,8 @@
 import {
+  type CalendarDate,
   type Debt,
   type DebtFields,
   type DebtorFields,
-  getDateAtOffset,
   getInitialStatus,
   getNextStatus,
   type LenderStatusAction,
@@ -16,6 +16,7 @@ import type { QueuedWrite } from './writes';
 
 export interface Account extends RecordTables {
   user: User;
+  today: CalendarDate;
 }
 
 function createLocalDebt(fields: DebtFields, write: QueuedWrite): Debt {
@@ -50,8 +51,7 @@ function editDebt(
   editedDebt.debtorName = account.debtors[editedDebt.debtorId]?.name ?? debt.debtorName;
 
   if (write.fields.startDate && (debt.status === 'scheduled' || debt.status === 'active')) {
-    const submittedDate = getDateAtOffset(write.submittedAt, account.user.utcOffsetMinutes);
-    editedDebt.status = getInitialStatus(write.fields.startDate, submittedDate);
+    editedDebt.status = getInitialStatus(write.fields.startDate, account.today);
   }
   return editedDebt;
 }
@@ -125,7 +125,14 @@ function applyWrite(account: Account, write: QueuedWrite): void {
       replaceRecord(account.series, id, (series) => editSeries(series, write.fields));
       break;
     case 'updateUser':
-      account.user = { ...account.user, ...write.fields };
+      account.user = {
+        ...account.user,
+        ...write.fields,
+        notificationSettings: {
+          ...account.user.notificationSettings,
+          ...write.fields.notificationSettings,
+        },
+      };
       break;
   }
 }
@@ -136,7 +143,7 @@ export function applyWrites(account: Account, writes: readonly QueuedWrite[]): A
     return account;
   }
   const predictedAccount: Account = {
-    user: account.user,
+    ...account,
     debtors: { ...account.debtors },
     debts: { ...account.debts },
     series: { ...account.series },

@@ -1,4 +1,5 @@
 import type { ChangeSet } from '@dueleaf/domain';
+import { QueryStatus } from '@reduxjs/toolkit/query/react';
 
 import { changesPulled } from './recordsSlice';
 import { selectIsOffline } from './syncStatusSlice';
@@ -28,7 +29,8 @@ export function pullChanges(): AppThunk<Promise<RequestFailure | null>> {
     const wasOffline = selectIsOffline(getState());
     dispatch(changesPulled(changeSets));
 
-    if (wasOffline) {
+    const queries = Object.values(getState().api.queries);
+    if (wasOffline || queries.some((query) => query?.status === QueryStatus.rejected)) {
       dispatch(baseApi.util.invalidateTags(['AccountData', 'ServerData']));
     } else if (position.cursor !== storedCursor) {
       dispatch(baseApi.util.invalidateTags(['AccountData']));

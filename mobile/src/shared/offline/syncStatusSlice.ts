@@ -1,3 +1,4 @@
+import type { CalendarDate } from '@dueleaf/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { changesPulled } from './recordsSlice';
@@ -7,11 +8,13 @@ import { signedIn } from '../session/sessionSlice';
 export interface SyncStatusState {
   /** True without a network, and also while the server cannot be reached over one. */
   isOffline: boolean;
+  /** The lender's date at the latest attempt to synchronize, or empty before the first. */
+  localDate: CalendarDate;
   /** For each storage key, whether its latest write failed. */
   storageFailures: Record<string, boolean>;
 }
 
-const initialState: SyncStatusState = { isOffline: false, storageFailures: {} };
+const initialState: SyncStatusState = { isOffline: false, localDate: '', storageFailures: {} };
 
 function markOnline(status: SyncStatusState): void {
   status.isOffline = false;
@@ -21,6 +24,9 @@ export const syncStatusSlice = createSlice({
   name: 'syncStatus',
   initialState,
   reducers: {
+    localDateObserved(status, action: PayloadAction<CalendarDate>) {
+      status.localDate = action.payload;
+    },
     connectionLost(status, _action: PayloadAction<FailureCode>) {
       status.isOffline = true;
     },
@@ -37,5 +43,5 @@ export const syncStatusSlice = createSlice({
   },
 });
 
-export const { connectionLost, storageWriteSettled } = syncStatusSlice.actions;
+export const { localDateObserved, connectionLost, storageWriteSettled } = syncStatusSlice.actions;
 export const { selectIsOffline, selectHasStorageFailed } = syncStatusSlice.selectors;

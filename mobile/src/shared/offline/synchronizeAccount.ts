@@ -1,11 +1,17 @@
+import { getDateAtOffset } from '@dueleaf/domain';
+
+import { selectUser } from './accountSelectors';
 import { pullChanges } from './pullChanges';
 import { sendQueuedWrites } from './sendQueuedWrites';
-import { connectionLost } from './syncStatusSlice';
+import { connectionLost, localDateObserved } from './syncStatusSlice';
 import type { AppThunk } from '../store/rootState';
 
 /** Sends the queued writes, then pulls the server's changes. Resolves with whether both succeeded. */
 export function synchronizeAccount(): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { services, flushStorage }) => {
+    const now = services.clock.getNow().toISOString();
+    dispatch(localDateObserved(getDateAtOffset(now, selectUser(getState()).utcOffsetMinutes)));
+    await flushStorage();
     const sendFailure = await dispatch(sendQueuedWrites());
     if (!getState().session) {
       return false;

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { enqueueWrite } from './enqueueWrite';
+import { selectBlockedWrites } from './queueSelectors';
 import { writeDiscarded } from './writeQueueSlice';
 import type { Write } from './writes';
-import { useAppDispatch } from '../store/storeHooks';
+import { useAppDispatch, useAppStore } from '../store/storeHooks';
 import { showToast } from '../ui/feedback/showToast';
 
 /** Returns false, after telling the lender, when the queue is full. */
@@ -12,6 +13,7 @@ type SubmitWrite = (write: Write, replacedKey?: string) => boolean;
 export function useSubmitWrite(): SubmitWrite {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const store = useAppStore();
 
   return (write, replacedKey) => {
     const changesNothing = 'fields' in write && Object.keys(write.fields).length === 0;
@@ -22,9 +24,12 @@ export function useSubmitWrite(): SubmitWrite {
       return true;
     }
 
+    const blockedCount = selectBlockedWrites(store.getState()).size;
     const isEnqueued = dispatch(enqueueWrite(write, replacedKey));
     if (!isEnqueued) {
       showToast({ tone: 'error', message: t('sync.queueFull') });
+    } else if (selectBlockedWrites(store.getState()).size > blockedCount) {
+      showToast({ tone: 'error', message: t('sync.blocked') });
     }
     return isEnqueued;
   };

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { changesPulled } from './recordsSlice';
-import { findDependentWrites } from './writeDependencies';
+import { findDependentWrites, findOrphanedWrites } from './writeDependencies';
 import type { QueuedWrite } from './writes';
 import type { FailureCode } from '../api/requestResult';
 
@@ -16,14 +16,8 @@ function findWrite(queue: WriteQueueState, idempotencyKey: string): QueuedWrite 
   return queue.writes.find((write) => write.idempotencyKey === idempotencyKey);
 }
 
-/** Removes a write and its dependents from `queue`, and returns the dependents. */
-function removeWrite(queue: WriteQueueState, idempotencyKey: string): QueuedWrite[] {
-  const removedWrite = findWrite(queue, idempotencyKey);
-  const dependents = removedWrite ? findDependentWrites(queue.writes, [removedWrite]) : [];
-  queue.writes = queue.writes.filter(
-    (write) => write !== removedWrite && !dependents.includes(write),
-  );
-  return dependents;
+function removeWrites(queue: WriteQueueState, removedWrites: QueuedWrite[]): void {
+  queue.writes = queue.writes.filter((write) => !removedWrites.includes(write));
 }
 
 export const writeQueueSlice = createSlice({
@@ -33,7 +27,11 @@ export const writeQueueSlice = createSlice({
     /** With `replacedKey`, the write corrects a refused one, whose dependents move behind it. */
     writeEnqueued(queue, action: PayloadAction<{ write: QueuedWrite; replacedKey?: string }>) {
       const { write, replacedKey } = action.payload;
-      const dependents = replacedKey ? removeWrite(queue, replacedKey) : [];
+      const replacedWrite = replacedKey ? findWrite(queue, replacedKey) : undefined;
+      const dependents = replacedWrite ? findDependentWrites(queue.writes, [replacedWrite]) : [];
+      if (replacedWrite) {
+        removeWrites(queue, [replacedWrite, ...dependents]);
+      }
       queue.writes.push(write, ...dependents);
     },
 
@@ -53,7 +51,10 @@ export const writeQueueSlice = createSlice({
     },
 
     writeDiscarded(queue, { payload: idempotencyKey }: PayloadAction<string>) {
-      removeWrite(queue, idempotencyKey);
+      const write = findWrite(queue, idempotencyKey);
+      if (write) {
+        removeWrites(queue, [write, ...findOrphanedWrites(queue.writes, write)]);
+      }
     },
 
     ownerWritesDiscarded(queue, { payload: ownerId }: PayloadAction<string>) {

@@ -1,6 +1,8 @@
-import { useDispatch, useSelector } from 'react-redux';
+import type { Store } from '@reduxjs/toolkit';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 
 import type { AppDispatch, RootState } from './rootState';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
+export const useAppStore = useStore.withTypes<Store<RootState>>();
 export const useAppSelector = useSelector.withTypes<RootState>();

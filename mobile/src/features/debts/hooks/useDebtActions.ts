@@ -3,7 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../../shared/i18n/useFormatters';
+import { selectSeries } from '../../../shared/offline/accountSelectors';
 import { useSubmitWrite } from '../../../shared/offline/useSubmitWrite';
+import { useAppSelector } from '../../../shared/store/storeHooks';
 import { useConfirmation } from '../../../shared/ui/overlays/ConfirmationProvider';
 
 interface DebtActions {
@@ -16,9 +18,12 @@ interface DebtActions {
 export function useDebtActions(debt: Debt): DebtActions {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatMoney } = useFormatters();
+  const { formatMoney, formatDay } = useFormatters();
   const requestConfirmation = useConfirmation();
   const submitWrite = useSubmitWrite();
+  const nextCycleDate = useAppSelector(
+    (state) => selectSeries(state, debt.parentSeriesId)?.nextCycleDate,
+  );
 
   function askBefore(action: LenderStatusAction | 'delete', onConfirm: () => void): void {
     const values = {
@@ -28,6 +33,10 @@ export function useDebtActions(debt: Debt): DebtActions {
     requestConfirmation({
       title: t(`debts.dialogs.${action}.title`, values),
       message: t(`debts.dialogs.${action}.message`, values),
+      warning:
+        nextCycleDate && (action === 'cancel' || action === 'delete')
+          ? t('debts.dialogs.seriesContinues', { date: formatDay(nextCycleDate) })
+          : undefined,
       confirmLabel: t(`debts.dialogs.${action}.confirm`),
       cancelLabel: t('debts.dialogs.goBack'),
       isDestructive: action !== 'mark-paid' && action !== 'confirm',

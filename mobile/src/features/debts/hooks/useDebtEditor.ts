@@ -6,7 +6,7 @@ import { getChangedFields } from '../../../shared/forms/getChangedFields';
 import { useQueuedSave } from '../../../shared/forms/useQueuedSave';
 import type { ScreenProps } from '../../../shared/navigation/routeParams';
 import { selectDebt, selectUser } from '../../../shared/offline/accountSelectors';
-import { selectRefusedWrite } from '../../../shared/offline/queueSelectors';
+import { useRefusedWrite } from '../../../shared/offline/useRefusedWrite';
 import type { QueuedWrite } from '../../../shared/offline/writes';
 import { useServices } from '../../../shared/services/useServices';
 import { useAppSelector } from '../../../shared/store/storeHooks';
@@ -27,7 +27,7 @@ export function useDebtEditor({ navigation, route }: ScreenProps<'DebtEditor'>):
   const { generateUuid } = useServices();
   const { today } = useLocalTime();
   const { homeCurrency } = useAppSelector(selectUser);
-  const refusedWrite = useAppSelector((state) => selectRefusedWrite(state, refusedKey));
+  const refusedWrite = useRefusedWrite(refusedKey);
   // Comparing with a later version would send back the fields that another device has changed.
   const [originalDebt] = useState(useAppSelector((state) => selectDebt(state, debtId)));
 

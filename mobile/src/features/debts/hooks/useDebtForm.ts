@@ -2,7 +2,7 @@ import type { CalendarDate, DebtFields } from '@dueleaf/domain';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useLocale } from '../../../shared/i18n/useLocale';
+import { useInputLocale } from '../../../shared/i18n/useLocale';
 import { selectAccount } from '../../../shared/offline/accountSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { useLocalTime } from '../../../shared/time/useLocalTime';
@@ -13,7 +13,7 @@ export type DebtForm = UseFormReturn<DebtFormValues, unknown, DebtFields>;
 
 export function useDebtForm(initialFields: DebtFields, previousStartDate?: CalendarDate): DebtForm {
   const { t } = useTranslation();
-  const locale = useLocale();
+  const locale = useInputLocale();
   const { today } = useLocalTime();
   const debtors = useAppSelector((state) => selectAccount(state).debtors);
 

@@ -6,9 +6,11 @@ import { useChannelProblems } from './useChannelProblems';
 import { showFailureToast } from '../../../shared/api/failureMessages';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
 import { selectUser } from '../../../shared/offline/accountSelectors';
+import { selectUnsentWrites } from '../../../shared/offline/queueSelectors';
 import { selectIsOffline } from '../../../shared/offline/syncStatusSlice';
+import { getReferencedIds } from '../../../shared/offline/writeDependencies';
 import { useServices } from '../../../shared/services/useServices';
-import { useAppSelector } from '../../../shared/store/storeHooks';
+import { useAppSelector, useAppStore } from '../../../shared/store/storeHooks';
 import { useClockValue } from '../../../shared/time/useClockValue';
 import { showToast } from '../../../shared/ui/feedback/showToast';
 import { useConfirmation } from '../../../shared/ui/overlays/ConfirmationProvider';
@@ -47,13 +49,26 @@ export function useSendNow(debt: Debt): SendNow {
   const { formatTime } = useFormatters();
   const { utcOffsetMinutes } = useAppSelector(selectUser);
   const requestConfirmation = useConfirmation();
+  const store = useAppStore();
   const [postReminder] = useSendReminderMutation();
   const [isSending, setIsSending] = useState(false);
+
+  function hasUnsentChanges(): boolean {
+    return selectUnsentWrites(store.getState()).some(
+      (write) => getReferencedIds(write).includes(debt.id) || write.recordId === debt.debtorId,
+    );
+  }
 
   async function sendReminder(idempotencyKey: string): Promise<void> {
     setIsSending(true);
     // Queued corrections go first, so that the message has the amount and address on screen.
     await syncEngine.synchronize();
+    if (hasUnsentChanges()) {
+      showToast({ tone: 'error', message: t('reminders.sendNow.unsentChanges') });
+      setIsSending(false);
+      return;
+    }
+
     const { error } = await postReminder({ debtId: debt.id, idempotencyKey });
     if (error) {
       showFailureToast(error, t, () => void sendReminder(idempotencyKey));

@@ -20,7 +20,7 @@ export function DebtDetailScreen({ route }: ScreenProps<'DebtDetail'>): ReactNod
   const refreshControl = useRefreshControl();
 
   if (!debt) {
-    return <MissingRecordScreen />;
+    return <MissingRecordScreen recordId={route.params.debtId} />;
   }
   return (
     <Screen

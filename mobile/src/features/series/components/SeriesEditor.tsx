@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EditorScreen } from '../../../shared/forms/EditorScreen';
 import { getChangedFields } from '../../../shared/forms/getChangedFields';
 import { useQueuedSave } from '../../../shared/forms/useQueuedSave';
-import { selectRefusedWrite } from '../../../shared/offline/queueSelectors';
-import { useAppSelector } from '../../../shared/store/storeHooks';
+import { useRefusedWrite } from '../../../shared/offline/useRefusedWrite';
 import { useLocalTime } from '../../../shared/time/useLocalTime';
 import { Card } from '../../../shared/ui/Card';
 import { Notice } from '../../../shared/ui/feedback/Notice';
@@ -26,7 +25,7 @@ interface SeriesEditorProps {
 export function SeriesEditor({ series, refusedKey }: SeriesEditorProps): ReactNode {
   const { t } = useTranslation();
   const { today } = useLocalTime();
-  const refusedWrite = useAppSelector((state) => selectRefusedWrite(state, refusedKey));
+  const refusedWrite = useRefusedWrite(refusedKey);
   const refusedFields = refusedWrite?.type === 'updateSeries' ? refusedWrite.fields : {};
   const form = useDebtForm({
     ...getDefaultDebtFields(today, series.template.currency),

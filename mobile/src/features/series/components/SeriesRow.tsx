@@ -2,7 +2,6 @@ import type { Series } from '@dueleaf/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../../shared/i18n/useFormatters';
 import { selectDebtor } from '../../../shared/offline/accountSelectors';
@@ -11,11 +10,9 @@ import { RecordAvatar } from '../../../shared/offline/RecordAvatar';
 import { useSubmitWrite } from '../../../shared/offline/useSubmitWrite';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { joinDetails } from '../../../shared/text/joinDetails';
-import { SPACING } from '../../../shared/theme/metrics';
 import { Toggle } from '../../../shared/ui/controls/Toggle';
 import { ListRow } from '../../../shared/ui/lists/ListRow';
 import { RowText } from '../../../shared/ui/lists/RowText';
-import { Column, Row } from '../../../shared/ui/Stack';
 import { useProGate } from '../../plans/hooks/useProGate';
 
 export function SeriesRow({ series }: { series: Series }): ReactNode {
@@ -33,32 +30,27 @@ export function SeriesRow({ series }: { series: Series }): ReactNode {
   }
 
   return (
-    <Row style={styles.row}>
-      <Column isFlexible>
-        <ListRow onPress={() => navigation.navigate('SeriesEditor', { seriesId: series.id })}>
-          <RecordAvatar name={name} isPending={isPending} />
-          <RowText
-            title={title}
-            subtitle={joinDetails([formatMoney(amountMinor, currency), name])}
-            caption={joinDetails([
-              t(`series.recurrences.${series.cadence}`),
-              series.active
-                ? series.nextCycleDate &&
-                  t('series.next', { date: formatDay(series.nextCycleDate) })
-                : t('series.off'),
-            ])}
-          />
-        </ListRow>
-      </Column>
-      <Toggle
-        label={t('series.toggleLabel', { title })}
-        isOn={series.active}
-        onChange={(isOn) => (isOn ? runWithPro(() => setActive(true)) : setActive(false))}
+    <ListRow
+      onPress={() => navigation.navigate('SeriesEditor', { seriesId: series.id })}
+      trailingControl={
+        <Toggle
+          label={t('series.toggleLabel', { title })}
+          isOn={series.active}
+          onChange={(isOn) => (isOn ? runWithPro(() => setActive(true)) : setActive(false))}
+        />
+      }
+    >
+      <RecordAvatar name={name} isPending={isPending} />
+      <RowText
+        title={title}
+        subtitle={joinDetails([formatMoney(amountMinor, currency), name])}
+        caption={joinDetails([
+          t(`series.recurrences.${series.cadence}`),
+          series.active
+            ? series.nextCycleDate && t('series.next', { date: formatDay(series.nextCycleDate) })
+            : t('series.off'),
+        ])}
       />
-    </Row>
+    </ListRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { gap: 0, paddingRight: SPACING.lg },
-});

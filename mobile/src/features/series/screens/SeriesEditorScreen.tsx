@@ -1,14 +1,14 @@
 import { type ReactNode, useState } from 'react';
 
 import type { ScreenProps } from '../../../shared/navigation/routeParams';
-import { selectAccount } from '../../../shared/offline/accountSelectors';
+import { selectSeries } from '../../../shared/offline/accountSelectors';
 import { MissingRecordScreen } from '../../../shared/offline/MissingRecordScreen';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { SeriesEditor } from '../components/SeriesEditor';
 
 export function SeriesEditorScreen({ route }: ScreenProps<'SeriesEditor'>): ReactNode {
   const { seriesId, refusedKey } = route.params;
-  const [series] = useState(useAppSelector((state) => selectAccount(state).series[seriesId]));
+  const [series] = useState(useAppSelector((state) => selectSeries(state, seriesId)));
 
   return series ? (
     <SeriesEditor series={series} refusedKey={refusedKey} />

@@ -1,13 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 
-import type { QueuedWrite } from '../../../shared/offline/writes';
+import { selectAccount } from '../../../shared/offline/accountSelectors';
+import { isCreation, type QueuedWrite } from '../../../shared/offline/writes';
+import { useAppSelector } from '../../../shared/store/storeHooks';
 
 /** Returns a function that reopens a refused write in its editor, or null if it has no editor. */
 export function useCorrectWrite(write: QueuedWrite): (() => void) | null {
   const navigation = useNavigation();
   const { recordId, idempotencyKey: refusedKey } = write;
 
-  if (write.status !== 'refused') {
+  const { debts, debtors, series } = useAppSelector(selectAccount);
+  const hasRecord =
+    isCreation(write) || [debts, debtors, series].some((table) => recordId in table);
+
+  if (write.status !== 'refused' || !hasRecord) {
     return null;
   }
   switch (write.type) {

@@ -1,21 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'react-redux';
 
 import { selectUnsentWrites } from '../../../shared/offline/queueSelectors';
-import { findDependentWrites } from '../../../shared/offline/writeDependencies';
+import { findOrphanedWrites } from '../../../shared/offline/writeDependencies';
 import { writeDiscarded } from '../../../shared/offline/writeQueueSlice';
 import type { QueuedWrite } from '../../../shared/offline/writes';
-import type { RootState } from '../../../shared/store/rootState';
+import { useAppStore } from '../../../shared/store/storeHooks';
 import { useConfirmation } from '../../../shared/ui/overlays/ConfirmationProvider';
 
 /** Returns a function that, after confirmation, discards `write` and the writes that need it. */
 export function useDiscardWrite(write: QueuedWrite): () => void {
   const { t } = useTranslation();
-  const store = useStore<RootState>();
+  const store = useAppStore();
   const requestConfirmation = useConfirmation();
 
   return () => {
-    const count = findDependentWrites(selectUnsentWrites(store.getState()), [write]).length;
+    const count = findOrphanedWrites(selectUnsentWrites(store.getState()), write).length;
     requestConfirmation({
       title: t('sync.discardDialog.title'),
       message:

@@ -55,6 +55,21 @@ describe('reading the stored queue', () => {
   });
 });
 
+describe('a failed write of the queue', () => {
+  it('is repeated at the next synchronization', async () => {
+    const { runtime, storage } = await startOffline();
+    const write = buildDebtorCreation();
+    const setItem = jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('Disk full'));
+    runtime.enqueue(write);
+    await runtime.synchronize();
+
+    setItem.mockRestore();
+    await runtime.synchronize();
+
+    expect(storage.values.get('persist:writeQueue')).toContain(write.recordId);
+  });
+});
+
 describe('a full queue', () => {
   it('refuses further writes and stays under 1.5 MB', async () => {
     const { runtime, storage } = await startOffline();

@@ -102,6 +102,46 @@ describe('sending a write', () => {
   });
 });
 
+describe('a refused edit', () => {
+  async function refuseEditBeforeCancellation() {
+    const context = await startSignedIn();
+    const { id: recordId } = await context.lender.createDebt();
+    context.runtime.enqueue({ type: 'updateDebt', recordId, fields: { title: '' } });
+    context.runtime.enqueue({ type: 'changeDebtStatus', recordId, action: 'cancel' });
+    await context.runtime.synchronize();
+    return context;
+  }
+
+  it('is not overtaken by a later change to the same record', async () => {
+    const { lender } = await refuseEditBeforeCancellation();
+
+    expect(await lender.listItems('/debts')).toMatchObject([{ status: 'active' }]);
+  });
+
+  it('releases that change when it is discarded', async () => {
+    const { lender, runtime } = await refuseEditBeforeCancellation();
+
+    runtime.dispatch(writeDiscarded(runtime.select(selectRefusedWrites)[0].idempotencyKey));
+    await runtime.synchronize();
+
+    expect(await lender.listItems('/debts')).toMatchObject([{ status: 'cancelled' }]);
+  });
+});
+
+describe('a scheduled debt', () => {
+  it('becomes active on its start date while offline', async () => {
+    const { lender, runtime, network } = await startSignedIn();
+    await lender.createDebt({ startDate: '2027-03-02' });
+    await runtime.synchronize();
+    network.disconnect();
+
+    await setClock('2027-03-02T10:00:00Z');
+    await runtime.synchronize();
+
+    expect(runtime.select(selectDebts)).toMatchObject([{ status: 'active' }]);
+  });
+});
+
 describe('a refused creation', () => {
   async function refuseDebtorWithDebt() {
     const context = await startSignedIn();

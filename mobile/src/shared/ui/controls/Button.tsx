@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { Tappable } from './Tappable';
@@ -12,6 +12,7 @@ import { Icon, type IconName } from '../Icon';
 const VARIANT_COLORS = {
   filled: { background: 'accent', border: 'accent', label: 'onAccent' },
   outline: { background: 'surface', border: 'accent', label: 'accentText' },
+  neutral: { background: 'surface', border: 'outline', label: 'text' },
   destructive: { background: 'surface', border: 'error', label: 'error' },
 } satisfies Record<string, Record<string, PaletteColor>>;
 
@@ -22,6 +23,7 @@ export interface ButtonProps {
   icon?: IconName;
   isDisabled?: boolean;
   isLoading?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function Button({
@@ -31,6 +33,7 @@ export function Button({
   icon,
   isDisabled = false,
   isLoading = false,
+  style,
 }: ButtonProps): ReactNode {
   const { palette } = useTheme();
   const colors = VARIANT_COLORS[variant];
@@ -43,6 +46,7 @@ export function Button({
       style={[
         styles.button,
         { backgroundColor: palette[colors.background], borderColor: palette[colors.border] },
+        style,
       ]}
     >
       {isLoading && <ActivityIndicator size={18} color={palette[colors.label]} />}

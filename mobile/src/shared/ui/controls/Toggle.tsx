@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Switch } from 'react-native-paper';
 
-interface ToggleProps {
+export interface ToggleProps {
   label: string;
   isOn: boolean;
   onChange: (isOn: boolean) => void;

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useAnnouncement } from './useAnnouncement';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import { AppText } from '../AppText';
@@ -22,6 +23,7 @@ export interface NoticeProps {
 
 export function Notice({ tone, message, action }: NoticeProps): ReactNode {
   const { palette } = useTheme();
+  useAnnouncement(tone === 'error' ? message : undefined);
 
   return (
     <Row style={[styles.notice, { backgroundColor: palette[`${tone}Container`] }]}>

@@ -4,24 +4,27 @@ import { TouchableRipple } from 'react-native-paper';
 
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
-import { Row } from '../Stack';
+import { Column, Row } from '../Stack';
 
 interface ListRowProps extends PropsWithChildren, AccessibilityProps {
   onPress?: () => void;
+  /** Placed beside the pressable area, because screen readers skip a control inside it. */
+  trailingControl?: ReactNode;
 }
 
-export function ListRow({ onPress, children, ...accessibilityProps }: ListRowProps): ReactNode {
+export function ListRow({
+  onPress,
+  trailingControl,
+  children,
+  ...accessibilityProps
+}: ListRowProps): ReactNode {
   const { palette } = useTheme();
   const content = (
-    <Row gap="md" style={styles.row}>
+    <Row gap="md" isWrapping style={styles.content}>
       {children}
     </Row>
   );
-
-  if (!onPress) {
-    return content;
-  }
-  return (
+  const mainArea = onPress ? (
     <TouchableRipple
       role="button"
       {...accessibilityProps}
@@ -31,9 +34,29 @@ export function ListRow({ onPress, children, ...accessibilityProps }: ListRowPro
     >
       {content}
     </TouchableRipple>
+  ) : (
+    content
+  );
+
+  if (trailingControl === undefined) {
+    return mainArea;
+  }
+  return (
+    <Row style={styles.withControl}>
+      <Column isFlexible>{mainArea}</Column>
+      {trailingControl}
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 52, paddingHorizontal: SPACING.lg, paddingVertical: 14 },
+  content: {
+    minHeight: 52,
+    justifyContent: 'flex-end',
+    alignContent: 'center',
+    rowGap: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 14,
+  },
+  withControl: { gap: 0, paddingRight: SPACING.lg },
 });

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../AppText';
 import { Column } from '../Stack';
@@ -12,7 +13,7 @@ interface RowTextProps {
 /** The lines of text that fill the middle of a `ListRow`. */
 export function RowText({ title, subtitle, caption }: RowTextProps): ReactNode {
   return (
-    <Column isFlexible>
+    <Column style={styles.text}>
       <AppText variant="strongBody" numberOfLines={2}>
         {title}
       </AppText>
@@ -24,3 +25,8 @@ export function RowText({ title, subtitle, caption }: RowTextProps): ReactNode {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  // Content that leaves less than the basis wraps below the text.
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 96, minWidth: 0 },
+});

@@ -4,6 +4,7 @@ import {
   type ReactNode,
   use,
   useCallback,
+  useRef,
   useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,10 +13,12 @@ import { Dialog } from './Dialog';
 import { AppText } from '../AppText';
 import { Button } from '../controls/Button';
 import { ButtonRow } from '../controls/ButtonRow';
+import { Notice } from '../feedback/Notice';
 
 interface Confirmation {
   title: string;
   message: string;
+  warning?: string;
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
@@ -39,14 +42,25 @@ export function ConfirmationProvider({ children }: PropsWithChildren): ReactNode
   // The content outlives isVisible, so that the dialog keeps its text while it fades out.
   const [confirmation, setConfirmation] = useState<Confirmation>();
   const [isVisible, setIsVisible] = useState(false);
+  const isAnsweredRef = useRef(false);
 
   const requestConfirmation = useCallback<RequestConfirmation>((requestedConfirmation) => {
     setConfirmation(requestedConfirmation);
     setIsVisible(true);
+    isAnsweredRef.current = false;
   }, []);
 
   function closeDialog(): void {
+    isAnsweredRef.current = true;
     setIsVisible(false);
+  }
+
+  function handleConfirm(): void {
+    // The second tap of a double tap can arrive before the dialog has rendered as closed.
+    if (!isAnsweredRef.current) {
+      closeDialog();
+      confirmation?.onConfirm();
+    }
   }
 
   return (
@@ -55,6 +69,7 @@ export function ConfirmationProvider({ children }: PropsWithChildren): ReactNode
       {confirmation && (
         <Dialog title={confirmation.title} isVisible={isVisible} onClose={closeDialog}>
           <AppText color="secondaryText">{confirmation.message}</AppText>
+          {confirmation.warning && <Notice tone="warning" message={confirmation.warning} />}
           <ButtonRow>
             <Button
               variant="outline"
@@ -64,10 +79,7 @@ export function ConfirmationProvider({ children }: PropsWithChildren): ReactNode
             <Button
               variant={confirmation.isDestructive ? 'destructive' : 'filled'}
               label={confirmation.confirmLabel}
-              onPress={() => {
-                closeDialog();
-                confirmation.onConfirm();
-              }}
+              onPress={handleConfirm}
             />
           </ButtonRow>
         </Dialog>

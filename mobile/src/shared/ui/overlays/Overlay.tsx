@@ -57,7 +57,8 @@ export function Overlay({ isVisible, onClose, placement, children }: OverlayProp
         backdropOpacity={0.6}
         useNativeDriver
         aria-hidden={!isVisible}
-        style={[styles[placement], !isVisible && styles.closing]}
+        pointerEvents={isVisible ? 'box-none' : 'none'}
+        style={styles[placement]}
       >
         {children}
       </ReactNativeModal>
@@ -68,5 +69,4 @@ export function Overlay({ isVisible, onClose, placement, children }: OverlayProp
 const styles = StyleSheet.create({
   center: { margin: SPACING.lg, justifyContent: 'center' },
   bottom: { margin: 0, justifyContent: 'flex-end' },
-  closing: { pointerEvents: 'none' },
 });

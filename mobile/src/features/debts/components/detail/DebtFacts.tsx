@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../../../shared/i18n/useFormatters';
+import { selectSeries } from '../../../../shared/offline/accountSelectors';
+import { useAppSelector } from '../../../../shared/store/storeHooks';
 import { joinDetails } from '../../../../shared/text/joinDetails';
 import { AppText } from '../../../../shared/ui/AppText';
 import { LabeledRow } from '../../../../shared/ui/lists/LabeledRow';
@@ -18,6 +20,7 @@ export function DebtFacts({ debt }: { debt: Debt }): ReactNode {
   const navigation = useNavigation();
   const { formatDay, formatInstant } = useFormatters();
   const { hasUsableChannel } = useChannelProblems(debt);
+  const series = useAppSelector((state) => selectSeries(state, debt.parentSeriesId));
 
   function describeNextReminder(): string {
     if (debt.status !== 'active') {
@@ -56,7 +59,9 @@ export function DebtFacts({ debt }: { debt: Debt }): ReactNode {
         <LinkRow
           icon="repeat-outline"
           label={t('series.repeat')}
-          value={t(`series.recurrences.${debt.recurrence}`)}
+          value={t(
+            series?.active === false ? 'series.turnedOff' : `series.recurrences.${debt.recurrence}`,
+          )}
           onPress={() => navigation.navigate('SeriesList')}
         />
       )}

@@ -8,8 +8,7 @@ import { NotesField } from './NotesField';
 import { EditorScreen } from '../../../../shared/forms/EditorScreen';
 import { getChangedFields } from '../../../../shared/forms/getChangedFields';
 import { useQueuedSave } from '../../../../shared/forms/useQueuedSave';
-import { selectRefusedWrite } from '../../../../shared/offline/queueSelectors';
-import { useAppSelector } from '../../../../shared/store/storeHooks';
+import { useRefusedWrite } from '../../../../shared/offline/useRefusedWrite';
 import { Card } from '../../../../shared/ui/Card';
 import { Notice } from '../../../../shared/ui/feedback/Notice';
 
@@ -23,7 +22,7 @@ interface ClosedDebtEditorProps {
 /** The editor of a paid or cancelled debt, of which only the notes can change. */
 export function ClosedDebtEditor({ debt, refusedKey }: ClosedDebtEditorProps): ReactNode {
   const { t } = useTranslation();
-  const refusedWrite = useAppSelector((state) => selectRefusedWrite(state, refusedKey));
+  const refusedWrite = useRefusedWrite(refusedKey);
   const { notes } = { ...debt, ...(refusedWrite?.type === 'updateDebt' && refusedWrite.fields) };
   const form = useForm({
     resolver: zodResolver(formSchema),
