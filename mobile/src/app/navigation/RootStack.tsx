@@ -2,6 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
 import { MainTabs } from './MainTabs';
+import { ForgotPasswordScreen } from '../../features/auth/screens/ForgotPasswordScreen';
+import { NewPasswordScreen } from '../../features/auth/screens/NewPasswordScreen';
 import { SignInScreen } from '../../features/auth/screens/SignInScreen';
 import { SignUpScreen } from '../../features/auth/screens/SignUpScreen';
 import { WelcomeScreen } from '../../features/auth/screens/WelcomeScreen';
@@ -12,6 +14,11 @@ import { DebtEditorScreen } from '../../features/debts/screens/DebtEditorScreen'
 import { PaywallScreen } from '../../features/plans/screens/PaywallScreen';
 import { SeriesEditorScreen } from '../../features/series/screens/SeriesEditorScreen';
 import { SeriesListScreen } from '../../features/series/screens/SeriesListScreen';
+import { AccountEmailScreen } from '../../features/settings/screens/AccountEmailScreen';
+import { ChangePasswordScreen } from '../../features/settings/screens/ChangePasswordScreen';
+import { DeleteAccountScreen } from '../../features/settings/screens/DeleteAccountScreen';
+import { NameEditorScreen } from '../../features/settings/screens/NameEditorScreen';
+import { VerifyEmailScreen } from '../../features/settings/screens/VerifyEmailScreen';
 import { UnsentChangesScreen } from '../../features/sync/screens/UnsentChangesScreen';
 import type { StackParams } from '../../shared/navigation/routeParams';
 import { useTheme } from '../../shared/theme/theme';
@@ -34,12 +41,19 @@ export function RootStack({ isSignedIn }: { isSignedIn: boolean }): ReactNode {
           <Stack.Screen name="SeriesEditor" component={SeriesEditorScreen} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />
           <Stack.Screen name="UnsentChanges" component={UnsentChangesScreen} />
+          <Stack.Screen name="NameEditor" component={NameEditorScreen} />
+          <Stack.Screen name="AccountEmail" component={AccountEmailScreen} />
+          <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />
+          <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         </>
       ) : (
         <>
           <Stack.Screen name="Welcome" component={WelcomeScreen} />
           <Stack.Screen name="SignIn" component={SignInScreen} />
           <Stack.Screen name="SignUp" component={SignUpScreen} />
+          <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+          <Stack.Screen name="NewPassword" component={NewPasswordScreen} />
         </>
       )}
     </Stack.Navigator>

@@ -3,6 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { EmailField } from '../../../shared/forms/EmailField';
 import { PasswordField } from '../../../shared/forms/PasswordField';
@@ -10,6 +11,8 @@ import { useRequestSubmit } from '../../../shared/forms/useRequestSubmit';
 import type { ScreenProps } from '../../../shared/navigation/routeParams';
 import { signedIn } from '../../../shared/session/sessionSlice';
 import { useAppDispatch } from '../../../shared/store/storeHooks';
+import { SPACING } from '../../../shared/theme/metrics';
+import { TextButton } from '../../../shared/ui/controls/TextButton';
 import { useSignInMutation } from '../api/authApi';
 import { AuthForm } from '../components/AuthForm';
 import { FooterLink } from '../components/FooterLink';
@@ -51,6 +54,16 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
         label={t('auth.password')}
         onSubmitEditing={submitForm}
       />
+      <View style={styles.forgotPassword}>
+        <TextButton
+          label={t('auth.forgotPassword')}
+          onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+        />
+      </View>
     </AuthForm>
   );
 }
+
+const styles = StyleSheet.create({
+  forgotPassword: { alignSelf: 'flex-end', marginVertical: -SPACING.sm },
+});

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 
 import { EmailField } from '../../../shared/forms/EmailField';
 import { PasswordField } from '../../../shared/forms/PasswordField';
-import { TextField } from '../../../shared/forms/TextField';
 import { useRequestSubmit } from '../../../shared/forms/useRequestSubmit';
 import { useLocale } from '../../../shared/i18n/useLocale';
 import type { ScreenProps } from '../../../shared/navigation/routeParams';
@@ -15,6 +14,7 @@ import { signedIn } from '../../../shared/session/sessionSlice';
 import { useAppDispatch } from '../../../shared/store/storeHooks';
 import { useSignUpMutation } from '../api/authApi';
 import { AuthForm } from '../components/AuthForm';
+import { DisplayNameField } from '../components/DisplayNameField';
 import { FooterLink } from '../components/FooterLink';
 import { guessProfile } from '../model/guessProfile';
 
@@ -50,14 +50,9 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactNode {
         />
       }
     >
-      <TextField
+      <DisplayNameField
         control={form.control}
         name="displayName"
-        label={t('auth.displayName')}
-        hint={t('auth.displayNameHint')}
-        invalidMessage={t('common.invalidName')}
-        autoComplete="name"
-        autoCapitalize="words"
         onNext={() => form.setFocus('email')}
       />
       <EmailField

@@ -3,21 +3,28 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { ScreenProps } from '../../../shared/navigation/routeParams';
+import { useOpenPrivacyPage } from '../../../shared/navigation/useOpenUrl';
 import { SPACING } from '../../../shared/theme/metrics';
 import { AppText } from '../../../shared/ui/AppText';
+import { TextButton } from '../../../shared/ui/controls/TextButton';
 import { Screen } from '../../../shared/ui/layout/Screen';
 import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
 import { Logo } from '../../../shared/ui/Logo';
-import { Column } from '../../../shared/ui/Stack';
+import { Column, Row } from '../../../shared/ui/Stack';
 import { FooterLink } from '../components/FooterLink';
 import { GradientButton } from '../components/GradientButton';
+import { ProviderButtons } from '../components/ProviderButtons';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
   const { t } = useTranslation();
+  const openPrivacyPage = useOpenPrivacyPage();
 
   return (
     <Screen>
       <ScrollContent contentContainerStyle={styles.content}>
+        <Row style={styles.topRow}>
+          <TextButton label={t('common.privacy')} color="text" onPress={openPrivacyPage} />
+        </Row>
         <Column gap="md" style={styles.introduction}>
           <Logo size={96} />
           <AppText variant="display" role="heading">
@@ -27,9 +34,10 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
             {t('auth.tagline')}
           </AppText>
         </Column>
+        <ProviderButtons />
         <GradientButton
           icon="mail-outline"
-          label={t('auth.continueWithEmail')}
+          label={t('auth.continueWith.email')}
           onPress={() => navigation.navigate('SignUp')}
         />
         <FooterLink
@@ -44,6 +52,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: SPACING.xl },
+  topRow: { justifyContent: 'space-between' },
   introduction: {
     flexGrow: 1,
     alignItems: 'center',

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { RADIUS } from '../../../shared/theme/metrics';
+import { Button } from '../../../shared/ui/controls/Button';
+import { Notice } from '../../../shared/ui/feedback/Notice';
+import { useProviderSignIn } from '../hooks/useProviderSignIn';
+
+export function ProviderButtons(): ReactNode {
+  const { t } = useTranslation();
+  const { providerNames, activeProviderName, errorMessage, signInWith } = useProviderSignIn();
+
+  return (
+    <>
+      {errorMessage && <Notice tone="error" message={errorMessage} />}
+      {providerNames.map((name) => (
+        <Button
+          key={name}
+          variant="neutral"
+          icon={`logo-${name}`}
+          label={t(`auth.continueWith.${name}`)}
+          onPress={() => void signInWith(name)}
+          isLoading={activeProviderName === name}
+          isDisabled={activeProviderName !== null}
+          style={styles.button}
+        />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { minHeight: 56, borderRadius: RADIUS.capsule },
+});

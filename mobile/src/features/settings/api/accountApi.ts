@@ -1,0 +1,31 @@
+import type { ChangePasswordRequest, TimeZoneList } from '@dueleaf/domain';
+
+import { baseApi } from '../../../shared/api/baseApi';
+
+export const {
+  useRequestEmailCodeMutation,
+  useVerifyEmailMutation,
+  useChangePasswordMutation,
+  useDeleteAccountMutation,
+  useGetTimeZonesQuery,
+} = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    requestEmailCode: build.mutation<unknown, { email: string }>({
+      query: (data) => ({ method: 'POST', url: '/me/email', data }),
+    }),
+    verifyEmail: build.mutation<unknown, { code: string }>({
+      query: (data) => ({ method: 'POST', url: '/auth/email/verify', data }),
+    }),
+    changePassword: build.mutation<unknown, ChangePasswordRequest>({
+      query: (data) => ({ method: 'POST', url: '/me/password', data }),
+    }),
+    deleteAccount: build.mutation<unknown, void>({
+      query: () => ({ method: 'DELETE', url: '/me' }),
+    }),
+    getTimeZones: build.query<string[], void>({
+      query: () => ({ url: '/time-zones' }),
+      transformResponse: ({ timeZones }: TimeZoneList) => timeZones.map((zone) => zone.name),
+      providesTags: ['ServerData'],
+    }),
+  }),
+});

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { selectUser } from '../../../shared/offline/accountSelectors';
+import { useAppSelector } from '../../../shared/store/storeHooks';
+import { LabeledRow } from '../../../shared/ui/lists/LabeledRow';
+import { LinkRow } from '../../../shared/ui/lists/LinkRow';
+import { Panel } from '../../../shared/ui/lists/Panel';
+
+export function AccountPanel(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { displayName, email, emailVerified, hasPassword } = useAppSelector(selectUser);
+
+  return (
+    <Panel>
+      <LinkRow
+        icon="person-outline"
+        label={t('auth.displayName')}
+        value={displayName}
+        onPress={() => navigation.navigate('NameEditor')}
+      />
+      {emailVerified ? (
+        <LabeledRow
+          icon="mail-outline"
+          label={t('common.email')}
+          value={t('settings.email.verified')}
+        />
+      ) : (
+        <LinkRow
+          icon="mail-unread-outline"
+          label={t(email ? 'settings.email.verify' : 'settings.email.add')}
+          onPress={() =>
+            email
+              ? navigation.navigate('VerifyEmail', { email })
+              : navigation.navigate('AccountEmail')
+          }
+        />
+      )}
+      {hasPassword && (
+        <LinkRow
+          icon="key-outline"
+          label={t('settings.password.change')}
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
+      )}
+    </Panel>
+  );
+}

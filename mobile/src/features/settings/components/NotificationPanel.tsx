@@ -1,0 +1,36 @@
+import { NOTIFICATION_TYPES, type NotificationType } from '@dueleaf/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { selectUser } from '../../../shared/offline/accountSelectors';
+import { useAppSelector } from '../../../shared/store/storeHooks';
+import type { IconName } from '../../../shared/ui/Icon';
+import { Panel } from '../../../shared/ui/lists/Panel';
+import { ToggleRow } from '../../../shared/ui/lists/ToggleRow';
+import { useUpdateUser } from '../hooks/useUpdateUser';
+
+const TYPE_ICONS: Record<NotificationType, IconName> = {
+  viewed: 'eye-outline',
+  claimed_paid: 'chatbubble-ellipses-outline',
+  reminder_failed: 'alert-circle-outline',
+};
+
+export function NotificationPanel(): ReactNode {
+  const { t } = useTranslation();
+  const { notificationSettings } = useAppSelector(selectUser);
+  const updateUser = useUpdateUser();
+
+  return (
+    <Panel>
+      {NOTIFICATION_TYPES.map((type) => (
+        <ToggleRow
+          key={type}
+          icon={TYPE_ICONS[type]}
+          label={t(`settings.notifications.${type}`)}
+          isOn={notificationSettings[type]}
+          onChange={(isOn) => updateUser({ notificationSettings: { [type]: isOn } })}
+        />
+      ))}
+    </Panel>
+  );
+}

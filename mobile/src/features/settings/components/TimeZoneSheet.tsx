@@ -1,0 +1,52 @@
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '../../../shared/services/useServices';
+import { Notice } from '../../../shared/ui/feedback/Notice';
+import { ListRow } from '../../../shared/ui/lists/ListRow';
+import type { OverlayState } from '../../../shared/ui/overlays/Overlay';
+import { PickerSheet } from '../../../shared/ui/overlays/PickerSheet';
+import { Column } from '../../../shared/ui/Stack';
+import { useGetTimeZonesQuery } from '../api/accountApi';
+import { getTimeZoneCity } from '../model/getTimeZoneCity';
+
+interface TimeZoneSheetProps extends OverlayState {
+  value: string;
+  onSelect: (timeZone: string) => void;
+}
+
+/** Lists the current zone and the device's first. */
+export function TimeZoneSheet({ value, ...sheetProps }: TimeZoneSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const deviceZone = useServices().deviceRegion.timeZone;
+  const { data: zones, isError } = useGetTimeZonesQuery(undefined, { skip: !sheetProps.isVisible });
+  const options = useMemo(
+    () =>
+      Array.from(new Set([value, deviceZone ?? value, ...(zones ?? [])]), (name) => ({
+        id: name,
+        title: getTimeZoneCity(name),
+        subtitle: name,
+      })),
+    [value, deviceZone, zones],
+  );
+
+  return (
+    <PickerSheet
+      {...sheetProps}
+      title={t('settings.timeZone.label')}
+      searchLabel={t('settings.timeZone.search')}
+      options={options}
+      selectedId={value}
+      header={
+        <ListRow>
+          <Column isFlexible>
+            <Notice
+              tone="info"
+              message={t(isError ? 'settings.timeZone.offline' : 'settings.timeZone.hint')}
+            />
+          </Column>
+        </ListRow>
+      }
+    />
+  );
+}

@@ -1,0 +1,12 @@
+import type { UpdateUserRequest } from '@dueleaf/domain';
+
+import { selectUser } from '../../../shared/offline/accountSelectors';
+import { useSubmitWrite } from '../../../shared/offline/useSubmitWrite';
+import { useAppSelector } from '../../../shared/store/storeHooks';
+
+export function useUpdateUser(): (fields: UpdateUserRequest) => void {
+  const recordId = useAppSelector((state) => selectUser(state).id);
+  const submitWrite = useSubmitWrite();
+
+  return (fields) => submitWrite({ type: 'updateUser', recordId, fields });
+}

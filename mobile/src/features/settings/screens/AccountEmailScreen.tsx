@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ScreenProps } from '../../../shared/navigation/routeParams';
+import { selectUser } from '../../../shared/offline/accountSelectors';
+import { useAppSelector } from '../../../shared/store/storeHooks';
+import { CodeRequestForm } from '../../auth/components/CodeRequestForm';
+import { useRequestEmailCodeMutation } from '../api/accountApi';
+
+/** Adds an email to an account without one, or verifies and if need be corrects an unverified one. */
+export function AccountEmailScreen({ navigation }: ScreenProps<'AccountEmail'>): ReactNode {
+  const { t } = useTranslation();
+  const user = useAppSelector(selectUser);
+  const [requestCode] = useRequestEmailCodeMutation();
+
+  return (
+    <CodeRequestForm
+      title={t(user.email ? 'settings.email.verify' : 'settings.email.add')}
+      subtitle={t('settings.email.reason')}
+      initialEmail={user.email ?? ''}
+      requestCode={requestCode}
+      onSent={(email) => navigation.replace('VerifyEmail', { email })}
+    />
+  );
+}
