@@ -30,5 +30,5 @@ export function formatDecimalAmount(amountMinor: number, currency: Currency): st
 }
 
 export function getDecimalSeparator(locale: string): ',' | '.' {
-  return formatAmount(150, 'EUR', locale).includes(',') ? ',' : '.';
+  return (1.5).toLocaleString(locale).includes(',') ? ',' : '.';
 }

@@ -35,7 +35,7 @@ const WHOLE_AMOUNT_SUFFIX_PATTERN = /[.,][-–]+$/;
 const UNGROUPED_INTEGER_PATTERN = /^\d*$/;
 /** Groups of three digits, or the Indian groups of two before the last group. */
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([.,'’ ])(?:(?:\d{3}\1)*|(?:\d{2}\1)+)\d{3}$/;
-const SINGLE_SEPARATOR_PATTERN = /^[1-9]\d{0,2}([.,])\d{3}$/;
+const SINGLE_SEPARATOR_PATTERN = /^[1-9]\d*([.,])\d{3}$/;
 const DECIMAL_PATTERN = /^(.*)([.,])(\d*)$/;
 
 /** Converts full-width forms, no-break spaces and Arabic-Indic numerals to ASCII. */
@@ -69,7 +69,8 @@ function isInteger(text: string): boolean {
 }
 
 function parseNumber(numberText: string, currency: Currency, locale: string): ParsedAmount {
-  if (SINGLE_SEPARATOR_PATTERN.exec(numberText)?.[1] === getDecimalSeparator(locale)) {
+  const separator = SINGLE_SEPARATOR_PATTERN.exec(numberText)?.[1];
+  if (separator && (!isInteger(numberText) || separator === getDecimalSeparator(locale))) {
     return { ok: false, reason: 'ambiguous_separator' };
   }
   const digits = splitDigits(numberText);
@@ -96,7 +97,7 @@ function parseNumber(numberText: string, currency: Currency, locale: string): Pa
 /**
  * Parses typed or pasted `text` into minor units of `currency`. A comma or a point may be the
  * decimal separator. A single separator before exactly three digits is grouping, unless it is the
- * decimal separator of `locale`, in which case the input is ambiguous.
+ * decimal separator of `locale` or follows more than three digits: then the input is ambiguous.
  */
 export function parseAmount(text: string, currency: Currency, locale: string): ParsedAmount {
   const normalizedText = normalizeCharacters(text);

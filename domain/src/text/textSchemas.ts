@@ -3,6 +3,8 @@ import { z } from 'zod';
 /** PostgreSQL cannot store NUL, and UTF-8 cannot encode an unpaired surrogate. */
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\uD800-\uDFFF]/u;
 
+const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Cf}]/u;
+
 const storableTextSchema = z
   .string()
   .refine((text) => !UNSTORABLE_CHARACTER_PATTERN.test(text), {
@@ -13,6 +15,7 @@ const storableTextSchema = z
 /** Trimmed text in which each run of whitespace or control characters becomes one space. */
 export const singleLineTextSchema = storableTextSchema
   .overwrite((text) => text.replace(/[\s\p{Cc}]+/gu, ' '))
+  .overwrite((text) => (VISIBLE_CHARACTER_PATTERN.test(text) ? text : ''))
   .trim();
 
 /** Trimmed text with LF line endings. */
@@ -20,7 +23,19 @@ export const multilineTextSchema = storableTextSchema
   .overwrite((text) => text.replace(/\r\n?/g, '\n'))
   .trim();
 
-export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
+/** Takes the address out of pasted text such as `Ana <ana@example.com>` or a `mailto:` link. */
+function extractEmailAddress(text: string): string {
+  const visibleText = text.replace(/\p{Cf}/gu, '').trim();
+  const address = /^[^<>]*<([^<>]*)>$/.exec(visibleText)?.[1] ?? visibleText;
+  return address.trim().replace(/^mailto:/i, '');
+}
+
+export const emailSchema = z
+  .string()
+  .overwrite(extractEmailAddress)
+  .toLowerCase()
+  .max(254)
+  .pipe(z.email());
 
 /** Lowercase, as PostgreSQL returns it, so that ids can be compared as strings. */
 export const idSchema = z.uuid().toLowerCase();

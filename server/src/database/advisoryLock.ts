@@ -1,6 +1,11 @@
 import { sql } from 'kysely';
+import pg from 'pg';
 
 import type { Database } from './connection';
+
+const NO_TIMEOUT = 0;
+const JOB_LOCK_TIMEOUT_MS = 2000;
+const LOCK_NOT_AVAILABLE_CODE = '55P03';
 
 /**
  * Runs `operation` on one connection that holds the advisory lock `lockName`, waiting for the lock
@@ -10,14 +15,35 @@ export function runWithAdvisoryLock<Result>(
   database: Database,
   lockName: string,
   operation: (connection: Database) => Promise<Result>,
+  lockTimeoutMs = NO_TIMEOUT,
 ): Promise<Result> {
   const lockId = sql`hashtextextended(${lockName}, 0)`;
   return database.connection().execute(async (connection) => {
-    await sql`SELECT pg_advisory_lock(${lockId})`.execute(connection);
+    await sql`
+      SELECT set_config('lock_timeout', ${lockTimeoutMs}, true), pg_advisory_lock(${lockId})
+    `.execute(connection);
     try {
       return await operation(connection);
     } finally {
       await sql`SELECT pg_advisory_unlock(${lockId})`.execute(connection);
     }
   });
+}
+
+/**
+ * Like `runWithAdvisoryLock`, but skips `job` when the lock stays taken. Duplicates of a hanging
+ * job therefore cannot occupy every worker. The scheduler enqueues the skipped work again.
+ */
+export async function runExclusiveJob(
+  database: Database,
+  lockName: string,
+  job: (connection: Database) => Promise<void>,
+): Promise<void> {
+  try {
+    await runWithAdvisoryLock(database, lockName, job, JOB_LOCK_TIMEOUT_MS);
+  } catch (error) {
+    if (!(error instanceof pg.DatabaseError && error.code === LOCK_NOT_AVAILABLE_CODE)) {
+      throw error;
+    }
+  }
 }

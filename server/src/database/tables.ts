@@ -110,6 +110,7 @@ interface DebtsTable extends OwnedRow, DebtFields {
 interface AuditEventsTable extends OwnedRow, Balance {
   id: GeneratedAlways<number>;
   debtId: string;
+  debtorId: string;
   type: AuditEventType;
   actor: AuditEvent['actor'];
   at: Instant;

@@ -4,13 +4,20 @@ import etag from '@fastify/etag';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
-import fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import fastify, {
+  type FastifyBaseLogger,
+  type FastifyError,
+  type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
+} from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 
 import { throwNotFound } from './ApiError';
 import { sendJsonError } from './errorHandler';
 import { createLoggerOptions, type LoggingOptions } from './logging';
 import { OPENAPI_OPTIONS } from './openApi';
+import { sendGonePage } from './pages';
 
 export type HttpApp = FastifyInstance<
   Server,
@@ -39,6 +46,19 @@ function acceptEmptyJsonBody(app: HttpApp): void {
   );
 }
 
+/** No route handles a URL that cannot be decoded, such as a debtor's link with a trailing "%". */
+function handleMalformedUrl(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  if (/^\/[du]\//.test(request.url)) {
+    sendGonePage(reply);
+  } else {
+    sendJsonError(error, request, reply);
+  }
+}
+
 /** Creates a Fastify instance with the behaviour that all routes share. */
 export async function createHttpApp({ logging, trustedProxies }: HttpOptions): Promise<HttpApp> {
   const app = fastify({
@@ -48,7 +68,7 @@ export async function createHttpApp({ logging, trustedProxies }: HttpOptions): P
     requestTimeout: REQUEST_TIMEOUT_MS,
     // A link that a mail client has joined to other text must still reach the 410 page.
     routerOptions: { maxParamLength: 2000 },
-    frameworkErrors: sendJsonError,
+    frameworkErrors: handleMalformedUrl,
   }).withTypeProvider<ZodTypeProvider>();
 
   app.setValidatorCompiler(validatorCompiler);

@@ -71,3 +71,11 @@ describe('parseAmount', () => {
     );
   });
 });
+
+it.each([
+  ['1000,000', 'USD', 'en-US'],
+  ['1000.000', 'KRW', 'de-DE'],
+  ['1,250', 'EUR', 'en-DE'],
+] as const)('refuses %s %s in %s as ambiguous', (text, currency, locale) => {
+  expect(parseAmount(text, currency, locale)).toEqual({ ok: false, reason: 'ambiguous_separator' });
+});

@@ -83,6 +83,8 @@ CREATE TABLE audit_events (
   id bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
   owner_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   debt_id uuid NOT NULL REFERENCES debts ON DELETE CASCADE,
+  -- Like the amount, the debtor is the one at the time of the event.
+  debtor_id uuid NOT NULL,
   type text NOT NULL,
   actor text NOT NULL CHECK (actor IN ('lender', 'debtor', 'system')),
   at timestamptz NOT NULL,

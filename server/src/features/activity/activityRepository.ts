@@ -25,12 +25,17 @@ const NEWEST_FIRST: SortOrder<AuditEvent> = {
 
 export async function insertAuditEvent(
   { database, ownerId, now }: OwnerScope,
-  { id: debtId, amountMinor, currency }: Pick<Debt, 'id' | 'amountMinor' | 'currency'>,
+  {
+    id: debtId,
+    debtorId,
+    amountMinor,
+    currency,
+  }: Pick<Debt, 'id' | 'debtorId' | 'amountMinor' | 'currency'>,
   event: Pick<AuditEvent, 'type' | 'actor'> & { detail?: string | null },
 ): Promise<void> {
   await database
     .insertInto('auditEvents')
-    .values({ ...event, ownerId, debtId, amountMinor, currency, at: now })
+    .values({ ...event, ownerId, debtId, debtorId, amountMinor, currency, at: now })
     .execute();
 }
 
@@ -41,7 +46,7 @@ export function listAuditEvents(
   let query = database
     .selectFrom('auditEvents')
     .innerJoin('debts', 'debts.id', 'auditEvents.debtId')
-    .innerJoin('debtors', 'debtors.id', 'debts.debtorId')
+    .innerJoin('debtors', 'debtors.id', 'auditEvents.debtorId')
     .select((builder) => [
       builder.cast<string>('auditEvents.id', 'text').as('id'),
       'auditEvents.ownerId',

@@ -11,6 +11,7 @@ import { createFieldError, throwNotFound } from '../../http/ApiError';
 import { createLinkToken } from '../../security/tokens';
 import type { LenderTransaction } from '../accounts/lenderTransaction';
 import { listOpenDebtRows, updateDebtRows } from '../debts/debtRepository';
+import { getRestartedSchedule } from '../schedule/debtSchedule';
 
 async function checkRequiredAddresses(
   transaction: LenderTransaction,
@@ -25,12 +26,13 @@ async function checkRequiredAddresses(
   }
 }
 
-/** The old links may be with the wrong person, and the old addresses' failures no longer apply. */
-async function resetDebtLinks(
+/** The old links and reminders may have gone to the wrong person, or to nobody. */
+async function resetOpenDebts(
   transaction: LenderTransaction,
   debtorId: string,
   replacedChannels: Channel[],
 ): Promise<void> {
+  const { now, lender } = transaction;
   const debts = await listOpenDebtRows(transaction, debtorId);
   await updateDebtRows(
     transaction,
@@ -38,6 +40,17 @@ async function resetDebtLinks(
       id: debt.id,
       viewToken: createLinkToken(),
       failedChannels: debt.failedChannels.filter((channel) => !replacedChannels.includes(channel)),
+    })),
+  );
+
+  const affectedDebts = debts.filter((debt) =>
+    replacedChannels.some((channel) => debt.channels.includes(channel)),
+  );
+  await updateDebtRows(
+    transaction,
+    affectedDebts.map((debt) => ({
+      id: debt.id,
+      ...getRestartedSchedule(debt, now, lender.timeZone),
     })),
   );
 }
@@ -56,7 +69,7 @@ export async function updateDebtor(
   });
   if (replacedChannels.length > 0) {
     await checkRequiredAddresses(transaction, debtor);
-    await resetDebtLinks(transaction, id, replacedChannels);
+    await resetOpenDebts(transaction, id, replacedChannels);
   }
 
   await updateDebtorRow(transaction, id, debtor);

@@ -100,15 +100,6 @@ function convertKeysToSnakeCase(values: object): object {
   );
 }
 
-/** Returns whether the debt existed. */
-export async function deleteDebtRow(
-  { database, ownerId }: OwnerScope,
-  id: string,
-): Promise<boolean> {
-  const { numDeletedRows } = await database
-    .deleteFrom('debts')
-    .where('ownerId', '=', ownerId)
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow();
-  return numDeletedRows > 0;
+export async function deleteDebtRow({ database, ownerId }: OwnerScope, id: string): Promise<void> {
+  await database.deleteFrom('debts').where('ownerId', '=', ownerId).where('id', '=', id).execute();
 }

@@ -1,11 +1,11 @@
-import { deleteDebtRow } from './debtRepository';
+import { deleteDebtRow, findDebtRow } from './debtRepository';
 import { throwNotFound } from '../../http/ApiError';
 import type { LenderTransaction } from '../accounts/lenderTransaction';
+import { applyDebtDeletionToSeries } from '../series/seriesOfDebt';
 
-/** The debt's events, reminders and pending deliveries cascade. Its series continues. */
+/** The rows that belong to the debt cascade. */
 export async function deleteDebt(transaction: LenderTransaction, id: string): Promise<void> {
-  const wasDeleted = await deleteDebtRow(transaction, id);
-  if (!wasDeleted) {
-    throwNotFound('debt', id);
-  }
+  const debt = (await findDebtRow(transaction, id)) ?? throwNotFound('debt', id);
+  await deleteDebtRow(transaction, id);
+  await applyDebtDeletionToSeries(transaction, debt);
 }

@@ -10,7 +10,12 @@ import type { LenderTransaction } from '../accounts/lenderTransaction';
 import { insertAuditEvent } from '../activity/activityRepository';
 import { deleteObsoleteDeliveries } from '../reminders/deliveryRepository';
 import { queueFirstReminder } from '../reminders/queueReminders';
-import { getInitialSchedule, recomputeNextReminder } from '../schedule/debtSchedule';
+import { hasSentReminder } from '../reminders/reminderRepository';
+import {
+  getInitialSchedule,
+  getRestartedSchedule,
+  recomputeNextReminder,
+} from '../schedule/debtSchedule';
 import { applyDebtEditToSeries } from '../series/seriesOfDebt';
 
 type FieldName = keyof DebtFields;
@@ -29,12 +34,16 @@ function getScheduleUpdate(
 ): DebtUpdate {
   const isStartMoved = edited.startDate !== previous.startDate;
   const isRescheduled = isStartMoved && (edited.status === 'scheduled' || edited.startDate > today);
-  const isReassigned = edited.status === 'active' && edited.debtorId !== previous.debtorId;
+  const isReassigned = edited.debtorId !== previous.debtorId;
   if (isRescheduled) {
     return getInitialSchedule(edited.startDate, now, lender.timeZone);
   }
+  if (isReassigned && edited.status === 'claimed') {
+    // The claim was the previous debtor's.
+    return { ...getInitialSchedule(today, now, lender.timeZone), claimedAt: null };
+  }
   if (isReassigned) {
-    return getInitialSchedule(today, now, lender.timeZone);
+    return getRestartedSchedule(edited, now, lender.timeZone);
   }
   return { nextReminderAt: recomputeNextReminder(edited, now, lender.timeZone) };
 }
@@ -87,7 +96,8 @@ export async function updateDebt(
   await insertAuditEvent(transaction, debt, { type: 'edited', actor: 'lender', detail });
 
   await deleteObsoleteDeliveries(transaction, previous.debtorId);
-  if (previous.status === 'scheduled' && debt.status === 'active') {
+  const isActivated = previous.status === 'scheduled' && debt.status === 'active';
+  if (isActivated && !(await hasSentReminder(transaction, id))) {
     await queueFirstReminder(transaction, debt, submittedAt);
   }
   return id;

@@ -1,4 +1,5 @@
 import {
+  type CalendarDate,
   type DebtFields,
   findAddedProFeature,
   findDebtViolations,
@@ -6,6 +7,7 @@ import {
 } from '@dueleaf/domain';
 
 import { ApiError, createFieldError, throwNotFound } from '../../http/ApiError';
+import { DAY_MS, isWithinDuration } from '../../time/instants';
 import { getLocalDate } from '../../time/timeZones';
 import type { LenderTransaction } from '../accounts/lenderTransaction';
 import { findDebtor } from '../debtors/debtorRepository';
@@ -17,20 +19,31 @@ interface ValidationOptions {
   previous?: DebtFields;
 }
 
+/** Bounds how many past cycles a device with a wrong clock can create. */
+const MAX_SUBMISSION_AGE_MS = 90 * DAY_MS;
+
+function getSubmittedDate(
+  { now, today, lender }: LenderTransaction,
+  submittedAt = now,
+): CalendarDate {
+  return isWithinDuration(submittedAt, MAX_SUBMISSION_AGE_MS, now)
+    ? getLocalDate(submittedAt, lender.timeZone)
+    : today;
+}
+
 /** Throws unless the lender may save a debt with `fields`. */
 export async function validateDebt(
   transaction: LenderTransaction,
   fields: DebtFields,
   { submittedAt, previous }: ValidationOptions,
 ): Promise<void> {
-  const { lender, now, today, isSmsAvailable } = transaction;
+  const { lender, isSmsAvailable } = transaction;
   const debtor =
     (await findDebtor(transaction, fields.debtorId)) ?? throwNotFound('debtor', fields.debtorId);
 
   const violations = findDebtViolations(fields, {
     debtor,
-    submittedDate:
-      submittedAt && submittedAt < now ? getLocalDate(submittedAt, lender.timeZone) : today,
+    submittedDate: getSubmittedDate(transaction, submittedAt),
     previousStartDate: previous?.startDate,
   });
   if (violations[0]) {

@@ -8,7 +8,7 @@ import {
   findEmailCode,
   upsertEmailCode,
 } from './emailCodeRepository';
-import { runWithAdvisoryLock } from '../../database/advisoryLock';
+import { runExclusiveJob } from '../../database/advisoryLock';
 import type { JobPayloads } from '../../jobs/jobQueue';
 import { computeSha256 } from '../../security/tokens';
 import type { ServerContext } from '../../services';
@@ -67,7 +67,7 @@ export async function sendEmailCode(
   { ownerId, purpose }: JobPayloads['sendEmailCode'],
 ): Promise<void> {
   const lockName = `sendEmailCode:${ownerId}:${purpose}`;
-  await runWithAdvisoryLock(context.database, lockName, async (database) => {
+  await runExclusiveJob(context.database, lockName, async (database) => {
     const lockedContext = { ...context, database };
     const content = await runLenderTransaction(lockedContext, ownerId, (transaction) =>
       generateDueCode(transaction, purpose),

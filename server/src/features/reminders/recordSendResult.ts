@@ -47,7 +47,7 @@ async function handleFailure(
 
   if (!delivery.isRetry) {
     const sendAt = moveIntoSendWindow(addMilliseconds(now, RETRY_DELAY_MS), lender.timeZone);
-    await postponeDeliveries(transaction, [delivery], { sendAt, isRetry: true });
+    await postponeDeliveries(transaction, [delivery], { sendAt, isRetry: true, deferral: null });
     return;
   }
 

@@ -16,16 +16,16 @@ export async function insertReminder(
 export async function hasSentReminder(
   { database, ownerId }: OwnerScope,
   debtId: string,
-  recipientId: string,
+  recipientId?: string,
 ): Promise<boolean> {
-  const row = await database
+  let query = database
     .selectFrom('reminders')
     .select('id')
     .where('ownerId', '=', ownerId)
     .where('debtId', '=', debtId)
-    .where('recipientId', '=', recipientId)
-    .where('result', '=', 'sent')
-    .limit(1)
-    .executeTakeFirst();
-  return row !== undefined;
+    .where('result', '=', 'sent');
+  if (recipientId) {
+    query = query.where('recipientId', '=', recipientId);
+  }
+  return (await query.limit(1).executeTakeFirst()) !== undefined;
 }

@@ -1,7 +1,7 @@
 import type { SendTarget } from './deliveryRepository';
 import { type PreparedReminder, prepareReminder } from './prepareReminder';
 import { recordSendResult, type SendResult } from './recordSendResult';
-import { runWithAdvisoryLock } from '../../database/advisoryLock';
+import { runExclusiveJob } from '../../database/advisoryLock';
 import type { SendReceipt, ServerContext } from '../../services';
 import { runLenderTransaction } from '../accounts/lenderTransaction';
 import { getReminderContent } from '../messages/reminderContent';
@@ -60,7 +60,7 @@ async function sendNextReminder(context: ServerContext, target: SendTarget): Pro
  */
 export async function sendReminders(context: ServerContext, target: SendTarget): Promise<void> {
   const lockName = `sendReminders:${target.debtorId}:${target.channel}`;
-  await runWithAdvisoryLock(context.database, lockName, async (connection) => {
+  await runExclusiveJob(context.database, lockName, async (connection) => {
     let hasMore = true;
     while (hasMore) {
       hasMore = await sendNextReminder({ ...context, database: connection }, target);

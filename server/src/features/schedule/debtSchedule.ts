@@ -46,3 +46,16 @@ export function recomputeNextReminder(
     : debt.nextReminderAt;
   return moveIntoSendWindow(dueAt > now ? dueAt : now, timeZone);
 }
+
+/** Ends the current interval, because the last reminder went to someone else. Other waits remain. */
+export function getRestartedSchedule(
+  { nextReminderAt, intervalStartAt }: ReminderSchedule,
+  now: Instant,
+  timeZone: string,
+): ReminderSchedule {
+  return {
+    intervalStartAt: null,
+    nextReminderAt:
+      nextReminderAt && intervalStartAt ? moveIntoSendWindow(now, timeZone) : nextReminderAt,
+  };
+}

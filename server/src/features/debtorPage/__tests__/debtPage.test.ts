@@ -70,6 +70,7 @@ describe('an unknown link', () => {
     ['GET', `/d/${'a'.repeat(32)}`],
     ['GET', `/d/${'a'.repeat(200)}`],
     ['GET', '/d/%00'],
+    ['GET', '/d/token%'],
     ['POST', '/d/unknown/claim'],
     ['GET', '/u/unknown'],
     ['POST', '/u/unknown'],

@@ -73,6 +73,17 @@ it('treats a submittedAt in the future as now', async () => {
   expect(debt.status).toBe('active');
 });
 
+it('ignores a submittedAt that is over 90 days old', async () => {
+  const { lender, debtor } = await setUpDebtor();
+
+  const response = await lender.post(
+    '/debts',
+    buildDebtRequest(debtor.id, { startDate: '2022-01-01', submittedAt: '2022-01-01T10:00:00Z' }),
+  );
+
+  expect(response.body.code).toBe('start_date_in_past');
+});
+
 it("uses the client's id", async () => {
   const { lender } = await setUpLender();
 

@@ -54,6 +54,7 @@ it.each([
   [{ locale: 'ru-RU' }, 'due 2027-06-01'],
   [{ lenderName: 'José María Wałęsa' }, 'José Maria Walesa'],
   [{ title: 'Sam’s share – May' }, "Sam's share - May"],
+  [{ title: 'Ana´s «Dîner» • 2×' }, `Ana's "Diner" - 2x`],
 ] as const)('keeps %j within GSM-7 as %j', (overrides, expectedText) => {
   const text = composeText(overrides);
 

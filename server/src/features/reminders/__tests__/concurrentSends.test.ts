@@ -6,6 +6,7 @@ import { createDebt, createDebtor, createDebts } from '../../../../test/factorie
 import { setUpLender, setUpRemindedDebt } from '../../../../test/fixtures';
 import { fetchEventTypes, reloadDebt } from '../../../../test/queries';
 import { advanceSchedule } from '../../schedule/advanceSchedule';
+import { sendReminders } from '../sendReminders';
 
 async function setUpHangingSends(sendCount = 1) {
   const emailSender = createBlockingEmailSender();
@@ -23,7 +24,7 @@ async function setUpHangingSends(sendCount = 1) {
   }
   onTestFinished(finishSends);
   await vi.waitUntil(() => emailSender.startedMessages.length === sendCount, { timeout: 20_000 });
-  return { lender, debt, emailSender, finishSends };
+  return { server, lender, debt, emailSender, finishSends };
 }
 
 it('sends one due reminder once in 100 scheduler runs on two workers', async () => {
@@ -83,4 +84,16 @@ it('records nothing for a debt that is deleted during the send', async () => {
   await finishSends();
 
   expect(await fetchEventTypes(lender)).toEqual([]);
+});
+
+it('ends a duplicate of a hanging job without sending', async () => {
+  const { server, debt, emailSender } = await setUpHangingSends();
+
+  await sendReminders(server.context, {
+    ownerId: debt.ownerId,
+    debtorId: debt.debtorId,
+    channel: 'email',
+  });
+
+  expect(emailSender.startedMessages).toHaveLength(1);
 });

@@ -1,0 +1,18 @@
+import { expect, it } from 'vitest';
+
+import { emailSchema, singleLineTextSchema } from '../textSchemas';
+
+it.each(['Ana Ruiz <Ana@example.com>', 'mailto:ana@example.com', '\u202Aana@example.com\u202C '])(
+  'takes the address out of %j',
+  (text) => {
+    expect(emailSchema.parse(text)).toBe('ana@example.com');
+  },
+);
+
+it('refuses a list of addresses', () => {
+  expect(emailSchema.safeParse('Ana <ana@example.com>, Ben <ben@example.com>').success).toBe(false);
+});
+
+it('treats text without a visible character as empty', () => {
+  expect(singleLineTextSchema.parse('\u200B \u200E')).toBe('');
+});
