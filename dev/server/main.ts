@@ -6,8 +6,8 @@ import { closeOnSignal } from '../../server/src/startup/serverLifecycle';
 import { productionSettingsSchema, readSettings } from '../../server/src/startup/settings';
 
 const devSettingsSchema = productionSettingsSchema
-  .pick({ DATABASE_URL: true, PUBLIC_URL: true, HOST: true, PORT: true })
-  .partial({ DATABASE_URL: true, PUBLIC_URL: true });
+  .pick({ DATABASE_URL: true, PUBLIC_URL: true, STORAGE_DIRECTORY: true, HOST: true, PORT: true })
+  .partial({ DATABASE_URL: true, PUBLIC_URL: true, STORAGE_DIRECTORY: true });
 
 await runCommand(async () => {
   const settings = readSettings(devSettingsSchema);
@@ -16,6 +16,7 @@ await runCommand(async () => {
 
   const { localUrl, publicUrl, close } = await startDevServer({
     databaseUrl,
+    storageDirectory: settings.STORAGE_DIRECTORY ?? '.storage',
     host: settings.HOST,
     port: settings.PORT,
     publicUrl: settings.PUBLIC_URL,

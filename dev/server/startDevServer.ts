@@ -13,6 +13,7 @@ import { startListening } from '../../server/src/startup/serverLifecycle';
 
 interface DevServerOptions {
   databaseUrl: string;
+  storageDirectory: string;
   host: string;
   port: number;
   publicUrl?: string;
@@ -32,7 +33,7 @@ const CORS_OPTIONS = {
 
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
   const clock = createSettableClock();
-  const fakes = await startFakes(clock);
+  const fakes = await startFakes(clock, options.storageDirectory);
 
   // Seeded messages need the real port for their links, so the server listens first. Requests wait
   // until seeding ends, because it moves the clock.

@@ -5,6 +5,7 @@ export * from './api/changeSetSchema';
 export * from './api/errorSchema';
 export * from './api/pageSchemas';
 export * from './api/serverConfigSchema';
+export * from './attachments/attachmentSchemas';
 export * from './dates/calendarDate';
 export * from './dates/timeZoneListSchema';
 export * from './debtors/debtorSchemas';

@@ -1,3 +1,4 @@
+import { createDiskFileStorage } from './adapters/diskFileStorage';
 import { createFileRateSource } from './adapters/fileRateSource';
 import { createFacebookVerifier } from './adapters/identity/facebookVerifier';
 import { createGoogleVerifier } from './adapters/identity/googleVerifier';
@@ -38,6 +39,7 @@ await runCommand(async () => {
         : null,
       facebookVerifier: configureFacebook(settings.FACEBOOK_APP_ID, settings.FACEBOOK_APP_SECRET),
       rateSource: createFileRateSource(settings.RATES_FILE),
+      fileStorage: createDiskFileStorage(settings.STORAGE_DIRECTORY),
       getPublicUrl: () => settings.PUBLIC_URL,
     },
     ipRateLimits: { signUpsPerHour: 20, authRequestsPerMinute: 20, pageRequestsPerMinute: 120 },

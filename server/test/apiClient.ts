@@ -24,6 +24,7 @@ export function createApiClient(app: HttpApp, defaultHeaders: Headers = {}) {
       status: response.statusCode,
       headers: response.headers,
       body: isJson ? response.json() : response.body,
+      bytes: response.rawPayload,
     };
   }
 

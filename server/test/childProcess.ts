@@ -4,14 +4,9 @@ import { fileURLToPath } from 'node:url';
 
 import { onTestFinished, vi } from 'vitest';
 
-const SETTING_NAMES = [
-  'DATABASE_URL',
-  'PUBLIC_URL',
-  'SMTP_URL',
-  'EMAIL_FROM',
-  'SMS_GATEWAY_URL',
-  'HOST',
-];
+import { productionSettingsSchema } from '../src/startup/settings';
+
+const SETTING_NAMES = Object.keys(productionSettingsSchema.shape);
 
 /** Runs the entry point `scriptPath`, relative to the repository root, until the test ends. */
 export function startProcess(scriptPath: string, settings: object, scriptArguments: string[] = []) {
@@ -19,7 +14,7 @@ export function startProcess(scriptPath: string, settings: object, scriptArgumen
   const emptySettings = Object.fromEntries(SETTING_NAMES.map((name) => [name, '']));
   const child = spawn(process.execPath, ['--import', 'tsx', scriptPath, ...scriptArguments], {
     cwd: fileURLToPath(new URL('../..', import.meta.url)),
-    env: { ...process.env, ...emptySettings, PORT: '0', LOG_LEVEL: 'info', ...settings },
+    env: { ...process.env, ...emptySettings, PORT: '0', ...settings },
   });
   let output = '';
   child.stdout.on('data', (chunk) => (output += chunk));

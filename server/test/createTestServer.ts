@@ -15,7 +15,7 @@ beforeAll(() => createLocalDatabase(testDatabaseUrl, inject('templateDatabaseUrl
 beforeEach(() =>
   executeStatement(
     testDatabaseUrl,
-    'DELETE FROM users; DELETE FROM rate_cache; DELETE FROM rate_limit_counters',
+    'DELETE FROM users; DELETE FROM file_cleanups; DELETE FROM rate_cache; DELETE FROM rate_limit_counters',
   ),
 );
 afterAll(() => dropDatabase(testDatabaseUrl));

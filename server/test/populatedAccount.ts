@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createDebt, signIn } from './factories';
+import { buildUpload, createPdf } from './files';
 import type { TestServer } from './startTestServer';
 
 /** Creates an account that has a row in every table, and pending jobs. */
@@ -14,7 +15,13 @@ export async function createPopulatedAccount(server: TestServer) {
   await server.get(`/d/${debt.viewToken}`);
   await lender.post(`/debts/${debt.id}/remind`, undefined, { 'idempotency-key': 'key-1' });
   await lender.post('/me/email', { email: `${subject}@example.com` });
+  const attachment = await lender.post(`/debts/${debt.id}/attachments`, buildUpload(createPdf()));
 
-  const idsByResource = { debts: debt.id, debtors: debt.debtorId, series: debt.parentSeriesId! };
+  const idsByResource = {
+    attachments: attachment.body.id,
+    debts: debt.id,
+    debtors: debt.debtorId,
+    series: debt.parentSeriesId!,
+  };
   return { lender, idsByResource };
 }

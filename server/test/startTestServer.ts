@@ -1,3 +1,7 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
 import { createApiClient } from './apiClient';
 import { startFakes } from '../../dev/server/fakes/startFakes';
 import { createServer, type ServerDependencies } from '../src/createServer';
@@ -16,7 +20,9 @@ export async function startTestServer(
   { now = '2027-03-01T10:00:00Z', services, ...dependencies }: TestServerOptions = {},
 ) {
   let currentTime = now;
-  const fakes = await startFakes({ getTime: () => new Date(currentTime).toISOString() });
+  const clock = { getTime: () => new Date(currentTime).toISOString() };
+  const storageDirectory = await mkdtemp(path.join(tmpdir(), 'dueleaf-storage-'));
+  const fakes = await startFakes(clock, storageDirectory);
   const logLines: string[] = [];
   const server = await createServer({
     databaseUrl,
@@ -41,6 +47,7 @@ export async function startTestServer(
     ...fakes.messages,
     database: server.context.database,
     outages: fakes.controls.outages,
+    storageDirectory,
     logLines,
     setTime,
     runDueJobs: server.jobRunner.runDueJobs,
@@ -51,6 +58,7 @@ export async function startTestServer(
     async close() {
       await server.close();
       await fakes.close();
+      await rm(storageDirectory, { recursive: true });
     },
   };
 }

@@ -11,7 +11,12 @@ let devServer: Awaited<ReturnType<typeof startDevServer>>;
 
 beforeAll(async () => {
   await createDatabaseIfMissing(databaseUrl);
-  devServer = await startDevServer({ databaseUrl, host: '127.0.0.1', port: 0 });
+  devServer = await startDevServer({
+    databaseUrl,
+    storageDirectory: '.storage',
+    host: '127.0.0.1',
+    port: 0,
+  });
 });
 
 afterAll(async () => {

@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { fakeFacebookVerifier, fakeGoogleVerifier } from './fakeIdentityVerifiers';
 import { type ReceivedEmail, startSmtpSink } from './smtpSink';
+import { createDiskFileStorage } from '../../../server/src/adapters/diskFileStorage';
 import { createFileRateSource } from '../../../server/src/adapters/fileRateSource';
 import { createSmtpEmailSender } from '../../../server/src/adapters/smtpEmailSender';
 import { storedPushSender } from '../../../server/src/adapters/storedPushSender';
@@ -43,7 +44,7 @@ const fakePurchaseVerifier: PurchaseVerifier = {
 };
 
 /** Starts the stand-ins for external providers that the dev server and the tests share. */
-export async function startFakes(clock: Clock): Promise<Fakes> {
+export async function startFakes(clock: Clock, storageDirectory: string): Promise<Fakes> {
   const messages: Fakes['messages'] = { emails: [], sms: [], pushes: [] };
   const controls: Fakes['controls'] = {
     billingOutcome: 'purchased',
@@ -81,6 +82,7 @@ export async function startFakes(clock: Clock): Promise<Fakes> {
     googleVerifier: fakeGoogleVerifier,
     facebookVerifier: fakeFacebookVerifier,
     rateSource: createFileRateSource(),
+    fileStorage: createDiskFileStorage(storageDirectory),
   };
   return { services, messages, controls, close: smtpSink.close };
 }

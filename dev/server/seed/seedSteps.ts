@@ -10,7 +10,7 @@ import { recordView } from '../../../server/src/features/debtorPage/recordView';
 import { createDebtor } from '../../../server/src/features/debtors/createDebtor';
 import { changeDebtStatus } from '../../../server/src/features/debts/changeDebtStatus';
 import { createDebt } from '../../../server/src/features/debts/createDebt';
-import { findDebtRow } from '../../../server/src/features/debts/debtRepository';
+import { getDebtRow } from '../../../server/src/features/debts/debtRepository';
 import { throwNotFound } from '../../../server/src/http/ApiError';
 import { addMilliseconds, MINUTE_MS } from '../../../server/src/time/instants';
 import { getInstantAtHour, getLocalDate } from '../../../server/src/time/timeZones';
@@ -29,10 +29,9 @@ async function applyEvent(
   debtId: string,
   { action, message }: SeedEvent,
 ): Promise<unknown> {
-  const row = await findDebtRow(transaction, debtId);
+  const { viewToken } = await getDebtRow(transaction, debtId);
   const debt =
-    (row && (await findLinkedDebt(transaction.database, row.viewToken))) ??
-    throwNotFound('debt', debtId);
+    (await findLinkedDebt(transaction.database, viewToken)) ?? throwNotFound('debt', debtId);
   switch (action) {
     case 'view':
       return recordView(transaction, debt);

@@ -14,6 +14,7 @@ export const auditEventTypeSchema = z.enum([
   'paid',
   'claim_rejected',
   'cancelled',
+  'attachment_added',
   'opted_out',
   'opted_in',
 ]);
@@ -32,6 +33,7 @@ export const auditEventSchema = z.object({
     .describe(
       'edited: the changed field names, comma-separated. ' +
         'reminder_sent, reminder_failed, opted_out, opted_in: the channel. ' +
+        'attachment_added: the file name. ' +
         "claimed_paid: the debtor's message.",
     ),
   amountMinor: z.int().describe('The amount that the event concerned when it happened'),

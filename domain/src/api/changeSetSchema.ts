@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { userSchema } from '../accounts/userSchemas';
+import { attachmentSchema } from '../attachments/attachmentSchemas';
 import { debtorSchema } from '../debtors/debtorSchemas';
 import { debtSchema } from '../debts/debtSchemas';
 import { seriesSchema } from '../recurrence/seriesSchemas';
@@ -12,6 +13,7 @@ export const changeSetSchema = z.object({
   debtors: z.array(debtorSchema),
   debts: z.array(debtSchema),
   series: z.array(seriesSchema),
+  attachments: z.array(attachmentSchema),
   deletedIds: z.array(idSchema),
   isReset: z
     .boolean()

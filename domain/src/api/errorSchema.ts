@@ -23,6 +23,7 @@ const errorCodeSchema = z.enum([
   'debtor_in_use',
   'address_in_use',
   'debtor_opted_out',
+  'attachment_limit_reached',
   'payload_too_large',
   'unsupported_media_type',
   'idempotency_key_reused',

@@ -17,6 +17,7 @@ async function startProductionServer(overrides: object = {}) {
     PUBLIC_URL: 'https://dueleaf.example/',
     SMTP_URL: `smtp://${await startClosingServer()}`,
     EMAIL_FROM: 'reminders@dueleaf.example',
+    STORAGE_DIRECTORY: '.storage',
     ...overrides,
   });
 }

@@ -1,4 +1,5 @@
 import type {
+  Attachment,
   AuditEvent,
   AuditEventType,
   Balance,
@@ -162,8 +163,18 @@ interface RemindersTable extends OwnedRow {
   error: string | null;
 }
 
+interface AttachmentsTable extends OwnedRow, Omit<Attachment, 'id'> {
+  id: Generated<string>;
+}
+
+interface FileCleanupsTable {
+  id: GeneratedAlways<number>;
+  storageKey: string;
+  runAt: Instant;
+}
+
 interface RecordChangesTable extends OwnedRow {
-  recordType: 'debtor' | 'debt' | 'series';
+  recordType: 'debtor' | 'debt' | 'series' | 'attachment';
   recordId: string;
   revision: number;
 }
@@ -193,6 +204,8 @@ export interface Tables {
   dailyMessageCounts: DailyMessageCountsTable;
   deliveries: DeliveriesTable;
   reminders: RemindersTable;
+  attachments: AttachmentsTable;
+  fileCleanups: FileCleanupsTable;
   lenderBalances: OwnedRow & Balance;
   debtorBalances: OwnedRow & Balance & { debtorId: string };
   recordChanges: RecordChangesTable;

@@ -1,15 +1,21 @@
 import type { HttpApp } from './createHttpApp';
 import { configurePages } from './pages';
 import { requireSession } from './requireSession';
+import { configureUploads } from './uploads';
 import { registerAccountRoutes } from '../features/accounts/accountRoutes';
 import { registerAuthRoutes, registerSignUpRoute } from '../features/accounts/authRoutes';
 import { registerCredentialRoutes } from '../features/accounts/credentialRoutes';
 import { registerActivityRoutes } from '../features/activity/activityRoutes';
+import {
+  registerAttachmentRoutes,
+  registerAttachmentUploadRoute,
+} from '../features/attachments/attachmentRoutes';
 import { registerBalanceRoutes } from '../features/balances/balanceRoutes';
 import { registerChangeRoutes } from '../features/changes/changeRoutes';
 import { registerDebtorPageRoutes } from '../features/debtorPage/debtorPageRoutes';
 import { registerDebtorRoutes } from '../features/debtors/debtorRoutes';
 import { registerDebtRoutes } from '../features/debts/debtRoutes';
+import { registerNotificationRoutes } from '../features/notifications/notificationRoutes';
 import { registerPlanRoutes } from '../features/plans/planRoutes';
 import { registerRateRoutes } from '../features/rates/rateRoutes';
 import { registerOptOutRoutes } from '../features/recipients/optOutRoutes';
@@ -87,5 +93,13 @@ export function registerRoutes(app: HttpApp, context: ServerContext, limits: IpR
     registerSeriesRoutes(lenderGroup, context);
     registerActivityRoutes(lenderGroup);
     registerBalanceRoutes(lenderGroup);
+    registerNotificationRoutes(lenderGroup);
+    registerAttachmentRoutes(lenderGroup, context);
+  });
+
+  registerGroup(app, '', (uploadGroup) => {
+    requireSession(uploadGroup, context);
+    configureUploads(uploadGroup);
+    registerAttachmentUploadRoute(uploadGroup, context);
   });
 }

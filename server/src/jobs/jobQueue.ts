@@ -9,6 +9,7 @@ export interface JobPayloads {
   advanceSchedule: { ownerId: string };
   sendReminders: { ownerId: string; debtorId: string; channel: Channel };
   sendEmailCode: Pick<Tables['emailCodes'], 'ownerId' | 'purpose'>;
+  cleanUpFile: { cleanupId: number };
 }
 
 /** A lower number runs first. */
@@ -27,7 +28,7 @@ export async function enqueueJobs<TaskName extends keyof JobPayloads>(
   const specs = payloads.map((payload) => ({
     identifier: taskName,
     payload,
-    job_key: [taskName, priority, ...Object.values(payload)].join(':'),
+    job_key: [taskName, priority, ...Object.values<string | number>(payload)].join(':'),
     priority: JOB_PRIORITIES[priority],
   }));
   await sql`

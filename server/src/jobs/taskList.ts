@@ -1,6 +1,7 @@
 import type { Task, TaskList } from 'graphile-worker';
 
 import { sendEmailCode } from '../features/emailCodes/sendEmailCode';
+import { cleanUpFile } from '../features/files/cleanUpFile';
 import { sendReminders } from '../features/reminders/sendReminders';
 import { advanceSchedule } from '../features/schedule/advanceSchedule';
 import { enqueueDueWork } from '../features/schedule/enqueueDueWork';
@@ -28,6 +29,7 @@ export function createTaskList(
     advanceSchedule: createTask(advanceSchedule),
     sendReminders: createTask(sendReminders),
     sendEmailCode: createTask(sendEmailCode),
+    cleanUpFile: createTask(cleanUpFile),
     deleteExpiredRecords: createTask(deleteExpiredRecords),
   };
 }

@@ -21,6 +21,6 @@ export function createSessionToken(): string {
   return randomBytes(SESSION_TOKEN_BYTE_COUNT).toString('base64url');
 }
 
-export function computeSha256(text: string): Buffer {
-  return createHash('sha256').update(text).digest();
+export function computeSha256(data: string | Buffer): Buffer {
+  return createHash('sha256').update(data).digest();
 }

@@ -23,6 +23,7 @@ export const productionSettingsSchema = z.object({
     error: 'an SMTP URL, such as smtps://user:password@mail.example.com',
   }),
   EMAIL_FROM: z.string('the sender, such as "Dueleaf <reminders@example.com>"').includes('@'),
+  STORAGE_DIRECTORY: z.string('the directory for uploaded files, such as /var/lib/dueleaf'),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('a port number from 0 to 65535').int().min(0).max(65_535).default(3000),
   SMS_GATEWAY_URL: z

@@ -7,6 +7,7 @@ import { decodeCursor, encodeCursor } from '../../database/pagination';
 import type { LenderScope } from '../accounts/lenderTransaction';
 import type { UserRow } from '../accounts/userRepository';
 import { serializeUser } from '../accounts/userResponse';
+import { listAttachmentsById } from '../attachments/attachmentRepository';
 import { listDebtorsById } from '../debtors/debtorRepository';
 import { listDebtsById } from '../debts/debtResponseRepository';
 import { listSeriesById } from '../series/seriesRepository';
@@ -42,17 +43,18 @@ export async function getChangeSet(scope: LenderScope, cursor?: string): Promise
   }
 
   // These reads need no snapshot: a record that changes meanwhile is reported again later.
-  const debtors = await loadRecords('debtor', listDebtorsById);
-  const debts = await loadRecords('debt', listDebtsById);
-  const series = await loadRecords('series', listSeriesById);
+  const records = {
+    debtors: await loadRecords('debtor', listDebtorsById),
+    debts: await loadRecords('debt', listDebtsById),
+    series: await loadRecords('series', listSeriesById),
+    attachments: await loadRecords('attachment', listAttachmentsById),
+  };
 
-  const existingIds = new Set([...debtors, ...debts, ...series].map((record) => record.id));
+  const existingIds = new Set(Object.values(records).flatMap((items) => items.map(({ id }) => id)));
   const { revision, recordId } = changes.at(-1) ?? position ?? START_POSITION;
   return {
     user: serializeUser(lender, now),
-    debtors,
-    debts,
-    series,
+    ...records,
     deletedIds: changes.map((change) => change.recordId).filter((id) => !existingIds.has(id)),
     isReset: position === null,
     hasMore: rows.length > PAGE_SIZE,

@@ -1,7 +1,7 @@
 import { type AuditEventType, getNextStatus, type StatusAction } from '@dueleaf/domain';
 
-import { findDebtRow, updateDebtRow } from './debtRepository';
-import { ApiError, throwNotFound } from '../../http/ApiError';
+import { getDebtRow, updateDebtRow } from './debtRepository';
+import { ApiError } from '../../http/ApiError';
 import type { LenderTransaction } from '../accounts/lenderTransaction';
 import { insertAuditEvent } from '../activity/activityRepository';
 import { deleteObsoleteDeliveries } from '../reminders/deliveryRepository';
@@ -22,7 +22,7 @@ export async function changeDebtStatus(
   claimMessage: string | null = null,
 ): Promise<string> {
   const { now, lender } = transaction;
-  const debt = (await findDebtRow(transaction, id)) ?? throwNotFound('debt', id);
+  const debt = await getDebtRow(transaction, id);
   const status = getNextStatus(debt.status, action);
   if (!status) {
     throw new ApiError('invalid_status', `${action} is not allowed in status ${debt.status}`);

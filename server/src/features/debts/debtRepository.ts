@@ -9,6 +9,7 @@ import {
 
 import type { OwnerScope } from '../../database/connection';
 import type { Tables } from '../../database/tables';
+import { throwNotFound } from '../../http/ApiError';
 
 export type DebtRow = Selectable<Tables['debts']>;
 export type DebtUpdate = Updateable<Tables['debts']>;
@@ -20,8 +21,10 @@ export function selectDebtRows({
   return database.selectFrom('debts').selectAll().where('ownerId', '=', ownerId);
 }
 
-export function findDebtRow(scope: OwnerScope, id: string): Promise<DebtRow | undefined> {
-  return selectDebtRows(scope).where('id', '=', id).executeTakeFirst();
+/** Throws `not_found` unless the owner has the debt. */
+export async function getDebtRow(scope: OwnerScope, id: string): Promise<DebtRow> {
+  const debt = await selectDebtRows(scope).where('id', '=', id).executeTakeFirst();
+  return debt ?? throwNotFound('debt', id);
 }
 
 export function listOpenDebtRows(scope: OwnerScope, debtorId?: string): Promise<DebtRow[]> {

@@ -2,9 +2,9 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { type DebtFields, isOpenStatus, type UpdateDebtRequest } from '@dueleaf/domain';
 
-import { type DebtRow, type DebtUpdate, findDebtRow, updateDebtRow } from './debtRepository';
+import { type DebtRow, type DebtUpdate, getDebtRow, updateDebtRow } from './debtRepository';
 import { validateDebt } from './validateDebt';
-import { createFieldError, throwNotFound } from '../../http/ApiError';
+import { createFieldError } from '../../http/ApiError';
 import { createLinkToken } from '../../security/tokens';
 import type { LenderTransaction } from '../accounts/lenderTransaction';
 import { insertAuditEvent } from '../activity/activityRepository';
@@ -68,7 +68,7 @@ export async function updateDebt(
   id: string,
   { submittedAt, ...fields }: UpdateDebtRequest,
 ): Promise<string> {
-  const previous = (await findDebtRow(transaction, id)) ?? throwNotFound('debt', id);
+  const previous = await getDebtRow(transaction, id);
   const edited = { ...previous, ...fields };
   const changedFields = (Object.keys(fields) as FieldName[]).filter(
     (field) => !isDeepStrictEqual(edited[field], previous[field]),

@@ -10,12 +10,11 @@ import {
 } from './deliveryRepository';
 import { findChannelRestriction } from './findChannelRestriction';
 import { hasSentReminder } from './reminderRepository';
-import { throwNotFound } from '../../http/ApiError';
 import { HOUR_MS, isWithinDuration } from '../../time/instants';
 import type { LenderTransaction } from '../accounts/lenderTransaction';
 import type { UserRow } from '../accounts/userRepository';
 import { findDebtor } from '../debtors/debtorRepository';
-import { type DebtRow, findDebtRow } from '../debts/debtRepository';
+import { type DebtRow, getDebtRow } from '../debts/debtRepository';
 import { reserveMessage } from '../recipients/dailyLimits';
 import { findOrInsertRecipient, type Recipient } from '../recipients/recipientRepository';
 import { getNextDayWindowStart, getNextWindowStart, isInSendWindow } from '../schedule/sendWindow';
@@ -87,7 +86,7 @@ export async function prepareReminder(
     delivery,
     lender,
     debtor,
-    debt: (await findDebtRow(transaction, debtId)) ?? throwNotFound('debt', debtId),
+    debt: await getDebtRow(transaction, debtId),
     address,
     recipient,
     localDate: today,

@@ -7,7 +7,7 @@ import { ApiError, throwNotFound } from '../../http/ApiError';
 import { addMilliseconds, getElapsedMs } from '../../time/instants';
 import type { LenderTransaction } from '../accounts/lenderTransaction';
 import { findDebtor } from '../debtors/debtorRepository';
-import { type DebtRow, findDebtRow, updateDebtRow } from '../debts/debtRepository';
+import { type DebtRow, getDebtRow, updateDebtRow } from '../debts/debtRepository';
 
 async function requireUsableChannel(transaction: LenderTransaction, debt: DebtRow): Promise<void> {
   const { debtorId, channels } = debt;
@@ -34,7 +34,7 @@ export async function requestManualReminder(
   transaction: LenderTransaction,
   debtId: string,
 ): Promise<string> {
-  const debt = (await findDebtRow(transaction, debtId)) ?? throwNotFound('debt', debtId);
+  const debt = await getDebtRow(transaction, debtId);
   if (debt.status !== 'active') {
     throw new ApiError('invalid_status', `remind is not allowed in status ${debt.status}`);
   }

@@ -4,8 +4,11 @@ import type { Database, OwnerScope } from '../../database/connection';
 import { type DebtRow, selectDebtRows } from '../debts/debtRepository';
 
 /** Each branch has a covering index, so a minute with nothing due reads no table. */
-export async function listOwnersWithDueWork(database: Database, now: Instant): Promise<string[]> {
-  const rows = await database
+export function listOwnersWithDueWork(
+  database: Database,
+  now: Instant,
+): Promise<{ ownerId: string }[]> {
+  return database
     .selectFrom('debts')
     .select('ownerId')
     .where('activatesAt', '<=', now)
@@ -14,7 +17,6 @@ export async function listOwnersWithDueWork(database: Database, now: Instant): P
     .union(database.selectFrom('deliveries').select('ownerId').where('sendAt', '<=', now))
     .union(database.selectFrom('emailCodes').select('ownerId').where('sendAt', '<=', now))
     .execute();
-  return rows.map((row) => row.ownerId);
 }
 
 export function listDebtsToActivate(scope: OwnerScope, limit: number): Promise<DebtRow[]> {

@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { createTestServer } from '../../../test/createTestServer';
 import { buildDebtRequest, createLender } from '../../../test/factories';
+import { buildUpload, createPdf } from '../../../test/files';
 import { createPopulatedAccount } from '../../../test/populatedAccount';
 
 const PUBLIC_ROUTES = [
@@ -62,6 +63,9 @@ function sendRequest(
     /(\w+)\/:id/,
     (_match, name) => `${name}/${idOwners.path.idsByResource[name]}`,
   );
+  if (url.endsWith('/attachments')) {
+    return caller.lender.request(method, path, buildUpload(createPdf()));
+  }
   const body = buildDebtRequest(idOwners.body.idsByResource.debtors);
   return caller.lender.request(method, path, body);
 }
@@ -113,6 +117,7 @@ it.each([
   ['/debtors', { items: [] }],
   ['/series', { items: [] }],
   ['/activity', { items: [] }],
+  ['/notifications', { items: [] }],
   ['/balance', { balances: [] }],
   ['/changes', { debtors: [], debts: [], series: [], deletedIds: [] }],
 ])("omits another lender's records from %s", async (url, expectedBody) => {

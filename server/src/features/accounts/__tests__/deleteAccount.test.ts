@@ -6,6 +6,7 @@ import { createPopulatedAccount } from '../../../../test/populatedAccount';
 import type { Database } from '../../../database/connection';
 
 const TABLES_WITHOUT_OWNER = [
+  'file_cleanups',
   'kysely_migration',
   'kysely_migration_lock',
   'rate_cache',

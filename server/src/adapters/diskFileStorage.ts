@@ -1,0 +1,26 @@
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { pathToFileURL } from 'node:url';
+
+import type { FileStorage } from '../services';
+
+const OWNER_ONLY_MODE = 0o700;
+
+export function createDiskFileStorage(rootDirectory: string): FileStorage {
+  /** The key's first two characters spread the files over 256 directories. */
+  function getFilePath(key: string): string {
+    return path.resolve(rootDirectory, key.slice(0, 2), key);
+  }
+
+  return {
+    async writeFile(key, content) {
+      const filePath = getFilePath(key);
+      await mkdir(path.dirname(filePath), { recursive: true, mode: OWNER_ONLY_MODE });
+      // The row that refers to the file commits next, so the content must be durable first.
+      await writeFile(filePath, content, { flush: true });
+    },
+    readFile: (key) => readFile(getFilePath(key)),
+    deleteFile: (key) => rm(getFilePath(key), { force: true }),
+    getFileUri: (key) => pathToFileURL(getFilePath(key)).href,
+  };
+}

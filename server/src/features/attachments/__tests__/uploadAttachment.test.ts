@@ -1,0 +1,128 @@
+import { expect, it } from 'vitest';
+
+import { buildUpload, createPdf, listStoredKeys } from '../../../../test/files';
+import { type FixtureOptions, setUpDebt } from '../../../../test/fixtures';
+import { fetchAllItems, fetchLatestEvent } from '../../../../test/queries';
+
+const TEN_MEGABYTES = 10_485_760;
+const KEY_HEADER = { 'idempotency-key': 'key-1' };
+
+async function setUpUploadUrl(options?: FixtureOptions) {
+  const fixture = await setUpDebt(options);
+  return { ...fixture, url: `/debts/${fixture.debt.id}/attachments` };
+}
+
+it('detects the type from the content', async () => {
+  const { lender, debt, url } = await setUpUploadUrl();
+  const id = '7b0c1f0e-6a53-4c0b-9e57-0d2f5b7a1c11';
+
+  const response = await lender.post(url, buildUpload(createPdf(TEN_MEGABYTES), { id }));
+
+  expect(response).toMatchObject({
+    status: 201,
+    body: { id, debtId: debt.id, mimeType: 'application/pdf', sizeBytes: TEN_MEGABYTES },
+  });
+});
+
+it.each([
+  ['Loan%20agreement.pdf', 'Loan agreement.pdf'],
+  ['100% für Zoë.pdf', '100% für Zoë.pdf'],
+  ['..%2Fdirectory%5Cname%00.pdf', 'name .pdf'],
+  [`${'a'.repeat(300)}.pdf`, `${'a'.repeat(116)}.pdf`],
+])('normalizes the file name %s', async (fileName, expectedName) => {
+  const { lender, url } = await setUpUploadUrl();
+
+  const response = await lender.post(url, buildUpload(createPdf(), { fileName }));
+
+  expect(response.body.fileName).toBe(expectedName);
+});
+
+it('audits the file name', async () => {
+  const { lender, url } = await setUpUploadUrl();
+
+  await lender.post(url, buildUpload(createPdf(), { fileName: 'loan.pdf' }));
+
+  expect(await fetchLatestEvent(lender)).toMatchObject({
+    type: 'attachment_added',
+    detail: 'loan.pdf',
+  });
+});
+
+it('reports the attachment in the change feed', async () => {
+  const { lender, url } = await setUpUploadUrl();
+
+  const { body: attachment } = await lender.post(url, buildUpload(createPdf()));
+
+  expect((await lender.get('/changes')).body.attachments).toEqual([attachment]);
+});
+
+it.each([
+  ['an SVG', () => '<svg xmlns="http://www.w3.org/2000/svg"/>', 415],
+  ['an empty file', () => '', 415],
+  ['a file over 10 MB', () => createPdf(TEN_MEGABYTES + 1), 413],
+])('refuses %s and stores nothing', async (_description, createContent, expectedStatus) => {
+  const { server, lender, url } = await setUpUploadUrl();
+
+  const response = await lender.post(url, buildUpload(createContent()));
+
+  expect([response.status, await listStoredKeys(server)]).toEqual([expectedStatus, []]);
+});
+
+it.each([
+  ['application/json', '{}', 415],
+  ['multipart/form-data', '', 400],
+  ['multipart/form-data; boundary=b', '--b--', 400],
+  [
+    'multipart/form-data; boundary=b',
+    '--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n%PDF-1.7',
+    400,
+  ],
+])('refuses a malformed body of type %s: %j', async (contentType, body, expectedStatus) => {
+  const { lender, url } = await setUpUploadUrl();
+
+  const response = await lender.post(url, body, { 'content-type': contentType });
+
+  expect(response.status).toBe(expectedStatus);
+});
+
+it('keeps five of eight concurrent uploads', async () => {
+  const { server, lender, url } = await setUpUploadUrl();
+
+  const responses = await Promise.all(
+    Array.from({ length: 8 }, () => lender.post(url, buildUpload(createPdf()))),
+  );
+
+  expect(responses.filter(({ body }) => body.code === 'attachment_limit_reached')).toHaveLength(3);
+  expect(await listStoredKeys(server)).toHaveLength(5);
+});
+
+it('stores a replayed upload once', async () => {
+  const { server, lender, url } = await setUpUploadUrl();
+  const { body: attachment } = await lender.post(url, buildUpload(createPdf()), KEY_HEADER);
+
+  await lender.post(url, buildUpload(createPdf()), KEY_HEADER);
+
+  expect(await fetchAllItems(lender, url)).toEqual([attachment]);
+  await expect
+    .poll(() => listStoredKeys(server), { timeout: 10_000 })
+    .toEqual([attachment.storageKey]);
+});
+
+it('refuses an idempotency key that was used for other content', async () => {
+  const { lender, url } = await setUpUploadUrl();
+  await lender.post(url, buildUpload(createPdf(100)), KEY_HEADER);
+
+  const response = await lender.post(url, buildUpload(createPdf(101)), KEY_HEADER);
+
+  expect(response.status).toBe(422);
+});
+
+it('answers 503 and stores no row when the storage is not writable', async () => {
+  const rejectAccess = () => Promise.reject(new Error('EROFS'));
+  const fileStorage = { writeFile: rejectAccess, deleteFile: rejectAccess };
+  const { lender, url } = await setUpUploadUrl({ services: { fileStorage } });
+
+  const response = await lender.post(url, buildUpload(createPdf()));
+
+  expect([response.status, await fetchAllItems(lender, url)]).toEqual([503, []]);
+});

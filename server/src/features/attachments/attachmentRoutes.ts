@@ -1,0 +1,91 @@
+import {
+  ATTACHMENT_MIME_TYPES,
+  attachmentSchema,
+  createPageSchema,
+  idSchema,
+} from '@dueleaf/domain';
+import { z } from 'zod';
+
+import { findAttachment, listAttachmentsOfDebt } from './attachmentRepository';
+import { addAttachment, deleteAttachment, getAttachment } from './attachments';
+import { formatContentDisposition } from '../../http/contentDisposition';
+import type { HttpApp } from '../../http/createHttpApp';
+import { idParamsSchema, noContentSchema } from '../../http/routeSchemas';
+import { uploadedFileSchema } from '../../http/uploads';
+import type { ServerContext } from '../../services';
+import { getDebtRow } from '../debts/debtRepository';
+import { createThumbnail } from '../files/images';
+import { storeUpload } from '../files/storeUpload';
+import { handleWrite } from '../idempotency/handleWrite';
+
+export function registerAttachmentUploadRoute(app: HttpApp, context: ServerContext): void {
+  app.post('/debts/:id/attachments', {
+    schema: {
+      summary: 'Attach an image or a PDF to a debt',
+      params: idParamsSchema,
+      consumes: ['multipart/form-data'],
+      body: z.object({ id: idSchema.optional(), file: uploadedFileSchema }),
+      response: { 201: attachmentSchema },
+    },
+    handler: ({ params, body }, reply) =>
+      storeUpload(context, body.file, ATTACHMENT_MIME_TYPES, (file) =>
+        handleWrite(context, reply, {
+          statusCode: 201,
+          execute: (transaction) => addAttachment(transaction, params.id, { ...file, id: body.id }),
+          findRecord: findAttachment,
+        }),
+      ),
+  });
+}
+
+export function registerAttachmentRoutes(app: HttpApp, context: ServerContext): void {
+  app.get('/debts/:id/attachments', {
+    schema: {
+      summary: "List a debt's attachments, oldest first",
+      params: idParamsSchema,
+      response: { 200: createPageSchema(attachmentSchema) },
+    },
+    handler: async ({ scope, params }) => {
+      const debt = await getDebtRow(scope, params.id);
+      return { items: await listAttachmentsOfDebt(scope, debt.id), nextCursor: null };
+    },
+  });
+
+  app.get('/attachments/:id', {
+    schema: { summary: "Get an attachment's content", params: idParamsSchema },
+    handler: async ({ scope, params }, reply) => {
+      const { storageKey, mimeType, fileName } = await getAttachment(scope, params.id);
+      const content = await context.fileStorage.readFile(storageKey);
+      return reply
+        .type(mimeType)
+        .header('content-disposition', formatContentDisposition(fileName))
+        .header('etag', `"${storageKey}"`)
+        .send(content);
+    },
+  });
+
+  app.get('/attachments/:id/thumbnail', {
+    schema: { summary: 'Get a JPEG thumbnail of an attached image', params: idParamsSchema },
+    handler: async ({ scope, params }, reply) => {
+      const { storageKey } = await getAttachment(scope, params.id);
+      const thumbnail = await createThumbnail(await context.fileStorage.readFile(storageKey));
+      return reply
+        .type('image/jpeg')
+        .header('cache-control', 'private, max-age=604800')
+        .send(thumbnail);
+    },
+  });
+
+  app.delete('/attachments/:id', {
+    schema: {
+      summary: 'Delete an attachment',
+      params: idParamsSchema,
+      response: { 204: noContentSchema },
+    },
+    handler: ({ params }, reply) =>
+      handleWrite(context, reply, {
+        statusCode: 204,
+        execute: (transaction) => deleteAttachment(transaction, params.id),
+      }),
+  });
+}
