@@ -18,7 +18,7 @@ export interface DevServerProcess {
 export async function spawnDevServer(repositoryDirectory: string): Promise<DevServerProcess> {
   const databaseUrl = getLocalDatabaseUrl(`dueleaf_test_${randomUUID().replaceAll('-', '')}`);
   const storageDirectory = await mkdtemp(path.join(tmpdir(), 'dueleaf-storage-'));
-  const child = spawn(process.execPath, ['--import', 'tsx', 'dev/server/main.ts'], {
+  const child = spawn(process.execPath, ['--import', 'tsx', 'server/test/devServerMain.ts'], {
     cwd: repositoryDirectory,
     env: {
       ...process.env,

@@ -9,11 +9,13 @@ import { startFakes } from './fakes/startFakes';
 import { seedDatabase } from './seed/seedDatabase';
 import { getLocalUrl, getNetworkUrl } from './serverUrls';
 import { createServer } from '../../server/src/createServer';
+import type { ReceiptOcr } from '../../server/src/services';
 import { startListening } from '../../server/src/startup/serverLifecycle';
 
 interface DevServerOptions {
   databaseUrl: string;
   storageDirectory: string;
+  receiptOcr: ReceiptOcr;
   host: string;
   port: number;
   publicUrl?: string;
@@ -43,7 +45,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
 
   const server = await createServer({
     databaseUrl: options.databaseUrl,
-    services: { ...fakes.services, getPublicUrl: () => publicUrl },
+    services: { ...fakes.services, receiptOcr: options.receiptOcr, getPublicUrl: () => publicUrl },
     ipRateLimits: {
       signUpsPerHour: 1_000_000,
       authRequestsPerMinute: 1_000_000,

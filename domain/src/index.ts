@@ -21,6 +21,7 @@ export * from './money/parseAmount';
 export * from './money/splitAmount';
 export * from './notifications/notificationSchemas';
 export * from './plans/planLimits';
+export * from './receipts/receiptSchemas';
 export * from './recurrence/cycleDates';
 export * from './recurrence/seriesSchemas';
 export * from './reminders/reminderSettings';

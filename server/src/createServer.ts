@@ -59,7 +59,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   async function close(): Promise<void> {
     await Promise.all([app.close(), jobRunner.stop()]);
     services.emailSender.close();
-    await Promise.all([requestPool.end(), jobPool.end()]);
+    await Promise.all([services.receiptOcr.close(), requestPool.end(), jobPool.end()]);
   }
 
   return { app, context, jobRunner, close };

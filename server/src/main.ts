@@ -3,6 +3,7 @@ import { createFileRateSource } from './adapters/fileRateSource';
 import { createFacebookVerifier } from './adapters/identity/facebookVerifier';
 import { createGoogleVerifier } from './adapters/identity/googleVerifier';
 import { createKannelSmsSender } from './adapters/kannelSmsSender';
+import { createLocalReceiptOcr } from './adapters/receiptOcr/createLocalReceiptOcr';
 import { createSmtpEmailSender } from './adapters/smtpEmailSender';
 import { storedPushSender } from './adapters/storedPushSender';
 import { systemClock } from './adapters/systemClock';
@@ -40,6 +41,7 @@ await runCommand(async () => {
       facebookVerifier: configureFacebook(settings.FACEBOOK_APP_ID, settings.FACEBOOK_APP_SECRET),
       rateSource: createFileRateSource(settings.RATES_FILE),
       fileStorage: createDiskFileStorage(settings.STORAGE_DIRECTORY),
+      receiptOcr: createLocalReceiptOcr(),
       getPublicUrl: () => settings.PUBLIC_URL,
     },
     ipRateLimits: { signUpsPerHour: 20, authRequestsPerMinute: 20, pageRequestsPerMinute: 120 },

@@ -1,4 +1,4 @@
-import type { ExchangeRates, Instant, NotificationType } from '@dueleaf/domain';
+import type { Currency, ExchangeRates, Instant, NotificationType } from '@dueleaf/domain';
 import type { FastifyBaseLogger } from 'fastify';
 
 import type { Database, OwnerScope } from './database/connection';
@@ -80,6 +80,18 @@ export interface FileStorage {
   getFileUri: (key: string) => string;
 }
 
+export interface RecognizedReceipt {
+  /** A discount has a negative amount. */
+  items: { label: string; amountMinor: number }[];
+  totalMinor: number | null;
+}
+
+export interface ReceiptOcr {
+  /** Settles before the app's request timeout. */
+  recognize: (imageUri: string, currency: Currency) => Promise<RecognizedReceipt>;
+  close: () => Promise<void>;
+}
+
 export interface RateSource {
   loadRates: () => Promise<Omit<ExchangeRates, 'fetchedAt'>>;
 }
@@ -98,6 +110,7 @@ export interface Services {
   facebookVerifier: FacebookVerifier | null;
   rateSource: RateSource;
   fileStorage: FileStorage;
+  receiptOcr: ReceiptOcr;
   /** The origin of debtor links. With port 0 it is known only once the server listens. */
   getPublicUrl: () => string;
 }

@@ -58,6 +58,15 @@ export function buildDebtRequest(debtorId: string, overrides: object = {}) {
   };
 }
 
+export function buildSplitRequest(debtorIds: string[]) {
+  return {
+    currency: 'EUR',
+    totalMinor: 1000,
+    items: [{ label: 'Lunch', amountMinor: 1000, debtorIds }],
+    debts: debtorIds.map((debtorId) => buildDebtRequest(debtorId, { amountMinor: 500 })),
+  };
+}
+
 /** Posts `body` to the sign-up or sign-in route `url`, and returns a signed-in API client. */
 export async function signIn(server: TestServer, url: string, body: object) {
   const { token, user }: Session = getSuccessBody(await server.post(url, body));

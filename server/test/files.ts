@@ -2,6 +2,7 @@ import { readdir } from 'node:fs/promises';
 
 import sharp from 'sharp';
 
+import type { TestLender } from './factories';
 import type { TestServer } from './startTestServer';
 
 export function createPdf(sizeBytes = 100) {
@@ -30,4 +31,8 @@ export function buildUpload(
 export async function listStoredKeys(server: TestServer) {
   const entries = await readdir(server.storageDirectory, { recursive: true, withFileTypes: true });
   return entries.filter((entry) => entry.isFile()).map((entry) => entry.name);
+}
+
+export async function uploadReceipt(lender: TestLender, fields: Record<string, string> = {}) {
+  return lender.post('/receipts', buildUpload(await createPng(), { currency: 'EUR', ...fields }));
 }

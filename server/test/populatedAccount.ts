@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createDebt, signIn } from './factories';
-import { buildUpload, createPdf } from './files';
+import { buildUpload, createPdf, uploadReceipt } from './files';
 import type { TestServer } from './startTestServer';
 
 /** Creates an account that has a row in every table, and pending jobs. */
@@ -16,8 +16,10 @@ export async function createPopulatedAccount(server: TestServer) {
   await lender.post(`/debts/${debt.id}/remind`, undefined, { 'idempotency-key': 'key-1' });
   await lender.post('/me/email', { email: `${subject}@example.com` });
   const attachment = await lender.post(`/debts/${debt.id}/attachments`, buildUpload(createPdf()));
+  const receipt = await uploadReceipt(lender);
 
   const idsByResource = {
+    receipts: receipt.body.id,
     attachments: attachment.body.id,
     debts: debt.id,
     debtors: debt.debtorId,

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { createApiClient } from './apiClient';
+import { fakeReceiptOcr } from './fakeReceiptOcr';
 import { startFakes } from '../../dev/server/fakes/startFakes';
 import { createServer, type ServerDependencies } from '../src/createServer';
 import type { Services } from '../src/services';
@@ -26,7 +27,12 @@ export async function startTestServer(
   const logLines: string[] = [];
   const server = await createServer({
     databaseUrl,
-    services: { ...fakes.services, getPublicUrl: () => 'https://dueleaf.example', ...services },
+    services: {
+      ...fakes.services,
+      receiptOcr: fakeReceiptOcr,
+      getPublicUrl: () => 'https://dueleaf.example',
+      ...services,
+    },
     ipRateLimits: {
       signUpsPerHour: 10_000,
       authRequestsPerMinute: 10_000,

@@ -2,6 +2,7 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { startProcess } from '../../../server/test/childProcess';
 import { buildDebtRequest, buildSignUpRequest } from '../../../server/test/factories';
+import { fakeReceiptOcr } from '../../../server/test/fakeReceiptOcr';
 import { generateTestDatabaseUrl } from '../../../server/test/testDatabase';
 import { createDatabaseIfMissing, dropDatabase } from '../localDatabase';
 import { startDevServer } from '../startDevServer';
@@ -14,6 +15,7 @@ beforeAll(async () => {
   devServer = await startDevServer({
     databaseUrl,
     storageDirectory: '.storage',
+    receiptOcr: fakeReceiptOcr,
     host: '127.0.0.1',
     port: 0,
   });

@@ -23,7 +23,7 @@ export const billingOutcomeSchema = z.enum(['purchased', 'failed', 'cancelled'])
 type Sent<Message> = Message & { sentAt: Instant };
 
 export interface Fakes {
-  services: Omit<Services, 'getPublicUrl'>;
+  services: Omit<Services, 'getPublicUrl' | 'receiptOcr'>;
   /** Oldest first. */
   messages: {
     emails: Sent<ReceivedEmail>[];

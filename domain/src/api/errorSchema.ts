@@ -25,6 +25,7 @@ const errorCodeSchema = z.enum([
   'debtor_opted_out',
   'attachment_limit_reached',
   'payload_too_large',
+  'image_too_large',
   'unsupported_media_type',
   'idempotency_key_reused',
   'reminder_cooldown',

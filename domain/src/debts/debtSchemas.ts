@@ -55,6 +55,7 @@ export const debtSchema = debtFieldsSchema.extend({
   outstandingMinor: z.int().describe('0 for a paid debt'),
   status: debtStatusSchema,
   parentSeriesId: idSchema.nullable(),
+  receiptId: idSchema.nullable(),
   nextReminderAt: instantSchema.nullable(),
   lastManualReminderAt: instantSchema.nullable().describe('The last accepted "Send now"'),
   failedChannels: z.array(channelSchema).describe('Channels whose latest send attempt failed'),

@@ -15,9 +15,10 @@ import type {
   NotificationType,
   Plan,
   Profile,
+  ReceiptItem,
   SeriesTemplate,
 } from '@dueleaf/domain';
-import type { Generated, GeneratedAlways } from 'kysely';
+import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 
 interface OwnedRow {
   ownerId: string;
@@ -92,6 +93,7 @@ interface SeriesTable extends OwnedRow {
 interface DebtsTable extends OwnedRow, DebtFields {
   id: Generated<string>;
   parentSeriesId: string | null;
+  receiptId: string | null;
   outstandingMinor: GeneratedAlways<number>;
   status: DebtStatus;
   activatesAt: Instant | null;
@@ -167,6 +169,13 @@ interface AttachmentsTable extends OwnedRow, Omit<Attachment, 'id'> {
   id: Generated<string>;
 }
 
+interface ReceiptsTable extends Omit<AttachmentsTable, 'debtId' | 'createdAt'> {
+  items: JSONColumnType<ReceiptItem[]>;
+  totalMinor: number | null;
+  currency: Currency;
+  expiresAt: Instant | null;
+}
+
 interface FileCleanupsTable {
   id: GeneratedAlways<number>;
   storageKey: string;
@@ -205,6 +214,7 @@ export interface Tables {
   deliveries: DeliveriesTable;
   reminders: RemindersTable;
   attachments: AttachmentsTable;
+  receipts: ReceiptsTable;
   fileCleanups: FileCleanupsTable;
   lenderBalances: OwnedRow & Balance;
   debtorBalances: OwnedRow & Balance & { debtorId: string };

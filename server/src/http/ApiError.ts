@@ -27,6 +27,7 @@ const STATUS_CODES: Record<ErrorCode, number> = {
   debtor_opted_out: 409,
   attachment_limit_reached: 409,
   payload_too_large: 413,
+  image_too_large: 413,
   unsupported_media_type: 415,
   idempotency_key_reused: 422,
   reminder_cooldown: 429,

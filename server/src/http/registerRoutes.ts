@@ -18,6 +18,10 @@ import { registerDebtRoutes } from '../features/debts/debtRoutes';
 import { registerNotificationRoutes } from '../features/notifications/notificationRoutes';
 import { registerPlanRoutes } from '../features/plans/planRoutes';
 import { registerRateRoutes } from '../features/rates/rateRoutes';
+import {
+  registerReceiptRoutes,
+  registerReceiptUploadRoute,
+} from '../features/receipts/receiptRoutes';
 import { registerOptOutRoutes } from '../features/recipients/optOutRoutes';
 import { registerReminderRoutes } from '../features/reminders/reminderRoutes';
 import { registerSeriesRoutes } from '../features/series/seriesRoutes';
@@ -95,11 +99,13 @@ export function registerRoutes(app: HttpApp, context: ServerContext, limits: IpR
     registerBalanceRoutes(lenderGroup);
     registerNotificationRoutes(lenderGroup);
     registerAttachmentRoutes(lenderGroup, context);
+    registerReceiptRoutes(lenderGroup, context);
   });
 
   registerGroup(app, '', (uploadGroup) => {
     requireSession(uploadGroup, context);
     configureUploads(uploadGroup);
     registerAttachmentUploadRoute(uploadGroup, context);
+    registerReceiptUploadRoute(uploadGroup, context);
   });
 }

@@ -18,6 +18,7 @@ import { z } from 'zod';
 import type { OwnerScope } from '../../database/connection';
 import { fetchPage, type SortOrder } from '../../database/pagination';
 import type { Tables } from '../../database/tables';
+import { throwNotFound } from '../../http/ApiError';
 
 type DebtorQuery<Row> = SelectQueryBuilder<Tables, 'debtors', Row>;
 
@@ -61,6 +62,11 @@ function selectDebtorsWithBalances(scope: OwnerScope): DebtorQuery<DebtorWithBal
 
 export function findDebtor(scope: OwnerScope, id: string): Promise<Debtor | undefined> {
   return selectDebtors(scope).where('id', '=', id).executeTakeFirst();
+}
+
+/** Throws `not_found` unless the owner has the debtor. */
+export async function getDebtor(scope: OwnerScope, id: string): Promise<Debtor> {
+  return (await findDebtor(scope, id)) ?? throwNotFound('debtor', id);
 }
 
 export function findDebtorWithBalances(

@@ -6,8 +6,8 @@ import {
   type UpdateDebtorRequest,
 } from '@dueleaf/domain';
 
-import { findDebtor, listChannelsInUse, updateDebtorRow } from './debtorRepository';
-import { createFieldError, throwNotFound } from '../../http/ApiError';
+import { getDebtor, listChannelsInUse, updateDebtorRow } from './debtorRepository';
+import { createFieldError } from '../../http/ApiError';
 import { createLinkToken } from '../../security/tokens';
 import type { LenderTransaction } from '../accounts/lenderTransaction';
 import { listOpenDebtRows, updateDebtRows } from '../debts/debtRepository';
@@ -60,7 +60,7 @@ export async function updateDebtor(
   id: string,
   request: UpdateDebtorRequest,
 ): Promise<string> {
-  const previous = (await findDebtor(transaction, id)) ?? throwNotFound('debtor', id);
+  const previous = await getDebtor(transaction, id);
   const debtor = { ...previous, ...request };
 
   const replacedChannels = CHANNELS.filter((channel) => {

@@ -9,10 +9,10 @@ import { createSeries } from '../series/seriesOfDebt';
 
 export async function createDebt(
   transaction: LenderTransaction,
-  { submittedAt, ...fields }: CreateDebtRequest,
+  { submittedAt, ...fields }: CreateDebtRequest & { receiptId?: string },
 ): Promise<string> {
   await validateDebt(transaction, fields, { submittedAt });
-  await checkOpenDebtLimit(transaction, 1);
+  await checkOpenDebtLimit(transaction);
 
   const parentSeriesId =
     fields.recurrence === 'none'

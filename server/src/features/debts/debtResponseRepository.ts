@@ -40,6 +40,7 @@ function selectDebts({
       'dueDate',
       'recurrence',
       'parentSeriesId',
+      'receiptId',
       'notes',
       'status',
       'reminderIntervalDays',
@@ -70,6 +71,10 @@ export function findDebt(scope: OwnerScope, id: string): Promise<Debt | undefine
 
 export function listDebtsById(scope: OwnerScope, ids: string[]): Promise<Debt[]> {
   return selectDebts(scope).where('debts.id', 'in', ids).execute();
+}
+
+export function listDebtsOfReceipt(scope: OwnerScope, receiptId: string): Promise<Debt[]> {
+  return selectDebts(scope).where('receiptId', '=', receiptId).orderBy('searchName').execute();
 }
 
 export function listDebts(

@@ -10,7 +10,7 @@ import { getInitialSchedule } from '../schedule/debtSchedule';
 /** Stores and audits a debt whose `fields` are valid. */
 export async function storeNewDebt(
   transaction: LenderTransaction,
-  fields: DebtFields & { id?: string; parentSeriesId: string | null },
+  fields: DebtFields & { id?: string; receiptId?: string; parentSeriesId: string | null },
   actor: 'lender' | 'system',
 ): Promise<DebtRow> {
   const values = {

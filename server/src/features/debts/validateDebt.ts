@@ -6,11 +6,11 @@ import {
   type Instant,
 } from '@dueleaf/domain';
 
-import { ApiError, createFieldError, throwNotFound } from '../../http/ApiError';
+import { ApiError, createFieldError } from '../../http/ApiError';
 import { DAY_MS, isWithinDuration } from '../../time/instants';
 import { getLocalDate } from '../../time/timeZones';
 import type { LenderTransaction } from '../accounts/lenderTransaction';
-import { findDebtor } from '../debtors/debtorRepository';
+import { getDebtor } from '../debtors/debtorRepository';
 import { requireProPlan } from '../plans/planChecks';
 
 interface ValidationOptions {
@@ -38,8 +38,7 @@ export async function validateDebt(
   { submittedAt, previous }: ValidationOptions,
 ): Promise<void> {
   const { lender, isSmsAvailable } = transaction;
-  const debtor =
-    (await findDebtor(transaction, fields.debtorId)) ?? throwNotFound('debtor', fields.debtorId);
+  const debtor = await getDebtor(transaction, fields.debtorId);
 
   const violations = findDebtViolations(fields, {
     debtor,

@@ -30,7 +30,10 @@ export async function findUnreferencedKey(
   database: Database,
   cleanupId: number,
 ): Promise<string | undefined> {
-  const references = database.selectFrom('attachments').select('storageKey');
+  const references = database
+    .selectFrom('attachments')
+    .select('storageKey')
+    .unionAll(database.selectFrom('receipts').select('storageKey'));
   const row = await database
     .selectFrom('fileCleanups')
     .leftJoin(references.as('reference'), 'reference.storageKey', 'fileCleanups.storageKey')

@@ -13,6 +13,17 @@ function throwUndecodableImage(error: Error): never {
   );
 }
 
+/** Reads only the header, so that an oversized image is refused without being decoded. */
+export async function validateImage(content: Buffer): Promise<void> {
+  const { width, height } = await sharp(content, { limitInputPixels: false })
+    .metadata()
+    .catch(throwUndecodableImage);
+  if (width * height > MAX_PIXEL_COUNT) {
+    const message = `file has ${width}x${height} pixels, more than ${MAX_PIXEL_COUNT} in all`;
+    throw createFieldError('image_too_large', 'file', message);
+  }
+}
+
 /** Returns an upright, square JPEG. */
 export function createThumbnail(content: Buffer): Promise<Buffer> {
   return sharp(content, { limitInputPixels: MAX_PIXEL_COUNT, autoOrient: true, failOn: 'none' })

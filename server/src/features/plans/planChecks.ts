@@ -11,13 +11,10 @@ export function requireProPlan(lender: UserRow, feature: ProFeature): void {
   }
 }
 
-/** Throws unless the lender's plan allows `newDebtCount` more open debts. */
-export async function checkOpenDebtLimit(
-  transaction: LenderTransaction,
-  newDebtCount: number,
-): Promise<void> {
+/** Throws unless the lender's plan allows one more open debt. */
+export async function checkOpenDebtLimit(transaction: LenderTransaction): Promise<void> {
   const openDebtCount = await countOpenDebts(transaction, FREE_OPEN_DEBT_LIMIT);
-  if (exceedsOpenDebtLimit(transaction.lender.plan, openDebtCount + newDebtCount)) {
+  if (exceedsOpenDebtLimit(transaction.lender.plan, openDebtCount + 1)) {
     throw new ApiError('plan_limit_reached', `plan free allows ${FREE_OPEN_DEBT_LIMIT} open debts`);
   }
 }

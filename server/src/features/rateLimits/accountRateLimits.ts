@@ -9,6 +9,7 @@ const RATE_LIMITS = {
   passwordAttempts: { maxCount: 10, windowMs: 15 * MINUTE_MS },
   hourlyCodeRequests: { maxCount: 5, windowMs: HOUR_MS },
   dailyCodeRequests: { maxCount: 10, windowMs: DAY_MS },
+  receiptUploads: { maxCount: 100, windowMs: HOUR_MS },
 };
 
 export type RateLimitScope = Pick<OwnerScope, 'database' | 'now'>;

@@ -3,15 +3,15 @@ import { MANUAL_REMINDER_COOLDOWN_MS } from '@dueleaf/domain';
 import { deleteDeliveriesOfDebt } from './deliveryRepository';
 import { findChannelRestriction } from './findChannelRestriction';
 import { queueLenderReminder } from './queueReminders';
-import { ApiError, throwNotFound } from '../../http/ApiError';
+import { ApiError } from '../../http/ApiError';
 import { addMilliseconds, getElapsedMs } from '../../time/instants';
 import type { LenderTransaction } from '../accounts/lenderTransaction';
-import { findDebtor } from '../debtors/debtorRepository';
+import { getDebtor } from '../debtors/debtorRepository';
 import { type DebtRow, getDebtRow, updateDebtRow } from '../debts/debtRepository';
 
 async function requireUsableChannel(transaction: LenderTransaction, debt: DebtRow): Promise<void> {
   const { debtorId, channels } = debt;
-  const debtor = (await findDebtor(transaction, debtorId)) ?? throwNotFound('debtor', debtorId);
+  const debtor = await getDebtor(transaction, debtorId);
   const reasons = channels.map((channel) => findChannelRestriction(transaction, debtor, channel));
   if (reasons[0] && !reasons.includes(null)) {
     const message = `channels ${channels.join(', ')} cannot be used: ${reasons.join(', ')}`;

@@ -6,6 +6,7 @@ import type { ServerContext } from '../../services';
 import { type LenderTransaction, runLenderTransaction } from '../accounts/lenderTransaction';
 import { updateDebtRows } from '../debts/debtRepository';
 import { listUnsentEmailCodes } from '../emailCodes/emailCodeRepository';
+import { deleteExpiredReceipts } from '../receipts/receiptRepository';
 import { listDueSendTargets } from '../reminders/deliveryRepository';
 import { queueReminders } from '../reminders/queueReminders';
 import { createNextCycle } from '../series/createNextCycle';
@@ -62,6 +63,7 @@ async function processBatch(transaction: LenderTransaction): Promise<boolean> {
   await enqueueJobs(transaction.database, 'sendReminders', targets, 'normal');
   const unsentCodes = await listUnsentEmailCodes(transaction);
   await enqueueJobs(transaction.database, 'sendEmailCode', unsentCodes, 'high');
+  await deleteExpiredReceipts(transaction);
   return false;
 }
 

@@ -16,6 +16,7 @@ export function listOwnersWithDueWork(
     .union(database.selectFrom('series').select('ownerId').where('nextCycleAt', '<=', now))
     .union(database.selectFrom('deliveries').select('ownerId').where('sendAt', '<=', now))
     .union(database.selectFrom('emailCodes').select('ownerId').where('sendAt', '<=', now))
+    .union(database.selectFrom('receipts').select('ownerId').where('expiresAt', '<=', now))
     .execute();
 }
 

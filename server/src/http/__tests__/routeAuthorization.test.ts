@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { z } from 'zod';
 
 import { createTestServer } from '../../../test/createTestServer';
-import { buildDebtRequest, createLender } from '../../../test/factories';
+import { buildDebtRequest, buildSplitRequest, createLender } from '../../../test/factories';
 import { buildUpload, createPdf } from '../../../test/files';
 import { createPopulatedAccount } from '../../../test/populatedAccount';
 
@@ -66,7 +66,8 @@ function sendRequest(
   if (url.endsWith('/attachments')) {
     return caller.lender.request(method, path, buildUpload(createPdf()));
   }
-  const body = buildDebtRequest(idOwners.body.idsByResource.debtors);
+  const debtorId = idOwners.body.idsByResource.debtors;
+  const body = { ...buildDebtRequest(debtorId), ...buildSplitRequest([debtorId]) };
   return caller.lender.request(method, path, body);
 }
 

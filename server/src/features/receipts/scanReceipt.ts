@@ -1,0 +1,65 @@
+import {
+  type Currency,
+  MAX_RECEIPT_ITEM_COUNT,
+  MAX_RECEIPT_LABEL_LENGTH,
+  type ReceiptContent,
+} from '@dueleaf/domain';
+
+import { insertReceipt } from './receiptRepository';
+import type { OwnerScope } from '../../database/connection';
+import type { UploadedFile } from '../../http/uploads';
+import type { RecognizedReceipt, ServerContext } from '../../services';
+import { addMilliseconds, DAY_MS } from '../../time/instants';
+import { validateImage } from '../files/images';
+import type { StoredFile } from '../files/storeUpload';
+
+interface ScanRequest {
+  file: UploadedFile;
+  currency: Currency;
+  recognize: boolean;
+}
+
+const UNUSED_RECEIPT_LIFETIME_MS = 30 * DAY_MS;
+
+const EMPTY_RESULT: RecognizedReceipt = { items: [], totalMinor: null };
+
+/** A failure gives an empty result, so that the lender can enter the items and keep the image. */
+async function recognizeImage(
+  { receiptOcr, fileStorage, logger }: ServerContext,
+  storageKey: string,
+  currency: Currency,
+): Promise<RecognizedReceipt> {
+  try {
+    return await receiptOcr.recognize(fileStorage.getFileUri(storageKey), currency);
+  } catch (error) {
+    logger.warn(error, 'Receipt recognition failed');
+    return EMPTY_RESULT;
+  }
+}
+
+/** Proposes the content of the image at `storageKey`. It takes seconds, so it must hold no lock. */
+export async function scanReceipt(
+  context: ServerContext,
+  { file, currency, recognize }: ScanRequest,
+  storageKey: string,
+): Promise<ReceiptContent> {
+  await validateImage(file.content);
+  const result = recognize ? await recognizeImage(context, storageKey, currency) : EMPTY_RESULT;
+
+  // The client sends the items back, so they must be within the limits of that request.
+  const items = result.items.slice(0, MAX_RECEIPT_ITEM_COUNT).map(({ label, amountMinor }) => ({
+    label: label.slice(0, MAX_RECEIPT_LABEL_LENGTH),
+    amountMinor,
+    debtorIds: [],
+  }));
+  return { currency, totalMinor: result.totalMinor, items };
+}
+
+export function createReceipt(
+  scope: OwnerScope,
+  image: StoredFile,
+  content: ReceiptContent,
+): Promise<string> {
+  const expiresAt = addMilliseconds(scope.now, UNUSED_RECEIPT_LIFETIME_MS);
+  return insertReceipt(scope, { ...image, ...content, expiresAt });
+}
