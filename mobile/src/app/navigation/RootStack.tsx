@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
 import { MainTabs } from './MainTabs';
+import { ImageViewerScreen } from '../../features/attachments/screens/ImageViewerScreen';
 import { ForgotPasswordScreen } from '../../features/auth/screens/ForgotPasswordScreen';
 import { NewPasswordScreen } from '../../features/auth/screens/NewPasswordScreen';
 import { SignInScreen } from '../../features/auth/screens/SignInScreen';
@@ -12,6 +13,8 @@ import { DebtorEditorScreen } from '../../features/debtors/screens/DebtorEditorS
 import { DebtDetailScreen } from '../../features/debts/screens/DebtDetailScreen';
 import { DebtEditorScreen } from '../../features/debts/screens/DebtEditorScreen';
 import { PaywallScreen } from '../../features/plans/screens/PaywallScreen';
+import { DraftEditorScreen } from '../../features/receipts/screens/DraftEditorScreen';
+import { ReceiptScreen } from '../../features/receipts/screens/ReceiptScreen';
 import { SeriesEditorScreen } from '../../features/series/screens/SeriesEditorScreen';
 import { SeriesListScreen } from '../../features/series/screens/SeriesListScreen';
 import { AccountEmailScreen } from '../../features/settings/screens/AccountEmailScreen';
@@ -46,6 +49,9 @@ export function RootStack({ isSignedIn }: { isSignedIn: boolean }): ReactNode {
           <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />
           <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+          <Stack.Screen name="ImageViewer" component={ImageViewerScreen} />
+          <Stack.Screen name="Receipt" component={ReceiptScreen} />
+          <Stack.Screen name="DraftEditor" component={DraftEditorScreen} />
         </>
       ) : (
         <>

@@ -1,7 +1,7 @@
 import type { ErrorCode } from '@dueleaf/domain';
 import type { AxiosRequestConfig } from 'axios';
 
-export type FailureCode = ErrorCode | 'timeout' | 'network_error';
+export type FailureCode = ErrorCode | 'timeout' | 'network_error' | 'file_missing';
 
 export interface RequestFailure {
   code: FailureCode;

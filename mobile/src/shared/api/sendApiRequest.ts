@@ -1,8 +1,10 @@
 import type { AxiosRequestConfig } from 'axios';
 
-import type { RequestResult } from './requestResult';
+import type { RequestFailure, RequestResult } from './requestResult';
 import { type SessionState, signedOut } from '../session/sessionSlice';
 import type { Thunk } from '../store/Thunk';
+
+export const SESSION_ENDED_FAILURE: RequestFailure = { code: 'not_signed_in', status: 401 };
 
 /** Sends `request` with the current session's token, and signs out when the server rejects it. */
 export function sendApiRequest<Data>(
@@ -17,7 +19,7 @@ export function sendApiRequest<Data>(
 
     // The response to an earlier session's request must not reach the current account's state.
     if (getState().session !== session) {
-      return { error: { code: 'not_signed_in', status: 401 } };
+      return { error: SESSION_ENDED_FAILURE };
     }
     if (session && result.error?.status === 401) {
       dispatch(signedOut('expired'));

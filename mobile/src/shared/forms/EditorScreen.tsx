@@ -12,6 +12,7 @@ import { ScrollContent } from '../ui/layout/ScrollContent';
 
 interface EditorScreenProps<Values extends FieldValues, Output> extends PropsWithChildren {
   title: string;
+  saveLabel?: string;
   form: UseFormReturn<Values, unknown, Output>;
   /** The refused write that this editor corrects. */
   refusedWrite?: QueuedWrite;
@@ -21,6 +22,7 @@ interface EditorScreenProps<Values extends FieldValues, Output> extends PropsWit
 /** A scrolling form with Save fixed above the keyboard. */
 export function EditorScreen<Values extends FieldValues, Output>({
   title,
+  saveLabel,
   form,
   refusedWrite,
   onSave,
@@ -42,7 +44,7 @@ export function EditorScreen<Values extends FieldValues, Output>({
           )}
           <Button
             icon="checkmark"
-            label={t('common.save')}
+            label={saveLabel ?? t('common.save')}
             onPress={() => void form.handleSubmit(onSave)()}
           />
         </>

@@ -5,12 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '../ui/overlays/ConfirmationProvider';
 
 /**
- * Asks before a back button or gesture discards a changed form. Returns a function that runs
- * `saveForm`, and then `leaveScreen` without the question if the save succeeded. After a successful
- * save it does nothing, so that a double tap cannot save twice.
+ * Asks before a back button or gesture discards a changed form, or calls `showPreviousStep` instead
+ * if it is given. Returns a function that runs `saveForm` and, if that succeeds, `leaveScreen`
+ * without the question. After a successful save it does nothing, so a double tap cannot save twice.
  */
 export function useDiscardGuard(
   isDirty: boolean,
+  showPreviousStep?: () => void,
 ): (saveForm: () => boolean, leaveScreen: () => void) => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -20,6 +21,10 @@ export function useDiscardGuard(
   usePreventRemove(isDirty, ({ data }) => {
     if (isSavedRef.current) {
       navigation.dispatch(data.action);
+      return;
+    }
+    if (showPreviousStep) {
+      showPreviousStep();
       return;
     }
     requestConfirmation({

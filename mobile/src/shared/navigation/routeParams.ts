@@ -1,4 +1,4 @@
-import type { ProFeature } from '@dueleaf/domain';
+import type { Attachment, DebtFields, ProFeature } from '@dueleaf/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -23,13 +23,17 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   DebtDetail: { debtId: string };
   DebtEditor: { debtId?: string; debtorId?: string; refusedKey?: string };
+  ImageViewer: Pick<Attachment, 'id' | 'fileName' | 'mimeType' | 'sizeBytes'>;
   DebtorDetail: { debtorId: string };
   DebtorEditor: {
     debtorId?: string;
     refusedKey?: string;
-    isForDebt?: boolean;
+    /** The screen that receives the id of a new debtor as its `debtorId`. */
+    returnScreen?: 'DebtEditor' | 'Receipt';
     initialName?: string;
   };
+  Receipt: { refusedKey?: string; debtorId?: string; editedDraft?: DebtFields };
+  DraftEditor: DebtFields;
   SeriesList: undefined;
   SeriesEditor: { seriesId: string; refusedKey?: string };
   /** After a purchase, the paywall goes back, or on to the editor if `nextEditorParams` is set. */

@@ -19,14 +19,17 @@ export interface Account extends RecordTables {
   today: CalendarDate;
 }
 
-function createLocalDebt(fields: DebtFields, write: QueuedWrite): Debt {
-  return {
+function addDebt(
+  account: Account,
+  fields: DebtFields & Pick<Debt, 'id' | 'receiptId'>,
+  write: QueuedWrite,
+): void {
+  account.debts[fields.id] ??= {
     ...fields,
-    id: write.recordId,
     ownerId: write.ownerId,
-    debtorName: write.subject.name,
+    debtorName: account.debtors[fields.debtorId]?.name ?? write.subject.name,
     outstandingMinor: fields.amountMinor,
-    status: 'active',
+    status: getInitialStatus(fields.startDate, account.today),
     parentSeriesId: null,
     nextReminderAt: null,
     lastManualReminderAt: null,
@@ -110,7 +113,10 @@ function applyWrite(account: Account, write: QueuedWrite): void {
       delete account.debtors[id];
       break;
     case 'createDebt':
-      account.debts[id] ??= editDebt(createLocalDebt(write.fields, write), write, account);
+      addDebt(account, { ...write.fields, id, receiptId: null }, write);
+      break;
+    case 'createReceiptDebts':
+      write.debts.forEach((fields) => addDebt(account, { ...fields, receiptId: id }, write));
       break;
     case 'updateDebt':
       replaceRecord(account.debts, id, (debt) => editDebt(debt, write, account));
@@ -120,6 +126,18 @@ function applyWrite(account: Account, write: QueuedWrite): void {
       break;
     case 'deleteDebt':
       delete account.debts[id];
+      break;
+    case 'createAttachment':
+      account.attachments[id] ??= {
+        ...write.file,
+        id,
+        debtId: write.debtId,
+        storageKey: '',
+        createdAt,
+      };
+      break;
+    case 'deleteAttachment':
+      delete account.attachments[id];
       break;
     case 'updateSeries':
       replaceRecord(account.series, id, (series) => editSeries(series, write.fields));
@@ -147,6 +165,7 @@ export function applyWrites(account: Account, writes: readonly QueuedWrite[]): A
     debtors: { ...account.debtors },
     debts: { ...account.debts },
     series: { ...account.series },
+    attachments: { ...account.attachments },
   };
   writes.forEach((write) => applyWrite(predictedAccount, write));
   return predictedAccount;

@@ -1,3 +1,5 @@
+import { sumByCurrency } from '@dueleaf/domain';
+
 import { selectAccount } from './accountSelectors';
 import type { Account } from './applyWrites';
 import { getStoredByteCount, MAX_STORED_VALUE_BYTES } from './storedSize';
@@ -12,12 +14,12 @@ function getDebtSubject(write: Write, account: Account): WriteSubject {
   const series = account.series[write.recordId];
   const { debtorId, debtorName, title, amountMinor, currency } = {
     ...(series && { ...series.template, debtorId: series.debtorId }),
-    ...account.debts[write.recordId],
+    ...account.debts['debtId' in write ? write.debtId : write.recordId],
     ...('fields' in write && write.fields),
   };
   return {
     name: account.debtors[debtorId ?? '']?.name ?? debtorName ?? '',
-    title,
+    title: write.type === 'createAttachment' ? write.file.fileName : title,
     amount: amountMinor && currency ? { amountMinor, currency } : undefined,
   };
 }
@@ -31,6 +33,11 @@ function getSubject(write: Write, account: Account): WriteSubject {
       return { name: write.fields.name ?? storedName };
     case 'deleteDebtor':
       return { name: storedName };
+    case 'createReceiptDebts':
+      return {
+        name: write.debts.map((debt) => account.debtors[debt.debtorId]?.name).join(', '),
+        amount: sumByCurrency(write.debts)[0],
+      };
     case 'updateUser':
       return { name: write.fields.displayName ?? account.user.displayName };
     default:

@@ -12,6 +12,9 @@ import type { AppThunk } from '../store/rootState';
 export function pullChanges(): AppThunk<Promise<RequestFailure | null>> {
   return async (dispatch, getState) => {
     const storedCursor = getState().cache.records.cursor;
+    const acceptedKeys = getState()
+      .writeQueue.writes.filter((write) => write.status === 'accepted')
+      .map((write) => write.idempotencyKey);
     const changeSets: ChangeSet[] = [];
     let position = { cursor: storedCursor, hasMore: true };
 
@@ -27,7 +30,7 @@ export function pullChanges(): AppThunk<Promise<RequestFailure | null>> {
     }
 
     const wasOffline = selectIsOffline(getState());
-    dispatch(changesPulled(changeSets));
+    dispatch(changesPulled({ changeSets, acceptedKeys }));
 
     const queries = Object.values(getState().api.queries);
     if (wasOffline || queries.some((query) => query?.status === QueryStatus.rejected)) {

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { findDependentWrites } from './writeDependencies';
-import type { QueuedWrite } from './writes';
+import { findDependentWrites, getChangedIds, getCreatedIds } from './writeDependencies';
+import { isUpload, type QueuedJsonWrite, type QueuedUpload, type QueuedWrite } from './writes';
 import type { RootState } from '../store/rootState';
 
 const selectOwnWrites = createSelector(
@@ -32,15 +32,26 @@ export const selectEffectiveWrites = createSelector(
 
 const selectPendingRecordIds = createSelector(
   [selectEffectiveWrites],
-  (writes) => new Set(writes.map((write) => write.recordId)),
+  (writes) => new Set(writes.flatMap(getChangedIds)),
 );
 
 export function selectIsRecordPending(state: RootState, recordId: string): boolean {
   return selectPendingRecordIds(state).has(recordId);
 }
 
-export function selectNextWrite(state: RootState): QueuedWrite | undefined {
-  return selectEffectiveWrites(state).find((write) => write.status === 'pending');
+export const selectPendingWrites = createSelector([selectEffectiveWrites], (writes) =>
+  writes.filter((write) => write.status === 'pending'),
+);
+
+export function selectNextWrite(state: RootState): QueuedJsonWrite | undefined {
+  return selectPendingWrites(state).find((write) => !isUpload(write));
+}
+
+/** Returns the first pending upload whose debt has reached the server. */
+export function selectNextUpload(state: RootState): QueuedUpload | undefined {
+  const writes = selectPendingWrites(state);
+  const unsentIds = new Set(writes.flatMap(getCreatedIds));
+  return writes.filter(isUpload).find((upload) => !unsentIds.has(upload.debtId));
 }
 
 export function selectRefusedWrite(

@@ -1,4 +1,4 @@
-import type { Balance, ChangeSet, Debt, Debtor, Series, User } from '@dueleaf/domain';
+import type { Attachment, Balance, ChangeSet, Debt, Debtor, Series, User } from '@dueleaf/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import isEqual from 'lodash.isequal';
 
@@ -8,6 +8,7 @@ export interface RecordTables {
   debtors: Record<string, Debtor>;
   debts: Record<string, Debt>;
   series: Record<string, Series>;
+  attachments: Record<string, Attachment>;
 }
 
 /** The sums of the unpaid debts that did not fit in storage. */
@@ -25,8 +26,22 @@ export interface RecordsState extends RecordTables {
   omittedBalances: OmittedBalances | null;
 }
 
+interface Pull {
+  changeSets: ChangeSet[];
+  /** The keys of the writes that were accepted before the pull began, and that it therefore includes. */
+  acceptedKeys: string[];
+}
+
 function createEmptyRecords(): RecordsState {
-  return { user: null, debtors: {}, debts: {}, series: {}, cursor: null, omittedBalances: null };
+  return {
+    user: null,
+    debtors: {},
+    debts: {},
+    series: {},
+    attachments: {},
+    cursor: null,
+    omittedBalances: null,
+  };
 }
 
 function updateTable<Item extends { id: string }>(
@@ -49,6 +64,7 @@ function applyChangeSet(records: RecordsState, changeSet: ChangeSet): void {
   updateTable(records.debtors, changeSet.debtors, changeSet.deletedIds);
   updateTable(records.debts, changeSet.debts, changeSet.deletedIds);
   updateTable(records.series, changeSet.series, changeSet.deletedIds);
+  updateTable(records.attachments, changeSet.attachments, changeSet.deletedIds);
   records.cursor = changeSet.cursor;
 
   // Every response carries the user. Keeping an equal one avoids a render and a storage write.
@@ -61,8 +77,8 @@ export const recordsSlice = createSlice({
   name: 'records',
   initialState: createEmptyRecords,
   reducers: {
-    changesPulled(records, action: PayloadAction<ChangeSet[]>) {
-      action.payload.forEach((changeSet) => applyChangeSet(records, changeSet));
+    changesPulled(records, action: PayloadAction<Pull>) {
+      action.payload.changeSets.forEach((changeSet) => applyChangeSet(records, changeSet));
     },
   },
   extraReducers: (builder) => {

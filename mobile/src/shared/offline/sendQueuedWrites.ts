@@ -1,28 +1,43 @@
 import { selectNextWrite } from './queueSelectors';
 import { writeAccepted, writeRefused } from './writeQueueSlice';
-import { getWriteRequest, isDeletion, type QueuedWrite } from './writes';
+import {
+  getWriteRequest,
+  isDeletion,
+  isUpload,
+  type QueuedJsonWrite,
+  type QueuedWrite,
+} from './writes';
 import { isRefusal, type RequestFailure } from '../api/requestResult';
 import { sendApiRequest } from '../api/sendApiRequest';
 import type { AppThunk } from '../store/rootState';
 
-/** Resolves with the failure if `write` must be sent again. */
-function sendWrite(write: QueuedWrite): AppThunk<Promise<RequestFailure | null>> {
-  return async (dispatch) => {
+/** Records the outcome of sending `write`. Returns `failure` if the write must be sent again. */
+export function settleWrite(
+  write: QueuedWrite,
+  failure: RequestFailure | undefined,
+): AppThunk<RequestFailure | null> {
+  return (dispatch) => {
     const { idempotencyKey } = write;
-    const { error } = await dispatch(
-      sendApiRequest({ ...getWriteRequest(write), headers: { 'Idempotency-Key': idempotencyKey } }),
-    );
+    // Nothing is left to delete, or to attach a file to.
+    const isObsolete = failure?.code === 'not_found' && (isDeletion(write) || isUpload(write));
 
-    const isAlreadyDeleted = error?.code === 'not_found' && isDeletion(write);
-    if (!error || isAlreadyDeleted) {
+    if (!failure || isObsolete) {
       dispatch(writeAccepted(idempotencyKey));
       return null;
     }
-    if (isRefusal(error)) {
-      dispatch(writeRefused({ idempotencyKey, code: error.code }));
+    if (isRefusal(failure)) {
+      dispatch(writeRefused({ idempotencyKey, code: failure.code }));
       return null;
     }
-    return error;
+    return failure;
+  };
+}
+
+function sendWrite(write: QueuedJsonWrite): AppThunk<Promise<RequestFailure | null>> {
+  return async (dispatch) => {
+    const headers = { 'Idempotency-Key': write.idempotencyKey };
+    const { error } = await dispatch(sendApiRequest({ ...getWriteRequest(write), headers }));
+    return dispatch(settleWrite(write, error));
   };
 }
 

@@ -12,9 +12,15 @@ export interface SyncStatusState {
   localDate: CalendarDate;
   /** For each storage key, whether its latest write failed. */
   storageFailures: Record<string, boolean>;
+  upload: { recordId: string; fraction: number } | null;
 }
 
-const initialState: SyncStatusState = { isOffline: false, localDate: '', storageFailures: {} };
+const initialState: SyncStatusState = {
+  isOffline: false,
+  localDate: '',
+  storageFailures: {},
+  upload: null,
+};
 
 function markOnline(status: SyncStatusState): void {
   status.isOffline = false;
@@ -30,6 +36,9 @@ export const syncStatusSlice = createSlice({
     connectionLost(status, _action: PayloadAction<FailureCode>) {
       status.isOffline = true;
     },
+    uploadProgressed(status, action: PayloadAction<SyncStatusState['upload']>) {
+      status.upload = action.payload;
+    },
     storageWriteSettled(status, action: PayloadAction<{ key: string; hasFailed: boolean }>) {
       status.storageFailures[action.payload.key] = action.payload.hasFailed;
     },
@@ -43,5 +52,6 @@ export const syncStatusSlice = createSlice({
   },
 });
 
-export const { localDateObserved, connectionLost, storageWriteSettled } = syncStatusSlice.actions;
+export const { localDateObserved, connectionLost, uploadProgressed, storageWriteSettled } =
+  syncStatusSlice.actions;
 export const { selectIsOffline, selectHasStorageFailed } = syncStatusSlice.selectors;

@@ -8,7 +8,7 @@ import { groupDebtsByDebtor, sumUnpaidDebts } from './unpaidBalances';
 /** A UUID as an object key, with its escaped quotes and separators. */
 const KEY_BYTE_COUNT = 44;
 
-/** Open debts with their debtors, then series, the other debtors and closed debts; newest first. */
+/** Open debts with their debtors, then the smaller tables, then closed debts; newest first. */
 function listByPriority(records: RecordTables): Set<{ id: string }> {
   const debts = sortByNewest(records.debts);
   const openDebtsWithDebtors = debts
@@ -19,6 +19,7 @@ function listByPriority(records: RecordTables): Set<{ id: string }> {
     ...openDebtsWithDebtors,
     ...sortByNewest(records.series),
     ...sortByNewest(records.debtors),
+    ...sortByNewest(records.attachments),
     ...debts,
   ]);
 }
@@ -73,6 +74,7 @@ export function truncateRecords(records: RecordsState, maxByteCount: number): Re
     debtors: omitIds(records.debtors, omittedIds),
     debts: omitIds(records.debts, omittedIds),
     series: omitIds(records.series, omittedIds),
+    attachments: omitIds(records.attachments, omittedIds),
     cursor: null,
     omittedBalances: sumOmittedDebts(omittedDebts, omittedIds),
   };

@@ -2,10 +2,23 @@ import { isCreation, isDeletion, type QueuedWrite } from './writes';
 
 /** Returns the ids of the records that `write` changes or refers to. */
 export function getReferencedIds(write: QueuedWrite): string[] {
-  const isDebtForm = write.type === 'createDebt' || write.type === 'updateDebt';
-  return isDebtForm && write.fields.debtorId
-    ? [write.recordId, write.fields.debtorId]
+  if (write.type === 'createDebt' || write.type === 'updateDebt') {
+    return [write.recordId, write.fields.debtorId].filter((id) => id !== undefined);
+  }
+  if (write.type === 'createReceiptDebts') {
+    return write.debts.flatMap((debt) => [debt.id, debt.debtorId]);
+  }
+  return 'debtId' in write ? [write.recordId, write.debtId] : [write.recordId];
+}
+
+export function getChangedIds(write: QueuedWrite): string[] {
+  return write.type === 'createReceiptDebts'
+    ? write.debts.map((debt) => debt.id)
     : [write.recordId];
+}
+
+export function getCreatedIds(write: QueuedWrite): string[] {
+  return isCreation(write) ? getChangedIds(write) : [];
 }
 
 /**
@@ -27,7 +40,7 @@ export function findDependentWrites(
 
   function trackUnsentWrite(write: QueuedWrite): void {
     if (isCreation(write)) {
-      missingIds.add(write.recordId);
+      getCreatedIds(write).forEach((id) => missingIds.add(id));
     } else if ('fields' in write && write.type !== 'updateUser') {
       editedIds.add(write.recordId);
     }

@@ -62,10 +62,10 @@ export const writeQueueSlice = createSlice({
     },
   },
   extraReducers: (builder) => {
-    // Sending and pulling never overlap, so a pull includes the effect of every accepted write.
-    builder.addCase(changesPulled, (queue) => {
-      if (queue.writes.some((write) => write.status === 'accepted')) {
-        queue.writes = queue.writes.filter((write) => write.status !== 'accepted');
+    builder.addCase(changesPulled, (queue, action) => {
+      const acceptedKeys = new Set(action.payload.acceptedKeys);
+      if (acceptedKeys.size > 0) {
+        queue.writes = queue.writes.filter((write) => !acceptedKeys.has(write.idempotencyKey));
       }
     });
   },

@@ -4,12 +4,14 @@ import type {
   DebtorFields,
   Instant,
   LenderStatusAction,
+  ReceiptContent,
   UpdateSeriesRequest,
   UpdateUserRequest,
 } from '@dueleaf/domain';
 import type { AxiosRequestConfig } from 'axios';
 
 import type { FailureCode } from '../api/requestResult';
+import type { LocalFile } from '../services/files';
 
 /** A change to one record. It is persisted, so changing its shape needs a storage migration. */
 export type Write = { recordId: string } & (
@@ -20,6 +22,9 @@ export type Write = { recordId: string } & (
   | { type: 'updateDebt'; fields: Partial<DebtFields> }
   | { type: 'changeDebtStatus'; action: LenderStatusAction }
   | { type: 'deleteDebt' }
+  | { type: 'createReceiptDebts'; receipt: ReceiptContent; debts: (DebtFields & { id: string })[] }
+  | { type: 'createAttachment'; debtId: string; file: Omit<LocalFile, 'uri'> }
+  | { type: 'deleteAttachment'; debtId: string }
   | { type: 'updateSeries'; fields: UpdateSeriesRequest }
   | { type: 'updateUser'; fields: UpdateUserRequest }
 );
@@ -44,7 +49,15 @@ export type QueuedWrite = Write & {
   refusalCode?: FailureCode;
 };
 
-export function getWriteRequest(write: QueuedWrite): AxiosRequestConfig {
+/** The file's copy is saved under the `recordId`. */
+export type QueuedUpload = Extract<QueuedWrite, { type: 'createAttachment' }>;
+export type QueuedJsonWrite = Exclude<QueuedWrite, QueuedUpload>;
+
+export function isUpload(write: QueuedWrite): write is QueuedUpload {
+  return write.type === 'createAttachment';
+}
+
+export function getWriteRequest(write: QueuedJsonWrite): AxiosRequestConfig {
   const { recordId: id, submittedAt } = write;
 
   switch (write.type) {
@@ -62,6 +75,12 @@ export function getWriteRequest(write: QueuedWrite): AxiosRequestConfig {
       return { method: 'POST', url: `/debts/${id}/${write.action}`, data: {} };
     case 'deleteDebt':
       return { method: 'DELETE', url: `/debts/${id}` };
+    case 'createReceiptDebts': {
+      const debts = write.debts.map((debt) => ({ ...debt, submittedAt }));
+      return { method: 'POST', url: `/receipts/${id}/debts`, data: { ...write.receipt, debts } };
+    }
+    case 'deleteAttachment':
+      return { method: 'DELETE', url: `/attachments/${id}` };
     case 'updateSeries':
       return { method: 'PATCH', url: `/series/${id}`, data: write.fields };
     case 'updateUser':

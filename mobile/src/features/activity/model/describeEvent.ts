@@ -21,6 +21,8 @@ export function describeEvent(event: AuditEvent, amount: string, t: TFunction): 
     case 'opted_out':
     case 'opted_in':
       return t(`activity.events.${event.type}.${event.detail as Channel}`, values);
+    case 'attachment_added':
+      return t('activity.events.attachment_added', { ...values, fileName: event.detail });
     default:
       return t(`activity.events.${event.type}`, values);
   }

@@ -13,6 +13,7 @@ export const EVENT_APPEARANCE: Record<AuditEventType, { icon: IconName; tone: To
   paid: { icon: 'checkmark-circle-outline', tone: 'success' },
   claim_rejected: { icon: 'arrow-undo-outline', tone: 'error' },
   cancelled: { icon: 'close-circle-outline', tone: 'neutral' },
+  attachment_added: { icon: 'attach-outline', tone: 'neutral' },
   opted_out: { icon: 'notifications-off-outline', tone: 'warning' },
   opted_in: { icon: 'notifications-outline', tone: 'info' },
 };

@@ -25,7 +25,7 @@ import { selectChannelsInUse } from '../model/selectChannelsInUse';
 
 export function DebtorEditorScreen({ navigation, route }: ScreenProps<'DebtorEditor'>): ReactNode {
   const { t } = useTranslation();
-  const { debtorId, refusedKey, isForDebt, initialName } = route.params;
+  const { debtorId, refusedKey, returnScreen, initialName } = route.params;
   const { deviceRegion, generateUuid } = useServices();
   const [originalDebtor] = useState(useAppSelector((state) => selectDebtor(state, debtorId)));
   const refusedWrite = useRefusedWrite(refusedKey);
@@ -58,9 +58,8 @@ export function DebtorEditorScreen({ navigation, route }: ScreenProps<'DebtorEdi
     const recordId = refusedWrite?.type === 'createDebtor' ? refusedWrite.recordId : generateUuid();
     saveWrite(
       { type: 'createDebtor', recordId, fields: { ...fields, contactRef: null } },
-      isForDebt
-        ? () => navigation.popTo('DebtEditor', { debtorId: recordId }, { merge: true })
-        : undefined,
+      returnScreen &&
+        (() => navigation.popTo(returnScreen, { debtorId: recordId }, { merge: true })),
     );
   }
 

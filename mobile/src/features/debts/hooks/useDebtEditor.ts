@@ -1,5 +1,5 @@
 import type { Debt, DebtFields } from '@dueleaf/domain';
-import { useState } from 'react';
+import { type Dispatch, type SetStateAction, useState } from 'react';
 
 import { type DebtForm, useDebtForm } from './useDebtForm';
 import { getChangedFields } from '../../../shared/forms/getChangedFields';
@@ -7,10 +7,12 @@ import { useQueuedSave } from '../../../shared/forms/useQueuedSave';
 import type { ScreenProps } from '../../../shared/navigation/routeParams';
 import { selectDebt, selectUser } from '../../../shared/offline/accountSelectors';
 import { useRefusedWrite } from '../../../shared/offline/useRefusedWrite';
-import type { QueuedWrite } from '../../../shared/offline/writes';
+import type { QueuedWrite, Write } from '../../../shared/offline/writes';
 import { useServices } from '../../../shared/services/useServices';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { useLocalTime } from '../../../shared/time/useLocalTime';
+import { useAttachFile } from '../../attachments/hooks/useAttachFile';
+import type { AttachedFile } from '../../attachments/model/attachmentSelectors';
 import { usePlanCheck } from '../../plans/hooks/usePlanCheck';
 import { getDefaultDebtFields } from '../model/debtFormValues';
 
@@ -19,6 +21,9 @@ interface DebtEditor {
   /** The edited debt as it was when the editor opened. Absent for a new debt. */
   originalDebt?: Debt;
   refusedWrite?: QueuedWrite;
+  /** Files that are attached when the debt is saved. */
+  draftFiles: AttachedFile[];
+  setDraftFiles: Dispatch<SetStateAction<AttachedFile[]>>;
   saveDebt: (fields: DebtFields) => void;
 }
 
@@ -40,25 +45,33 @@ export function useDebtEditor({ navigation, route }: ScreenProps<'DebtEditor'>):
     },
     originalDebt?.startDate,
   );
+  const [draftFiles, setDraftFiles] = useState<AttachedFile[]>([]);
+  const attachFile = useAttachFile();
   const checkPlan = usePlanCheck();
-  const saveWrite = useQueuedSave(form.formState.isDirty, refusedKey);
+  const saveWrite = useQueuedSave(form.formState.isDirty || draftFiles.length > 0, refusedKey);
+
+  function finishSaving(savedId: string): void {
+    draftFiles.forEach((file) => attachFile(savedId, file));
+    if (originalDebt || refusedWrite) {
+      navigation.goBack();
+    } else {
+      navigation.replace('DebtDetail', { debtId: savedId });
+    }
+  }
 
   function saveDebt(fields: DebtFields): void {
     if (!checkPlan(fields, originalDebt)) {
       return;
     }
-    if (originalDebt) {
-      const changedFields = getChangedFields(fields, originalDebt);
-      saveWrite({ type: 'updateDebt', recordId: originalDebt.id, fields: changedFields });
-    } else if (refusedWrite) {
-      saveWrite({ type: 'createDebt', recordId: refusedWrite.recordId, fields });
-    } else {
-      const recordId = generateUuid();
-      saveWrite({ type: 'createDebt', recordId, fields }, () =>
-        navigation.replace('DebtDetail', { debtId: recordId }),
-      );
-    }
+    const write: Write = originalDebt
+      ? {
+          type: 'updateDebt',
+          recordId: originalDebt.id,
+          fields: getChangedFields(fields, originalDebt),
+        }
+      : { type: 'createDebt', recordId: refusedWrite?.recordId ?? generateUuid(), fields };
+    saveWrite(write, () => finishSaving(write.recordId));
   }
 
-  return { form, originalDebt, refusedWrite, saveDebt };
+  return { form, originalDebt, refusedWrite, draftFiles, setDraftFiles, saveDebt };
 }

@@ -1,4 +1,5 @@
 import type { CalendarDate, DebtFields } from '@dueleaf/domain';
+import { useEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -17,9 +18,22 @@ export function useDebtForm(initialFields: DebtFields, previousStartDate?: Calen
   const { today } = useLocalTime();
   const debtors = useAppSelector((state) => selectAccount(state).debtors);
 
-  return useForm<DebtFormValues, unknown, DebtFields>({
+  const form = useForm<DebtFormValues, unknown, DebtFields>({
     defaultValues: createDebtFormValues(initialFields, locale),
     resolver: (values) =>
       validateDebtForm(values, { debtors, locale, t, submittedDate: today, previousStartDate }),
   });
+
+  // An address is added on another screen, so no change to this form clears a channel's error.
+  const {
+    trigger,
+    formState: { isSubmitted },
+  } = form;
+  useEffect(() => {
+    if (isSubmitted) {
+      void trigger('channels');
+    }
+  }, [debtors, isSubmitted, trigger]);
+
+  return form;
 }

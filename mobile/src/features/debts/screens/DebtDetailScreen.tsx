@@ -8,16 +8,20 @@ import { useAppSelector } from '../../../shared/store/storeHooks';
 import { Screen } from '../../../shared/ui/layout/Screen';
 import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
 import { DebtHistory } from '../../activity/components/DebtHistory';
+import { AttachmentsPanel } from '../../attachments/components/AttachmentsPanel';
+import { useAttachFile } from '../../attachments/hooks/useAttachFile';
 import { ActiveDebtButtons } from '../components/detail/ActiveDebtButtons';
 import { ClaimCard } from '../components/detail/ClaimCard';
 import { DebtFacts } from '../components/detail/DebtFacts';
 import { DebtHeader } from '../components/detail/DebtHeader';
 import { DebtSummaryCard } from '../components/detail/DebtSummaryCard';
 import { ReminderNotices } from '../components/detail/ReminderNotices';
+import { ShareButtons } from '../components/detail/ShareButtons';
 
 export function DebtDetailScreen({ route }: ScreenProps<'DebtDetail'>): ReactNode {
   const debt = useAppSelector((state) => selectDebt(state, route.params.debtId));
   const refreshControl = useRefreshControl();
+  const attachFile = useAttachFile();
 
   if (!debt) {
     return <MissingRecordScreen recordId={route.params.debtId} />;
@@ -32,6 +36,8 @@ export function DebtDetailScreen({ route }: ScreenProps<'DebtDetail'>): ReactNod
         {debt.status === 'claimed' && <ClaimCard debt={debt} />}
         <ReminderNotices debt={debt} />
         <DebtFacts debt={debt} />
+        {debt.status === 'active' && <ShareButtons debt={debt} />}
+        <AttachmentsPanel debtId={debt.id} onAdd={(file) => attachFile(debt.id, file)} />
         <DebtHistory debtId={debt.id} />
       </ScrollContent>
     </Screen>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +7,7 @@ import { RecordsGate } from '../../../shared/offline/RecordsGate';
 import { useRefreshControl } from '../../../shared/offline/useRefresh';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { Button } from '../../../shared/ui/controls/Button';
+import { ButtonRow } from '../../../shared/ui/controls/ButtonRow';
 import { Header } from '../../../shared/ui/layout/Header';
 import { Screen } from '../../../shared/ui/layout/Screen';
 import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
@@ -17,6 +19,7 @@ import { RecentActivity } from '../components/RecentActivity';
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const hasDebts = useAppSelector((state) => selectDebts(state).length > 0);
   const refreshControl = useRefreshControl();
   const addDebt = useAddDebt();
@@ -32,14 +35,17 @@ export function HomeScreen(): ReactNode {
       <ScrollContent refreshControl={refreshControl}>
         <RecordsGate>
           <BalanceCard />
-          {hasDebts ? (
-            <>
-              <Button icon="add" label={t('debts.add')} onPress={addDebt} />
-              <RecentActivity />
-            </>
-          ) : (
-            <NoDebts />
-          )}
+          {!hasDebts && <NoDebts />}
+          <ButtonRow>
+            {hasDebts && <Button icon="add" label={t('debts.add')} onPress={addDebt} />}
+            <Button
+              variant="outline"
+              icon="scan-outline"
+              label={t('receipts.scan')}
+              onPress={() => navigation.navigate('Receipt', {})}
+            />
+          </ButtonRow>
+          {hasDebts && <RecentActivity />}
         </RecordsGate>
       </ScrollContent>
     </Screen>

@@ -1,5 +1,6 @@
 import { type DebtFields, type Series, seriesSchema } from '@dueleaf/domain';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { EditorScreen } from '../../../shared/forms/EditorScreen';
@@ -33,6 +34,7 @@ export function SeriesEditor({ series, refusedKey }: SeriesEditorProps): ReactNo
     ...refusedFields,
     debtorId: series.debtorId,
   });
+  const channels = useWatch({ control: form.control, name: 'channels' });
   const saveWrite = useQueuedSave(form.formState.isDirty, refusedKey);
 
   function saveSeries(debtFields: DebtFields): void {
@@ -58,7 +60,7 @@ export function SeriesEditor({ series, refusedKey }: SeriesEditorProps): ReactNo
       </Card>
       <Card>
         <ReminderFields form={form} />
-        <MissingAddressNotice form={form} />
+        <MissingAddressNotice debtorId={series.debtorId} channels={channels} />
       </Card>
     </EditorScreen>
   );

@@ -25,6 +25,8 @@ export function useCorrectWrite(write: QueuedWrite): (() => void) | null {
       return () => navigation.navigate('DebtorEditor', { refusedKey });
     case 'updateDebtor':
       return () => navigation.navigate('DebtorEditor', { debtorId: recordId, refusedKey });
+    case 'createReceiptDebts':
+      return () => navigation.navigate('Receipt', { refusedKey });
     case 'updateSeries':
       return () => navigation.navigate('SeriesEditor', { seriesId: recordId, refusedKey });
     default:

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { selectOmittedBalances } from '../../../shared/offline/accountSelectors';
-import { selectNextWrite, selectUnsentWrites } from '../../../shared/offline/queueSelectors';
+import { selectPendingWrites, selectUnsentWrites } from '../../../shared/offline/queueSelectors';
 import { RecordList } from '../../../shared/offline/RecordList';
 import { selectHasStorageFailed, selectIsOffline } from '../../../shared/offline/syncStatusSlice';
 import { useServices } from '../../../shared/services/useServices';
@@ -20,7 +20,7 @@ export function UnsentChangesScreen(): ReactNode {
   const { syncEngine } = useServices();
   const writes = useAppSelector(selectUnsentWrites);
   const isOffline = useAppSelector(selectIsOffline);
-  const hasPendingWrite = useAppSelector((state) => selectNextWrite(state) !== undefined);
+  const hasPendingWrite = useAppSelector((state) => selectPendingWrites(state).length > 0);
   const hasStorageFailed = useAppSelector(selectHasStorageFailed);
   const omittedBalances = useAppSelector(selectOmittedBalances);
   const [isRetrying, setIsRetrying] = useState(false);

@@ -1,4 +1,5 @@
 import activity from './activity.json';
+import attachments from './attachments.json';
 import auth from './auth.json';
 import common from './common.json';
 import contacts from './contacts.json';
@@ -9,6 +10,7 @@ import home from './home.json';
 import money from './money.json';
 import notifications from './notifications.json';
 import plans from './plans.json';
+import receipts from './receipts.json';
 import reminders from './reminders.json';
 import series from './series.json';
 import settings from './settings.json';
@@ -17,6 +19,7 @@ import widget from './widget.json';
 
 export const en = {
   activity,
+  attachments,
   auth,
   common,
   contacts,
@@ -27,6 +30,7 @@ export const en = {
   money,
   notifications,
   plans,
+  receipts,
   reminders,
   series,
   settings,

@@ -98,7 +98,8 @@ describe('an account of 10,000 debts', () => {
       }),
     );
     const changeSet = await lender.callApi('GET', '/changes');
-    runtime.dispatch(changesPulled([{ ...changeSet, debts, debtors: [{ id: 'debtor-1' }] }]));
+    const changeSets = [{ ...changeSet, debts, debtors: [{ id: 'debtor-1' }] }];
+    runtime.dispatch(changesPulled({ changeSets, acceptedKeys: [] }));
     await runtime.stop();
     return { device, storage, runtime: await startTestRuntime(device) };
   }

@@ -10,13 +10,23 @@ import { Row } from '../Stack';
 
 interface ChipProps {
   label: string;
-  role: 'radio' | 'checkbox';
-  isSelected: boolean;
+  accessibilityLabel?: string;
+  role: 'radio' | 'checkbox' | 'button';
+  isSelected?: boolean;
+  leading?: ReactNode;
   onPress: () => void;
   icon?: IconName;
 }
 
-export function Chip({ label, role, isSelected, onPress, icon }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  accessibilityLabel,
+  role,
+  isSelected,
+  leading,
+  onPress,
+  icon,
+}: ChipProps): ReactNode {
   const { palette } = useTheme();
   const color = isSelected ? 'accentText' : 'secondaryText';
   const surface = isSelected
@@ -24,8 +34,15 @@ export function Chip({ label, role, isSelected, onPress, icon }: ChipProps): Rea
     : { backgroundColor: palette.input, borderColor: palette.hairline };
 
   return (
-    <Tappable role={role} aria-checked={isSelected} onPress={onPress} style={styles.touchTarget}>
-      <Row gap="xs" style={[styles.chip, surface]}>
+    <Tappable
+      role={role}
+      aria-label={accessibilityLabel}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={styles.touchTarget}
+    >
+      <Row gap="xs" style={[styles.chip, surface, leading !== undefined && styles.withLeading]}>
+        {leading}
         {icon && <Icon name={icon} size={15} color={color} />}
         <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
           {label}
@@ -45,5 +62,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.capsule,
     borderWidth: 1,
   },
+  withLeading: { paddingLeft: SPACING.xs },
   label: { flexShrink: 1 },
 });

@@ -11,9 +11,14 @@ import type { DebtForm } from '../../hooks/useDebtForm';
 interface AmountFieldsProps {
   form: DebtForm;
   autoFocus?: boolean;
+  isCurrencyFixed?: boolean;
 }
 
-export function AmountFields({ form: { control }, autoFocus }: AmountFieldsProps): ReactNode {
+export function AmountFields({
+  form: { control },
+  autoFocus,
+  isCurrencyFixed,
+}: AmountFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { value: currency, onChange } = useController({
     control,
@@ -27,12 +32,12 @@ export function AmountFields({ form: { control }, autoFocus }: AmountFieldsProps
         <AmountField
           control={control}
           name="amountText"
-          label={t('money.amount')}
+          label={isCurrencyFixed ? t('money.amountIn', { currency }) : t('money.amount')}
           currency={currency}
           autoFocus={autoFocus}
         />
       </Column>
-      <CurrencyField value={currency} onSelect={onChange} />
+      {!isCurrencyFixed && <CurrencyField value={currency} onSelect={onChange} />}
     </Row>
   );
 }

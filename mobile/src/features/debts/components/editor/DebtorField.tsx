@@ -1,13 +1,15 @@
 import type { Debtor } from '@dueleaf/domain';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
-import { useController } from 'react-hook-form';
+import type { ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { MissingAddressNotice } from './MissingAddressNotice';
 import { useServerConfig } from '../../../../shared/api/useServerConfig';
 import { SelectField } from '../../../../shared/forms/SelectField';
-import { selectAccount } from '../../../../shared/offline/accountSelectors';
-import { useAppSelector } from '../../../../shared/store/storeHooks';
+import { useReturnedParam } from '../../../../shared/navigation/useReturnedParam';
+import { selectAccount, selectDebtor } from '../../../../shared/offline/accountSelectors';
+import { useAppSelector, useAppStore } from '../../../../shared/store/storeHooks';
 import { Avatar } from '../../../../shared/ui/Avatar';
 import { useOverlay } from '../../../../shared/ui/overlays/useOverlay';
 import { DebtorPickerSheet } from '../../../debtors/components/DebtorPickerSheet';
@@ -30,6 +32,8 @@ export function DebtorField({ form, routeDebtorId }: DebtorFieldProps): ReactNod
     name: 'debtorId',
     rules: { deps: 'channels' },
   });
+  const channels = useWatch({ control: form.control, name: 'channels' });
+  const store = useAppStore();
   const debtor = debtors[field.value];
 
   /** A debtor with a single address can be reminded in only one way. */
@@ -41,20 +45,16 @@ export function DebtorField({ form, routeDebtorId }: DebtorFieldProps): ReactNod
     }
   }
 
-  function selectDebtor(debtorId: string): void {
-    const selectedDebtor = debtors[debtorId];
+  function setDebtor(debtorId: string): void {
+    // A contact that was imported by this same press is not among the rendered debtors yet.
+    const selectedDebtor = selectDebtor(store.getState(), debtorId);
     if (selectedDebtor) {
       selectOnlyChannel(selectedDebtor);
       field.onChange(debtorId);
     }
   }
 
-  const selectRouteDebtor = useEffectEvent(selectDebtor);
-  useEffect(() => {
-    if (routeDebtorId) {
-      selectRouteDebtor(routeDebtorId);
-    }
-  }, [routeDebtorId]);
+  useReturnedParam(routeDebtorId, setDebtor);
 
   return (
     <>
@@ -66,12 +66,13 @@ export function DebtorField({ form, routeDebtorId }: DebtorFieldProps): ReactNod
         error={fieldState.error?.message}
         onPress={openSheet}
       />
+      <MissingAddressNotice debtorId={field.value} channels={channels} />
       <DebtorPickerSheet
         {...sheet}
         selectedId={debtor?.id}
-        onSelect={selectDebtor}
-        onCreate={(initialName?: string) =>
-          navigation.navigate('DebtorEditor', { isForDebt: true, initialName })
+        onSelect={setDebtor}
+        onCreate={(initialName) =>
+          navigation.navigate('DebtorEditor', { returnScreen: 'DebtEditor', initialName })
         }
       />
     </>

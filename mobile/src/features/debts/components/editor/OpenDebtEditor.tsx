@@ -4,21 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { AmountFields } from './AmountFields';
 import { DateFields } from './DateFields';
 import { DebtorField } from './DebtorField';
-import { MissingAddressNotice } from './MissingAddressNotice';
 import { NotesField } from './NotesField';
 import { RecurrenceField } from './RecurrenceField';
-import { ReminderFields } from './ReminderFields';
-import { ReminderPreview } from './ReminderPreview';
+import { ReminderCard } from './ReminderCard';
 import { TitleField } from './TitleField';
 import { EditorScreen } from '../../../../shared/forms/EditorScreen';
 import type { ScreenProps } from '../../../../shared/navigation/routeParams';
 import { Card } from '../../../../shared/ui/Card';
+import { AttachmentsPanel } from '../../../attachments/components/AttachmentsPanel';
 import { useDebtEditor } from '../../hooks/useDebtEditor';
 
 /** The editor of a new or open debt. */
 export function OpenDebtEditor(props: ScreenProps<'DebtEditor'>): ReactNode {
   const { t } = useTranslation();
-  const { form, originalDebt, refusedWrite, saveDebt } = useDebtEditor(props);
+  const { form, originalDebt, refusedWrite, draftFiles, setDraftFiles, saveDebt } =
+    useDebtEditor(props);
 
   return (
     <EditorScreen
@@ -30,20 +30,25 @@ export function OpenDebtEditor(props: ScreenProps<'DebtEditor'>): ReactNode {
       <Card>
         <AmountFields form={form} autoFocus={!originalDebt && !refusedWrite} />
         <DebtorField form={form} routeDebtorId={props.route.params.debtorId} />
-        <MissingAddressNotice form={form} />
+
         <TitleField form={form} />
         <DateFields form={form} canChangeStartDate={originalDebt?.status !== 'claimed'} />
       </Card>
-      <Card>
-        <ReminderFields form={form} />
-        <ReminderPreview form={form} debt={originalDebt} />
-      </Card>
+      <ReminderCard form={form} debt={originalDebt} />
       <Card>
         <RecurrenceField form={form} isNewDebt={!originalDebt} />
       </Card>
       <Card>
         <NotesField control={form.control} name="notes" />
       </Card>
+      <AttachmentsPanel
+        debtId={originalDebt?.id}
+        onAdd={(file) => setDraftFiles((files) => [...files, file])}
+        drafts={{
+          files: draftFiles,
+          onRemove: (file) => setDraftFiles(draftFiles.filter(({ id }) => id !== file.id)),
+        }}
+      />
     </EditorScreen>
   );
 }

@@ -1,0 +1,9 @@
+import { useSubmitWrite } from '../../../shared/offline/useSubmitWrite';
+import type { AttachedFile } from '../model/attachmentSelectors';
+
+export function useAttachFile(): (debtId: string, file: AttachedFile) => void {
+  const submitWrite = useSubmitWrite();
+
+  return (debtId, { id, ...file }) =>
+    submitWrite({ type: 'createAttachment', recordId: id, debtId, file });
+}

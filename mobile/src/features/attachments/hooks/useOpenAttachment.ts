@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '../../../shared/services/useServices';
+import { useAppDispatch } from '../../../shared/store/storeHooks';
+import { showToast } from '../../../shared/ui/feedback/showToast';
+import { loadAttachment } from '../api/loadAttachment';
+import { type AttachedFile, isImageFile } from '../model/attachmentSelectors';
+
+/** An image opens in the app, and a PDF in the system's viewer. */
+export function useOpenAttachment(file: AttachedFile): {
+  isOpening: boolean;
+  openFile: () => void;
+} {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { sharing } = useServices();
+  const [isOpening, setIsOpening] = useState(false);
+
+  function openFile(): void {
+    if (isImageFile(file)) {
+      navigation.navigate('ImageViewer', file);
+      return;
+    }
+    setIsOpening(true);
+    dispatch(loadAttachment(file, 'original'))
+      .finally(() => setIsOpening(false))
+      // A phone without a PDF viewer can still pass the file on.
+      .then((uri) =>
+        sharing.openFile({ ...file, uri }).catch(() => sharing.shareFile({ ...file, uri })),
+      )
+      .catch(() => showToast({ tone: 'error', message: t('attachments.downloadFailed') }));
+  }
+
+  return { isOpening, openFile };
+}

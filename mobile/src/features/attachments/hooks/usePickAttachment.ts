@@ -1,0 +1,46 @@
+import { MAX_FILE_BYTES } from '@dueleaf/domain';
+import { useTranslation } from 'react-i18next';
+
+import type { FilePicker } from '../../../shared/services/files';
+import { useServices } from '../../../shared/services/useServices';
+import { showToast } from '../../../shared/ui/feedback/showToast';
+import { useConfirmation } from '../../../shared/ui/overlays/ConfirmationProvider';
+import type { AttachedFile } from '../model/attachmentSelectors';
+
+/** Returns a function that lets the lender pick a file, saves a copy, and passes it to `onPick`. */
+export function usePickAttachment(
+  onPick: (file: AttachedFile) => void,
+): (source: keyof FilePicker) => void {
+  const { t } = useTranslation();
+  const { camera, filePicker, fileStore, generateUuid } = useServices();
+  const requestConfirmation = useConfirmation();
+
+  async function pickAndCopy(source: keyof FilePicker): Promise<void> {
+    if (source === 'takePhoto' && (await camera.permission.request()) !== 'granted') {
+      requestConfirmation({
+        title: t('attachments.cameraDenied.title'),
+        message: t('attachments.cameraDenied.message'),
+        confirmLabel: t('attachments.pickPhoto'),
+        onConfirm: () => pickFrom('pickPhoto'),
+      });
+      return;
+    }
+
+    const file = await filePicker[source]();
+    if (file && file.sizeBytes > MAX_FILE_BYTES) {
+      showToast({ tone: 'error', message: t('errors.payload_too_large') });
+    } else if (file) {
+      const id = generateUuid();
+      await fileStore.saveCopy(id, file);
+      onPick({ id, fileName: file.fileName, mimeType: file.mimeType, sizeBytes: file.sizeBytes });
+    }
+  }
+
+  function pickFrom(source: keyof FilePicker): void {
+    pickAndCopy(source).catch(() =>
+      showToast({ tone: 'error', message: t('attachments.unreadable') }),
+    );
+  }
+
+  return pickFrom;
+}

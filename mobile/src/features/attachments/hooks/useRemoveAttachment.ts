@@ -1,0 +1,26 @@
+import type { Attachment } from '@dueleaf/domain';
+import { useTranslation } from 'react-i18next';
+
+import { selectUnsentWrites } from '../../../shared/offline/queueSelectors';
+import { useSubmitWrite } from '../../../shared/offline/useSubmitWrite';
+import { useAppSelector } from '../../../shared/store/storeHooks';
+import { useConfirmation } from '../../../shared/ui/overlays/ConfirmationProvider';
+
+export function useRemoveAttachment(): (attachment: Attachment) => void {
+  const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
+  const submitWrite = useSubmitWrite();
+  const unsentWrites = useAppSelector(selectUnsentWrites);
+
+  return ({ id, debtId, fileName }) => {
+    // The deletion replaces a queued upload, which may have arrived although its response was lost.
+    const uploadKey = unsentWrites.find((write) => write.recordId === id)?.idempotencyKey;
+    requestConfirmation({
+      title: t('attachments.removeDialog.title'),
+      message: fileName,
+      confirmLabel: t('common.remove'),
+      isDestructive: true,
+      onConfirm: () => submitWrite({ type: 'deleteAttachment', recordId: id, debtId }, uploadKey),
+    });
+  };
+}

@@ -1,0 +1,57 @@
+import type { AxiosRequestConfig } from 'axios';
+
+import { REQUEST_TIMEOUT_MS } from './createHttpClient';
+import type { RequestResult } from './requestResult';
+import { sendApiRequest, SESSION_ENDED_FAILURE } from './sendApiRequest';
+import type { LocalFile } from '../services/files';
+import type { AppThunk } from '../store/rootState';
+
+interface Upload extends Pick<AxiosRequestConfig, 'url' | 'headers'> {
+  /** Nothing is sent unless this account is still signed in once the file has been prepared. */
+  ownerId: string;
+  fields: Record<string, string>;
+  file: LocalFile;
+  onProgress?: (fraction: number) => void;
+  /** Cancels the upload when aborted. */
+  controller?: AbortController;
+}
+
+/** Posts `file` as multipart form data. It times out only when it stops making progress. */
+export function uploadFile<Data>({
+  ownerId,
+  fields,
+  file,
+  onProgress,
+  controller = new AbortController(),
+  ...request
+}: Upload): AppThunk<Promise<RequestResult<Data>>> {
+  return async (dispatch, getState, { services }) => {
+    const formData = new FormData();
+    Object.entries(fields).forEach(([name, value]) => formData.append(name, value));
+    formData.append('file', await services.fileStore.createFormPart(file));
+    if (getState().session?.user.id !== ownerId) {
+      return { error: SESSION_ENDED_FAILURE };
+    }
+
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    function restartTimeout(): void {
+      clearTimeout(timer);
+      timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+    }
+
+    restartTimeout();
+    return dispatch(
+      sendApiRequest<Data>({
+        ...request,
+        method: 'POST',
+        data: formData,
+        timeout: 0,
+        signal: controller.signal,
+        onUploadProgress: ({ progress = 0 }) => {
+          restartTimeout();
+          onProgress?.(progress);
+        },
+      }),
+    ).finally(() => clearTimeout(timer));
+  };
+}

@@ -1,0 +1,40 @@
+import { type Currency, parseAmount } from '@dueleaf/domain';
+import type { ErrorOption } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { formatAmountText } from './amountText';
+import { TRANSLATED_ERROR_TYPE } from './TextField';
+import { useInputLocale } from '../i18n/useLocale';
+
+interface AmountForm {
+  getValues(name: 'amountText'): string;
+  setError(name: 'amountText', error: ErrorOption): void;
+}
+
+interface AmountInput {
+  /** Returns empty text for zero. */
+  getInitialText: (amountMinor: number, currency: Currency) => string;
+  /** Parses the form's `amountText`. If it is invalid, shows the reason and returns null. */
+  readAmount: (form: AmountForm, currency: Currency) => number | null;
+}
+
+export function useAmountInput(): AmountInput {
+  const { t } = useTranslation();
+  const locale = useInputLocale();
+
+  return {
+    getInitialText: (amountMinor, currency) =>
+      amountMinor > 0 ? formatAmountText(amountMinor, currency, locale) : '',
+    readAmount: (form, currency) => {
+      const amount = parseAmount(form.getValues('amountText'), currency, locale);
+      if (amount.ok) {
+        return amount.amountMinor;
+      }
+      form.setError('amountText', {
+        type: TRANSLATED_ERROR_TYPE,
+        message: t(`money.amountErrors.${amount.reason}`),
+      });
+      return null;
+    },
+  };
+}
