@@ -1,0 +1,81 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet } from 'react-native';
+
+import { PhotoSource } from './PhotoSource';
+import { selectIsOffline } from '../../../../shared/offline/syncStatusSlice';
+import type { LocalFile } from '../../../../shared/services/files';
+import { useAppSelector } from '../../../../shared/store/storeHooks';
+import { SPACING } from '../../../../shared/theme/metrics';
+import { AppText } from '../../../../shared/ui/AppText';
+import { Button } from '../../../../shared/ui/controls/Button';
+import { Placeholder } from '../../../../shared/ui/feedback/Placeholder';
+import { ProgressLine } from '../../../../shared/ui/feedback/ProgressLine';
+import { ScrollContent } from '../../../../shared/ui/layout/ScrollContent';
+import type { ReceiptFlow } from '../../hooks/useReceiptFlow';
+import { useReceiptUpload } from '../../hooks/useReceiptUpload';
+import { changeCurrency } from '../../model/receiptSplit';
+import { StepScreen } from '../StepScreen';
+
+/** The part of the progress line that the upload fills. Recognition takes the rest. */
+const UPLOAD_FRACTION = 0.7;
+
+export function CaptureStep({ flow }: { flow: ReceiptFlow }): ReactNode {
+  const { t } = useTranslation();
+  const isOffline = useAppSelector(selectIsOffline);
+  const { progress, uploadReceipt, cancelUpload } = useReceiptUpload();
+  const [previewUri, setPreviewUri] = useState<string>();
+  const { split, updateState, finishCapture } = flow;
+
+  async function scanImage(image: LocalFile): Promise<void> {
+    setPreviewUri(image.uri);
+    const result = await uploadReceipt(image, { currency: split.currency, recognize: 'true' });
+    if (result) {
+      finishCapture(image, result);
+    }
+  }
+
+  if (progress !== null) {
+    const status = t(progress < 1 ? 'attachments.uploading' : 'receipts.reading');
+    return (
+      <StepScreen
+        step="capture"
+        footer={
+          <>
+            <AppText variant="strongBody" isCentered>
+              {status}
+            </AppText>
+            <ProgressLine label={status} fraction={progress * UPLOAD_FRACTION} />
+            <Button variant="outline" label={t('common.cancel')} onPress={cancelUpload} />
+          </>
+        }
+      >
+        <Image source={{ uri: previewUri }} resizeMode="contain" style={styles.preview} />
+      </StepScreen>
+    );
+  }
+  if (isOffline) {
+    return (
+      <StepScreen step="capture">
+        <ScrollContent>
+          <Placeholder
+            icon="cloud-offline-outline"
+            title={t('receipts.offline.title')}
+            message={t('receipts.offline.message')}
+          />
+        </ScrollContent>
+      </StepScreen>
+    );
+  }
+  return (
+    <PhotoSource
+      currency={split.currency}
+      onSelectCurrency={(currency) => updateState({ split: changeCurrency(split, currency) })}
+      onPhoto={(image) => void scanImage(image)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { flex: 1, marginHorizontal: SPACING.lg },
+});

@@ -1,0 +1,125 @@
+import type { Currency } from '@dueleaf/domain';
+import { openSettings } from 'expo-linking';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CurrencyField } from '../../../../shared/forms/CurrencyField';
+import type { LocalFile, ViewfinderHandle } from '../../../../shared/services/files';
+import { useServices } from '../../../../shared/services/useServices';
+import { RADIUS, SPACING } from '../../../../shared/theme/metrics';
+import { Button } from '../../../../shared/ui/controls/Button';
+import { ButtonRow } from '../../../../shared/ui/controls/ButtonRow';
+import { Chip } from '../../../../shared/ui/controls/Chip';
+import { Placeholder } from '../../../../shared/ui/feedback/Placeholder';
+import { showToast } from '../../../../shared/ui/feedback/showToast';
+import { ScrollContent } from '../../../../shared/ui/layout/ScrollContent';
+import { StepScreen } from '../StepScreen';
+
+type CameraState = 'asking' | 'starting' | 'ready' | 'denied' | 'failed';
+
+interface PhotoSourceProps {
+  currency: Currency;
+  onSelectCurrency: (currency: Currency) => void;
+  onPhoto: (photo: LocalFile) => void;
+}
+
+/** The camera, with the photo library as the alternative. */
+export function PhotoSource({ currency, onSelectCurrency, onPhoto }: PhotoSourceProps): ReactNode {
+  const { t } = useTranslation();
+  const { camera, filePicker } = useServices();
+  const viewfinderRef = useRef<ViewfinderHandle>(null);
+  const [cameraState, setCameraState] = useState<CameraState>('asking');
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const [isBusy, setIsBusy] = useState(false);
+  const isCameraUnusable = cameraState === 'denied' || cameraState === 'failed';
+
+  useEffect(() => {
+    camera.permission.request().then(
+      (status) => setCameraState(status === 'granted' ? 'starting' : 'denied'),
+      () => setCameraState('failed'),
+    );
+  }, [camera]);
+
+  function acceptPhoto(pendingPhoto: Promise<LocalFile | null> | undefined): void {
+    setIsBusy(true);
+    Promise.resolve(pendingPhoto)
+      .then((photo) => photo && onPhoto(photo))
+      .catch(() => showToast({ tone: 'error', message: t('attachments.unreadable') }))
+      .finally(() => setIsBusy(false));
+  }
+
+  return (
+    <StepScreen
+      step="capture"
+      footer={
+        <>
+          <CurrencyField value={currency} onSelect={onSelectCurrency} />
+          <ButtonRow>
+            <Button
+              variant={isCameraUnusable ? 'filled' : 'outline'}
+              icon="image-outline"
+              label={t('attachments.pickPhoto')}
+              onPress={() => acceptPhoto(filePicker.pickPhoto())}
+              isDisabled={isBusy}
+            />
+            {!isCameraUnusable && (
+              <Button
+                icon="camera-outline"
+                label={t('attachments.takePhoto')}
+                onPress={() => acceptPhoto(viewfinderRef.current?.capturePhoto())}
+                isDisabled={isBusy || cameraState !== 'ready'}
+              />
+            )}
+          </ButtonRow>
+        </>
+      }
+    >
+      {isCameraUnusable ? (
+        <ScrollContent>
+          <Placeholder
+            icon="camera-outline"
+            title={t('attachments.cameraDenied.title')}
+            message={t('attachments.cameraDenied.message')}
+            action={{
+              variant: 'outline',
+              label: t('common.openSettings'),
+              onPress: () => void openSettings(),
+            }}
+          />
+        </ScrollContent>
+      ) : (
+        <View style={styles.viewfinder}>
+          {cameraState !== 'asking' && (
+            <camera.Viewfinder
+              ref={viewfinderRef}
+              isTorchOn={isTorchOn}
+              onReady={() => setCameraState('ready')}
+              onError={() => setCameraState('failed')}
+            />
+          )}
+          <View style={styles.torch}>
+            <Chip
+              role="checkbox"
+              icon="flashlight-outline"
+              label={t('receipts.torch')}
+              isSelected={isTorchOn}
+              onPress={() => setIsTorchOn(!isTorchOn)}
+            />
+          </View>
+        </View>
+      )}
+    </StepScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewfinder: {
+    flex: 1,
+    marginHorizontal: SPACING.lg,
+    borderRadius: RADIUS.card,
+    backgroundColor: 'black',
+    overflow: 'hidden',
+  },
+  torch: { position: 'absolute', top: SPACING.sm, right: SPACING.md },
+});

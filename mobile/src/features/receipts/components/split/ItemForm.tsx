@@ -1,0 +1,89 @@
+import { type Currency, debtFieldsSchema } from '@dueleaf/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { z } from 'zod';
+
+import { AmountField } from '../../../../shared/forms/AmountField';
+import { DialogButtons } from '../../../../shared/forms/DialogButtons';
+import { TextField } from '../../../../shared/forms/TextField';
+import { useAmountInput } from '../../../../shared/forms/useAmountInput';
+import { Chip } from '../../../../shared/ui/controls/Chip';
+import { TextButton } from '../../../../shared/ui/controls/TextButton';
+import { Row } from '../../../../shared/ui/Stack';
+import type { SplitItem } from '../../model/receiptSplit';
+
+const formSchema = z.object({
+  label: debtFieldsSchema.shape.title,
+  amountText: z.string(),
+  // The decimal keypad has no minus sign.
+  isDiscount: z.boolean(),
+});
+
+interface ItemFormProps {
+  item: SplitItem;
+  currency: Currency;
+  onSave: (item: SplitItem) => void;
+  onRemove: () => void;
+  onCancel: () => void;
+}
+
+export function ItemForm({ item, currency, onSave, onRemove, onCancel }: ItemFormProps): ReactNode {
+  const { t } = useTranslation();
+  const { getInitialText, readAmount } = useAmountInput();
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: {
+      label: item.label,
+      amountText: getInitialText(Math.abs(item.amountMinor), currency),
+      isDiscount: item.amountMinor < 0,
+    },
+  });
+  const { value: isDiscount, onChange: setIsDiscount } = useController({
+    control: form.control,
+    name: 'isDiscount',
+  }).field;
+
+  function saveItem({ label }: { label: string }): void {
+    const amountMinor = readAmount(form, currency);
+    if (amountMinor !== null) {
+      onSave({ ...item, label, amountMinor: isDiscount ? -amountMinor : amountMinor });
+    }
+  }
+
+  return (
+    <>
+      <TextField
+        control={form.control}
+        name="label"
+        label={t('receipts.itemName')}
+        invalidMessage={t('receipts.invalidItemName')}
+      />
+      <AmountField
+        control={form.control}
+        name="amountText"
+        label={t('money.amount')}
+        currency={currency}
+      />
+      <Row isWrapping style={styles.options}>
+        <Chip
+          role="checkbox"
+          icon="pricetag-outline"
+          label={t('receipts.discount')}
+          isSelected={isDiscount}
+          onPress={() => setIsDiscount(!isDiscount)}
+        />
+        {item.amountMinor !== 0 && (
+          <TextButton color="error" label={t('receipts.removeItem')} onPress={onRemove} />
+        )}
+      </Row>
+      <DialogButtons onCancel={onCancel} onSave={() => void form.handleSubmit(saveItem)()} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { justifyContent: 'space-between' },
+});

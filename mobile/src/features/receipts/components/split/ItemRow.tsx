@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { SplitProps } from './SplitProps';
+import { useFormatters } from '../../../../shared/i18n/useFormatters';
+import { SPACING } from '../../../../shared/theme/metrics';
+import { AppText } from '../../../../shared/ui/AppText';
+import { Avatar } from '../../../../shared/ui/Avatar';
+import { Chip } from '../../../../shared/ui/controls/Chip';
+import { ListRow } from '../../../../shared/ui/lists/ListRow';
+import { RowText } from '../../../../shared/ui/lists/RowText';
+import { Row } from '../../../../shared/ui/Stack';
+import { useParticipantName } from '../../hooks/useParticipantName';
+import { type SplitItem, toggleAssignment } from '../../model/receiptSplit';
+
+interface ItemRowProps extends SplitProps {
+  item: SplitItem;
+  onEdit: () => void;
+}
+
+export function ItemRow({ item, split, onChange, onEdit }: ItemRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const getName = useParticipantName();
+
+  return (
+    <View>
+      <ListRow onPress={onEdit}>
+        <RowText title={item.label} />
+        <AppText variant="smallAmount">{formatMoney(item.amountMinor, split.currency)}</AppText>
+      </ListRow>
+      {split.mode === 'items' && (
+        <Row isWrapping style={styles.participants}>
+          {split.participantIds.map((id) => (
+            <Chip
+              key={id}
+              role="checkbox"
+              leading={<Avatar name={getName(id)} size={26} />}
+              label={getName(id).replace(/ .*/, '')}
+              accessibilityLabel={t('receipts.assignment', { item: item.label, name: getName(id) })}
+              isSelected={item.participantIds.includes(id)}
+              onPress={() => onChange(toggleAssignment(split, item, id))}
+            />
+          ))}
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  participants: {
+    rowGap: 0,
+    marginTop: -SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.sm,
+  },
+});

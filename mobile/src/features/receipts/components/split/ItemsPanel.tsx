@@ -1,0 +1,72 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ItemForm } from './ItemForm';
+import { ItemRow } from './ItemRow';
+import type { SplitProps } from './SplitProps';
+import { useServices } from '../../../../shared/services/useServices';
+import { AddRow } from '../../../../shared/ui/lists/AddRow';
+import { Panel } from '../../../../shared/ui/lists/Panel';
+import { ToggleRow } from '../../../../shared/ui/lists/ToggleRow';
+import { Dialog } from '../../../../shared/ui/overlays/Dialog';
+import { useOverlay } from '../../../../shared/ui/overlays/useOverlay';
+import { type ReceiptSplit, removeItem, saveItem, type SplitItem } from '../../model/receiptSplit';
+
+export function ItemsPanel({ split, onChange }: SplitProps): ReactNode {
+  const { t } = useTranslation();
+  const { generateUuid } = useServices();
+  const [dialog, openDialog] = useOverlay();
+  const [editedItem, setEditedItem] = useState<SplitItem>();
+
+  function editItem(item: SplitItem): void {
+    setEditedItem(item);
+    openDialog();
+  }
+
+  function finishEditing(changedSplit: ReceiptSplit): void {
+    onChange(changedSplit);
+    dialog.onClose();
+  }
+
+  return (
+    <>
+      <Panel>
+        {split.items.map((item) => (
+          <ItemRow
+            key={item.id}
+            item={item}
+            split={split}
+            onChange={onChange}
+            onEdit={() => editItem(item)}
+          />
+        ))}
+        <AddRow
+          label={t('receipts.addItem')}
+          onPress={() =>
+            editItem({ id: generateUuid(), label: '', amountMinor: 0, participantIds: [] })
+          }
+        />
+        {split.mode === 'items' && (
+          <ToggleRow
+            icon="pie-chart-outline"
+            label={t('receipts.shareDifference')}
+            isOn={split.sharesDifference}
+            onChange={(sharesDifference) => onChange({ ...split, sharesDifference })}
+          />
+        )}
+      </Panel>
+      {editedItem && (
+        <Dialog {...dialog} title={t('receipts.item')}>
+          <ItemForm
+            key={editedItem.id}
+            item={editedItem}
+            currency={split.currency}
+            onSave={(item) => finishEditing(saveItem(split, item))}
+            onRemove={() => finishEditing(removeItem(split, editedItem.id))}
+            onCancel={dialog.onClose}
+          />
+        </Dialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ItemsPanel } from './ItemsPanel';
+import { ParticipantsField } from './ParticipantsField';
+import { SplitFooter } from './SplitFooter';
+import { TotalPanel } from './TotalPanel';
+import { Field } from '../../../../shared/forms/Field';
+import { Card } from '../../../../shared/ui/Card';
+import { ChipGroup } from '../../../../shared/ui/controls/ChipGroup';
+import { Notice } from '../../../../shared/ui/feedback/Notice';
+import { ScrollContent } from '../../../../shared/ui/layout/ScrollContent';
+import type { ReceiptFlow } from '../../hooks/useReceiptFlow';
+import type { ReceiptSplit } from '../../model/receiptSplit';
+import { StepScreen } from '../StepScreen';
+
+const SPLIT_MODES = ['even', 'items'] as const;
+
+export function SplitStep({ flow }: { flow: ReceiptFlow }): ReactNode {
+  const { t } = useTranslation();
+  const { split, image, scanProblem } = flow;
+
+  function changeSplit(changedSplit: ReceiptSplit): void {
+    flow.updateState({ split: changedSplit });
+  }
+
+  return (
+    <StepScreen step="split" footer={<SplitFooter split={split} onContinue={flow.startReview} />}>
+      <ScrollContent>
+        {scanProblem && split.totalMinor === null && (
+          <Notice tone="warning" message={scanProblem} />
+        )}
+        <TotalPanel split={split} imageUri={image?.uri} onChange={changeSplit} />
+        <Card>
+          <ParticipantsField split={split} onChange={changeSplit} />
+          <Field label={t('receipts.mode')}>
+            <ChipGroup
+              label={t('receipts.mode')}
+              options={SPLIT_MODES.map((value) => ({ value, label: t(`receipts.modes.${value}`) }))}
+              value={split.mode}
+              onChange={(mode) => changeSplit({ ...split, mode })}
+            />
+          </Field>
+        </Card>
+        <ItemsPanel split={split} onChange={changeSplit} />
+      </ScrollContent>
+    </StepScreen>
+  );
+}

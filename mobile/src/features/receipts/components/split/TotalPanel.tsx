@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet } from 'react-native';
+
+import type { SplitProps } from './SplitProps';
+import { TotalForm } from './TotalForm';
+import { useFormatters } from '../../../../shared/i18n/useFormatters';
+import { RADIUS } from '../../../../shared/theme/metrics';
+import { AppText } from '../../../../shared/ui/AppText';
+import { Tappable } from '../../../../shared/ui/controls/Tappable';
+import { Icon } from '../../../../shared/ui/Icon';
+import { LargeAmount } from '../../../../shared/ui/LargeAmount';
+import { ListRow } from '../../../../shared/ui/lists/ListRow';
+import { Panel } from '../../../../shared/ui/lists/Panel';
+import { BottomSheet } from '../../../../shared/ui/overlays/BottomSheet';
+import { Dialog } from '../../../../shared/ui/overlays/Dialog';
+import { useOverlay } from '../../../../shared/ui/overlays/useOverlay';
+import { Column } from '../../../../shared/ui/Stack';
+import { ZoomableImage } from '../../../../shared/ui/ZoomableImage';
+import { getTotalMinor } from '../../model/receiptSplit';
+
+export function TotalPanel({
+  split,
+  imageUri,
+  onChange,
+}: SplitProps & { imageUri?: string }): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const [dialog, openDialog] = useOverlay();
+  const [viewer, openViewer] = useOverlay();
+
+  return (
+    <>
+      <Panel>
+        <ListRow
+          onPress={openDialog}
+          trailingControl={
+            imageUri && (
+              <Tappable aria-label={t('receipts.photo')} onPress={openViewer}>
+                <Image source={{ uri: imageUri }} resizeMethod="resize" style={styles.thumbnail} />
+              </Tappable>
+            )
+          }
+        >
+          <Column isFlexible>
+            <AppText variant="label" color="secondaryText">
+              {t('receipts.total')}
+            </AppText>
+            <LargeAmount text={formatMoney(getTotalMinor(split), split.currency)} />
+          </Column>
+          <Icon name="create-outline" />
+        </ListRow>
+      </Panel>
+      <Dialog {...dialog} title={t('receipts.total')}>
+        <TotalForm split={split} onChange={onChange} onClose={dialog.onClose} />
+      </Dialog>
+      <BottomSheet {...viewer} isTall title={t('receipts.photo')}>
+        {imageUri && <ZoomableImage uri={imageUri} label={t('receipts.photo')} />}
+      </BottomSheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { width: 56, height: 56, borderRadius: RADIUS.control },
+});

@@ -1,0 +1,85 @@
+import { exceedsOpenDebtLimit, findAddedProFeature, findDebtViolations } from '@dueleaf/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { ReceiptFlow } from './useReceiptFlow';
+import { useReceiptUpload } from './useReceiptUpload';
+import { showFailureToast } from '../../../shared/api/failureMessages';
+import type { PaywallReason } from '../../../shared/navigation/routeParams';
+import { selectAccount, selectOpenDebtCount } from '../../../shared/offline/accountSelectors';
+import type { Write } from '../../../shared/offline/writes';
+import { useServices } from '../../../shared/services/useServices';
+import { useAppSelector } from '../../../shared/store/storeHooks';
+import { useLocalTime } from '../../../shared/time/useLocalTime';
+import { showToast } from '../../../shared/ui/feedback/showToast';
+import { getReceiptContent } from '../model/draftDebts';
+
+/** Checks the drafts, uploads the image if the scan could not, and passes the write to `onReady`. */
+export function useSaveDrafts(
+  { image, receiptId, split, drafts }: ReceiptFlow,
+  onReady: (write: Write) => void,
+): { isSaving: boolean; saveDrafts: () => Promise<void> } {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { generateUuid } = useServices();
+  const { today } = useLocalTime();
+  const { user, debtors } = useAppSelector(selectAccount);
+  const openDebtCount = useAppSelector(selectOpenDebtCount);
+  const { progress, uploadReceipt } = useReceiptUpload();
+
+  function findDraftProblem(): string | undefined {
+    for (const { fields } of drafts) {
+      const debtor = debtors[fields.debtorId];
+      if (!debtor) {
+        return t('errors.not_found');
+      }
+      const [violation] = findDebtViolations(fields, { debtor, submittedDate: today });
+      if (violation) {
+        return t('receipts.draftProblem', {
+          name: debtor.name,
+          problem: t(`errors.${violation.code}`),
+        });
+      }
+    }
+  }
+
+  function findPaywallReason(): PaywallReason | null | undefined {
+    if (exceedsOpenDebtLimit(user.plan, openDebtCount + drafts.length)) {
+      return 'debtLimit';
+    }
+    return user.plan === 'pro'
+      ? null
+      : drafts.map(({ fields }) => findAddedProFeature(fields)).find(Boolean);
+  }
+
+  async function uploadMissingImage(): Promise<string | undefined> {
+    const result =
+      image && (await uploadReceipt(image, { currency: split.currency, recognize: 'false' }));
+    if (result?.error) {
+      showFailureToast(result.error, t, () => void saveDrafts());
+    }
+    return result?.data?.id;
+  }
+
+  async function saveDrafts(): Promise<void> {
+    const problem = findDraftProblem();
+    if (problem) {
+      showToast({ tone: 'error', message: problem });
+      return;
+    }
+    const reason = findPaywallReason();
+    if (reason) {
+      navigation.navigate('Paywall', { reason });
+      return;
+    }
+
+    const recordId = receiptId ?? (await uploadMissingImage());
+    if (recordId) {
+      // The draft of a refused write keeps its id, to which later writes may refer.
+      const debts = drafts.map(({ fields }) => ({ id: generateUuid(), ...fields }));
+      onReady({ type: 'createReceiptDebts', recordId, receipt: getReceiptContent(split), debts });
+    }
+  }
+
+  return { isSaving: progress !== null, saveDrafts };
+}

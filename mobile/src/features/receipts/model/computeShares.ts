@@ -1,0 +1,58 @@
+import { splitAmountEvenly, splitAmountProportionally } from '@dueleaf/domain';
+
+import { getTotalMinor, type ReceiptSplit, type SplitItem, sumAmounts } from './receiptSplit';
+
+export interface Share {
+  participantId: string;
+  amountMinor: number;
+}
+
+/** Returns each participant's part of `item`. The first ones receive its remainder. */
+function splitItem(item: SplitItem, participantIds: readonly string[]): Share[] {
+  const assignedIds = participantIds.filter((id) => item.participantIds.includes(id));
+  if (assignedIds.length === 0) {
+    return [];
+  }
+  const parts = splitAmountEvenly(Math.abs(item.amountMinor), assignedIds.length);
+  return createShares(
+    assignedIds,
+    parts.map((part) => part * Math.sign(item.amountMinor)),
+  );
+}
+
+function createShares(participantIds: readonly string[], amounts: readonly number[]): Share[] {
+  return participantIds.map((participantId, index) => ({
+    participantId,
+    amountMinor: amounts[index] ?? 0,
+  }));
+}
+
+function splitByItems(split: ReceiptSplit): number[] {
+  const itemShares = split.items.flatMap((item) => splitItem(item, split.participantIds));
+  const subtotals = split.participantIds.map((id) =>
+    Math.max(sumAmounts(itemShares.filter((share) => share.participantId === id)), 0),
+  );
+  if (!split.sharesDifference || subtotals.every((subtotal) => subtotal === 0)) {
+    return subtotals;
+  }
+
+  // A forgotten item keeps its weight, so that it shows up as missing instead of being charged to
+  // everyone as tax. An unassigned discount has none, so that it benefits everyone.
+  const unassignedMinor = sumAmounts(
+    split.items.filter((item) => item.participantIds.length === 0 && item.amountMinor > 0),
+  );
+  return splitAmountProportionally(getTotalMinor(split), [...subtotals, unassignedMinor]);
+}
+
+export function computeShares(split: ReceiptSplit): Share[] {
+  const { participantIds, mode } = split;
+  if (participantIds.length === 0) {
+    return [];
+  }
+  return createShares(
+    participantIds,
+    mode === 'even'
+      ? splitAmountEvenly(getTotalMinor(split), participantIds.length)
+      : splitByItems(split),
+  );
+}

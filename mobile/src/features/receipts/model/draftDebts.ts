@@ -1,0 +1,71 @@
+import type { DebtFields, ReceiptContent } from '@dueleaf/domain';
+
+import { computeShares } from './computeShares';
+import { createEmptySplit, getTotalMinor, LENDER_ID, type ReceiptSplit } from './receiptSplit';
+
+export interface DraftDebt {
+  fields: DebtFields;
+  /** The share that the draft was made from. The lender may have edited its amount since. */
+  shareMinor: number;
+}
+
+/** Returns one draft per debtor with a share. Edits survive, and an amount does if its share has. */
+export function createDrafts(
+  split: ReceiptSplit,
+  previousDrafts: readonly DraftDebt[],
+  defaultFields: DebtFields,
+): DraftDebt[] {
+  return computeShares(split)
+    .filter((share) => share.participantId !== LENDER_ID && share.amountMinor > 0)
+    .map(({ participantId: debtorId, amountMinor }) => {
+      const previous = previousDrafts.find((draft) => draft.fields.debtorId === debtorId);
+      if (previous?.shareMinor === amountMinor && previous.fields.currency === split.currency) {
+        return previous;
+      }
+      const fields = {
+        ...(previous?.fields ?? defaultFields),
+        debtorId,
+        amountMinor,
+        currency: split.currency,
+      };
+      return { fields, shareMinor: amountMinor };
+    });
+}
+
+export function applyDraftEdit(drafts: readonly DraftDebt[], fields: DebtFields): DraftDebt[] {
+  return drafts.map((draft) =>
+    draft.fields.debtorId === fields.debtorId
+      ? { ...draft, fields: { ...draft.fields, ...fields } }
+      : draft,
+  );
+}
+
+export function getReceiptContent(split: ReceiptSplit): ReceiptContent {
+  return {
+    currency: split.currency,
+    totalMinor: getTotalMinor(split),
+    items: split.items.map(({ label, amountMinor, participantIds }) => ({
+      label,
+      amountMinor,
+      debtorIds: (split.mode === 'even' ? split.participantIds : participantIds).filter(
+        (id) => id !== LENDER_ID,
+      ),
+    })),
+  };
+}
+
+export function restoreSplit(
+  { currency, totalMinor, items }: ReceiptContent,
+  debtorIds: string[],
+): ReceiptSplit {
+  return {
+    ...createEmptySplit(currency),
+    totalMinor,
+    participantIds: debtorIds,
+    items: items.map(({ debtorIds: participantIds, ...item }, index) => ({
+      ...item,
+      id: String(index),
+      participantIds,
+    })),
+  };
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+
+import { useDiscardGuard } from '../../../shared/forms/useDiscardGuard';
+import type { ScreenProps } from '../../../shared/navigation/routeParams';
+import { useReturnedParam } from '../../../shared/navigation/useReturnedParam';
+import { useRefusedWrite } from '../../../shared/offline/useRefusedWrite';
+import { useSubmitWrite } from '../../../shared/offline/useSubmitWrite';
+import type { Write } from '../../../shared/offline/writes';
+import { CaptureStep } from '../components/capture/CaptureStep';
+import { ReviewStep } from '../components/review/ReviewStep';
+import { SplitStep } from '../components/split/SplitStep';
+import { useReceiptFlow } from '../hooks/useReceiptFlow';
+import { applyDraftEdit } from '../model/draftDebts';
+import { toggleParticipant } from '../model/receiptSplit';
+
+export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>): ReactNode {
+  const { refusedKey, debtorId, editedDraft } = route.params;
+  const refusedWrite = useRefusedWrite(refusedKey);
+  const submitWrite = useSubmitWrite();
+  const flow = useReceiptFlow(refusedWrite);
+  const { step, split, drafts, updateState } = flow;
+  const saveAndLeave = useDiscardGuard(
+    step !== 'capture',
+    step === 'review' ? () => updateState({ step: 'split' }) : undefined,
+  );
+
+  useReturnedParam(debtorId, (id) => updateState({ split: toggleParticipant(split, id) }));
+  useReturnedParam(editedDraft, (fields) =>
+    updateState({ drafts: applyDraftEdit(drafts, fields) }),
+  );
+
+  function saveWrite(write: Write): void {
+    saveAndLeave(
+      () => submitWrite(write, refusedKey),
+      () => navigation.popTo('Tabs', { screen: 'Debts' }),
+    );
+  }
+
+  switch (step) {
+    case 'capture':
+      return <CaptureStep flow={flow} />;
+    case 'split':
+      return <SplitStep flow={flow} />;
+    case 'review':
+      return (
+        <ReviewStep
+          flow={flow}
+          refusedWrite={refusedWrite}
+          onEditDraft={(fields) => navigation.navigate('DraftEditor', fields)}
+          onSave={saveWrite}
+        />
+      );
+  }
+}

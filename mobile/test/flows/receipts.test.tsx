@@ -1,0 +1,199 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createFakeCamera } from '../fakes/camera';
+import {
+  enterText,
+  expectNoText,
+  expectText,
+  pressButton,
+  selectOption,
+  toggleCheckbox,
+} from '../interactions';
+import {
+  addParticipants,
+  getDraftAmounts,
+  launchOnCapture,
+  launchOnScannedReceipt,
+} from '../receipts';
+
+async function launchOnReview() {
+  const context = await launchOnScannedReceipt();
+  await addParticipants(['Ana Ruiz', 'Ben Okoro']);
+  await pressButton('Review debts');
+  return context;
+}
+
+async function enterTotal(text) {
+  await pressButton('Total');
+  await enterText('Amount', text);
+  await pressButton('Save');
+}
+
+async function fillFreePlan(lender) {
+  for (let count = 0; count < 4; count += 1) {
+    await lender.createDebt({ amountMinor: 1 });
+  }
+}
+
+function expectReceiptDebts(lender, amounts) {
+  return waitFor(async () => {
+    const { debts, attachments } = await lender.callApi('GET', '/changes');
+    const debtsWithImage = debts.filter((debt) =>
+      attachments.some(({ debtId }) => debtId === debt.id),
+    );
+    expect(debtsWithImage.map((debt) => debt.amountMinor).sort()).toEqual(amounts);
+  });
+}
+
+describe('capturing a receipt', () => {
+  it.each(['denied', 'blocked'])('offers a photo when the camera is %s', async (answer) => {
+    await launchOnCapture({ camera: createFakeCamera({ answer }) });
+    await expectText('No access to the camera');
+
+    await pressButton('Choose photo');
+
+    await expectText('Flat white');
+  });
+
+  it('is disabled offline, with the reason', async () => {
+    const { network } = await launchOnCapture();
+
+    network.disconnect();
+
+    await expectText('Scanning needs a connection');
+    await expectNoText('Take photo');
+  });
+
+  it('returns to the camera when the scan is cancelled', async () => {
+    const { network } = await launchOnCapture();
+    network.injectFaults(({ url }) => (url === '/receipts' ? 'noResponse' : 'none'));
+    await pressButton('Take photo');
+
+    await pressButton('Cancel');
+
+    expect(await screen.findByTestId('viewfinder')).toBeOnTheScreen();
+  });
+
+  it('keeps the image for manual entry when the scan fails', async () => {
+    const { lender, network } = await launchOnCapture();
+    network.injectFaults(({ url }) => (url === '/receipts' ? 'serverError' : 'none'));
+    await pressButton('Take photo');
+    await expectText(/enter the total by hand/);
+    network.reconnect();
+
+    await enterTotal('42');
+    await addParticipants(['Ana Ruiz']);
+    await pressButton('Review debts');
+    await pressButton('Save 1 debt');
+
+    await expectReceiptDebts(lender, [4200]);
+  });
+});
+
+describe('splitting a receipt', () => {
+  it('gives "Me" a share but no draft', async () => {
+    await launchOnScannedReceipt();
+    await toggleCheckbox('Me');
+    await addParticipants(['Ana Ruiz', 'Ben Okoro']);
+
+    await pressButton('Review debts');
+
+    expect(await getDraftAmounts()).toEqual(['€3.34', '€3.33']);
+  });
+
+  it('shares a tip in proportion to the items', async () => {
+    await launchOnScannedReceipt();
+    await enterTotal('12');
+    await addParticipants(['Ana Ruiz', 'Ben Okoro']);
+    await selectOption('By item');
+    await toggleCheckbox('Flat white for Ana Ruiz');
+    await toggleCheckbox('Club sandwich for Ben Okoro');
+
+    await pressButton('Review debts');
+
+    expect(await getDraftAmounts()).toEqual(['€4.80', '€7.20']);
+  });
+
+  it('asks for confirmation when the assigned sum differs from the total', async () => {
+    await launchOnScannedReceipt();
+    await addParticipants(['Ana Ruiz']);
+    await selectOption('By item');
+    await toggleCheckbox('Flat white for Ana Ruiz');
+
+    await pressButton('Review debts');
+    await expectText('The shares add up to €4.00, but the total is €10.00.');
+    await pressButton('Continue anyway');
+
+    expect(await getDraftAmounts()).toEqual(['€4.00']);
+  });
+
+  it('adds a discount item', async () => {
+    await launchOnScannedReceipt();
+
+    await pressButton('Add item');
+    await enterText('Name', 'Coupon');
+    await enterText('Amount', '1,50');
+    await toggleCheckbox('Discount');
+    await pressButton('Save');
+
+    await expectText('-€1.50');
+  });
+
+  it('removes an item', async () => {
+    await launchOnScannedReceipt();
+
+    await pressButton('Flat white');
+    await pressButton('Remove item');
+
+    await expectText('Club sandwich');
+    await expectNoText('Flat white');
+  });
+
+  it('includes a debtor who is created on the way', async () => {
+    await launchOnScannedReceipt();
+
+    await pressButton('Add person');
+    await pressButton('New debtor');
+    await enterText('Name', 'Dev Shah');
+    await pressButton('Save');
+
+    await expectText('Dev Shah · €10.00');
+  });
+});
+
+describe('reviewing the drafts', () => {
+  it('saves an edited draft with the others, each with the image', async () => {
+    const { lender } = await launchOnReview();
+    await pressButton('Ben Okoro');
+    await enterText('Amount in EUR', '7');
+    await pressButton('Done');
+
+    await pressButton('Save 2 debts');
+
+    await expectReceiptDebts(lender, [500, 700]);
+  });
+
+  it('keeps the drafts through the paywall when they exceed the free plan', async () => {
+    const { lender, network } = await launchOnReview();
+    await fillFreePlan(lender);
+    network.reconnect();
+    await screen.findAllByText('€0.04', { includeHiddenElements: true });
+
+    await pressButton('Save 2 debts');
+    await pressButton('Buy PRO');
+    await pressButton('Save 2 debts');
+
+    await expectReceiptDebts(lender, [500, 500]);
+  });
+
+  it('reopens drafts that the server has refused', async () => {
+    const { lender } = await launchOnReview();
+    await fillFreePlan(lender);
+
+    await pressButton('Save 2 debts');
+    await pressButton('1 change wasn’t saved');
+    await pressButton('Correct it');
+
+    expect(await getDraftAmounts()).toEqual(['€5.00', '€5.00']);
+  });
+});
