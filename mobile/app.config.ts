@@ -1,25 +1,51 @@
 import type { ExpoConfig } from 'expo/config';
 
+import { APPEARANCE_PLUGINS, COLORS } from './config/appearance';
+import { BLOCKED_PERMISSIONS, PERMISSION_PLUGINS } from './config/permissions';
+import { readSignInConfig } from './config/readSignInConfig';
+import { createWidgetPlugins } from './config/widgetPlugins';
 import { version } from './package.json';
 
+const APP_NAME = 'Dueleaf';
 const APPLICATION_ID = 'app.dueleaf.mobile';
 
+const signIn = readSignInConfig(process.env, APP_NAME);
+
 const config: ExpoConfig = {
-  name: 'Dueleaf',
+  name: APP_NAME,
   slug: 'dueleaf',
   scheme: 'dueleaf',
   version,
   platforms: ['android', 'ios'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  android: { package: APPLICATION_ID, allowBackup: false },
+  primaryColor: COLORS.light.accent,
+  icon: './assets/icon.png',
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    blockedPermissions: BLOCKED_PERMISSIONS,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: COLORS.light.accent,
+    },
+  },
   ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  extra: signIn.extra,
   plugins: [
-    '@react-native-community/datetimepicker',
+    // First, because a plugin's changes are applied after those of the plugins that follow it.
+    './config/withoutPushEntitlement',
+    // Before Android 10, taking a photo needs access to the whole shared storage.
+    ['expo-build-properties', { android: { minSdkVersion: 29 } }],
+    'expo-background-task',
     'expo-font',
     'expo-localization',
-    ['expo-secure-store', { faceIDPermission: false }],
-  ],
+    ...APPEARANCE_PLUGINS,
+    ...PERMISSION_PLUGINS,
+    ...createWidgetPlugins(APPLICATION_ID),
+    ...signIn.plugins,
+  ] as ExpoConfig['plugins'],
 };
 
 export default config;

@@ -1,8 +1,20 @@
 import { type ConfigContext, type ExpoConfig, getConfig } from 'expo/config';
 
+const APP_DIRECTORY = '../../mobile';
+
+/** Expo resolves the paths of assets and local plugins against this directory, not the app's. */
+function rebasePaths(config: ExpoConfig): ExpoConfig {
+  return JSON.parse(JSON.stringify(config).replaceAll('"./', `"${APP_DIRECTORY}/`)) as ExpoConfig;
+}
+
 /** The app's own configuration, plus the browser preview. */
 export default function createDevConfig({ projectRoot }: ConfigContext): ExpoConfig {
-  const { exp } = getConfig(`${projectRoot}/../../mobile`, { isPublicConfig: true });
+  const { exp } = getConfig(`${projectRoot}/${APP_DIRECTORY}`, { isPublicConfig: true });
+  const config = rebasePaths(exp);
 
-  return { ...exp, platforms: ['android', 'ios', 'web'], web: { output: 'single' } };
+  return {
+    ...config,
+    platforms: ['android', 'ios', 'web'],
+    web: { output: 'single', favicon: config.icon },
+  };
 }
