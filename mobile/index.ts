@@ -1,6 +1,9 @@
 import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import { createApp } from './src/app/createApp';
+import { refreshInBackground } from './src/app/refreshInBackground';
+import { defineBackgroundTask } from './src/native/backgroundTask';
 import { createNativeServices } from './src/native/createNativeServices';
 
 const apiUrl: unknown = process.env.EXPO_PUBLIC_API_URL;
@@ -10,4 +13,8 @@ if (typeof apiUrl !== 'string') {
   );
 }
 
-registerRootComponent(createApp(createNativeServices(apiUrl)));
+const services = createNativeServices(apiUrl);
+
+void preventAutoHideAsync();
+defineBackgroundTask(() => refreshInBackground(services));
+registerRootComponent(createApp(services));

@@ -13,6 +13,7 @@ function createProject(platform, testMatch) {
   return {
     preset: `jest-expo/${platform}`,
     testMatch,
+    clearMocks: true,
     globalSetup: '<rootDir>/test/setup/startServers.ts',
     globalTeardown: '<rootDir>/test/setup/stopServers.ts',
     setupFilesAfterEnv: ['<rootDir>/test/setup/configureTests.ts'],

@@ -33,6 +33,7 @@ export async function addEuroDebt(page, amount) {
   await pressButton(page, 'Save');
   await page.getByRole('heading', { name: 'New debt', exact: true }).waitFor();
   await pressButton(page, 'Save');
+  await pressButton(page, 'Turn on');
   await page.getByText('Reminder emailed to Ana Ruiz').filter({ visible: true }).waitFor();
   return debtorEmail;
 }

@@ -5,10 +5,14 @@ import { TextInput } from 'react-native';
 import { createFakeAddressBook } from './fakes/addressBook';
 import { createFakeCamera } from './fakes/camera';
 import { createFakeFilePicker, createFakeFileStore } from './fakes/files';
+import { createFakePermission } from './fakes/permission';
+import { createFakeBackgroundTask, createFakeHomeWidget } from './fakes/system';
 import { startNetwork } from './network';
 import { serverClock } from './server';
+import { createBufferedEmitter } from '../../dev/mobile/fakes/createBufferedEmitter';
 import { createFakeBilling } from '../../dev/mobile/fakes/createFakeBilling';
 import { createFakeIdentityProviders } from '../../dev/mobile/fakes/createFakeIdentityProviders';
+import { createFakePushService } from '../../dev/mobile/fakes/createFakePushService';
 import { createPlainSessionStorage } from '../../dev/mobile/fakes/createPlainSessionStorage';
 
 function createMemoryStorage() {
@@ -33,6 +37,8 @@ function TextDatePicker({ isVisible, onSelect, onClose }) {
 /** Returns the services of a phone on which `lender`, if given, is signed in. */
 export async function createDevice(lender?, { deviceRegion, ...serviceOverrides } = {}) {
   const network = await startNetwork();
+  const stateStorage = createMemoryStorage();
+  const links = createBufferedEmitter();
   const services = {
     apiUrl: network.url,
     appVersion: '1.2.3',
@@ -45,7 +51,7 @@ export async function createDevice(lender?, { deviceRegion, ...serviceOverrides 
       ...deviceRegion,
     },
     sessionStorage: createPlainSessionStorage(createMemoryStorage()),
-    stateStorage: createMemoryStorage(),
+    stateStorage,
     networkMonitor: network.monitor,
     DatePicker: TextDatePicker,
     identityProviders: createFakeIdentityProviders(randomUUID()),
@@ -59,6 +65,14 @@ export async function createDevice(lender?, { deviceRegion, ...serviceOverrides 
       shareFile: jest.fn().mockResolvedValue(),
     },
     addressBook: createFakeAddressBook(),
+    pushService: createFakePushService(
+      { apiUrl: network.url, stateStorage },
+      createFakePermission({ status: 'granted' }),
+    ),
+    homeWidget: createFakeHomeWidget(),
+    backgroundTask: createFakeBackgroundTask(),
+    subscribeToLinks: links.subscribe,
+    hideSplashScreen: jest.fn(),
     generateUuid: randomUUID,
     createBilling: createFakeBilling,
     ...serviceOverrides,
@@ -67,5 +81,5 @@ export async function createDevice(lender?, { deviceRegion, ...serviceOverrides 
   if (lender) {
     await services.sessionStorage.writeSession(lender.session);
   }
-  return { network, services };
+  return { network, services, openLink: links.emit };
 }

@@ -6,8 +6,8 @@ import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFilePicker } from './browserFilePicker';
 import { browserFileStore } from './browserFileStore';
 import { browserSharing } from './browserSharing';
+import { subscribeToHashLinks } from './subscribeToHashLinks';
 import { version } from '../../../mobile/package.json';
-import { createServerBilling } from '../../../mobile/src/native/createServerBilling';
 import { readDeviceRegion } from '../../../mobile/src/native/readDeviceRegion';
 import type { AppServices, NetworkMonitor } from '../../../mobile/src/shared/services/AppServices';
 import { createPlainSessionStorage } from '../fakes/createPlainSessionStorage';
@@ -21,24 +21,35 @@ const networkMonitor: NetworkMonitor = {
   },
 };
 
+/** The services that the dev entry point does not replace with fakes. */
+export type PlatformServices = Omit<
+  AppServices,
+  'clock' | 'createBilling' | 'identityProviders' | 'pushService'
+>;
+
+function doNothing(): Promise<void> {
+  return Promise.resolve();
+}
+
 /** Stand-ins for the phone's services, for the browser preview. */
-export function createBrowserServices(apiUrl: string): AppServices {
+export function createBrowserServices(apiUrl: string): PlatformServices {
   return {
     apiUrl,
     appVersion: version,
-    clock: { getNow: () => new Date() },
     deviceRegion: readDeviceRegion(),
     sessionStorage: createPlainSessionStorage(AsyncStorage),
     stateStorage: AsyncStorage,
     networkMonitor,
     DatePicker: BrowserDatePicker,
-    identityProviders: {},
     filePicker: browserFilePicker,
     camera: browserCamera,
     fileStore: browserFileStore,
     sharing: browserSharing,
     addressBook: browserAddressBook,
+    homeWidget: { showSnapshot: doNothing },
+    backgroundTask: { register: doNothing, unregister: doNothing },
+    subscribeToLinks: subscribeToHashLinks,
+    hideSplashScreen: () => undefined,
     generateUuid: () => crypto.randomUUID(),
-    createBilling: createServerBilling,
   };
 }

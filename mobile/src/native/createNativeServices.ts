@@ -1,18 +1,24 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+import { hide } from 'expo-splash-screen';
 
 import { addressBook } from './addressBook';
+import { backgroundTask } from './backgroundTask';
 import { createServerBilling } from './createServerBilling';
 import { camera } from './files/camera';
 import { filePicker } from './files/filePicker';
 import { fileStore } from './files/fileStore';
 import { createIdentityProviders } from './identity/createIdentityProviders';
 import { networkMonitor } from './networkMonitor';
+import { notificationCenter } from './notificationCenter';
 import { readDeviceRegion } from './readDeviceRegion';
 import { secureSessionStorage } from './secureSessionStorage';
 import { sharing } from './sharing';
+import { subscribeToLinks } from './subscribeToLinks';
 import { SystemDatePicker } from './SystemDatePicker';
 import { version } from '../../package.json';
+import { loadHomeWidget } from './widget/loadHomeWidget';
+import { createPushService } from '../features/notifications/model/createPushService';
 import type { AppServices } from '../shared/services/AppServices';
 
 export function createNativeServices(apiUrl: string): AppServices {
@@ -31,6 +37,11 @@ export function createNativeServices(apiUrl: string): AppServices {
     fileStore,
     sharing,
     addressBook,
+    pushService: createPushService({ apiUrl, stateStorage: AsyncStorage }, notificationCenter),
+    homeWidget: loadHomeWidget(),
+    backgroundTask,
+    subscribeToLinks,
+    hideSplashScreen: hide,
     generateUuid: randomUUID,
     createBilling: createServerBilling,
   };

@@ -19,7 +19,7 @@ interface StartupProps {
   i18n: I18n;
 }
 
-/** Loads the fonts and the stored state, then shows the app. */
+/** Loads the fonts and the stored state, then replaces the splash screen with the app. */
 export function Startup({ services, i18n }: StartupProps): ReactNode {
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...Ionicons.font });
   const [runtime, setRuntime] = useState<Runtime | 'failed'>();
@@ -31,7 +31,14 @@ export function Startup({ services, i18n }: StartupProps): ReactNode {
     return () => void startup.then((result) => (result === 'failed' ? undefined : result.stop()));
   }, [services, i18n, retryCount]);
 
-  if (!runtime || !(areFontsLoaded || fontError)) {
+  const isReady = runtime !== undefined && (areFontsLoaded || fontError !== null);
+  useEffect(() => {
+    if (isReady) {
+      services.hideSplashScreen();
+    }
+  }, [services, isReady]);
+
+  if (!isReady) {
     return null;
   }
   if (runtime === 'failed') {

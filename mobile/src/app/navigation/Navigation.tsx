@@ -1,13 +1,15 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { RootStack } from './RootStack';
 import { SyncBannerLayout } from '../../features/sync/components/SyncBannerLayout';
 import { useServerConfig } from '../../shared/api/useServerConfig';
 import { useTheme } from '../../shared/theme/theme';
+import { SignedInEffects, SignedOutEffects } from '../components/SessionEffects';
 
 export function Navigation({ isSignedIn }: { isSignedIn: boolean }): ReactNode {
   const { dark, palette } = useTheme();
+  const [isReady, setIsReady] = useState(false);
   const baseTheme = dark ? DarkTheme : DefaultTheme;
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: palette.background } };
 
@@ -15,7 +17,7 @@ export function Navigation({ isSignedIn }: { isSignedIn: boolean }): ReactNode {
   useServerConfig();
 
   return (
-    <NavigationContainer theme={theme}>
+    <NavigationContainer theme={theme} onReady={() => setIsReady(true)}>
       {isSignedIn ? (
         <SyncBannerLayout>
           <RootStack isSignedIn />
@@ -23,6 +25,7 @@ export function Navigation({ isSignedIn }: { isSignedIn: boolean }): ReactNode {
       ) : (
         <RootStack isSignedIn={false} />
       )}
+      {isReady && (isSignedIn ? <SignedInEffects /> : <SignedOutEffects />)}
     </NavigationContainer>
   );
 }

@@ -2,9 +2,12 @@ import type { Session } from '@dueleaf/domain';
 
 import type { AddressBook } from './AddressBook';
 import type { Billing } from './Billing';
+import type { Subscribe } from './createEmitter';
 import type { DatePicker } from './DatePicker';
 import type { Camera, FilePicker, FileStore } from './files';
+import type { HomeWidget } from './HomeWidget';
 import type { IdentityProviders } from './IdentityProvider';
+import type { PushService } from './PushService';
 import type { Sharing } from './Sharing';
 import type { SendRequest } from '../api/requestResult';
 
@@ -29,6 +32,12 @@ export interface StateStorage {
 export interface NetworkMonitor {
   /** Returns the function that unsubscribes `listener`. */
   subscribe(listener: (isConnected: boolean) => void): () => void;
+}
+
+/** The task that the operating system runs from time to time while the app is closed. */
+export interface BackgroundTask {
+  register(): Promise<void>;
+  unregister(): Promise<void>;
 }
 
 export interface DeviceRegion {
@@ -56,6 +65,12 @@ export interface AppServices {
   fileStore: FileStore;
   sharing: Sharing;
   addressBook: AddressBook;
+  pushService: PushService;
+  homeWidget: HomeWidget;
+  backgroundTask: BackgroundTask;
+  /** Reports each link once, starting with one that arrived while nothing was subscribed. */
+  subscribeToLinks: Subscribe<string>;
+  hideSplashScreen: () => void;
   generateUuid: () => string;
   createBilling: (sendRequest: SendRequest) => Billing;
 }

@@ -1,7 +1,7 @@
 /** Returns the function that unsubscribes `listener`. */
 export type Subscribe<Value> = (listener: (value: Value) => void) => () => void;
 
-interface Emitter<Value> {
+export interface Emitter<Value> {
   subscribe: Subscribe<Value>;
   emit: (value: Value) => void;
 }

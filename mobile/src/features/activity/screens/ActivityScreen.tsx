@@ -7,6 +7,8 @@ import { NoResults } from '../../../shared/ui/feedback/NoResults';
 import { Placeholder } from '../../../shared/ui/feedback/Placeholder';
 import { Header } from '../../../shared/ui/layout/Header';
 import { Screen } from '../../../shared/ui/layout/Screen';
+import { Column } from '../../../shared/ui/Stack';
+import { NotificationPermissionNotice } from '../../notifications/components/NotificationPermissionNotice';
 import { ActivityList } from '../components/ActivityList';
 import { useActivity } from '../hooks/useActivity';
 
@@ -22,15 +24,18 @@ export function ActivityScreen(): ReactNode {
       <ActivityList
         feed={feed}
         header={
-          <FilterChips
-            label={t('activity.filterLabel')}
-            options={TYPE_FILTERS.map((value) => ({
-              value,
-              label: t(`activity.filters.${value}`),
-            }))}
-            value={filter}
-            onChange={setFilter}
-          />
+          <Column gap="sm">
+            <NotificationPermissionNotice />
+            <FilterChips
+              label={t('activity.filterLabel')}
+              options={TYPE_FILTERS.map((value) => ({
+                value,
+                label: t(`activity.filters.${value}`),
+              }))}
+              value={filter}
+              onChange={setFilter}
+            />
+          </Column>
         }
         emptyContent={
           filter === 'all' ? (

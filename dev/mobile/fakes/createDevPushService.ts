@@ -1,0 +1,25 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { createFakePushService } from './createFakePushService';
+import { createStoredPermission } from './createStoredPermission';
+import type { PushService } from '../../../mobile/src/shared/services/PushService';
+import { showToast } from '../../../mobile/src/shared/ui/feedback/showToast';
+
+/** The fake, with a toast in place of each notification. */
+export function createDevPushService(apiUrl: string): PushService {
+  const pushService = createFakePushService(
+    { apiUrl, stateStorage: AsyncStorage },
+    createStoredPermission('notifications'),
+  );
+
+  pushService.onReceive((message) => {
+    if (pushService.log.includes(message)) {
+      showToast({
+        tone: 'success',
+        message: `${message.title}\n${message.body}`,
+        action: { label: 'Open', onPress: () => pushService.tapNotification(message) },
+      });
+    }
+  });
+  return pushService;
+}

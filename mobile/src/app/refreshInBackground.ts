@@ -1,0 +1,43 @@
+import type { Session, User } from '@dueleaf/domain';
+
+import { removeAccountFromSystem } from './removeAccountFromSystem';
+import { fetchWidgetData } from '../features/widget/api/fetchWidgetData';
+import { createWidgetSnapshot } from '../features/widget/model/widgetSnapshot';
+import { createSessionClient } from '../shared/api/createSessionClient';
+import { unwrapResult } from '../shared/api/requestResult';
+import { createI18n } from '../shared/i18n/createI18n';
+import { getLocale } from '../shared/i18n/getLocale';
+import type { AppServices } from '../shared/services/AppServices';
+
+/** The lender can sign out, or sign in again, while a request is in flight. */
+async function isCurrentSession(services: AppServices, session: Session): Promise<boolean> {
+  return (await services.sessionStorage.readSession())?.token === session.token;
+}
+
+/**
+ * Shows new notifications and updates the widget. It creates no store and only reads the session,
+ * because the app may be running in the same process and owns the stored queue and cache.
+ */
+export async function refreshInBackground(services: AppServices): Promise<void> {
+  const { t, language } = createI18n();
+  const session = await services.sessionStorage.readSession();
+  if (!session) {
+    return removeAccountFromSystem(services, t);
+  }
+
+  const sendRequest = createSessionClient(services.apiUrl, session);
+  const userResult = await sendRequest<User>({ url: '/me' });
+  if (userResult.error?.status === 401 && (await isCurrentSession(services, session))) {
+    return removeAccountFromSystem(services, t);
+  }
+  const { homeCurrency } = unwrapResult(userResult);
+
+  await services.pushService.fetchMessages(session);
+
+  const data = await fetchWidgetData(sendRequest, homeCurrency);
+  const locale = getLocale(language, services.deviceRegion);
+  const snapshot = createWidgetSnapshot(data, { updatedAt: services.clock.getNow(), t, locale });
+  if (await isCurrentSession(services, session)) {
+    await services.homeWidget.showSnapshot(snapshot);
+  }
+}

@@ -1,0 +1,108 @@
+import { LATEST_NOTIFICATION_CURSOR, type NotificationPage, type Session } from '@dueleaf/domain';
+import isEqual from 'lodash.isequal';
+
+import { createSessionClient } from '../../../shared/api/createSessionClient';
+import { unwrapResult } from '../../../shared/api/requestResult';
+import type { AppServices } from '../../../shared/services/AppServices';
+import { createEmitter } from '../../../shared/services/createEmitter';
+import type { PushMessage, PushService } from '../../../shared/services/PushService';
+
+const REGISTRATION_KEY = 'pushRegistration';
+
+/** The phone's list of notifications. */
+export interface NotificationCenter extends Pick<PushService, 'permission' | 'onOpen'> {
+  showMessage(message: PushMessage): Promise<void>;
+  clearMessages(): Promise<void>;
+}
+
+export type PushDependencies = Pick<AppServices, 'apiUrl' | 'stateStorage'>;
+
+interface Registration {
+  userId: string;
+  cursor: string;
+}
+
+/** Delivers messages without a push provider: it fetches them and shows local notifications. */
+export function createPushService(
+  { apiUrl, stateStorage }: PushDependencies,
+  notificationCenter: NotificationCenter,
+): PushService {
+  const { permission, onOpen } = notificationCenter;
+  const receivedMessages = createEmitter<PushMessage>();
+  let latestOperation: Promise<unknown> = Promise.resolve();
+
+  /** The app and the background task share one JavaScript runtime, and therefore this lock. */
+  function runExclusively<Result>(
+    operation: (stored: Registration | null) => Result | Promise<Result>,
+  ): Promise<Result> {
+    const result = latestOperation.then(async () => {
+      const json = await stateStorage.getItem(REGISTRATION_KEY);
+      return operation(json ? (JSON.parse(json) as Registration) : null);
+    });
+    latestOperation = result.catch(() => undefined);
+    return result;
+  }
+
+  function writeRegistration(registration: Registration): Promise<void> {
+    return stateStorage.setItem(REGISTRATION_KEY, JSON.stringify(registration));
+  }
+
+  async function deliverPage(userId: string, { items, cursor }: NotificationPage): Promise<void> {
+    const isPermitted = (await permission.getStatus()) === 'granted';
+    for (const message of items) {
+      if (isPermitted) {
+        await notificationCenter.showMessage(message);
+      }
+      receivedMessages.emit(message);
+    }
+    await writeRegistration({ userId, cursor });
+  }
+
+  async function fetchMessages(session: Session): Promise<void> {
+    const registration = await runExclusively((stored) => stored);
+    if (registration?.userId !== session.user.id) {
+      return;
+    }
+
+    // The request runs outside the lock, so that a slow server cannot delay a sign-out.
+    const sendRequest = createSessionClient(apiUrl, session);
+    const page = unwrapResult(
+      await sendRequest<NotificationPage>({
+        url: '/notifications',
+        params: { cursor: registration.cursor },
+      }),
+    );
+
+    const isComplete = await runExclusively(async (stored) => {
+      // Another fetch has delivered from the same cursor, or the lender has signed out.
+      if (!isEqual(stored, registration)) {
+        return false;
+      }
+      await deliverPage(registration.userId, page);
+      return page.nextCursor === null;
+    });
+    if (!isComplete) {
+      await fetchMessages(session);
+    }
+  }
+
+  return {
+    permission,
+    onOpen,
+    onReceive: receivedMessages.subscribe,
+    fetchMessages,
+    register: ({ user }) =>
+      runExclusively(async (stored) => {
+        if (stored?.userId !== user.id) {
+          await writeRegistration({ userId: user.id, cursor: LATEST_NOTIFICATION_CURSOR });
+        }
+      }),
+    unregister: () =>
+      runExclusively(async () => {
+        await Promise.all([
+          stateStorage.removeItem(REGISTRATION_KEY),
+          notificationCenter.clearMessages(),
+        ]);
+      }),
+  };
+}

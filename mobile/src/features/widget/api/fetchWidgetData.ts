@@ -1,0 +1,31 @@
+import {
+  type AuditEvent,
+  type Balance,
+  convertBalances,
+  type Currency,
+  type ExchangeRates,
+  type Page,
+} from '@dueleaf/domain';
+
+import { type SendRequest, unwrapResult } from '../../../shared/api/requestResult';
+import { WIDGET_EVENT_COUNT, type WidgetData } from '../model/widgetSnapshot';
+
+export async function fetchWidgetData(
+  sendRequest: SendRequest,
+  homeCurrency: Currency,
+): Promise<WidgetData> {
+  const [balanceResult, activityResult, ratesResult] = await Promise.all([
+    sendRequest<{ balances: Balance[] }>({ url: '/balance' }),
+    sendRequest<Page<AuditEvent>>({ url: '/activity', params: { limit: WIDGET_EVENT_COUNT } }),
+    sendRequest<ExchangeRates>({ url: '/rates' }),
+  ]);
+  const { balances } = unwrapResult(balanceResult);
+  const rateTable = ratesResult.data ?? { base: homeCurrency, rates: {} };
+  const amountMinor = convertBalances(balances, homeCurrency, rateTable);
+
+  return {
+    balances,
+    total: amountMinor === null ? null : { amountMinor, currency: homeCurrency },
+    events: unwrapResult(activityResult).items,
+  };
+}

@@ -1,0 +1,39 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useLocale } from '../../../shared/i18n/useLocale';
+import { selectBalances, selectUser } from '../../../shared/offline/accountSelectors';
+import { changesPulled } from '../../../shared/offline/recordsSlice';
+import { writeEnqueued } from '../../../shared/offline/writeQueueSlice';
+import { useServices } from '../../../shared/services/useServices';
+import { useAppSelector } from '../../../shared/store/storeHooks';
+import { useActionListener } from '../../../shared/store/useActionListener';
+import { useActivity } from '../../activity/hooks/useActivity';
+import { useConvertedTotal } from '../../home/hooks/useConvertedTotal';
+import { createWidgetSnapshot } from '../model/widgetSnapshot';
+
+/** Keeps the widget equal to Home while the app runs. */
+export function useWidgetUpdates(): void {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const { homeWidget, clock } = useServices();
+  const balances = useAppSelector(selectBalances);
+  const currency = useAppSelector(selectUser).homeCurrency;
+  const convertedTotal = useConvertedTotal(balances, currency);
+  const amountMinor = convertedTotal.status === 'available' ? convertedTotal.amountMinor : null;
+  const { events } = useActivity({});
+
+  // Unset at start, because the background task may have shown newer data than the stored cache.
+  const [updatedAt, setUpdatedAt] = useState<Date>();
+  useActionListener(changesPulled, () => setUpdatedAt(clock.getNow()));
+  useActionListener(writeEnqueued, () => setUpdatedAt(clock.getNow()));
+
+  useEffect(() => {
+    if (updatedAt) {
+      const total = amountMinor === null ? null : { amountMinor, currency };
+      void homeWidget.showSnapshot(
+        createWidgetSnapshot({ balances, total, events }, { updatedAt, t, locale }),
+      );
+    }
+  }, [homeWidget, balances, amountMinor, currency, events, updatedAt, t, locale]);
+}

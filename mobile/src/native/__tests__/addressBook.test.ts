@@ -1,0 +1,40 @@
+import { Contact } from 'expo-contacts';
+
+import { addressBook } from '../addressBook';
+
+jest.mock('expo-contacts', () => ({
+  Contact: { getAllDetails: jest.fn(async () => []) },
+  ContactField: { FULL_NAME: 'fullName', EMAILS: 'emails', PHONES: 'phones' },
+  ContactsSortOrder: { GivenName: 'givenName' },
+}));
+
+it('reads only names, emails and numbers, in order of name', async () => {
+  await addressBook.readEntries();
+
+  expect(Contact.getAllDetails).toHaveBeenCalledWith(['fullName', 'emails', 'phones'], {
+    sortOrder: 'givenName',
+  });
+});
+
+it('skips addresses without a value', async () => {
+  Contact.getAllDetails.mockResolvedValueOnce([
+    {
+      id: '1',
+      fullName: 'Ben',
+      emails: [{ address: 'ben@example.com' }, {}],
+      phones: [{ number: null }, { number: '555' }],
+    },
+  ]);
+
+  expect(await addressBook.readEntries()).toEqual([
+    { id: '1', name: 'Ben', emails: ['ben@example.com'], phones: ['555'] },
+  ]);
+});
+
+it('accepts a contact whose fields are null', async () => {
+  Contact.getAllDetails.mockResolvedValueOnce([
+    { id: '1', fullName: null, emails: null, phones: null },
+  ]);
+
+  expect(await addressBook.readEntries()).toEqual([{ id: '1', name: '', emails: [], phones: [] }]);
+});

@@ -1,0 +1,75 @@
+import * as Notifications from 'expo-notifications';
+
+import { describePlatform } from '../../../test/describePlatform';
+import { notificationCenter } from '../notificationCenter';
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  addNotificationResponseReceivedListener: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(() => null),
+  requestPermissionsAsync: async () => ({ status: 'granted' }),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
+
+const [foregroundHandler] = Notifications.setNotificationHandler.mock.lastCall;
+const MESSAGE = { id: '7', debtId: 'debt-1', title: 'Title', body: 'Body' };
+const RESPONSE = { notification: { request: { content: { data: { debtId: 'debt-1' } } } } };
+
+it('shows a message at once, under its id', async () => {
+  await notificationCenter.showMessage(MESSAGE);
+
+  expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
+    identifier: '7',
+    content: { title: 'Title', body: 'Body', data: { debtId: 'debt-1' }, sound: true },
+    trigger: { channelId: 'debt-alerts' },
+  });
+});
+
+it('shows notifications in the foreground too', async () => {
+  expect(await foregroundHandler.handleNotification()).toMatchObject({ shouldShowBanner: true });
+});
+
+it('reports a tap', () => {
+  const listener = jest.fn();
+  notificationCenter.onOpen(listener);
+  const [emitResponse] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+
+  emitResponse(RESPONSE);
+
+  expect(listener.mock.calls).toEqual([['debt-1']]);
+});
+
+it('consumes the tap that started the app', () => {
+  const listener = jest.fn();
+  Notifications.getLastNotificationResponse.mockReturnValueOnce(RESPONSE);
+
+  notificationCenter.onOpen(listener);
+
+  expect(listener.mock.calls).toEqual([['debt-1']]);
+  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
+});
+
+it('clears the shown notifications and an unhandled tap', async () => {
+  await notificationCenter.clearMessages();
+
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
+  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
+});
+
+describePlatform('android', () => {
+  it.each([
+    ['a request', () => notificationCenter.permission.request()],
+    ['a message', () => notificationCenter.showMessage(MESSAGE)],
+  ])('creates the channel for %s', async (_description, runOperation) => {
+    await runOperation();
+
+    expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledWith('debt-alerts', {
+      name: 'Debt alerts',
+      importance: 6,
+    });
+  });
+});

@@ -1,0 +1,111 @@
+import type { ReactElement } from 'react';
+import { type ColorProp, FlexWidget, SvgWidget, TextWidget } from 'react-native-android-widget';
+
+import { ACTIVITY_LINK } from '../../shared/navigation/links';
+import type { WidgetSnapshot } from '../../shared/services/HomeWidget';
+import { createLeafSvg } from '../../shared/theme/leaf';
+import { RADIUS, SPACING } from '../../shared/theme/metrics';
+import type { Palette, PaletteColor } from '../../shared/theme/palette';
+
+interface LineProps {
+  leading: ReactElement;
+  text: string;
+  detail: string;
+  textColor: ColorProp;
+  detailColor: ColorProp;
+}
+
+function Line({ leading, text, detail, textColor, detailColor }: LineProps): ReactElement {
+  return (
+    <FlexWidget style={{ width: 'match_parent', flexDirection: 'row', alignItems: 'center' }}>
+      {leading}
+      <FlexWidget style={{ flex: 1, marginHorizontal: SPACING.sm }}>
+        <TextWidget
+          text={text}
+          maxLines={1}
+          truncate="END"
+          style={{ fontSize: 13, color: textColor }}
+        />
+      </FlexWidget>
+      <TextWidget text={detail} maxLines={1} style={{ fontSize: 11, color: detailColor }} />
+    </FlexWidget>
+  );
+}
+
+interface AndroidWidgetLayoutProps {
+  snapshot: WidgetSnapshot;
+  palette: Palette;
+}
+
+/** The library calls components as plain functions: no hooks, no fragments and no null. */
+export function AndroidWidgetLayout({ snapshot, palette }: AndroidWidgetLayoutProps): ReactElement {
+  const { heading, total, updateTime, events, message } = snapshot;
+  const colors = palette as Record<PaletteColor, ColorProp>;
+  const sentences = events.length > 0 ? events.map((event) => event.text) : [message];
+
+  return (
+    <FlexWidget
+      clickAction="OPEN_URI"
+      clickActionData={{ uri: ACTIVITY_LINK }}
+      // The widget is drawn as one image, so a screen reader has only this label.
+      accessibilityLabel={[heading, total, ...sentences, updateTime].filter(Boolean).join('. ')}
+      style={{
+        width: 'match_parent',
+        height: 'match_parent',
+        paddingHorizontal: SPACING.lg,
+        paddingVertical: SPACING.md,
+        borderRadius: RADIUS.card,
+        backgroundColor: colors.surface,
+      }}
+    >
+      <Line
+        leading={<SvgWidget svg={createLeafSvg(colors.accent)} style={{ width: 16, height: 16 }} />}
+        text={heading}
+        detail={updateTime}
+        textColor={colors.text}
+        detailColor={colors.secondaryText}
+      />
+      {total !== '' && (
+        <TextWidget
+          text={total}
+          maxLines={1}
+          allowFontScaling={false}
+          style={{
+            width: 'match_parent',
+            height: 40,
+            fontSize: 28,
+            fontWeight: '800',
+            adjustsFontSizeToFit: true,
+            color: colors.accent,
+          }}
+        />
+      )}
+      <FlexWidget style={{ width: 'match_parent', flex: 1, justifyContent: 'space-evenly' }}>
+        {events.length > 0 ? (
+          events.map(({ text, day, tone }, index) => (
+            <Line
+              key={index}
+              leading={
+                <FlexWidget
+                  style={{
+                    width: 8,
+                    height: 8,
+                    marginHorizontal: 4,
+                    borderRadius: 4,
+                    backgroundColor: colors[tone],
+                  }}
+                />
+              }
+              text={text}
+              detail={day}
+              textColor={colors.text}
+              detailColor={colors.secondaryText}
+            />
+          ))
+        ) : (
+          <TextWidget text={message} style={{ fontSize: 15, color: colors.secondaryText }} />
+        )}
+      </FlexWidget>
+    </FlexWidget>
+  );
+}

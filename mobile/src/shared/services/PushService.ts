@@ -1,0 +1,25 @@
+import type { Session } from '@dueleaf/domain';
+
+import type { Subscribe } from './createEmitter';
+import type { Permission } from './Permission';
+
+export interface PushMessage {
+  id: string;
+  debtId: string;
+  title: string;
+  body: string;
+}
+
+export interface PushService {
+  permission: Permission;
+  /** From now on, this phone receives the messages of the account of `session`. */
+  register(session: Session): Promise<void>;
+  /** Ends the registration and removes the notifications that are still shown. */
+  unregister(): Promise<void>;
+  /** Shows the registered account's new messages. Rejects if the request fails. */
+  fetchMessages(session: Session): Promise<void>;
+  /** Reports each message once, also without the permission. */
+  onReceive: Subscribe<PushMessage>;
+  /** Reports the debt id of each tapped notification, including one that started the app. */
+  onOpen: Subscribe<string>;
+}

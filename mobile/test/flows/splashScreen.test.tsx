@@ -1,0 +1,16 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { renderApp } from '../app';
+import { createDevice } from '../device';
+
+it.each([
+  ['Continue with email', async () => null],
+  ['Couldn’t open your data', () => Promise.reject(new Error('Injected'))],
+])('keeps the splash screen until "%s" is rendered', async (text, readSession) => {
+  const hideSplashScreen = jest.fn(() => screen.queryAllByText(text).length);
+  const device = await createDevice(null, { hideSplashScreen, sessionStorage: { readSession } });
+
+  renderApp(device);
+
+  await waitFor(() => expect(hideSplashScreen).toHaveNthReturnedWith(1, 1));
+});
