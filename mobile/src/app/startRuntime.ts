@@ -4,6 +4,7 @@ import type { i18n } from 'i18next';
 
 import { type AppStore, createStore } from './createStore';
 import { startSyncAlerts } from './startSyncAlerts';
+import { startUploads } from './startUploads';
 import { baseApi } from '../shared/api/baseApi';
 import { createHttpClient } from '../shared/api/createHttpClient';
 import { sendApiRequest } from '../shared/api/sendApiRequest';
@@ -29,7 +30,9 @@ export async function startRuntime(services: AppServices, translator: i18n): Pro
   const billing = services.createBilling(<Data>(request: AxiosRequestConfig) =>
     store.dispatch(sendApiRequest<Data>(request)),
   );
+  const runtimeServices = { ...services, syncEngine, billing };
 
+  startUploads(store, startListening, runtimeServices);
   startSyncAlerts(startListening, syncEngine, translator.t);
   startListening({
     matcher: isAnyOf(signedIn, writeEnqueued, writeDiscarded),
@@ -39,7 +42,7 @@ export async function startRuntime(services: AppServices, translator: i18n): Pro
 
   return {
     store,
-    services: { ...services, syncEngine, billing },
+    services: runtimeServices,
     async stop() {
       // Android can mount the app again in the same process. From then on, storage belongs to
       // the new runtime, so this one must not write after its requests in flight are answered.
