@@ -8,6 +8,7 @@ import { GroupHeading } from '../../../shared/ui/GroupHeading';
 import { Header } from '../../../shared/ui/layout/Header';
 import { Screen } from '../../../shared/ui/layout/Screen';
 import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
+import { NotificationPermissionNotice } from '../../notifications/components/NotificationPermissionNotice';
 import { AboutPanel } from '../components/AboutPanel';
 import { AccountPanel } from '../components/AccountPanel';
 import { NotificationPanel } from '../components/NotificationPanel';
@@ -32,6 +33,7 @@ export function SettingsScreen(): ReactNode {
         <GroupHeading title={t('settings.groups.region')} />
         <RegionPanel />
         <GroupHeading title={t('settings.groups.notifications')} />
+        <NotificationPermissionNotice />
         <NotificationPanel />
         <GroupHeading title={t('settings.groups.about')} />
         <AboutPanel />

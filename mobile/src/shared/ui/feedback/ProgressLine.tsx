@@ -22,7 +22,7 @@ export function ProgressLine({ label, fraction }: ProgressLineProps): ReactNode 
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.bar, { backgroundColor: palette.hairline }]}
+      style={[styles.bar, { backgroundColor: palette.outline }]}
     >
       <View style={[styles.bar, { width: `${percent}%`, backgroundColor: palette.accent }]} />
     </View>

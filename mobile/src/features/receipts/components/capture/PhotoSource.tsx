@@ -1,11 +1,12 @@
 import type { Currency } from '@dueleaf/domain';
 import { openSettings } from 'expo-linking';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CurrencyField } from '../../../../shared/forms/CurrencyField';
 import type { LocalFile, ViewfinderHandle } from '../../../../shared/services/files';
+import { usePermission } from '../../../../shared/services/usePermission';
 import { useServices } from '../../../../shared/services/useServices';
 import { RADIUS, SPACING } from '../../../../shared/theme/metrics';
 import { Button } from '../../../../shared/ui/controls/Button';
@@ -16,7 +17,7 @@ import { showToast } from '../../../../shared/ui/feedback/showToast';
 import { ScrollContent } from '../../../../shared/ui/layout/ScrollContent';
 import { StepScreen } from '../StepScreen';
 
-type CameraState = 'asking' | 'starting' | 'ready' | 'denied' | 'failed';
+type CameraState = 'starting' | 'ready' | 'failed';
 
 interface PhotoSourceProps {
   currency: Currency;
@@ -29,17 +30,15 @@ export function PhotoSource({ currency, onSelectCurrency, onPhoto }: PhotoSource
   const { t } = useTranslation();
   const { camera, filePicker } = useServices();
   const viewfinderRef = useRef<ViewfinderHandle>(null);
-  const [cameraState, setCameraState] = useState<CameraState>('asking');
+  const [cameraState, setCameraState] = useState<CameraState>('starting');
+  const [permissionStatus, requestPermission] = usePermission(camera.permission);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isBusy, setIsBusy] = useState(false);
-  const isCameraUnusable = cameraState === 'denied' || cameraState === 'failed';
+  const isCameraUnusable =
+    permissionStatus === 'denied' || permissionStatus === 'blocked' || cameraState === 'failed';
 
-  useEffect(() => {
-    camera.permission.request().then(
-      (status) => setCameraState(status === 'granted' ? 'starting' : 'denied'),
-      () => setCameraState('failed'),
-    );
-  }, [camera]);
+  const handleMount = useEffectEvent(requestPermission);
+  useEffect(() => void handleMount(), []);
 
   function acceptPhoto(pendingPhoto: Promise<LocalFile | null> | undefined): void {
     setIsBusy(true);
@@ -90,7 +89,7 @@ export function PhotoSource({ currency, onSelectCurrency, onPhoto }: PhotoSource
         </ScrollContent>
       ) : (
         <View style={styles.viewfinder}>
-          {cameraState !== 'asking' && (
+          {permissionStatus === 'granted' && (
             <camera.Viewfinder
               ref={viewfinderRef}
               isTorchOn={isTorchOn}
