@@ -32,7 +32,8 @@ export function useNotificationPrompt(): void {
   }
 
   useActionListener(writeEnqueued, ({ write }) => {
-    if (write.type === 'createDebt' && canRequest) {
+    const createsDebt = write.type === 'createDebt' || write.type === 'createReceiptDebts';
+    if (createsDebt && canRequest) {
       void showPromptOnce();
     }
   });

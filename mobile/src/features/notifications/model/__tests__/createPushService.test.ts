@@ -36,6 +36,19 @@ it('shows a message once when fetches race', async () => {
   expect(pushService.log).toHaveLength(1);
 });
 
+it('fetches every page, oldest first', async () => {
+  const { lender, pushService, network, fetchMessages } = await createUnfetchedClaim();
+  await openDebtorPage(await lender.createDebt());
+  network.injectFaults((request) => {
+    request.url += '&limit=1';
+    return 'none';
+  });
+
+  await fetchMessages();
+
+  expect(pushService.log).toMatchObject([{ type: 'claimed_paid' }, { type: 'viewed' }]);
+});
+
 it('keeps its cursor when the same account registers again', async () => {
   const { lender, pushService, fetchMessages } = await createUnfetchedClaim();
   await pushService.register(lender.session);
