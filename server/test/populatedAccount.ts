@@ -17,8 +17,10 @@ export async function createPopulatedAccount(server: TestServer) {
   await lender.post('/me/email', { email: `${subject}@example.com` });
   const attachment = await lender.post(`/debts/${debt.id}/attachments`, buildUpload(createPdf()));
   const receipt = await uploadReceipt(lender);
+  const payment = await lender.post(`/debts/${debt.id}/payments`, { amountMinor: 1 });
 
   const idsByResource = {
+    payments: payment.body.id,
     receipts: receipt.body.id,
     attachments: attachment.body.id,
     debts: debt.id,

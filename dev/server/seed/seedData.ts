@@ -1,13 +1,21 @@
-import type { CreateDebtorRequest, DebtFields, Plan, Profile, StatusAction } from '@dueleaf/domain';
+import type {
+  CreateDebtorRequest,
+  DebtFields,
+  LenderStatusAction,
+  PaymentMethod,
+  Plan,
+  Profile,
+} from '@dueleaf/domain';
 
 export const TEST_PASSWORD = 'dueleaf-dev';
 
 /** Each `day` is relative to the day of seeding: -7 is a week before it. */
-export interface SeedEvent {
-  day: number;
-  action: StatusAction | 'view';
-  message?: string;
-}
+export type SeedEvent = { day: number } & (
+  | { action: LenderStatusAction | 'view' }
+  | { action: 'claim' | 'dispute'; message?: string; amount?: string }
+  | { action: 'promise'; delayDays: number }
+  | { action: 'pay'; amountMinor: number; note?: string }
+);
 
 export interface SeedDebt {
   debtor: CreateDebtorRequest;
@@ -20,6 +28,7 @@ export interface SeedAccount {
   email: string;
   plan: Plan;
   profile: Profile;
+  paymentMethods: PaymentMethod[];
   debts: SeedDebt[];
 }
 
@@ -54,6 +63,7 @@ const FREE_DEBTS: SeedDebt[] = [
     days: { created: -27, due: -6 },
     events: [
       { day: -19, action: 'view' },
+      { day: -12, action: 'pay', amountMinor: 6000, note: 'Cash' },
       { day: -5, action: 'view' },
     ],
   },
@@ -109,7 +119,9 @@ const PRO_DEBTS: SeedDebt[] = [
     days: { created: -40, due: -9 },
     events: [
       { day: -38, action: 'view' },
+      { day: -24, action: 'pay', amountMinor: 40_000 },
       { day: -11, action: 'view' },
+      { day: -11, action: 'promise', delayDays: 18 },
     ],
   },
   {
@@ -156,7 +168,10 @@ const PRO_DEBTS: SeedDebt[] = [
       reminderIntervalDays: 3,
     },
     days: { created: -7, due: 14 },
-    events: [{ day: -2, action: 'view' }],
+    events: [
+      { day: -2, action: 'view' },
+      { day: -2, action: 'dispute', message: 'I think my seat was £79, not £89. Could you check?' },
+    ],
   },
   {
     debtor: HANNAH,
@@ -175,6 +190,15 @@ export const SEED_ACCOUNTS: SeedAccount[] = [
       timeZone: 'Europe/Berlin',
       locale: 'en-GB',
     },
+    paymentMethods: [
+      {
+        type: 'bank_transfer',
+        accountHolder: 'Lena Fischer',
+        iban: 'DE89370400440532013000',
+        bic: null,
+      },
+      { type: 'paypal', handle: 'dueleaf-example' },
+    ],
     debts: FREE_DEBTS,
   },
   {
@@ -186,6 +210,10 @@ export const SEED_ACCOUNTS: SeedAccount[] = [
       timeZone: 'America/New_York',
       locale: 'en-US',
     },
+    paymentMethods: [
+      { type: 'venmo', handle: 'dueleaf-example' },
+      { type: 'other', text: 'Cash is fine too.' },
+    ],
     debts: PRO_DEBTS,
   },
 ];

@@ -4,10 +4,12 @@ import { SEED_ACCOUNTS, type SeedAccount, TEST_PASSWORD } from './seedData';
 import { listSeedSteps, type SeedStep } from './seedSteps';
 import { signUpWithEmail } from '../../../server/src/features/accounts/emailAuthentication';
 import { runLenderTransaction } from '../../../server/src/features/accounts/lenderTransaction';
+import { updateProfile } from '../../../server/src/features/accounts/updateProfile';
 import {
   findUserByEmail,
   updateUserRow,
 } from '../../../server/src/features/accounts/userRepository';
+import { deleteEmailCode } from '../../../server/src/features/emailCodes/emailCodeRepository';
 import { changePlan } from '../../../server/src/features/plans/changePlan';
 import type { ServerContext } from '../../../server/src/services';
 import { addMilliseconds, DAY_MS } from '../../../server/src/time/instants';
@@ -16,10 +18,12 @@ import type { DevTools } from '../devRoutes';
 const ACCOUNT_AGE_MS = 45 * DAY_MS;
 
 async function createAccount(context: ServerContext, account: SeedAccount): Promise<string> {
-  const { email, profile, plan } = account;
+  const { email, profile, plan, paymentMethods } = account;
   const { user } = await signUpWithEmail(context, { ...profile, email, password: TEST_PASSWORD });
   await runLenderTransaction(context, user.id, async (transaction) => {
     await updateUserRow(transaction, { emailVerifiedAt: transaction.now });
+    await deleteEmailCode(transaction, 'verify_email');
+    await updateProfile(transaction, { paymentMethods });
     await changePlan(transaction, plan);
   });
   return user.id;

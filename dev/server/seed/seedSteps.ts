@@ -6,11 +6,14 @@ import type { SeedAccount, SeedDebt, SeedEvent } from './seedData';
 import type { LenderTransaction } from '../../../server/src/features/accounts/lenderTransaction';
 import { claimDebt } from '../../../server/src/features/debtorPage/claimDebt';
 import { findLinkedDebt } from '../../../server/src/features/debtorPage/debtLinkRepository';
+import { disputeDebt } from '../../../server/src/features/debtorPage/disputeDebt';
+import { promisePayment } from '../../../server/src/features/debtorPage/promisePayment';
 import { recordView } from '../../../server/src/features/debtorPage/recordView';
 import { createDebtor } from '../../../server/src/features/debtors/createDebtor';
 import { changeDebtStatus } from '../../../server/src/features/debts/changeDebtStatus';
 import { createDebt } from '../../../server/src/features/debts/createDebt';
 import { getDebtRow } from '../../../server/src/features/debts/debtRepository';
+import { recordPayment } from '../../../server/src/features/payments/recordPayment';
 import { throwNotFound } from '../../../server/src/http/ApiError';
 import { addMilliseconds, MINUTE_MS } from '../../../server/src/time/instants';
 import { getInstantAtHour, getLocalDate } from '../../../server/src/time/timeZones';
@@ -27,18 +30,29 @@ const EVENT_HOUR = 17;
 async function applyEvent(
   transaction: LenderTransaction,
   debtId: string,
-  { action, message }: SeedEvent,
+  event: SeedEvent,
 ): Promise<unknown> {
   const { viewToken } = await getDebtRow(transaction, debtId);
   const debt =
     (await findLinkedDebt(transaction.database, viewToken)) ?? throwNotFound('debt', debtId);
-  switch (action) {
+  switch (event.action) {
     case 'view':
       return recordView(transaction, debt);
     case 'claim':
-      return claimDebt(transaction, debt, message ?? null);
+      return claimDebt(transaction, debt, event);
+    case 'dispute':
+      return disputeDebt(transaction, debt, event);
+    case 'promise':
+      return promisePayment(transaction, debt, {
+        promisedDate: addDays(transaction.today, event.delayDays),
+      });
+    case 'pay':
+      return recordPayment(transaction, debtId, {
+        amountMinor: event.amountMinor,
+        note: event.note,
+      });
     default:
-      return changeDebtStatus(transaction, debtId, action);
+      return changeDebtStatus(transaction, debtId, event.action);
   }
 }
 

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { instantSchema } from '../dates/calendarDate';
 import { currencySchema } from '../money/currencies';
 import { notificationTypeSchema } from '../notifications/notificationSchemas';
+import { paymentMethodsSchema } from '../payments/paymentMethodSchemas';
 import { planSchema } from '../plans/planLimits';
 import { allowBlank, emailSchema, idSchema, singleLineTextSchema } from '../text/textSchemas';
 
@@ -38,6 +39,7 @@ export type SignInRequest = z.infer<typeof signInSchema>;
 
 export const updateUserSchema = profileSchema
   .extend({
+    paymentMethods: paymentMethodsSchema,
     pushToken: allowBlank(singleLineTextSchema.max(1024)),
     notificationSettings: z.partialRecord(notificationTypeSchema, z.boolean()),
   })
@@ -51,6 +53,7 @@ export const userSchema = profileSchema.extend({
   emailVerified: z.boolean(),
   hasPassword: z.boolean(),
   plan: planSchema,
+  paymentMethods: paymentMethodsSchema,
   pushToken: z.string().nullable(),
   notificationSettings: z.record(notificationTypeSchema, z.boolean()),
   utcOffsetMinutes: z.int().describe('The current offset of timeZone, positive east of UTC'),

@@ -15,6 +15,10 @@ export const auditEventTypeSchema = z.enum([
   'claim_rejected',
   'cancelled',
   'attachment_added',
+  'payment_recorded',
+  'payment_deleted',
+  'promised',
+  'disputed',
   'opted_out',
   'opted_in',
 ]);
@@ -34,9 +38,12 @@ export const auditEventSchema = z.object({
       'edited: the changed field names, comma-separated. ' +
         'reminder_sent, reminder_failed, opted_out, opted_in: the channel. ' +
         'attachment_added: the file name. ' +
-        "claimed_paid: the debtor's message.",
+        'promised: the date. ' +
+        "claimed_paid, disputed: the debtor's message.",
     ),
-  amountMinor: z.int().describe('The amount that the event concerned when it happened'),
+  amountMinor: z
+    .int()
+    .describe('The amount paid or claimed, or else the amount outstanding at the time'),
   currency: currencySchema,
   debtTitle: z.string(),
   debtorName: z.string(),

@@ -4,6 +4,7 @@ import { userSchema } from '../accounts/userSchemas';
 import { attachmentSchema } from '../attachments/attachmentSchemas';
 import { debtorSchema } from '../debtors/debtorSchemas';
 import { debtSchema } from '../debts/debtSchemas';
+import { paymentSchema } from '../payments/paymentSchemas';
 import { seriesSchema } from '../recurrence/seriesSchemas';
 import { idSchema } from '../text/textSchemas';
 
@@ -14,6 +15,7 @@ export const changeSetSchema = z.object({
   debts: z.array(debtSchema),
   series: z.array(seriesSchema),
   attachments: z.array(attachmentSchema),
+  payments: z.array(paymentSchema),
   deletedIds: z.array(idSchema),
   isReset: z
     .boolean()

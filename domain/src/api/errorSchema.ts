@@ -6,6 +6,8 @@ const errorCodeSchema = z.enum([
   ...DEBT_VIOLATION_CODES,
   'invalid_input',
   'sms_unavailable',
+  'payment_too_large',
+  'paid_date_in_future',
   'provider_unavailable',
   'invalid_code',
   'wrong_password',

@@ -22,11 +22,13 @@ export const debtFieldsSchema = z.object({
   title: singleLineTextSchema.min(1).max(100),
   amountMinor: amountMinorSchema,
   currency: currencySchema,
+  loanDate: calendarDateSchema.nullable().describe('When an older loan was made'),
   startDate: calendarDateSchema,
   dueDate: calendarDateSchema,
   recurrence: recurrenceSchema,
   reminderIntervalDays: reminderIntervalSchema,
   channels: channelsSchema,
+  remindersPaused: z.boolean(),
   notes: allowBlank(multilineTextSchema.max(2000)),
 });
 export type DebtFields = z.infer<typeof debtFieldsSchema>;
@@ -37,7 +39,9 @@ const submittedAtSchema = instantSchema
 
 export const createDebtSchema = debtFieldsSchema.extend({
   id: idSchema.optional(),
+  loanDate: debtFieldsSchema.shape.loanDate.default(null),
   recurrence: recurrenceSchema.default('none'),
+  remindersPaused: z.boolean().default(false),
   notes: debtFieldsSchema.shape.notes.default(null),
   submittedAt: submittedAtSchema,
 });
@@ -52,7 +56,7 @@ export const debtSchema = debtFieldsSchema.extend({
   id: idSchema,
   ownerId: idSchema,
   debtorName: z.string().describe('Kept after the debtor is deleted'),
-  outstandingMinor: z.int().describe('0 for a paid debt'),
+  outstandingMinor: z.int().describe('amountMinor minus the payments'),
   status: debtStatusSchema,
   parentSeriesId: idSchema.nullable(),
   receiptId: idSchema.nullable(),
@@ -66,7 +70,11 @@ export const debtSchema = debtFieldsSchema.extend({
   viewToken: z.string(),
   lastViewedAt: instantSchema.nullable(),
   claimedAt: instantSchema.nullable().describe('Null unless the debt is claimed'),
+  claimedAmountMinor: z.int().nullable(),
   claimMessage: z.string().nullable(),
+  promisedDate: calendarDateSchema.nullable().describe("The debtor's latest promise"),
+  disputedAt: instantSchema.nullable().describe('Null once dismissed or the debt is closed'),
+  disputeMessage: z.string().nullable(),
   createdAt: instantSchema,
   updatedAt: instantSchema,
 });

@@ -25,7 +25,7 @@ const STATUS_TRANSITIONS: Record<StatusAction, { from: readonly DebtStatus[]; to
   cancel: { from: OPEN_STATUSES, to: 'cancelled' },
 };
 
-/** Returns null when `action` is not allowed in `status`. */
+/** Returns null when `action` is not allowed in `status`. `confirm` assumes a claim in full. */
 export function getNextStatus(status: DebtStatus, action: StatusAction): DebtStatus | null {
   const transition = STATUS_TRANSITIONS[action];
   return transition.from.includes(status) ? transition.to : null;

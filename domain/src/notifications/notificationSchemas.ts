@@ -3,7 +3,14 @@ import { z } from 'zod';
 import { instantSchema } from '../dates/calendarDate';
 import { idSchema } from '../text/textSchemas';
 
-export const NOTIFICATION_TYPES = ['viewed', 'claimed_paid', 'reminder_failed'] as const;
+export const NOTIFICATION_TYPES = [
+  'viewed',
+  'claimed_paid',
+  'claim_unanswered',
+  'promised',
+  'disputed',
+  'reminder_failed',
+] as const;
 export const notificationTypeSchema = z.enum(NOTIFICATION_TYPES);
 export type NotificationType = z.infer<typeof notificationTypeSchema>;
 

@@ -11,6 +11,7 @@ const seriesTemplateSchema = debtFieldsSchema.pick({
   currency: true,
   channels: true,
   reminderIntervalDays: true,
+  remindersPaused: true,
 });
 export type SeriesTemplate = z.infer<typeof seriesTemplateSchema>;
 

@@ -13,6 +13,8 @@ import type {
   DebtStatus,
   Instant,
   NotificationType,
+  Payment,
+  PaymentMethod,
   Plan,
   Profile,
   ReceiptItem,
@@ -31,6 +33,7 @@ interface UsersTable extends Profile {
   emailVerifiedAt: Instant | null;
   passwordHash: string | null;
   plan: Generated<Plan>;
+  paymentMethods: JSONColumnType<PaymentMethod[], string | undefined>;
   pushToken: string | null;
   disabledNotificationTypes: Generated<NotificationType[]>;
   revision: GeneratedAlways<number>;
@@ -94,6 +97,7 @@ interface DebtsTable extends OwnedRow, DebtFields {
   id: Generated<string>;
   parentSeriesId: string | null;
   receiptId: string | null;
+  paidMinor: GeneratedAlways<number>;
   outstandingMinor: GeneratedAlways<number>;
   status: DebtStatus;
   activatesAt: Instant | null;
@@ -105,9 +109,20 @@ interface DebtsTable extends OwnedRow, DebtFields {
   lastViewedAt: Instant | null;
   lastViewPushAt: Instant | null;
   claimedAt: Instant | null;
+  claimedAmountMinor: number | null;
   claimMessage: string | null;
+  claimAlertAt: Instant | null;
+  promisedDate: CalendarDate | null;
+  firstPromisedDate: CalendarDate | null;
+  disputedAt: Instant | null;
+  disputeMessage: string | null;
+  lastDisputedAt: Instant | null;
   createdAt: Instant;
   updatedAt: Instant;
+}
+
+interface PaymentsTable extends OwnedRow, Omit<Payment, 'id'> {
+  id: Generated<string>;
 }
 
 interface AuditEventsTable extends OwnedRow, Balance {
@@ -183,7 +198,7 @@ interface FileCleanupsTable {
 }
 
 interface RecordChangesTable extends OwnedRow {
-  recordType: 'debtor' | 'debt' | 'series' | 'attachment';
+  recordType: 'debtor' | 'debt' | 'series' | 'attachment' | 'payment';
   recordId: string;
   revision: number;
 }
@@ -207,6 +222,7 @@ export interface Tables {
   debtors: DebtorsTable;
   series: SeriesTable;
   debts: DebtsTable;
+  payments: PaymentsTable;
   auditEvents: AuditEventsTable;
   notifications: NotificationsTable;
   recipients: RecipientsTable;

@@ -1,13 +1,18 @@
-import type { ErrorCode } from '@dueleaf/domain';
+import type { DebtStatus, ErrorCode } from '@dueleaf/domain';
 
 const STATUS_CODES: Record<ErrorCode, number> = {
   amount_too_large: 400,
+  amount_below_payments: 400,
+  currency_locked: 400,
+  loan_date_in_future: 400,
   start_date_in_past: 400,
   due_date_too_early: 400,
   debtor_email_missing: 400,
   debtor_phone_missing: 400,
   invalid_input: 400,
   sms_unavailable: 400,
+  payment_too_large: 400,
+  paid_date_in_future: 400,
   provider_unavailable: 400,
   invalid_code: 400,
   wrong_password: 400,
@@ -68,4 +73,8 @@ export function throwNotFound(recordType: string, id: string): never {
 
 export function throwIdTaken(id: string | undefined): never {
   throw createFieldError('id_taken', 'id', `id ${id} is already in use`);
+}
+
+export function throwInvalidStatus(action: string, status: DebtStatus): never {
+  throw new ApiError('invalid_status', `${action} is not allowed in status ${status}`);
 }

@@ -12,11 +12,11 @@ import { renderTemplate } from '../templates/renderTemplate';
 /** The locale of pages that belong to no lender. */
 export const DEFAULT_LOCALE = 'en';
 
-const STYLES = ['base.css', 'components.css', 'forms.css']
+const STYLES = ['base.css', 'components.css', 'forms.css', 'paymentOptions.css']
   .map((name) => readFileSync(path.join(import.meta.dirname, '../templates/pages', name), 'utf8'))
   .join('')
-  // Browsers hash an inline style sheet after normalizing its line endings.
-  .replaceAll('\r', '');
+  // This also removes CRLF, which a browser would normalize before it computes the hash.
+  .replace(/\s+/g, ' ');
 
 const PAGE_HEADERS = {
   'cache-control': 'no-store',

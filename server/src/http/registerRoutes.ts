@@ -15,7 +15,9 @@ import { registerChangeRoutes } from '../features/changes/changeRoutes';
 import { registerDebtorPageRoutes } from '../features/debtorPage/debtorPageRoutes';
 import { registerDebtorRoutes } from '../features/debtors/debtorRoutes';
 import { registerDebtRoutes } from '../features/debts/debtRoutes';
+import { registerExportRoutes } from '../features/export/exportRoutes';
 import { registerNotificationRoutes } from '../features/notifications/notificationRoutes';
+import { registerPaymentRoutes } from '../features/payments/paymentRoutes';
 import { registerPlanRoutes } from '../features/plans/planRoutes';
 import { registerRateRoutes } from '../features/rates/rateRoutes';
 import {
@@ -93,10 +95,12 @@ export function registerRoutes(app: HttpApp, context: ServerContext, limits: IpR
     registerChangeRoutes(lenderGroup);
     registerDebtorRoutes(lenderGroup, context);
     registerDebtRoutes(lenderGroup, context);
+    registerPaymentRoutes(lenderGroup, context);
     registerReminderRoutes(lenderGroup, context);
     registerSeriesRoutes(lenderGroup, context);
     registerActivityRoutes(lenderGroup);
     registerBalanceRoutes(lenderGroup);
+    registerExportRoutes(lenderGroup);
     registerNotificationRoutes(lenderGroup);
     registerAttachmentRoutes(lenderGroup, context);
     registerReceiptRoutes(lenderGroup, context);

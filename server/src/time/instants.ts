@@ -18,3 +18,7 @@ export function isWithinDuration(start: Instant, durationMs: number, instant: In
   const elapsedMs = getElapsedMs(start, instant);
   return elapsedMs >= 0 && elapsedMs < durationMs;
 }
+
+export function getLatestInstant(...instants: [Instant, ...Instant[]]): Instant {
+  return instants.reduce((latest, instant) => (instant > latest ? instant : latest));
+}

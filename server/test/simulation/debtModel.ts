@@ -13,7 +13,14 @@ interface PendingSend {
 
 export interface DebtModel extends Pick<
   Debt,
-  'id' | 'viewToken' | 'status' | 'startDate' | 'channels' | 'reminderIntervalDays'
+  | 'id'
+  | 'debtorId'
+  | 'remindersPaused'
+  | 'viewToken'
+  | 'status'
+  | 'startDate'
+  | 'channels'
+  | 'reminderIntervalDays'
 > {
   /** The last reminder, or null when `resumeTime` determines the next one. */
   lastReminderTime: number | null;
@@ -56,21 +63,41 @@ export function startReminder(model: DebtModel, wallTime: number, immediateChann
   }
 }
 
-/** Advances `model` by one scheduler run, and returns the sends that the run must attempt. */
+function getDueTime(model: DebtModel) {
+  const { status, remindersPaused, lastReminderTime, reminderIntervalDays, resumeTime } = model;
+  if (status !== 'active' || remindersPaused) {
+    return Infinity;
+  }
+  return lastReminderTime ? lastReminderTime + reminderIntervalDays * DAY_MS : resumeTime;
+}
+
+/** Applies one scheduler run to a lender's debts. A due debt takes along the debtor's others of the day. */
+export function startDueReminders(models: DebtModel[], wallTime: number) {
+  const today = getWallDate(wallTime);
+  for (const model of models.filter(
+    ({ status, startDate }) => status === 'scheduled' && startDate <= today,
+  )) {
+    model.status = 'active';
+  }
+
+  const dueModels = models.filter((model) => getDueTime(model) <= wallTime && isInWindow(wallTime));
+  const windowEnd = Date.parse(`${today}T20:00Z`);
+  for (const model of models) {
+    if (
+      getDueTime(model) < windowEnd &&
+      dueModels.some(({ debtorId }) => debtorId === model.debtorId)
+    ) {
+      startReminder(model, wallTime, []);
+    }
+  }
+}
+
+/** Returns the sends that a scheduler run must attempt for `model`, and applies their results. */
 export function predictAttempts(
   model: DebtModel,
   wallTime: number,
   failingChannels: readonly Channel[],
 ) {
-  if (model.status === 'scheduled' && model.startDate <= getWallDate(wallTime)) {
-    model.status = 'active';
-  }
-  const { lastReminderTime, reminderIntervalDays, resumeTime } = model;
-  const dueTime = lastReminderTime ? lastReminderTime + reminderIntervalDays * DAY_MS : resumeTime;
-  if (model.status === 'active' && dueTime <= wallTime && isInWindow(wallTime)) {
-    startReminder(model, wallTime, []);
-  }
-
   const attempts = Array.from(model.pendingSends, ([channel, send]) => ({
     ...send,
     channel,

@@ -1,6 +1,6 @@
 import type { Channel } from '@dueleaf/domain';
 
-import { isInWindow, predictAttempts } from './debtModel';
+import { isInWindow, predictAttempts, startDueReminders } from './debtModel';
 import { createSimulatedLender, type SimulatedLender } from './simulatedLender';
 import { generateSteps, type SimulationStep } from './simulationSteps';
 import { startTestServer } from '../startTestServer';
@@ -44,6 +44,7 @@ function compareWithModel(
   attempts: { channel: Channel; text: string }[],
 ) {
   const wallTime = lender.getCurrentWallTime();
+  startDueReminders(lender.models, wallTime);
   return lender.models.flatMap((model) => {
     const expected = predictAttempts(model, wallTime, step.failingChannels);
     const actual = attempts.filter(({ text }) => text.includes(model.viewToken));

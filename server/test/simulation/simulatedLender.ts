@@ -7,6 +7,7 @@ import {
   type DebtModel,
   getWallDate,
   getWallTime,
+  isInWindow,
   setStatus,
   startReminder,
 } from './debtModel';
@@ -23,14 +24,15 @@ export type SimulatedLender = Awaited<ReturnType<typeof createSimulatedLender>>;
 /** A lender who acts through the API, and keeps a model of each debt. */
 export async function createSimulatedLender(server: TestServer, timeZone: string) {
   const api = await createLender(server, { timeZone, plan: 'pro', isEmailVerified: true });
+  const debtor = await createDebtor(api);
   const models: DebtModel[] = [];
   const getCurrentWallTime = () => getWallTime(server.context.clock.getTime(), timeZone);
 
   async function addDebt(options: DebtOptions) {
-    const debtor = await createDebtor(api, { email: `debtor${models.length}@example.com` });
     const debt = await createDebt(api, { ...options, debtorId: debtor.id, dueDate: '2028-06-01' });
     const model = createDebtModel(debt, getCurrentWallTime());
-    if (model.status === 'active' && model.channels.includes('email')) {
+    const canSendNow = model.channels.includes('email') || isInWindow(getCurrentWallTime());
+    if (model.status === 'active' && !model.remindersPaused && canSendNow) {
       startReminder(model, getCurrentWallTime(), ['email']);
     }
     models.push(model);
@@ -39,6 +41,12 @@ export async function createSimulatedLender(server: TestServer, timeZone: string
 
   async function editDebt(model: DebtModel, settings: SimulationStep['settings']) {
     assert.equal((await api.patch(`/debts/${model.id}`, settings)).status, 200);
+    if (settings.remindersPaused && !model.remindersPaused) {
+      model.pendingSends.clear();
+    }
+    if (model.remindersPaused) {
+      model.resumeTime = 0;
+    }
     Object.assign(model, settings);
     model.pendingSends = new Map(
       [...model.pendingSends].filter(([channel]) => settings.channels.includes(channel)),
@@ -49,6 +57,14 @@ export async function createSimulatedLender(server: TestServer, timeZone: string
     if ((await api.post(`/debts/${model.id}/remind`)).status === 202) {
       model.pendingSends.clear();
       startReminder(model, getCurrentWallTime(), model.channels);
+    }
+  }
+
+  async function recordPartPayment(model: DebtModel) {
+    await api.post(`/debts/${model.id}/payments`, { amountMinor: 1 });
+    if (model.status === 'claimed') {
+      model.status = 'active';
+      model.lastReminderTime = getCurrentWallTime();
     }
   }
 
@@ -67,6 +83,9 @@ export async function createSimulatedLender(server: TestServer, timeZone: string
     if (action === 'edit') {
       return editDebt(model, settings);
     }
+    if (action === 'pay-part') {
+      return recordPartPayment(model);
+    }
     if (action === 'remind') {
       return sendNow(model);
     }
@@ -84,7 +103,10 @@ export async function createSimulatedLender(server: TestServer, timeZone: string
     recurrence: 'monthly',
     reminderIntervalDays: 14,
   });
-  const fetchCycles = () => fetchAllItems<Debt>(api, `/debts?debtorId=${seriesDebt.debtorId}`);
+  const fetchCycles = async () =>
+    (await fetchAllItems<Debt>(api, '/debts')).filter(
+      (debt) => debt.parentSeriesId === seriesDebt.parentSeriesId,
+    );
   let cycleIndex = 1;
 
   /** Adds a model for the series' next debt once its start date has come. */

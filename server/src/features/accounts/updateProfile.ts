@@ -17,7 +17,9 @@ export async function updateProfile(
   const settings = { ...getNotificationSettings(lender), ...notificationSettings };
   const disabledNotificationTypes = NOTIFICATION_TYPES.filter((type) => !settings[type]);
 
-  await updateUserRow(transaction, { ...fields, disabledNotificationTypes });
+  const paymentMethods = JSON.stringify(fields.paymentMethods ?? lender.paymentMethods);
+
+  await updateUserRow(transaction, { ...fields, disabledNotificationTypes, paymentMethods });
   if (timeZone !== lender.timeZone) {
     await applyTimeZone(transaction, timeZone);
   }

@@ -25,6 +25,7 @@ export function serializeUser(row: UserRow, now: Instant): User {
     utcOffsetMinutes: getUtcOffsetMinutes(now, row.timeZone),
     locale: row.locale,
     plan: row.plan,
+    paymentMethods: row.paymentMethods,
     pushToken: row.pushToken,
     notificationSettings: getNotificationSettings(row),
     createdAt: row.createdAt,

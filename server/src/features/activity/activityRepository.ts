@@ -23,16 +23,17 @@ const NEWEST_FIRST: SortOrder<AuditEvent> = {
   getKey: (event) => [event.at, Number(event.id)],
 };
 
+/** The event's amount defaults to what is outstanding on `debt`. */
 export async function insertAuditEvent(
   { database, ownerId, now }: OwnerScope,
-  {
-    id: debtId,
-    debtorId,
-    amountMinor,
-    currency,
-  }: Pick<Debt, 'id' | 'debtorId' | 'amountMinor' | 'currency'>,
-  event: Pick<AuditEvent, 'type' | 'actor'> & { detail?: string | null },
+  debt: Pick<Debt, 'id' | 'debtorId' | 'outstandingMinor' | 'currency'>,
+  event: Pick<AuditEvent, 'type' | 'actor'> & {
+    detail?: string | null;
+    amountMinor?: number | null;
+  },
 ): Promise<void> {
+  const { id: debtId, debtorId, currency } = debt;
+  const amountMinor = event.amountMinor ?? debt.outstandingMinor;
   await database
     .insertInto('auditEvents')
     .values({ ...event, ownerId, debtId, debtorId, amountMinor, currency, at: now })

@@ -7,7 +7,7 @@ import type { HttpApp } from '../../http/createHttpApp';
 export function registerChangeRoutes(app: HttpApp): void {
   app.get('/changes', {
     schema: {
-      summary: 'Get the debtors, debts and series that changed after a cursor',
+      summary: 'Get the records that changed after a cursor',
       querystring: z.object({ cursor: z.string().optional() }),
       response: { 200: changeSetSchema },
     },

@@ -10,6 +10,7 @@ import { serializeUser } from '../accounts/userResponse';
 import { listAttachmentsById } from '../attachments/attachmentRepository';
 import { listDebtorsById } from '../debtors/debtorRepository';
 import { listDebtsById } from '../debts/debtResponseRepository';
+import { listPaymentsById } from '../payments/paymentRepository';
 import { listSeriesById } from '../series/seriesRepository';
 
 const PAGE_SIZE = 500;
@@ -48,6 +49,7 @@ export async function getChangeSet(scope: LenderScope, cursor?: string): Promise
     debts: await loadRecords('debt', listDebtsById),
     series: await loadRecords('series', listSeriesById),
     attachments: await loadRecords('attachment', listAttachmentsById),
+    payments: await loadRecords('payment', listPaymentsById),
   };
 
   const existingIds = new Set(Object.values(records).flatMap((items) => items.map(({ id }) => id)));

@@ -1,10 +1,12 @@
+import type { PaymentMethod } from '@dueleaf/domain';
+
 import type { Database } from '../../database/connection';
 import { isLinkToken } from '../../security/tokens';
 import type { DebtRow } from '../debts/debtRepository';
 
 export interface LinkedDebt extends DebtRow {
   lenderName: string;
-  debtorName: string;
+  paymentMethods: PaymentMethod[];
   locale: string;
   timeZone: string;
 }
@@ -19,9 +21,8 @@ export async function findLinkedDebt(
   return database
     .selectFrom('debts')
     .innerJoin('users', 'users.id', 'debts.ownerId')
-    .innerJoin('debtors', 'debtors.id', 'debts.debtorId')
     .selectAll('debts')
-    .select(['users.displayName as lenderName', 'debtors.name as debtorName', 'locale', 'timeZone'])
+    .select(['users.displayName as lenderName', 'paymentMethods', 'locale', 'timeZone'])
     .where('viewToken', '=', viewToken)
     .executeTakeFirst();
 }

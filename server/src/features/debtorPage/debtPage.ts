@@ -1,46 +1,72 @@
 import {
-  allowBlank,
+  type CalendarDate,
   formatAmount,
   type Instant,
   isDebtOverdue,
   isolateText,
   isOpenStatus,
-  multilineTextSchema,
 } from '@dueleaf/domain';
 import type { FastifyReply } from 'fastify';
+import QRCode from 'qrcode';
 
 import type { LinkedDebt } from './debtLinkRepository';
+import { canDispute } from './disputeDebt';
+import { listPaymentOptions, type PaymentOption } from './paymentOptions';
+import { getMaxPromisedDate } from './promisePayment';
+import { type FormError, MAX_MESSAGE_LENGTH, type ReplyForm } from './replyForm';
 import { sendPage } from '../../http/pages';
 import { formatDate } from '../../i18n/formatDate';
 import { getLocalDate } from '../../time/timeZones';
 
-const MAX_MESSAGE_LENGTH = 500;
+/** The form that led to this page. A refused one is shown again with its input and error. */
+interface Submission {
+  action?: string;
+  form?: ReplyForm;
+  error?: FormError;
+}
 
-export const claimMessageSchema = allowBlank(multilineTextSchema.max(MAX_MESSAGE_LENGTH));
+async function addQrCode(option: PaymentOption): Promise<PaymentOption & { qrSvg?: string }> {
+  const qrSvg =
+    option.qrPayload &&
+    (await QRCode.toString(option.qrPayload, { type: 'svg', errorCorrectionLevel: 'M' }));
+  return { ...option, qrSvg };
+}
 
-/** `invalidMessage` is a refused submission, which the form shows again with the error. */
-export function sendDebtPage(
+/** Returns the values for the page's translations. */
+function formatValues(debt: LinkedDebt, today: CalendarDate): object {
+  const formatMinor = (amountMinor: number): string =>
+    formatAmount(amountMinor, debt.currency, debt.locale);
+  const formatLongDate = (date: CalendarDate): string => formatDate(date, debt.locale, 'long');
+  return {
+    lenderName: isolateText(debt.lenderName),
+    amount: formatMinor(isOpenStatus(debt.status) ? debt.outstandingMinor : debt.amountMinor),
+    totalAmount: formatMinor(debt.amountMinor),
+    paidAmount: formatMinor(debt.paidMinor),
+    claimedAmount: debt.claimedAmountMinor && formatMinor(debt.claimedAmountMinor),
+    loanDate: debt.loanDate && formatLongDate(debt.loanDate),
+    startDate: formatLongDate(debt.startDate),
+    dueDate: formatLongDate(debt.dueDate),
+    promisedDate: debt.promisedDate && formatLongDate(debt.promisedDate),
+    maxPromisedDate: formatLongDate(getMaxPromisedDate(today)),
+    maxLength: MAX_MESSAGE_LENGTH,
+  };
+}
+
+export async function sendDebtPage(
   reply: FastifyReply,
   debt: LinkedDebt,
   now: Instant,
-  invalidMessage?: string,
-): FastifyReply {
-  const { status, locale } = debt;
-  const amountMinor = isOpenStatus(status) ? debt.outstandingMinor : debt.amountMinor;
-  return sendPage(reply, 'debt', locale, {
-    status,
-    statusLabel: isDebtOverdue(debt, getLocalDate(now, debt.timeZone)) ? 'overdue' : status,
-    values: {
-      lenderName: isolateText(debt.lenderName),
-      startDate: formatDate(debt.startDate, locale, 'long'),
-      maxLength: MAX_MESSAGE_LENGTH,
-    },
-    title: debt.title,
-    amount: formatAmount(amountMinor, debt.currency, locale),
-    dueDate: formatDate(debt.dueDate, locale, 'long'),
-    notes: debt.notes,
-    claimMessage: debt.claimMessage,
-    viewToken: debt.viewToken,
-    invalidMessage,
+  submission: Submission,
+): Promise<void> {
+  const today = getLocalDate(now, debt.timeZone);
+  await sendPage(reply, 'debt', debt.locale, {
+    debt,
+    submission,
+    values: formatValues(debt, today),
+    statusLabel: isDebtOverdue(debt, today) ? 'overdue' : debt.status,
+    isOpen: isOpenStatus(debt.status),
+    canDispute: canDispute(debt, now),
+    promiseRange: { min: today, max: getMaxPromisedDate(today) },
+    paymentOptions: await Promise.all(listPaymentOptions(debt).map(addQrCode)),
   });
 }

@@ -18,6 +18,6 @@ export async function recordView(transaction: LenderTransaction, debt: LinkedDeb
   });
   await insertAuditEvent(transaction, debt, { type: 'viewed', actor: 'debtor' });
   if (shouldNotify) {
-    await notifyLender(transaction, debt, { type: 'viewed' });
+    await notifyLender(transaction, debt.id, { type: 'viewed' });
   }
 }

@@ -32,7 +32,6 @@ async function resetOpenDebts(
   debtorId: string,
   replacedChannels: Channel[],
 ): Promise<void> {
-  const { now, lender } = transaction;
   const debts = await listOpenDebtRows(transaction, debtorId);
   await updateDebtRows(
     transaction,
@@ -50,7 +49,7 @@ async function resetOpenDebts(
     transaction,
     affectedDebts.map((debt) => ({
       id: debt.id,
-      ...getRestartedSchedule(debt, now, lender.timeZone),
+      ...getRestartedSchedule(transaction, debt),
     })),
   );
 }

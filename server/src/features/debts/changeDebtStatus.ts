@@ -1,46 +1,56 @@
-import { type AuditEventType, getNextStatus, type StatusAction } from '@dueleaf/domain';
+import { getNextStatus, type LenderStatusAction } from '@dueleaf/domain';
 
-import { getDebtRow, updateDebtRow } from './debtRepository';
-import { ApiError } from '../../http/ApiError';
+import { type DebtRow, getDebtRow } from './debtRepository';
+import { setDebtStatus } from './setDebtStatus';
+import { throwInvalidStatus } from '../../http/ApiError';
 import type { LenderTransaction } from '../accounts/lenderTransaction';
 import { insertAuditEvent } from '../activity/activityRepository';
-import { deleteObsoleteDeliveries } from '../reminders/deliveryRepository';
+import { applyPayment } from '../payments/recordPayment';
+import { getReminderTime } from '../schedule/debtSchedule';
 import { getNextWindowStart } from '../schedule/sendWindow';
 
-const EVENT_TYPES: Record<StatusAction, AuditEventType> = {
-  claim: 'claimed_paid',
-  confirm: 'paid',
-  reject: 'claim_rejected',
-  'mark-paid': 'paid',
-  cancel: 'cancelled',
+async function markPaid(transaction: LenderTransaction, debt: DebtRow): Promise<void> {
+  await applyPayment(transaction, debt, { amountMinor: debt.outstandingMinor });
+}
+
+async function confirmClaim(transaction: LenderTransaction, debt: DebtRow): Promise<void> {
+  // The lender may have lowered the amount since the claim.
+  const amountMinor = Math.min(debt.claimedAmountMinor ?? Infinity, debt.outstandingMinor);
+  await applyPayment(transaction, debt, { amountMinor });
+}
+
+async function rejectClaim(transaction: LenderTransaction, debt: DebtRow): Promise<void> {
+  const resumeAt = getNextWindowStart(transaction.now, transaction.lender.timeZone);
+  const nextReminderAt = getReminderTime(transaction, { ...debt, status: 'active' }, resumeAt);
+  await setDebtStatus(transaction, debt, 'active', { nextReminderAt });
+  await insertAuditEvent(transaction, debt, {
+    type: 'claim_rejected',
+    actor: 'lender',
+    amountMinor: debt.claimedAmountMinor,
+  });
+}
+
+async function cancelDebt(transaction: LenderTransaction, debt: DebtRow): Promise<void> {
+  await setDebtStatus(transaction, debt, 'cancelled');
+  await insertAuditEvent(transaction, debt, { type: 'cancelled', actor: 'lender' });
+}
+
+const ACTION_HANDLERS = {
+  'mark-paid': markPaid,
+  confirm: confirmClaim,
+  reject: rejectClaim,
+  cancel: cancelDebt,
 };
 
 export async function changeDebtStatus(
   transaction: LenderTransaction,
   id: string,
-  action: StatusAction,
-  claimMessage: string | null = null,
+  action: LenderStatusAction,
 ): Promise<string> {
-  const { now, lender } = transaction;
   const debt = await getDebtRow(transaction, id);
-  const status = getNextStatus(debt.status, action);
-  if (!status) {
-    throw new ApiError('invalid_status', `${action} is not allowed in status ${debt.status}`);
+  if (!getNextStatus(debt.status, action)) {
+    throwInvalidStatus(action, debt.status);
   }
-
-  await updateDebtRow(transaction, id, {
-    status,
-    activatesAt: null,
-    intervalStartAt: null,
-    nextReminderAt: status === 'active' ? getNextWindowStart(now, lender.timeZone) : null,
-    claimedAt: status === 'claimed' ? now : null,
-    claimMessage,
-  });
-  await deleteObsoleteDeliveries(transaction, debt.debtorId);
-  await insertAuditEvent(transaction, debt, {
-    type: EVENT_TYPES[action],
-    actor: action === 'claim' ? 'debtor' : 'lender',
-    detail: claimMessage,
-  });
+  await ACTION_HANDLERS[action](transaction, debt);
   return id;
 }

@@ -20,8 +20,6 @@ export async function createDebt(
       : await createSeries(transaction, fields, fields.recurrence);
   const debt = await storeNewDebt(transaction, { ...fields, parentSeriesId }, 'lender');
 
-  if (debt.status === 'active') {
-    await queueFirstReminder(transaction, debt, submittedAt);
-  }
+  await queueFirstReminder(transaction, debt, submittedAt);
   return debt.id;
 }

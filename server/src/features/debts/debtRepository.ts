@@ -21,10 +21,13 @@ export function selectDebtRows({
   return database.selectFrom('debts').selectAll().where('ownerId', '=', ownerId);
 }
 
+export function findDebtRow(scope: OwnerScope, id: string): Promise<DebtRow | undefined> {
+  return selectDebtRows(scope).where('id', '=', id).executeTakeFirst();
+}
+
 /** Throws `not_found` unless the owner has the debt. */
 export async function getDebtRow(scope: OwnerScope, id: string): Promise<DebtRow> {
-  const debt = await selectDebtRows(scope).where('id', '=', id).executeTakeFirst();
-  return debt ?? throwNotFound('debt', id);
+  return (await findDebtRow(scope, id)) ?? throwNotFound('debt', id);
 }
 
 export function listOpenDebtRows(scope: OwnerScope, debtorId?: string): Promise<DebtRow[]> {

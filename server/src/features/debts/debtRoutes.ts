@@ -15,6 +15,7 @@ import { changeDebtStatus } from './changeDebtStatus';
 import { createDebt } from './createDebt';
 import { findDebt, listDebts } from './debtResponseRepository';
 import { deleteDebt } from './deleteDebt';
+import { dismissDispute } from './dismissDispute';
 import { updateDebt } from './updateDebt';
 import { throwNotFound } from '../../http/ApiError';
 import type { HttpApp } from '../../http/createHttpApp';
@@ -86,6 +87,20 @@ export function registerDebtRoutes(app: HttpApp, context: ServerContext): void {
       handleWrite(context, reply, {
         statusCode: 204,
         execute: (transaction) => deleteDebt(transaction, params.id),
+      }),
+  });
+
+  app.post('/debts/:id/dismiss-dispute', {
+    schema: {
+      summary: "Dismiss the debtor's dispute",
+      params: idParamsSchema,
+      response: { 200: debtSchema },
+    },
+    handler: ({ params }, reply) =>
+      handleWrite(context, reply, {
+        statusCode: 200,
+        execute: (transaction) => dismissDispute(transaction, params.id),
+        findRecord: findDebt,
       }),
   });
 

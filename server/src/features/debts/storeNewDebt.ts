@@ -15,7 +15,7 @@ export async function storeNewDebt(
 ): Promise<DebtRow> {
   const values = {
     ...fields,
-    ...getInitialSchedule(fields.startDate, transaction.now, transaction.lender.timeZone),
+    ...getInitialSchedule(transaction, fields),
     viewToken: createLinkToken(),
   };
   const debt = (await insertDebt(transaction, values)) ?? throwIdTaken(fields.id);

@@ -1,14 +1,20 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { type DebtFields, isOpenStatus, type UpdateDebtRequest } from '@dueleaf/domain';
+import {
+  type DebtFields,
+  type Instant,
+  isOpenStatus,
+  type UpdateDebtRequest,
+} from '@dueleaf/domain';
 
 import { type DebtRow, type DebtUpdate, getDebtRow, updateDebtRow } from './debtRepository';
+import { NO_CLAIM, NO_DISPUTE } from './setDebtStatus';
 import { validateDebt } from './validateDebt';
 import { createFieldError } from '../../http/ApiError';
 import { createLinkToken } from '../../security/tokens';
 import type { LenderTransaction } from '../accounts/lenderTransaction';
 import { insertAuditEvent } from '../activity/activityRepository';
-import { deleteObsoleteDeliveries } from '../reminders/deliveryRepository';
+import { deleteDeliveriesOfDebt, deleteObsoleteDeliveries } from '../reminders/deliveryRepository';
 import { queueFirstReminder } from '../reminders/queueReminders';
 import { hasSentReminder } from '../reminders/reminderRepository';
 import {
@@ -28,39 +34,60 @@ function isFieldEditable({ status }: DebtRow, field: FieldName): boolean {
 }
 
 function getScheduleUpdate(
-  { now, today, lender }: LenderTransaction,
+  transaction: LenderTransaction,
   previous: DebtRow,
   edited: DebtRow,
 ): DebtUpdate {
   const isStartMoved = edited.startDate !== previous.startDate;
-  const isRescheduled = isStartMoved && (edited.status === 'scheduled' || edited.startDate > today);
+  const isRescheduled =
+    isStartMoved && (edited.status === 'scheduled' || edited.startDate > transaction.today);
   const isReassigned = edited.debtorId !== previous.debtorId;
   if (isRescheduled) {
-    return getInitialSchedule(edited.startDate, now, lender.timeZone);
+    return getInitialSchedule(transaction, edited);
   }
-  if (isReassigned && edited.status === 'claimed') {
-    // The claim was the previous debtor's.
-    return { ...getInitialSchedule(today, now, lender.timeZone), claimedAt: null };
+  if (isReassigned && (previous.claimedAt || previous.firstPromisedDate)) {
+    // The claim or promise was the previous debtor's.
+    return { ...getInitialSchedule(transaction, edited), ...NO_CLAIM };
   }
   if (isReassigned) {
-    return getRestartedSchedule(edited, now, lender.timeZone);
+    return getRestartedSchedule(transaction, edited);
   }
-  return { nextReminderAt: recomputeNextReminder(edited, now, lender.timeZone) };
+  return { nextReminderAt: recomputeNextReminder(transaction, edited) };
 }
 
-function getContactUpdate(previous: DebtRow, edited: DebtRow): DebtUpdate {
+function getContactUpdate(previous: DebtRow, edited: DebtRow): Partial<DebtRow> {
   if (edited.debtorId === previous.debtorId) {
     const { failedChannels, channels } = edited;
     return { failedChannels: failedChannels.filter((channel) => channels.includes(channel)) };
   }
-  // The previous debtor must lose access to the page, and the new one must not read their message.
+  // The previous debtor must lose access to the page, and the new one must not inherit their replies.
   return {
     viewToken: createLinkToken(),
     lastViewedAt: null,
     lastViewPushAt: null,
-    claimMessage: null,
+    promisedDate: null,
+    firstPromisedDate: null,
+    ...NO_DISPUTE,
+    lastDisputedAt: null,
     failedChannels: [],
   };
+}
+
+async function updateDeliveries(
+  transaction: LenderTransaction,
+  previous: DebtRow,
+  debt: DebtRow,
+  submittedAt?: Instant,
+): Promise<void> {
+  if (debt.remindersPaused && !previous.remindersPaused) {
+    await deleteDeliveriesOfDebt(transaction, debt.id);
+  }
+  await deleteObsoleteDeliveries(transaction, previous.debtorId);
+
+  const isActivated = previous.status === 'scheduled' && debt.status === 'active';
+  if (isActivated && !(await hasSentReminder(transaction, debt.id))) {
+    await queueFirstReminder(transaction, debt, submittedAt);
+  }
 }
 
 export async function updateDebt(
@@ -86,19 +113,16 @@ export async function updateDebt(
     await validateDebt(transaction, edited, { submittedAt, previous });
   }
 
+  const contactUpdate = getContactUpdate(previous, edited);
   const debt = await updateDebtRow(transaction, id, {
     ...fields,
-    ...getScheduleUpdate(transaction, previous, edited),
-    ...getContactUpdate(previous, edited),
+    ...contactUpdate,
+    ...getScheduleUpdate(transaction, previous, { ...edited, ...contactUpdate }),
     parentSeriesId: await applyDebtEditToSeries(transaction, previous, edited),
   });
   const detail = changedFields.join(',');
   await insertAuditEvent(transaction, debt, { type: 'edited', actor: 'lender', detail });
 
-  await deleteObsoleteDeliveries(transaction, previous.debtorId);
-  const isActivated = previous.status === 'scheduled' && debt.status === 'active';
-  if (isActivated && !(await hasSentReminder(transaction, id))) {
-    await queueFirstReminder(transaction, debt, submittedAt);
-  }
+  await updateDeliveries(transaction, previous, debt, submittedAt);
   return id;
 }

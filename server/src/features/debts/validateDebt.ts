@@ -16,7 +16,7 @@ import { requireProPlan } from '../plans/planChecks';
 interface ValidationOptions {
   submittedAt?: Instant;
   /** The stored fields of an edited debt. What they already use stays allowed. */
-  previous?: DebtFields;
+  previous?: DebtFields & { paidMinor?: number };
 }
 
 /** Bounds how many past cycles a device with a wrong clock can create. */
@@ -44,6 +44,7 @@ export async function validateDebt(
     debtor,
     submittedDate: getSubmittedDate(transaction, submittedAt),
     previousStartDate: previous?.startDate,
+    paid: previous && { amountMinor: previous.paidMinor ?? 0, currency: previous.currency },
   });
   if (violations[0]) {
     const fieldErrors = Object.fromEntries(

@@ -1,42 +1,55 @@
-import { type CalendarDate, type Currency, isDebtOverdue } from '@dueleaf/domain';
+import { type Debt, isDebtOverdue } from '@dueleaf/domain';
 
 import type { PreparedReminder } from '../reminders/prepareReminder';
 
+export interface DebtSummary extends Pick<
+  Debt,
+  'title' | 'outstandingMinor' | 'currency' | 'dueDate'
+> {
+  isOverdue: boolean;
+  debtUrl: string;
+}
+
 /** What a reminder says, on any channel. */
 export interface ReminderContent {
-  wording: 'first' | 'upcoming' | 'overdue';
-  isOverdue: boolean;
+  /** `digest` lists several debts. Every other wording has exactly one. */
+  wording: 'first' | 'upcoming' | 'overdue' | 'digest';
   locale: string;
   to: string;
   replyTo?: string;
   lenderName: string;
   debtorName: string;
-  title: string;
-  outstandingMinor: number;
-  currency: Currency;
-  dueDate: CalendarDate;
-  debtUrl: string;
+  debts: DebtSummary[];
   unsubscribeUrl: string;
 }
 
+function selectWording({ items, localDate }: PreparedReminder): ReminderContent['wording'] {
+  if (items.length > 1) {
+    return 'digest';
+  }
+  if (items.some((item) => item.isFirstNotice)) {
+    return 'first';
+  }
+  return items.some((item) => isDebtOverdue(item.debt, localDate)) ? 'overdue' : 'upcoming';
+}
+
 export function getReminderContent(reminder: PreparedReminder, publicUrl: string): ReminderContent {
-  const { lender, debtor, debt, recipient } = reminder;
-  const isOverdue = isDebtOverdue(debt, reminder.localDate);
-  const followUpWording = isOverdue ? 'overdue' : 'upcoming';
+  const { lender, debtor, items, recipient } = reminder;
   return {
-    wording: reminder.isFirstNotice ? 'first' : followUpWording,
-    isOverdue,
+    wording: selectWording(reminder),
     locale: lender.locale,
     to: reminder.address,
     // An unverified address may belong to someone else.
     replyTo: lender.emailVerifiedAt && lender.email ? lender.email : undefined,
     lenderName: lender.displayName,
     debtorName: debtor.name,
-    title: debt.title,
-    outstandingMinor: debt.outstandingMinor,
-    currency: debt.currency,
-    dueDate: debt.dueDate,
-    debtUrl: `${publicUrl}/d/${debt.viewToken}`,
+    debts: items
+      .map(({ debt }) => ({
+        ...debt,
+        isOverdue: isDebtOverdue(debt, reminder.localDate),
+        debtUrl: `${publicUrl}/d/${debt.viewToken}`,
+      }))
+      .sort((left, right) => left.dueDate.localeCompare(right.dueDate)),
     unsubscribeUrl: `${publicUrl}/u/${recipient.unsubscribeToken}`,
   };
 }

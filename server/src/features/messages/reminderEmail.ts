@@ -7,20 +7,26 @@ import type { EmailMessage } from '../../services';
 import { renderTemplate } from '../../templates/renderTemplate';
 
 export function composeReminderEmail(content: ReminderContent): EmailMessage {
-  const { wording, locale, to, replyTo, debtUrl, unsubscribeUrl } = content;
+  const { wording, locale, to, replyTo, unsubscribeUrl } = content;
   const t = getTranslator(locale);
+  const debts = content.debts.map((debt) => ({
+    ...debt,
+    title: isolateText(debt.title),
+    amount: formatAmount(debt.outstandingMinor, debt.currency, locale),
+    due: t(debt.isOverdue ? 'debt.wasDueOn' : 'debt.dueOn', {
+      dueDate: isolateText(formatDate(debt.dueDate, locale, 'long')),
+    }),
+  }));
   const values = {
     lenderName: isolateText(content.lenderName),
     debtorName: isolateText(content.debtorName),
-    title: isolateText(content.title),
-    amount: formatAmount(content.outstandingMinor, content.currency, locale),
-    dueDate: isolateText(formatDate(content.dueDate, locale, 'long')),
+    title: debts[0]?.title ?? '',
+    debtCount: debts.length,
   };
   const texts = {
     subject: t(`email.${wording}.subject`, values),
     greeting: t('email.greeting', values),
     introduction: t(`email.${wording}.introduction`, values),
-    due: t(content.isOverdue ? 'debt.wasDueOn' : 'debt.dueOn', values),
     alreadyPaid: t('email.alreadyPaid', values),
     footer: t(replyTo ? 'email.sentByWithReply' : 'email.sentBy', values),
   };
@@ -28,17 +34,20 @@ export function composeReminderEmail(content: ReminderContent): EmailMessage {
   const paragraphs = [
     texts.greeting,
     texts.introduction,
-    `${values.title}\n${values.amount}\n${texts.due}`,
-    `${t('email.viewDetails')}:\n${debtUrl}`,
+    ...debts.map(
+      ({ title, amount, due, debtUrl }) =>
+        `${title}\n${amount}\n${due}\n${t('email.viewDetails')}: ${debtUrl}`,
+    ),
     texts.alreadyPaid,
     `${texts.footer}\n${t('email.unsubscribe')}: ${unsubscribeUrl}`,
   ];
+  const templateName = wording === 'digest' ? 'emails/digest' : 'emails/reminder';
   return {
     to,
     replyTo,
     unsubscribeUrl,
     subject: texts.subject,
     text: `${paragraphs.join('\n\n')}\n`,
-    html: renderTemplate('emails/reminder', locale, { ...content, ...values, ...texts }),
+    html: renderTemplate(templateName, locale, { ...texts, debts, unsubscribeUrl }),
   };
 }

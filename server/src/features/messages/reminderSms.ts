@@ -1,6 +1,6 @@
 import { formatAmount, formatDecimalAmount, isolateText } from '@dueleaf/domain';
 
-import type { ReminderContent } from './reminderContent';
+import type { DebtSummary, ReminderContent } from './reminderContent';
 import { formatDate } from '../../i18n/formatDate';
 import { getTranslator } from '../../i18n/translator';
 import type { SmsMessage } from '../../services';
@@ -13,10 +13,13 @@ const TWO_SEGMENT_SEPTET_COUNT = 2 * 153;
 const MAX_FIELD_LENGTH = 100;
 const MIN_FIELD_LENGTH = 12;
 const UCS2_FIELD_LENGTH = 40;
+const DIGEST_FIELD_LENGTH = 24;
 
 /** A currency symbol or month name outside GSM-7 would more than double the segment count. */
-function formatGsmValues(content: ReminderContent): { amount: string; dueDate: string } {
-  const { outstandingMinor, currency, dueDate, locale } = content;
+function formatGsmValues(
+  { outstandingMinor, currency, dueDate }: DebtSummary,
+  locale: string,
+): { amount: string; dueDate: string } {
   return {
     amount:
       convertToGsm(formatAmount(outstandingMinor, currency, locale)) ??
@@ -25,29 +28,38 @@ function formatGsmValues(content: ReminderContent): { amount: string; dueDate: s
   };
 }
 
-/** Latin text is shortened to two GSM-7 segments. Other scripts are kept, and sent as UCS-2. */
-export function composeReminderSms(content: ReminderContent): SmsMessage {
-  const { to, debtUrl, unsubscribeUrl } = content;
-  const t = getTranslator(content.locale);
-  const values = { ...formatGsmValues(content), debtUrl, unsubscribeUrl };
+function composeText(content: ReminderContent, fieldLength: number): string {
+  const { wording, locale, debts, unsubscribeUrl } = content;
+  const t = getTranslator(locale);
+  const lenderName = isolateText(truncateText(content.lenderName, fieldLength));
+  const debtLines = debts.map((debt) =>
+    t(`sms.${wording}`, {
+      ...formatGsmValues(debt, locale),
+      lenderName,
+      title: isolateText(truncateText(debt.title, fieldLength)),
+      debtUrl: debt.debtUrl,
+    }),
+  );
+  const headingLines = wording === 'digest' ? [t('sms.digestHeading', { lenderName })] : [];
+  const text = [...headingLines, ...debtLines, t('sms.optOut', { unsubscribeUrl })].join('\n');
+  return convertToGsm(text) ?? text;
+}
 
-  function composeText(fieldLength: number): string {
-    const text = t(`sms.${content.wording}`, {
-      ...values,
-      lenderName: isolateText(truncateText(content.lenderName, fieldLength)),
-      title: isolateText(truncateText(content.title, fieldLength)),
-    });
-    return convertToGsm(text) ?? text;
+/** Latin text about one debt is shortened to two GSM-7 segments. Other scripts are sent as UCS-2. */
+export function composeReminderSms(content: ReminderContent): SmsMessage {
+  const { to } = content;
+  if (content.wording === 'digest') {
+    return { to, text: composeText(content, DIGEST_FIELD_LENGTH) };
   }
 
   let fieldLength = MAX_FIELD_LENGTH;
-  let text = composeText(fieldLength);
+  let text = composeText(content, fieldLength);
   if (!isGsmText(text)) {
-    return { to, text: composeText(UCS2_FIELD_LENGTH) };
+    return { to, text: composeText(content, UCS2_FIELD_LENGTH) };
   }
   while (countSeptets(text) > TWO_SEGMENT_SEPTET_COUNT && fieldLength > MIN_FIELD_LENGTH) {
     fieldLength -= 1;
-    text = composeText(fieldLength);
+    text = composeText(content, fieldLength);
   }
   return { to, text };
 }

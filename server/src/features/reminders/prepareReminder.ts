@@ -19,18 +19,22 @@ import { reserveMessage } from '../recipients/dailyLimits';
 import { findOrInsertRecipient, type Recipient } from '../recipients/recipientRepository';
 import { getNextDayWindowStart, getNextWindowStart, isInSendWindow } from '../schedule/sendWindow';
 
+interface ReminderItem {
+  delivery: Delivery;
+  debt: DebtRow;
+  /** No message about `debt` has reached the address before. */
+  isFirstNotice: boolean;
+}
+
 /** Everything that is needed to write one message and to record its result. */
 export interface PreparedReminder {
-  delivery: Delivery;
+  items: ReminderItem[];
   lender: UserRow;
   debtor: Debtor;
-  debt: DebtRow;
   address: string;
   recipient: Recipient;
   /** The lender's local date, whose daily limits the message counts towards. */
   localDate: CalendarDate;
-  /** No message about `debt` has reached `address` before. */
-  isFirstNotice: boolean;
   /** Other deliveries to the same debtor and channel are due. */
   hasMore: boolean;
 }
@@ -38,10 +42,38 @@ export interface PreparedReminder {
 /** After downtime, the lender's own send must not surprise the debtor at night either. */
 const WINDOW_EXEMPTION_MS = HOUR_MS;
 
-function canSendNow({ now, lender }: LenderTransaction, delivery: Delivery): boolean {
-  const isExempt =
-    delivery.isImmediate && isWithinDuration(delivery.sendAt, WINDOW_EXEMPTION_MS, now);
-  return isExempt || isInSendWindow(now, lender.timeZone);
+/** Gmail cuts off a longer email, and a longer SMS has too many segments. */
+const MAX_DIGEST_SIZES = { email: 100, sms: 8 };
+
+/** Returns the deliveries of the next message: one that the lender started, or a digest. */
+function selectDeliveries(
+  { now, lender }: LenderTransaction,
+  { channel }: SendTarget,
+  dueDeliveries: Delivery[],
+): Delivery[] {
+  const immediateDelivery = dueDeliveries.find(
+    ({ isImmediate, sendAt }) => isImmediate && isWithinDuration(sendAt, WINDOW_EXEMPTION_MS, now),
+  );
+  if (immediateDelivery) {
+    return [immediateDelivery];
+  }
+  return isInSendWindow(now, lender.timeZone)
+    ? dueDeliveries.slice(0, MAX_DIGEST_SIZES[channel])
+    : [];
+}
+
+async function loadItems(
+  transaction: LenderTransaction,
+  deliveries: Delivery[],
+  recipientId: string,
+): Promise<ReminderItem[]> {
+  const items: ReminderItem[] = [];
+  for (const delivery of deliveries) {
+    const debt = await getDebtRow(transaction, delivery.debtId);
+    const isFirstNotice = !(await hasSentReminder(transaction, debt.id, recipientId));
+    items.push({ delivery, debt, isFirstNotice });
+  }
+  return items;
 }
 
 /**
@@ -66,8 +98,8 @@ export async function prepareReminder(
     return null;
   }
 
-  const delivery = deliveries.find((candidate) => canSendNow(transaction, candidate));
-  if (!delivery) {
+  const selectedDeliveries = selectDeliveries(transaction, target, deliveries);
+  if (selectedDeliveries.length === 0) {
     const sendAt = getNextWindowStart(now, lender.timeZone);
     await postponeDeliveries(transaction, deliveries, { sendAt });
     return null;
@@ -81,16 +113,7 @@ export async function prepareReminder(
     return null;
   }
 
-  const { debtId } = delivery;
-  return {
-    delivery,
-    lender,
-    debtor,
-    debt: await getDebtRow(transaction, debtId),
-    address,
-    recipient,
-    localDate: today,
-    isFirstNotice: !(await hasSentReminder(transaction, debtId, recipient.id)),
-    hasMore: deliveries.length > 1,
-  };
+  const items = await loadItems(transaction, selectedDeliveries, recipient.id);
+  const hasMore = deliveries.length > items.length;
+  return { items, lender, debtor, address, recipient, localDate: today, hasMore };
 }

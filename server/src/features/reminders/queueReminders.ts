@@ -5,7 +5,7 @@ import { enqueueJobs } from '../../jobs/jobQueue';
 import { addMilliseconds, getElapsedMs, MINUTE_MS } from '../../time/instants';
 import type { LenderTransaction } from '../accounts/lenderTransaction';
 import { type DebtRow, updateDebtRow, updateDebtRows } from '../debts/debtRepository';
-import { getScheduleAfterSend } from '../schedule/debtSchedule';
+import { getNewIntervalSchedule, getReminderTime } from '../schedule/debtSchedule';
 import { isInSendWindow, moveIntoSendWindow } from '../schedule/sendWindow';
 
 /** A write that arrives later than this after its `submittedAt` was queued offline. */
@@ -39,7 +39,7 @@ export async function queueReminders(
     transaction,
     debts.map((debt) => ({
       id: debt.id,
-      ...getScheduleAfterSend(now, debt.reminderIntervalDays, lender.timeZone),
+      ...getNewIntervalSchedule(transaction, debt),
     })),
   );
 }
@@ -57,16 +57,19 @@ export async function queueLenderReminder(
   await enqueueJobs(transaction.database, 'sendReminders', targets, 'high');
 }
 
-/** Starts the reminders of a debt that the lender has just saved as active. */
+/** Starts the reminders of a debt that the lender has just saved, unless it is scheduled or paused. */
 export async function queueFirstReminder(
   transaction: LenderTransaction,
   debt: DebtRow,
   submittedAt: Instant = transaction.now,
 ): Promise<void> {
   const { now, lender } = transaction;
+  if (debt.nextReminderAt === null) {
+    return;
+  }
   if (getElapsedMs(submittedAt, now) > OFFLINE_THRESHOLD_MS) {
     const delayedTime = addMilliseconds(now, OFFLINE_REMINDER_DELAY_MS);
-    const nextReminderAt = moveIntoSendWindow(delayedTime, lender.timeZone);
+    const nextReminderAt = getReminderTime(transaction, debt, delayedTime);
     await updateDebtRow(transaction, debt.id, { nextReminderAt });
     return;
   }

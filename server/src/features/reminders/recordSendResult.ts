@@ -1,17 +1,14 @@
-import type { Debt } from '@dueleaf/domain';
-
-import { deleteDeliveries, postponeDeliveries } from './deliveryRepository';
+import { deleteDeliveries, type Delivery, postponeDeliveries } from './deliveryRepository';
 import type { PreparedReminder } from './prepareReminder';
 import { insertReminder } from './reminderRepository';
 import type { SendReceipt } from '../../services';
 import { addMilliseconds, HOUR_MS } from '../../time/instants';
 import type { LenderTransaction } from '../accounts/lenderTransaction';
 import { insertAuditEvent } from '../activity/activityRepository';
-import { updateDebtRow } from '../debts/debtRepository';
-import { findDebt } from '../debts/debtResponseRepository';
+import { type DebtRow, findDebtRow, updateDebtRow } from '../debts/debtRepository';
 import { notifyLender } from '../notifications/notifyLender';
 import { releaseMessage } from '../recipients/dailyLimits';
-import { getScheduleAfterSend } from '../schedule/debtSchedule';
+import { getNewIntervalSchedule } from '../schedule/debtSchedule';
 import { moveIntoSendWindow } from '../schedule/sendWindow';
 
 export type SendResult = ({ result: 'sent' } & SendReceipt) | { result: 'failed'; error: string };
@@ -20,25 +17,23 @@ const RETRY_DELAY_MS = HOUR_MS;
 
 async function handleSuccess(
   transaction: LenderTransaction,
-  debt: Debt,
-  { delivery }: PreparedReminder,
+  debt: DebtRow,
+  delivery: Delivery,
 ): Promise<void> {
-  const { now, lender } = transaction;
   const wasPending = (await deleteDeliveries(transaction, [delivery])) > 0;
   await updateDebtRow(transaction, debt.id, {
     failedChannels: debt.failedChannels.filter((channel) => channel !== delivery.channel),
     // A write that made the delivery obsolete during the send has set its own schedule.
-    ...(wasPending ? getScheduleAfterSend(now, debt.reminderIntervalDays, lender.timeZone) : {}),
+    ...(wasPending ? getNewIntervalSchedule(transaction, debt) : {}),
   });
 }
 
 async function handleFailure(
   transaction: LenderTransaction,
-  debt: Debt,
-  { delivery, recipient, localDate }: PreparedReminder,
+  debt: DebtRow,
+  delivery: Delivery,
 ): Promise<void> {
   const { now, lender } = transaction;
-  await releaseMessage(transaction, recipient.id, localDate);
   await updateDebtRow(transaction, debt.id, {
     failedChannels: debt.channels.filter(
       (channel) => channel === delivery.channel || debt.failedChannels.includes(channel),
@@ -53,34 +48,38 @@ async function handleFailure(
 
   const wasPending = (await deleteDeliveries(transaction, [delivery])) > 0;
   if (wasPending) {
-    await notifyLender(transaction, debt, { type: 'reminder_failed', channel: delivery.channel });
+    await notifyLender(transaction, debt.id, {
+      type: 'reminder_failed',
+      channel: delivery.channel,
+    });
   }
 }
 
-/** The lender was not locked during the send, so the debt may have changed or been deleted. */
+/** The lender was not locked during the send, so each debt may have changed or been deleted. */
 export async function recordSendResult(
   transaction: LenderTransaction,
-  reminder: PreparedReminder,
+  { items, recipient, localDate }: PreparedReminder,
   sendResult: SendResult,
 ): Promise<void> {
-  const { debtId, channel } = reminder.delivery;
-  const debt = await findDebt(transaction, debtId);
-  if (!debt) {
-    return;
+  const isSent = sendResult.result === 'sent';
+  const type = isSent ? 'reminder_sent' : 'reminder_failed';
+  const handleResult = isSent ? handleSuccess : handleFailure;
+  if (!isSent) {
+    await releaseMessage(transaction, recipient.id, localDate);
   }
 
-  const isSent = sendResult.result === 'sent';
-  const recipientId = reminder.recipient.id;
-  await insertReminder(transaction, { ...sendResult, debtId, channel, recipientId });
-  await insertAuditEvent(transaction, reminder.debt, {
-    type: isSent ? 'reminder_sent' : 'reminder_failed',
-    actor: 'system',
-    detail: channel,
-  });
-
-  if (isSent) {
-    await handleSuccess(transaction, debt, reminder);
-  } else {
-    await handleFailure(transaction, debt, reminder);
+  for (const { delivery, debt: debtAsSent } of items) {
+    const { debtId, channel } = delivery;
+    const currentDebt = await findDebtRow(transaction, debtId);
+    if (currentDebt) {
+      await insertReminder(transaction, {
+        ...sendResult,
+        debtId,
+        channel,
+        recipientId: recipient.id,
+      });
+      await insertAuditEvent(transaction, debtAsSent, { type, actor: 'system', detail: channel });
+      await handleResult(transaction, currentDebt, delivery);
+    }
   }
 }

@@ -3,7 +3,7 @@ import { MANUAL_REMINDER_COOLDOWN_MS } from '@dueleaf/domain';
 import { deleteDeliveriesOfDebt } from './deliveryRepository';
 import { findChannelRestriction } from './findChannelRestriction';
 import { queueLenderReminder } from './queueReminders';
-import { ApiError } from '../../http/ApiError';
+import { ApiError, throwInvalidStatus } from '../../http/ApiError';
 import { addMilliseconds, getElapsedMs } from '../../time/instants';
 import type { LenderTransaction } from '../accounts/lenderTransaction';
 import { getDebtor } from '../debtors/debtorRepository';
@@ -36,7 +36,7 @@ export async function requestManualReminder(
 ): Promise<string> {
   const debt = await getDebtRow(transaction, debtId);
   if (debt.status !== 'active') {
-    throw new ApiError('invalid_status', `remind is not allowed in status ${debt.status}`);
+    throwInvalidStatus('remind', debt.status);
   }
   await requireUsableChannel(transaction, debt);
   checkCooldown(transaction, debt);

@@ -12,7 +12,7 @@ const MAX_ERROR_LENGTH = 500;
 
 function sendMessage(context: ServerContext, reminder: PreparedReminder): Promise<SendReceipt> {
   const content = getReminderContent(reminder, context.getPublicUrl());
-  if (reminder.delivery.channel === 'email') {
+  if (reminder.recipient.channel === 'email') {
     return context.emailSender.sendEmail(composeReminderEmail(content));
   }
   if (!context.smsSender) {
@@ -30,8 +30,8 @@ async function attemptSend(
   } catch (cause) {
     // The text comes from the provider, and PostgreSQL cannot store a NUL character.
     const error = String(cause).replaceAll('\0', '').slice(0, MAX_ERROR_LENGTH);
-    const { debtId, channel } = reminder.delivery;
-    context.logger.warn({ debtId, channel, error }, 'A reminder could not be sent');
+    const { ownerId, channel } = reminder.recipient;
+    context.logger.warn({ ownerId, channel, error }, 'A reminder could not be sent');
     return { result: 'failed', error };
   }
 }

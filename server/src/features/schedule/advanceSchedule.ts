@@ -1,11 +1,15 @@
+import { addDays } from '@dueleaf/domain';
+
 import { getInitialSchedule } from './debtSchedule';
-import { listDebtsToActivate, listDebtsToRemind } from './scheduleRepository';
+import { listDebtsForDigests, listDueDebts } from './scheduleRepository';
 import { getNextWindowStart, isInSendWindow } from './sendWindow';
 import { enqueueJobs, type JobPayloads } from '../../jobs/jobQueue';
 import type { ServerContext } from '../../services';
+import { getStartOfDay } from '../../time/timeZones';
 import { type LenderTransaction, runLenderTransaction } from '../accounts/lenderTransaction';
-import { updateDebtRows } from '../debts/debtRepository';
+import { updateDebtRow, updateDebtRows } from '../debts/debtRepository';
 import { listUnsentEmailCodes } from '../emailCodes/emailCodeRepository';
+import { notifyLender } from '../notifications/notifyLender';
 import { deleteExpiredReceipts } from '../receipts/receiptRepository';
 import { listDueSendTargets } from '../reminders/deliveryRepository';
 import { queueReminders } from '../reminders/queueReminders';
@@ -24,27 +28,36 @@ async function createDueCycles(transaction: LenderTransaction): Promise<number> 
 }
 
 async function activateDueDebts(transaction: LenderTransaction): Promise<number> {
-  const { now, today, lender } = transaction;
-  const debts = await listDebtsToActivate(transaction, BATCH_SIZE);
-  const schedule = getInitialSchedule(today, now, lender.timeZone);
+  const debts = await listDueDebts(transaction, 'activatesAt', BATCH_SIZE);
   await updateDebtRows(
     transaction,
-    debts.map(({ id }) => ({ id, ...schedule })),
+    debts.map((debt) => ({ id: debt.id, ...getInitialSchedule(transaction, debt) })),
   );
   return debts.length;
 }
 
 async function queueDueReminders(transaction: LenderTransaction): Promise<number> {
-  const { now, lender } = transaction;
-  const debts = await listDebtsToRemind(transaction, BATCH_SIZE);
-  if (isInSendWindow(now, lender.timeZone)) {
-    await queueReminders(transaction, debts);
-  } else {
-    const nextReminderAt = getNextWindowStart(now, lender.timeZone);
-    await updateDebtRows(
-      transaction,
-      debts.map(({ id }) => ({ id, nextReminderAt })),
-    );
+  const endOfDay = getStartOfDay(addDays(transaction.today, 1), transaction.lender.timeZone);
+  const debts = await listDebtsForDigests(transaction, endOfDay, BATCH_SIZE);
+  await queueReminders(transaction, debts);
+  return debts.length;
+}
+
+async function postponeDueReminders(transaction: LenderTransaction): Promise<number> {
+  const debts = await listDueDebts(transaction, 'nextReminderAt', BATCH_SIZE);
+  const nextReminderAt = getNextWindowStart(transaction.now, transaction.lender.timeZone);
+  await updateDebtRows(
+    transaction,
+    debts.map(({ id }) => ({ id, nextReminderAt })),
+  );
+  return debts.length;
+}
+
+async function reportUnansweredClaims(transaction: LenderTransaction): Promise<number> {
+  const debts = await listDueDebts(transaction, 'claimAlertAt', BATCH_SIZE);
+  for (const { id } of debts) {
+    await updateDebtRow(transaction, id, { claimAlertAt: null });
+    await notifyLender(transaction, id, { type: 'claim_unanswered' });
   }
   return debts.length;
 }
@@ -53,9 +66,12 @@ async function queueDueReminders(transaction: LenderTransaction): Promise<number
 async function processBatch(transaction: LenderTransaction): Promise<boolean> {
   const cycleCount = await createDueCycles(transaction);
   const activationCount = await activateDueDebts(transaction);
-  const reminderCount = await queueDueReminders(transaction);
+  const reminderCount = isInSendWindow(transaction.now, transaction.lender.timeZone)
+    ? await queueDueReminders(transaction)
+    : await postponeDueReminders(transaction);
+  const alertCount = await reportUnansweredClaims(transaction);
   // After downtime, a series can have further cycles due.
-  if (cycleCount > 0 || activationCount === BATCH_SIZE || reminderCount === BATCH_SIZE) {
+  if (cycleCount > 0 || [activationCount, reminderCount, alertCount].includes(BATCH_SIZE)) {
     return true;
   }
 

@@ -19,7 +19,7 @@ export async function applyTimeZone(
     debts.map((debt) => ({
       id: debt.id,
       activatesAt: debt.activatesAt && getStartOfDay(debt.startDate, timeZone),
-      nextReminderAt: recomputeNextReminder(debt, transaction.now, timeZone),
+      nextReminderAt: recomputeNextReminder({ now: transaction.now, lender: { timeZone } }, debt),
     })),
   );
 

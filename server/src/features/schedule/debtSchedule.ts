@@ -1,61 +1,69 @@
-import { type CalendarDate, getInitialStatus, type Instant } from '@dueleaf/domain';
+import { getInitialStatus, type Instant } from '@dueleaf/domain';
 
 import { moveIntoSendWindow } from './sendWindow';
+import { getLatestInstant } from '../../time/instants';
 import { addLocalDays, getLocalDate, getStartOfDay } from '../../time/timeZones';
 import type { DebtRow } from '../debts/debtRepository';
 
+interface ScheduleContext {
+  now: Instant;
+  lender: { timeZone: string };
+}
+
 type ReminderSchedule = Pick<DebtRow, 'nextReminderAt' | 'intervalStartAt'>;
+
+type ReminderHolds = Pick<DebtRow, 'remindersPaused'> & Partial<Pick<DebtRow, 'firstPromisedDate'>>;
+
+/** Returns the first time from `dueAt` at which `debt` may be reminded, or null if there is none. */
+export function getReminderTime(
+  { now, lender }: ScheduleContext,
+  { status, remindersPaused, firstPromisedDate }: ReminderHolds & Pick<DebtRow, 'status'>,
+  dueAt = now,
+): Instant | null {
+  if (status !== 'active' || remindersPaused) {
+    return null;
+  }
+  const promisedAt = firstPromisedDate ? getStartOfDay(firstPromisedDate, lender.timeZone) : now;
+  return moveIntoSendWindow(getLatestInstant(now, dueAt, promisedAt), lender.timeZone);
+}
 
 /** Returns the status and schedule of a debt that has had no reminder. */
 export function getInitialSchedule(
-  startDate: CalendarDate,
-  now: Instant,
-  timeZone: string,
+  context: ScheduleContext,
+  debt: ReminderHolds & Pick<DebtRow, 'startDate'>,
 ): ReminderSchedule & Pick<DebtRow, 'status' | 'activatesAt'> {
-  const status = getInitialStatus(startDate, getLocalDate(now, timeZone));
+  const { timeZone } = context.lender;
+  const status = getInitialStatus(debt.startDate, getLocalDate(context.now, timeZone));
   return {
     status,
-    activatesAt: status === 'scheduled' ? getStartOfDay(startDate, timeZone) : null,
-    nextReminderAt: status === 'active' ? moveIntoSendWindow(now, timeZone) : null,
+    activatesAt: status === 'scheduled' ? getStartOfDay(debt.startDate, timeZone) : null,
+    nextReminderAt: getReminderTime(context, { ...debt, status }),
     intervalStartAt: null,
   };
 }
 
-export function getScheduleAfterSend(
-  sentAt: Instant,
-  intervalDays: number,
-  timeZone: string,
-): ReminderSchedule {
-  return {
-    intervalStartAt: sentAt,
-    nextReminderAt: moveIntoSendWindow(addLocalDays(sentAt, intervalDays, timeZone), timeZone),
-  };
+/** Applies the debt's current settings and the lender's time zone to its next reminder. */
+export function recomputeNextReminder(context: ScheduleContext, debt: DebtRow): Instant | null {
+  const dueAt = debt.intervalStartAt
+    ? addLocalDays(debt.intervalStartAt, debt.reminderIntervalDays, context.lender.timeZone)
+    : debt.nextReminderAt;
+  return getReminderTime(context, debt, dueAt ?? context.now);
 }
 
-/** Applies the current interval and `timeZone` to the next reminder. It is never before `now`. */
-export function recomputeNextReminder(
-  debt: ReminderSchedule & Pick<DebtRow, 'reminderIntervalDays'>,
-  now: Instant,
-  timeZone: string,
-): Instant | null {
-  if (debt.nextReminderAt === null) {
-    return null;
-  }
-  const dueAt = debt.intervalStartAt
-    ? addLocalDays(debt.intervalStartAt, debt.reminderIntervalDays, timeZone)
-    : debt.nextReminderAt;
-  return moveIntoSendWindow(dueAt > now ? dueAt : now, timeZone);
+/** Returns the schedule for an interval that starts now. */
+export function getNewIntervalSchedule(context: ScheduleContext, debt: DebtRow): ReminderSchedule {
+  const intervalStartAt = context.now;
+  return {
+    intervalStartAt,
+    nextReminderAt: recomputeNextReminder(context, { ...debt, intervalStartAt }),
+  };
 }
 
 /** Ends the current interval, because the last reminder went to someone else. Other waits remain. */
-export function getRestartedSchedule(
-  { nextReminderAt, intervalStartAt }: ReminderSchedule,
-  now: Instant,
-  timeZone: string,
-): ReminderSchedule {
+export function getRestartedSchedule(context: ScheduleContext, debt: DebtRow): ReminderSchedule {
+  const dueAt = debt.intervalStartAt ? null : debt.nextReminderAt;
   return {
     intervalStartAt: null,
-    nextReminderAt:
-      nextReminderAt && intervalStartAt ? moveIntoSendWindow(now, timeZone) : nextReminderAt,
+    nextReminderAt: getReminderTime(context, debt, dueAt ?? context.now),
   };
 }

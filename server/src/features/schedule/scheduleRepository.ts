@@ -13,6 +13,7 @@ export function listOwnersWithDueWork(
     .select('ownerId')
     .where('activatesAt', '<=', now)
     .union(database.selectFrom('debts').select('ownerId').where('nextReminderAt', '<=', now))
+    .union(database.selectFrom('debts').select('ownerId').where('claimAlertAt', '<=', now))
     .union(database.selectFrom('series').select('ownerId').where('nextCycleAt', '<=', now))
     .union(database.selectFrom('deliveries').select('ownerId').where('sendAt', '<=', now))
     .union(database.selectFrom('emailCodes').select('ownerId').where('sendAt', '<=', now))
@@ -20,10 +21,37 @@ export function listOwnersWithDueWork(
     .execute();
 }
 
-export function listDebtsToActivate(scope: OwnerScope, limit: number): Promise<DebtRow[]> {
-  return selectDebtRows(scope).where('activatesAt', '<=', scope.now).limit(limit).execute();
+export function listDueDebts(
+  scope: OwnerScope,
+  timeColumn: 'activatesAt' | 'nextReminderAt' | 'claimAlertAt',
+  limit: number,
+): Promise<DebtRow[]> {
+  return selectDebtRows(scope).where(timeColumn, '<=', scope.now).limit(limit).execute();
 }
 
-export function listDebtsToRemind(scope: OwnerScope, limit: number): Promise<DebtRow[]> {
-  return selectDebtRows(scope).where('nextReminderAt', '<=', scope.now).limit(limit).execute();
+/**
+ * Lists the debts with a due reminder, and the same debtors' debts whose interval ends before
+ * `endOfDay`. The latter come first, so that a due debt remains to select the next batch.
+ */
+export function listDebtsForDigests(
+  scope: OwnerScope,
+  endOfDay: Instant,
+  limit: number,
+): Promise<DebtRow[]> {
+  const dueDebtorIds = selectDebtRows(scope)
+    .clearSelect()
+    .select('debtorId')
+    .where('nextReminderAt', '<=', scope.now);
+  return (
+    selectDebtRows(scope)
+      .where('debtorId', 'in', dueDebtorIds)
+      .where('nextReminderAt', '<', endOfDay)
+      // A debt that was queued offline has no interval yet, and must finish its wait.
+      .where((builder) =>
+        builder('nextReminderAt', '<=', scope.now).or('intervalStartAt', 'is not', null),
+      )
+      .orderBy('nextReminderAt', 'desc')
+      .limit(limit)
+      .execute()
+  );
 }

@@ -39,8 +39,10 @@ export function getNextCycleFields(series: SeriesRow): DebtFields {
   return {
     ...series.template,
     debtorId: series.debtorId,
+    loanDate: null,
     startDate,
-    dueDate: addDays(startDate, series.dueOffsetDays),
+    // The offset of an older loan that was entered as overdue is negative.
+    dueDate: addDays(startDate, Math.max(series.dueOffsetDays, 0)),
     recurrence: series.cadence,
     notes: null,
   };

@@ -26,8 +26,8 @@ import type { DebtRow } from '../debts/debtRepository';
 const FIRST_GENERATED_CYCLE_INDEX = 1;
 
 function getTemplate(debt: DebtFields): SeriesTemplate {
-  const { title, amountMinor, currency, channels, reminderIntervalDays } = debt;
-  return { title, amountMinor, currency, channels, reminderIntervalDays };
+  const { title, amountMinor, currency, channels, reminderIntervalDays, remindersPaused } = debt;
+  return { title, amountMinor, currency, channels, reminderIntervalDays, remindersPaused };
 }
 
 /** Anchors a series on the start date of `debt`, and skips the cycles before `minCycleDate`. */

@@ -10,6 +10,9 @@ import { createPopulatedAccount } from '../../../test/populatedAccount';
 const PUBLIC_ROUTES = [
   'GET /config',
   'GET /d/:viewToken',
+  'GET /d/:viewToken/claim',
+  'GET /d/:viewToken/dispute',
+  'GET /d/:viewToken/promise',
   'GET /delete-account',
   'GET /health',
   'GET /openapi.json',
@@ -24,6 +27,8 @@ const PUBLIC_ROUTES = [
   'POST /auth/facebook',
   'POST /auth/google',
   'POST /d/:viewToken/claim',
+  'POST /d/:viewToken/dispute',
+  'POST /d/:viewToken/promise',
   'POST /u/:unsubscribeToken',
   'POST /u/:unsubscribeToken/resubscribe',
 ];

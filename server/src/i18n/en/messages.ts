@@ -22,6 +22,10 @@ export const messages = {
       introduction:
         'The due date for this payment to {{lenderName}} has passed. Please settle it when you can.',
     },
+    digest: {
+      subject: 'A reminder from {{lenderName}} about {{debtCount}} payments',
+      introduction: 'Here is a friendly reminder from {{lenderName}} about these payments.',
+    },
     viewDetails: 'View details',
     alreadyPaid: 'Already paid? Open the details and let {{lenderName}} know. You need no account.',
     sentBy: 'Sent by Dueleaf for {{lenderName}}. If you have a question, please ask them directly.',
@@ -42,11 +46,14 @@ export const messages = {
   },
   sms: {
     first:
-      '{{lenderName}} asks you to pay {{amount}} for "{{title}}", due {{dueDate}}. Details on Dueleaf: {{debtUrl}}\nOpt out: {{unsubscribeUrl}}',
+      '{{lenderName}} asks you to pay {{amount}} for "{{title}}", due {{dueDate}}. Details on Dueleaf: {{debtUrl}}',
     upcoming:
-      'A reminder from {{lenderName}}: {{amount}} for "{{title}}" is due {{dueDate}}. Details: {{debtUrl}}\nOpt out: {{unsubscribeUrl}}',
+      'A reminder from {{lenderName}}: {{amount}} for "{{title}}" is due {{dueDate}}. Details: {{debtUrl}}',
     overdue:
-      'From {{lenderName}}: {{amount}} for "{{title}}" was due {{dueDate}}. Please pay when you can: {{debtUrl}}\nOpt out: {{unsubscribeUrl}}',
+      'From {{lenderName}}: {{amount}} for "{{title}}" was due {{dueDate}}. Please pay when you can: {{debtUrl}}',
+    digestHeading: 'A reminder from {{lenderName}}:',
+    digest: '{{amount}} for "{{title}}", due {{dueDate}}: {{debtUrl}}',
+    optOut: 'Opt out: {{unsubscribeUrl}}',
   },
   push: {
     viewed: {
@@ -56,6 +63,18 @@ export const messages = {
     claimed_paid: {
       title: '{{debtorName}} says they’ve paid',
       body: 'Check that {{amount}} for “{{title}}” has arrived, then confirm it.',
+    },
+    claim_unanswered: {
+      title: '{{debtorName}} is waiting for your answer',
+      body: 'Did {{amount}} for “{{title}}” arrive? Confirm or reject it.',
+    },
+    promised: {
+      title: '{{debtorName}} promised to pay by {{promisedDate}}',
+      body: '{{amount}} for “{{title}}”',
+    },
+    disputed: {
+      title: '{{debtorName}} says something is wrong',
+      body: 'Read their message about “{{title}}”.',
     },
     reminder_failed: {
       title: 'A reminder to {{debtorName}} failed',

@@ -5,15 +5,20 @@ label {
   font-weight: 600;
 }
 
+input,
 textarea,
-button {
+button,
+.button {
   display: block;
   width: 100%;
   border-radius: 12px;
   font: inherit;
 }
 
+input,
 textarea {
+  min-height: 48px;
+  appearance: none;
   padding: 10px 12px;
   border: 1px solid var(--input-border);
   background: var(--surface);
@@ -21,7 +26,7 @@ textarea {
   resize: vertical;
 }
 
-textarea[aria-invalid] {
+[aria-invalid] {
   border-color: var(--error);
   outline-color: var(--error);
 }
@@ -36,7 +41,10 @@ textarea[aria-invalid] {
   color: var(--error);
 }
 
-button {
+button,
+.button {
+  text-align: center;
+  text-decoration: none;
   min-height: 52px;
   margin-top: 16px;
   padding: 12px;
@@ -47,16 +55,62 @@ button {
   cursor: pointer;
 }
 
-button.outlined {
+.outlined {
   background: none;
   color: var(--accent);
 }
 
-button:active {
+button:active,
+.button:active,
+summary:active {
   opacity: 0.8;
 }
 
 :focus-visible {
   outline: 2px solid var(--accent);
   outline-offset: 2px;
+}
+
+.disclosures {
+  padding-block: 0;
+}
+
+details + details {
+  border-top: 1px solid var(--border);
+}
+
+details[open] {
+  padding-bottom: 20px;
+}
+
+summary {
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  min-height: 56px;
+  font-weight: 600;
+  cursor: pointer;
+}
+
+summary::-webkit-details-marker {
+  display: none;
+}
+
+summary .icon {
+  color: var(--accent);
+}
+
+summary::after {
+  flex: none;
+  width: 7px;
+  height: 7px;
+  margin: 0 2px 4px auto;
+  border: solid var(--secondary);
+  border-width: 0 2px 2px 0;
+  content: '';
+  transform: rotate(45deg);
+}
+
+details[open] summary::after {
+  transform: translateY(4px) rotate(225deg);
 }

@@ -33,6 +33,7 @@ describe('sign-up', () => {
         emailVerified: false,
         hasPassword: true,
         plan: 'free',
+        paymentMethods: [],
         pushToken: null,
         notificationSettings: expect.objectContaining({ viewed: true }),
         utcOffsetMinutes: 60,

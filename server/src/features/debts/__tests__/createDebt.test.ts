@@ -106,6 +106,7 @@ it.each([
   ['amountMinor', 1_000_000_001, 'amount_too_large'],
   ['currency', 'IDR', 'invalid_input'],
   ['title', 'a\0b', 'invalid_input'],
+  ['loanDate', '2027-03-02', 'loan_date_in_future'],
   ['startDate', '2027-02-28', 'start_date_in_past'],
   ['dueDate', '2027-02-28', 'due_date_too_early'],
   ['dueDate', '2028-02-30', 'invalid_input'],
@@ -144,4 +145,18 @@ it('refuses SMS on a server without a gateway', async () => {
   const response = await lender.post('/debts', buildDebtRequest(debtor.id, { channels: ['sms'] }));
 
   expect(response).toMatchObject({ status: 400, body: { code: 'sms_unavailable' } });
+});
+
+it.each([
+  ['2026-06-01', 201],
+  ['2026-05-31', 400],
+])('answers a loan of 2026-06-01 that was due on %s with %i', async (dueDate, expectedStatus) => {
+  const { lender, debtor } = await setUpDebtor();
+
+  const response = await lender.post(
+    '/debts',
+    buildDebtRequest(debtor.id, { loanDate: '2026-06-01', dueDate }),
+  );
+
+  expect(response.status).toBe(expectedStatus);
 });

@@ -1,25 +1,29 @@
 import { expect, it } from 'vitest';
 
 import { countSeptets, isGsmText } from '../../../text/gsmAlphabet';
-import type { ReminderContent } from '../reminderContent';
+import type { DebtSummary, ReminderContent } from '../reminderContent';
 import { composeReminderSms } from '../reminderSms';
 
 const DEBT_URL = `https://dueleaf.example.com/d/${'d'.repeat(32)}`;
 const UNSUBSCRIBE_URL = `https://dueleaf.example.com/u/${'u'.repeat(32)}`;
 
-function composeText(overrides: Partial<ReminderContent> = {}) {
-  return composeReminderSms({
-    wording: 'upcoming',
-    isOverdue: false,
-    locale: 'en-US',
-    to: '+442079460123',
-    lenderName: 'Lena Fischer',
-    debtorName: 'Sam Carter',
+function composeText(overrides: Partial<ReminderContent & DebtSummary> = {}) {
+  const debt: DebtSummary = {
     title: 'Taxi',
     outstandingMinor: 125_000,
     currency: 'EUR',
     dueDate: '2027-06-01',
+    isOverdue: false,
     debtUrl: DEBT_URL,
+    ...overrides,
+  };
+  return composeReminderSms({
+    wording: 'upcoming',
+    locale: 'en-US',
+    to: '+442079460123',
+    lenderName: 'Lena Fischer',
+    debtorName: 'Sam Carter',
+    debts: [debt],
     unsubscribeUrl: UNSUBSCRIBE_URL,
     ...overrides,
   }).text;

@@ -66,3 +66,14 @@ it('does not create a deleted cycle again', async () => {
 
   expect(await fetchStartDates()).toEqual(['2027-03-01']);
 });
+
+it('does not create the cycles of an overdue older loan as overdue', async () => {
+  const { server, lender } = await setUpSeries({ loanDate: '2027-01-01', dueDate: '2027-02-01' });
+
+  await server.runJobsAt('2027-04-01T00:00:00Z');
+
+  expect((await fetchAllItems(lender, '/debts'))[0]).toMatchObject({
+    loanDate: null,
+    dueDate: '2027-04-01',
+  });
+});
