@@ -44,7 +44,7 @@ export async function startNetwork() {
     FAULT_HANDLERS[selectFault(request)](request, response);
   });
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
-  addCleanup(() => proxy.close());
+  addCleanup(() => proxy.close().closeAllConnections());
 
   function setConnected(isConnected) {
     selectFault = () => (isConnected ? 'none' : 'droppedRequest');

@@ -12,6 +12,8 @@ import { DebtorDetailScreen } from '../../features/debtors/screens/DebtorDetailS
 import { DebtorEditorScreen } from '../../features/debtors/screens/DebtorEditorScreen';
 import { DebtDetailScreen } from '../../features/debts/screens/DebtDetailScreen';
 import { DebtEditorScreen } from '../../features/debts/screens/DebtEditorScreen';
+import { PaymentMethodEditorScreen } from '../../features/paymentMethods/screens/PaymentMethodEditorScreen';
+import { PaymentMethodsScreen } from '../../features/paymentMethods/screens/PaymentMethodsScreen';
 import { PaywallScreen } from '../../features/plans/screens/PaywallScreen';
 import { DraftEditorScreen } from '../../features/receipts/screens/DraftEditorScreen';
 import { ReceiptScreen } from '../../features/receipts/screens/ReceiptScreen';
@@ -52,6 +54,8 @@ export function RootStack({ isSignedIn }: { isSignedIn: boolean }): ReactNode {
           <Stack.Screen name="ImageViewer" component={ImageViewerScreen} />
           <Stack.Screen name="Receipt" component={ReceiptScreen} />
           <Stack.Screen name="DraftEditor" component={DraftEditorScreen} />
+          <Stack.Screen name="PaymentMethods" component={PaymentMethodsScreen} />
+          <Stack.Screen name="PaymentMethodEditor" component={PaymentMethodEditorScreen} />
         </>
       ) : (
         <>

@@ -1,6 +1,7 @@
 import moment from 'moment';
 
 const DATE_TIME_STYLES = {
+  month: { month: 'short' },
   day: { month: 'short', day: 'numeric' },
   dayWithYear: { year: 'numeric', month: 'short', day: 'numeric' },
   time: { hour: 'numeric', minute: '2-digit' },

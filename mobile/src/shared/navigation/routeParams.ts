@@ -1,12 +1,20 @@
-import type { Attachment, DebtFields, ProFeature } from '@dueleaf/domain';
+import type {
+  Attachment,
+  DebtFields,
+  DebtStatus,
+  PaymentMethod,
+  ProFeature,
+} from '@dueleaf/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type PaywallReason = ProFeature | 'debtLimit' | 'upgrade';
 
+export type DebtFilter = DebtStatus | 'all' | 'attention' | 'overdue';
+
 export type TabParams = {
   Home: undefined;
-  Debts: undefined;
+  Debts: { filter: DebtFilter } | undefined;
   Debtors: undefined;
   Activity: undefined;
   Settings: undefined;
@@ -39,6 +47,8 @@ export type StackParams = {
   /** After a purchase, the paywall goes back, or on to the editor if `nextEditorParams` is set. */
   Paywall: { reason: PaywallReason; nextEditorParams?: { debtorId?: string } };
   UnsentChanges: undefined;
+  PaymentMethods: undefined;
+  PaymentMethodEditor: Pick<PaymentMethod, 'type'>;
   NameEditor: undefined;
   AccountEmail: undefined;
   VerifyEmail: { email: string };

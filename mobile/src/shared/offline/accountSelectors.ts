@@ -27,7 +27,7 @@ function selectServerUser(state: RootState): User {
   return state.cache.records.user ?? state.session.user;
 }
 
-function selectLocalDate(state: RootState): CalendarDate {
+export function selectLocalDate(state: RootState): CalendarDate {
   return state.syncStatus.localDate;
 }
 

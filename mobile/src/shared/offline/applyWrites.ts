@@ -1,79 +1,21 @@
-import {
-  type CalendarDate,
-  type Debt,
-  type DebtFields,
-  type DebtorFields,
-  getInitialStatus,
-  getNextStatus,
-  type LenderStatusAction,
-  type Series,
-  type UpdateSeriesRequest,
-  type User,
+import type {
+  CalendarDate,
+  Debt,
+  DebtFields,
+  DebtorFields,
+  Series,
+  UpdateSeriesRequest,
+  UpdateUserRequest,
+  User,
 } from '@dueleaf/domain';
 
+import { predictCreation, predictEdit, predictPayment, predictStatusAction } from './predictDebt';
 import type { RecordTables } from './recordsSlice';
 import type { QueuedWrite } from './writes';
 
 export interface Account extends RecordTables {
   user: User;
   today: CalendarDate;
-}
-
-function addDebt(
-  account: Account,
-  fields: DebtFields & Pick<Debt, 'id' | 'receiptId'>,
-  write: QueuedWrite,
-): void {
-  account.debts[fields.id] ??= {
-    ...fields,
-    ownerId: write.ownerId,
-    debtorName: account.debtors[fields.debtorId]?.name ?? write.subject.name,
-    outstandingMinor: fields.amountMinor,
-    status: getInitialStatus(fields.startDate, account.today),
-    parentSeriesId: null,
-    nextReminderAt: null,
-    lastManualReminderAt: null,
-    failedChannels: [],
-    reminderDeferral: null,
-    viewToken: '',
-    lastViewedAt: null,
-    claimedAt: null,
-    claimMessage: null,
-    createdAt: write.submittedAt,
-    updatedAt: write.submittedAt,
-  };
-}
-
-function editDebt(
-  debt: Debt,
-  write: QueuedWrite & { fields: Partial<DebtFields> },
-  account: Account,
-): Debt {
-  const editedDebt = { ...debt, ...write.fields };
-  editedDebt.outstandingMinor += editedDebt.amountMinor - debt.amountMinor;
-  editedDebt.debtorName = account.debtors[editedDebt.debtorId]?.name ?? debt.debtorName;
-
-  if (write.fields.startDate && (debt.status === 'scheduled' || debt.status === 'active')) {
-    editedDebt.status = getInitialStatus(write.fields.startDate, account.today);
-  }
-  return editedDebt;
-}
-
-function changeDebtStatus(debt: Debt, action: LenderStatusAction): Debt {
-  const status = getNextStatus(debt.status, action);
-  if (!status) {
-    return debt;
-  }
-  const outstandingMinor = status === 'paid' ? 0 : debt.outstandingMinor;
-  return { ...debt, status, outstandingMinor, nextReminderAt: null };
-}
-
-function editSeries(series: Series, { active, ...template }: UpdateSeriesRequest): Series {
-  return {
-    ...series,
-    active: active ?? series.active,
-    template: { ...series.template, ...template },
-  };
 }
 
 function replaceRecord<Item>(
@@ -98,6 +40,58 @@ function editDebtor(account: Account, debtorId: string, fields: Partial<DebtorFi
   }
 }
 
+function addDebt(
+  account: Account,
+  fields: DebtFields & Pick<Debt, 'id' | 'receiptId'>,
+  { ownerId, submittedAt: createdAt, subject }: QueuedWrite,
+): void {
+  const debtorName = account.debtors[fields.debtorId]?.name ?? subject.name;
+  account.debts[fields.id] ??= predictCreation(
+    { ...fields, ownerId, debtorName, createdAt },
+    account.today,
+  );
+}
+
+function editDebt(account: Account, debtId: string, fields: Partial<DebtFields>): void {
+  replaceRecord(account.debts, debtId, (debt) => ({
+    ...predictEdit(debt, fields, account.today),
+    debtorName: account.debtors[fields.debtorId ?? debt.debtorId]?.name ?? debt.debtorName,
+  }));
+}
+
+function addPayment(account: Account, write: QueuedWrite & { type: 'createPayment' }): void {
+  const { recordId: id, debtId, fields, submittedAt: createdAt } = write;
+  const debt = account.debts[debtId];
+  if (debt && !account.payments[id]) {
+    account.payments[id] = { ...fields, id, debtId, currency: debt.currency, createdAt };
+    account.debts[debtId] = predictPayment(debt, fields.amountMinor);
+  }
+}
+
+function removePayment(account: Account, paymentId: string): void {
+  const payment = account.payments[paymentId];
+  if (payment) {
+    delete account.payments[paymentId];
+    replaceRecord(account.debts, payment.debtId, (debt) => ({
+      ...debt,
+      outstandingMinor: debt.outstandingMinor + payment.amountMinor,
+    }));
+  }
+}
+
+function editSeries(series: Series, { active, ...template }: UpdateSeriesRequest): Series {
+  return {
+    ...series,
+    active: active ?? series.active,
+    template: { ...series.template, ...template },
+  };
+}
+
+function editUser(user: User, fields: UpdateUserRequest): User {
+  const notificationSettings = { ...user.notificationSettings, ...fields.notificationSettings };
+  return { ...user, ...fields, notificationSettings };
+}
+
 /** Idempotent, because the records already include a write whose response was lost. */
 function applyWrite(account: Account, write: QueuedWrite): void {
   const { recordId: id, ownerId, submittedAt: createdAt } = write;
@@ -119,13 +113,22 @@ function applyWrite(account: Account, write: QueuedWrite): void {
       write.debts.forEach((fields) => addDebt(account, { ...fields, receiptId: id }, write));
       break;
     case 'updateDebt':
-      replaceRecord(account.debts, id, (debt) => editDebt(debt, write, account));
+      editDebt(account, id, write.fields);
       break;
     case 'changeDebtStatus':
-      replaceRecord(account.debts, id, (debt) => changeDebtStatus(debt, write.action));
+      replaceRecord(account.debts, id, (debt) => predictStatusAction(debt, write.action));
+      break;
+    case 'dismissDispute':
+      replaceRecord(account.debts, id, (debt) => ({ ...debt, disputedAt: null }));
       break;
     case 'deleteDebt':
       delete account.debts[id];
+      break;
+    case 'createPayment':
+      addPayment(account, write);
+      break;
+    case 'deletePayment':
+      removePayment(account, id);
       break;
     case 'createAttachment':
       account.attachments[id] ??= {
@@ -143,14 +146,7 @@ function applyWrite(account: Account, write: QueuedWrite): void {
       replaceRecord(account.series, id, (series) => editSeries(series, write.fields));
       break;
     case 'updateUser':
-      account.user = {
-        ...account.user,
-        ...write.fields,
-        notificationSettings: {
-          ...account.user.notificationSettings,
-          ...write.fields.notificationSettings,
-        },
-      };
+      account.user = editUser(account.user, write.fields);
       break;
   }
 }
@@ -165,6 +161,7 @@ export function applyWrites(account: Account, writes: readonly QueuedWrite[]): A
     debtors: { ...account.debtors },
     debts: { ...account.debts },
     series: { ...account.series },
+    payments: { ...account.payments },
     attachments: { ...account.attachments },
   };
   writes.forEach((write) => applyWrite(predictedAccount, write));

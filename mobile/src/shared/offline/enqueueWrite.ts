@@ -15,6 +15,7 @@ function getDebtSubject(write: Write, account: Account): WriteSubject {
   const { debtorId, debtorName, title, amountMinor, currency } = {
     ...(series && { ...series.template, debtorId: series.debtorId }),
     ...account.debts['debtId' in write ? write.debtId : write.recordId],
+    ...account.payments[write.recordId],
     ...('fields' in write && write.fields),
   };
   return {

@@ -1,4 +1,13 @@
-import type { Attachment, Balance, ChangeSet, Debt, Debtor, Series, User } from '@dueleaf/domain';
+import type {
+  Attachment,
+  Balance,
+  ChangeSet,
+  Debt,
+  Debtor,
+  Payment,
+  Series,
+  User,
+} from '@dueleaf/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import isEqual from 'lodash.isequal';
 
@@ -8,6 +17,7 @@ export interface RecordTables {
   debtors: Record<string, Debtor>;
   debts: Record<string, Debt>;
   series: Record<string, Series>;
+  payments: Record<string, Payment>;
   attachments: Record<string, Attachment>;
 }
 
@@ -38,6 +48,7 @@ function createEmptyRecords(): RecordsState {
     debtors: {},
     debts: {},
     series: {},
+    payments: {},
     attachments: {},
     cursor: null,
     omittedBalances: null,
@@ -64,6 +75,7 @@ function applyChangeSet(records: RecordsState, changeSet: ChangeSet): void {
   updateTable(records.debtors, changeSet.debtors, changeSet.deletedIds);
   updateTable(records.debts, changeSet.debts, changeSet.deletedIds);
   updateTable(records.series, changeSet.series, changeSet.deletedIds);
+  updateTable(records.payments, changeSet.payments, changeSet.deletedIds);
   updateTable(records.attachments, changeSet.attachments, changeSet.deletedIds);
   records.cursor = changeSet.cursor;
 

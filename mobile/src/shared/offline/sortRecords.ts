@@ -1,8 +1,8 @@
-/** Returns the records of `table`, newest first. */
+/** Returns a new array of `records`, newest first. */
 export function sortByNewest<Item extends { id: string; createdAt: string }>(
-  table: Record<string, Item>,
+  records: Record<string, Item> | Item[],
 ): Item[] {
-  return Object.values(table).sort((left, right) => {
+  return Object.values(records).sort((left, right) => {
     if (left.createdAt === right.createdAt) {
       return left.id < right.id ? 1 : -1;
     }

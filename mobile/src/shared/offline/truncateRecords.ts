@@ -19,6 +19,7 @@ function listByPriority(records: RecordTables): Set<{ id: string }> {
     ...openDebtsWithDebtors,
     ...sortByNewest(records.series),
     ...sortByNewest(records.debtors),
+    ...sortByNewest(records.payments),
     ...sortByNewest(records.attachments),
     ...debts,
   ]);
@@ -74,6 +75,7 @@ export function truncateRecords(records: RecordsState, maxByteCount: number): Re
     debtors: omitIds(records.debtors, omittedIds),
     debts: omitIds(records.debts, omittedIds),
     series: omitIds(records.series, omittedIds),
+    payments: omitIds(records.payments, omittedIds),
     attachments: omitIds(records.attachments, omittedIds),
     cursor: null,
     omittedBalances: sumOmittedDebts(omittedDebts, omittedIds),

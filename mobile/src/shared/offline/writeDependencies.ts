@@ -11,14 +11,16 @@ export function getReferencedIds(write: QueuedWrite): string[] {
   return 'debtId' in write ? [write.recordId, write.debtId] : [write.recordId];
 }
 
-export function getChangedIds(write: QueuedWrite): string[] {
-  return write.type === 'createReceiptDebts'
-    ? write.debts.map((debt) => debt.id)
-    : [write.recordId];
+export function getCreatedIds(write: QueuedWrite): string[] {
+  if (write.type === 'createReceiptDebts') {
+    return write.debts.map((debt) => debt.id);
+  }
+  return isCreation(write) ? [write.recordId] : [];
 }
 
-export function getCreatedIds(write: QueuedWrite): string[] {
-  return isCreation(write) ? getChangedIds(write) : [];
+export function getChangedIds(write: QueuedWrite): string[] {
+  const isPayment = write.type === 'createPayment' || write.type === 'deletePayment';
+  return [isPayment ? write.debtId : write.recordId, ...getCreatedIds(write)];
 }
 
 /**
@@ -34,7 +36,7 @@ export function findDependentWrites(
   const dependentWrites: QueuedWrite[] = [];
 
   function isDependent(write: QueuedWrite): boolean {
-    const followsEdit = editedIds.has(write.recordId) && !isDeletion(write);
+    const followsEdit = getChangedIds(write).some((id) => editedIds.has(id)) && !isDeletion(write);
     return followsEdit || getReferencedIds(write).some((id) => missingIds.has(id));
   }
 

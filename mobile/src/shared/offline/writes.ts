@@ -4,6 +4,7 @@ import type {
   DebtorFields,
   Instant,
   LenderStatusAction,
+  Payment,
   ReceiptContent,
   UpdateSeriesRequest,
   UpdateUserRequest,
@@ -21,7 +22,14 @@ export type Write = { recordId: string } & (
   | { type: 'createDebt'; fields: DebtFields }
   | { type: 'updateDebt'; fields: Partial<DebtFields> }
   | { type: 'changeDebtStatus'; action: LenderStatusAction }
+  | { type: 'dismissDispute' }
   | { type: 'deleteDebt' }
+  | {
+      type: 'createPayment';
+      debtId: string;
+      fields: Pick<Payment, 'amountMinor' | 'paidDate' | 'note'>;
+    }
+  | { type: 'deletePayment'; debtId: string }
   | { type: 'createReceiptDebts'; receipt: ReceiptContent; debts: (DebtFields & { id: string })[] }
   | { type: 'createAttachment'; debtId: string; file: Omit<LocalFile, 'uri'> }
   | { type: 'deleteAttachment'; debtId: string }
@@ -75,6 +83,16 @@ export function getWriteRequest(write: QueuedJsonWrite): AxiosRequestConfig {
       return { method: 'POST', url: `/debts/${id}/${write.action}`, data: {} };
     case 'deleteDebt':
       return { method: 'DELETE', url: `/debts/${id}` };
+    case 'dismissDispute':
+      return { method: 'POST', url: `/debts/${id}/dismiss-dispute`, data: {} };
+    case 'createPayment':
+      return {
+        method: 'POST',
+        url: `/debts/${write.debtId}/payments`,
+        data: { ...write.fields, id },
+      };
+    case 'deletePayment':
+      return { method: 'DELETE', url: `/payments/${id}` };
     case 'createReceiptDebts': {
       const debts = write.debts.map((debt) => ({ ...debt, submittedAt }));
       return { method: 'POST', url: `/receipts/${id}/debts`, data: { ...write.receipt, debts } };

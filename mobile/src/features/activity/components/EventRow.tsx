@@ -28,8 +28,9 @@ export const EventRow = memo(function EventRow({
 }: EventRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatMoney, formatTime, formatInstant } = useFormatters();
-  const debtorMessage = event.type === 'claimed_paid' && event.detail;
+  const { formatMoney, formatDay, formatTime, formatInstant } = useFormatters();
+  const debtorMessage =
+    (event.type === 'claimed_paid' || event.type === 'disputed') && event.detail;
 
   function openDebt(): void {
     navigation.navigate('DebtDetail', { debtId: event.debtId });
@@ -42,6 +43,9 @@ export const EventRow = memo(function EventRow({
         <AppText variant="small">
           {describeEvent(event, formatMoney(event.amountMinor, event.currency), t)}
         </AppText>
+        {event.type === 'promised' && event.detail && (
+          <AppText variant="label">{formatDay(event.detail)}</AppText>
+        )}
         {debtorMessage && (
           <AppText variant="subtitle" numberOfLines={isInHistory ? undefined : 2}>
             {t('common.quotation', { text: debtorMessage })}

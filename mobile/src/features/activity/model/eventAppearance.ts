@@ -14,6 +14,10 @@ export const EVENT_APPEARANCE: Record<AuditEventType, { icon: IconName; tone: To
   claim_rejected: { icon: 'arrow-undo-outline', tone: 'error' },
   cancelled: { icon: 'close-circle-outline', tone: 'neutral' },
   attachment_added: { icon: 'attach-outline', tone: 'neutral' },
+  payment_recorded: { icon: 'arrow-down-outline', tone: 'success' },
+  payment_deleted: { icon: 'trash-outline', tone: 'neutral' },
+  promised: { icon: 'calendar-outline', tone: 'info' },
+  disputed: { icon: 'flag-outline', tone: 'warning' },
   opted_out: { icon: 'notifications-off-outline', tone: 'warning' },
   opted_in: { icon: 'notifications-outline', tone: 'info' },
 };

@@ -1,6 +1,6 @@
 import { downloadFile } from '../../../shared/api/downloadFile';
 import type { AppThunk } from '../../../shared/store/rootState';
-import type { AttachedFile } from '../model/attachmentSelectors';
+import type { AttachedFile } from '../model/attachedFile';
 
 export type AttachmentVariant = 'original' | 'thumbnail';
 

@@ -15,7 +15,7 @@ import { ListRow } from '../../../shared/ui/lists/ListRow';
 import { RowText } from '../../../shared/ui/lists/RowText';
 import { useAttachmentUri } from '../hooks/useAttachmentUri';
 import { useOpenAttachment } from '../hooks/useOpenAttachment';
-import { type AttachedFile, isImageFile } from '../model/attachmentSelectors';
+import { type AttachedFile, isImageFile } from '../model/attachedFile';
 
 const THUMBNAIL_SIZE = 52;
 

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AttachmentRow } from './AttachmentRow';
+import { selectAttachmentsOfDebt } from '../../../shared/offline/debtChildSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { AddRow } from '../../../shared/ui/lists/AddRow';
 import { LabeledRow } from '../../../shared/ui/lists/LabeledRow';
@@ -11,7 +12,7 @@ import { MenuSheet } from '../../../shared/ui/overlays/MenuSheet';
 import { useOverlay } from '../../../shared/ui/overlays/useOverlay';
 import { usePickAttachment } from '../hooks/usePickAttachment';
 import { useRemoveAttachment } from '../hooks/useRemoveAttachment';
-import { type AttachedFile, selectAttachmentsOfDebt } from '../model/attachmentSelectors';
+import type { AttachedFile } from '../model/attachedFile';
 
 interface AttachmentsPanelProps {
   /** Absent for a debt that is not saved yet. */

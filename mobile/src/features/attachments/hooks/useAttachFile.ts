@@ -1,5 +1,5 @@
 import { useSubmitWrite } from '../../../shared/offline/useSubmitWrite';
-import type { AttachedFile } from '../model/attachmentSelectors';
+import type { AttachedFile } from '../model/attachedFile';
 
 export function useAttachFile(): (debtId: string, file: AttachedFile) => void {
   const submitWrite = useSubmitWrite();

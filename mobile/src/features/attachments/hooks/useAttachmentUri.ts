@@ -4,7 +4,7 @@ import { selectIsRecordPending } from '../../../shared/offline/queueSelectors';
 import { selectIsOffline } from '../../../shared/offline/syncStatusSlice';
 import { useAppDispatch, useAppSelector } from '../../../shared/store/storeHooks';
 import { type AttachmentVariant, loadAttachment } from '../api/loadAttachment';
-import type { AttachedFile } from '../model/attachmentSelectors';
+import type { AttachedFile } from '../model/attachedFile';
 
 interface AttachmentUri {
   /** Undefined while loading, and null after a failure. */

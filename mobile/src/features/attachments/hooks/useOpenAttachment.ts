@@ -6,7 +6,7 @@ import { useServices } from '../../../shared/services/useServices';
 import { useAppDispatch } from '../../../shared/store/storeHooks';
 import { showToast } from '../../../shared/ui/feedback/showToast';
 import { loadAttachment } from '../api/loadAttachment';
-import { type AttachedFile, isImageFile } from '../model/attachmentSelectors';
+import { type AttachedFile, isImageFile } from '../model/attachedFile';
 
 /** An image opens in the app, and a PDF in the system's viewer. */
 export function useOpenAttachment(file: AttachedFile): {

@@ -5,7 +5,7 @@ import type { FilePicker } from '../../../shared/services/files';
 import { useServices } from '../../../shared/services/useServices';
 import { showToast } from '../../../shared/ui/feedback/showToast';
 import { useConfirmation } from '../../../shared/ui/overlays/ConfirmationProvider';
-import type { AttachedFile } from '../model/attachmentSelectors';
+import type { AttachedFile } from '../model/attachedFile';
 
 /** Returns a function that lets the lender pick a file, saves a copy, and passes it to `onPick`. */
 export function usePickAttachment(

@@ -13,7 +13,8 @@ import { AppText } from '../../../shared/ui/AppText';
 import { ListRow } from '../../../shared/ui/lists/ListRow';
 import { RowText } from '../../../shared/ui/lists/RowText';
 import { Column } from '../../../shared/ui/Stack';
-import { getDisplayedAmountMinor } from '../model/getDisplayedAmountMinor';
+import { RepaymentProgress } from '../../payments/components/RepaymentProgress';
+import { getDisplayedAmountMinor } from '../model/debtAmounts';
 
 interface DebtRowProps {
   debt: Debt;
@@ -45,6 +46,7 @@ export const DebtRow = memo(function DebtRow({ debt, isDebtorKnown }: DebtRowPro
         >
           {formatMoney(getDisplayedAmountMinor(debt), debt.currency)}
         </AppText>
+        <RepaymentProgress debt={debt} />
         <StatusBadge debt={debt} />
       </Column>
     </ListRow>

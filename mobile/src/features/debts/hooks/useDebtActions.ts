@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../../shared/i18n/useFormatters';
 import { selectSeries } from '../../../shared/offline/accountSelectors';
+import { getActionAmountMinor } from '../../../shared/offline/predictDebt';
 import { useSubmitWrite } from '../../../shared/offline/useSubmitWrite';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { useConfirmation } from '../../../shared/ui/overlays/ConfirmationProvider';
 
 interface DebtActions {
   editDebt: () => void;
+  togglePause: () => void;
   /** Asks for confirmation first, as does `deleteDebt`. */
   changeStatus: (action: LenderStatusAction) => void;
   deleteDebt: () => void;
@@ -26,13 +28,15 @@ export function useDebtActions(debt: Debt): DebtActions {
   );
 
   function askBefore(action: LenderStatusAction | 'delete', onConfirm: () => void): void {
-    const values = {
-      name: debt.debtorName,
-      amount: formatMoney(debt.outstandingMinor, debt.currency),
-    };
+    const amountMinor = getActionAmountMinor(debt, action);
+    const isPartial = amountMinor < debt.outstandingMinor;
+    const values = { name: debt.debtorName, amount: formatMoney(amountMinor, debt.currency) };
     requestConfirmation({
       title: t(`debts.dialogs.${action}.title`, values),
-      message: t(`debts.dialogs.${action}.message`, values),
+      message: t(
+        isPartial ? 'debts.dialogs.confirmPart' : `debts.dialogs.${action}.message`,
+        values,
+      ),
       warning:
         nextCycleDate && (action === 'cancel' || action === 'delete')
           ? t('debts.dialogs.seriesContinues', { date: formatDay(nextCycleDate) })
@@ -46,6 +50,12 @@ export function useDebtActions(debt: Debt): DebtActions {
 
   return {
     editDebt: () => navigation.navigate('DebtEditor', { debtId: debt.id }),
+    togglePause: () =>
+      submitWrite({
+        type: 'updateDebt',
+        recordId: debt.id,
+        fields: { remindersPaused: !debt.remindersPaused },
+      }),
     changeStatus: (action) =>
       askBefore(action, () => submitWrite({ type: 'changeDebtStatus', recordId: debt.id, action })),
     deleteDebt: () =>

@@ -12,7 +12,7 @@ import { useServices } from '../../../shared/services/useServices';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { useLocalTime } from '../../../shared/time/useLocalTime';
 import { useAttachFile } from '../../attachments/hooks/useAttachFile';
-import type { AttachedFile } from '../../attachments/model/attachmentSelectors';
+import type { AttachedFile } from '../../attachments/model/attachedFile';
 import { usePlanCheck } from '../../plans/hooks/usePlanCheck';
 import { getDefaultDebtFields } from '../model/debtFormValues';
 
@@ -43,7 +43,7 @@ export function useDebtEditor({ navigation, route }: ScreenProps<'DebtEditor'>):
       ...(debtorId && { debtorId }),
       ...(isRefusedForm && refusedWrite.fields),
     },
-    originalDebt?.startDate,
+    originalDebt,
   );
   const [draftFiles, setDraftFiles] = useState<AttachedFile[]>([]);
   const attachFile = useAttachFile();

@@ -1,4 +1,4 @@
-import type { CalendarDate, DebtFields } from '@dueleaf/domain';
+import type { Debt, DebtFields } from '@dueleaf/domain';
 import { useEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,12 +7,13 @@ import { useInputLocale } from '../../../shared/i18n/useLocale';
 import { selectAccount } from '../../../shared/offline/accountSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { useLocalTime } from '../../../shared/time/useLocalTime';
+import { getPaidAmount } from '../model/debtAmounts';
 import { createDebtFormValues, type DebtFormValues } from '../model/debtFormValues';
 import { validateDebtForm } from '../model/validateDebtForm';
 
 export type DebtForm = UseFormReturn<DebtFormValues, unknown, DebtFields>;
 
-export function useDebtForm(initialFields: DebtFields, previousStartDate?: CalendarDate): DebtForm {
+export function useDebtForm(initialFields: DebtFields, storedDebt?: Debt): DebtForm {
   const { t } = useTranslation();
   const locale = useInputLocale();
   const { today } = useLocalTime();
@@ -21,7 +22,14 @@ export function useDebtForm(initialFields: DebtFields, previousStartDate?: Calen
   const form = useForm<DebtFormValues, unknown, DebtFields>({
     defaultValues: createDebtFormValues(initialFields, locale),
     resolver: (values) =>
-      validateDebtForm(values, { debtors, locale, t, submittedDate: today, previousStartDate }),
+      validateDebtForm(values, {
+        debtors,
+        locale,
+        t,
+        submittedDate: today,
+        previousStartDate: storedDebt?.startDate,
+        paid: storedDebt && getPaidAmount(storedDebt),
+      }),
   });
 
   // An address is added on another screen, so no change to this form clears a channel's error.

@@ -1,22 +1,31 @@
 import { type CalendarDate, type Debt, isDebtOverdue } from '@dueleaf/domain';
 
+import { findAttentionReason } from './attention';
+import type { DebtFilter } from '../../../shared/navigation/routeParams';
 import { filterBySearch } from '../../../shared/text/search';
 
-export const DEBT_FILTERS = [
+export const DEBT_FILTERS: readonly DebtFilter[] = [
   'all',
+  'attention',
   'active',
   'overdue',
   'claimed',
   'scheduled',
   'paid',
   'cancelled',
-] as const;
-export type DebtFilter = (typeof DEBT_FILTERS)[number];
+];
 
 function matchesFilter(debt: Debt, filter: DebtFilter, today: CalendarDate): boolean {
-  return filter === 'overdue'
-    ? isDebtOverdue(debt, today)
-    : filter === 'all' || filter === debt.status;
+  switch (filter) {
+    case 'all':
+      return true;
+    case 'attention':
+      return findAttentionReason(debt, today) !== null;
+    case 'overdue':
+      return isDebtOverdue(debt, today);
+    default:
+      return debt.status === filter;
+  }
 }
 
 /** Returns the debts that pass `filter` and whose debtor or title matches `query`. */

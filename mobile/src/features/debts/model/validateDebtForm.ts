@@ -26,7 +26,7 @@ export function validateDebtForm(
   const errors: FieldErrors<DebtFormValues> = {};
 
   function addError(name: keyof DebtFormValues, message: string): void {
-    errors[name] = { type: TRANSLATED_ERROR_TYPE, message };
+    errors[name] ??= { type: TRANSLATED_ERROR_TYPE, message };
   }
 
   const amount = parseAmount(values.amountText, values.currency, locale);

@@ -10,10 +10,12 @@ import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
 import { DebtHistory } from '../../activity/components/DebtHistory';
 import { AttachmentsPanel } from '../../attachments/components/AttachmentsPanel';
 import { useAttachFile } from '../../attachments/hooks/useAttachFile';
+import { NoPaymentMethodNotice } from '../../paymentMethods/components/NoPaymentMethodNotice';
+import { PaymentsPanel } from '../../payments/components/PaymentsPanel';
 import { ActiveDebtButtons } from '../components/detail/ActiveDebtButtons';
-import { ClaimCard } from '../components/detail/ClaimCard';
 import { DebtFacts } from '../components/detail/DebtFacts';
 import { DebtHeader } from '../components/detail/DebtHeader';
+import { DebtorReplies } from '../components/detail/DebtorReplies';
 import { DebtSummaryCard } from '../components/detail/DebtSummaryCard';
 import { ReminderNotices } from '../components/detail/ReminderNotices';
 import { ShareButtons } from '../components/detail/ShareButtons';
@@ -33,9 +35,11 @@ export function DebtDetailScreen({ route }: ScreenProps<'DebtDetail'>): ReactNod
     >
       <ScrollContent refreshControl={refreshControl}>
         <DebtSummaryCard debt={debt} />
-        {debt.status === 'claimed' && <ClaimCard debt={debt} />}
+        <DebtorReplies debt={debt} />
         <ReminderNotices debt={debt} />
+        <PaymentsPanel debt={debt} />
         <DebtFacts debt={debt} />
+        {debt.status === 'active' && <NoPaymentMethodNotice debt={debt} />}
         {debt.status === 'active' && <ShareButtons debt={debt} />}
         <AttachmentsPanel debtId={debt.id} onAdd={(file) => attachFile(debt.id, file)} />
         <DebtHistory debtId={debt.id} />

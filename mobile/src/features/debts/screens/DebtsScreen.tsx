@@ -1,7 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
+import { type RouteProp, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { DebtFilter, TabParams } from '../../../shared/navigation/routeParams';
+import { useReturnedParam } from '../../../shared/navigation/useReturnedParam';
 import { selectDebts } from '../../../shared/offline/accountSelectors';
 import { RecordList } from '../../../shared/offline/RecordList';
 import { useAppSelector } from '../../../shared/store/storeHooks';
@@ -17,9 +19,9 @@ import { Column } from '../../../shared/ui/Stack';
 import { DebtRow } from '../components/DebtRow';
 import { NoDebts } from '../components/NoDebts';
 import { useAddDebt } from '../hooks/useAddDebt';
-import { DEBT_FILTERS, type DebtFilter, filterDebts } from '../model/filterDebts';
+import { DEBT_FILTERS, filterDebts } from '../model/filterDebts';
 
-export function DebtsScreen(): ReactNode {
+export function DebtsScreen({ route }: { route: RouteProp<TabParams, 'Debts'> }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { today } = useLocalTime();
@@ -33,10 +35,12 @@ export function DebtsScreen(): ReactNode {
     [debts, filter, query, today],
   );
 
-  function clearFilters(): void {
-    setFilter('all');
+  function showOnly(nextFilter: DebtFilter): void {
+    setFilter(nextFilter);
     setSearchText('');
   }
+
+  useReturnedParam(route.params, (params) => showOnly(params.filter));
 
   return (
     <Screen
@@ -67,7 +71,9 @@ export function DebtsScreen(): ReactNode {
             />
           </Column>
         }
-        emptyContent={debts.length === 0 ? <NoDebts /> : <NoResults onShowAll={clearFilters} />}
+        emptyContent={
+          debts.length === 0 ? <NoDebts /> : <NoResults onShowAll={() => showOnly('all')} />
+        }
       />
       {debts.length > 0 && <AddButton label={t('debts.add')} onPress={addDebt} />}
     </Screen>

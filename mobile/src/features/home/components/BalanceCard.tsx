@@ -12,7 +12,7 @@ import { AppText } from '../../../shared/ui/AppText';
 import { Icon } from '../../../shared/ui/Icon';
 import { LargeAmount } from '../../../shared/ui/LargeAmount';
 import { Column, Row } from '../../../shared/ui/Stack';
-import { useConvertedTotal } from '../hooks/useConvertedTotal';
+import { useConversion } from '../hooks/useConversion';
 
 export function BalanceCard(): ReactNode {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ export function BalanceCard(): ReactNode {
   const { formatMoney, formatDay } = useFormatters();
   const balances = useAppSelector(selectBalances);
   const { homeCurrency } = useAppSelector(selectUser);
-  const total = useConvertedTotal(balances, homeCurrency);
+  const conversion = useConversion(balances);
   const hasSums = balances.length > 0;
 
   return (
@@ -32,16 +32,19 @@ export function BalanceCard(): ReactNode {
             {t('home.balance')}
           </AppText>
         </Row>
-        {total.status === 'available' ? (
-          <LargeAmount color="onAccent" text={formatMoney(total.amountMinor, homeCurrency)} />
+        {conversion.status === 'available' ? (
+          <LargeAmount
+            color="onAccent"
+            text={formatMoney(conversion.convertToHomeMinor(balances), homeCurrency)}
+          />
         ) : (
           <AppText variant="sectionTitle" color="onAccent" style={styles.note}>
-            {t(`home.conversion.${total.status}`)}
+            {t(`home.conversion.${conversion.status}`)}
           </AppText>
         )}
-        {total.status === 'available' && total.rateDate && (
+        {conversion.status === 'available' && conversion.rateDate && (
           <AppText variant="subtitle" color="onAccent">
-            {t('home.conversion.rateDate', { date: formatDay(total.rateDate) })}
+            {t('home.conversion.rateDate', { date: formatDay(conversion.rateDate) })}
           </AppText>
         )}
       </Column>

@@ -14,8 +14,10 @@ import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
 import { Logo } from '../../../shared/ui/Logo';
 import { NoDebts } from '../../debts/components/NoDebts';
 import { useAddDebt } from '../../debts/hooks/useAddDebt';
+import { AttentionSection } from '../components/AttentionSection';
 import { BalanceCard } from '../components/BalanceCard';
 import { RecentActivity } from '../components/RecentActivity';
+import { RepaymentChart } from '../components/RepaymentChart';
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
@@ -45,7 +47,9 @@ export function HomeScreen(): ReactNode {
               onPress={() => navigation.navigate('Receipt', {})}
             />
           </ButtonRow>
+          <AttentionSection />
           {hasDebts && <RecentActivity />}
+          {hasDebts && <RepaymentChart />}
         </RecordsGate>
       </ScrollContent>
     </Screen>

@@ -11,7 +11,8 @@ import { Panel } from '../../../shared/ui/lists/Panel';
 export function AccountPanel(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { displayName, email, emailVerified, hasPassword } = useAppSelector(selectUser);
+  const { displayName, email, emailVerified, hasPassword, paymentMethods } =
+    useAppSelector(selectUser);
 
   return (
     <Panel>
@@ -45,6 +46,12 @@ export function AccountPanel(): ReactNode {
           onPress={() => navigation.navigate('ChangePassword')}
         />
       )}
+      <LinkRow
+        icon="wallet-outline"
+        label={t('paymentMethods.title')}
+        value={String(paymentMethods.length)}
+        onPress={() => navigation.navigate('PaymentMethods')}
+      />
     </Panel>
   );
 }

@@ -12,6 +12,9 @@ import { useUpdateUser } from '../hooks/useUpdateUser';
 const TYPE_ICONS: Record<NotificationType, IconName> = {
   viewed: 'eye-outline',
   claimed_paid: 'chatbubble-ellipses-outline',
+  promised: 'calendar-outline',
+  disputed: 'flag-outline',
+  claim_unanswered: 'hourglass-outline',
   reminder_failed: 'alert-circle-outline',
 };
 

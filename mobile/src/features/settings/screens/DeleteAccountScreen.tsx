@@ -7,6 +7,7 @@ import { AppText } from '../../../shared/ui/AppText';
 import { Card } from '../../../shared/ui/Card';
 import { Button } from '../../../shared/ui/controls/Button';
 import { showToast } from '../../../shared/ui/feedback/showToast';
+import { GroupHeading } from '../../../shared/ui/GroupHeading';
 import { IconTile } from '../../../shared/ui/IconTile';
 import { Header } from '../../../shared/ui/layout/Header';
 import { Screen } from '../../../shared/ui/layout/Screen';
@@ -14,6 +15,7 @@ import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
 import { useConfirmation } from '../../../shared/ui/overlays/ConfirmationProvider';
 import { signOut } from '../../auth/api/signOut';
 import { useDeleteAccountMutation } from '../api/accountApi';
+import { ExportPanel } from '../components/ExportPanel';
 
 export function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation();
@@ -60,6 +62,8 @@ export function DeleteAccountScreen(): ReactNode {
           <AppText variant="sectionTitle">{t('settings.deletion.heading')}</AppText>
           <AppText color="secondaryText">{t('settings.deletion.explanation')}</AppText>
         </Card>
+        <GroupHeading title={t('settings.deletion.keepCopy')} />
+        <ExportPanel />
       </ScrollContent>
     </Screen>
   );

@@ -11,6 +11,7 @@ import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
 import { NotificationPermissionNotice } from '../../notifications/components/NotificationPermissionNotice';
 import { AboutPanel } from '../components/AboutPanel';
 import { AccountPanel } from '../components/AccountPanel';
+import { ExportPanel } from '../components/ExportPanel';
 import { NotificationPanel } from '../components/NotificationPanel';
 import { PlanPanel } from '../components/PlanPanel';
 import { ProfileCard } from '../components/ProfileCard';
@@ -35,6 +36,8 @@ export function SettingsScreen(): ReactNode {
         <GroupHeading title={t('settings.groups.notifications')} />
         <NotificationPermissionNotice />
         <NotificationPanel />
+        <GroupHeading title={t('settings.groups.data')} />
+        <ExportPanel />
         <GroupHeading title={t('settings.groups.about')} />
         <AboutPanel />
         <ButtonRow>

@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { CorrectPaymentButton } from './CorrectPaymentButton';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
 import { selectBlockedWrites } from '../../../shared/offline/queueSelectors';
 import { RefusalNotice } from '../../../shared/offline/RefusalNotice';
@@ -52,6 +53,7 @@ export const QueuedWriteRow = memo(function QueuedWriteRow({
       </Row>
       <RefusalNotice write={write} />
       {isBlocked && <Notice tone="info" message={t('sync.blocked')} />}
+      {write.type === 'createPayment' && <CorrectPaymentButton write={write} />}
       {correctWrite && (
         <Button variant="outline" label={t('sync.correct')} onPress={correctWrite} />
       )}

@@ -9,7 +9,7 @@ import { useServices } from '../../../shared/services/useServices';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { useActionListener } from '../../../shared/store/useActionListener';
 import { useActivity } from '../../activity/hooks/useActivity';
-import { useConvertedTotal } from '../../home/hooks/useConvertedTotal';
+import { useConversion } from '../../home/hooks/useConversion';
 import { createWidgetSnapshot } from '../model/widgetSnapshot';
 
 /** Keeps the widget equal to Home while the app runs. */
@@ -19,8 +19,9 @@ export function useWidgetUpdates(): void {
   const { homeWidget, clock } = useServices();
   const balances = useAppSelector(selectBalances);
   const currency = useAppSelector(selectUser).homeCurrency;
-  const convertedTotal = useConvertedTotal(balances, currency);
-  const amountMinor = convertedTotal.status === 'available' ? convertedTotal.amountMinor : null;
+  const conversion = useConversion(balances);
+  const amountMinor =
+    conversion.status === 'available' ? conversion.convertToHomeMinor(balances) : null;
   const { events } = useActivity({});
 
   // Unset at start, because the background task may have shown newer data than the stored cache.

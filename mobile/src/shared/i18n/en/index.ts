@@ -9,6 +9,8 @@ import errors from './errors.json';
 import home from './home.json';
 import money from './money.json';
 import notifications from './notifications.json';
+import paymentMethods from './paymentMethods.json';
+import payments from './payments.json';
 import plans from './plans.json';
 import receipts from './receipts.json';
 import reminders from './reminders.json';
@@ -29,6 +31,8 @@ export const en = {
   home,
   money,
   notifications,
+  paymentMethods,
+  payments,
   plans,
   receipts,
   reminders,

@@ -23,6 +23,9 @@ export function DebtFacts({ debt }: { debt: Debt }): ReactNode {
   const series = useAppSelector((state) => selectSeries(state, debt.parentSeriesId));
 
   function describeNextReminder(): string {
+    if (debt.remindersPaused && isOpenStatus(debt.status)) {
+      return t('reminders.next.paused');
+    }
     if (debt.status !== 'active') {
       return t(`reminders.next.${debt.status}`, { date: formatDay(debt.startDate) });
     }
@@ -40,6 +43,13 @@ export function DebtFacts({ debt }: { debt: Debt }): ReactNode {
         label={t('debts.startDate')}
         value={formatDay(debt.startDate)}
       />
+      {debt.loanDate && (
+        <LabeledRow
+          icon="time-outline"
+          label={t('debts.loanDate')}
+          value={formatDay(debt.loanDate)}
+        />
+      )}
       <LabeledRow
         icon="alarm-outline"
         label={t('reminders.next.label')}

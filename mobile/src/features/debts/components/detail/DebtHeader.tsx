@@ -10,7 +10,7 @@ import { useDebtActions } from '../../hooks/useDebtActions';
 
 export function DebtHeader({ debt }: { debt: Debt }): ReactNode {
   const { t } = useTranslation();
-  const { editDebt, changeStatus, deleteDebt } = useDebtActions(debt);
+  const { editDebt, togglePause, changeStatus, deleteDebt } = useDebtActions(debt);
   const [menu, openMenu] = useOverlay();
   const isOpen = isOpenStatus(debt.status);
 
@@ -30,6 +30,11 @@ export function DebtHeader({ debt }: { debt: Debt }): ReactNode {
             icon: 'checkmark-circle-outline',
             label: t('debts.markPaid'),
             onPress: () => changeStatus('mark-paid'),
+          },
+          isOpen && {
+            icon: debt.remindersPaused ? 'play-circle-outline' : 'pause-circle-outline',
+            label: t(debt.remindersPaused ? 'reminders.resume' : 'reminders.pause'),
+            onPress: togglePause,
           },
           isOpen && {
             icon: 'close-circle-outline',

@@ -18,7 +18,8 @@ import { Panel } from '../../../../shared/ui/lists/Panel';
 import { RowText } from '../../../../shared/ui/lists/RowText';
 import { Column, Row } from '../../../../shared/ui/Stack';
 import { formatMainAddress } from '../../../debtors/model/formatMainAddress';
-import { getDisplayedAmountMinor } from '../../model/getDisplayedAmountMinor';
+import { RepaymentProgress } from '../../../payments/components/RepaymentProgress';
+import { getDisplayedAmountMinor } from '../../model/debtAmounts';
 import { StatusBadge } from '../StatusBadge';
 
 export function DebtSummaryCard({ debt }: { debt: Debt }): ReactNode {
@@ -39,6 +40,7 @@ export function DebtSummaryCard({ debt }: { debt: Debt }): ReactNode {
       <Column gap="xs" style={styles.amount}>
         <AppText color="secondaryText">{debt.title}</AppText>
         <LargeAmount text={formatMoney(getDisplayedAmountMinor(debt), debt.currency)} />
+        <RepaymentProgress debt={debt} hasCaption />
         <Row isWrapping>
           <StatusBadge debt={debt} />
           {isPending && <PendingBadge />}

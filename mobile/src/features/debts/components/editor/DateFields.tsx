@@ -1,6 +1,6 @@
 import { addDays, type CalendarDate, countDaysBetween } from '@dueleaf/domain';
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,10 +19,11 @@ export function DateFields({ form: { control }, canChangeStartDate }: DateFields
   const { today } = useLocalTime();
   const start = useController({ control, name: 'startDate', rules: { deps: 'dueDate' } });
   const due = useController({ control, name: 'dueDate' });
+  const loanDate = useWatch({ control, name: 'loanDate' });
 
   /** A start date past the due date moves the due date with it, keeping the term. */
   function selectStartDate(startDate: CalendarDate): void {
-    if (startDate > due.field.value) {
+    if (!loanDate && startDate > due.field.value) {
       due.field.onChange(addDays(startDate, countDaysBetween(start.field.value, due.field.value)));
     }
     start.field.onChange(startDate);
@@ -45,7 +46,7 @@ export function DateFields({ form: { control }, canChangeStartDate }: DateFields
         <CalendarField
           label={t('debts.dueDate')}
           value={due.field.value}
-          minimumDate={start.field.value}
+          minimumDate={loanDate ?? start.field.value}
           error={due.fieldState.error?.message}
           onSelect={due.field.onChange}
         />

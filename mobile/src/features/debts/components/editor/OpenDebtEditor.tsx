@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AmountFields } from './AmountFields';
 import { DateFields } from './DateFields';
 import { DebtorField } from './DebtorField';
+import { LoanDateField } from './LoanDateField';
 import { NotesField } from './NotesField';
 import { RecurrenceField } from './RecurrenceField';
 import { ReminderCard } from './ReminderCard';
@@ -13,6 +14,7 @@ import type { ScreenProps } from '../../../../shared/navigation/routeParams';
 import { Card } from '../../../../shared/ui/Card';
 import { AttachmentsPanel } from '../../../attachments/components/AttachmentsPanel';
 import { useDebtEditor } from '../../hooks/useDebtEditor';
+import { getPaidAmount } from '../../model/debtAmounts';
 
 /** The editor of a new or open debt. */
 export function OpenDebtEditor(props: ScreenProps<'DebtEditor'>): ReactNode {
@@ -28,11 +30,16 @@ export function OpenDebtEditor(props: ScreenProps<'DebtEditor'>): ReactNode {
       onSave={saveDebt}
     >
       <Card>
-        <AmountFields form={form} autoFocus={!originalDebt && !refusedWrite} />
+        <AmountFields
+          form={form}
+          autoFocus={!originalDebt && !refusedWrite}
+          isCurrencyFixed={originalDebt && getPaidAmount(originalDebt) !== undefined}
+        />
         <DebtorField form={form} routeDebtorId={props.route.params.debtorId} />
 
         <TitleField form={form} />
         <DateFields form={form} canChangeStartDate={originalDebt?.status !== 'claimed'} />
+        <LoanDateField form={form} />
       </Card>
       <ReminderCard form={form} debt={originalDebt} />
       <Card>

@@ -1,5 +1,4 @@
-import type { Channel } from '@dueleaf/domain';
-import { REMINDER_INTERVALS_DAYS } from '@dueleaf/domain';
+import { type Channel, REMINDER_INTERVALS_DAYS } from '@dueleaf/domain';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +17,7 @@ export function ReminderFields({ form: { control } }: { form: DebtForm }): React
   const { isLocked, runWithPro } = useProGate('sms');
   const interval = useController({ control, name: 'reminderIntervalDays' }).field;
   const channels = useController({ control, name: 'channels' });
+  const pause = useController({ control, name: 'remindersPaused' }).field;
   const selectedChannels = channels.field.value;
   const isSmsSelected = selectedChannels.includes('sms');
 
@@ -63,6 +63,15 @@ export function ReminderFields({ form: { control } }: { form: DebtForm }): React
           )}
         </Row>
       </Field>
+      <Row>
+        <Chip
+          role="checkbox"
+          icon="pause-outline"
+          label={t('reminders.pause')}
+          isSelected={pause.value}
+          onPress={() => pause.onChange(!pause.value)}
+        />
+      </Row>
     </>
   );
 }

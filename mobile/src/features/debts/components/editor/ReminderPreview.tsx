@@ -22,11 +22,14 @@ export function ReminderPreview({ form: { control }, debt }: ReminderPreviewProp
   const { clock } = useServices();
   const { formatRelativeDay } = useFormatters();
   const { utcOffsetMinutes } = useAppSelector(selectUser);
-  const [startDate, reminderIntervalDays, channels] = useWatch({
+  const [startDate, reminderIntervalDays, channels, remindersPaused] = useWatch({
     control,
-    name: ['startDate', 'reminderIntervalDays', 'channels'],
+    name: ['startDate', 'reminderIntervalDays', 'channels', 'remindersPaused'],
   });
 
+  if (remindersPaused) {
+    return <Notice tone="info" message={t('reminders.pausedHint')} />;
+  }
   if (channels.length === 0 || debt?.status === 'claimed') {
     return null;
   }

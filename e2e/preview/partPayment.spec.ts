@@ -1,0 +1,46 @@
+import { expect } from '@playwright/test';
+
+import { test } from './fixtures';
+import {
+  addEuroDebt,
+  fetchLatestEmail,
+  followEmailLink,
+  pressButton,
+  signUp,
+  triggerPoll,
+} from './steps';
+
+const EIGHT_DAYS_MS = 8 * 24 * 60 * 60 * 1000;
+
+test.use({ timezoneId: 'Europe/Berlin' });
+
+test('a confirmed claim of 30.00 on 80.00 leaves 50.00 in the balance, the page and the next reminder', async ({
+  page,
+  context,
+  preview,
+}) => {
+  await signUp(page);
+  const debtorEmail = await addEuroDebt(page, '80');
+  const debtorPage = await followEmailLink(
+    context,
+    await fetchLatestEmail(page, preview.apiUrl, debtorEmail),
+  );
+
+  await debtorPage.getByLabel(/Amount/).fill('30');
+  await pressButton(debtorPage, "I've paid");
+  await expect(debtorPage.getByRole('button', { name: "I've paid" })).toBeHidden();
+  await triggerPoll(page);
+  await pressButton(page, 'Confirm');
+  await pressButton(page, 'Yes, it’s paid');
+  await pressButton(page, 'Back');
+  await page.getByText('You recorded a payment of €30.00').waitFor();
+  await debtorPage.reload();
+  const nextWeek = new Date(Date.now() + EIGHT_DAYS_MS).toISOString().slice(0, 10);
+  await page.request.post(`${preview.apiUrl}/dev/clock`, {
+    data: { now: `${nextWeek}T12:00:00Z` },
+  });
+
+  await expect(page.getByTestId('balance')).toContainText('€50.00');
+  await expect(debtorPage.getByText('€50.00', { exact: true })).toBeVisible();
+  expect((await fetchLatestEmail(page, preview.apiUrl, debtorEmail)).text).toContain('€50.00');
+});

@@ -1,0 +1,39 @@
+import { type Debt, isOpenStatus } from '@dueleaf/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../../../shared/i18n/useFormatters';
+import { AppText } from '../../../shared/ui/AppText';
+import { ProgressLine } from '../../../shared/ui/feedback/ProgressLine';
+import { getPaidAmount } from '../../debts/model/debtAmounts';
+
+interface RepaymentProgressProps {
+  debt: Debt;
+  hasCaption?: boolean;
+}
+
+/** Shows how much of an open debt is repaid, and nothing before its first payment. */
+export function RepaymentProgress({ debt, hasCaption }: RepaymentProgressProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const paidMinor = getPaidAmount(debt)?.amountMinor;
+
+  if (!paidMinor || !isOpenStatus(debt.status)) {
+    return null;
+  }
+  const label = t('payments.progress', {
+    paid: formatMoney(paidMinor, debt.currency),
+    total: formatMoney(debt.amountMinor, debt.currency),
+  });
+
+  return (
+    <>
+      <ProgressLine label={label} fraction={paidMinor / debt.amountMinor} />
+      {hasCaption && (
+        <AppText variant="subtitle" color="secondaryText">
+          {label}
+        </AppText>
+      )}
+    </>
+  );
+}

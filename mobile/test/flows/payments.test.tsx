@@ -1,0 +1,134 @@
+import { screen } from '@testing-library/react-native';
+
+import { launchApp, launchOnDebt } from '../app';
+import {
+  enterText,
+  expectBalance,
+  expectNoText,
+  expectText,
+  pressButton,
+  selectTab,
+} from '../interactions';
+import { claimPaid, createLender } from '../server';
+
+async function createLenderOwed80({ paidMinor = 0 } = {}) {
+  const lender = await createLender();
+  const debt = await lender.createDebt({ amountMinor: 8000 });
+  if (paidMinor > 0) {
+    await lender.callApi('POST', `/debts/${debt.id}/payments`, { amountMinor: paidMinor });
+  }
+  return { lender, debt };
+}
+
+async function recordPayment(amountText) {
+  await pressButton('Record a payment');
+  await enterText('Amount', amountText);
+  await pressButton('Save');
+}
+
+describe('recording a payment', () => {
+  it('reduces the outstanding amount at once, offline too', async () => {
+    const { lender } = await createLenderOwed80();
+    const { network } = await launchOnDebt(lender);
+    network.disconnect();
+
+    await recordPayment('30');
+
+    await expectText('€50.00');
+    await expectText('€30.00 of €80.00 paid back');
+  });
+
+  it('counts it once while its response is lost', async () => {
+    const { lender } = await createLenderOwed80();
+    const { network } = await launchOnDebt(lender);
+    const faults = ['lostResponse'];
+    network.injectFaults(({ method }) =>
+      method === 'GET' ? 'none' : (faults.pop() ?? 'serverError'),
+    );
+
+    await recordPayment('30');
+
+    await expectText('You recorded a payment of €30.00 from Ana Ruiz');
+    await expectText('€30.00 of €80.00 paid back');
+  });
+
+  it('closes the debt when nothing is left', async () => {
+    const { lender } = await createLenderOwed80({ paidMinor: 3000 });
+    await launchOnDebt(lender);
+
+    await recordPayment('50');
+
+    await expectText('Ana Ruiz paid back €50.00');
+    await expectText('Paid');
+  });
+
+  it('refuses more than is owed', async () => {
+    const { lender } = await createLenderOwed80();
+    await launchOnDebt(lender);
+
+    await recordPayment('80.01');
+
+    await expectText('That is more than the €80.00 still owed.');
+  });
+
+  it('can be corrected after another device has made it too large', async () => {
+    const { lender, debt } = await createLenderOwed80();
+    await launchOnDebt(lender);
+    await lender.callApi('POST', `/debts/${debt.id}/payments`, { amountMinor: 6000 });
+    await recordPayment('30');
+
+    await pressButton('1 change wasn’t saved');
+    await pressButton('Correct it');
+    await enterText('Amount', '10');
+    await pressButton('Save');
+
+    await expectText('Everything is sent');
+    expect(await lender.listItems('/debts')).toMatchObject([{ outstandingMinor: 1000 }]);
+  });
+});
+
+describe('a part payment', () => {
+  it('is deleted after confirmation', async () => {
+    const { lender } = await createLenderOwed80({ paidMinor: 3000 });
+    await launchOnDebt(lender);
+
+    await pressButton('Delete the payment of €30.00');
+    await pressButton('Delete');
+
+    await expectText('You deleted a payment of €30.00 from Ana Ruiz');
+    await expectText('€80.00');
+  });
+
+  it('shows as progress in the debt’s row', async () => {
+    const { lender } = await createLenderOwed80({ paidMinor: 2000 });
+    await launchApp(lender);
+
+    await selectTab('Debts');
+
+    expect(await screen.findByRole('progressbar')).toHaveAccessibilityValue({ now: 25 });
+  });
+
+  it('keeps the editor from lowering the amount to what is paid', async () => {
+    const { lender } = await createLenderOwed80({ paidMinor: 3000 });
+    await launchOnDebt(lender);
+    await pressButton('Edit debt');
+
+    await enterText('Amount in EUR', '30');
+    await pressButton('Save');
+
+    await expectText('The amount must be more than what has been paid back.');
+  });
+
+  it('is confirmed on Home when the debtor has claimed it', async () => {
+    const { lender, debt } = await createLenderOwed80();
+    await claimPaid(debt, { amount: '30' });
+    await launchApp(lender);
+    await expectText('Ana Ruiz says €30.00 is paid');
+
+    await pressButton('Confirm');
+    await pressButton('Yes, it’s paid');
+
+    await expectBalance('€50.00');
+    await expectNoText('Needs your attention');
+  });
+});
