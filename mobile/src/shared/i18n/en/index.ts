@@ -7,6 +7,7 @@ import debtors from './debtors.json';
 import debts from './debts.json';
 import errors from './errors.json';
 import home from './home.json';
+import lock from './lock.json';
 import money from './money.json';
 import notifications from './notifications.json';
 import paymentMethods from './paymentMethods.json';
@@ -29,6 +30,7 @@ export const en = {
   debts,
   errors,
   home,
+  lock,
   money,
   notifications,
   paymentMethods,
