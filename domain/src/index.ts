@@ -29,5 +29,6 @@ export * from './recurrence/cycleDates';
 export * from './recurrence/seriesSchemas';
 export * from './reminders/reminderSettings';
 export * from './text/displayText';
+export * from './text/languages';
 export * from './text/searchText';
 export * from './text/textSchemas';

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { instantSchema } from '../dates/calendarDate';
 import { balanceSchema } from '../money/balances';
 import { channelSchema } from '../reminders/reminderSettings';
+import { languageSchema } from '../text/languages';
 import { allowBlank, emailSchema, idSchema, singleLineTextSchema } from '../text/textSchemas';
 
 /** Grouping characters, and the optional trunk prefix in `+44 (0)20 7946 0123`. */
@@ -19,11 +20,12 @@ export const debtorFieldsSchema = z.object({
   email: allowBlank(emailSchema),
   phone: allowBlank(phoneSchema),
   contactRef: allowBlank(singleLineTextSchema.max(255)),
+  language: languageSchema.nullable().describe("Null means the lender's language"),
 });
 export type DebtorFields = z.infer<typeof debtorFieldsSchema>;
 
 export const createDebtorSchema = debtorFieldsSchema
-  .partial({ email: true, phone: true, contactRef: true })
+  .partial({ email: true, phone: true, contactRef: true, language: true })
   .extend({ id: idSchema.optional() });
 export type CreateDebtorRequest = z.infer<typeof createDebtorSchema>;
 

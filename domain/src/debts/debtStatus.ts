@@ -10,7 +10,7 @@ export type DebtStatus = z.infer<typeof debtStatusSchema>;
 export const OPEN_STATUSES: readonly DebtStatus[] = ['scheduled', 'active', 'claimed'];
 
 /** Statuses that count in the balance. */
-export const UNPAID_STATUSES: readonly DebtStatus[] = ['active', 'claimed'];
+const UNPAID_STATUSES: readonly DebtStatus[] = ['active', 'claimed'];
 
 /** Each action is also the last path segment of its route. */
 export const LENDER_STATUS_ACTIONS = ['mark-paid', 'confirm', 'reject', 'cancel'] as const;

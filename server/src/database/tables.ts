@@ -12,6 +12,7 @@ import type {
   DebtorFields,
   DebtStatus,
   Instant,
+  Language,
   NotificationType,
   Payment,
   PaymentMethod,
@@ -149,6 +150,7 @@ interface RecipientsTable extends OwnedRow {
   channel: Channel;
   addressHash: Buffer;
   unsubscribeToken: string;
+  language: Language | null;
   optedOutAt: Instant | null;
 }
 

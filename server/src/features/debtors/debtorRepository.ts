@@ -40,7 +40,7 @@ const OPTED_OUT_CHANNELS = sql<Channel[]>`ARRAY(
 function selectDebtors({ database, ownerId }: OwnerScope): DebtorQuery<Debtor> {
   return database
     .selectFrom('debtors')
-    .select(['id', 'ownerId', 'name', 'email', 'phone', 'contactRef', 'createdAt'])
+    .select(['id', 'ownerId', 'name', 'email', 'phone', 'contactRef', 'language', 'createdAt'])
     .select(OPTED_OUT_CHANNELS.as('optedOutChannels'))
     .where('ownerId', '=', ownerId)
     .where('deletedAt', 'is', null);
@@ -104,11 +104,11 @@ export async function insertDebtor(
 export async function updateDebtorRow(
   { database, ownerId }: OwnerScope,
   id: string,
-  { name, email, phone, contactRef }: DebtorFields,
+  { name, email, phone, contactRef, language }: DebtorFields,
 ): Promise<void> {
   await database
     .updateTable('debtors')
-    .set({ name, searchName: normalizeSearchText(name), email, phone, contactRef })
+    .set({ name, searchName: normalizeSearchText(name), email, phone, contactRef, language })
     .where('ownerId', '=', ownerId)
     .where('id', '=', id)
     .execute();
