@@ -1,0 +1,45 @@
+import activity from './activity.json';
+import attachments from './attachments.json';
+import auth from './auth.json';
+import common from './common.json';
+import contacts from './contacts.json';
+import debtors from './debtors.json';
+import debts from './debts.json';
+import errors from './errors.json';
+import home from './home.json';
+import lock from './lock.json';
+import money from './money.json';
+import notifications from './notifications.json';
+import paymentMethods from './paymentMethods.json';
+import payments from './payments.json';
+import plans from './plans.json';
+import receipts from './receipts.json';
+import reminders from './reminders.json';
+import series from './series.json';
+import settings from './settings.json';
+import sync from './sync.json';
+import widget from './widget.json';
+
+export const es = {
+  activity,
+  attachments,
+  auth,
+  common,
+  contacts,
+  debtors,
+  debts,
+  errors,
+  home,
+  lock,
+  money,
+  notifications,
+  paymentMethods,
+  payments,
+  plans,
+  receipts,
+  reminders,
+  series,
+  settings,
+  sync,
+  widget,
+};
