@@ -26,8 +26,8 @@ export function startProcess(scriptPath: string, settings: object, scriptArgumen
     return { exitCode, output };
   }
 
-  function terminate() {
-    child.kill('SIGTERM');
+  function terminate(signal: NodeJS.Signals = 'SIGTERM') {
+    child.kill(signal);
     return waitForExit();
   }
 

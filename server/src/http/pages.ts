@@ -6,11 +6,9 @@ import type { FastifyError, FastifyReply } from 'fastify';
 
 import type { HttpApp } from './createHttpApp';
 import { prepareErrorResponse } from './errorHandler';
+import { negotiateLanguage } from '../i18n/locales';
 import { computeSha256 } from '../security/tokens';
 import { renderTemplate } from '../templates/renderTemplate';
-
-/** The locale of pages that belong to no lender. */
-export const DEFAULT_LOCALE = 'en';
 
 const STYLES = ['base.css', 'components.css', 'forms.css', 'paymentOptions.css']
   .map((name) => readFileSync(path.join(import.meta.dirname, '../templates/pages', name), 'utf8'))
@@ -43,9 +41,14 @@ export function sendPage(
   return reply.headers(PAGE_HEADERS).type('text/html; charset=utf-8').send(html);
 }
 
+function sendErrorPage(reply: FastifyReply, reason: string): FastifyReply {
+  const language = negotiateLanguage(reply.request.headers['accept-language']);
+  return sendPage(reply, 'error', language, { reason });
+}
+
 /** Every unknown token gets this page, so that nothing has to be kept of a deleted record. */
 export function sendGonePage(reply: FastifyReply): FastifyReply {
-  return sendPage(reply.status(410), 'error', DEFAULT_LOCALE, { reason: 'gone' });
+  return sendErrorPage(reply.status(410), 'gone');
 }
 
 /** Makes the encapsulated `app` accept form posts and answer errors with a page. */
@@ -55,6 +58,6 @@ export function configurePages(app: HttpApp): void {
   app.setErrorHandler<FastifyError>((error, _request, reply) => {
     const { code } = prepareErrorResponse(error, reply);
     const reason = code === 'rate_limited' || code === 'payload_too_large' ? code : 'unexpected';
-    return sendPage(reply, 'error', DEFAULT_LOCALE, { reason });
+    return sendErrorPage(reply, reason);
   });
 }

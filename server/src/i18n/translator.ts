@@ -1,6 +1,8 @@
 import { createInstance, type TFunction } from 'i18next';
 
+import { de } from './de';
 import { en } from './en';
+import { es } from './es';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -10,7 +12,7 @@ declare module 'i18next' {
 
 const i18n = createInstance();
 await i18n.init({
-  resources: { en: { translation: en } },
+  resources: { en: { translation: en }, es: { translation: es }, de: { translation: de } },
   fallbackLng: 'en',
   // Translations are plain text. The HTML templates escape them.
   interpolation: { escapeValue: false },

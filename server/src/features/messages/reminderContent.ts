@@ -1,5 +1,6 @@
 import { type Debt, isDebtOverdue } from '@dueleaf/domain';
 
+import { getTextLocale } from '../../i18n/locales';
 import type { PreparedReminder } from '../reminders/prepareReminder';
 
 export interface DebtSummary extends Pick<
@@ -37,7 +38,7 @@ export function getReminderContent(reminder: PreparedReminder, publicUrl: string
   const { lender, debtor, items, recipient } = reminder;
   return {
     wording: selectWording(reminder),
-    locale: lender.locale,
+    locale: getTextLocale(lender.locale, debtor.language),
     to: reminder.address,
     // An unverified address may belong to someone else.
     replyTo: lender.emailVerifiedAt && lender.email ? lender.email : undefined,

@@ -2,6 +2,7 @@ import { type Channel, formatAmount, isolateText, type NotificationType } from '
 
 import { throwNotFound } from '../../http/ApiError';
 import { formatDate } from '../../i18n/formatDate';
+import { getTextLocale } from '../../i18n/locales';
 import { getTranslator } from '../../i18n/translator';
 import type { LenderTransaction } from '../accounts/lenderTransaction';
 import { findDebt } from '../debts/debtResponseRepository';
@@ -17,12 +18,13 @@ export async function notifyLender(
   debtId: string,
   { type, channel }: NotificationEvent,
 ): Promise<void> {
-  const { locale, disabledNotificationTypes } = transaction.lender;
-  if (disabledNotificationTypes.includes(type)) {
+  const { lender } = transaction;
+  if (lender.disabledNotificationTypes.includes(type)) {
     return;
   }
 
   const debt = (await findDebt(transaction, debtId)) ?? throwNotFound('debt', debtId);
+  const locale = getTextLocale(lender.locale);
   const t = getTranslator(locale);
   const values = {
     debtorName: isolateText(debt.debtorName),

@@ -1,8 +1,9 @@
-import type { CalendarDate, Channel } from '@dueleaf/domain';
+import type { CalendarDate } from '@dueleaf/domain';
 import { type Selectable, sql } from 'kysely';
 
 import type { Database, OwnerScope } from '../../database/connection';
 import type { Tables } from '../../database/tables';
+import { getTextLocale } from '../../i18n/locales';
 import { createLinkToken, isLinkToken } from '../../security/tokens';
 
 export type Recipient = Selectable<Tables['recipients']>;
@@ -17,24 +18,17 @@ export interface MessageCounts {
   lenderCount: number;
 }
 
-export async function findOrInsertRecipient(
+/** An existing recipient keeps its token and opt-out. */
+export function upsertRecipient(
   { database, ownerId }: OwnerScope,
-  channel: Channel,
   address: string,
+  values: Pick<Recipient, 'channel' | 'language'>,
 ): Promise<Recipient> {
   const addressHash = sql<Buffer>`hash_address(${address})`;
-  const recipient = await database
-    .selectFrom('recipients')
-    .selectAll()
-    .where('ownerId', '=', ownerId)
-    .where('addressHash', '=', addressHash)
-    .executeTakeFirst();
-  if (recipient) {
-    return recipient;
-  }
   return database
     .insertInto('recipients')
-    .values({ ownerId, channel, addressHash, unsubscribeToken: createLinkToken() })
+    .values({ ...values, ownerId, addressHash, unsubscribeToken: createLinkToken() })
+    .onConflict((conflict) => conflict.columns(['ownerId', 'addressHash']).doUpdateSet(values))
     .returningAll()
     .executeTakeFirstOrThrow();
 }
@@ -46,13 +40,14 @@ export async function findLinkedRecipient(
   if (!isLinkToken(unsubscribeToken)) {
     return undefined;
   }
-  return database
+  const row = await database
     .selectFrom('recipients')
     .innerJoin('users', 'users.id', 'recipients.ownerId')
     .selectAll('recipients')
     .select(['users.displayName as lenderName', 'users.locale'])
     .where('unsubscribeToken', '=', unsubscribeToken)
     .executeTakeFirst();
+  return row && { ...row, locale: getTextLocale(row.locale, row.language) };
 }
 
 /** Returns whether the stored state changed. */

@@ -16,7 +16,7 @@ import type { UserRow } from '../accounts/userRepository';
 import { findDebtor } from '../debtors/debtorRepository';
 import { type DebtRow, getDebtRow } from '../debts/debtRepository';
 import { reserveMessage } from '../recipients/dailyLimits';
-import { findOrInsertRecipient, type Recipient } from '../recipients/recipientRepository';
+import { type Recipient, upsertRecipient } from '../recipients/recipientRepository';
 import { getNextDayWindowStart, getNextWindowStart, isInSendWindow } from '../schedule/sendWindow';
 
 interface ReminderItem {
@@ -105,7 +105,10 @@ export async function prepareReminder(
     return null;
   }
 
-  const recipient = await findOrInsertRecipient(transaction, target.channel, address);
+  const recipient = await upsertRecipient(transaction, address, {
+    channel: target.channel,
+    language: debtor.language,
+  });
   const deferral = await reserveMessage(transaction, recipient.id);
   if (deferral) {
     const sendAt = getNextDayWindowStart(now, lender.timeZone);

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { countSeptets, isGsmText } from '../../../text/gsmAlphabet';
 import type { DebtSummary, ReminderContent } from '../reminderContent';
@@ -36,21 +36,24 @@ it('states the debt and both links', () => {
   );
 });
 
-it.each(['first', 'upcoming', 'overdue'] as const)(
-  'fits the longest %s text in two segments',
-  (wording) => {
-    const text = composeText({
-      wording,
-      lenderName: 'n'.repeat(80),
-      title: '[t]'.repeat(33),
-      outstandingMinor: 1_000_000_000,
-      currency: 'CHF',
-    });
+describe.each(['en-US', 'es-ES', 'de-DE'])('in %s', (locale) => {
+  it.each(['first', 'upcoming', 'overdue'] as const)(
+    'fits the longest %s text in two segments',
+    (wording) => {
+      const text = composeText({
+        wording,
+        locale,
+        lenderName: 'n'.repeat(80),
+        title: '[t]'.repeat(33),
+        outstandingMinor: 1_000_000_000,
+        currency: 'CHF',
+      });
 
-    expect(isGsmText(text)).toBe(true);
-    expect(countSeptets(text)).toBeLessThanOrEqual(306);
-  },
-);
+      expect(isGsmText(text)).toBe(true);
+      expect(countSeptets(text)).toBeLessThanOrEqual(306);
+    },
+  );
+});
 
 it.each([
   [{ locale: 'fr-FR' }, '1 250,00 €'],

@@ -1,0 +1,56 @@
+export const articles = {
+  privacy: {
+    title: 'Datenschutz',
+    introduction:
+      'Dueleaf speichert, was nötig ist, um Forderungen zu verwalten und Erinnerungen zu senden. Es zeigt keine Werbung, nutzt keine Analysedienste und verkauft keine Daten.',
+    sections: {
+      account: {
+        heading: 'Dein Konto',
+        text: 'Dein Name, deine E-Mail-Adresse, dein Tarif und deine Einstellungen samt Zeitzone und Sprache. Dein Passwort wird nur als Hash gespeichert. Wenn du dich mit Google oder Facebook anmeldest, speichern wir die Kennung, die wir von dort erhalten.',
+      },
+      records: {
+        heading: 'Was du einträgst',
+        text: 'Deine Forderungen mit Notizen, Zahlungen, Dateien, Belegen und Verlauf, deine Zahlungswege sowie Name, E-Mail-Adresse und Telefonnummer aller Schuldner. Nur die Kontakte, die du auswählst, verlassen dein Telefon. Belege werden auf unserem eigenen Server gelesen.',
+      },
+      debtors: {
+        heading: 'Wenn du eine Erinnerung bekommst',
+        text: 'Die Person, die dir Geld geliehen hat, hat uns deinen Namen und deine Kontaktdaten gegeben. Sie sieht, wann der Link geöffnet wurde, was du antwortest und ob du Erinnerungen abbestellt hast. Wer den Link hat, kann die Forderung sehen. Unsere Seiten setzen keine Cookies, und unsere E-Mails enthalten keine Zählpixel.',
+      },
+      optOut: {
+        heading: 'Erinnerungen abbestellen',
+        text: 'Jede Erinnerung enthält einen Link zum Abbestellen. Um uns deine Wahl zu merken, speichern wir einen Hash deiner Adresse, solange die verleihende Person ein Konto hat.',
+      },
+      sharing: {
+        heading: 'Wer sonst Daten verarbeitet',
+        text: 'Nachrichten laufen über die E-Mail- und SMS-Anbieter, die sie zustellen. Unsere Serverprotokolle enthalten IP-Adresse und Zeitpunkt jeder Anfrage.',
+      },
+      deletion: {
+        heading: 'Daten löschen',
+        text: 'Mit einer Forderung löschst du auch ihren Verlauf und ihre Dateien, mit einem Schuldner dessen E-Mail-Adresse und Telefonnummer. Mit deinem Konto löschst du alles darin.',
+      },
+    },
+  },
+  deleteAccount: {
+    title: 'Dein Konto löschen',
+    introduction:
+      'Du kannst dein Dueleaf-Konto jederzeit selbst löschen. Das lässt sich nicht rückgängig machen.',
+    sections: {
+      steps: {
+        heading: 'In der App',
+        text: 'Öffne die Einstellungen, wähle ganz unten „Konto löschen“ und bestätige.',
+      },
+      lostAccess: {
+        heading: 'Telefon oder Passwort verloren?',
+        text: 'Installiere Dueleaf auf einem beliebigen Telefon und melde dich dort an. Dein Passwort kannst du bei der Anmeldung zurücksetzen.',
+      },
+      erased: {
+        heading: 'Was gelöscht wird',
+        text: 'Dein Profil sowie alle Schuldner, Forderungen, Zahlungen, Dateien, Belege und der Verlauf. Erinnerungen enden sofort, und die Links deiner Schuldner funktionieren nicht mehr.',
+      },
+      kept: {
+        heading: 'Was bleibt',
+        text: 'Bereits zugestellte Nachrichten bleiben bei ihren Empfängern. Serverprotokolle und Sicherungen behalten ihre Kopien, bis sie ersetzt werden.',
+      },
+    },
+  },
+};
