@@ -52,6 +52,13 @@ export const updateDebtSchema = debtFieldsSchema
   .extend({ submittedAt: submittedAtSchema });
 export type UpdateDebtRequest = z.infer<typeof updateDebtSchema>;
 
+export const statusActionSchema = z.object({
+  claimedAt: instantSchema
+    .nullish()
+    .describe('If set, the action is refused unless the debt still has this claim'),
+});
+export type StatusActionRequest = z.infer<typeof statusActionSchema>;
+
 export const debtSchema = debtFieldsSchema.extend({
   id: idSchema,
   ownerId: idSchema,

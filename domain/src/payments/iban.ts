@@ -14,3 +14,14 @@ export function isValidIban(iban: string): boolean {
 export function formatIban(iban: string): string {
   return iban.replace(/.{4}(?=.)/g, '$& ');
 }
+
+// prettier-ignore
+const SEPA_COUNTRY_CODES = [
+  'AD', 'AL', 'AT', 'BE', 'BG', 'CH', 'CY', 'CZ', 'DE', 'DK', 'EE', 'ES', 'FI', 'FR',
+  'GB', 'GI', 'GR', 'HR', 'HU', 'IE', 'IS', 'IT', 'LI', 'LT', 'LU', 'LV', 'MC', 'MD',
+  'ME', 'MK', 'MT', 'NL', 'NO', 'PL', 'PT', 'RO', 'RS', 'SE', 'SI', 'SK', 'SM', 'VA',
+];
+
+export function isSepaIban(iban: string): boolean {
+  return SEPA_COUNTRY_CODES.includes(iban.slice(0, 2));
+}

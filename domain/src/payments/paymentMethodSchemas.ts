@@ -47,6 +47,11 @@ const bankCodeSchema = pastedTextSchema
   .toUpperCase()
   .overwrite((text) => text.replace(/^(IBAN|BIC|SWIFT)[:\s]|[\s.\p{Pd}]/gu, ''));
 
+const HANDLE_PATTERN = /^\w[\w.-]{0,49}$/;
+
+/** A bare host, or the first path segment of a payment, invitation, QR code or settings link. */
+const NON_PROFILE_PATTERN = /^(p|r|my|app|qr|pay|account|code|\w+\.(me|com|app))$/i;
+
 /** Accepts a handle, with or without "@" or "$", or a URL that starts with one of `urlPrefixes`. */
 function createHandleSchema(...urlPrefixes: string[]): z.ZodString {
   return pastedTextSchema
@@ -56,7 +61,10 @@ function createHandleSchema(...urlPrefixes: string[]): z.ZodString {
       const handle = prefix ? address.slice(prefix.length).replace(/[/?#].*/, '') : text;
       return handle.replace(/^([@$]|%24|%40)/, '');
     })
-    .regex(/^\w[\w.-]{0,49}$/, 'must be a user name or the URL of a profile');
+    .refine(
+      (handle) => HANDLE_PATTERN.test(handle) && !NON_PROFILE_PATTERN.test(handle),
+      'must be a user name or the URL of a profile',
+    );
 }
 
 const upiIdSchema = pastedTextSchema
@@ -82,9 +90,7 @@ export const paymentMethodSchema = z.discriminatedUnion('type', [
   }),
   z.object({
     type: z.literal('venmo'),
-    handle: createHandleSchema('account.venmo.com/u/', 'venmo.com/u/', 'venmo.com/')
-      // The link of Venmo's QR code, venmo.com/code?user_id=1, holds no user name.
-      .refine((handle) => handle !== 'code', 'must be a user name, not the link of a QR code'),
+    handle: createHandleSchema('account.venmo.com/u/', 'venmo.com/u/', 'venmo.com/'),
   }),
   z.object({ type: z.literal('cash_app'), handle: createHandleSchema('cash.app/') }),
   z.object({ type: z.literal('revolut'), handle: createHandleSchema('revolut.me/') }),

@@ -48,6 +48,10 @@ it.each([
   { type: 'paypal', handle: 'https://other.example/LenaF' },
   { type: 'venmo', handle: 'https://venmo.com/code?user_id=1' },
   { type: 'revolut', handle: '..' },
+  { type: 'revolut', handle: 'revolut.me/p/AbC123xyz' },
+  { type: 'paypal', handle: 'paypal.com/paypalme/my/profile' },
+  { type: 'paypal', handle: 'paypal.me' },
+  { type: 'cash_app', handle: 'cash.app/app/ABC1234' },
   { type: 'upi', handle: 'lena@example.com' },
 ])('refuses %j', (method) => {
   expect(paymentMethodSchema.safeParse(method).success).toBe(false);

@@ -3,6 +3,7 @@ import { stringify as formatQuery } from 'node:querystring';
 import {
   formatDecimalAmount,
   formatIban,
+  isSepaIban,
   type PaymentMethod,
   type PaymentMethodType,
   supportsCurrency,
@@ -29,7 +30,10 @@ export interface PaymentOption {
 /** Keeps the QR code of a UPI link small enough to scan. */
 const MAX_UPI_TEXT_BYTES = 50;
 
-function fillInMethod(method: PaymentMethod, debt: PayableDebt): Omit<PaymentOption, 'type'> {
+function createPaymentOption(
+  method: PaymentMethod,
+  debt: PayableDebt,
+): Omit<PaymentOption, 'type'> {
   const { outstandingMinor, currency, title, lenderName } = debt;
   const amount = formatDecimalAmount(outstandingMinor, currency);
 
@@ -42,7 +46,10 @@ function fillInMethod(method: PaymentMethod, debt: PayableDebt): Omit<PaymentOpt
           bic: method.bic,
           reference: title,
         },
-        qrPayload: currency === 'EUR' ? createEpcPayload(method, amount, title) : undefined,
+        qrPayload:
+          currency === 'EUR' && isSepaIban(method.iban)
+            ? createEpcPayload(method, amount, title)
+            : undefined,
       };
     case 'paypal':
       return {
@@ -83,5 +90,5 @@ function fillInMethod(method: PaymentMethod, debt: PayableDebt): Omit<PaymentOpt
 export function listPaymentOptions(debt: PayableDebt): PaymentOption[] {
   return debt.paymentMethods
     .filter((method) => supportsCurrency(method.type, debt.currency))
-    .map((method) => ({ type: method.type, ...fillInMethod(method, debt) }));
+    .map((method) => ({ type: method.type, ...createPaymentOption(method, debt) }));
 }

@@ -11,6 +11,7 @@ import { createFieldError } from '../../http/ApiError';
 import { createLinkToken } from '../../security/tokens';
 import type { LenderTransaction } from '../accounts/lenderTransaction';
 import { listOpenDebtRows, updateDebtRows } from '../debts/debtRepository';
+import { NO_REPLIES } from '../debts/setDebtStatus';
 import { getRestartedSchedule } from '../schedule/debtSchedule';
 
 async function checkRequiredAddresses(
@@ -49,6 +50,7 @@ async function resetOpenDebts(
     transaction,
     affectedDebts.map((debt) => ({
       id: debt.id,
+      ...NO_REPLIES,
       ...getRestartedSchedule(transaction, debt),
     })),
   );

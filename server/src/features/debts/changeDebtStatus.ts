@@ -1,8 +1,8 @@
-import { getNextStatus, type LenderStatusAction } from '@dueleaf/domain';
+import { getNextStatus, type LenderStatusAction, type StatusActionRequest } from '@dueleaf/domain';
 
 import { type DebtRow, getDebtRow } from './debtRepository';
 import { setDebtStatus } from './setDebtStatus';
-import { throwInvalidStatus } from '../../http/ApiError';
+import { ApiError, throwInvalidStatus } from '../../http/ApiError';
 import type { LenderTransaction } from '../accounts/lenderTransaction';
 import { insertAuditEvent } from '../activity/activityRepository';
 import { applyPayment } from '../payments/recordPayment';
@@ -46,10 +46,17 @@ export async function changeDebtStatus(
   transaction: LenderTransaction,
   id: string,
   action: LenderStatusAction,
+  { claimedAt }: StatusActionRequest = {},
 ): Promise<string> {
   const debt = await getDebtRow(transaction, id);
   if (!getNextStatus(debt.status, action)) {
     throwInvalidStatus(action, debt.status);
+  }
+  if (claimedAt && claimedAt !== debt.claimedAt) {
+    throw new ApiError(
+      'invalid_status',
+      `The claim with claimedAt ${claimedAt} is already answered`,
+    );
   }
   await ACTION_HANDLERS[action](transaction, debt);
   return id;

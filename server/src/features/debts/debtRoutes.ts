@@ -8,6 +8,7 @@ import {
   type LenderStatusAction,
   pageQuerySchema,
   singleLineTextSchema,
+  statusActionSchema,
   updateDebtSchema,
 } from '@dueleaf/domain';
 
@@ -109,12 +110,13 @@ export function registerDebtRoutes(app: HttpApp, context: ServerContext): void {
       schema: {
         summary: STATUS_ACTION_SUMMARIES[action],
         params: idParamsSchema,
+        body: statusActionSchema.nullish(),
         response: { 200: debtSchema },
       },
-      handler: ({ params }, reply) =>
+      handler: ({ params, body }, reply) =>
         handleWrite(context, reply, {
           statusCode: 200,
-          execute: (transaction) => changeDebtStatus(transaction, params.id, action),
+          execute: (transaction) => changeDebtStatus(transaction, params.id, action, body ?? {}),
           findRecord: findDebt,
         }),
     });

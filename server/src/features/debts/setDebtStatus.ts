@@ -13,6 +13,15 @@ export const NO_CLAIM = {
 
 export const NO_DISPUTE = { disputedAt: null, disputeMessage: null };
 
+/** For a debt whose page is now read by someone other than the author of its replies. */
+export const NO_REPLIES = {
+  ...NO_DISPUTE,
+  lastDisputedAt: null,
+  claimMessage: null,
+  promisedDate: null,
+  firstPromisedDate: null,
+};
+
 /** Clears the schedule and claim of the debt's previous status. `values` holds those of the new one. */
 export async function setDebtStatus(
   transaction: LenderTransaction,

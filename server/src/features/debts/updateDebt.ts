@@ -8,7 +8,7 @@ import {
 } from '@dueleaf/domain';
 
 import { type DebtRow, type DebtUpdate, getDebtRow, updateDebtRow } from './debtRepository';
-import { NO_CLAIM, NO_DISPUTE } from './setDebtStatus';
+import { NO_CLAIM, NO_REPLIES } from './setDebtStatus';
 import { validateDebt } from './validateDebt';
 import { createFieldError } from '../../http/ApiError';
 import { createLinkToken } from '../../security/tokens';
@@ -28,7 +28,7 @@ type FieldName = keyof DebtFields;
 
 function isFieldEditable({ status }: DebtRow, field: FieldName): boolean {
   if (status === 'claimed') {
-    return field !== 'startDate';
+    return field !== 'startDate' && field !== 'currency';
   }
   return isOpenStatus(status) || field === 'notes';
 }
@@ -45,12 +45,15 @@ function getScheduleUpdate(
   if (isRescheduled) {
     return getInitialSchedule(transaction, edited);
   }
-  if (isReassigned && (previous.claimedAt || previous.firstPromisedDate)) {
-    // The claim or promise was the previous debtor's.
+  if (isReassigned && edited.status === 'claimed') {
+    // The claim was the previous debtor's.
     return { ...getInitialSchedule(transaction, edited), ...NO_CLAIM };
   }
   if (isReassigned) {
-    return getRestartedSchedule(transaction, edited);
+    return getRestartedSchedule(transaction, {
+      ...edited,
+      firstPromisedDate: previous.firstPromisedDate,
+    });
   }
   return { nextReminderAt: recomputeNextReminder(transaction, edited) };
 }
@@ -65,10 +68,7 @@ function getContactUpdate(previous: DebtRow, edited: DebtRow): Partial<DebtRow> 
     viewToken: createLinkToken(),
     lastViewedAt: null,
     lastViewPushAt: null,
-    promisedDate: null,
-    firstPromisedDate: null,
-    ...NO_DISPUTE,
-    lastDisputedAt: null,
+    ...NO_REPLIES,
     failedChannels: [],
   };
 }

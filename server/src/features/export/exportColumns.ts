@@ -7,7 +7,8 @@ export const DEBT_COLUMNS: CsvColumns<Debt> = {
   debtor: (debt) => debt.debtorName,
   title: (debt) => debt.title,
   amount: (debt) => formatDecimalAmount(debt.amountMinor, debt.currency),
-  outstanding: (debt) => formatDecimalAmount(debt.outstandingMinor, debt.currency),
+  outstanding: (debt) =>
+    formatDecimalAmount(debt.status === 'cancelled' ? 0 : debt.outstandingMinor, debt.currency),
   currency: (debt) => debt.currency,
   status: (debt) => debt.status,
   loan_date: (debt) => debt.loanDate,

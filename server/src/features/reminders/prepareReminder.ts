@@ -39,7 +39,7 @@ export interface PreparedReminder {
   hasMore: boolean;
 }
 
-/** After downtime, the lender's own send must not surprise the debtor at night either. */
+/** An immediate delivery that downtime delays for longer is subject to the send window. */
 const WINDOW_EXEMPTION_MS = HOUR_MS;
 
 /** Gmail cuts off a longer email, and a longer SMS has too many segments. */

@@ -59,11 +59,13 @@ export function getNewIntervalSchedule(context: ScheduleContext, debt: DebtRow):
   };
 }
 
-/** Ends the current interval, because the last reminder went to someone else. Other waits remain. */
+/** Ends the interval and promise that belong to a previous recipient. Other waits remain. */
 export function getRestartedSchedule(context: ScheduleContext, debt: DebtRow): ReminderSchedule {
-  const dueAt = debt.intervalStartAt ? null : debt.nextReminderAt;
-  return {
-    intervalStartAt: null,
-    nextReminderAt: getReminderTime(context, debt, dueAt ?? context.now),
-  };
+  const dueAt = debt.intervalStartAt || debt.firstPromisedDate ? null : debt.nextReminderAt;
+  const nextReminderAt = getReminderTime(
+    context,
+    { ...debt, firstPromisedDate: null },
+    dueAt ?? context.now,
+  );
+  return { intervalStartAt: null, nextReminderAt };
 }

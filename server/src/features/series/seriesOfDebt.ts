@@ -73,7 +73,9 @@ function getCorrection(
   previous: DebtRow,
   edited: DebtRow,
 ): SeriesValues {
-  const changedEntries = Object.entries(getTemplate(edited)).filter(
+  // Pausing one debt is not a correction.
+  const { remindersPaused, ...correctableFields } = getTemplate(edited);
+  const changedEntries = Object.entries(correctableFields).filter(
     ([key, value]) => !isDeepStrictEqual(value, previous[key as keyof SeriesTemplate]),
   );
   // Only the debt's channels are known to have an address on a new debtor.

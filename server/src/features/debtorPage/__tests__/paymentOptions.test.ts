@@ -51,3 +51,9 @@ it('cuts the reference between characters to keep the SEPA payload within 331 by
 
   expect(Buffer.byteLength(qrPayload!)).toBe(329);
 });
+
+it('offers no QR code for an IBAN outside SEPA', () => {
+  const [option] = listOptions({ ...BANK_TRANSFER, iban: 'TR330006100519786457841326' });
+
+  expect(option.qrPayload).toBeUndefined();
+});

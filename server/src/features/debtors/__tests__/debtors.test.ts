@@ -87,6 +87,20 @@ describe('editing a debtor', () => {
     expect(server.emails.map((email) => email.to)).toEqual(['typo@example.com', 'sam@example.com']);
   });
 
+  it('discards the replies that came from a replaced address', async () => {
+    const { server, lender, debtor, debt } = await setUpRemindedDebt();
+    await server.submitForm(`/d/${debt.viewToken}/dispute`, { message: 'Wrong person' });
+    await server.submitForm(`/d/${debt.viewToken}/promise`, { promisedDate: '2027-03-31' });
+
+    await lender.patch(`/debtors/${debtor.id}`, { email: 'other@example.com' });
+
+    expect(await reloadDebt(lender, debt)).toMatchObject({
+      disputeMessage: null,
+      promisedDate: null,
+      nextReminderAt: '2027-03-01T10:00:00.000Z',
+    });
+  });
+
   it('clears the failure of a replaced address', async () => {
     const { lender, debtor, debt } = await setUpRemindedDebt({
       debtor: { email: 'sam@example.invalid' },

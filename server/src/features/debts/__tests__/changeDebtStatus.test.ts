@@ -79,3 +79,17 @@ it('accepts only one of a concurrent confirm and reject', async () => {
 
   expect(responses.map((response) => response.status).sort()).toEqual([200, 409]);
 });
+
+it.each([
+  ['2027-03-01T10:00:00Z', 200],
+  ['2027-02-20T10:00:00Z', 409],
+])('answers a confirmation of the claim of %s with %i', async (claimedAt, expectedStatus) => {
+  const { lender, debt } = await setUpDebt({
+    now: '2027-03-01T10:00:00Z',
+    debt: { status: 'claimed' },
+  });
+
+  const response = await lender.post(`/debts/${debt.id}/confirm`, { claimedAt });
+
+  expect(response.status).toBe(expectedStatus);
+});

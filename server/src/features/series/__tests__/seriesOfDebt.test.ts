@@ -19,6 +19,7 @@ it.each([
   [{ recurrence: 'none' }, { active: false, nextCycleDate: null }],
   [{ recurrence: 'biweekly' }, { cadence: 'biweekly', nextCycleDate: '2027-03-15' }],
   [{ startDate: '2027-05-05' }, { anchorDate: '2027-05-05', nextCycleDate: '2027-06-05' }],
+  [{ remindersPaused: true }, { template: { remindersPaused: false } }],
   [{ amountMinor: 1 }, { template: { amountMinor: 1 } }],
 ])('after the edit %j of its only debt, the series has %j', async (fields, expectedSeries) => {
   const { lender, debt } = await setUpSeries({ recurrence: 'monthly', amountMinor: 5000 });
