@@ -7,8 +7,6 @@ import { recognizeLine } from './recognizeLine';
 
 const MIN_LINE_ASPECT_RATIO = 2.5;
 const SAMPLE_LINE_COUNT = 5;
-/** The parser follows a smaller skew, which saves a second detection. */
-const MIN_CORRECTED_SKEW_DEGREES = 4;
 
 /** Returns the clockwise rotation, in degrees, that makes the text of `image` upright. */
 export async function findRotation(
@@ -28,8 +26,7 @@ export async function findRotation(
 }
 
 function getSkewDegrees(lines: readonly Region[]): number {
-  const degrees = (Math.atan(getMedian(lines.map(({ slope }) => slope))) * 180) / Math.PI;
-  return Math.abs(degrees) < MIN_CORRECTED_SKEW_DEGREES ? 0 : degrees;
+  return (Math.atan(getMedian(lines.map(({ slope }) => slope))) * 180) / Math.PI;
 }
 
 /** Recognizes a sample of lines in both directions, and compares the confidence. */

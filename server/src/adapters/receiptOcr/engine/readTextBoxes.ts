@@ -3,21 +3,37 @@ import type { Image } from 'paddleocr';
 import type { TextBox } from '../textBox';
 import { detectRegions, type Region } from './detectRegions';
 import { findRotation } from './findRotation';
-import { loadImage, rotateImage } from './loadImage';
+import { cropImage, loadImage, rotateImage } from './images';
 import type { Models } from './loadModels';
 import { recognizeLine } from './recognizeLine';
 
-/** Reads all text of an image in any orientation. */
+/** The parser follows a smaller skew. */
+const MAX_UNCORRECTED_DEGREES = 4;
+/** The detector misses lines of a receipt that fills less of the image. */
+const MIN_TEXT_AREA_RATIO = 0.4;
+
+/** Reads all text of an image. Detects it a second time if it is rotated or small. */
 export async function readTextBoxes(models: Models, imagePath: string): Promise<TextBox[]> {
   const image = await loadImage(imagePath);
   const regions = await detectRegions(models, image);
+  if (regions.length === 0) {
+    return [];
+  }
 
   const rotationDegrees = await findRotation(models, image, regions);
-  if (rotationDegrees === 0) {
+  const textImage = await cropImage(
+    image,
+    regions.flatMap(({ corners }) => corners),
+  );
+  const textAreaRatio = textImage.data.length / image.data.length;
+  if (
+    Math.abs(rotationDegrees) <= MAX_UNCORRECTED_DEGREES &&
+    textAreaRatio >= MIN_TEXT_AREA_RATIO
+  ) {
     return recognizeRegions(models, image, regions);
   }
 
-  const uprightImage = await rotateImage(image, rotationDegrees);
+  const uprightImage = await rotateImage(textImage, rotationDegrees);
   return recognizeRegions(models, uprightImage, await detectRegions(models, uprightImage));
 }
 

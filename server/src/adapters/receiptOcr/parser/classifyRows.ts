@@ -1,80 +1,88 @@
 import { KEYWORDS } from './keywords';
-import { matchesKeywords } from './matchKeywords';
-import {
-  type AmountRow,
-  hasKind,
-  isItemOrDiscount,
-  type RowAmount,
-  type RowKind,
-  sumAmounts,
-  type TextRow,
-} from './rows';
+import { getWords, matchesKeywords } from './matchKeywords';
+import { type AmountRow, isPlainItem, isSum, type RowKind, sumAmounts, type TextRow } from './rows';
 
-const ADJUSTMENT_KINDS = ['rounding', 'discount', 'tip', 'tax'] as const;
-/** An adjustment is smaller than this fraction of the bill. */
+/** A tax, tip or discount is smaller than this fraction of the bill. */
 const MAX_ADJUSTMENT_RATIO = 0.6;
 
-/** Gives each row that has an amount its kind, from its keywords and its position. */
+/** Gives each row of the bill its kind. Drops notes, zero amounts, suggested tips and tax tables. */
 export function classifyRows(textRows: readonly TextRow[]): AmountRow[] {
   const rows: AmountRow[] = [];
   let isInFooter = false;
 
-  for (const { label, amount } of textRows) {
-    isInFooter ||= rows.some((row) => hasKind(row, 'total')) && startsFooter(label, amount);
-    if (amount) {
-      const kind = applyPosition(findKeywordKind(label, amount, rows), rows, isInFooter);
+  for (const [index, textRow] of textRows.entries()) {
+    const { label, amount } = textRow;
+    isInFooter ||= hasTotal(rows) && startsFooter(textRow, textRows.slice(index + 1, index + 3));
+    if (!amount || amount.amountMinor === 0 || matchesKeywords(label, KEYWORDS.note)) {
+      continue;
+    }
+    const kind = findKind(label, amount.amountMinor, rows);
+    if (!isInFooter || canFollowFooter(label, kind)) {
       rows.push({ ...amount, label, kind, amountMinor: applySign(amount.amountMinor, kind) });
     }
   }
   return rows;
 }
 
-/** Suggested tips and tax tables have a heading, or a row with a total beside other amounts. */
-function startsFooter(label: string, amount: RowAmount | null): boolean {
+/** Whether `row`, which is below a total, starts the suggested tips or a tax table. */
+function startsFooter(row: TextRow, nextRows: TextRow[]): boolean {
   return (
-    matchesKeywords(label, KEYWORDS.footerHeading) ||
-    (amount?.hasOtherAmounts === true && matchesKeywords(label, KEYWORDS.total))
+    matchesKeywords(row.label, KEYWORDS.footerHeading) ||
+    (row.amount?.hasOtherAmounts === true && matchesKeywords(row.label, KEYWORDS.total)) ||
+    (isTipPercentage(row) && nextRows.some(isTipPercentage))
   );
 }
 
-function findKeywordKind(label: string, amount: RowAmount, rowsAbove: AmountRow[]): RowKind {
-  function findMatch(kinds: readonly (RowKind & keyof typeof KEYWORDS)[]): RowKind | undefined {
-    return kinds.find((kind) => matchesKeywords(label, KEYWORDS[kind]));
-  }
-  const sumKind = findMatch(['subtotal', 'total']);
-  const adjustmentKind = findMatch(ADJUSTMENT_KINDS);
+function isTipPercentage({ label }: TextRow): boolean {
+  return (
+    label.includes('%') && (getWords(label).length === 0 || matchesKeywords(label, KEYWORDS.tip))
+  );
+}
 
-  // Only the amount tells "Total tax" from "Total with tax" in every language.
+function canFollowFooter(label: string, kind: RowKind): boolean {
+  return (
+    kind === 'tendered' || kind === 'change' || matchesKeywords(label, KEYWORDS.finalQualifier)
+  );
+}
+
+function findKind(label: string, amountMinor: number, rowsAbove: AmountRow[]): RowKind {
+  const sumKind = findSumKind(label);
+  const adjustmentKind = findKeywordKind(label, ['rounding', 'discount', 'tip', 'tax']);
+  const paymentKind = findKeywordKind(label, ['change', 'tendered']);
+
+  // The amount tells "Total tax" from "Total with tax" in every language.
   if (sumKind && adjustmentKind) {
-    return isAdjustmentSize(amount.amountMinor, rowsAbove) ? adjustmentKind : sumKind;
+    return isAdjustmentSize(amountMinor, rowsAbove) ? adjustmentKind : sumKind;
   }
-  const paymentKind = findMatch(['change', 'tendered']);
   // "Total paid" is the total only if there is no other.
   if (sumKind && paymentKind) {
-    return rowsAbove.some((row) => hasKind(row, 'total')) ? paymentKind : sumKind;
+    return hasTotal(rowsAbove) ? paymentKind : sumKind;
   }
-  return findMatch(['note']) ?? sumKind ?? adjustmentKind ?? paymentKind ?? 'item';
+  return sumKind ?? adjustmentKind ?? paymentKind ?? (amountMinor < 0 ? 'discount' : 'item');
+}
+
+function findSumKind(label: string): RowKind | undefined {
+  const kind = findKeywordKind(label, ['subtotal', 'total']);
+  return kind && matchesKeywords(label, KEYWORDS.partialQualifier) ? 'subtotal' : kind;
+}
+
+function findKeywordKind(label: string, kinds: Exclude<RowKind, 'item'>[]): RowKind | undefined {
+  return kinds.find((kind) => matchesKeywords(label, KEYWORDS[kind]));
 }
 
 function isAdjustmentSize(amountMinor: number, rowsAbove: AmountRow[]): boolean {
-  const sumRow = rowsAbove.findLast((row) => hasKind(row, 'subtotal', 'total'));
   const billMinor =
-    sumRow?.amountMinor ||
-    sumAmounts(rowsAbove.filter((row) => isItemOrDiscount(row) && !row.isUncertain));
+    rowsAbove.findLast(isSum)?.amountMinor ?? sumAmounts(rowsAbove.filter(isPlainItem));
   return amountMinor < billMinor * MAX_ADJUSTMENT_RATIO;
 }
 
-function applyPosition(kind: RowKind, rowsAbove: AmountRow[], isInFooter: boolean): RowKind {
-  if (kind === 'tendered' || kind === 'change') {
-    // Among the items, "Card" or "Bar" is part of a product's name.
-    return rowsAbove.some((row) => hasKind(row, 'subtotal', 'tax', 'total')) ? kind : 'item';
-  }
-  return isInFooter ? 'note' : kind;
+function hasTotal(rows: AmountRow[]): boolean {
+  return rows.some(({ kind }) => kind === 'total');
 }
 
 /** Receipts print discounts and payments with or without a minus sign. */
 function applySign(amountMinor: number, kind: RowKind): number {
-  if (kind === 'item' || kind === 'rounding') {
+  if (kind === 'rounding') {
     return amountMinor;
   }
   return kind === 'discount' ? -Math.abs(amountMinor) : Math.abs(amountMinor);

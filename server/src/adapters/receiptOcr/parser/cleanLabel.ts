@@ -1,19 +1,20 @@
 const MAX_LABEL_LENGTH = 100;
 
-const ARTICLE_NUMBER_PATTERN = /\d{6,}/g;
+const ARTICLE_NUMBER_PATTERN = /\b[A-Z]?\d{6,}/g;
 /** What remains of `(2 @ 3.50)` without its amount. */
-const UNIT_PRICE_PATTERN = /\(\s*\d*\s*@\s*\)|@\s*$/g;
+const UNIT_PRICE_PATTERN = /\( ?(\d+) ?@[ )]*$/;
 const EDGE_PUNCTUATION_PATTERN = /^[^\p{L}\d([#]+|[^\p{L}\d)\]%]+$/gu;
-const SINGLE_QUANTITY_PATTERN = /^1(?: ?x)?[ .*]+(?=\p{L})/iu;
+const QUANTITY_PATTERN = /^(\d{1,2})(?: ?x )?[ .*]*(?=\p{L}{3})/u;
 
 /** Makes a row's text fit to name an item. The result is empty if nothing legible remains. */
 export function cleanLabel(label: string): string {
   return restoreLetters(label)
     .replace(ARTICLE_NUMBER_PATTERN, '')
-    .replace(UNIT_PRICE_PATTERN, '')
+    .replace(UNIT_PRICE_PATTERN, '($1)')
     .replace(/\s+/g, ' ')
     .replace(EDGE_PUNCTUATION_PATTERN, '')
-    .replace(SINGLE_QUANTITY_PATTERN, '')
+    .replace(QUANTITY_PATTERN, '$1 ')
+    .replace(/^1 (?!\d)/, '')
     .slice(0, MAX_LABEL_LENGTH)
     .trim();
 }
@@ -21,7 +22,8 @@ export function cleanLabel(label: string): string {
 /** Inside a word, 0 and 1 are misread letters. */
 function restoreLetters(label: string): string {
   return label
-    .replace(/(?<=[A-Z])0(?=[A-Z])/g, 'O')
-    .replace(/(?<=[A-Za-z])0(?=[a-z])/g, 'o')
-    .replace(/(?<=[A-Za-z])1(?=[a-z])/g, 'l');
+    .replace(/(?<=[A-Z])0+(?=[A-Z])/g, (digits) => 'O'.repeat(digits.length))
+    .replace(/(?<=[A-Za-z])[01]{1,2}(?=[a-z])|(?<=[a-z]{2})(?:0|11?)\b/g, (digits) =>
+      digits.replaceAll('0', 'o').replaceAll('1', 'l'),
+    );
 }

@@ -1,70 +1,80 @@
 export type AmountFormat = {
   minorDigits: number;
-  /** False for yen, and for any receipt that prints whole units only. */
-  hasDecimals: boolean;
+  /** Whether `350` is an amount. */
+  allowsWholeAmounts: boolean;
+  /** Whether `1 200` is one amount, and not a quantity and a price. */
+  allowsSpaceGrouping: boolean;
 };
 
 export type AmountMatch = { amountMinor: number; startIndex: number; endIndex: number };
 
-const SYMBOL = String.raw`(?:[$¥£]|RM|EUR)`;
-/** A hyphen between a name and a price is no sign, unless it touches the price. */
-const PREFIX = String.raw`(?<prefix>(?<![\w-])-(?: ?${SYMBOL} ?)?|\(${SYMBOL}?|${SYMBOL} ?)?`;
+const SYMBOL = String.raw`(?:[$¥£]|\bRM|\bEUR)`;
+/** A minus sign that is no hyphen, an opening parenthesis, or only a currency symbol. */
+const PREFIX = String.raw`(?<prefix>(?<![\w-])-(?: ?${SYMBOL} ?)?|\(${SYMBOL}?|${SYMBOL} ?-?)?`;
 const SUFFIX = String.raw`(?<suffix>-(?!-)|\))?`;
-/** Rejects the start of a date, a time, a percentage or a measure. */
-const END = String.raw`(?!\d|[.,/:-]\d| ?%| ?(?:kg|lb|oz|[cm]?l|ltr)\b)`;
+/** Rejects the start of a longer number, a date, a time, a percentage or a measure. */
+const END = String.raw`(?!\d|[.,/:-]\d| ?%| ?(?:kg|lb|oz|ltr)\b|l\b)`;
 
-const DECIMAL_PATTERN = new RegExp(
-  String.raw`${PREFIX}(?<!\d[.,/]?)(?<whole>\d{1,3}(?:,\d\d)*(?:[.,']\d{3})+|\d{1,7}|(?<![a-z.]))` +
-    String.raw`[.,](?<fraction>\d\d)${END}${SUFFIX}`,
-  'gi',
-);
-/** Any number resembles a whole amount, so it must end its row, apart from a unit or tax code. */
-const WHOLE_PATTERN = new RegExp(
-  String.raw`${PREFIX}(?<!\d[.,/:-]?|# ?)(?<whole>\d{1,3}(?:[.,']\d{3})+|[1-9]\d{0,6}|0)` +
-    String.raw`(?:[.,](?:00|-+))?${END}(?=\W*\p{L}{0,3}\W*$)`,
-  'giu',
-);
 /** A separator that was lost or misread, or a numeric tax code joined to the fraction. */
-const DAMAGED_PATTERN = new RegExp(
-  String.raw`${PREFIX}(?<![\d#]|\d[.,/:-])(?<whole>\d{1,4})(?:[ :;'-]?|[.,])(?<fraction>\d\d)` +
-    String.raw`(?:(?<=[.,]\d\d)\d\d?)?(?: [A-Z]{1,2})?$`,
-  'g',
-);
+const DAMAGED_PATTERN =
+  String.raw`${PREFIX}(?<![\d#]|\d[.,/:-])(?<whole>\d{1,4})[ .,:;'-]?(?<fraction>\d\d)` +
+  String.raw`(?:(?<=[.,]\d\d)\d\d?)?(?: [a-z]{1,2})?$`;
 
-const DIGIT_BY_LETTER: Record<string, string> = { O: '0', D: '0', I: '1', L: '1', S: '5', B: '8' };
-
-/** Undoes the usual recognition errors in numbers: `4. 9O` becomes `4.90`. */
-export function repairNumbers(text: string): string {
-  return text
-    .replace(/(?<=\d) ?([.,]) ?(?=\d{2,3}(?![.,]?\d))/g, '$1')
-    .replace(/(?<=\d[.,]\d) (?=\d$)/, '')
-    .replace(/(?<![a-z])[\dOD][\dOoDIlSB]*[.,][\dOoDIlSB]{2}(?![A-Za-z\d])/g, (token) =>
-      /\d/.test(token) && !/[.,]\d[lI]$/.test(token) ? replaceLetters(token) : token,
-    );
-}
-
-function replaceLetters(token: string): string {
-  return token.toUpperCase().replace(/[A-Z]/g, (letter) => DIGIT_BY_LETTER[letter] ?? letter);
+/** Returns the formats in which `texts` may print amounts, the most likely first. */
+export function getAmountFormats(texts: readonly string[], minorDigits: number): AmountFormat[] {
+  const hasSpaceGrouping = texts.some((text) => /^\d{1,2} \d{3},\d\d/.test(text));
+  const formats = [false, true].flatMap((allowsWholeAmounts) =>
+    [hasSpaceGrouping, !hasSpaceGrouping].map((allowsSpaceGrouping) => ({
+      minorDigits,
+      allowsWholeAmounts,
+      allowsSpaceGrouping,
+    })),
+  );
+  return formats.filter(
+    (format) =>
+      format.allowsWholeAmounts || texts.some((text) => findAmounts(text, format).length > 0),
+  );
 }
 
 /** Finds the amounts in a row's text, from left to right. */
 export function findAmounts(text: string, format: AmountFormat): AmountMatch[] {
-  return matchAmounts(text, format.hasDecimals ? DECIMAL_PATTERN : WHOLE_PATTERN, format);
+  const decimalAmounts =
+    format.minorDigits > 0 ? matchAmounts(text, getDecimalPattern(format), format) : [];
+  return decimalAmounts.length === 0 && format.allowsWholeAmounts
+    ? matchAmounts(text, getWholePattern(format), format)
+    : decimalAmounts;
 }
 
-/** Finds digits at the end of a row that may be an amount, such as `56 58` or `132-25`. */
-export function findDamagedAmount(text: string, format: AmountFormat): AmountMatch | undefined {
-  return format.hasDecimals ? matchAmounts(text, DAMAGED_PATTERN, format)[0] : undefined;
+/** Finds at most one group of digits that ends a row and may be an amount: `56 58`, `132-25`. */
+export function findDamagedAmount(text: string, format: AmountFormat): AmountMatch[] {
+  return format.allowsWholeAmounts ? [] : matchAmounts(text, DAMAGED_PATTERN, format);
 }
 
-function matchAmounts(text: string, pattern: RegExp, format: AmountFormat): AmountMatch[] {
-  return [...text.matchAll(pattern)].map((match) => {
+/** Also matches `.50`, unless the point belongs to the label. */
+function getDecimalPattern(format: AmountFormat): string {
+  const whole = String.raw`(?<whole>${getIntegerPattern(format)}|(?<![a-z.]))`;
+  return String.raw`${PREFIX}(?<!\d[.,/]?)${whole}[.,](?<fraction>\d\d)${END}${SUFFIX}`;
+}
+
+/** Any number resembles a whole amount, so it must end its row, apart from a unit or tax code. */
+function getWholePattern(format: AmountFormat): string {
+  const whole = String.raw`(?!0\d)(?<whole>${getIntegerPattern(format)})(?:[.,]00)?`;
+  return String.raw`${PREFIX}(?<!\d[.,/:-]?|# ?)${whole}${END}(?=\W*[a-z]{0,3}\W*$)`;
+}
+
+/** Matches `1234`, `1,234`, `1.234`, `1'234` and the Indian `1,23,456`. */
+function getIntegerPattern({ allowsSpaceGrouping }: AmountFormat): string {
+  const separator = allowsSpaceGrouping ? "[.,' ]" : "[.,']";
+  return String.raw`\d{1,3}(?:,\d\d)*(?:${separator}\d{3})+|\d{1,8}`;
+}
+
+function matchAmounts(text: string, pattern: string, format: AmountFormat): AmountMatch[] {
+  return [...text.matchAll(new RegExp(pattern, 'gi'))].map((match) => {
     const { prefix = '', whole = '', fraction = '', suffix = '' } = match.groups ?? {};
-    const magnitude =
-      Number(whole.replace(/\D/g, '')) * 10 ** format.minorDigits + Number(fraction);
-    const isNegative = /-|\(.*\)/.test(prefix + suffix);
+    const wholeMinor = Number(whole.replace(/\D/g, '')) * 10 ** format.minorDigits;
+    const sign = /-|\(.*\)/.test(prefix + suffix) ? -1 : 1;
     return {
-      amountMinor: isNegative ? -magnitude : magnitude,
+      amountMinor: sign * (wholeMinor + Number(fraction)),
       startIndex: match.index,
       endIndex: match.index + match[0].length,
     };

@@ -1,50 +1,74 @@
-import { findSummaryIndex, getSubsetSums, isPlainItem } from './arithmetic';
-import type { Total } from './findTotal';
-import { type AmountRow, hasKind, isItemOrDiscount, sumAmounts } from './rows';
+import { getSubsetSums } from './getSubsetSums';
+import { proposeItemLists } from './proposeItemLists';
+import {
+  type AmountRow,
+  isAdjustment,
+  isCharge,
+  isPlainItem,
+  isSum,
+  sumAmounts,
+  takeRowsUntil,
+} from './rows';
+import type { Sections } from './splitSections';
 
-export type ItemList = { rows: AmountRow[]; isConfirmed: boolean };
+type ItemList = {
+  rows: AmountRow[];
+  /** The rows add up to a subtotal or to the total. */
+  isConfirmed: boolean;
+};
 
-export function findItems(rows: readonly AmountRow[], total: Total | null): ItemList {
-  const billRows = total ? rows.slice(0, total.rowIndex + 1) : rows;
-  const summaryIndex = findSummaryIndex(rows);
-  const expectedSums = new Set(
-    billRows.flatMap((row, index) =>
-      hasKind(row, 'subtotal', 'total') || index === total?.rowIndex
-        ? getSumsBeforeCharges(rows, index)
-        : [],
-    ),
-  );
-  const nonZero = (row: AmountRow): boolean => row.amountMinor !== 0;
-  const headRows = rows.slice(0, summaryIndex).filter(isItemOrDiscount).filter(nonZero);
-  const plainRows = headRows.filter(isPlainItem);
-  const proposals = [
-    plainRows,
-    headRows.filter((row) => !row.isUncertain),
-    billRows.slice(0, -1).filter(isPlainItem).filter(nonZero),
-    ...headRows.map((added) => headRows.filter((row) => row === added || isPlainItem(row))),
-    ...plainRows.map((_, index) => plainRows.slice(0, -index - 1)),
-    ...plainRows.map((_, index) => plainRows.toSpliced(index, 1)),
-    plainRows.map((row) => ({ ...row, amountMinor: Math.abs(row.amountMinor) })),
-    ...plainRows.map((row, index) =>
-      plainRows.with(index, { ...row, amountMinor: -row.amountMinor }),
-    ),
-  ];
-  const confirmedRows = proposals.find(
-    (proposal) => proposal.length > 0 && expectedSums.has(sumAmounts(proposal)),
-  );
-  const itemRows = confirmedRows ?? plainRows;
-  const discounts = billRows
-    .slice(summaryIndex)
-    .filter((row) => row.kind === 'discount' && nonZero(row) && !itemRows.includes(row));
-  const needsDiscounts =
-    !total || !getSumsBeforeCharges(rows, total.rowIndex).includes(sumAmounts(itemRows));
+/** Returns the first proposed list that adds up or, if none does, the rows in the price column. */
+export function findItems(sections: Sections, totalMinor: number | null): ItemList {
+  const confirmedRows = findConfirmedRows(sections, totalMinor);
+  const rows =
+    confirmedRows ??
+    sections.itemRows.filter(
+      (row) => isPlainItem(row) && row.amountMinor <= (totalMinor ?? Infinity),
+    );
   return {
-    rows: needsDiscounts ? [...itemRows, ...discounts] : itemRows,
+    rows: addSummaryDiscounts(rows, sections, totalMinor),
     isConfirmed: confirmedRows !== undefined,
   };
 }
 
-function getSumsBeforeCharges(rows: readonly AmountRow[], rowIndex: number): number[] {
-  const charges = rows.slice(0, rowIndex).filter((row) => hasKind(row, 'tax', 'tip', 'rounding'));
-  return getSubsetSums(charges).map((sum) => (rows[rowIndex]?.amountMinor ?? 0) - sum);
+function findConfirmedRows(sections: Sections, totalMinor: number | null): AmountRow[] | undefined {
+  const { summaryRows } = sections;
+  const sumsFromTotal = totalMinor === null ? [] : getExpectedItemSums(totalMinor, summaryRows);
+  const sumsFromSubtotals = summaryRows.flatMap((row, index) =>
+    isSum(row) ? getExpectedItemSums(row.amountMinor, summaryRows.slice(0, index)) : [],
+  );
+
+  // The total comes first, because a subtotal may cover only one seat or only the food.
+  const proposals = [...proposeItemLists(sections)].filter((rows) => rows.length > 0);
+  return (
+    proposals.find((rows) => sumsFromTotal.includes(sumAmounts(rows))) ??
+    proposals.find((rows) => sumsFromSubtotals.includes(sumAmounts(rows)))
+  );
+}
+
+function getExpectedItemSums(sumMinor: number, rowsAbove: AmountRow[]): number[] {
+  return getSubsetSums(rowsAbove.filter(isAdjustment)).map(
+    (adjustmentMinor) => sumMinor - adjustmentMinor,
+  );
+}
+
+/** Adds discounts from the summary until the total is reached. The rest repeat earlier rows. */
+function addSummaryDiscounts(
+  itemRows: AmountRow[],
+  { summaryRows }: Sections,
+  totalMinor: number | null,
+): AmountRow[] {
+  const chargeSums = getSubsetSums(summaryRows.filter(isCharge));
+  const discounts = takeRowsUntil(summaryRows, (row) => row.amountMinor === totalMinor).filter(
+    (row) => row.kind === 'discount' && !row.isUncertain && !itemRows.includes(row),
+  );
+
+  const rows = [...itemRows];
+  for (const discount of discounts) {
+    if (totalMinor !== null && chargeSums.includes(totalMinor - sumAmounts(rows))) {
+      break;
+    }
+    rows.push(discount);
+  }
+  return rows;
 }

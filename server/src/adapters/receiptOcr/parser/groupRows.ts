@@ -1,4 +1,4 @@
-import { getMean, getSum } from '../statistics';
+import { getMean, getMedian, getSum } from '../statistics';
 import type { TextBox } from '../textBox';
 
 /** The boxes of one printed line, from left to right. */
@@ -11,9 +11,12 @@ const MAX_HORIZONTAL_OVERLAP = 1;
 /** In box heights: the vertical distance at which a box's influence on a slope is halved. */
 const SLOPE_RADIUS = 2;
 
-/** Groups boxes into rows from top to bottom, following the local slope of the text. */
-export function groupRows(boxes: readonly TextBox[]): BoxRow[] {
-  const levelBoxes = removeSlope(boxes);
+/**
+ * Groups boxes into rows from top to bottom, following the local slope of the text. Rows are assumed
+ * to end `rightEdgeOffset` box heights lower than that slope predicts.
+ */
+export function groupRows(boxes: readonly TextBox[], rightEdgeOffset: number): BoxRow[] {
+  const levelBoxes = removeSlope(boxes, rightEdgeOffset);
   const rowByBox = new Map(levelBoxes.map((box) => [box, [box]]));
 
   for (const [first, second] of findAlignedPairs(levelBoxes)) {
@@ -31,11 +34,14 @@ export function groupRows(boxes: readonly TextBox[]): BoxRow[] {
 }
 
 /** Moves each box to the y at which its line crosses the middle of the receipt. */
-function removeSlope(boxes: readonly TextBox[]): TextBox[] {
-  const middleX = getMean(boxes.map(({ centerX }) => centerX));
+function removeSlope(boxes: readonly TextBox[], rightEdgeOffset: number): TextBox[] {
+  const centerXs = boxes.map(({ centerX }) => centerX);
+  const middleX = getMean(centerXs);
+  const textWidth = Math.max(Math.max(...centerXs) - Math.min(...centerXs), 1);
+  const extraSlope = (rightEdgeOffset * getMedian(boxes.map(({ height }) => height))) / textWidth;
   return boxes.map((box) => ({
     ...box,
-    centerY: box.centerY - getLocalSlope(box, boxes) * (box.centerX - middleX),
+    centerY: box.centerY - (getLocalSlope(box, boxes) + extraSlope) * (box.centerX - middleX),
   }));
 }
 

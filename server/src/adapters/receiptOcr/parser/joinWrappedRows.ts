@@ -1,5 +1,5 @@
 import { KEYWORDS } from './keywords';
-import { getWords, matchesKeywords } from './matchKeywords';
+import { containsName, getWords, matchesKeywords } from './matchKeywords';
 import type { TextRow } from './rows';
 
 /** Gives an amount without a name the text of the row above it or, failing that, below it. */
@@ -7,10 +7,11 @@ export function joinWrappedRows(rows: readonly TextRow[]): TextRow[] {
   const usedRows = new Set<TextRow>();
 
   const joinedRows = rows.map((row, index) => {
-    if (!row.amount?.isInPriceColumn || hasName(row)) {
+    if (!isUnnamedPrice(row)) {
       return row;
     }
-    const nameRow = [rows[index - 1], rows[index + 1]].find(
+    const rowBelow = isWrappedSum(rows, index + 1) ? undefined : rows[index + 1];
+    const nameRow = [rows[index - 1], rowBelow].find(
       (neighbor) => neighbor && !usedRows.has(neighbor) && isNameRow(neighbor),
     );
     if (!nameRow) {
@@ -23,12 +24,20 @@ export function joinWrappedRows(rows: readonly TextRow[]): TextRow[] {
   return joinedRows.filter((row) => !usedRows.has(row));
 }
 
-function hasName({ label }: TextRow): boolean {
-  return /..|\p{Script=Han}/u.test(getWords(label).join(''));
+function isUnnamedPrice(row: TextRow): boolean {
+  return row.amount !== null && !row.amount.isUncertain && !containsName(row.label);
+}
+
+/** Whether the row at `index` names a sum whose amount is on the next row. */
+function isWrappedSum(rows: readonly TextRow[], index: number): boolean {
+  const [row, nextRow] = rows.slice(index, index + 2);
+  return (
+    !!row && !!nextRow && matchesKeywords(row.label, KEYWORDS.total) && isUnnamedPrice(nextRow)
+  );
 }
 
 function isNameRow(row: TextRow): boolean {
   const isColumnHeading =
     getWords(row.label).length > 2 && matchesKeywords(row.label, KEYWORDS.columnHeading);
-  return row.amount === null && hasName(row) && !isColumnHeading;
+  return row.amount === null && containsName(row.label) && !isColumnHeading;
 }

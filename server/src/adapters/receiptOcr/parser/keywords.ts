@@ -19,14 +19,14 @@ export const KEYWORDS = {
     `total, amount due, amt due, balance due, bal due, amount payable, amount incl, to pay,
      please pay, pay this amount, bill amount, nett, gesamt, gesamtbetrag, gesamtsumme, endsumme,
      endbetrag, rechnungsbetrag, zahlbetrag, summe inkl, zu zahlen, te betalen, a payer, montant du,
-     a pagar, da pagare, 合計, 合计, 总计`,
+     bruttosumme, a pagar, da pagare, samtals, 合計, 合计, 总计`,
     `balance, due, tl, ttl, tot, payable, summe, summe brutto, betrag, montant, solde, importe,
      importo`,
   ),
   subtotal: defineKeywords(
-    `subtotal, subtot, subttl, sbtl, total excl, total excluding, total before, total sales excluding,
-     food total, item total, zwischensumme, sous total, total ht, imponibile, base imponible, 小計, 小计`,
-    'amount, net amount, net, netto, items, sub',
+    `subtotal, subtot, subttl, sbtl, zwischensumme, nettosumme, summe netto, sous total, imponibile,
+     base imponible, 小計, 小计`,
+    'amount, net amount, net, netto, items, sub, sb total',
   ),
   tax: defineKeywords(
     `tax, taxes, sales tax, vat, gst, hst, pst, qst, sst, cgst, sgst, mwst, ust, steuer,
@@ -34,9 +34,9 @@ export const KEYWORDS = {
     'tx',
   ),
   tip: defineKeywords(
-    `gratuity, grat, service charge, serv charge, service chg, service fee, svc, srv, surcharge,
+    `gratuity, grat, service, service charge, serv charge, svc, srv, surcharge,
      tip amount, tip added, trinkgeld, fooi, pourboire, propina, mancia`,
-    'tip, tips, service, bedienung, servicio, servizio',
+    'tip, tips, bedienung, servicio, servizio',
   ),
   rounding: defineKeywords(
     'rounding, round adj, round off, rnd, adj, rundung, afronding, arrondi, redondeo, arrotondamento',
@@ -57,11 +57,17 @@ export const KEYWORDS = {
     'change due, cash change, your change, ruckgeld, zuruck, wechselgeld, wisselgeld, rendu, monnaie',
     'change, change amt, cg, terug, cambio, vuelto, resto, 釣',
   ),
+  /** Marks a sum that covers only part of the bill. */
+  partialQualifier: defineKeywords(
+    `ex, excl, excluding, excluded, exclusive, before, food, beverage, liquor, exkl, ohne, netto, ht`,
+  ),
+  /** Marks the sum that is to be paid. */
+  finalQualifier: defineKeywords('grand total, final total, due, to pay'),
   /** Numbers that are no part of the bill. */
   note: defineKeywords(
-    `total qty, total quantity, item count, items sold, saved, savings, points, tel, phone, fax,
+    `total qty, total quantity, item count, items sold, saved, savings, points, tel, fax,
      gespart, punkte, anzahl`,
-    `total items, table, guest, guests, covers, check, order, ticket, receipt, receipt no, invoice,
+    `total items, phone, table, guest, guests, covers, check, order, ticket, receipt, receipt no, invoice,
      invoice no, no, date, time, tisch, datum, mesa, tavolo`,
   ),
   /** Headings of the suggested tips and of the tax table. */

@@ -18,6 +18,11 @@ export function matchesKeywords(label: string, { phrases, labels }: Keywords): b
   );
 }
 
+/** False for a label of only numbers, units and one-letter codes. */
+export function containsName(label: string): boolean {
+  return /..|\p{Script=Han}/u.test(getWords(label).join(''));
+}
+
 /** Returns the lowercase words of `label`, without numbers, currencies and units. */
 export function getWords(label: string): string[] {
   const text = normalizeSearchText(label)

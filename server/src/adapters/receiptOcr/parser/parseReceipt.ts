@@ -4,37 +4,84 @@ import type { ParsedReceipt } from '../parsedReceipt';
 import type { TextBox } from '../textBox';
 import { classifyRows } from './classifyRows';
 import { cleanLabel } from './cleanLabel';
-import { findAmounts, repairNumbers } from './findAmounts';
+import { correctKinds } from './correctKinds';
+import { getAmountFormats } from './findAmounts';
 import { findItems } from './findItems';
 import { findTotal } from './findTotal';
 import { groupRows } from './groupRows';
 import { joinWrappedRows } from './joinWrappedRows';
 import { readRows } from './readRows';
+import { repairNumbers } from './repairNumbers';
+import type { AmountRow, TextRow } from './rows';
+import { splitSections } from './splitSections';
+
+type ParseResult = {
+  receipt: ParsedReceipt;
+  /** Arithmetic confirms both the items and the total. */
+  isConfirmed: boolean;
+  /** Ranks results for the same receipt. */
+  score: number;
+};
 
 const MIN_CONFIDENCE = 0.5;
 const MAX_ITEM_COUNT = 200;
+const CONFIRMED_ITEMS_SCORE = 3;
+/** On curled paper, the prices may lie this many box heights above or below their labels. */
+const PRICE_OFFSETS = [0, -0.5, 0.5];
 
+/** Parses the boxes in each possible layout and number format, and keeps the result that adds up. */
 export function parseReceipt(textBoxes: readonly TextBox[], currency: Currency): ParsedReceipt {
   const boxes = textBoxes
     .filter(({ confidence }) => confidence >= MIN_CONFIDENCE)
     .map((box) => ({ ...box, text: repairNumbers(box.text) }));
-  const minorDigits = getMinorDigits(currency);
-  const hasDecimals =
-    minorDigits > 0 &&
-    boxes.some(({ text }) => findAmounts(text, { minorDigits, hasDecimals: true }).length > 0);
+  const texts = boxes.map(({ text }) => text);
+  const layouts = PRICE_OFFSETS.map((offset) => groupRows(boxes, offset));
 
-  const textRows = joinWrappedRows(readRows(groupRows(boxes), { minorDigits, hasDecimals }));
-  const rows = classifyRows(textRows).filter(
-    ({ amountMinor }) => Math.abs(amountMinor) <= getMaxAmountMinor(currency),
+  const results = getAmountFormats(texts, getMinorDigits(currency)).map((format) =>
+    selectBestResult(layouts.map((boxRows) => parseRows(readRows(boxRows, format), currency))),
   );
-  const total = findTotal(rows);
+  // Only arithmetic can justify a format other than the most likely one.
+  const candidates = results.filter((result, index) => index === 0 || result.isConfirmed);
+  return selectBestResult(candidates).receipt;
+}
+
+/** Prefers the earlier of two results with equal scores. */
+function selectBestResult(results: readonly ParseResult[]): ParseResult {
+  return results.reduce((best, result) => (result.score > best.score ? result : best));
+}
+
+function parseRows(textRows: readonly TextRow[], currency: Currency): ParseResult {
+  const rows = correctKinds(classifyRows(joinWrappedRows(textRows)));
+  const sections = splitSections(rows);
+  const total = findTotal(sections);
+  const items = findItems(sections, total.amountMinor);
+
+  const itemScore = items.isConfirmed ? CONFIRMED_ITEMS_SCORE : 0;
   return {
-    items: findItems(rows, total)
-      .rows.slice(0, MAX_ITEM_COUNT)
+    receipt: createReceipt(items.rows, total.amountMinor, getMaxAmountMinor(currency)),
+    isConfirmed: total.isConfirmed && items.isConfirmed,
+    score: total.score + itemScore - textRows.filter(isLonePrice).length,
+  };
+}
+
+/** A price with nothing else in its row suggests that the rows are misaligned. */
+function isLonePrice({ label, amount }: TextRow): boolean {
+  return label === '' && amount !== null && !amount.isUncertain && !amount.hasOtherAmounts;
+}
+
+function createReceipt(
+  itemRows: AmountRow[],
+  totalMinor: number | null,
+  maxAmountMinor: number,
+): ParsedReceipt {
+  return {
+    items: itemRows
+      .filter(({ amountMinor }) => Math.abs(amountMinor) <= maxAmountMinor)
+      .slice(0, MAX_ITEM_COUNT)
       .map(({ label, amountMinor }, index) => ({
         label: cleanLabel(label) || `#${index + 1}`,
         amountMinor,
       })),
-    totalMinor: total?.amountMinor ?? null,
+    totalMinor: totalMinor !== null && totalMinor <= maxAmountMinor ? totalMinor : null,
   };
 }

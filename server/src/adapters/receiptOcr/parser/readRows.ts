@@ -1,35 +1,51 @@
 import { getMedian } from '../statistics';
 import { type AmountFormat, type AmountMatch, findAmounts, findDamagedAmount } from './findAmounts';
 import type { BoxRow } from './groupRows';
+import { KEYWORDS } from './keywords';
+import { containsName, matchesKeywords } from './matchKeywords';
 import type { TextRow } from './rows';
 
-/** The fraction of the distance from the left margin to the prices at which their column starts. */
+/** Where the price column starts, as a fraction of the distance from the margin to its end. */
 const PRICE_COLUMN_START = 0.8;
 
 /** Splits each row into its label and its amount. */
 export function readRows(boxRows: readonly BoxRow[], format: AmountFormat): TextRow[] {
   const priceColumnX = findPriceColumnX(boxRows, format);
+  return boxRows.flatMap((boxRow) => readRow(boxRow, format, priceColumnX));
+}
 
-  return boxRows.map((boxRow) => {
-    const text = getText(boxRow);
-    const amounts = findAmounts(text, format);
-    const match = amounts.at(-1) ?? findDamagedAmount(text, format);
-    const isUncertain = amounts.length === 0;
-    const isInPriceColumn = match !== undefined && getEndX(boxRow, match) >= priceColumnX;
-    if (!match || (isUncertain && !isInPriceColumn)) {
-      return { label: text, amount: null };
-    }
+function readRow(boxRow: BoxRow, format: AmountFormat, priceColumnX: number): TextRow[] {
+  const text = getText(boxRow);
+  const amounts = findAmounts(text, format);
+  const isUncertain = amounts.length === 0;
+  const matches = isUncertain ? findDamagedAmount(text, format) : amounts;
 
-    return {
-      label: removeAmounts(text.slice(0, match.startIndex), amounts.slice(0, -1)),
-      amount: {
-        amountMinor: match.amountMinor,
-        isUncertain,
-        isInPriceColumn,
-        hasOtherAmounts: amounts.length > 1,
-      },
-    };
-  });
+  const fields = matches.map((match, index) => ({
+    label: text.slice(matches[index - 1]?.endIndex, match.startIndex).trim(),
+    amount: {
+      amountMinor: match.amountMinor,
+      isUncertain,
+      isInPriceColumn: getEndX(boxRow, match) >= priceColumnX,
+      hasOtherAmounts: matches.length > 1,
+    },
+  }));
+  const labels = fields.map(({ label }) => label);
+  const amount = fields.at(-1)?.amount;
+
+  if (!amount || (isUncertain && !amount.isInPriceColumn)) {
+    return [{ label: text, amount: null }];
+  }
+  return areSummaryLabels(labels) ? fields : [{ label: labels.join(' ').trim(), amount }];
+}
+
+/** Whether a line holds several rows of the summary, as in `Tax 1.60 Total 21.60`. */
+function areSummaryLabels(labels: string[]): boolean {
+  const [firstLabel = ''] = labels;
+  return (
+    labels.length > 1 &&
+    labels.every(containsName) &&
+    [KEYWORDS.total, KEYWORDS.tax].some((keywords) => matchesKeywords(firstLabel, keywords))
+  );
 }
 
 function findPriceColumnX(boxRows: readonly BoxRow[], format: AmountFormat): number {
@@ -57,13 +73,4 @@ function getEndX(boxRow: BoxRow, match: AmountMatch): number {
     characterCount -= text.length + 1;
   }
   throw new RangeError(`endIndex ${match.endIndex} is beyond the text of boxRow`);
-}
-
-function removeAmounts(text: string, amounts: readonly AmountMatch[]): string {
-  return amounts
-    .reduceRight(
-      (rest, { startIndex, endIndex }) => rest.slice(0, startIndex) + rest.slice(endIndex),
-      text,
-    )
-    .trim();
 }

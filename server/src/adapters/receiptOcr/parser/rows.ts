@@ -1,7 +1,9 @@
+import { getSum } from '../statistics';
+
 /** A printed line. Its amount is the rightmost one, which is the line total of an item. */
 export type TextRow = { label: string; amount: RowAmount | null };
 
-export type RowAmount = {
+type RowAmount = {
   amountMinor: number;
   /** The decimal separator was illegible, so the digits may not be an amount at all. */
   isUncertain: boolean;
@@ -20,9 +22,7 @@ export type RowKind =
   | 'rounding'
   | 'total'
   | 'tendered'
-  | 'change'
-  /** Not part of the bill: a suggested tip, a tax table, a count or a reference number. */
-  | 'note';
+  | 'change';
 
 export type AmountRow = RowAmount & { label: string; kind: RowKind };
 
@@ -30,10 +30,39 @@ export function hasKind(row: AmountRow, ...kinds: RowKind[]): boolean {
   return kinds.includes(row.kind);
 }
 
-export function sumAmounts(rows: readonly AmountRow[]): number {
-  return rows.reduce((sum, { amountMinor }) => sum + amountMinor, 0);
-}
-
 export function isItemOrDiscount(row: AmountRow): boolean {
   return hasKind(row, 'item', 'discount');
+}
+
+export function isPlainItem(row: AmountRow): boolean {
+  return isItemOrDiscount(row) && row.isInPriceColumn && !row.isUncertain;
+}
+
+export function isCharge(row: AmountRow): boolean {
+  return hasKind(row, 'tax', 'tip', 'rounding');
+}
+
+export function isAdjustment(row: AmountRow): boolean {
+  return isCharge(row) || row.kind === 'discount';
+}
+
+export function isSum(row: AmountRow): boolean {
+  return hasKind(row, 'subtotal', 'total');
+}
+
+export function isPayment(row: AmountRow): boolean {
+  return hasKind(row, 'tendered', 'change');
+}
+
+export function getAmounts(rows: readonly AmountRow[]): number[] {
+  return rows.map(({ amountMinor }) => amountMinor);
+}
+
+export function sumAmounts(rows: readonly AmountRow[]): number {
+  return getSum(getAmounts(rows));
+}
+
+export function takeRowsUntil(rows: AmountRow[], isEnd: (row: AmountRow) => boolean): AmountRow[] {
+  const endIndex = rows.findIndex(isEnd);
+  return endIndex === -1 ? rows : rows.slice(0, endIndex);
 }

@@ -2,8 +2,7 @@ import { fileURLToPath } from 'node:url';
 
 import type { WorkerRequest, WorkerResponse } from './messages';
 import { loadModels } from '../engine/loadModels';
-import { readTextBoxes } from '../engine/readTextBoxes';
-import { parseReceipt } from '../parser/parseReceipt';
+import { recognizeReceipt } from '../recognizeReceipt';
 
 // The channel also closes when the parent is killed, so this process never outlives it.
 process.on('disconnect', () => process.exit());
@@ -12,8 +11,7 @@ const models = await loadModels();
 
 async function handleRequest({ imageUri, currency }: WorkerRequest): Promise<WorkerResponse> {
   try {
-    const textBoxes = await readTextBoxes(models, fileURLToPath(imageUri));
-    return { receipt: parseReceipt(textBoxes, currency) };
+    return { receipt: await recognizeReceipt(models, fileURLToPath(imageUri), currency) };
   } catch (error) {
     return { errorMessage: String(error) };
   }

@@ -1,0 +1,53 @@
+import { Image } from 'paddleocr';
+import sharp, { type Sharp } from 'sharp';
+
+const MAX_SIDE_LENGTH = 2400;
+/** A fraction of the image's side. It keeps text that the detector missed near the rest. */
+const CROP_MARGIN = 0.08;
+
+export function loadImage(imagePath: string): Promise<Image> {
+  return renderGrayscale(
+    sharp(imagePath, { autoOrient: true })
+      .resize(MAX_SIDE_LENGTH, MAX_SIDE_LENGTH, { fit: 'inside', withoutEnlargement: true })
+      .flatten({ background: 'white' }),
+  );
+}
+
+/** Crops `image` to the bounding box of `points`, with a margin. */
+export function cropImage(
+  image: Image,
+  points: readonly { x: number; y: number }[],
+): Promise<Image> {
+  const [left, width] = getPaddedRange(
+    points.map(({ x }) => x),
+    image.width,
+  );
+  const [top, height] = getPaddedRange(
+    points.map(({ y }) => y),
+    image.height,
+  );
+  return renderGrayscale(createPipeline(image).extract({ left, top, width, height }));
+}
+
+export function rotateImage(image: Image, clockwiseDegrees: number): Promise<Image> {
+  return renderGrayscale(createPipeline(image).rotate(clockwiseDegrees, { background: 'white' }));
+}
+
+function getPaddedRange(
+  coordinates: number[],
+  sideLength: number,
+): [start: number, length: number] {
+  const margin = sideLength * CROP_MARGIN;
+  const start = Math.max(Math.floor(Math.min(...coordinates) - margin), 0);
+  const end = Math.min(Math.ceil(Math.max(...coordinates) + margin), sideLength);
+  return [start, end - start];
+}
+
+function createPipeline({ data, width, height }: Image): Sharp {
+  return sharp(data, { raw: { width, height, channels: 1 } });
+}
+
+async function renderGrayscale(pipeline: Sharp): Promise<Image> {
+  const { data, info } = await pipeline.grayscale().raw().toBuffer({ resolveWithObject: true });
+  return new Image(info.width, info.height, info.channels, data);
+}

@@ -1,0 +1,20 @@
+import type { TextBox } from '../../textBox';
+
+const CHARACTER_WIDTH = 12;
+const LINE_HEIGHT = 24;
+const LINE_WIDTH = 44 * CHARACTER_WIDTH;
+
+/** Lays out `lines` as a printer does. The text after a `|` is aligned to the right. */
+export function createTextBoxes(lines: readonly string[]): TextBox[] {
+  return lines.flatMap((line, lineIndex) =>
+    line
+      .split('|')
+      .map((text, columnIndex) => {
+        const width = text.length * CHARACTER_WIDTH;
+        const centerX = columnIndex === 0 ? width / 2 : LINE_WIDTH - width / 2;
+        const centerY = lineIndex * LINE_HEIGHT;
+        return { text, confidence: 1, centerX, centerY, width, height: LINE_HEIGHT, slope: 0 };
+      })
+      .filter(({ text }) => text !== ''),
+  );
+}

@@ -1,0 +1,14 @@
+import type { Currency } from '@dueleaf/domain';
+
+import type { Models } from './engine/loadModels';
+import { readTextBoxes } from './engine/readTextBoxes';
+import type { ParsedReceipt } from './parsedReceipt';
+import { parseReceipt } from './parser/parseReceipt';
+
+export async function recognizeReceipt(
+  models: Models,
+  imagePath: string,
+  currency: Currency,
+): Promise<ParsedReceipt> {
+  return parseReceipt(await readTextBoxes(models, imagePath), currency);
+}
