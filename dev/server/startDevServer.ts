@@ -68,7 +68,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   publicUrl = options.publicUrl ?? getNetworkUrl(boundAddress);
 
   await seedDatabase(tools);
-  await server.jobRunner.start();
+  server.jobRunner.start();
   startupEvents.emit('seeded');
 
   async function close(): Promise<void> {

@@ -52,5 +52,5 @@ await runCommand(async () => {
 
   await startListening(server, settings.HOST, settings.PORT);
   closeOnSignal(server.close);
-  await server.jobRunner.start();
+  server.jobRunner.start();
 });

@@ -23,6 +23,9 @@ export const multilineTextSchema = storableTextSchema
   .overwrite((text) => text.replace(/\r\n?/g, '\n'))
   .trim();
 
+/** Unlike zod's default, it accepts "&" and a Punycode top-level domain. */
+const EMAIL_PATTERN = /^[\w'+&-]+(\.[\w'+&-]+)*@([a-z\d][a-z\d-]*\.)+([a-z]{2,}|xn--[a-z\d-]+)$/;
+
 /** Takes the address out of pasted text such as `Ana <ana@example.com>` or a `mailto:` link. */
 function extractEmailAddress(text: string): string {
   const visibleText = text.replace(/\p{Cf}/gu, '').trim();
@@ -35,7 +38,7 @@ export const emailSchema = z
   .overwrite(extractEmailAddress)
   .toLowerCase()
   .max(254)
-  .pipe(z.email());
+  .pipe(z.email({ pattern: EMAIL_PATTERN }));
 
 /** Lowercase, as PostgreSQL returns it, so that ids can be compared as strings. */
 export const idSchema = z.uuid().toLowerCase();

@@ -2,6 +2,7 @@ import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
+import { ApiError } from '../http/ApiError';
 import type { FileStorage } from '../services';
 
 const OWNER_ONLY_MODE = 0o700;
@@ -19,7 +20,10 @@ export function createDiskFileStorage(rootDirectory: string): FileStorage {
       // The row that refers to the file commits next, so the content must be durable first.
       await writeFile(filePath, content, { flush: true });
     },
-    readFile: (key) => readFile(getFilePath(key)),
+    readFile: (key) =>
+      readFile(getFilePath(key)).catch((cause: unknown) => {
+        throw new ApiError('service_unavailable', 'The file storage is not readable', { cause });
+      }),
     deleteFile: (key) => rm(getFilePath(key), { force: true }),
     getFileUri: (key) => pathToFileURL(getFilePath(key)).href,
   };

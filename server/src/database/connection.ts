@@ -3,6 +3,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 
 import type { Tables } from './tables';
+import { ApiError } from '../http/ApiError';
 
 /** A connection pool, a single connection or a transaction. */
 export type Database = Kysely<Tables>;
@@ -36,6 +37,8 @@ export function createPool({ databaseUrl, maxConnectionCount, onError }: PoolOpt
     connectionString: databaseUrl,
     max: maxConnectionCount,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     types: createTypeParsers(),
   });
   // Without these listeners, a lost connection (idle or checked out) would end the process.
@@ -44,9 +47,18 @@ export function createPool({ databaseUrl, maxConnectionCount, onError }: PoolOpt
   return pool;
 }
 
+function throwDatabaseUnreachable(cause: unknown): never {
+  throw new ApiError('service_unavailable', 'The database is unreachable', { cause });
+}
+
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({
+      pool: {
+        connect: () => pool.connect().catch(throwDatabaseUnreachable),
+        end: () => pool.end(),
+      },
+    }),
     plugins: [new CamelCasePlugin()],
   });
 }

@@ -59,6 +59,14 @@ function handleMalformedUrl(
   }
 }
 
+/** A connection that is busy at shutdown would otherwise delay it by its keep-alive timeout. */
+function disableKeepAliveOnClose(app: HttpApp): void {
+  app.addHook('preClose', (done) => {
+    app.server.keepAliveTimeout = 1;
+    done();
+  });
+}
+
 /** Creates a Fastify instance with the behaviour that all routes share. */
 export async function createHttpApp({ logging, trustedProxies }: HttpOptions): Promise<HttpApp> {
   const app = fastify({
@@ -78,6 +86,7 @@ export async function createHttpApp({ logging, trustedProxies }: HttpOptions): P
   app.setErrorHandler(sendJsonError);
   app.setNotFoundHandler((request) => throwNotFound('route', `${request.method} ${request.url}`));
   acceptEmptyJsonBody(app);
+  disableKeepAliveOnClose(app);
 
   await app.register(helmet);
   await app.register(etag);

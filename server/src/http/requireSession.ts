@@ -24,7 +24,8 @@ export function requireSession(app: HttpApp, context: ServerContext): void {
 
   app.addHook('onRequest', async (request, reply) => {
     request.scope = await authenticateSession(context, getBearerToken(request));
-    reply.header('cache-control', 'private, no-cache');
+    // A phone's HTTP cache would keep the lender's data after sign-out.
+    reply.header('cache-control', 'no-store');
   });
 
   app.addHook('onRoute', (route) => {

@@ -3,6 +3,7 @@ import { Logger, run, type Runner, runOnce } from 'graphile-worker';
 import type pg from 'pg';
 
 import { JOB_PRIORITIES } from './jobQueue';
+import { superviseRunner } from './superviseRunner';
 import { createTaskList } from './taskList';
 import { createDatabase } from '../database/connection';
 import { enqueueDueWork } from '../features/schedule/enqueueDueWork';
@@ -10,7 +11,7 @@ import type { Services } from '../services';
 
 export interface JobRunner {
   /** Runs jobs as they are enqueued, and looks for due work every minute. */
-  start: () => Promise<void>;
+  start: () => void;
   /** Waits for the jobs in flight. */
   stop: () => Promise<void>;
   /** Runs jobs until nothing is due at the clock's time. Rejects if one of them fails. */
@@ -45,23 +46,27 @@ export function createJobRunner({
     noHandleSignals: true,
     logger: new Logger(() => (level, message) => logger[LOG_METHODS[level]](message)),
   };
-  let startedRunner: Promise<Runner> | undefined;
+  const stopController = new AbortController();
+  let supervision: Promise<void> | undefined;
 
   async function startRunner(): Promise<Runner> {
     await enqueueDueWork(context);
     const taskList = createTaskList(context, (error) => logger.error(error, 'A job failed'));
-    return run({ ...queueOptions, taskList, crontab: CRONTAB });
+    // Without a batch delay, a failure to mark a job as done is an unhandled rejection.
+    const preset = { worker: { completeJobBatchDelay: 0 } };
+    return run({ ...queueOptions, taskList, crontab: CRONTAB, preset });
   }
 
   return {
-    async start() {
-      startedRunner = startRunner();
-      await startedRunner;
+    start() {
+      supervision = superviseRunner(startRunner, stopController.signal, (error) =>
+        logger.error(error, 'The job runner failed'),
+      );
     },
 
     async stop() {
-      const runner = await startedRunner;
-      await runner?.stop();
+      stopController.abort();
+      await supervision;
     },
 
     async runDueJobs() {

@@ -16,3 +16,7 @@ it('refuses a list of addresses', () => {
 it('treats text without a visible character as empty', () => {
   expect(singleLineTextSchema.parse('\u200B \u200E')).toBe('');
 });
+
+it.each(['tom&sue@example.com', 'ana@example.xn--p1ai'])('accepts the address %s', (email) => {
+  expect(emailSchema.parse(email)).toBe(email);
+});

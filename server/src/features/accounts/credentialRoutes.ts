@@ -12,7 +12,7 @@ import type { HttpApp } from '../../http/createHttpApp';
 import { getBearerToken } from '../../http/requireSession';
 import { noContentSchema } from '../../http/routeSchemas';
 import type { ServerContext } from '../../services';
-import { recordCodeAttempt } from '../emailCodes/emailCodes';
+import { limitCodeRequests, recordCodeAttempt } from '../emailCodes/emailCodes';
 import { handleWrite } from '../idempotency/handleWrite';
 
 export function registerCredentialRoutes(app: HttpApp, context: ServerContext): void {
@@ -48,6 +48,8 @@ export function registerCredentialRoutes(app: HttpApp, context: ServerContext): 
       body: emailRequestSchema,
       response: { 202: userSchema },
     },
+    // Counted before the transaction, so that a refused request counts too.
+    preHandler: async ({ scope }) => limitCodeRequests(scope, 'verify_email', scope.ownerId),
     handler: ({ body }, reply) =>
       handleWrite(context, reply, {
         statusCode: 202,

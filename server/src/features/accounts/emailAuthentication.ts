@@ -1,7 +1,7 @@
 import type { Session, SignInRequest, SignUpRequest } from '@dueleaf/domain';
 
 import { createUser } from './createUser';
-import { requestEmailVerification, throwEmailTaken } from './emailVerification';
+import { queueSignUpCode, throwEmailTaken } from './emailVerification';
 import { runLenderTransaction } from './lenderTransaction';
 import { createSession } from './sessions';
 import { findUserByEmail } from './userRepository';
@@ -25,7 +25,7 @@ export async function signUpWithEmail(
     const lender =
       (await createUser(database, now, profile, { email, passwordHash })) ?? throwEmailTaken(email);
     const scope = { database, ownerId: lender.id, lender, now };
-    await requestEmailVerification(scope);
+    await queueSignUpCode(scope, email);
     return createSession(scope);
   });
 }

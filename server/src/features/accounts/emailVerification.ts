@@ -2,6 +2,7 @@ import type { LenderScope, LenderTransaction } from './lenderTransaction';
 import { findUserByEmail, updateUserRow } from './userRepository';
 import { ApiError, createFieldError } from '../../http/ApiError';
 import { limitCodeRequests, queueEmailCode, redeemEmailCode } from '../emailCodes/emailCodes';
+import { releaseUnverifiedDeferrals } from '../reminders/deliveryRepository';
 
 export function throwEmailTaken(email: string): never {
   throw createFieldError('email_taken', 'email', `email ${email} already has an account`);
@@ -17,9 +18,21 @@ async function checkEmailAvailable(
   }
 }
 
+/** Over the limit, no code is sent, because verification must not block a sign-up. */
+export async function queueSignUpCode(scope: LenderScope, email: string): Promise<void> {
+  try {
+    await limitCodeRequests(scope, 'verify_email', email);
+    await queueEmailCode(scope, 'verify_email', email);
+  } catch (error) {
+    if (!(error instanceof ApiError && error.code === 'rate_limited')) {
+      throw error;
+    }
+  }
+}
+
 /** Has a code sent to `email`, which becomes the account's email only once it is verified. */
 export async function requestEmailVerification(
-  transaction: LenderScope,
+  transaction: LenderTransaction,
   email = transaction.lender.email,
 ): Promise<string> {
   const { lender } = transaction;
@@ -31,7 +44,6 @@ export async function requestEmailVerification(
   }
   await checkEmailAvailable(transaction, email);
 
-  await limitCodeRequests(transaction, 'verify_email', lender.id);
   await limitCodeRequests(transaction, 'verify_email', email);
   await queueEmailCode(transaction, 'verify_email', email);
   return lender.id;
@@ -41,5 +53,6 @@ export async function verifyEmail(transaction: LenderTransaction, code: string):
   const email = await redeemEmailCode(transaction, 'verify_email', code);
   await checkEmailAvailable(transaction, email);
   await updateUserRow(transaction, { email, emailVerifiedAt: transaction.now });
+  await releaseUnverifiedDeferrals(transaction);
   return transaction.ownerId;
 }

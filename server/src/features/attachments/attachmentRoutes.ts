@@ -69,10 +69,7 @@ export function registerAttachmentRoutes(app: HttpApp, context: ServerContext): 
     handler: async ({ scope, params }, reply) => {
       const { storageKey } = await getAttachment(scope, params.id);
       const thumbnail = await createThumbnail(await context.fileStorage.readFile(storageKey));
-      return reply
-        .type('image/jpeg')
-        .header('cache-control', 'private, max-age=604800')
-        .send(thumbnail);
+      return reply.type('image/jpeg').send(thumbnail);
     },
   });
 

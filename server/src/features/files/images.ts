@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { createFieldError } from '../../http/ApiError';
 
 const MAX_PIXEL_COUNT = 50_000_000;
+const MAX_THUMBNAIL_SOURCE_PIXEL_COUNT = 65_000_000;
 const THUMBNAIL_SIZE_PIXELS = 320;
 
 function throwUndecodableImage(error: Error): never {
@@ -26,7 +27,11 @@ export async function validateImage(content: Buffer): Promise<void> {
 
 /** Returns an upright, square JPEG. */
 export function createThumbnail(content: Buffer): Promise<Buffer> {
-  return sharp(content, { limitInputPixels: MAX_PIXEL_COUNT, autoOrient: true, failOn: 'none' })
+  return sharp(content, {
+    limitInputPixels: MAX_THUMBNAIL_SOURCE_PIXEL_COUNT,
+    autoOrient: true,
+    failOn: 'none',
+  })
     .resize(THUMBNAIL_SIZE_PIXELS, THUMBNAIL_SIZE_PIXELS)
     .flatten({ background: 'white' })
     .jpeg()

@@ -17,7 +17,10 @@ const ORPHAN_CLEANUP_DELAY_MS = HOUR_MS;
 
 /** The name and the declared type are ignored, because the client chooses them. */
 async function detectMimeType(content: Buffer, allowedTypes: readonly string[]): Promise<string> {
-  const mimeType = (await fileTypeFromBuffer(content))?.mime ?? 'unknown';
+  // Some generators write whitespace before the PDF header, which viewers accept.
+  const isPaddedPdf = /^\s+%PDF-/.test(content.toString('latin1', 0, 1024));
+  const mimeType =
+    (await fileTypeFromBuffer(content))?.mime ?? (isPaddedPdf ? 'application/pdf' : 'unknown');
   if (!allowedTypes.includes(mimeType)) {
     const message = `file has the type ${mimeType}, expected one of ${allowedTypes.join(', ')}`;
     throw createFieldError('unsupported_media_type', 'file', message);

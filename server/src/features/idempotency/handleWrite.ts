@@ -22,7 +22,7 @@ interface Write {
 /** Returns the record id of `write`, which is skipped if its idempotency key has been used. */
 async function executeOnce(
   transaction: LenderTransaction,
-  { headers, method, url, body }: FastifyRequest,
+  { headers, method, url, body, routeOptions }: FastifyRequest,
   write: Write,
 ): Promise<string | null> {
   const key = headers['idempotency-key'];
@@ -30,7 +30,9 @@ async function executeOnce(
     return (await write.execute(transaction)) ?? null;
   }
 
-  const requestHash = computeSha256(JSON.stringify([method, url, body ?? {}]));
+  // A route without a body schema ignores its body, which may be too deeply nested to serialize.
+  const validatedBody = routeOptions.schema?.body ? body : undefined;
+  const requestHash = computeSha256(JSON.stringify([method, url, validatedBody ?? {}]));
   const previous = await findIdempotencyRecord(transaction, key);
   if (previous?.requestHash.equals(requestHash)) {
     return previous.recordId;

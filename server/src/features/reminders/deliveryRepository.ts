@@ -104,3 +104,17 @@ export async function deleteObsoleteDeliveries(
       )
   `.execute(database);
 }
+
+/** Makes the deliveries due that wait for the daily limit of an unverified account. */
+export async function releaseUnverifiedDeferrals({
+  database,
+  ownerId,
+  now,
+}: OwnerScope): Promise<void> {
+  await database
+    .updateTable('deliveries')
+    .set({ sendAt: now })
+    .where('ownerId', '=', ownerId)
+    .where('deferral', '=', 'unverified_limit')
+    .execute();
+}

@@ -126,3 +126,11 @@ it('answers 503 and stores no row when the storage is not writable', async () =>
 
   expect([response.status, await fetchAllItems(lender, url)]).toEqual([503, []]);
 });
+
+it('accepts a PDF with a leading line break', async () => {
+  const { lender, url } = await setUpUploadUrl();
+
+  const response = await lender.post(url, buildUpload('\r\n%PDF-1.4\n'));
+
+  expect(response.body.mimeType).toBe('application/pdf');
+});

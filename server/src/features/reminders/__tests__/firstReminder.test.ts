@@ -9,7 +9,7 @@ const NIGHT = '2027-03-01T22:00:00Z';
 describe('a debt saved as active', () => {
   it('is emailed by a running worker without waiting for the scheduler', async () => {
     const { server, lender } = await setUpLender();
-    await server.jobRunner.start();
+    server.jobRunner.start();
 
     await createDebt(lender);
 
