@@ -1,6 +1,7 @@
 import type { AppStore, StartListening } from './createStore';
+import { selectNextUpload } from '../shared/offline/queueSelectors';
 import { changesPulled } from '../shared/offline/recordsSlice';
-import { sendQueuedUploads } from '../shared/offline/sendQueuedUploads';
+import { sendUpload } from '../shared/offline/sendUpload';
 import { isUpload } from '../shared/offline/writes';
 import type { FileStore } from '../shared/services/files';
 import type { RuntimeServices } from '../shared/services/useServices';
@@ -33,18 +34,33 @@ export function startUploads(
     await deleteUnusedCopies(await fileStore.listCopyKeys(), store, fileStore);
   }
 
-  startListening({
-    actionCreator: changesPulled,
-    effect: async (_action, listener) => {
-      listener.unsubscribe();
-      const settledCount = await store
-        .dispatch(sendQueuedUploads())
-        .finally(() => listener.subscribe());
-      if (settledCount > 0) {
-        await syncEngine.synchronize();
+  let isUploading = false;
+
+  /** The pull after a settled upload starts the next one, and any later pull retries a failed one. */
+  async function sendNextUpload(): Promise<void> {
+    const upload = selectNextUpload(store.getState());
+    if (!upload || isUploading) {
+      return;
+    }
+
+    isUploading = true;
+    const controller = new AbortController();
+    const unsubscribe = store.subscribe(() => {
+      if (!listUploadKeys(store.getState()).includes(upload.recordId)) {
+        controller.abort();
       }
-    },
-  });
+    });
+    const failure = await store.dispatch(sendUpload(upload, controller)).finally(() => {
+      unsubscribe();
+      isUploading = false;
+    });
+
+    if (!failure) {
+      await syncEngine.synchronize();
+    }
+  }
+
+  startListening({ actionCreator: changesPulled, effect: sendNextUpload });
 
   startListening({
     predicate: (_action, state, previousState) =>
@@ -55,7 +71,7 @@ export function startUploads(
 
   startListening({
     actionCreator: signedOut,
-    effect: () => fileStore.deleteDownloads().finally(() => void deleteAllUnusedCopies()),
+    effect: () => fileStore.deleteTemporaryFiles().finally(() => void deleteAllUnusedCopies()),
   });
 
   // A form that was left unsaved leaves its copies behind.

@@ -6,6 +6,9 @@ import { sendApiRequest, SESSION_ENDED_FAILURE } from './sendApiRequest';
 import type { LocalFile } from '../services/files';
 import type { AppThunk } from '../store/rootState';
 
+const MAX_SOCKET_BUFFER_BYTES = 2_000_000;
+const MIN_BYTES_PER_MS = 20;
+
 interface Upload extends Pick<AxiosRequestConfig, 'url' | 'headers'> {
   /** Nothing is sent unless this account is still signed in once the file has been prepared. */
   ownerId: string;
@@ -34,12 +37,17 @@ export function uploadFile<Data>({
     }
 
     let timer: ReturnType<typeof setTimeout> | undefined;
-    function restartTimeout(): void {
+    function restartTimeout(progress: number): void {
+      // Progress counts the bytes handed to the socket, so at 100% its buffer has yet to drain.
+      const bufferedBytes = progress < 1 ? 0 : Math.min(file.sizeBytes, MAX_SOCKET_BUFFER_BYTES);
       clearTimeout(timer);
-      timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+      timer = setTimeout(
+        () => controller.abort(),
+        REQUEST_TIMEOUT_MS + bufferedBytes / MIN_BYTES_PER_MS,
+      );
     }
 
-    restartTimeout();
+    restartTimeout(0);
     return dispatch(
       sendApiRequest<Data>({
         ...request,
@@ -48,7 +56,7 @@ export function uploadFile<Data>({
         timeout: 0,
         signal: controller.signal,
         onUploadProgress: ({ progress = 0 }) => {
-          restartTimeout();
+          restartTimeout(progress);
           onProgress?.(progress);
         },
       }),

@@ -1,4 +1,3 @@
-import { selectNextUpload } from './queueSelectors';
 import { settleWrite } from './sendQueuedWrites';
 import { uploadProgressed } from './syncStatusSlice';
 import { writeRefused } from './writeQueueSlice';
@@ -8,7 +7,10 @@ import { uploadFile } from '../api/uploadFile';
 import type { AppThunk } from '../store/rootState';
 
 /** Resolves with the failure if `upload` must be sent again. */
-function sendUpload(upload: QueuedUpload): AppThunk<Promise<RequestFailure | null>> {
+export function sendUpload(
+  upload: QueuedUpload,
+  controller: AbortController,
+): AppThunk<Promise<RequestFailure | null>> {
   return async (dispatch, _getState, { services }) => {
     const { recordId, idempotencyKey } = upload;
     const uri = await services.fileStore.getCopyUri(recordId);
@@ -23,6 +25,7 @@ function sendUpload(upload: QueuedUpload): AppThunk<Promise<RequestFailure | nul
         url: `/debts/${upload.debtId}/attachments`,
         headers: { 'Idempotency-Key': idempotencyKey },
         ownerId: upload.ownerId,
+        controller,
         fields: { id: recordId },
         file: { ...upload.file, uri },
         onProgress: (fraction) => dispatch(uploadProgressed({ recordId, fraction })),
@@ -30,20 +33,5 @@ function sendUpload(upload: QueuedUpload): AppThunk<Promise<RequestFailure | nul
     );
     dispatch(uploadProgressed(null));
     return dispatch(settleWrite(upload, error));
-  };
-}
-
-/** Uploads the queued files whose debts exist, one at a time. Resolves with how many were settled. */
-export function sendQueuedUploads(): AppThunk<Promise<number>> {
-  return async (dispatch, getState) => {
-    let settledCount = 0;
-    for (let upload = selectNextUpload(getState()); upload; upload = selectNextUpload(getState())) {
-      const failure = await dispatch(sendUpload(upload));
-      if (failure) {
-        break;
-      }
-      settledCount += 1;
-    }
-    return settledCount;
   };
 }

@@ -21,7 +21,7 @@ export type Write = { recordId: string } & (
   | { type: 'deleteDebtor' }
   | { type: 'createDebt'; fields: DebtFields }
   | { type: 'updateDebt'; fields: Partial<DebtFields> }
-  | { type: 'changeDebtStatus'; action: LenderStatusAction }
+  | { type: 'changeDebtStatus'; action: LenderStatusAction; claimedAt?: Instant }
   | { type: 'dismissDispute' }
   | { type: 'deleteDebt' }
   | {
@@ -80,7 +80,11 @@ export function getWriteRequest(write: QueuedJsonWrite): AxiosRequestConfig {
     case 'updateDebt':
       return { method: 'PATCH', url: `/debts/${id}`, data: { ...write.fields, submittedAt } };
     case 'changeDebtStatus':
-      return { method: 'POST', url: `/debts/${id}/${write.action}`, data: {} };
+      return {
+        method: 'POST',
+        url: `/debts/${id}/${write.action}`,
+        data: { claimedAt: write.claimedAt },
+      };
     case 'deleteDebt':
       return { method: 'DELETE', url: `/debts/${id}` };
     case 'dismissDispute':

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { FilePicker } from '../../../shared/services/files';
 import { useServices } from '../../../shared/services/useServices';
 import { showToast } from '../../../shared/ui/feedback/showToast';
-import { useConfirmation } from '../../../shared/ui/overlays/ConfirmationProvider';
+import { useConfirmation } from '../../../shared/ui/overlays/useConfirmation';
 import type { AttachedFile } from '../model/attachedFile';
 
 /** Returns a function that lets the lender pick a file, saves a copy, and passes it to `onPick`. */
@@ -27,13 +27,17 @@ export function usePickAttachment(
     }
 
     const file = await filePicker[source]();
-    if (file && file.sizeBytes > MAX_FILE_BYTES) {
+    if (!file) {
+      return;
+    }
+    if (file.sizeBytes > MAX_FILE_BYTES) {
       showToast({ tone: 'error', message: t('errors.payload_too_large') });
-    } else if (file) {
+    } else {
       const id = generateUuid();
       await fileStore.saveCopy(id, file);
       onPick({ id, fileName: file.fileName, mimeType: file.mimeType, sizeBytes: file.sizeBytes });
     }
+    await fileStore.deletePickedFile(file);
   }
 
   function pickFrom(source: keyof FilePicker): void {

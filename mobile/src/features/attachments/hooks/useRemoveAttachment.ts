@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { selectUnsentWrites } from '../../../shared/offline/queueSelectors';
 import { useSubmitWrite } from '../../../shared/offline/useSubmitWrite';
 import { useAppSelector } from '../../../shared/store/storeHooks';
-import { useConfirmation } from '../../../shared/ui/overlays/ConfirmationProvider';
+import { useConfirmation } from '../../../shared/ui/overlays/useConfirmation';
 
 export function useRemoveAttachment(): (attachment: Attachment) => void {
   const { t } = useTranslation();

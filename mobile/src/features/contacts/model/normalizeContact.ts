@@ -34,5 +34,11 @@ export function normalizeContact(
 }
 
 export function getDefaultFields({ id, name, emails, phones }: AddressBookEntry): DebtorFields {
-  return { name, email: emails[0] ?? null, phone: phones[0] ?? null, contactRef: id };
+  return {
+    name,
+    email: emails[0] ?? null,
+    phone: phones[0] ?? null,
+    language: null,
+    contactRef: id,
+  };
 }

@@ -49,7 +49,8 @@ function AttentionRow({
       <IconTile {...ROW_APPEARANCE[reason]} />
       <RowText
         title={debt.debtorName}
-        subtitle={t(`home.attention.${reason}`, { date: formatDay(debt.dueDate) })}
+        subtitle={debt.title}
+        caption={t(`home.attention.${reason}`, { date: formatDay(debt.dueDate) })}
       />
       <AppText variant="smallAmount">{formatMoney(debt.outstandingMinor, debt.currency)}</AppText>
     </ListRow>

@@ -7,6 +7,8 @@ import {
   sumByCurrency,
 } from '@dueleaf/domain';
 
+import { getPaidAmount } from '../../debts/model/debtAmounts';
+
 const MONTH_COUNT = 6;
 
 export interface MonthlyTotal {
@@ -25,7 +27,7 @@ export function sumByMonth(
   today: CalendarDate,
 ): MonthlyTotal[] {
   const loans = Object.values(debts).filter(
-    ({ status }) => status !== 'scheduled' && status !== 'cancelled',
+    (debt) => debt.status !== 'scheduled' && (debt.status !== 'cancelled' || getPaidAmount(debt)),
   );
   const repayments = Object.values(payments).filter((payment) => payment.debtId in debts);
 

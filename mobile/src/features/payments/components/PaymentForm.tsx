@@ -16,6 +16,7 @@ import { useSubmitWrite } from '../../../shared/offline/useSubmitWrite';
 import type { QueuedWrite } from '../../../shared/offline/writes';
 import { useServices } from '../../../shared/services/useServices';
 import { useLocalTime } from '../../../shared/time/useLocalTime';
+import { useActionConfirmation } from '../../debts/hooks/useActionConfirmation';
 
 const formSchema = z.object({
   amountText: z.string(),
@@ -36,6 +37,7 @@ export function PaymentForm({ debt, refusedWrite, onClose }: PaymentFormProps): 
   const { formatMoney } = useFormatters();
   const { getInitialText, readAmount } = useAmountInput();
   const submitWrite = useSubmitWrite();
+  const confirmAction = useActionConfirmation(debt);
   const isSavedRef = useRef(false);
   const form = useForm({
     resolver: zodResolver(formSchema),
@@ -51,9 +53,9 @@ export function PaymentForm({ debt, refusedWrite, onClose }: PaymentFormProps): 
   }).field;
   const amount = formatMoney(debt.outstandingMinor, debt.currency);
 
-  function savePayment({ note }: { note: string | null }): void {
+  function validatePayment({ note }: { note: string | null }): void {
     const amountMinor = readAmount(form, debt.currency);
-    if (amountMinor === null || isSavedRef.current) {
+    if (amountMinor === null) {
       return;
     }
     if (amountMinor > debt.outstandingMinor) {
@@ -61,9 +63,17 @@ export function PaymentForm({ debt, refusedWrite, onClose }: PaymentFormProps): 
         type: TRANSLATED_ERROR_TYPE,
         message: t('payments.tooLarge', { amount }),
       });
+    } else if (amountMinor === debt.outstandingMinor) {
+      confirmAction('mark-paid', () => savePayment(amountMinor, note));
+    } else {
+      savePayment(amountMinor, note);
+    }
+  }
+
+  function savePayment(amountMinor: number, note: string | null): void {
+    if (isSavedRef.current) {
       return;
     }
-
     const recordId = refusedWrite?.recordId ?? generateUuid();
     isSavedRef.current = submitWrite(
       { type: 'createPayment', recordId, debtId: debt.id, fields: { amountMinor, paidDate, note } },
@@ -97,7 +107,7 @@ export function PaymentForm({ debt, refusedWrite, onClose }: PaymentFormProps): 
         label={t('payments.note')}
         invalidMessage={t('payments.invalidNote')}
       />
-      <DialogButtons onCancel={onClose} onSave={() => void form.handleSubmit(savePayment)()} />
+      <DialogButtons onCancel={onClose} onSave={() => void form.handleSubmit(validatePayment)()} />
     </>
   );
 }

@@ -14,8 +14,8 @@ import { IconTile } from '../../../shared/ui/IconTile';
 import { AddRow } from '../../../shared/ui/lists/AddRow';
 import { ListRow } from '../../../shared/ui/lists/ListRow';
 import { Panel } from '../../../shared/ui/lists/Panel';
-import { useConfirmation } from '../../../shared/ui/overlays/ConfirmationProvider';
 import { Dialog } from '../../../shared/ui/overlays/Dialog';
+import { useConfirmation } from '../../../shared/ui/overlays/useConfirmation';
 import { useOverlay } from '../../../shared/ui/overlays/useOverlay';
 import { Column } from '../../../shared/ui/Stack';
 
@@ -28,7 +28,7 @@ export function PaymentsPanel({ debt }: { debt: Debt }): ReactNode {
   const [dialog, openDialog] = useOverlay();
   const isEditable = isUnpaidStatus(debt.status);
 
-  function askBeforeDeleting({ id, amountMinor }: Payment): void {
+  function confirmDeletion({ id, amountMinor }: Payment): void {
     requestConfirmation({
       title: t('payments.deleteDialog.title'),
       message: t('payments.deleteDialog.message', {
@@ -58,7 +58,7 @@ export function PaymentsPanel({ debt }: { debt: Debt }): ReactNode {
           <SquareButton
             icon="trash-outline"
             label={t('payments.delete', { amount })}
-            onPress={() => askBeforeDeleting(payment)}
+            onPress={() => confirmDeletion(payment)}
           />
         )}
       </ListRow>

@@ -23,7 +23,7 @@ export interface ReceiptFlowState {
   /** Absent until the image has been uploaded. */
   receiptId?: string;
   /** Why the receipt must be entered by hand. */
-  scanProblem?: string;
+  scanErrorMessage?: string;
   split: ReceiptSplit;
   drafts: DraftDebt[];
 }
@@ -62,15 +62,15 @@ export function useReceiptFlow(refusedWrite: QueuedWrite | undefined): ReceiptFl
 
   function finishCapture(image: LocalFile, { data: receipt, error }: RequestResult<Receipt>): void {
     if (error) {
-      const scanProblem = `${getFailureMessage(error.code, t)} ${t('receipts.enterByHand')}`;
-      updateState({ step: 'split', image, receiptId: undefined, scanProblem });
+      const scanErrorMessage = `${getFailureMessage(error.code, t)} ${t('receipts.enterByHand')}`;
+      updateState({ step: 'split', image, receiptId: undefined, scanErrorMessage });
       return;
     }
     updateState({
       step: 'split',
       image,
       receiptId: receipt.id,
-      scanProblem: receipt.totalMinor === null ? t('receipts.noTotal') : undefined,
+      scanErrorMessage: receipt.totalMinor === null ? t('receipts.noTotal') : undefined,
       split: restoreSplit(receipt, state.split.participantIds),
     });
   }

@@ -27,7 +27,7 @@ export function useSaveDrafts(
   const openDebtCount = useAppSelector(selectOpenDebtCount);
   const { progress, uploadReceipt } = useReceiptUpload();
 
-  function findDraftProblem(): string | undefined {
+  function findDraftError(): string | undefined {
     for (const { fields } of drafts) {
       const debtor = debtors[fields.debtorId];
       if (!debtor) {
@@ -62,7 +62,7 @@ export function useSaveDrafts(
   }
 
   async function saveDrafts(): Promise<void> {
-    const problem = findDraftProblem();
+    const problem = findDraftError();
     if (problem) {
       showToast({ tone: 'error', message: problem });
       return;

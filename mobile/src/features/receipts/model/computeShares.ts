@@ -36,8 +36,8 @@ function splitByItems(split: ReceiptSplit): number[] {
     return subtotals;
   }
 
-  // A forgotten item keeps its weight, so that it shows up as missing instead of being charged to
-  // everyone as tax. An unassigned discount has none, so that it benefits everyone.
+  // An unassigned item keeps its weight, so that it causes a mismatch instead of being charged to
+  // everyone as tax. An unassigned discount has no weight, so that it reduces every share.
   const unassignedMinor = sumAmounts(
     split.items.filter((item) => item.participantIds.length === 0 && item.amountMinor > 0),
   );

@@ -13,13 +13,13 @@ export interface SplitItem {
 
 export interface ReceiptSplit {
   currency: Currency;
-  /** Null while no total is known, in which case the items' sum stands in. */
+  /** Null while no total is known, in which case the items' sum is used. */
   totalMinor: number | null;
   items: SplitItem[];
   /** Debtors in the order in which they were added, then the lender. */
   participantIds: string[];
   mode: 'even' | 'items';
-  /** Whether the difference between the total and the items is shared in proportion. */
+  /** Whether `getDifferenceMinor` is shared in proportion. Off at first: it may be a misread. */
   sharesDifference: boolean;
 }
 
@@ -30,7 +30,7 @@ export function createEmptySplit(currency: Currency): ReceiptSplit {
     items: [],
     participantIds: [],
     mode: 'even',
-    sharesDifference: true,
+    sharesDifference: false,
   };
 }
 
@@ -40,6 +40,14 @@ export function sumAmounts(entries: readonly { amountMinor: number }[]): number 
 
 export function getTotalMinor(split: ReceiptSplit): number {
   return split.totalMinor ?? Math.max(sumAmounts(split.items), 0);
+}
+
+/** Returns the part of the total that belongs to no one's item: tax, tip and general discounts. */
+export function getDifferenceMinor(split: ReceiptSplit): number {
+  const personalItems = split.items.filter(
+    (item) => item.amountMinor > 0 || item.participantIds.length > 0,
+  );
+  return getTotalMinor(split) - sumAmounts(personalItems);
 }
 
 function toggleId(ids: readonly string[], id: string): string[] {

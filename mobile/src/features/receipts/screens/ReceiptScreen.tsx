@@ -19,9 +19,11 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>): Re
   const submitWrite = useSubmitWrite();
   const flow = useReceiptFlow(refusedWrite);
   const { step, split, drafts, updateState } = flow;
+  // A refused write holds its debts but not how they were split, so it has only the review step.
+  const canReturnToSplit = step === 'review' && !refusedWrite;
   const saveAndLeave = useDiscardGuard(
     step !== 'capture',
-    step === 'review' ? () => updateState({ step: 'split' }) : undefined,
+    canReturnToSplit ? () => updateState({ step: 'split' }) : undefined,
   );
 
   useReturnedParam(debtorId, (id) => updateState({ split: toggleParticipant(split, id) }));

@@ -22,3 +22,13 @@ it.each([
 ])('does not recognize a debtor by the %s alone', (_description, fields) => {
   expect(findMatchingDebtor([DEBTOR], buildEntry(fields))).toBeUndefined();
 });
+
+it('does not recognize a debtor by a shared number when name and email differ', () => {
+  const entry = buildEntry({
+    name: 'Ben Ruiz',
+    emails: ['ben@example.com'],
+    phones: [DEBTOR.phone],
+  });
+
+  expect(findMatchingDebtor([DEBTOR], entry)).toBeUndefined();
+});

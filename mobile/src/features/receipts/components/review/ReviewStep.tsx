@@ -3,14 +3,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DraftRow } from './DraftRow';
+import { useFormatters } from '../../../../shared/i18n/useFormatters';
 import { RefusalNotice } from '../../../../shared/offline/RefusalNotice';
 import type { QueuedWrite, Write } from '../../../../shared/offline/writes';
 import { Button } from '../../../../shared/ui/controls/Button';
 import { Notice } from '../../../../shared/ui/feedback/Notice';
 import { ScrollContent } from '../../../../shared/ui/layout/ScrollContent';
 import { Panel } from '../../../../shared/ui/lists/Panel';
+import { useConfirmation } from '../../../../shared/ui/overlays/useConfirmation';
 import type { ReceiptFlow } from '../../hooks/useReceiptFlow';
 import { useSaveDrafts } from '../../hooks/useSaveDrafts';
+import { sumAmounts } from '../../model/receiptSplit';
 import { StepScreen } from '../StepScreen';
 
 interface ReviewStepProps {
@@ -28,6 +31,26 @@ export function ReviewStep({
 }: ReviewStepProps): ReactNode {
   const { t } = useTranslation();
   const { isSaving, saveDrafts } = useSaveDrafts(flow, onSave);
+  const { formatMoney } = useFormatters();
+  const requestConfirmation = useConfirmation();
+
+  function requestSave(): void {
+    const draftedMinor = sumAmounts(flow.drafts.map((draft) => draft.fields));
+    const sharedMinor = flow.drafts.reduce((sum, draft) => sum + draft.shareMinor, 0);
+    if (draftedMinor === sharedMinor) {
+      void saveDrafts();
+      return;
+    }
+    requestConfirmation({
+      title: t('receipts.mismatch.title'),
+      message: t('receipts.draftsDiffer', {
+        assigned: formatMoney(draftedMinor, flow.split.currency),
+        total: formatMoney(sharedMinor, flow.split.currency),
+      }),
+      confirmLabel: t('receipts.mismatch.confirm'),
+      onConfirm: () => void saveDrafts(),
+    });
+  }
 
   return (
     <StepScreen
@@ -36,7 +59,7 @@ export function ReviewStep({
         <Button
           icon="checkmark"
           label={t('receipts.saveDebts', { count: flow.drafts.length })}
-          onPress={() => void saveDrafts()}
+          onPress={requestSave}
           isLoading={isSaving}
         />
       }

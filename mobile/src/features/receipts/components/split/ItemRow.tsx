@@ -23,6 +23,8 @@ export function ItemRow({ item, split, onChange, onEdit }: ItemRowProps): ReactN
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const getName = useParticipantName();
+  const firstNames = split.participantIds.map((id) => getName(id).replace(/ .*/, ''));
+  const areFirstNamesUnique = new Set(firstNames).size === firstNames.length;
 
   return (
     <View>
@@ -32,12 +34,12 @@ export function ItemRow({ item, split, onChange, onEdit }: ItemRowProps): ReactN
       </ListRow>
       {split.mode === 'items' && (
         <Row isWrapping style={styles.participants}>
-          {split.participantIds.map((id) => (
+          {split.participantIds.map((id, index) => (
             <Chip
               key={id}
               role="checkbox"
               leading={<Avatar name={getName(id)} size={26} />}
-              label={getName(id).replace(/ .*/, '')}
+              label={(areFirstNamesUnique && firstNames[index]) || getName(id)}
               accessibilityLabel={t('receipts.assignment', { item: item.label, name: getName(id) })}
               isSelected={item.participantIds.includes(id)}
               onPress={() => onChange(toggleAssignment(split, item, id))}

@@ -7,7 +7,6 @@ import type { SplitProps } from './SplitProps';
 import { useServices } from '../../../../shared/services/useServices';
 import { AddRow } from '../../../../shared/ui/lists/AddRow';
 import { Panel } from '../../../../shared/ui/lists/Panel';
-import { ToggleRow } from '../../../../shared/ui/lists/ToggleRow';
 import { Dialog } from '../../../../shared/ui/overlays/Dialog';
 import { useOverlay } from '../../../../shared/ui/overlays/useOverlay';
 import { type ReceiptSplit, removeItem, saveItem, type SplitItem } from '../../model/receiptSplit';
@@ -46,14 +45,6 @@ export function ItemsPanel({ split, onChange }: SplitProps): ReactNode {
             editItem({ id: generateUuid(), label: '', amountMinor: 0, participantIds: [] })
           }
         />
-        {split.mode === 'items' && (
-          <ToggleRow
-            icon="pie-chart-outline"
-            label={t('receipts.shareDifference')}
-            isOn={split.sharesDifference}
-            onChange={(sharesDifference) => onChange({ ...split, sharesDifference })}
-          />
-        )}
       </Panel>
       {editedItem && (
         <Dialog {...dialog} title={t('receipts.item')}>

@@ -11,26 +11,38 @@ import { ChipGroup } from '../../../../shared/ui/controls/ChipGroup';
 import { Notice } from '../../../../shared/ui/feedback/Notice';
 import { ScrollContent } from '../../../../shared/ui/layout/ScrollContent';
 import type { ReceiptFlow } from '../../hooks/useReceiptFlow';
-import type { ReceiptSplit } from '../../model/receiptSplit';
+import { getDifferenceMinor, type ReceiptSplit } from '../../model/receiptSplit';
 import { StepScreen } from '../StepScreen';
 
 const SPLIT_MODES = ['even', 'items'] as const;
 
 export function SplitStep({ flow }: { flow: ReceiptFlow }): ReactNode {
   const { t } = useTranslation();
-  const { split, image, scanProblem } = flow;
+  const { split, image, scanErrorMessage } = flow;
 
   function changeSplit(changedSplit: ReceiptSplit): void {
-    flow.updateState({ split: changedSplit });
+    // The lender agreed to share one amount. A different one needs their consent again.
+    const sharesDifference =
+      changedSplit.sharesDifference &&
+      getDifferenceMinor(changedSplit) === getDifferenceMinor(split);
+    flow.updateState({ split: { ...changedSplit, sharesDifference } });
   }
 
   return (
-    <StepScreen step="split" footer={<SplitFooter split={split} onContinue={flow.startReview} />}>
+    <StepScreen
+      step="split"
+      footer={<SplitFooter split={split} onChange={changeSplit} onContinue={flow.startReview} />}
+    >
       <ScrollContent>
-        {scanProblem && split.totalMinor === null && (
-          <Notice tone="warning" message={scanProblem} />
+        {scanErrorMessage && split.totalMinor === null && (
+          <Notice tone="warning" message={scanErrorMessage} />
         )}
-        <TotalPanel split={split} imageUri={image?.uri} onChange={changeSplit} />
+        <TotalPanel
+          split={split}
+          imageUri={image?.uri}
+          onRetake={() => flow.updateState({ step: 'capture' })}
+          onChange={changeSplit}
+        />
         <Card>
           <ParticipantsField split={split} onChange={changeSplit} />
           <Field label={t('receipts.mode')}>

@@ -8,6 +8,7 @@ import { useFormatters } from '../../../../shared/i18n/useFormatters';
 import { RADIUS } from '../../../../shared/theme/metrics';
 import { AppText } from '../../../../shared/ui/AppText';
 import { Tappable } from '../../../../shared/ui/controls/Tappable';
+import { TextButton } from '../../../../shared/ui/controls/TextButton';
 import { Icon } from '../../../../shared/ui/Icon';
 import { LargeAmount } from '../../../../shared/ui/LargeAmount';
 import { ListRow } from '../../../../shared/ui/lists/ListRow';
@@ -23,7 +24,8 @@ export function TotalPanel({
   split,
   imageUri,
   onChange,
-}: SplitProps & { imageUri?: string }): ReactNode {
+  onRetake,
+}: SplitProps & { imageUri?: string; onRetake: () => void }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const [dialog, openDialog] = useOverlay();
@@ -56,6 +58,7 @@ export function TotalPanel({
       </Dialog>
       <BottomSheet {...viewer} isTall title={t('receipts.photo')}>
         {imageUri && <ZoomableImage uri={imageUri} label={t('receipts.photo')} />}
+        <TextButton label={t('receipts.retake')} onPress={onRetake} />
       </BottomSheet>
     </>
   );

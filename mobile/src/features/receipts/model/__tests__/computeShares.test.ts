@@ -10,6 +10,7 @@ function buildSplit(totalMinor, items, options = {}) {
   return {
     ...createEmptySplit('EUR'),
     mode: 'items',
+    sharesDifference: true,
     participantIds: PARTICIPANT_IDS,
     totalMinor,
     items: items.map(([amountMinor, participantIds]) => ({ amountMinor, participantIds })),
