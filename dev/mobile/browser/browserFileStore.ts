@@ -38,7 +38,8 @@ export const browserFileStore: FileStore = {
     downloadUris.set(cacheKey, uri);
     return uri;
   },
-  deleteDownloads() {
+  deletePickedFile: ({ uri }) => Promise.resolve(URL.revokeObjectURL(uri)),
+  deleteTemporaryFiles() {
     downloadUris.forEach((uri) => URL.revokeObjectURL(uri));
     downloadUris.clear();
     return Promise.resolve();

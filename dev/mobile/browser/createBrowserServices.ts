@@ -6,6 +6,7 @@ import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFilePicker } from './browserFilePicker';
 import { browserFileStore } from './browserFileStore';
 import { browserSharing } from './browserSharing';
+import { silenceWebOnlyWarnings } from './silenceWebOnlyWarnings';
 import { subscribeToHashLinks } from './subscribeToHashLinks';
 import { version } from '../../../mobile/package.json';
 import { readDeviceRegion } from '../../../mobile/src/native/readDeviceRegion';
@@ -33,6 +34,7 @@ function doNothing(): Promise<void> {
 
 /** Stand-ins for the phone's services, for the browser preview. */
 export function createBrowserServices(apiUrl: string): PlatformServices {
+  silenceWebOnlyWarnings();
   return {
     apiUrl,
     appVersion: version,
@@ -49,7 +51,11 @@ export function createBrowserServices(apiUrl: string): PlatformServices {
     homeWidget: { showSnapshot: doNothing },
     backgroundTask: { register: doNothing, unregister: doNothing },
     subscribeToLinks: subscribeToHashLinks,
+    deviceLock: {
+      confirmOwner: (message) => Promise.resolve(confirm(message) ? 'confirmed' : 'refused'),
+    },
     hideSplashScreen: () => undefined,
+    setSystemThemeMode: () => undefined,
     generateUuid: () => crypto.randomUUID(),
   };
 }

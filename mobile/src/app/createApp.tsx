@@ -1,3 +1,4 @@
+import { getLanguageOfLocale } from '@dueleaf/domain';
 import type { ComponentType, ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -9,7 +10,7 @@ import type { AppServices } from '../shared/services/AppServices';
 
 /** Returns the root component. Production, development and tests differ only in `services`. */
 export function createApp(services: AppServices): ComponentType {
-  const i18n = createI18n();
+  const i18n = createI18n(getLanguageOfLocale(services.deviceRegion.languageTag));
 
   return function App(): ReactNode {
     return (

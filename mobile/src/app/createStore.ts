@@ -14,6 +14,7 @@ import type { SendRequest } from '../shared/api/requestResult';
 import { cacheReducer } from '../shared/offline/cacheReducer';
 import { storageWriteSettled, syncStatusSlice } from '../shared/offline/syncStatusSlice';
 import { writeQueueSlice } from '../shared/offline/writeQueueSlice';
+import { preferencesSlice } from '../shared/preferences/preferencesSlice';
 import type { AppServices } from '../shared/services/AppServices';
 import { sessionSlice, signedIn, signedOut } from '../shared/session/sessionSlice';
 import type { AppDispatch, RootState } from '../shared/store/rootState';
@@ -54,6 +55,7 @@ export async function createStore(
   const store: AppStore = configureStore({
     reducer: combineReducers({
       session: sessionSlice.reducer,
+      preferences: persistSlice('preferences', preferencesSlice.reducer, { storedState, storage }),
       cache: persistSlice('cache', cacheReducer, { storedState, storage }),
       writeQueue: persistSlice('writeQueue', writeQueueSlice.reducer, { storedState, storage }),
       syncStatus: syncStatusSlice.reducer,

@@ -1,11 +1,13 @@
 import type { Session, User } from '@dueleaf/domain';
 
 import { removeAccountFromSystem } from './removeAccountFromSystem';
+import { readPreferences } from './storedState';
 import { fetchWidgetData } from '../features/widget/api/fetchWidgetData';
 import { createWidgetSnapshot } from '../features/widget/model/widgetSnapshot';
 import { createSessionClient } from '../shared/api/createSessionClient';
 import { unwrapResult } from '../shared/api/requestResult';
 import { createI18n } from '../shared/i18n/createI18n';
+import { getLanguage } from '../shared/i18n/getLanguage';
 import { getLocale } from '../shared/i18n/getLocale';
 import type { AppServices } from '../shared/services/AppServices';
 
@@ -15,11 +17,12 @@ async function isCurrentSession(services: AppServices, session: Session): Promis
 }
 
 /**
- * Shows new notifications and updates the widget. It creates no store and only reads the session,
+ * Shows new notifications and updates the widget. It creates no store and only reads stored state,
  * because the app may be running in the same process and owns the stored queue and cache.
  */
 export async function refreshInBackground(services: AppServices): Promise<void> {
-  const { t, language } = createI18n();
+  const preferences = await readPreferences(services.stateStorage);
+  const { t, language } = createI18n(getLanguage(preferences, services.deviceRegion));
   const session = await services.sessionStorage.readSession();
   if (!session) {
     return removeAccountFromSystem(services, t);
@@ -37,7 +40,9 @@ export async function refreshInBackground(services: AppServices): Promise<void> 
   const data = await fetchWidgetData(sendRequest, homeCurrency);
   const locale = getLocale(language, services.deviceRegion);
   const snapshot = createWidgetSnapshot(data, { updatedAt: services.clock.getNow(), t, locale });
-  if (await isCurrentSession(services, session)) {
+  // Read again, because the lender may have turned the lock on during the requests.
+  const { isLockEnabled } = await readPreferences(services.stateStorage);
+  if (!isLockEnabled && (await isCurrentSession(services, session))) {
     await services.homeWidget.showSnapshot(snapshot);
   }
 }

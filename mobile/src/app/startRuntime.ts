@@ -8,8 +8,10 @@ import { startUploads } from './startUploads';
 import { baseApi } from '../shared/api/baseApi';
 import { createHttpClient } from '../shared/api/createHttpClient';
 import { sendApiRequest } from '../shared/api/sendApiRequest';
+import { getLanguage } from '../shared/i18n/getLanguage';
 import { createSyncEngine } from '../shared/offline/createSyncEngine';
 import { writeDiscarded, writeEnqueued } from '../shared/offline/writeQueueSlice';
+import { preferencesChanged } from '../shared/preferences/preferencesSlice';
 import type { AppServices } from '../shared/services/AppServices';
 import type { RuntimeServices } from '../shared/services/useServices';
 import { signedIn } from '../shared/session/sessionSlice';
@@ -32,6 +34,15 @@ export async function startRuntime(services: AppServices, translator: i18n): Pro
   );
   const runtimeServices = { ...services, syncEngine, billing };
 
+  function applyLanguage(): void {
+    const language = getLanguage(store.getState().preferences, services.deviceRegion);
+    if (language !== translator.language) {
+      void translator.changeLanguage(language);
+    }
+  }
+
+  applyLanguage();
+  startListening({ actionCreator: preferencesChanged, effect: applyLanguage });
   startUploads(store, startListening, runtimeServices);
   startSyncAlerts(startListening, syncEngine, translator.t);
   startListening({

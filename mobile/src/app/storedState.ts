@@ -11,12 +11,14 @@ import type { CacheState } from '../shared/offline/cacheReducer';
 import type { RecordsState } from '../shared/offline/recordsSlice';
 import { MAX_STORED_VALUE_BYTES } from '../shared/offline/storedSize';
 import { truncateRecords } from '../shared/offline/truncateRecords';
+import { DEFAULT_PREFERENCES, type Preferences } from '../shared/preferences/preferencesSlice';
 import type { AppServices, StateStorage } from '../shared/services/AppServices';
 
 /** Leaves space for the user, the recent events and the server's configuration. */
 const MAX_RECORDS_BYTES = MAX_STORED_VALUE_BYTES - 250_000;
 
 const SLICE_CONFIGS = {
+  preferences: { key: 'preferences', version: 1 },
   writeQueue: { key: 'writeQueue', version: 1 },
   cache: {
     key: 'cache',
@@ -43,6 +45,10 @@ function readSlice(name: SliceName, storage: StateStorage): Promise<PersistedSta
   return getStoredState({ key: SLICE_CONFIGS[name].key, storage }) as Promise<PersistedState>;
 }
 
+export async function readPreferences(storage: StateStorage): Promise<Preferences> {
+  return { ...DEFAULT_PREFERENCES, ...(await readSlice('preferences', storage)) };
+}
+
 /** The cache can be fetched again, so an unreadable, outdated or foreign one is ignored. */
 async function readCache(storage: StateStorage, session: Session | null): Promise<PersistedState> {
   const cache = (await readSlice('cache', storage).catch(() => undefined)) as
@@ -55,15 +61,21 @@ async function readCache(storage: StateStorage, session: Session | null): Promis
 }
 
 /**
- * Reads everything before the store exists, and rejects if the session or the queue cannot be
+ * Reads everything before the store exists, and rejects if anything but the cache cannot be
  * read. Left to itself, redux-persist overwrites a slice whose read is slow or fails.
  */
 export async function readStoredState(services: AppServices): Promise<StoredState> {
-  const [session, writeQueue] = await Promise.all([
+  const [session, writeQueue, preferences] = await Promise.all([
     services.sessionStorage.readSession(),
     readSlice('writeQueue', services.stateStorage),
+    readSlice('preferences', services.stateStorage),
   ]);
-  return { session, writeQueue, cache: await readCache(services.stateStorage, session) };
+  return {
+    session,
+    writeQueue,
+    preferences,
+    cache: await readCache(services.stateStorage, session),
+  };
 }
 
 /** Makes `reducer` start from `storedState` and write its changes to `storage`. */

@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { hide } from 'expo-splash-screen';
+import { Appearance } from 'react-native';
 
 import { addressBook } from './addressBook';
 import { backgroundTask } from './backgroundTask';
 import { createServerBilling } from './createServerBilling';
+import { deviceLock } from './deviceLock';
 import { camera } from './files/camera';
 import { filePicker } from './files/filePicker';
 import { fileStore } from './files/fileStore';
@@ -41,7 +43,10 @@ export function createNativeServices(apiUrl: string): AppServices {
     homeWidget: loadHomeWidget(),
     backgroundTask,
     subscribeToLinks,
+    deviceLock,
     hideSplashScreen: hide,
+    setSystemThemeMode: (mode) =>
+      Appearance.setColorScheme(mode === 'system' ? 'unspecified' : mode),
     generateUuid: randomUUID,
     createBilling: createServerBilling,
   };

@@ -1,9 +1,9 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { createDeviceTranslator } from './createDeviceTranslator';
 import { createPermission } from './createPermission';
 import type { NotificationCenter } from '../features/notifications/model/createPushService';
-import { channelName } from '../shared/i18n/en/notifications.json';
 
 /** Android fixes a channel's importance and sound at its creation, so a change needs a new id. */
 const CHANNEL_ID = 'debt-alerts';
@@ -59,7 +59,7 @@ export const notificationCenter: NotificationCenter = {
 async function createChannel(): Promise<void> {
   if (Platform.OS === 'android') {
     await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-      name: channelName,
+      name: createDeviceTranslator()('notifications.channelName'),
       importance: Notifications.AndroidImportance.HIGH,
     });
   }

@@ -1,9 +1,12 @@
 import type { Session } from '@dueleaf/domain';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 
 import type { SessionStorage } from '../shared/services/AppServices';
 
 const SESSION_KEY = 'session';
+/** iOS keeps the keychain after an uninstall. Without this marker, its session is ignored. */
+const INSTALL_MARKER_KEY = 'hasStoredSession';
 
 /** Readable by background tasks while the phone is locked, and never restored to another phone. */
 const OPTIONS: SecureStore.SecureStoreOptions = {
@@ -12,10 +15,13 @@ const OPTIONS: SecureStore.SecureStoreOptions = {
 
 export const secureSessionStorage: SessionStorage = {
   async readSession() {
-    const json = await SecureStore.getItemAsync(SESSION_KEY, OPTIONS);
+    const hasMarker = await AsyncStorage.getItem(INSTALL_MARKER_KEY);
+    const json = hasMarker && (await SecureStore.getItemAsync(SESSION_KEY, OPTIONS));
     return json ? (JSON.parse(json) as Session) : null;
   },
-  writeSession: (session) =>
-    SecureStore.setItemAsync(SESSION_KEY, JSON.stringify(session), OPTIONS),
+  async writeSession(session) {
+    await SecureStore.setItemAsync(SESSION_KEY, JSON.stringify(session), OPTIONS);
+    await AsyncStorage.setItem(INSTALL_MARKER_KEY, 'true');
+  },
   deleteSession: () => SecureStore.deleteItemAsync(SESSION_KEY, OPTIONS),
 };

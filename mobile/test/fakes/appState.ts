@@ -11,6 +11,6 @@ export function installFakeAppState() {
   };
 }
 
-export function returnToForeground() {
-  return act(async () => listeners.forEach((listener) => listener('active')));
+export function setAppState(appState) {
+  return act(async () => listeners.forEach((listener) => listener(appState)));
 }

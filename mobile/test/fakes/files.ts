@@ -83,6 +83,7 @@ export function createFakeFileStore() {
       }
       return downloads.get(cacheKey);
     },
-    deleteDownloads: async () => downloads.clear(),
+    deletePickedFile: jest.fn().mockResolvedValue(),
+    deleteTemporaryFiles: async () => downloads.clear(),
   };
 }

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { launchApp } from '../app';
 import { createFakeAddressBook } from '../fakes/addressBook';
-import { installFakeAppState, returnToForeground } from '../fakes/appState';
+import { installFakeAppState, setAppState } from '../fakes/appState';
 import {
   enterText,
   expectNoText,
@@ -89,7 +89,10 @@ describe('importing from Debtors', () => {
   });
 
   it('does not offer a contact who is already a debtor', async () => {
-    await launchWithContacts({ contacts: [BEN], debtor: { name: 'Benny', phone: '+12025550111' } });
+    await launchWithContacts({
+      contacts: [BEN],
+      debtor: { name: 'Benny', email: null, phone: '+12025550111' },
+    });
 
     await openImportFromDebtors();
 
@@ -178,7 +181,7 @@ describe('importing from the debt editor', () => {
   it('selects the debtor that the contact already is', async () => {
     await launchWithContacts({
       contacts: [BEN],
-      debtor: { name: 'Benny', email: 'ben@example.com' },
+      debtor: { name: 'Benny', email: null, email: 'ben@example.com' },
     });
     await openImportFromEditor();
     await toggleCheckbox('Ben Okafor');
@@ -224,7 +227,7 @@ describe('the contacts permission', () => {
     await selectTab('Debtors');
     addressBook.permission.status = 'granted';
 
-    await returnToForeground();
+    await setAppState('active');
 
     await expectText('Import from contacts');
   });

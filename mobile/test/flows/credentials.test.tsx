@@ -79,6 +79,7 @@ describe('the account’s email', () => {
     const lender = await createLender();
     await launchOnSettings(lender);
     await pressButton('Verify email');
+    await pressButton('Send code');
     await pressButton('Send a new code');
     await expectText('A new code is on its way.');
     await enterEmailedCode(lender.email);

@@ -57,6 +57,7 @@ describe('recording a payment', () => {
     await launchOnDebt(lender);
 
     await recordPayment('50');
+    await pressButton('Yes, it’s paid');
 
     await expectText('Ana Ruiz paid back €50.00');
     await expectText('Paid');

@@ -7,6 +7,7 @@ import {
   expectText,
   pressButton,
   selectOption,
+  setSwitch,
   toggleCheckbox,
 } from '../interactions';
 import {
@@ -108,6 +109,7 @@ describe('splitting a receipt', () => {
     await selectOption('By item');
     await toggleCheckbox('Flat white for Ana Ruiz');
     await toggleCheckbox('Club sandwich for Ben Okoro');
+    await setSwitch('Share €2.00 of tax, tip or discount', true);
 
     await pressButton('Review debts');
 
@@ -169,6 +171,7 @@ describe('reviewing the drafts', () => {
     await pressButton('Done');
 
     await pressButton('Save 2 debts');
+    await pressButton('Continue anyway');
 
     await expectReceiptDebts(lender, [500, 700]);
   });

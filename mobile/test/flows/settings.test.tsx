@@ -75,7 +75,7 @@ describe('Settings', () => {
 
     await pressButton('Privacy');
 
-    expect(Linking.openURL).toHaveBeenLastCalledWith(`${network.url}/privacy`);
+    expect(Linking.openURL).toHaveBeenLastCalledWith(`${network.url}/privacy?lang=en`);
   });
 });
 
@@ -107,6 +107,18 @@ describe('deleting the account', () => {
       expect([...services.stateStorage.values.values()].join()).not.toContain('Ana Ruiz'),
     );
     expect(await services.sessionStorage.readSession()).toBeNull();
+  });
+
+  it('succeeds on retry when the response was lost', async () => {
+    const { network } = await requestDeletion();
+    network.injectFaults(() => 'lostResponse');
+    await pressButton('Delete forever');
+    await expectText('Retry');
+
+    network.injectFaults(() => 'none');
+    await pressButton('Retry');
+
+    await expectText('Your account has been deleted.');
   });
 
   it('keeps the lender signed in when the request fails', async () => {

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useAppSelector } from '../../shared/store/storeHooks';
 import { KeyboardSafeView } from '../../shared/ui/layout/KeyboardSafeView';
-import { ConfirmationProvider } from '../../shared/ui/overlays/ConfirmationProvider';
-import { OverlayHost } from '../../shared/ui/overlays/OverlayHost';
+import { DialogHost } from '../../shared/ui/overlays/DialogHost';
 import { Navigation } from '../navigation/Navigation';
 
 export function SessionRoot(): ReactNode {
@@ -12,11 +11,9 @@ export function SessionRoot(): ReactNode {
   // The key unmounts every screen, sheet and dialog of an account when its session ends.
   return (
     <KeyboardSafeView>
-      <OverlayHost key={userId}>
-        <ConfirmationProvider>
-          <Navigation isSignedIn={userId !== undefined} />
-        </ConfirmationProvider>
-      </OverlayHost>
+      <DialogHost key={userId}>
+        <Navigation isSignedIn={userId !== undefined} />
+      </DialogHost>
     </KeyboardSafeView>
   );
 }

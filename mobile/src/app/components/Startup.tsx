@@ -6,7 +6,9 @@ import { Provider } from 'react-redux';
 
 import { CrashBoundary } from './CrashBoundary';
 import { FailureScreen } from './FailureScreen';
+import { PreferredTheme } from './PreferredTheme';
 import { SessionRoot } from './SessionRoot';
+import { LockLayout } from '../../features/lock/components/LockLayout';
 import type { AppServices } from '../../shared/services/AppServices';
 import { ServicesContext } from '../../shared/services/useServices';
 import { ThemeRoot } from '../../shared/theme/ThemeRoot';
@@ -51,12 +53,14 @@ export function Startup({ services, i18n }: StartupProps): ReactNode {
   return (
     <ServicesContext value={runtime.services}>
       <Provider store={runtime.store}>
-        <ThemeRoot>
-          <CrashBoundary>
-            <SessionRoot />
-          </CrashBoundary>
-          <ToastHost />
-        </ThemeRoot>
+        <PreferredTheme>
+          <LockLayout>
+            <CrashBoundary>
+              <SessionRoot />
+            </CrashBoundary>
+            <ToastHost />
+          </LockLayout>
+        </PreferredTheme>
       </Provider>
     </ServicesContext>
   );

@@ -19,7 +19,7 @@ function createPickedFile(fileName = 'contract.pdf') {
 }
 
 beforeEach(async () => {
-  await Promise.all([fileStore.deleteCopy('key'), fileStore.deleteDownloads()]);
+  await Promise.all([fileStore.deleteCopy('key'), fileStore.deleteTemporaryFiles()]);
   File.downloadFileAsync = jest.fn(async (_url, file) => file.write('downloaded'));
 });
 
@@ -97,10 +97,10 @@ describe('a download', () => {
     expect(new Directory(Paths.cache, 'downloads', '1').list()).toEqual([]);
   });
 
-  it('is removed by deleteDownloads', async () => {
+  it('is removed by deleteTemporaryFiles', async () => {
     const uri = await fileStore.downloadFile(DOWNLOAD);
 
-    await fileStore.deleteDownloads();
+    await fileStore.deleteTemporaryFiles();
 
     expect(new File(uri).exists).toBe(false);
   });

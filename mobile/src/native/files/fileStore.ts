@@ -6,6 +6,8 @@ import type { FileStore } from '../../shared/services/files';
 
 const COPIES_DIRECTORY = 'uploads';
 const DOWNLOADS_DIRECTORY = 'downloads';
+/** Where the Expo modules put the files that they return. */
+const PICKER_DIRECTORIES = ['Camera', 'DocumentPicker', 'ImageManipulator', 'ImagePicker'];
 /** At 4 bytes per character, this stays under the file systems' limit of 255 bytes. */
 const MAX_FILE_NAME_LENGTH = 60;
 
@@ -67,5 +69,9 @@ export const fileStore: FileStore = {
     await partialFile.move(file, { overwrite: true });
     return file.uri;
   },
-  deleteDownloads: async () => deleteIfExists(new Directory(Paths.cache, DOWNLOADS_DIRECTORY)),
+  deleteTemporaryFiles: async () =>
+    [DOWNLOADS_DIRECTORY, ...PICKER_DIRECTORIES].forEach((name) =>
+      deleteIfExists(new Directory(Paths.cache, name)),
+    ),
+  deletePickedFile: async ({ uri }) => deleteIfExists(new File(uri)),
 };

@@ -7,9 +7,9 @@ import {
 
 import { AndroidWidgetLayout } from './AndroidWidgetLayout';
 import { createSignedOutSnapshot } from '../../features/widget/model/widgetSnapshot';
-import { createI18n } from '../../shared/i18n/createI18n';
 import type { HomeWidget, WidgetSnapshot } from '../../shared/services/HomeWidget';
 import { PALETTES } from '../../shared/theme/palette';
+import { createDeviceTranslator } from '../createDeviceTranslator';
 
 const SNAPSHOT_KEY = 'widgetSnapshot';
 
@@ -22,7 +22,9 @@ function createLayouts(snapshot: WidgetSnapshot): WidgetRepresentation {
 
 async function readSnapshot(): Promise<WidgetSnapshot> {
   const json = await AsyncStorage.getItem(SNAPSHOT_KEY);
-  return json ? (JSON.parse(json) as WidgetSnapshot) : createSignedOutSnapshot(createI18n().t);
+  return json
+    ? (JSON.parse(json) as WidgetSnapshot)
+    : createSignedOutSnapshot(createDeviceTranslator());
 }
 
 export function createAndroidWidget(widgetName: string): HomeWidget {

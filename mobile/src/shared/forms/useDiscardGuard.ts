@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirmation } from '../ui/overlays/ConfirmationProvider';
+import { useConfirmation } from '../ui/overlays/useConfirmation';
 
 /**
  * Asks before a back button or gesture discards a changed form, or calls `showPreviousStep` instead

@@ -1,10 +1,12 @@
 // Hermes has no Intl.PluralRules.
 import 'intl-pluralrules';
 
-import { isolateText } from '@dueleaf/domain';
+import { isolateText, type Language } from '@dueleaf/domain';
 import { createInstance, type i18n } from 'i18next';
 
+import { de } from './de';
 import { en } from './en';
+import { es } from './es';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -12,11 +14,11 @@ declare module 'i18next' {
   }
 }
 
-export function createI18n(): i18n {
+export function createI18n(language: Language = 'en'): i18n {
   const instance = createInstance();
   void instance.init({
-    lng: 'en',
-    resources: { en: { translation: en } },
+    lng: language,
+    resources: { en: { translation: en }, es: { translation: es }, de: { translation: de } },
     initAsync: false,
     // Text components render no markup, so the only hazard in a value is its writing direction.
     interpolation: { escape: isolateText },

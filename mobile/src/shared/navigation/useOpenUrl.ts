@@ -15,7 +15,8 @@ export function useOpenUrl(): (url: string) => void {
 
 export function useOpenPrivacyPage(): () => void {
   const { apiUrl } = useServices();
+  const { language } = useTranslation().i18n;
   const openUrl = useOpenUrl();
 
-  return () => openUrl(`${apiUrl}/privacy`);
+  return () => openUrl(`${apiUrl}/privacy?lang=${language}`);
 }

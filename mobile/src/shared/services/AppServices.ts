@@ -4,12 +4,14 @@ import type { AddressBook } from './AddressBook';
 import type { Billing } from './Billing';
 import type { Subscribe } from './createEmitter';
 import type { DatePicker } from './DatePicker';
+import type { DeviceLock } from './DeviceLock';
 import type { Camera, FilePicker, FileStore } from './files';
 import type { HomeWidget } from './HomeWidget';
 import type { IdentityProviders } from './IdentityProvider';
 import type { PushService } from './PushService';
 import type { Sharing } from './Sharing';
 import type { SendRequest } from '../api/requestResult';
+import type { ThemeMode } from '../theme/palette';
 
 export interface Clock {
   getNow(): Date;
@@ -66,11 +68,14 @@ export interface AppServices {
   sharing: Sharing;
   addressBook: AddressBook;
   pushService: PushService;
+  deviceLock: DeviceLock;
   homeWidget: HomeWidget;
   backgroundTask: BackgroundTask;
   /** Reports each link once, starting with one that arrived while nothing was subscribed. */
   subscribeToLinks: Subscribe<string>;
   hideSplashScreen: () => void;
+  /** Makes the system's dialogs and navigation bar follow the app's theme. */
+  setSystemThemeMode: (themeMode: ThemeMode) => void;
   generateUuid: () => string;
   createBilling: (sendRequest: SendRequest) => Billing;
 }

@@ -54,5 +54,8 @@ export interface FileStore {
   createFormPart(file: LocalFile): Promise<Blob>;
   /** Resolves with a local URI. Rejects, leaving nothing behind, unless the response is 2xx. */
   downloadFile(request: DownloadRequest): Promise<string>;
-  deleteDownloads(): Promise<void>;
+  /** Deletes the downloads, and the app's own copies of picked files. */
+  deleteTemporaryFiles(): Promise<void>;
+  /** Deletes the temporary copy that a picker returned, never the user's original. */
+  deletePickedFile(file: LocalFile): Promise<void>;
 }

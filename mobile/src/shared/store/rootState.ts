@@ -3,10 +3,12 @@ import type { baseApi } from '../api/baseApi';
 import type { CacheState } from '../offline/cacheReducer';
 import type { SyncStatusState } from '../offline/syncStatusSlice';
 import type { WriteQueueState } from '../offline/writeQueueSlice';
+import type { Preferences } from '../preferences/preferencesSlice';
 import type { SessionState } from '../session/sessionSlice';
 
 export interface RootState {
   session: SessionState;
+  preferences: Preferences;
   cache: CacheState;
   writeQueue: WriteQueueState;
   syncStatus: SyncStatusState;

@@ -11,6 +11,8 @@ import {
 import { AccessibilityInfo, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
+import type { AccentName } from './accents';
+import type { ThemeMode } from './palette';
 import { createTheme } from './theme';
 
 const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
@@ -34,12 +36,22 @@ function useReducedMotion(): boolean {
   return isMotionReduced;
 }
 
-export function ThemeRoot({ children }: PropsWithChildren): ReactNode {
-  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+interface ThemeRootProps extends PropsWithChildren {
+  themeMode?: ThemeMode;
+  accentName?: AccentName;
+}
+
+export function ThemeRoot({
+  themeMode = 'system',
+  accentName = 'green',
+  children,
+}: ThemeRootProps): ReactNode {
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const colorScheme = themeMode === 'system' ? systemScheme : themeMode;
   const isMotionReduced = useReducedMotion();
   const theme = useMemo(
-    () => createTheme(colorScheme, isMotionReduced),
-    [colorScheme, isMotionReduced],
+    () => createTheme(colorScheme, accentName, isMotionReduced),
+    [colorScheme, accentName, isMotionReduced],
   );
 
   return (

@@ -1,4 +1,7 @@
+import { ACCENT_COLORS } from './accents';
+
 export type ColorScheme = 'light' | 'dark';
+export type ThemeMode = ColorScheme | 'system';
 
 const LIGHT_PALETTE = {
   background: '#F5F7FB',
@@ -11,14 +14,11 @@ const LIGHT_PALETTE = {
   shadow: 'rgba(16, 28, 54, 0.08)',
   text: '#101C36',
   secondaryText: '#4A5A78',
-  accent: '#15803D',
-  accentGradient: '#0F8575',
-  accentText: '#166534',
-  accentContainer: '#E3F4E9',
+  ...ACCENT_COLORS.green.light,
   onAccent: '#FFFFFF',
   success: '#166534',
   successContainer: '#E3F4E9',
-  error: '#AD283B',
+  error: '#A82538',
   errorContainer: '#FDEBEE',
   info: '#2E5FBF',
   infoContainer: '#E9EFFC',
@@ -42,11 +42,8 @@ const DARK_PALETTE: Palette = {
   shadow: 'rgba(0, 0, 0, 0.24)',
   text: '#E6ECF6',
   secondaryText: '#9DACC4',
-  accent: '#4ADE80',
-  accentGradient: '#2DD4A7',
-  accentText: '#4ADE80',
-  accentContainer: '#14472A',
-  onAccent: '#06240F',
+  ...ACCENT_COLORS.green.dark,
+  onAccent: '#08161A',
   success: '#4ADE80',
   successContainer: '#14472A',
   error: '#FB8A8A',

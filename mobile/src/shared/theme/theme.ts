@@ -6,6 +6,7 @@ import {
   useTheme as usePaperTheme,
 } from 'react-native-paper';
 
+import { ACCENT_COLORS, type AccentName } from './accents';
 import { type ColorScheme, type Palette, PALETTES } from './palette';
 import { FONT_FAMILIES } from './typography';
 
@@ -42,9 +43,13 @@ function createPaperColors(palette: Palette): Partial<MD3Theme['colors']> {
   };
 }
 
-export function createTheme(colorScheme: ColorScheme, isMotionReduced: boolean): Theme {
+export function createTheme(
+  colorScheme: ColorScheme,
+  accentName: AccentName,
+  isMotionReduced: boolean,
+): Theme {
   const baseTheme = colorScheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
-  const palette = PALETTES[colorScheme];
+  const palette = { ...PALETTES[colorScheme], ...ACCENT_COLORS[accentName][colorScheme] };
 
   return {
     ...baseTheme,

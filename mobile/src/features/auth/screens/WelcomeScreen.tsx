@@ -11,6 +11,7 @@ import { Screen } from '../../../shared/ui/layout/Screen';
 import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
 import { Logo } from '../../../shared/ui/Logo';
 import { Column, Row } from '../../../shared/ui/Stack';
+import { LanguageChips } from '../../settings/components/LanguageChips';
 import { FooterLink } from '../components/FooterLink';
 import { GradientButton } from '../components/GradientButton';
 import { ProviderButtons } from '../components/ProviderButtons';
@@ -24,6 +25,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
       <ScrollContent contentContainerStyle={styles.content}>
         <Row style={styles.topRow}>
           <TextButton label={t('common.privacy')} color="text" onPress={openPrivacyPage} />
+          <LanguageChips isCompact />
         </Row>
         <Column gap="md" style={styles.introduction}>
           <Logo size={96} />

@@ -6,7 +6,7 @@ import { selectDebtsOfDebtor, selectSeriesList } from '../../../shared/offline/a
 import { useSubmitWrite } from '../../../shared/offline/useSubmitWrite';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { showToast } from '../../../shared/ui/feedback/showToast';
-import { useConfirmation } from '../../../shared/ui/overlays/ConfirmationProvider';
+import { useConfirmation } from '../../../shared/ui/overlays/useConfirmation';
 
 /** Returns a function that deletes `debtor` after confirmation, or says why that is blocked. */
 export function useDeleteDebtor(debtor: Debtor): () => void {

@@ -8,11 +8,9 @@ import { formatIncompletePhoneNumber, isSupportedCountry } from 'libphonenumber-
 import type { MaskArray } from 'react-native-mask-input';
 import { z } from 'zod';
 
-export type DebtorFormFields = Pick<DebtorFields, 'name' | 'email' | 'phone'>;
+export type DebtorFormFields = Omit<DebtorFields, 'contactRef'>;
 
-export interface DebtorFormValues {
-  name: string;
-  email: string | null;
+export interface DebtorFormValues extends DebtorFormFields {
   phone: string;
 }
 
@@ -20,14 +18,14 @@ export interface DebtorFormValues {
 export function createDebtorFormSchema(
   regionCode: string | null,
 ): z.ZodType<DebtorFormFields, DebtorFormValues> {
-  const { name, email } = debtorFieldsSchema.shape;
+  const { name, email, language } = debtorFieldsSchema.shape;
   const phone = z
     .string()
     .trim()
     .refine((text) => text === '' || normalizePhoneNumber(text, regionCode) !== null)
     .transform((text) => normalizePhoneNumber(text, regionCode));
 
-  return z.object({ name, email, phone });
+  return z.object({ name, email, phone, language });
 }
 
 export function createDebtorFormValues(fields: Partial<DebtorFormFields>): DebtorFormValues {
@@ -35,6 +33,7 @@ export function createDebtorFormValues(fields: Partial<DebtorFormFields>): Debto
     name: fields.name ?? '',
     email: fields.email ?? '',
     phone: fields.phone ? formatPhoneNumber(fields.phone) : '',
+    language: fields.language ?? null,
   };
 }
 

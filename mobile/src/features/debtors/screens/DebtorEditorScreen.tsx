@@ -15,6 +15,7 @@ import { useRefusedWrite } from '../../../shared/offline/useRefusedWrite';
 import { useServices } from '../../../shared/services/useServices';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { Card } from '../../../shared/ui/Card';
+import { LanguageField } from '../components/LanguageField';
 import {
   createDebtorFormSchema,
   createDebtorFormValues,
@@ -98,6 +99,7 @@ export function DebtorEditorScreen({ navigation, route }: ScreenProps<'DebtorEdi
           autoComplete="off"
           mask={(text = '') => createPhoneMask(text, deviceRegion.regionCode)}
         />
+        <LanguageField control={form.control} />
       </Card>
     </EditorScreen>
   );

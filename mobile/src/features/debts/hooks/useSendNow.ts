@@ -13,7 +13,7 @@ import { useServices } from '../../../shared/services/useServices';
 import { useAppSelector, useAppStore } from '../../../shared/store/storeHooks';
 import { useClockValue } from '../../../shared/time/useClockValue';
 import { showToast } from '../../../shared/ui/feedback/showToast';
-import { useConfirmation } from '../../../shared/ui/overlays/ConfirmationProvider';
+import { useConfirmation } from '../../../shared/ui/overlays/useConfirmation';
 import { useSendReminderMutation } from '../api/remindersApi';
 import { getCooldownEnd } from '../model/reminderAvailability';
 

@@ -35,12 +35,12 @@ export function DebtsScreen({ route }: { route: RouteProp<TabParams, 'Debts'> })
     [debts, filter, query, today],
   );
 
-  function showOnly(nextFilter: DebtFilter): void {
+  function applyFilter(nextFilter: DebtFilter): void {
     setFilter(nextFilter);
     setSearchText('');
   }
 
-  useReturnedParam(route.params, (params) => showOnly(params.filter));
+  useReturnedParam(route.params, (params) => applyFilter(params.filter));
 
   return (
     <Screen
@@ -72,7 +72,7 @@ export function DebtsScreen({ route }: { route: RouteProp<TabParams, 'Debts'> })
           </Column>
         }
         emptyContent={
-          debts.length === 0 ? <NoDebts /> : <NoResults onShowAll={() => showOnly('all')} />
+          debts.length === 0 ? <NoDebts /> : <NoResults onShowAll={() => applyFilter('all')} />
         }
       />
       {debts.length > 0 && <AddButton label={t('debts.add')} onPress={addDebt} />}

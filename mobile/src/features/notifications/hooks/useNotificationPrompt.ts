@@ -4,7 +4,7 @@ import { writeEnqueued } from '../../../shared/offline/writeQueueSlice';
 import { usePermission } from '../../../shared/services/usePermission';
 import { useServices } from '../../../shared/services/useServices';
 import { useActionListener } from '../../../shared/store/useActionListener';
-import { useConfirmation } from '../../../shared/ui/overlays/ConfirmationProvider';
+import { useConfirmation } from '../../../shared/ui/overlays/useConfirmation';
 
 const PROMPT_SHOWN_KEY = 'notificationPromptShown';
 

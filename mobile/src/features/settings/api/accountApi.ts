@@ -6,7 +6,7 @@ export const {
   useRequestEmailCodeMutation,
   useVerifyEmailMutation,
   useChangePasswordMutation,
-  useDeleteAccountMutation,
+
   useGetTimeZonesQuery,
 } = baseApi.injectEndpoints({
   endpoints: (build) => ({
@@ -19,9 +19,7 @@ export const {
     changePassword: build.mutation<unknown, ChangePasswordRequest>({
       query: (data) => ({ method: 'POST', url: '/me/password', data }),
     }),
-    deleteAccount: build.mutation<unknown, void>({
-      query: () => ({ method: 'DELETE', url: '/me' }),
-    }),
+
     getTimeZones: build.query<string[], void>({
       query: () => ({ url: '/time-zones' }),
       transformResponse: ({ timeZones }: TimeZoneList) => timeZones.map((zone) => zone.name),

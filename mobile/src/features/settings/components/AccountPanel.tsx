@@ -7,6 +7,7 @@ import { useAppSelector } from '../../../shared/store/storeHooks';
 import { LabeledRow } from '../../../shared/ui/lists/LabeledRow';
 import { LinkRow } from '../../../shared/ui/lists/LinkRow';
 import { Panel } from '../../../shared/ui/lists/Panel';
+import { LockRow } from '../../lock/components/LockRow';
 
 export function AccountPanel(): ReactNode {
   const { t } = useTranslation();
@@ -32,11 +33,7 @@ export function AccountPanel(): ReactNode {
         <LinkRow
           icon="mail-unread-outline"
           label={t(email ? 'settings.email.verify' : 'settings.email.add')}
-          onPress={() =>
-            email
-              ? navigation.navigate('VerifyEmail', { email })
-              : navigation.navigate('AccountEmail')
-          }
+          onPress={() => navigation.navigate('AccountEmail')}
         />
       )}
       {hasPassword && (
@@ -52,6 +49,7 @@ export function AccountPanel(): ReactNode {
         value={String(paymentMethods.length)}
         onPress={() => navigation.navigate('PaymentMethods')}
       />
+      <LockRow />
     </Panel>
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { selectUnsentWrites } from '../../../shared/offline/queueSelectors';
 import { useAppDispatch, useAppSelector } from '../../../shared/store/storeHooks';
-import { useConfirmation } from '../../../shared/ui/overlays/ConfirmationProvider';
+import { useConfirmation } from '../../../shared/ui/overlays/useConfirmation';
 import { signOut } from '../../auth/api/signOut';
 
 /** Returns a function that signs out, after confirmation if that would discard unsent writes. */

@@ -19,7 +19,7 @@ export function AccountEmailScreen({ navigation }: ScreenProps<'AccountEmail'>):
       subtitle={t('settings.email.reason')}
       initialEmail={user.email ?? ''}
       requestCode={requestCode}
-      onSent={(email) => navigation.replace('VerifyEmail', { email })}
+      onSent={(email) => navigation.navigate('VerifyEmail', { email })}
     />
   );
 }

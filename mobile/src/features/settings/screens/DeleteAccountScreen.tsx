@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showFailureToast } from '../../../shared/api/failureMessages';
-import { useAppDispatch } from '../../../shared/store/storeHooks';
+import { useAppDispatch, useAppSelector } from '../../../shared/store/storeHooks';
 import { AppText } from '../../../shared/ui/AppText';
 import { Card } from '../../../shared/ui/Card';
 import { Button } from '../../../shared/ui/controls/Button';
@@ -12,34 +12,35 @@ import { IconTile } from '../../../shared/ui/IconTile';
 import { Header } from '../../../shared/ui/layout/Header';
 import { Screen } from '../../../shared/ui/layout/Screen';
 import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
-import { useConfirmation } from '../../../shared/ui/overlays/ConfirmationProvider';
-import { signOut } from '../../auth/api/signOut';
-import { useDeleteAccountMutation } from '../api/accountApi';
+import { useConfirmation } from '../../../shared/ui/overlays/useConfirmation';
+import { deleteAccount } from '../api/deleteAccount';
 import { ExportPanel } from '../components/ExportPanel';
 
 export function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const requestConfirmation = useConfirmation();
-  const [sendDeletion, { isLoading }] = useDeleteAccountMutation();
+  const session = useAppSelector((state) => state.session);
+  const [isLoading, setIsLoading] = useState(false);
 
-  async function deleteAccount(): Promise<void> {
-    const { error } = await sendDeletion();
+  async function sendDeletion(options: { isRetry: boolean }): Promise<void> {
+    setIsLoading(true);
+    const error = session && (await dispatch(deleteAccount(session, options)));
+    setIsLoading(false);
     if (error) {
-      showFailureToast(error, t, () => void deleteAccount());
+      showFailureToast(error, t, () => void sendDeletion({ isRetry: true }));
     } else {
-      dispatch(signOut());
       showToast({ tone: 'success', message: t('settings.deletion.done') });
     }
   }
 
-  function askBeforeDeleting(): void {
+  function confirmDeletion(): void {
     requestConfirmation({
       title: t('settings.deletion.question'),
       message: t('settings.deletion.final'),
       confirmLabel: t('settings.deletion.confirm'),
       isDestructive: true,
-      onConfirm: () => void deleteAccount(),
+      onConfirm: () => void sendDeletion({ isRetry: false }),
     });
   }
 
@@ -51,7 +52,7 @@ export function DeleteAccountScreen(): ReactNode {
           variant="destructive"
           icon="trash-outline"
           label={t('settings.deletion.action')}
-          onPress={askBeforeDeleting}
+          onPress={confirmDeletion}
           isLoading={isLoading}
         />
       }

@@ -11,6 +11,7 @@ import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
 import { NotificationPermissionNotice } from '../../notifications/components/NotificationPermissionNotice';
 import { AboutPanel } from '../components/AboutPanel';
 import { AccountPanel } from '../components/AccountPanel';
+import { AppearanceCard } from '../components/AppearanceCard';
 import { ExportPanel } from '../components/ExportPanel';
 import { NotificationPanel } from '../components/NotificationPanel';
 import { PlanPanel } from '../components/PlanPanel';
@@ -33,6 +34,8 @@ export function SettingsScreen(): ReactNode {
         <PlanPanel />
         <GroupHeading title={t('settings.groups.region')} />
         <RegionPanel />
+        <GroupHeading title={t('settings.groups.appearance')} />
+        <AppearanceCard />
         <GroupHeading title={t('settings.groups.notifications')} />
         <NotificationPermissionNotice />
         <NotificationPanel />

@@ -8,10 +8,8 @@ import { useRequestSubmit } from '../../../shared/forms/useRequestSubmit';
 import type { ScreenProps } from '../../../shared/navigation/routeParams';
 import { useServices } from '../../../shared/services/useServices';
 import { showToast } from '../../../shared/ui/feedback/showToast';
-import { Column } from '../../../shared/ui/Stack';
 import { AuthForm } from '../../auth/components/AuthForm';
 import { CodeField } from '../../auth/components/CodeField';
-import { FooterLink } from '../../auth/components/FooterLink';
 import { ResendCodeLink } from '../../auth/components/ResendCodeLink';
 import { useRequestEmailCodeMutation, useVerifyEmailMutation } from '../api/accountApi';
 
@@ -36,16 +34,7 @@ export function VerifyEmailScreen({ navigation, route }: ScreenProps<'VerifyEmai
       submitLabel={t('settings.email.verify')}
       formState={form.formState}
       onSubmit={submitForm}
-      footer={
-        <Column>
-          <ResendCodeLink requestCode={() => requestCode({ email })} />
-          <FooterLink
-            question={t('settings.email.isWrong')}
-            label={t('settings.email.change')}
-            onPress={() => navigation.replace('AccountEmail')}
-          />
-        </Column>
-      }
+      footer={<ResendCodeLink requestCode={() => requestCode({ email })} />}
     >
       <CodeField control={form.control} name="code" />
     </AuthForm>

@@ -5,7 +5,7 @@ import { findOrphanedWrites } from '../../../shared/offline/writeDependencies';
 import { writeDiscarded } from '../../../shared/offline/writeQueueSlice';
 import type { QueuedWrite } from '../../../shared/offline/writes';
 import { useAppStore } from '../../../shared/store/storeHooks';
-import { useConfirmation } from '../../../shared/ui/overlays/ConfirmationProvider';
+import { useConfirmation } from '../../../shared/ui/overlays/useConfirmation';
 
 /** Returns a function that, after confirmation, discards `write` and the writes that need it. */
 export function useDiscardWrite(write: QueuedWrite): () => void {

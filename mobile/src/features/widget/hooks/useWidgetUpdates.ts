@@ -10,7 +10,7 @@ import { useAppSelector } from '../../../shared/store/storeHooks';
 import { useActionListener } from '../../../shared/store/useActionListener';
 import { useActivity } from '../../activity/hooks/useActivity';
 import { useConversion } from '../../home/hooks/useConversion';
-import { createWidgetSnapshot } from '../model/widgetSnapshot';
+import { createSignedOutSnapshot, createWidgetSnapshot } from '../model/widgetSnapshot';
 
 /** Keeps the widget equal to Home while the app runs. */
 export function useWidgetUpdates(): void {
@@ -23,6 +23,7 @@ export function useWidgetUpdates(): void {
   const amountMinor =
     conversion.status === 'available' ? conversion.convertToHomeMinor(balances) : null;
   const { events } = useActivity({});
+  const isLockEnabled = useAppSelector((state) => state.preferences.isLockEnabled);
 
   // Unset at start, because the background task may have shown newer data than the stored cache.
   const [updatedAt, setUpdatedAt] = useState<Date>();
@@ -30,11 +31,13 @@ export function useWidgetUpdates(): void {
   useActionListener(writeEnqueued, () => setUpdatedAt(clock.getNow()));
 
   useEffect(() => {
-    if (updatedAt) {
+    if (isLockEnabled) {
+      void homeWidget.showSnapshot({ ...createSignedOutSnapshot(t), message: t('widget.locked') });
+    } else if (updatedAt) {
       const total = amountMinor === null ? null : { amountMinor, currency };
       void homeWidget.showSnapshot(
         createWidgetSnapshot({ balances, total, events }, { updatedAt, t, locale }),
       );
     }
-  }, [homeWidget, balances, amountMinor, currency, events, updatedAt, t, locale]);
+  }, [homeWidget, isLockEnabled, balances, amountMinor, currency, events, updatedAt, t, locale]);
 }

@@ -1,7 +1,9 @@
 import { processColor } from 'react-native';
 
+import { ACCENT_NAMES } from '../accents';
 import { getAvatarColors } from '../avatarColors';
-import { getToneColor, PALETTES } from '../palette';
+import { getToneColor } from '../palette';
+import { createTheme } from '../theme';
 
 const TONES = ['accent', 'success', 'error', 'info', 'warning', 'neutral'];
 
@@ -31,8 +33,10 @@ function getContrast(textColor, backgroundLayers) {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-describe.each(['light', 'dark'])('text contrast in %s mode', (colorScheme) => {
-  const palette = PALETTES[colorScheme];
+const THEMES = ['light', 'dark'].flatMap((scheme) => ACCENT_NAMES.map((name) => [scheme, name]));
+
+describe.each(THEMES)('text contrast in %s mode with the %s accent', (colorScheme, accentName) => {
+  const { palette } = createTheme(colorScheme, accentName, false);
   // The bottom of the leaf background, where its gradient and both waves overlap.
   const waves = [[palette.background], [palette.accent, 0.15], [palette.info, 0.08]];
 

@@ -7,13 +7,13 @@ import { Row } from '../Stack';
 
 export interface ChipGroupProps<Value> {
   label: string;
-  options: readonly { value: Value; label: string; icon?: IconName }[];
+  options: readonly { value: Value; label: string; accessibilityLabel?: string; icon?: IconName }[];
   value: Value;
   onChange: (value: Value) => void;
 }
 
 /** Chips of which exactly one is selected. */
-export function ChipGroup<Value extends string | number>({
+export function ChipGroup<Value extends string | number | null>({
   label,
   options,
   value,
@@ -23,9 +23,10 @@ export function ChipGroup<Value extends string | number>({
     <Row isWrapping role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => (
         <Chip
-          key={option.value}
+          key={option.label}
           role="radio"
           label={option.label}
+          accessibilityLabel={option.accessibilityLabel}
           icon={option.icon}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}

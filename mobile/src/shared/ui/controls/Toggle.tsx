@@ -9,6 +9,13 @@ export interface ToggleProps {
 
 export function Toggle({ label, isOn, onChange }: ToggleProps): ReactNode {
   return (
-    <Switch accessible aria-label={label} value={isOn} onValueChange={onChange} hitSlop={10} />
+    <Switch
+      accessible
+      aria-label={label}
+      aria-checked={isOn}
+      value={isOn}
+      onValueChange={onChange}
+      hitSlop={10}
+    />
   );
 }

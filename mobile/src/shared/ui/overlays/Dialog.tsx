@@ -2,15 +2,16 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Overlay, type OverlayState } from './Overlay';
+import { OverlayHeader } from './OverlayHeader';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
-import { AppText } from '../AppText';
 
 interface DialogProps extends OverlayState, PropsWithChildren {
   title: string;
+  hasCloseButton?: boolean;
 }
 
-export function Dialog({ title, children, ...overlay }: DialogProps): ReactNode {
+export function Dialog({ title, hasCloseButton, children, ...overlay }: DialogProps): ReactNode {
   const { palette } = useTheme();
 
   return (
@@ -21,9 +22,7 @@ export function Dialog({ title, children, ...overlay }: DialogProps): ReactNode 
         style={[styles.dialog, { backgroundColor: palette.surface, borderColor: palette.hairline }]}
       >
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <AppText variant="sectionTitle" role="heading">
-            {title}
-          </AppText>
+          <OverlayHeader title={title} onClose={hasCloseButton ? overlay.onClose : undefined} />
           {children}
         </ScrollView>
       </View>

@@ -42,7 +42,8 @@ export function Overlay({ isVisible, onClose, placement, children }: OverlayProp
       <ReactNativeModal
         isVisible={isVisible}
         coverScreen={false}
-        onBackdropPress={onClose}
+        // iOS's number pad has no key that closes it, so people tap beside it.
+        onBackdropPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
         onBackButtonPress={onClose}
         onAccessibilityEscape={onClose}
         onModalWillShow={() => setIsOnScreen(true)}

@@ -70,7 +70,7 @@ export function DebtFacts({ debt }: { debt: Debt }): ReactNode {
           icon="repeat-outline"
           label={t('series.repeat')}
           value={t(
-            series?.active === false ? 'series.turnedOff' : `series.recurrences.${debt.recurrence}`,
+            series?.active === false ? 'series.off' : `series.recurrences.${debt.recurrence}`,
           )}
           onPress={() => navigation.navigate('SeriesList')}
         />

@@ -21,6 +21,8 @@ export function OpenDebtEditor(props: ScreenProps<'DebtEditor'>): ReactNode {
   const { t } = useTranslation();
   const { form, originalDebt, refusedWrite, draftFiles, setDraftFiles, saveDebt } =
     useDebtEditor(props);
+  const isClaimed = originalDebt?.status === 'claimed';
+  const hasPayments = originalDebt && getPaidAmount(originalDebt) !== undefined;
 
   return (
     <EditorScreen
@@ -33,12 +35,12 @@ export function OpenDebtEditor(props: ScreenProps<'DebtEditor'>): ReactNode {
         <AmountFields
           form={form}
           autoFocus={!originalDebt && !refusedWrite}
-          isCurrencyFixed={originalDebt && getPaidAmount(originalDebt) !== undefined}
+          isCurrencyFixed={isClaimed || hasPayments}
         />
         <DebtorField form={form} routeDebtorId={props.route.params.debtorId} />
 
         <TitleField form={form} />
-        <DateFields form={form} canChangeStartDate={originalDebt?.status !== 'claimed'} />
+        <DateFields form={form} canChangeStartDate={!isClaimed} />
         <LoanDateField form={form} />
       </Card>
       <ReminderCard form={form} debt={originalDebt} />

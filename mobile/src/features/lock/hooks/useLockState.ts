@@ -1,0 +1,66 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState, Keyboard } from 'react-native';
+
+import { useServices } from '../../../shared/services/useServices';
+import { useAppSelector } from '../../../shared/store/storeHooks';
+
+/** Picking a photo or copying an IBAN leaves the app briefly, and must not lock it. */
+const LOCK_DELAY_MS = 60_000;
+
+interface LockState {
+  isLocked: boolean;
+  /** Also true while the app is not in front, so that the app switcher shows no amounts. */
+  isCovered: boolean;
+  requestUnlock: () => void;
+}
+
+export function useLockState(): LockState {
+  const { t } = useTranslation();
+  const { clock, deviceLock } = useServices();
+  const isEnabled = useAppSelector(
+    (state) => state.preferences.isLockEnabled && state.session !== null,
+  );
+  const [needsUnlock, setNeedsUnlock] = useState(isEnabled);
+  const [isInFront, setIsInFront] = useState(true);
+  const isLocked = isEnabled && needsUnlock;
+
+  function requestUnlock(): void {
+    // Removing the phone's passcode takes that passcode, so `unavailable` counts as the owner too.
+    void deviceLock
+      .confirmOwner(t('lock.prompt'))
+      .then((result) => setNeedsUnlock(result === 'refused'));
+  }
+
+  useEffect(() => {
+    if (!isEnabled) {
+      return;
+    }
+    let backgroundTimeMs: number | null = null;
+    const subscription = AppState.addEventListener('change', (appState) => {
+      setIsInFront(appState === 'active');
+      if (appState === 'background') {
+        backgroundTimeMs ??= clock.getNow().getTime();
+      } else if (appState === 'active' && backgroundTimeMs !== null) {
+        if (Math.abs(clock.getNow().getTime() - backgroundTimeMs) >= LOCK_DELAY_MS) {
+          setNeedsUnlock(true);
+        }
+        backgroundTimeMs = null;
+      }
+    });
+    return () => {
+      subscription.remove();
+      setIsInFront(true);
+    };
+  }, [clock, isEnabled]);
+
+  const handleLock = useEffectEvent(requestUnlock);
+  useEffect(() => {
+    if (isLocked) {
+      Keyboard.dismiss();
+      handleLock();
+    }
+  }, [isLocked]);
+
+  return { isLocked, isCovered: isLocked || (isEnabled && !isInFront), requestUnlock };
+}

@@ -1,0 +1,29 @@
+import type { Session } from '@dueleaf/domain';
+
+import type { RequestFailure } from '../../../shared/api/requestResult';
+import { ownerWritesDiscarded } from '../../../shared/offline/writeQueueSlice';
+import { signedOut } from '../../../shared/session/sessionSlice';
+import type { AppThunk } from '../../../shared/store/rootState';
+
+/**
+ * Deletes the account of `session` and clears it from this device. For a retry, a 401 counts as
+ * success: the first request deleted the account, and its response was lost.
+ */
+export function deleteAccount(
+  session: Session,
+  { isRetry }: { isRetry: boolean },
+): AppThunk<Promise<RequestFailure | null>> {
+  return async (dispatch, getState, { sendRequest }) => {
+    const headers = { Authorization: `Bearer ${session.token}` };
+    const { error } = await sendRequest({ method: 'DELETE', url: '/me', headers });
+    if (error && !(isRetry && error.status === 401)) {
+      return error;
+    }
+
+    dispatch(ownerWritesDiscarded(session.user.id));
+    if (getState().session === session) {
+      dispatch(signedOut('requested'));
+    }
+    return null;
+  };
+}

@@ -1,0 +1,68 @@
+import { type PropsWithChildren, type ReactNode, useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Dialog } from './Dialog';
+import { OverlayHost } from './OverlayHost';
+import {
+  type Confirmation,
+  ConfirmationContext,
+  type RequestConfirmation,
+} from './useConfirmation';
+import { AppText } from '../AppText';
+import { Button } from '../controls/Button';
+import { ButtonRow } from '../controls/ButtonRow';
+import { Notice } from '../feedback/Notice';
+
+/** An `OverlayHost` with the confirmation dialog, which screens and other overlays can open. */
+export function DialogHost({ children }: PropsWithChildren): ReactNode {
+  const { t } = useTranslation();
+  // The content outlives isVisible, so that the dialog keeps its text while it fades out.
+  const [confirmation, setConfirmation] = useState<Confirmation>();
+  const [isVisible, setIsVisible] = useState(false);
+  const isAnsweredRef = useRef(false);
+
+  const requestConfirmation = useCallback<RequestConfirmation>((requestedConfirmation) => {
+    setConfirmation(requestedConfirmation);
+    setIsVisible(true);
+    isAnsweredRef.current = false;
+  }, []);
+
+  function closeDialog(): void {
+    isAnsweredRef.current = true;
+    setIsVisible(false);
+  }
+
+  function handleConfirm(): void {
+    // The second tap of a double tap can arrive before the dialog has rendered as closed.
+    if (!isAnsweredRef.current) {
+      closeDialog();
+      confirmation?.onConfirm();
+    }
+  }
+
+  return (
+    <ConfirmationContext value={requestConfirmation}>
+      <OverlayHost>
+        {children}
+        {confirmation && (
+          <Dialog title={confirmation.title} isVisible={isVisible} onClose={closeDialog}>
+            <AppText color="secondaryText">{confirmation.message}</AppText>
+            {confirmation.warning && <Notice tone="warning" message={confirmation.warning} />}
+            <ButtonRow>
+              <Button
+                variant="outline"
+                label={confirmation.cancelLabel ?? t('common.cancel')}
+                onPress={closeDialog}
+              />
+              <Button
+                variant={confirmation.isDestructive ? 'destructive' : 'filled'}
+                label={confirmation.confirmLabel}
+                onPress={handleConfirm}
+              />
+            </ButtonRow>
+          </Dialog>
+        )}
+      </OverlayHost>
+    </ConfirmationContext>
+  );
+}

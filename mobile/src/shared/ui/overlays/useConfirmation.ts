@@ -1,0 +1,23 @@
+import { createContext, use } from 'react';
+
+export interface Confirmation {
+  title: string;
+  message: string;
+  warning?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  onConfirm: () => void;
+}
+
+export type RequestConfirmation = (confirmation: Confirmation) => void;
+
+export const ConfirmationContext = createContext<RequestConfirmation | null>(null);
+
+export function useConfirmation(): RequestConfirmation {
+  const requestConfirmation = use(ConfirmationContext);
+  if (!requestConfirmation) {
+    throw new Error('useConfirmation requires a DialogHost ancestor');
+  }
+  return requestConfirmation;
+}

@@ -1,0 +1,62 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { launchApp, launchOnSettings, renderApp, restartApp } from '../app';
+import { createDevice } from '../device';
+import { expectText, pressButton, selectOption } from '../interactions';
+import { createLender } from '../server';
+
+describe('the language', () => {
+  it('follows the device at first', async () => {
+    renderApp(await createDevice(null, { deviceRegion: { languageTag: 'es-MX' } }));
+
+    expect(await screen.findByRole('radio', { name: 'Español', checked: true })).toBeOnTheScreen();
+  });
+
+  it('can be chosen on Welcome and survives a restart', async () => {
+    const device = await launchApp();
+
+    await selectOption('Deutsch');
+    await restartApp(device);
+
+    await expectText('Anmelden');
+  });
+
+  it('becomes the account’s language when it is chosen in Settings', async () => {
+    const lender = await createLender();
+    await launchOnSettings(lender);
+
+    await selectOption('Deutsch');
+
+    await expectText('Einstellungen');
+    await waitFor(async () => expect((await lender.callApi('GET', '/me')).locale).toBe('de-US'));
+  });
+});
+
+describe('the appearance', () => {
+  it('keeps the chosen theme and accent after a restart', async () => {
+    const device = await launchOnSettings(await createLender());
+
+    await selectOption('Dark');
+    await selectOption('Violet');
+    await restartApp(device);
+
+    expect(await screen.findByRole('button', { name: 'Add debt' })).toHaveStyle({
+      backgroundColor: '#C084FC',
+    });
+  });
+});
+
+describe('the calculator', () => {
+  it('inserts its result into the amount field', async () => {
+    await launchApp(await createLender());
+    await pressButton('Add debt');
+    await pressButton('Calculator');
+
+    for (const key of '100÷3') {
+      await pressButton(key);
+    }
+    await pressButton('Use this amount');
+
+    expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('33.33');
+  });
+});
