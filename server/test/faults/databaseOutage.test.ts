@@ -1,0 +1,65 @@
+import { setTimeout } from 'node:timers/promises';
+
+import { expect, it } from 'vitest';
+
+import { lockAuditEvents } from './databaseLocks';
+import { setUpProduction } from './processFixtures';
+import { buildDebtRequest, createDebtor } from '../factories';
+import { fetchBalances } from '../queries';
+
+/** Longer than the job queue's poll interval, so that idle workers meet the outage too. */
+const OUTAGE_DURATION_MS = 2500;
+
+it('answers 503 until the database is reachable again', async () => {
+  const { production, createDebtFor } = await setUpProduction();
+  const { viewToken } = await createDebtFor('sam@example.com');
+  async function fetchStatuses() {
+    const responses = await Promise.all([
+      production.sendRequest('GET', '/health'),
+      production.sendRequest('GET', '/changes'),
+      production.sendRequest('GET', `/d/${viewToken}`),
+      production.sendRequest('PATCH', '/me', { displayName: 'Lena' }),
+    ]);
+    return responses.map(({ status }) => status);
+  }
+  // Fills the connection pool.
+  await fetchStatuses();
+
+  production.database.disconnect();
+  const statusesDuringOutage = await fetchStatuses();
+  production.database.restore();
+
+  expect(statusesDuringOutage).toEqual([503, 503, 503, 503]);
+  expect(await fetchStatuses()).toEqual([200, 200, 200, 200]);
+});
+
+it('applies a write once when it loses its connection midway and is retried', async () => {
+  const { production, lender, debtDates } = await setUpProduction();
+  const request = buildDebtRequest((await createDebtor(lender)).id, debtDates);
+  const sendWrite = () => production.sendRequest('POST', '/debts', request);
+  const lock = await lockAuditEvents();
+  const interruptedWrite = sendWrite();
+  await lock.waitForBlockedQueries(1);
+
+  production.database.disconnect();
+  const interruptedResponse = await interruptedWrite;
+  production.database.restore();
+  await lock.release();
+  const retryResponse = await sendWrite();
+
+  expect([interruptedResponse.status, retryResponse.status]).toEqual([500, 201]);
+  expect(await fetchBalances(lender)).toEqual([{ currency: 'EUR', amountMinor: 5000 }]);
+});
+
+it('runs jobs again after one has ended during an outage', async () => {
+  const { production, createDebtFor, startHangingSend, waitForEvent } = await setUpProduction();
+  await startHangingSend('before@example.com');
+
+  production.database.disconnect();
+  production.smtp.restore();
+  await setTimeout(OUTAGE_DURATION_MS);
+  production.database.restore();
+  await waitForEvent(await createDebtFor('after@example.com'), 'reminder_sent');
+
+  expect(production.smtp.recipients).toContain('after@example.com');
+});
