@@ -1,7 +1,8 @@
-import { createRecognitionQueue, type RecognitionQueue } from './process/createRecognitionQueue';
+import type { ReceiptOcr } from '../../services';
+import { createRecognitionQueue } from './process/createRecognitionQueue';
 
 /** Reads receipts with PP-OCRv4 in a child process, because inference blocks the event loop. */
-export function createLocalReceiptOcr(): RecognitionQueue {
+export function createLocalReceiptOcr(): ReceiptOcr {
   return createRecognitionQueue({
     workerUrl: new URL('process/workerMain.ts', import.meta.url),
     // The app abandons a request after 15 s.

@@ -5,6 +5,9 @@ const MAX_SIDE_LENGTH = 2400;
 /** A fraction of the image's side. It keeps text that the detector missed near the rest. */
 const CROP_MARGIN = 0.08;
 
+// No image is read twice, so the cache would only hold memory.
+sharp.cache(false);
+
 export function loadImage(imagePath: string): Promise<Image> {
   return renderGrayscale(
     sharp(imagePath, { autoOrient: true })

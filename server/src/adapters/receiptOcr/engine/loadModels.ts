@@ -41,6 +41,7 @@ export async function loadModels(): Promise<Models> {
   ]);
 
   return {
+    // The casts bridge paddleocr's own, narrower declarations of the runtime's types.
     detector: new DetectionService(
       onnxRuntime as OrtModule,
       detectionSession as OrtInferenceSession,

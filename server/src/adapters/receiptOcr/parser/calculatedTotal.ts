@@ -1,5 +1,6 @@
 import getEditDistance from 'leven';
 
+import { removeFirstDigit } from './repairNumbers';
 import {
   type AmountRow,
   getAmounts,
@@ -24,22 +25,26 @@ export function getCalculatedTotal(sections: Sections): number[] {
   return [calculateTotal(sections).amountMinor];
 }
 
-/** A verified calculation whose printed result is missing, or has one different digit. */
+/** What the printed total should be, if it is missing or has one misread character. */
 export function getCorrectedTotal(sections: Sections): number[] {
   const { amountMinor, isVerified, resultRow } = calculateTotal(sections);
   const isMisread =
     !resultRow ||
     (!resultRow.isUncertain &&
       getEditDistance(String(resultRow.amountMinor), String(amountMinor)) === 1);
-  return isVerified && isMisread ? [amountMinor] : [];
+  return isVerified && isMisread
+    ? [amountMinor]
+    : getTotalsWithMisreadSymbol(sections).map(removeFirstDigit);
 }
 
-/** Amounts of more than twice a verified calculation. */
-export function getExcessiveAmounts(sections: Sections): number[] {
-  const { amountMinor, isVerified } = calculateTotal(sections);
-  return isVerified
-    ? getAmounts(sections.summaryRows.filter((row) => row.amountMinor > 2 * amountMinor))
-    : [];
+/** Totals that are an expected amount after a dollar sign that was read as 3, 5 or 8. */
+export function getTotalsWithMisreadSymbol(sections: Sections): number[] {
+  const totals = getAmounts(sections.summaryRows.filter((row) => row.kind === 'total'));
+  const expectedAmounts = [calculateTotal(sections).amountMinor, ...totals];
+  return totals.filter(
+    (amountMinor) =>
+      /^[358]/.test(String(amountMinor)) && expectedAmounts.includes(removeFirstDigit(amountMinor)),
+  );
 }
 
 /** Adds the charges and discounts that directly follow the last subtotal, or else the items. */

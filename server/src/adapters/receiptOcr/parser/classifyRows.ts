@@ -54,9 +54,9 @@ function findKind(label: string, amountMinor: number, rowsAbove: AmountRow[]): R
   if (sumKind && adjustmentKind) {
     return isAdjustmentSize(amountMinor, rowsAbove) ? adjustmentKind : sumKind;
   }
-  // "Total paid" is the total only if there is no other.
+  // "Total paid" is the total only if there is no other sum.
   if (sumKind && paymentKind) {
-    return hasTotal(rowsAbove) ? paymentKind : sumKind;
+    return rowsAbove.some(isSum) ? paymentKind : sumKind;
   }
   return sumKind ?? adjustmentKind ?? paymentKind ?? (amountMinor < 0 ? 'discount' : 'item');
 }

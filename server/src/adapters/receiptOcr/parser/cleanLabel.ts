@@ -1,4 +1,4 @@
-const MAX_LABEL_LENGTH = 100;
+import { MAX_RECEIPT_LABEL_LENGTH } from '@dueleaf/domain';
 
 const ARTICLE_NUMBER_PATTERN = /\b[A-Z]?\d{6,}/g;
 /** What remains of `(2 @ 3.50)` without its amount. */
@@ -15,7 +15,7 @@ export function cleanLabel(label: string): string {
     .replace(EDGE_PUNCTUATION_PATTERN, '')
     .replace(QUANTITY_PATTERN, '$1 ')
     .replace(/^1 (?!\d)/, '')
-    .slice(0, MAX_LABEL_LENGTH)
+    .slice(0, MAX_RECEIPT_LABEL_LENGTH)
     .trim();
 }
 
@@ -23,7 +23,7 @@ export function cleanLabel(label: string): string {
 function restoreLetters(label: string): string {
   return label
     .replace(/(?<=[A-Z])0+(?=[A-Z])/g, (digits) => 'O'.repeat(digits.length))
-    .replace(/(?<=[A-Za-z])[01]{1,2}(?=[a-z])|(?<=[a-z]{2})(?:0|11?)\b/g, (digits) =>
+    .replace(/(?<=[A-Za-z])[01]{1,2}(?=[a-z])|(?<=[A-Za-z][a-z])(?:0|11?)\b/g, (digits) =>
       digits.replaceAll('0', 'o').replaceAll('1', 'l'),
     );
 }

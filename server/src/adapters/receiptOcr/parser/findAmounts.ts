@@ -45,7 +45,7 @@ export function findAmounts(text: string, format: AmountFormat): AmountMatch[] {
     : decimalAmounts;
 }
 
-/** Finds at most one group of digits that ends a row and may be an amount: `56 58`, `132-25`. */
+/** Finds at most one group of digits that ends a row and may be an amount: `41 30`, `41-30`. */
 export function findDamagedAmount(text: string, format: AmountFormat): AmountMatch[] {
   return format.allowsWholeAmounts ? [] : matchAmounts(text, DAMAGED_PATTERN, format);
 }
@@ -58,7 +58,9 @@ function getDecimalPattern(format: AmountFormat): string {
 
 /** Any number resembles a whole amount, so it must end its row, apart from a unit or tax code. */
 function getWholePattern(format: AmountFormat): string {
-  const whole = String.raw`(?!0\d)(?<whole>${getIntegerPattern(format)})(?:[.,]00)?`;
+  // A single digit without a symbol is a count, because nothing costs so few yen or won.
+  const notCount = format.minorDigits === 0 ? String.raw`(?!(?<!¥)\d(?![\d.,]| \d))` : '';
+  const whole = String.raw`(?!0\d)${notCount}(?<whole>${getIntegerPattern(format)})(?:[.,]00)?`;
   return String.raw`${PREFIX}(?<!\d[.,/:-]?|# ?)${whole}${END}(?=\W*[a-z]{0,3}\W*$)`;
 }
 

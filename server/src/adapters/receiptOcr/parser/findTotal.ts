@@ -1,4 +1,8 @@
-import { getCalculatedTotal, getCorrectedTotal, getExcessiveAmounts } from './calculatedTotal';
+import {
+  getCalculatedTotal,
+  getCorrectedTotal,
+  getTotalsWithMisreadSymbol,
+} from './calculatedTotal';
 import type { Sections } from './splitSections';
 import * as evidence from './totalEvidence';
 
@@ -14,9 +18,9 @@ const EVIDENCE_WEIGHTS: [getAmounts: (sections: Sections) => number[], weight: n
   [evidence.getLastSumBeforePayment, 1],
   [evidence.getRepeatedAmounts, 1],
   [evidence.getUncertainAmounts, -1],
+  [getTotalsWithMisreadSymbol, -2],
   [evidence.getSumsAboveLargerTotal, -3],
   [evidence.getAmountsBelowAnItem, -3],
-  [getExcessiveAmounts, -3],
   [evidence.getIntermediateSums, -8],
 ];
 

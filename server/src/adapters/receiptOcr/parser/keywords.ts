@@ -1,7 +1,8 @@
 /**
  * Lowercase and without accents, in English, German, Dutch, French, Spanish and Italian.
  * `phrases` match anywhere in a label. `labels` match only a whole label, because they also occur
- * in the names of products: "Rib Tips", "Summer Roll", "Imported Beer".
+ * in the names of products: "Rib Tips", "Summer Roll", "Imported Beer". A keyword of five or more
+ * letters also matches with a misread letter, so "points" as a phrase would match "Pints".
  */
 export type Keywords = { phrases: string[]; labels: string[] };
 
@@ -16,26 +17,27 @@ function splitList(list: string): string[] {
 
 export const KEYWORDS = {
   total: defineKeywords(
-    `total, amount due, amt due, balance due, bal due, amount payable, amount incl, to pay,
-     please pay, pay this amount, bill amount, nett, gesamt, gesamtbetrag, gesamtsumme, endsumme,
-     endbetrag, rechnungsbetrag, zahlbetrag, summe inkl, zu zahlen, te betalen, a payer, montant du,
-     bruttosumme, a pagar, da pagare, samtals, 合計, 合计, 总计`,
-    `balance, due, tl, ttl, tot, payable, summe, summe brutto, betrag, montant, solde, importe,
-     importo`,
+    `total, amount due, amt due, balance due, bal due, amount payable, amount incl,
+     amount to pay, balance to pay, please pay, pay this amount, bill amount, nett, gesamt,
+     gesamtbetrag, gesamtsumme, endsumme, endbetrag, rechnungsbetrag, zahlbetrag, summe inkl,
+     zu zahlen, te betalen, a payer, montant du, bruttosumme, a pagar, da pagare, samtals, 合計,
+     合计, 总计`,
+    `balance, due, to pay, tl, ttl, tot, payable, summe, summe brutto, betrag, montant, solde,
+     importe, importo`,
   ),
   subtotal: defineKeywords(
-    `subtotal, subtot, subttl, sbtl, zwischensumme, nettosumme, summe netto, sous total, imponibile,
-     base imponible, 小計, 小计`,
+    `subtotal, subtot, subttl, sbtl, zwischensumme, nettosumme, summe netto, sous total,
+     imponibile, base imponible, 小計, 小计`,
     'amount, net amount, net, netto, items, sub, sb total',
   ),
   tax: defineKeywords(
     `tax, taxes, sales tax, vat, gst, hst, pst, qst, sst, cgst, sgst, mwst, ust, steuer,
      mehrwertsteuer, btw, tva, tps, tvq, tvh, iva, impuesto, 税`,
-    'tx',
+    'tx, tx tl, tax ttl',
   ),
   tip: defineKeywords(
-    `gratuity, grat, service, service charge, serv charge, svc, srv, surcharge,
-     tip amount, tip added, trinkgeld, fooi, pourboire, propina, mancia`,
+    `gratuity, grat, service, service charge, serv charge, svc, srv, surcharge, tip amount,
+     tip added, trinkgeld, fooi, pourboire, propina, mancia`,
     'tip, tips, bedienung, servicio, servizio',
   ),
   rounding: defineKeywords(
@@ -43,41 +45,43 @@ export const KEYWORDS = {
     'round, adjustment',
   ),
   discount: defineKeywords(
-    `discount, disc, coupon, promo, promotion, voucher, rabatt, nachlass, gutschein, korting, remise,
-     rabais, descuento, dto, sconto`,
+    `discount, disc, coupon, promo, promotion, voucher, rabatt, nachlass, gutschein, korting,
+     remise, rabais, descuento, dto, sconto`,
   ),
   tendered: defineKeywords(
-    `cash, tender, tendered, paid, payment, received, accepted, card, credit, debit, visa, mastercard,
-     master, maestro, amex, american express, discover, interac, eftpos, contactless, gegeben, geg,
-     bar, bargeld, barzahlung, ec, karte, girocard, kartenzahlung, contant, pin, pinnen, betaald,
-     especes, comptant, carte, cb, efectivo, entregado, tarjeta, contanti, pagamento, pagato`,
+    `cash, tender, tendered, paid, payment, received, accepted, card, credit, debit, visa,
+     mastercard, master, maestro, amex, american express, discover, interac, eftpos,
+     contactless, gegeben, geg, bar, bargeld, barzahlung, ec, karte, girocard, kartenzahlung,
+     contant, pin, pinnen, betaald, especes, comptant, carte, cb, efectivo, entregado, tarjeta,
+     contanti, pagamento, pagato`,
     'pay',
   ),
   change: defineKeywords(
     'change due, cash change, your change, ruckgeld, zuruck, wechselgeld, wisselgeld, rendu, monnaie',
-    'change, change amt, cg, terug, cambio, vuelto, resto, 釣',
+    'change, change amt, chng, cg, terug, cambio, vuelto, resto, 釣',
   ),
   /** Marks a sum that covers only part of the bill. */
   partialQualifier: defineKeywords(
-    `ex, excl, excluding, excluded, exclusive, before, food, beverage, liquor, exkl, ohne, netto, ht`,
+    `ex, excl, excluding, excluded, exclusive, before, food, beverage, liquor, exkl, ohne,
+     netto, ht`,
   ),
   /** Marks the sum that is to be paid. */
   finalQualifier: defineKeywords('grand total, final total, due, to pay'),
   /** Numbers that are no part of the bill. */
   note: defineKeywords(
-    `total qty, total quantity, item count, items sold, saved, savings, points, tel, fax,
-     gespart, punkte, anzahl`,
-    `total items, phone, table, guest, guests, covers, check, order, ticket, receipt, receipt no, invoice,
-     invoice no, no, date, time, tisch, datum, mesa, tavolo`,
+    `total qty, total quantity, item count, items sold, you saved, have saved, total saved,
+     savings, total points, points balance, tel, fax, gespart, punkte, anzahl`,
+    `total items, points, phone, table, guest, guests, covers, check, order, ticket, receipt,
+     receipt no, invoice, invoice no, no, date, time, tisch, datum, mesa, tavolo`,
   ),
   /** Headings of the suggested tips and of the tax table. */
   footerHeading: defineKeywords(
-    `suggested, suggestion, recommended, tip guide, gratuity guide, quick guide, convenience, summary,
-     analysis, breakdown, suggere, sugerida, suggerita`,
+    `suggested, suggestion, recommended, tip guide, gratuity guide, quick guide,
+     your convenience, summary, analysis, breakdown, suggere, sugerida, suggerita`,
   ),
   columnHeading: defineKeywords(
-    `qty, quantity, description, price, amount, menge, preis, aantal, prijs, qte, prix, cantidad,
-     precio, descrizione, prezzo`,
+    `qty, quantity, description, price, amount, menge, preis, aantal, prijs, qte, prix,
+     cantidad, precio, descrizione, prezzo`,
   ),
 };
 

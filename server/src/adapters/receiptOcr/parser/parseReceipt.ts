@@ -1,6 +1,11 @@
-import { type Currency, getMaxAmountMinor, getMinorDigits } from '@dueleaf/domain';
+import {
+  type Currency,
+  getMaxAmountMinor,
+  getMinorDigits,
+  MAX_RECEIPT_ITEM_COUNT,
+} from '@dueleaf/domain';
 
-import type { ParsedReceipt } from '../parsedReceipt';
+import type { RecognizedReceipt } from '../../../services';
 import type { TextBox } from '../textBox';
 import { classifyRows } from './classifyRows';
 import { cleanLabel } from './cleanLabel';
@@ -16,7 +21,7 @@ import type { AmountRow, TextRow } from './rows';
 import { splitSections } from './splitSections';
 
 type ParseResult = {
-  receipt: ParsedReceipt;
+  receipt: RecognizedReceipt;
   /** Arithmetic confirms both the items and the total. */
   isConfirmed: boolean;
   /** Ranks results for the same receipt. */
@@ -24,13 +29,12 @@ type ParseResult = {
 };
 
 const MIN_CONFIDENCE = 0.5;
-const MAX_ITEM_COUNT = 200;
 const CONFIRMED_ITEMS_SCORE = 3;
 /** On curled paper, the prices may lie this many box heights above or below their labels. */
 const PRICE_OFFSETS = [0, -0.5, 0.5];
 
 /** Parses the boxes in each possible layout and number format, and keeps the result that adds up. */
-export function parseReceipt(textBoxes: readonly TextBox[], currency: Currency): ParsedReceipt {
+export function parseReceipt(textBoxes: readonly TextBox[], currency: Currency): RecognizedReceipt {
   const boxes = textBoxes
     .filter(({ confidence }) => confidence >= MIN_CONFIDENCE)
     .map((box) => ({ ...box, text: repairNumbers(box.text) }));
@@ -73,11 +77,11 @@ function createReceipt(
   itemRows: AmountRow[],
   totalMinor: number | null,
   maxAmountMinor: number,
-): ParsedReceipt {
+): RecognizedReceipt {
   return {
     items: itemRows
       .filter(({ amountMinor }) => Math.abs(amountMinor) <= maxAmountMinor)
-      .slice(0, MAX_ITEM_COUNT)
+      .slice(0, MAX_RECEIPT_ITEM_COUNT)
       .map(({ label, amountMinor }, index) => ({
         label: cleanLabel(label) || `#${index + 1}`,
         amountMinor,

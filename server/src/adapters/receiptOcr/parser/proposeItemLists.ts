@@ -1,3 +1,4 @@
+import { removeFirstDigit } from './repairNumbers';
 import { type AmountRow, isPlainItem, isSum } from './rows';
 import type { Sections } from './splitSections';
 
@@ -32,7 +33,7 @@ export function* proposeItemLists({ itemRows, summaryRows }: Sections): Generato
   // A minus sign was lost.
   yield* changeEachAmount(plainRows, (amountMinor) => -amountMinor);
   // A currency symbol was read as a digit.
-  yield* changeEachAmount(plainRows, removeFirstDigit);
+  yield* changeEachAmount(plainRows, (amountMinor) => removeFirstDigit(amountMinor) || amountMinor);
 }
 
 /** Returns one list for each row, in which only that row is changed. */
@@ -43,8 +44,4 @@ function changeEachAmount(
   return rows.map((row, index) =>
     rows.with(index, { ...row, amountMinor: changeAmount(row.amountMinor) }),
   );
-}
-
-function removeFirstDigit(amountMinor: number): number {
-  return Number(String(amountMinor).replace(/\d/, '')) || amountMinor;
 }

@@ -7,7 +7,7 @@ const JOINED_AMOUNTS_PATTERN = /\d([.,])\d\d(?=\d{2,}\1\d\d\b)/g;
 /** The last character is never `l` or `I`, because `0,5l` is a volume. */
 const MISREAD_AMOUNT_PATTERN = /(?:\d|\b[OD])[\dOoDIlSB]*[.,][\dOoDIlSB][\dOoDSB]\b/g;
 
-/** Undoes the usual recognition errors in numbers: `4. 90` and `4.9O` become `4.90`. */
+/** Undoes the usual recognition errors in numbers: `7. 40` and `7.4O` become `7.40`. */
 export function repairNumbers(text: string): string {
   return text
     .replace(SPACED_SEPARATOR_PATTERN, '$1')
@@ -18,4 +18,9 @@ export function repairNumbers(text: string): string {
 
 function replaceLetters(token: string): string {
   return token.toUpperCase().replace(/[A-Z]/g, (letter) => DIGIT_BY_LETTER[letter] ?? letter);
+}
+
+/** Undoes a currency symbol that was read as a digit. */
+export function removeFirstDigit(amountMinor: number): number {
+  return Math.sign(amountMinor) * Number(String(Math.abs(amountMinor)).slice(1));
 }

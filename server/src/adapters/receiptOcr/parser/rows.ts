@@ -34,6 +34,7 @@ export function isItemOrDiscount(row: AmountRow): boolean {
   return hasKind(row, 'item', 'discount');
 }
 
+/** An item or discount that needs no arithmetic to be believed. */
 export function isPlainItem(row: AmountRow): boolean {
   return isItemOrDiscount(row) && row.isInPriceColumn && !row.isUncertain;
 }

@@ -11,6 +11,9 @@ import {
 } from './rows';
 import type { Sections } from './splitSections';
 
+/** Rounding may take a total slightly below its only item. */
+const ROUNDING_TOLERANCE = 0.95;
+
 // Each exported function returns the amounts that one kind of evidence applies to.
 
 export function getLabelledTotals({ summaryRows }: Sections): number[] {
@@ -49,6 +52,7 @@ export function getAmountsMatchingItems({ itemRows, summaryRows }: Sections): nu
   return itemSumMinor > 0 ? getAmounts(findReachableRows(itemSumMinor, summaryRows)) : [];
 }
 
+/** Each payment minus the change. */
 export function getNetPayments({ summaryRows }: Sections): number[] {
   const changeIndex = summaryRows.findIndex((row) => row.kind === 'change');
   const changeMinor = summaryRows[changeIndex]?.amountMinor ?? 0;
@@ -72,7 +76,7 @@ export function getUncertainAmounts({ summaryRows }: Sections): number[] {
 export function getAmountsBelowAnItem({ itemRows, summaryRows }: Sections): number[] {
   const prices = getAmounts(itemRows.filter(isPlainItem)).toSorted((left, right) => right - left);
   const discounts = [...itemRows, ...summaryRows].filter(({ amountMinor }) => amountMinor < 0);
-  const minimumMinor = (prices[1] ?? prices[0] ?? 0) + sumAmounts(discounts);
+  const minimumMinor = (prices[1] ?? prices[0] ?? 0) * ROUNDING_TOLERANCE + sumAmounts(discounts);
   return getAmounts(summaryRows).filter((amountMinor) => amountMinor < minimumMinor);
 }
 
@@ -85,12 +89,15 @@ function findDerivedRows(summaryRows: AmountRow[], sumRow: AmountRow): AmountRow
 
 /** Returns the rows that equal `baseMinor` plus some of the adjustments above them. */
 function findReachableRows(baseMinor: number, rows: AmountRow[]): AmountRow[] {
-  const billRows = takeRowsUntil(rows, isPayment);
+  const paymentIndex = takeRowsUntil(rows, isPayment).length;
+
+  // A row without a keyword may be a local tax. Only a tip can follow the payment.
+  function canBeAdjustment(row: AmountRow, index: number): boolean {
+    return index < paymentIndex ? !isSum(row) : row.kind === 'tip';
+  }
+
   return rows.filter((row, index) => {
-    // A row without a keyword may be a local tax. Only a tip can follow the payment.
-    const adjustments = rows
-      .slice(0, index)
-      .filter((other) => (billRows.includes(other) ? !isSum(other) : other.kind === 'tip'));
+    const adjustments = rows.slice(0, index).filter(canBeAdjustment);
     return canBeTotal(row) && getSubsetSums(adjustments).includes(row.amountMinor - baseMinor);
   });
 }

@@ -1,15 +1,6 @@
-import type { Currency } from '@dueleaf/domain';
-
-import type { ParsedReceipt } from '../parsedReceipt';
 import type { WorkerRequest, WorkerResponse } from './messages';
 import { startWorker, type Worker } from './startWorker';
-
-export type RecognitionQueue = {
-  /** Rejects on an unreadable image, a timeout, a crash or a full queue. */
-  recognize(imageUri: string, currency: Currency): Promise<ParsedReceipt>;
-  /** Rejects the pending requests and waits for the worker to exit. */
-  close(): Promise<void>;
-};
+import type { ReceiptOcr } from '../../../services';
 
 type QueueOptions = {
   workerUrl: URL;
@@ -20,8 +11,11 @@ type QueueOptions = {
   idleTimeoutMs: number;
 };
 
-/** Runs requests in order on one worker process, which is started on demand. */
-export function createRecognitionQueue(options: QueueOptions): RecognitionQueue {
+/**
+ * Runs requests in order on one worker process, which is started on demand. A request rejects on
+ * an unreadable image, a timeout, a crash, a full queue or `close`.
+ */
+export function createRecognitionQueue(options: QueueOptions): ReceiptOcr {
   const { workerUrl, timeoutMs, maxPendingCount, idleTimeoutMs } = options;
   let worker: Worker | undefined;
   let idleTimer: NodeJS.Timeout | undefined;

@@ -1,8 +1,8 @@
 import type { Currency } from '@dueleaf/domain';
 
-import type { ParsedReceipt } from '../parsedReceipt';
+import type { RecognizedReceipt } from '../../../services';
 
 /** `imageUri` is a `file:` URL. */
 export type WorkerRequest = { imageUri: string; currency: Currency };
 
-export type WorkerResponse = { receipt: ParsedReceipt } | { errorMessage: string };
+export type WorkerResponse = { receipt: RecognizedReceipt } | { errorMessage: string };

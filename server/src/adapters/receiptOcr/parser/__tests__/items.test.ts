@@ -1,0 +1,86 @@
+import { expect, it } from 'vitest';
+
+import { parseReceipt } from '../parseReceipt';
+import { createTextBoxes } from './createTextBoxes';
+
+const ITEMS = ['Pie|15.00', 'Ale|5.00'];
+
+function parseItems(lines: string[]) {
+  const { items } = parseReceipt(createTextBoxes(lines), 'USD');
+  return items.map(({ label, amountMinor }) => `${label}: ${amountMinor}`);
+}
+
+it.each([
+  ['tax and service charge', [...ITEMS, 'Service charge|2.00', 'Tax|1.60', 'Total|23.60']],
+  ['a subtotal without a keyword', [...ITEMS, 'Kitchen|20.00', 'Tax|1.60', 'Total|21.60']],
+  ['a tax without a keyword', [...ITEMS, 'Subtotal|20.00', 'County|1.60', 'Total|21.60']],
+  ['a free extra', [...ITEMS, 'Water|0.00', 'Total|20.00']],
+  ['a unit price in its own row', ['Pie|15.00', '2 x|7.50', 'Ale|5.00', 'Total|20.00']],
+  ['unit prices and tax codes', ['Pie 7,50|15,00 A', 'Ale 5,00|5,00 19', 'Summe|20,00']],
+  [
+    'the subtotals of seats',
+    ['Pie|15.00', 'Subtotal|15.00', 'Ale|5.00', 'Subtotal|5.00', 'Total|20.00'],
+  ],
+])('excludes %s', (_, lines) => {
+  expect(parseItems(lines)).toEqual(['Pie: 1500', 'Ale: 500']);
+});
+
+it.each([
+  ['above', ['Pie', '2 x 7.50|15.00', 'Ale', '1 x 5.00|5.00']],
+  ['below', ['Code Qty Price', '204518 7.50|15.00', 'Pie', '204777 5.00|5.00', 'Ale']],
+])('takes names from the rows %s the prices', (_, lines) => {
+  expect(parseItems([...lines, 'Total|20.00'])).toEqual(['Pie: 1500', 'Ale: 500']);
+});
+
+it.each([
+  'Total Care Toothpaste',
+  'Birthday Card',
+  'Rib Tips',
+  'Summer Roll',
+  'Promo Pie',
+  'Shaved Ice',
+  '2 Pints',
+])('keeps the product %s', (name) => {
+  expect(parseItems([`${name}|15.00`, 'Ale|5.00', 'Total|20.00'])).toEqual([
+    `${name}: 1500`,
+    'Ale: 500',
+  ]);
+});
+
+it('makes a discount below the subtotal a negative item', () => {
+  const lines = [...ITEMS, 'Subtotal|20.00', 'Coupon|2.00', 'Total|18.00'];
+
+  expect(parseItems(lines)).toEqual(['Pie: 1500', 'Ale: 500', 'Coupon: -200']);
+});
+
+it('counts a discount once when the summary repeats it', () => {
+  const lines = ['Pie|15.00', 'Offer|-2.00', 'Subtotal|13.00', 'Discount|2.00', 'Total|13.00'];
+
+  expect(parseItems(lines)).toEqual(['Pie: 1500', 'Offer: -200']);
+});
+
+it('includes an extra outside the price column when the total does', () => {
+  expect(parseItems(['Pie|15.00', 'Gravy 1.00', 'Total|16.00'])).toEqual([
+    'Pie: 1500',
+    'Gravy: 100',
+  ]);
+});
+
+it.each(['15 00', '515.00', '15.00-'])('corrects the misread price %s from the total', (price) => {
+  expect(parseItems([`Pie|${price}`, 'Ale|5.00', 'Total|20.00'])).toEqual([
+    'Pie: 1500',
+    'Ale: 500',
+  ]);
+});
+
+it('keeps legible items that do not add up', () => {
+  expect(parseItems([...ITEMS, 'Total|27.35'])).toEqual(['Pie: 1500', 'Ale: 500']);
+});
+
+it('numbers an item without a legible name', () => {
+  expect(parseItems(['Pie|15.00', '***|5.00', 'Total|20.00'])).toEqual(['Pie: 1500', '#2: 500']);
+});
+
+it('returns at most 200 items', () => {
+  expect(parseItems(Array(210).fill('Pie|1.00'))).toHaveLength(200);
+});
