@@ -1,7 +1,9 @@
 import type { Instant } from '@dueleaf/domain';
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { Kysely } from 'kysely';
 import pg from 'pg';
 
+import { camelCaseResultPlugin, SnakeCaseDialect } from './caseConversion';
+import { enablePreparedStatements } from './preparedStatements';
 import type { Tables } from './tables';
 import { ApiError } from '../http/ApiError';
 
@@ -23,6 +25,9 @@ interface PoolOptions {
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
+/** A new connection drops the prepared statements that another process's migration has outdated. */
+const CONNECTION_LIFETIME_SECONDS = 300;
+
 /** Returns values in the domain's representation: number, CalendarDate and Instant. */
 function createTypeParsers(): pg.CustomTypesConfig {
   const parsers = new pg.TypeOverrides();
@@ -37,6 +42,7 @@ export function createPool({ databaseUrl, maxConnectionCount, onError }: PoolOpt
     connectionString: databaseUrl,
     max: maxConnectionCount,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    maxLifetimeSeconds: CONNECTION_LIFETIME_SECONDS,
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     types: createTypeParsers(),
@@ -53,12 +59,12 @@ function throwDatabaseUnreachable(cause: unknown): never {
 
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({
+    dialect: new SnakeCaseDialect({
       pool: {
-        connect: () => pool.connect().catch(throwDatabaseUnreachable),
+        connect: () => pool.connect().then(enablePreparedStatements, throwDatabaseUnreachable),
         end: () => pool.end(),
       },
     }),
-    plugins: [new CamelCasePlugin()],
+    plugins: [camelCaseResultPlugin],
   });
 }

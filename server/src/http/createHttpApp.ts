@@ -10,12 +10,13 @@ import fastify, {
   type FastifyInstance,
   type FastifyReply,
   type FastifyRequest,
+  LogController,
 } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 
 import { throwNotFound } from './ApiError';
 import { sendJsonError } from './errorHandler';
-import { createLoggerOptions, type LoggingOptions } from './logging';
+import { createLoggerOptions, type LoggingOptions, logResponse } from './logging';
 import { OPENAPI_OPTIONS } from './openApi';
 import { sendGonePage } from './pages';
 
@@ -71,6 +72,7 @@ function disableKeepAliveOnClose(app: HttpApp): void {
 export async function createHttpApp({ logging, trustedProxies }: HttpOptions): Promise<HttpApp> {
   const app = fastify({
     logger: createLoggerOptions(logging),
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: trustedProxies,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
@@ -85,6 +87,7 @@ export async function createHttpApp({ logging, trustedProxies }: HttpOptions): P
   app.setSerializerCompiler(() => (body) => JSON.stringify(body));
   app.setErrorHandler(sendJsonError);
   app.setNotFoundHandler((request) => throwNotFound('route', `${request.method} ${request.url}`));
+  app.addHook('onResponse', logResponse);
   acceptEmptyJsonBody(app);
   disableKeepAliveOnClose(app);
 

@@ -1,4 +1,4 @@
-import type { FastifyServerOptions, LogLevel } from 'fastify';
+import type { FastifyReply, FastifyRequest, FastifyServerOptions, LogLevel } from 'fastify';
 
 export interface LoggingOptions {
   level: LogLevel;
@@ -11,10 +11,10 @@ export function createLoggerOptions(options: LoggingOptions): FastifyServerOptio
     ...options,
     serializers: {
       // The route pattern replaces the URL, which can hold a link token or a searched name.
-      req: (request) => ({
-        method: request.method,
-        route: request.routeOptions.url,
-        remoteAddress: request.ip,
+      req: ({ method, routeOptions, ip }) => ({
+        method,
+        route: routeOptions.url,
+        remoteAddress: ip,
       }),
       // The other properties of a PostgreSQL error can hold row values or connection settings.
       err: (error) => ({
@@ -25,4 +25,11 @@ export function createLoggerOptions(options: LoggingOptions): FastifyServerOptio
       }),
     },
   };
+}
+
+/** Writes one line per request, where Fastify writes two. */
+export function logResponse(request: FastifyRequest, reply: FastifyReply, done: () => void): void {
+  const { statusCode, elapsedTime } = reply;
+  request.log.info({ req: request, statusCode, durationMs: Math.round(elapsedTime) }, 'Request');
+  done();
 }

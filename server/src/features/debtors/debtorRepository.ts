@@ -1,4 +1,5 @@
 import {
+  type Balance,
   type Channel,
   type CreateDebtorRequest,
   type Debtor,
@@ -12,7 +13,6 @@ import {
   singleLineTextSchema,
 } from '@dueleaf/domain';
 import { type SelectQueryBuilder, sql } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { z } from 'zod';
 
 import type { OwnerScope } from '../../database/connection';
@@ -37,6 +37,12 @@ const OPTED_OUT_CHANNELS = sql<Channel[]>`ARRAY(
   ORDER BY channel
 )`;
 
+const BALANCES = sql<Balance[]>`to_json(ARRAY(
+  SELECT json_build_object('currency', currency, 'amountMinor', amount_minor) FROM debtor_balances
+  WHERE owner_id = debtors.owner_id AND debtor_id = debtors.id AND amount_minor <> 0
+  ORDER BY currency
+))`;
+
 function selectDebtors({ database, ownerId }: OwnerScope): DebtorQuery<Debtor> {
   return database
     .selectFrom('debtors')
@@ -47,17 +53,7 @@ function selectDebtors({ database, ownerId }: OwnerScope): DebtorQuery<Debtor> {
 }
 
 function selectDebtorsWithBalances(scope: OwnerScope): DebtorQuery<DebtorWithBalances> {
-  return selectDebtors(scope).select((builder) =>
-    jsonArrayFrom(
-      builder
-        .selectFrom('debtorBalances')
-        .select(['currency', 'amountMinor'])
-        .whereRef('debtorBalances.ownerId', '=', 'debtors.ownerId')
-        .whereRef('debtorBalances.debtorId', '=', 'debtors.id')
-        .where('amountMinor', '<>', 0)
-        .orderBy('currency'),
-    ).as('balances'),
-  );
+  return selectDebtors(scope).select(BALANCES.as('balances'));
 }
 
 export function findDebtor(scope: OwnerScope, id: string): Promise<Debtor | undefined> {

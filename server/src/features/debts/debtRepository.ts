@@ -7,6 +7,7 @@ import {
   type Updateable,
 } from 'kysely';
 
+import { convertToSnakeCase } from '../../database/caseConversion';
 import type { OwnerScope } from '../../database/connection';
 import type { Tables } from '../../database/tables';
 import { throwNotFound } from '../../http/ApiError';
@@ -99,10 +100,7 @@ export async function updateDebtRows(
 /** Kysely converts identifiers, but not the keys of a JSON parameter. */
 function convertKeysToSnakeCase(values: object): object {
   return Object.fromEntries(
-    Object.entries(values).map(([key, value]) => [
-      key.replace(/[A-Z]/g, '_$&').toLowerCase(),
-      value,
-    ]),
+    Object.entries(values).map(([key, value]) => [convertToSnakeCase(key), value]),
   );
 }
 

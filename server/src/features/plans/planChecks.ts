@@ -13,8 +13,13 @@ export function requireProPlan(lender: UserRow, feature: ProFeature): void {
 
 /** Throws unless the lender's plan allows one more open debt. */
 export async function checkOpenDebtLimit(transaction: LenderTransaction): Promise<void> {
+  const { plan } = transaction.lender;
+  const hasLimit = exceedsOpenDebtLimit(plan, Infinity);
+  if (!hasLimit) {
+    return;
+  }
   const openDebtCount = await countOpenDebts(transaction, FREE_OPEN_DEBT_LIMIT);
-  if (exceedsOpenDebtLimit(transaction.lender.plan, openDebtCount + 1)) {
+  if (exceedsOpenDebtLimit(plan, openDebtCount + 1)) {
     throw new ApiError('plan_limit_reached', `plan free allows ${FREE_OPEN_DEBT_LIMIT} open debts`);
   }
 }

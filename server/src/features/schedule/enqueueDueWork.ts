@@ -14,8 +14,8 @@ export async function enqueueDueWork({ database, clock }: ServerContext): Promis
   if (jobCount > 0) {
     // Two overlapping runs would otherwise deadlock on the job keys that they share.
     await runWithAdvisoryLock(database, 'enqueueDueWork', async (connection) => {
-      await enqueueJobs(connection, 'advanceSchedule', owners, 'normal');
-      await enqueueJobs(connection, 'cleanUpFile', cleanups, 'normal');
+      await enqueueJobs(connection, 'advanceSchedule', owners, 'low');
+      await enqueueJobs(connection, 'cleanUpFile', cleanups, 'low');
     });
   }
   return jobCount;
