@@ -71,7 +71,7 @@ export const KEYWORDS = {
   note: defineKeywords(
     `total qty, total quantity, item count, items sold, you saved, have saved, total saved,
      savings, total points, points balance, tel, fax, gespart, punkte, anzahl`,
-    `total items, points, phone, table, guest, guests, covers, check, order, ticket, receipt,
+    `total items, phone, table, guest, guests, covers, check, order, ticket, receipt,
      receipt no, invoice, invoice no, no, date, time, tisch, datum, mesa, tavolo`,
   ),
   /** Headings of the suggested tips and of the tax table. */
