@@ -95,9 +95,12 @@ export function listDebts(
     query = query.where('debtorId', '=', debtorId);
   }
   if (search) {
-    query = query
-      .where('debtors.ownerId', '=', scope.ownerId)
-      .where(sql`strpos(debtors.search_name, ${normalizeSearchText(search)})`, '>', 0);
+    // As a join, PostgreSQL may evaluate the name condition again for each debt.
+    const debtorIds = sql<string>`ANY (ARRAY(
+      SELECT id FROM debtors
+      WHERE owner_id = ${scope.ownerId} AND strpos(search_name, ${normalizeSearchText(search)}) > 0
+    ))`;
+    query = query.where('debtorId', '=', debtorIds);
   }
   return fetchPage(query, NEWEST_FIRST, pageQuery);
 }
