@@ -2,6 +2,8 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    // The default of one worker on two cores would idle while a fault test waits for the scheduler.
+    maxWorkers: 3,
     projects: [
       { test: { name: 'domain', include: ['domain/**/*.test.ts'] } },
       {
