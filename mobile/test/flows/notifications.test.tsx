@@ -162,7 +162,7 @@ describe('Activity without the permission', () => {
     await launchWithPermission({ status: 'blocked' });
     await selectTab('Activity');
 
-    await pressButton('Open phone settings');
+    await pressButton('Open settings');
 
     expect(Linking.openSettings).toHaveBeenCalledTimes(1);
   });

@@ -29,7 +29,7 @@ export function useContactImport(): ContactImport {
     showToast({
       tone: 'error',
       message: t('contacts.denied'),
-      action: { label: t('contacts.openSettings'), onPress: () => void openSettings() },
+      action: { label: t('common.openSettings'), onPress: () => void openSettings() },
     });
   }
 

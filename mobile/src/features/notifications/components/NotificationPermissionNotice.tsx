@@ -16,7 +16,7 @@ export function NotificationPermissionNotice(): ReactNode {
   }
   const action =
     status === 'blocked'
-      ? { label: t('notifications.notice.openSettings'), onPress: () => void openSettings() }
+      ? { label: t('common.openSettings'), onPress: () => void openSettings() }
       : { label: t('notifications.notice.turnOn'), onPress: () => void requestPermission() };
 
   return <Notice tone="info" message={t('notifications.notice.message')} action={action} />;
