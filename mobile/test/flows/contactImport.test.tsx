@@ -181,12 +181,12 @@ describe('importing from the debt editor', () => {
   it('selects the debtor that the contact already is', async () => {
     await launchWithContacts({
       contacts: [BEN],
-      debtor: { name: 'Benny', email: null, email: 'ben@example.com' },
+      debtor: { name: 'Benny', email: 'ben@example.com' },
     });
     await openImportFromEditor();
     await toggleCheckbox('Ben Okafor');
 
-    await pressButton('Choose Ben Okafor');
+    await pressButton('Choose Benny');
 
     expect(await screen.findByRole('button', { name: /^Who owes you.*Benny/ })).toBeOnTheScreen();
   });

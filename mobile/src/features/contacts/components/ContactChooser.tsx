@@ -4,7 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { AddressBookPlaceholder } from './AddressBookPlaceholder';
 import { AddressBookRow } from './AddressBookRow';
+import { selectDebtors } from '../../../shared/offline/accountSelectors';
 import type { AddressBookEntry } from '../../../shared/services/AddressBook';
+import { useAppSelector } from '../../../shared/store/storeHooks';
 import { SPACING } from '../../../shared/theme/metrics';
 import { useTheme } from '../../../shared/theme/theme';
 import { AppText } from '../../../shared/ui/AppText';
@@ -12,6 +14,7 @@ import { Button } from '../../../shared/ui/controls/Button';
 import { SearchableList } from '../../../shared/ui/lists/SearchableList';
 import { Column } from '../../../shared/ui/Stack';
 import { useAddressBookEntries } from '../hooks/useAddressBookEntries';
+import { findMatchingDebtor } from '../model/findMatchingDebtor';
 import type { ContactChoice } from '../model/importContacts';
 
 interface ContactChooserProps {
@@ -32,6 +35,11 @@ export function ContactChooser({ isChoosingDebtor, onSubmit }: ContactChooserPro
   const [entries, reloadEntries] = useAddressBookEntries();
   const [choicesById, setChoicesById] = useState<Record<string, ContactChoice | undefined>>({});
   const choices = Object.values(choicesById).filter((choice) => choice !== undefined);
+
+  const singleChoice = isChoosingDebtor && choices.length === 1 ? choices[0] : undefined;
+  const matchingDebtor = useAppSelector(
+    (state) => singleChoice && findMatchingDebtor(selectDebtors(state), singleChoice.contact),
+  );
 
   const setChoice = useCallback((entryId: string, choice: ContactChoice | undefined) => {
     setChoicesById((current) => ({ ...current, [entryId]: choice }));
@@ -68,8 +76,8 @@ export function ContactChooser({ isChoosingDebtor, onSubmit }: ContactChooserPro
         </AppText>
         <Button
           label={
-            isChoosingDebtor && choices.length === 1
-              ? t('contacts.choose', { name: choices[0]?.fields.name })
+            singleChoice
+              ? t('contacts.choose', { name: (matchingDebtor ?? singleChoice.fields).name })
               : t('contacts.add', { count: choices.length })
           }
           isDisabled={choices.length === 0}
