@@ -54,6 +54,13 @@ export function DebtorField({ form, routeDebtorId }: DebtorFieldProps): ReactNod
     }
   }
 
+  function pickDebtor(debtorId: string): void {
+    setDebtor(debtorId);
+    if (form.getValues('title') === '') {
+      form.setFocus('title');
+    }
+  }
+
   useReturnedParam(routeDebtorId, setDebtor);
 
   return (
@@ -70,7 +77,7 @@ export function DebtorField({ form, routeDebtorId }: DebtorFieldProps): ReactNod
       <DebtorPickerSheet
         {...sheet}
         selectedId={debtor?.id}
-        onSelect={setDebtor}
+        onSelect={pickDebtor}
         onCreate={(initialName) =>
           navigation.navigate('DebtorEditor', { returnScreen: 'DebtEditor', initialName })
         }
