@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { PASSWORD } from './server';
 
@@ -8,6 +9,10 @@ async function pressByRole(role, name) {
 
 export function pressButton(name) {
   return pressByRole('button', name);
+}
+
+export function pressAndroidBack() {
+  return act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
 }
 
 export async function selectTab(name) {

@@ -88,6 +88,41 @@ describe('recording a payment', () => {
   });
 });
 
+describe('a part claim that is confirmed offline', () => {
+  async function confirmClaimOffline() {
+    const { lender, debt } = await createLenderOwed80();
+    await claimPaid(debt, { amount: '30' });
+    const { network } = await launchOnDebt(lender);
+    network.disconnect();
+    await pressButton('Confirm');
+    await pressButton('Yes, it’s paid');
+    return network;
+  }
+
+  it('is listed as a pending payment', async () => {
+    await confirmClaimOffline();
+
+    await expectText('€30.00');
+    await expectText('Today · Not sent yet');
+  });
+
+  it('cannot be deleted as a payment before it is sent', async () => {
+    await confirmClaimOffline();
+
+    await screen.findByText('€30.00');
+    expect(screen.queryByRole('button', { name: /^Delete the payment/ })).toBeNull();
+  });
+
+  it('is listed once after it is sent', async () => {
+    const network = await confirmClaimOffline();
+
+    network.reconnect();
+
+    await screen.findByRole('button', { name: 'Delete the payment of €30.00' });
+    expect(screen.getAllByText('€30.00')).toHaveLength(1);
+  });
+});
+
 describe('a part payment', () => {
   it('is deleted after confirmation', async () => {
     const { lender } = await createLenderOwed80({ paidMinor: 3000 });

@@ -45,11 +45,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           >
             <Icon name={TAB_ICONS[name]} size={24} color={color} />
             <AppText
-              variant="caption"
+              variant="tabLabel"
               color={color}
               numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.2}
+              isCentered
+              maxFontSizeMultiplier={1.1}
+              style={styles.label}
             >
               {t(`common.tabs.${name}`)}
             </AppText>
@@ -64,12 +65,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },
   tab: {
-    flex: 1,
+    flexGrow: 1,
     height: 70,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 4,
     paddingTop: 4,
   },
+  // Short labels give tabs of equal width, and a longer one widens its own tab.
+  label: { minWidth: 50 },
   dot: { width: 5, height: 5, borderRadius: 2.5 },
 });

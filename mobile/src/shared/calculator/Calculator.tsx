@@ -70,7 +70,10 @@ export function Calculator({ initialExpression, currency, onInsert }: Calculator
     <>
       <Column style={styles.display}>
         <AppText color="secondaryText">{expression.replaceAll('.', separator) || '0'}</AppText>
-        <LargeAmount text={amountMinor === null ? '–' : formatMoney(amountMinor, currency)} />
+        <LargeAmount
+          text={amountMinor === null && expression ? '–' : formatMoney(amountMinor ?? 0, currency)}
+          color={amountMinor === null ? 'secondaryText' : 'text'}
+        />
       </Column>
       <Column gap="sm">
         {KEY_ROWS.map((keys) => (

@@ -1,8 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useConfirmation } from '../ui/overlays/useConfirmation';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
 
 /**
  * Asks before a back button or gesture discards a changed form, or calls `showPreviousStep` instead
@@ -13,9 +12,8 @@ export function useDiscardGuard(
   isDirty: boolean,
   showPreviousStep?: () => void,
 ): (saveForm: () => boolean, leaveScreen: () => void) => void {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const requestConfirmation = useConfirmation();
+  const confirmDiscard = useDiscardConfirmation();
   const isSavedRef = useRef(false);
 
   usePreventRemove(isDirty, ({ data }) => {
@@ -27,14 +25,7 @@ export function useDiscardGuard(
       showPreviousStep();
       return;
     }
-    requestConfirmation({
-      title: t('common.discard.title'),
-      message: t('common.discard.message'),
-      confirmLabel: t('common.discard.confirm'),
-      cancelLabel: t('common.discard.cancel'),
-      isDestructive: true,
-      onConfirm: () => navigation.dispatch(data.action),
-    });
+    confirmDiscard(() => navigation.dispatch(data.action));
   });
 
   return (saveForm, leaveScreen) => {

@@ -68,6 +68,32 @@ function addPayment(account: Account, write: QueuedWrite & { type: 'createPaymen
   }
 }
 
+/** The server assigns the id of a payment that the action records. The write's key stands in. */
+function changeDebtStatus(
+  account: Account,
+  write: QueuedWrite & { type: 'changeDebtStatus' },
+): void {
+  const { recordId: debtId, idempotencyKey: id, submittedAt: createdAt } = write;
+  const debt = account.debts[debtId];
+  if (!debt) {
+    return;
+  }
+  const changedDebt = predictStatusAction(debt, write.action);
+  const amountMinor = debt.outstandingMinor - changedDebt.outstandingMinor;
+  account.debts[debtId] = changedDebt;
+  if (amountMinor > 0) {
+    account.payments[id] = {
+      id,
+      debtId,
+      amountMinor,
+      currency: debt.currency,
+      paidDate: account.today,
+      note: null,
+      createdAt,
+    };
+  }
+}
+
 function removePayment(account: Account, paymentId: string): void {
   const payment = account.payments[paymentId];
   if (payment) {
@@ -116,7 +142,7 @@ function applyWrite(account: Account, write: QueuedWrite): void {
       editDebt(account, id, write.fields);
       break;
     case 'changeDebtStatus':
-      replaceRecord(account.debts, id, (debt) => predictStatusAction(debt, write.action));
+      changeDebtStatus(account, write);
       break;
     case 'dismissDispute':
       replaceRecord(account.debts, id, (debt) => ({ ...debt, disputedAt: null }));

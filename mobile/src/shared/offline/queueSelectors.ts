@@ -39,6 +39,11 @@ export function selectIsRecordPending(state: RootState, recordId: string): boole
   return selectPendingRecordIds(state).has(recordId);
 }
 
+/** True for the id of a predicted record that the server will store under another id. */
+export function selectIsProvisionalId(state: RootState, recordId: string): boolean {
+  return selectEffectiveWrites(state).some((write) => write.idempotencyKey === recordId);
+}
+
 export const selectPendingWrites = createSelector([selectEffectiveWrites], (writes) =>
   writes.filter((write) => write.status === 'pending'),
 );

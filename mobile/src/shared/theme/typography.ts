@@ -29,6 +29,12 @@ export const TYPOGRAPHY = StyleSheet.create({
     lineHeight: 38,
     fontVariant: ['tabular-nums'],
   },
+  longAmount: {
+    fontFamily: FONT_FAMILIES.extraBold,
+    fontSize: 23,
+    lineHeight: 38,
+    fontVariant: ['tabular-nums'],
+  },
   mediumAmount: {
     fontFamily: FONT_FAMILIES.extraBold,
     fontSize: 18,
@@ -48,6 +54,7 @@ export const TYPOGRAPHY = StyleSheet.create({
   subtitle: { fontFamily: FONT_FAMILIES.regular, fontSize: 13, lineHeight: 18 },
   label: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 12, lineHeight: 16 },
+  tabLabel: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 11, lineHeight: 16 },
 });
 
 export type TextVariant = keyof typeof TYPOGRAPHY;

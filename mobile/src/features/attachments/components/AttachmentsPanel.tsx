@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AttachmentRow } from './AttachmentRow';
 import { selectAttachmentsOfDebt } from '../../../shared/offline/debtChildSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
-import { AddRow } from '../../../shared/ui/lists/AddRow';
+import { ActionRow } from '../../../shared/ui/lists/ActionRow';
 import { LabeledRow } from '../../../shared/ui/lists/LabeledRow';
 import { Panel } from '../../../shared/ui/lists/Panel';
 import { MenuSheet } from '../../../shared/ui/overlays/MenuSheet';
@@ -39,7 +39,7 @@ export function AttachmentsPanel({ debtId, onAdd, drafts }: AttachmentsPanelProp
         {drafts?.files.map((file) => (
           <AttachmentRow key={file.id} file={file} onRemove={() => drafts.onRemove(file)} />
         ))}
-        {!isFull && <AddRow label={t('attachments.add')} onPress={openMenu} />}
+        {!isFull && <ActionRow label={t('attachments.add')} onPress={openMenu} />}
         {isFull && (
           <LabeledRow
             icon="attach"

@@ -9,6 +9,7 @@ import { AppText } from '../../../shared/ui/AppText';
 import { TextButton } from '../../../shared/ui/controls/TextButton';
 import { Screen } from '../../../shared/ui/layout/Screen';
 import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
+import { useIsNarrowScreen } from '../../../shared/ui/layout/useIsNarrowScreen';
 import { Logo } from '../../../shared/ui/Logo';
 import { Column, Row } from '../../../shared/ui/Stack';
 import { LanguageChips } from '../../settings/components/LanguageChips';
@@ -28,7 +29,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
           <LanguageChips isCompact />
         </Row>
         <Column gap="md" style={styles.introduction}>
-          <Logo size={96} />
+          <Logo size={useIsNarrowScreen() ? 72 : 96} />
           <AppText variant="display" role="heading">
             {t('common.appName')}
           </AppText>
@@ -59,6 +60,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: SPACING.lg,
+    paddingVertical: SPACING.lg,
   },
 });

@@ -7,7 +7,7 @@ import type { AddressBookEntry } from '../../../shared/services/AddressBook';
 import { useServices } from '../../../shared/services/useServices';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { Avatar } from '../../../shared/ui/Avatar';
-import { Icon } from '../../../shared/ui/Icon';
+import { CheckboxIcon } from '../../../shared/ui/controls/CheckboxIcon';
 import { ListRow } from '../../../shared/ui/lists/ListRow';
 import { RowText } from '../../../shared/ui/lists/RowText';
 import { formatMainAddress } from '../../debtors/model/formatMainAddress';
@@ -60,11 +60,7 @@ export const AddressBookRow = memo(function AddressBookRow({
         onPress={() => onChange(entry.id, choice ? undefined : { contact, fields })}
       >
         {summary}
-        <Icon
-          name={choice ? 'checkbox' : 'square-outline'}
-          color={choice ? 'accent' : 'secondaryText'}
-          size={24}
-        />
+        <CheckboxIcon isChecked={choice !== undefined} />
       </ListRow>
       {choice && !debtor && (
         <AddressChoices

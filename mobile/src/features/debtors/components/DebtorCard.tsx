@@ -48,7 +48,12 @@ export function DebtorCard({ debtor }: { debtor: Debtor }): ReactNode {
         </AppText>
         <Column gap="xs" style={styles.amounts}>
           {balances.map(({ amountMinor, currency }) => (
-            <AppText key={currency} variant="mediumAmount" color="accentText">
+            <AppText
+              key={currency}
+              variant="mediumAmount"
+              maxFontSizeMultiplier={1.4}
+              color="accentText"
+            >
               {formatMoney(amountMinor, currency)}
             </AppText>
           ))}
@@ -60,5 +65,5 @@ export function DebtorCard({ debtor }: { debtor: Debtor }): ReactNode {
 
 const styles = StyleSheet.create({
   sums: { alignItems: 'flex-start', justifyContent: 'space-between' },
-  amounts: { alignItems: 'flex-end' },
+  amounts: { flexGrow: 1, alignItems: 'flex-end' },
 });

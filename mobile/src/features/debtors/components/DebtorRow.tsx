@@ -1,9 +1,9 @@
 import type { Debtor } from '@dueleaf/domain';
 import { useNavigation } from '@react-navigation/native';
-import isEqual from 'lodash.isequal';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import isEqual from 'lodash.isequal';
 
 import { useFormatters } from '../../../shared/i18n/useFormatters';
 import { selectDebtorBalances } from '../../../shared/offline/accountSelectors';
@@ -15,6 +15,8 @@ import { ListRow } from '../../../shared/ui/lists/ListRow';
 import { RowText } from '../../../shared/ui/lists/RowText';
 import { Column } from '../../../shared/ui/Stack';
 import { formatMainAddress } from '../model/formatMainAddress';
+
+const MAX_BALANCE_COUNT = 3;
 
 export const DebtorRow = memo(function DebtorRow({ debtor }: { debtor: Debtor }): ReactNode {
   const { t } = useTranslation();
@@ -28,7 +30,7 @@ export const DebtorRow = memo(function DebtorRow({ debtor }: { debtor: Debtor })
       <RecordAvatar name={debtor.name} isPending={isPending} />
       <RowText title={debtor.name} subtitle={formatMainAddress(debtor) ?? t('debtors.noAddress')} />
       <Column gap="xs" style={styles.balances}>
-        {balances.map(({ amountMinor, currency }) => (
+        {balances.slice(0, MAX_BALANCE_COUNT).map(({ amountMinor, currency }) => (
           <Badge
             key={currency}
             tone="accent"
@@ -36,6 +38,12 @@ export const DebtorRow = memo(function DebtorRow({ debtor }: { debtor: Debtor })
             label={formatMoney(amountMinor, currency)}
           />
         ))}
+        {balances.length > MAX_BALANCE_COUNT && (
+          <Badge
+            tone="neutral"
+            label={t('debtors.moreCurrencies', { total: balances.length - MAX_BALANCE_COUNT })}
+          />
+        )}
         {balances.length === 0 && <Badge tone="neutral" label={t('debtors.owesNothing')} />}
       </Column>
     </ListRow>

@@ -3,11 +3,10 @@ import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Field } from '../../../shared/forms/Field';
+import { ChipField } from '../../../shared/forms/ChipField';
 import { LANGUAGE_NAMES } from '../../../shared/i18n/getLanguage';
 import { selectUser } from '../../../shared/offline/accountSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
-import { ChipGroup } from '../../../shared/ui/controls/ChipGroup';
 import type { DebtorFormFields, DebtorFormValues } from '../model/debtorForm';
 
 export function LanguageField({
@@ -20,16 +19,14 @@ export function LanguageField({
   const { value, onChange } = useController({ control, name: 'language' }).field;
 
   return (
-    <Field label={t('debtors.language')}>
-      <ChipGroup
-        label={t('debtors.language')}
-        options={LANGUAGES.map((language) => ({
-          value: language,
-          label: LANGUAGE_NAMES[language],
-        }))}
-        value={value ?? lenderLanguage}
-        onChange={onChange}
-      />
-    </Field>
+    <ChipField
+      label={t('debtors.language')}
+      options={LANGUAGES.map((language) => ({
+        value: language,
+        label: LANGUAGE_NAMES[language],
+      }))}
+      value={value ?? lenderLanguage}
+      onChange={onChange}
+    />
   );
 }

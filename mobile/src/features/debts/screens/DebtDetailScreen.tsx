@@ -18,7 +18,7 @@ import { DebtHeader } from '../components/detail/DebtHeader';
 import { DebtorReplies } from '../components/detail/DebtorReplies';
 import { DebtSummaryCard } from '../components/detail/DebtSummaryCard';
 import { ReminderNotices } from '../components/detail/ReminderNotices';
-import { ShareButtons } from '../components/detail/ShareButtons';
+import { ReminderSection } from '../components/detail/ReminderSection';
 
 export function DebtDetailScreen({ route }: ScreenProps<'DebtDetail'>): ReactNode {
   const debt = useAppSelector((state) => selectDebt(state, route.params.debtId));
@@ -38,9 +38,9 @@ export function DebtDetailScreen({ route }: ScreenProps<'DebtDetail'>): ReactNod
         <DebtorReplies debt={debt} />
         <ReminderNotices debt={debt} />
         <PaymentsPanel debt={debt} />
-        <DebtFacts debt={debt} />
+        <ReminderSection debt={debt} />
         {debt.status === 'active' && <NoPaymentMethodNotice debt={debt} />}
-        {debt.status === 'active' && <ShareButtons debt={debt} />}
+        <DebtFacts debt={debt} />
         <AttachmentsPanel debtId={debt.id} onAdd={(file) => attachFile(debt.id, file)} />
         <DebtHistory debtId={debt.id} />
       </ScrollContent>

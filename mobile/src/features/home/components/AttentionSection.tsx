@@ -52,7 +52,9 @@ function AttentionRow({
         subtitle={debt.title}
         caption={t(`home.attention.${reason}`, { date: formatDay(debt.dueDate) })}
       />
-      <AppText variant="smallAmount">{formatMoney(debt.outstandingMinor, debt.currency)}</AppText>
+      <AppText variant="smallAmount" maxFontSizeMultiplier={1.4}>
+        {formatMoney(debt.outstandingMinor, debt.currency)}
+      </AppText>
     </ListRow>
   );
 }

@@ -9,6 +9,7 @@ import { useTheme } from '../../../shared/theme/theme';
 import { AppText } from '../../../shared/ui/AppText';
 import { Badge } from '../../../shared/ui/Badge';
 import { Card } from '../../../shared/ui/Card';
+import { useIsNarrowScreen } from '../../../shared/ui/layout/useIsNarrowScreen';
 import { Row } from '../../../shared/ui/Stack';
 
 /** How far this card covers the balance card above it. */
@@ -19,14 +20,18 @@ export function CurrencySums({ balances }: { balances: Balance[] }): ReactNode {
   const backgroundColor = useTheme().palette.surface;
   const { formatMoney } = useFormatters();
 
+  const isNarrowScreen = useIsNarrowScreen();
+
   return (
     <Card style={[styles.card, { backgroundColor }]}>
       {balances.map(({ currency, amountMinor }) => (
-        <Row key={currency} accessible>
+        <Row key={currency} accessible style={styles.row}>
           <Badge tone="neutral" label={currency} />
-          <AppText variant="small" color="secondaryText" numberOfLines={1} style={styles.name}>
-            {t(`money.currencyNames.${currency}`)}
-          </AppText>
+          {!isNarrowScreen && (
+            <AppText variant="small" color="secondaryText" numberOfLines={1} style={styles.name}>
+              {t(`money.currencyNames.${currency}`)}
+            </AppText>
+          )}
           <AppText variant="mediumAmount" color="accentText" maxFontSizeMultiplier={1.4}>
             {formatMoney(amountMinor, currency)}
           </AppText>
@@ -38,5 +43,6 @@ export function CurrencySums({ balances }: { balances: Balance[] }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { marginTop: -CARD_OVERLAP, gap: SPACING.md },
+  row: { justifyContent: 'space-between' },
   name: { flex: 1 },
 });

@@ -84,7 +84,8 @@ export function RepaymentChart(): ReactNode {
                       styles.bar,
                       {
                         height: (PLOT_HEIGHT * month[series]) / maxMinor,
-                        backgroundColor: palette[SERIES_COLORS[series]],
+                        backgroundColor:
+                          palette[month[series] > 0 ? SERIES_COLORS[series] : 'outline'],
                       },
                     ]}
                   />

@@ -11,7 +11,6 @@ import { ButtonRow } from '../../../shared/ui/controls/ButtonRow';
 import { Header } from '../../../shared/ui/layout/Header';
 import { Screen } from '../../../shared/ui/layout/Screen';
 import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
-import { Logo } from '../../../shared/ui/Logo';
 import { NoDebts } from '../../debts/components/NoDebts';
 import { useAddDebt } from '../../debts/hooks/useAddDebt';
 import { AttentionSection } from '../components/AttentionSection';
@@ -27,13 +26,7 @@ export function HomeScreen(): ReactNode {
   const addDebt = useAddDebt();
 
   return (
-    <Screen
-      header={
-        <Header isTab title={t('common.appName')}>
-          <Logo size={44} />
-        </Header>
-      }
-    >
+    <Screen header={<Header isTab hasLogo title={t('common.appName')} />}>
       <ScrollContent refreshControl={refreshControl}>
         <RecordsGate>
           <BalanceCard />

@@ -7,7 +7,7 @@ import { z } from 'zod';
 
 import { AmountField } from '../../../shared/forms/AmountField';
 import { CalendarField } from '../../../shared/forms/CalendarField';
-import { DialogButtons } from '../../../shared/forms/DialogButtons';
+import { DialogForm } from '../../../shared/forms/DialogForm';
 import { TextField, TRANSLATED_ERROR_TYPE } from '../../../shared/forms/TextField';
 import { useAmountInput } from '../../../shared/forms/useAmountInput';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
@@ -85,7 +85,11 @@ export function PaymentForm({ debt, refusedWrite, onClose }: PaymentFormProps): 
   }
 
   return (
-    <>
+    <DialogForm
+      isDirty={form.formState.isDirty}
+      onCancel={onClose}
+      onSave={() => void form.handleSubmit(validatePayment)()}
+    >
       <RefusalNotice write={refusedWrite} />
       <AmountField
         control={form.control}
@@ -107,7 +111,6 @@ export function PaymentForm({ debt, refusedWrite, onClose }: PaymentFormProps): 
         label={t('payments.note')}
         invalidMessage={t('payments.invalidNote')}
       />
-      <DialogButtons onCancel={onClose} onSave={() => void form.handleSubmit(validatePayment)()} />
-    </>
+    </DialogForm>
   );
 }

@@ -1,7 +1,7 @@
 import { FREE_OPEN_DEBT_LIMIT } from '@dueleaf/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useServerConfig } from '../../../shared/api/useServerConfig';
 import type { PaletteColor } from '../../../shared/theme/palette';
@@ -9,7 +9,9 @@ import { AppText } from '../../../shared/ui/AppText';
 import { Icon } from '../../../shared/ui/Icon';
 import { ListRow } from '../../../shared/ui/lists/ListRow';
 import { Panel } from '../../../shared/ui/lists/Panel';
-import { Column } from '../../../shared/ui/Stack';
+import { Column, Row } from '../../../shared/ui/Stack';
+
+const MIN_LABEL_WIDTH = 96;
 
 /** Text, or whether the plan includes the feature. */
 type CellValue = string | boolean;
@@ -43,13 +45,17 @@ function PlanCell({ value, color }: { value: CellValue; color: PaletteColor }): 
 }
 
 function FeatureRow(props: { label: string; free: CellValue; pro: CellValue }): ReactNode {
+  const { fontScale } = useWindowDimensions();
+
   return (
     <ListRow>
-      <Column isFlexible>
+      <Column style={{ flexGrow: 1, flexBasis: MIN_LABEL_WIDTH * fontScale }}>
         <AppText variant="small">{props.label}</AppText>
       </Column>
-      <PlanCell value={props.free} color="secondaryText" />
-      <PlanCell value={props.pro} color="accentText" />
+      <Row gap="xs">
+        <PlanCell value={props.free} color="secondaryText" />
+        <PlanCell value={props.pro} color="accentText" />
+      </Row>
     </ListRow>
   );
 }
@@ -74,5 +80,5 @@ export function PlanComparison(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  cell: { width: 72, alignItems: 'center' },
+  cell: { width: 70, alignItems: 'center' },
 });

@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { LanguageChips } from './LanguageChips';
+import { ChipField } from '../../../shared/forms/ChipField';
 import { Field } from '../../../shared/forms/Field';
 import { getLocale } from '../../../shared/i18n/getLocale';
 import { preferencesChanged, THEME_MODES } from '../../../shared/preferences/preferencesSlice';
 import { useServices } from '../../../shared/services/useServices';
 import { useAppDispatch, useAppSelector } from '../../../shared/store/storeHooks';
 import { ACCENT_COLORS, ACCENT_NAMES } from '../../../shared/theme/accents';
-import { MIN_TOUCH_SIZE, RADIUS } from '../../../shared/theme/metrics';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../shared/theme/metrics';
 import { useTheme } from '../../../shared/theme/theme';
 import { Card } from '../../../shared/ui/Card';
-import { ChipGroup } from '../../../shared/ui/controls/ChipGroup';
 import { Tappable } from '../../../shared/ui/controls/Tappable';
 import { Icon } from '../../../shared/ui/Icon';
 import { Row } from '../../../shared/ui/Stack';
@@ -33,19 +33,17 @@ export function AppearanceCard(): ReactNode {
           onChange={(language) => updateUser({ locale: getLocale(language, deviceRegion) })}
         />
       </Field>
-      <Field label={t('settings.theme')}>
-        <ChipGroup
-          label={t('settings.theme')}
-          options={THEME_MODES.map((value) => ({
-            value,
-            label: t(`settings.themeModes.${value}`),
-          }))}
-          value={preferences.themeMode}
-          onChange={(themeMode) => dispatch(preferencesChanged({ themeMode }))}
-        />
-      </Field>
+      <ChipField
+        label={t('settings.theme')}
+        options={THEME_MODES.map((value) => ({
+          value,
+          label: t(`settings.themeModes.${value}`),
+        }))}
+        value={preferences.themeMode}
+        onChange={(themeMode) => dispatch(preferencesChanged({ themeMode }))}
+      />
       <Field label={t('settings.accent')}>
-        <Row isWrapping role="radiogroup" aria-label={t('settings.accent')}>
+        <Row style={styles.swatches} role="radiogroup" aria-label={t('settings.accent')}>
           {ACCENT_NAMES.map((accentName) => (
             <Tappable
               key={accentName}
@@ -53,14 +51,18 @@ export function AppearanceCard(): ReactNode {
               aria-label={t(`settings.accents.${accentName}`)}
               aria-checked={accentName === preferences.accentName}
               onPress={() => dispatch(preferencesChanged({ accentName }))}
-              style={[
-                styles.swatch,
-                { backgroundColor: ACCENT_COLORS[accentName][colorScheme].accent },
-              ]}
+              style={styles.touchTarget}
             >
-              {accentName === preferences.accentName && (
-                <Icon name="checkmark" size={24} color="onAccent" />
-              )}
+              <View
+                style={[
+                  styles.swatch,
+                  { backgroundColor: ACCENT_COLORS[accentName][colorScheme].accent },
+                ]}
+              >
+                {accentName === preferences.accentName && (
+                  <Icon name="checkmark" size={24} color="onAccent" />
+                )}
+              </View>
             </Tappable>
           ))}
         </Row>
@@ -70,9 +72,11 @@ export function AppearanceCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  // The negative margin makes room for six touch targets on the narrowest phone.
+  swatches: { gap: 0, justifyContent: 'space-between', marginHorizontal: -5 },
+  touchTarget: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, padding: SPACING.xs },
   swatch: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.capsule,

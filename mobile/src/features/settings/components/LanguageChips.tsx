@@ -24,6 +24,7 @@ export function LanguageChips({ isCompact, onChange }: LanguageChipsProps): Reac
         label: isCompact ? value.toUpperCase() : LANGUAGE_NAMES[value],
         accessibilityLabel: LANGUAGE_NAMES[value],
       }))}
+      isStretched={!isCompact}
       value={i18n.language as Language}
       onChange={(language) => {
         dispatch(preferencesChanged({ language }));

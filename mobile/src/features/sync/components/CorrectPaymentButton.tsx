@@ -2,11 +2,11 @@ import { isUnpaidStatus } from '@dueleaf/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FormDialog } from '../../../shared/forms/FormDialog';
 import { selectDebt } from '../../../shared/offline/accountSelectors';
 import type { QueuedWrite } from '../../../shared/offline/writes';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { Button } from '../../../shared/ui/controls/Button';
-import { Dialog } from '../../../shared/ui/overlays/Dialog';
 import { useOverlay } from '../../../shared/ui/overlays/useOverlay';
 import { PaymentForm } from '../../payments/components/PaymentForm';
 
@@ -25,9 +25,9 @@ export function CorrectPaymentButton({
   return (
     <>
       <Button variant="outline" label={t('sync.correct')} onPress={openDialog} />
-      <Dialog {...dialog} title={t('payments.record')}>
+      <FormDialog {...dialog} title={t('payments.record')}>
         <PaymentForm debt={debt} refusedWrite={write} onClose={dialog.onClose} />
-      </Dialog>
+      </FormDialog>
     </>
   );
 }

@@ -8,6 +8,7 @@ import type { PaletteColor } from '../../theme/palette';
 import { useTheme } from '../../theme/theme';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
+import { useIsNarrowScreen } from '../layout/useIsNarrowScreen';
 
 const VARIANT_COLORS = {
   filled: { background: 'accent', border: 'accent', label: 'onAccent' },
@@ -36,6 +37,7 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const { palette } = useTheme();
+  const labelVariant = useIsNarrowScreen() ? 'strongSmall' : 'strongBody';
   const colors = VARIANT_COLORS[variant];
 
   return (
@@ -51,7 +53,7 @@ export function Button({
     >
       {isLoading && <ActivityIndicator size={18} color={palette[colors.label]} />}
       {icon && !isLoading && <Icon name={icon} size={18} color={colors.label} />}
-      <AppText variant="strongBody" color={colors.label} isCentered style={styles.label}>
+      <AppText variant={labelVariant} color={colors.label} isCentered style={styles.label}>
         {label}
       </AppText>
     </Tappable>
@@ -65,7 +67,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.sm,
     minHeight: CONTROL_HEIGHT,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.control,
     borderWidth: 1,

@@ -1,17 +1,24 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Row } from '../Stack';
+import { SPACING } from '../../theme/metrics';
 
-/** Two buttons side by side. They stack when their labels do not fit on one line. */
+/** Two buttons of equal width. They stack when a label does not fit in half of the row. */
 export function ButtonRow({ children }: PropsWithChildren): ReactNode {
   return (
-    <Row isWrapping>
+    <View style={styles.row}>
       {Children.map(children, (button) => button && <View style={styles.cell}>{button}</View>)}
-    </Row>
+    </View>
   );
 }
 
+// Padding separates the buttons, because a gap cannot be subtracted from a percentage.
 const styles = StyleSheet.create({
-  cell: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: SPACING.sm,
+    marginHorizontal: -SPACING.xs,
+  },
+  cell: { flexGrow: 1, minWidth: '50%', maxWidth: '100%', paddingHorizontal: SPACING.xs },
 });

@@ -13,6 +13,8 @@ interface ChipProps {
   accessibilityLabel?: string;
   role: 'radio' | 'checkbox' | 'button';
   isSelected?: boolean;
+  /** Takes a share of the free width of its row. */
+  isStretched?: boolean;
   leading?: ReactNode;
   onPress: () => void;
   icon?: IconName;
@@ -23,6 +25,7 @@ export function Chip({
   accessibilityLabel,
   role,
   isSelected,
+  isStretched,
   leading,
   onPress,
   icon,
@@ -39,9 +42,17 @@ export function Chip({
       aria-label={accessibilityLabel}
       aria-checked={isSelected}
       onPress={onPress}
-      style={styles.touchTarget}
+      style={[styles.touchTarget, isStretched && styles.stretchedTarget]}
     >
-      <Row gap="xs" style={[styles.chip, surface, leading !== undefined && styles.withLeading]}>
+      <Row
+        gap="xs"
+        style={[
+          styles.chip,
+          surface,
+          isStretched && styles.stretched,
+          leading !== undefined && styles.withLeading,
+        ]}
+      >
         {leading}
         {icon && <Icon name={icon} size={15} color={color} />}
         <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
@@ -62,6 +73,8 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.capsule,
     borderWidth: 1,
   },
+  stretchedTarget: { flexGrow: 1 },
+  stretched: { paddingHorizontal: 6 },
   withLeading: { paddingLeft: SPACING.xs },
   label: { flexShrink: 1 },
 });

@@ -10,6 +10,7 @@ export interface ChipGroupProps<Value> {
   options: readonly { value: Value; label: string; accessibilityLabel?: string; icon?: IconName }[];
   value: Value;
   onChange: (value: Value) => void;
+  isStretched?: boolean;
 }
 
 /** Chips of which exactly one is selected. */
@@ -18,6 +19,7 @@ export function ChipGroup<Value extends string | number | null>({
   options,
   value,
   onChange,
+  isStretched,
 }: ChipGroupProps<Value>): ReactNode {
   return (
     <Row isWrapping role="radiogroup" aria-label={label} style={styles.group}>
@@ -28,6 +30,7 @@ export function ChipGroup<Value extends string | number | null>({
           label={option.label}
           accessibilityLabel={option.accessibilityLabel}
           icon={option.icon}
+          isStretched={isStretched}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
         />

@@ -47,5 +47,5 @@ export function Placeholder({ icon, title, message, action }: PlaceholderProps):
 const styles = StyleSheet.create({
   card: { alignItems: 'center', paddingHorizontal: SPACING.xl, paddingVertical: SPACING.xxl },
   circle: { padding: SPACING.lg, borderRadius: RADIUS.capsule },
-  action: { minWidth: 160, maxWidth: '100%' },
+  action: { minWidth: 208, maxWidth: '100%' },
 });

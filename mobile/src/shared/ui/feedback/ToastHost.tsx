@@ -9,7 +9,7 @@ import { useTheme } from '../../theme/theme';
 import { AppText } from '../AppText';
 import { TextButton } from '../controls/TextButton';
 import { Icon } from '../Icon';
-import { Row } from '../Stack';
+import { Column, Row } from '../Stack';
 
 /** Keeps the toast below the header, so that it does not cover the back button. */
 const HEADER_HEIGHT = 60;
@@ -23,18 +23,20 @@ function ToastCard({ tone, message, action }: ToastContent): ReactNode {
       style={[styles.card, { backgroundColor: palette.surface, borderColor: palette.outline }]}
     >
       <Icon name={tone === 'error' ? 'alert-circle' : 'checkmark-circle'} size={22} color={tone} />
-      <AppText variant="strongSmall" style={styles.message}>
-        {message}
-      </AppText>
-      {action && (
-        <TextButton
-          label={action.label}
-          onPress={() => {
-            Toast.hide();
-            action.onPress();
-          }}
-        />
-      )}
+      <Column isFlexible style={styles.content}>
+        <AppText variant="strongSmall">{message}</AppText>
+        {action && (
+          <Row style={styles.action}>
+            <TextButton
+              label={action.label}
+              onPress={() => {
+                Toast.hide();
+                action.onPress();
+              }}
+            />
+          </Row>
+        )}
+      </Column>
     </Row>
   );
 }
@@ -60,5 +62,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     boxShadow: '0 8px 24px rgba(0, 0, 0, 0.18)',
   },
-  message: { flex: 1, paddingVertical: SPACING.lg },
+  content: { paddingVertical: SPACING.lg },
+  action: { marginBottom: -SPACING.md },
 });

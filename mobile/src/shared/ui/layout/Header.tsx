@@ -1,23 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import { AppText } from '../AppText';
 import { getCardSurface } from '../Card';
 import { SquareButton } from '../controls/SquareButton';
+import { Logo } from '../Logo';
 import { Row } from '../Stack';
 
 interface HeaderProps extends PropsWithChildren {
   title?: string;
   /** A tab's header has a larger title and no back button. */
   isTab?: boolean;
+  hasLogo?: boolean;
 }
 
 /** The children are the actions at the trailing edge. */
-export function Header({ title, isTab = false, children }: HeaderProps): ReactNode {
+export function Header({
+  title,
+  isTab = false,
+  hasLogo = false,
+  children,
+}: HeaderProps): ReactNode {
   const { t } = useTranslation();
   const { palette } = useTheme();
   const navigation = useNavigation();
@@ -33,16 +40,18 @@ export function Header({ title, isTab = false, children }: HeaderProps): ReactNo
       )}
       <Row isFlexible>
         {title && (
-          <View style={[styles.capsule, getCardSurface(palette)]}>
+          <Row style={[styles.capsule, hasLogo && styles.withLogo, getCardSurface(palette)]}>
+            {hasLogo && <Logo size={34} />}
             <AppText
               variant={isTab ? 'pageTitle' : 'sectionTitle'}
               role="heading"
               numberOfLines={1}
               maxFontSizeMultiplier={1.3}
+              style={styles.title}
             >
               {title}
             </AppText>
-          </View>
+          </Row>
         )}
       </Row>
       {children}
@@ -55,8 +64,10 @@ const styles = StyleSheet.create({
   capsule: {
     flexShrink: 1,
     minHeight: MIN_TOUCH_SIZE,
-    justifyContent: 'center',
+
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.panel,
   },
+  withLogo: { paddingLeft: SPACING.xs },
+  title: { flexShrink: 1 },
 });

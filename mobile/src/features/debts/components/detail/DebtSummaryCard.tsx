@@ -1,6 +1,7 @@
-import type { Debt } from '@dueleaf/domain';
+import { isOpenStatus, type Debt } from '@dueleaf/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../../../shared/i18n/useFormatters';
@@ -23,8 +24,9 @@ import { getDisplayedAmountMinor } from '../../model/debtAmounts';
 import { StatusBadge } from '../StatusBadge';
 
 export function DebtSummaryCard({ debt }: { debt: Debt }): ReactNode {
+  const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatMoney } = useFormatters();
+  const { formatMoney, formatDay } = useFormatters();
   const debtor = useAppSelector((state) => selectDebtor(state, debt.debtorId));
   const isPending = useAppSelector((state) => selectIsRecordPending(state, debt.id));
 
@@ -37,13 +39,20 @@ export function DebtSummaryCard({ debt }: { debt: Debt }): ReactNode {
         <RowText title={debt.debtorName} subtitle={debtor && formatMainAddress(debtor)} />
         {debtor && <Icon name="chevron-forward" size={16} />}
       </ListRow>
-      <Column gap="xs" style={styles.amount}>
-        <AppText color="secondaryText">{debt.title}</AppText>
-        <LargeAmount text={formatMoney(getDisplayedAmountMinor(debt), debt.currency)} />
+      <Column gap="sm" style={styles.amount}>
+        <Column>
+          <AppText variant="strongBody">{debt.title}</AppText>
+          <LargeAmount text={formatMoney(getDisplayedAmountMinor(debt), debt.currency)} />
+        </Column>
         <RepaymentProgress debt={debt} hasCaption />
         <Row isWrapping>
           <StatusBadge debt={debt} />
           {isPending && <PendingBadge />}
+          {isOpenStatus(debt.status) && (
+            <AppText variant="label" color="secondaryText">
+              {t('debts.dueOn', { date: formatDay(debt.dueDate) })}
+            </AppText>
+          )}
         </Row>
       </Column>
     </Panel>

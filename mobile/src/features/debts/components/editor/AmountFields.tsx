@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AmountField } from '../../../../shared/forms/AmountField';
 import { CurrencyField } from '../../../../shared/forms/CurrencyField';
 import { Column, Row } from '../../../../shared/ui/Stack';
 import type { DebtForm } from '../../hooks/useDebtForm';
+
+/** The currency moves below the amount when it would leave less than this. */
+const MIN_AMOUNT_WIDTH = 184;
 
 interface AmountFieldsProps {
   form: DebtForm;
@@ -20,6 +23,7 @@ export function AmountFields({
   isCurrencyFixed,
 }: AmountFieldsProps): ReactNode {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const { value: currency, onChange } = useController({
     control,
     name: 'currency',
@@ -27,8 +31,8 @@ export function AmountFields({
   }).field;
 
   return (
-    <Row gap="md" style={styles.row}>
-      <Column isFlexible>
+    <Row gap="md" isWrapping style={styles.row}>
+      <Column style={[styles.amount, { flexBasis: MIN_AMOUNT_WIDTH * fontScale }]}>
         <AmountField
           control={control}
           name="amountText"
@@ -37,11 +41,17 @@ export function AmountFields({
           autoFocus={autoFocus}
         />
       </Column>
-      {!isCurrencyFixed && <CurrencyField value={currency} onSelect={onChange} />}
+      {!isCurrencyFixed && (
+        <Column style={styles.currency}>
+          <CurrencyField value={currency} onSelect={onChange} />
+        </Column>
+      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
+  amount: { flexGrow: 20, flexShrink: 1 },
+  currency: { flexGrow: 1 },
 });

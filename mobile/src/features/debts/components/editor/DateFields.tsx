@@ -2,12 +2,14 @@ import { addDays, type CalendarDate, countDaysBetween } from '@dueleaf/domain';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CalendarField } from '../../../../shared/forms/CalendarField';
 import { useLocalTime } from '../../../../shared/time/useLocalTime';
 import { Row } from '../../../../shared/ui/Stack';
 import type { DebtForm } from '../../hooks/useDebtForm';
+
+const MIN_FIELD_WIDTH = 120;
 
 interface DateFieldsProps {
   form: DebtForm;
@@ -16,6 +18,11 @@ interface DateFieldsProps {
 
 export function DateFields({ form: { control }, canChangeStartDate }: DateFieldsProps): ReactNode {
   const { t } = useTranslation();
+  const cellStyle = {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: MIN_FIELD_WIDTH * useWindowDimensions().fontScale,
+  };
   const { today } = useLocalTime();
   const start = useController({ control, name: 'startDate', rules: { deps: 'dueDate' } });
   const due = useController({ control, name: 'dueDate' });
@@ -32,7 +39,7 @@ export function DateFields({ form: { control }, canChangeStartDate }: DateFields
   return (
     <Row gap="md" isWrapping style={styles.row}>
       {canChangeStartDate && (
-        <View style={styles.cell}>
+        <View style={cellStyle}>
           <CalendarField
             label={t('debts.startDate')}
             value={start.field.value}
@@ -42,7 +49,7 @@ export function DateFields({ form: { control }, canChangeStartDate }: DateFields
           />
         </View>
       )}
-      <View style={styles.cell}>
+      <View style={cellStyle}>
         <CalendarField
           label={t('debts.dueDate')}
           value={due.field.value}
@@ -57,5 +64,4 @@ export function DateFields({ form: { control }, canChangeStartDate }: DateFields
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
-  cell: { flexGrow: 1, flexBasis: 120 },
 });

@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CalendarField } from '../../../../shared/forms/CalendarField';
 import { useLocalTime } from '../../../../shared/time/useLocalTime';
-import { Chip } from '../../../../shared/ui/controls/Chip';
-import { Row } from '../../../../shared/ui/Stack';
+import { Checkbox } from '../../../../shared/ui/controls/Checkbox';
 import type { DebtForm } from '../../hooks/useDebtForm';
 
 /** Lets an older loan be entered with its date, which allows a due date in the past. */
@@ -20,15 +19,11 @@ export function LoanDateField({ form: { control } }: { form: DebtForm }): ReactN
 
   return (
     <>
-      <Row>
-        <Chip
-          role="checkbox"
-          icon="time-outline"
-          label={t('debts.editor.olderLoan')}
-          isSelected={value !== null}
-          onPress={() => onChange(value ? null : addDays(today, -1))}
-        />
-      </Row>
+      <Checkbox
+        label={t('debts.editor.olderLoan')}
+        isChecked={value !== null}
+        onChange={(isChecked) => onChange(isChecked ? addDays(today, -1) : null)}
+      />
       {value && (
         <CalendarField
           label={t('debts.loanDate')}

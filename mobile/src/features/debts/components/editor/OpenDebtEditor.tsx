@@ -12,6 +12,7 @@ import { TitleField } from './TitleField';
 import { EditorScreen } from '../../../../shared/forms/EditorScreen';
 import type { ScreenProps } from '../../../../shared/navigation/routeParams';
 import { Card } from '../../../../shared/ui/Card';
+import { SectionTitle } from '../../../../shared/ui/SectionTitle';
 import { AttachmentsPanel } from '../../../attachments/components/AttachmentsPanel';
 import { useDebtEditor } from '../../hooks/useDebtEditor';
 import { getPaidAmount } from '../../model/debtAmounts';
@@ -40,13 +41,15 @@ export function OpenDebtEditor(props: ScreenProps<'DebtEditor'>): ReactNode {
         <DebtorField form={form} routeDebtorId={props.route.params.debtorId} />
 
         <TitleField form={form} />
+      </Card>
+      <SectionTitle icon="calendar-outline" title={t('debts.editor.dates')} />
+      <Card>
         <DateFields form={form} canChangeStartDate={!isClaimed} />
         <LoanDateField form={form} />
-      </Card>
-      <ReminderCard form={form} debt={originalDebt} />
-      <Card>
         <RecurrenceField form={form} isNewDebt={!originalDebt} />
       </Card>
+      <ReminderCard form={form} debt={originalDebt} />
+      <SectionTitle icon="document-text-outline" title={t('debts.editor.notesAndFiles')} />
       <Card>
         <NotesField control={form.control} name="notes" />
       </Card>

@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Field } from '../../../../shared/forms/Field';
+import { ChipField } from '../../../../shared/forms/ChipField';
 import { useFormatters } from '../../../../shared/i18n/useFormatters';
-import { ChipGroup } from '../../../../shared/ui/controls/ChipGroup';
 import { useProGate } from '../../../plans/hooks/useProGate';
 import type { DebtForm } from '../../hooks/useDebtForm';
 
@@ -24,24 +23,21 @@ export function RecurrenceField({ form: { control }, isNewDebt }: RecurrenceFiel
   const nextCycleDate = isNewDebt && value !== 'none' && getCycleDate(startDate, value, 1);
 
   return (
-    <Field
+    <ChipField
       label={t('series.repeat')}
       hint={
         nextCycleDate ? t('series.nextCycleHint', { date: formatDay(nextCycleDate) }) : undefined
       }
-    >
-      <ChipGroup
-        label={t('series.repeat')}
-        options={RECURRENCES.map((recurrence) => ({
-          value: recurrence,
-          label: t(`series.recurrences.${recurrence}`),
-          icon: isLocked && recurrence !== 'none' ? 'lock-closed-outline' : undefined,
-        }))}
-        value={value}
-        onChange={(recurrence) =>
-          recurrence === 'none' ? onChange(recurrence) : runWithPro(() => onChange(recurrence))
-        }
-      />
-    </Field>
+
+      options={RECURRENCES.map((recurrence) => ({
+        value: recurrence,
+        label: t(`series.recurrences.${recurrence}`),
+        icon: isLocked && recurrence !== 'none' ? 'lock-closed-outline' : undefined,
+      }))}
+      value={value}
+      onChange={(recurrence) =>
+        recurrence === 'none' ? onChange(recurrence) : runWithPro(() => onChange(recurrence))
+      }
+    />
   );
 }

@@ -4,9 +4,10 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useServerConfig } from '../../../../shared/api/useServerConfig';
+import { ChipField } from '../../../../shared/forms/ChipField';
 import { Field } from '../../../../shared/forms/Field';
+import { Checkbox } from '../../../../shared/ui/controls/Checkbox';
 import { Chip } from '../../../../shared/ui/controls/Chip';
-import { ChipGroup } from '../../../../shared/ui/controls/ChipGroup';
 import { Row } from '../../../../shared/ui/Stack';
 import { useProGate } from '../../../plans/hooks/useProGate';
 import type { DebtForm } from '../../hooks/useDebtForm';
@@ -30,21 +31,21 @@ export function ReminderFields({ form: { control } }: { form: DebtForm }): React
 
   return (
     <>
-      <Field label={t('reminders.interval')}>
-        <ChipGroup
-          label={t('reminders.interval')}
-          options={REMINDER_INTERVALS_DAYS.map((count) => ({
-            value: count,
-            label: t('reminders.days', { count }),
-          }))}
-          value={interval.value}
-          onChange={interval.onChange}
-        />
-      </Field>
+      <ChipField
+        label={t('reminders.interval')}
+        options={REMINDER_INTERVALS_DAYS.map((count) => ({
+          value: count,
+          label: t('reminders.days', { count }),
+        }))}
+        value={interval.value}
+        onChange={interval.onChange}
+      />
+
       <Field label={t('reminders.sendBy')} error={channels.fieldState.error?.message}>
         <Row isWrapping>
           <Chip
             role="checkbox"
+            isStretched
             icon="mail-outline"
             label={t('reminders.channels.email')}
             isSelected={selectedChannels.includes('email')}
@@ -53,6 +54,7 @@ export function ReminderFields({ form: { control } }: { form: DebtForm }): React
           {(isSmsAvailable || isSmsSelected) && (
             <Chip
               role="checkbox"
+              isStretched
               icon={isLocked ? 'lock-closed-outline' : 'chatbox-outline'}
               label={t('reminders.channels.sms')}
               isSelected={isSmsSelected}
@@ -63,15 +65,7 @@ export function ReminderFields({ form: { control } }: { form: DebtForm }): React
           )}
         </Row>
       </Field>
-      <Row>
-        <Chip
-          role="checkbox"
-          icon="pause-outline"
-          label={t('reminders.pause')}
-          isSelected={pause.value}
-          onPress={() => pause.onChange(!pause.value)}
-        />
-      </Row>
+      <Checkbox label={t('reminders.pause')} isChecked={pause.value} onChange={pause.onChange} />
     </>
   );
 }

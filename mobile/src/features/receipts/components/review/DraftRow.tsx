@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../../shared/i18n/useFormatters';
 import { Avatar } from '../../../../shared/ui/Avatar';
 import { Badge } from '../../../../shared/ui/Badge';
-import { Icon } from '../../../../shared/ui/Icon';
 import { ListRow } from '../../../../shared/ui/lists/ListRow';
 import { RowText } from '../../../../shared/ui/lists/RowText';
 import { MissingAddressNotice } from '../../../debts/components/editor/MissingAddressNotice';
@@ -35,7 +34,6 @@ export function DraftRow({ fields, onEdit }: DraftRowProps): ReactNode {
           variant="smallAmount"
           label={formatMoney(fields.amountMinor, fields.currency)}
         />
-        <Icon name="chevron-forward" size={16} />
       </ListRow>
       <MissingAddressNotice debtorId={fields.debtorId} channels={fields.channels} />
     </>

@@ -3,14 +3,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { AmountField } from '../../../../shared/forms/AmountField';
-import { DialogButtons } from '../../../../shared/forms/DialogButtons';
+import { DialogForm } from '../../../../shared/forms/DialogForm';
 import { TextField } from '../../../../shared/forms/TextField';
 import { useAmountInput } from '../../../../shared/forms/useAmountInput';
-import { Chip } from '../../../../shared/ui/controls/Chip';
+import { Checkbox } from '../../../../shared/ui/controls/Checkbox';
 import { TextButton } from '../../../../shared/ui/controls/TextButton';
 import { Row } from '../../../../shared/ui/Stack';
 import type { SplitItem } from '../../model/receiptSplit';
@@ -54,7 +53,11 @@ export function ItemForm({ item, currency, onSave, onRemove, onCancel }: ItemFor
   }
 
   return (
-    <>
+    <DialogForm
+      isDirty={form.formState.isDirty}
+      onCancel={onCancel}
+      onSave={() => void form.handleSubmit(saveItem)()}
+    >
       <TextField
         control={form.control}
         name="label"
@@ -67,23 +70,13 @@ export function ItemForm({ item, currency, onSave, onRemove, onCancel }: ItemFor
         label={t('money.amount')}
         currency={currency}
       />
-      <Row isWrapping style={styles.options}>
-        <Chip
-          role="checkbox"
-          icon="pricetag-outline"
-          label={t('receipts.discount')}
-          isSelected={isDiscount}
-          onPress={() => setIsDiscount(!isDiscount)}
-        />
-        {item.amountMinor !== 0 && (
+
+      <Checkbox label={t('receipts.discount')} isChecked={isDiscount} onChange={setIsDiscount} />
+      {item.amountMinor !== 0 && (
+        <Row>
           <TextButton color="error" label={t('receipts.removeItem')} onPress={onRemove} />
-        )}
-      </Row>
-      <DialogButtons onCancel={onCancel} onSave={() => void form.handleSubmit(saveItem)()} />
-    </>
+        </Row>
+      )}
+    </DialogForm>
   );
 }
-
-const styles = StyleSheet.create({
-  options: { justifyContent: 'space-between' },
-});

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { ItemForm } from './ItemForm';
 import { ItemRow } from './ItemRow';
 import type { SplitProps } from './SplitProps';
+import { FormDialog } from '../../../../shared/forms/FormDialog';
 import { useServices } from '../../../../shared/services/useServices';
-import { AddRow } from '../../../../shared/ui/lists/AddRow';
+import { ActionRow } from '../../../../shared/ui/lists/ActionRow';
 import { Panel } from '../../../../shared/ui/lists/Panel';
-import { Dialog } from '../../../../shared/ui/overlays/Dialog';
 import { useOverlay } from '../../../../shared/ui/overlays/useOverlay';
 import { type ReceiptSplit, removeItem, saveItem, type SplitItem } from '../../model/receiptSplit';
 
@@ -39,7 +39,7 @@ export function ItemsPanel({ split, onChange }: SplitProps): ReactNode {
             onEdit={() => editItem(item)}
           />
         ))}
-        <AddRow
+        <ActionRow
           label={t('receipts.addItem')}
           onPress={() =>
             editItem({ id: generateUuid(), label: '', amountMinor: 0, participantIds: [] })
@@ -47,7 +47,7 @@ export function ItemsPanel({ split, onChange }: SplitProps): ReactNode {
         />
       </Panel>
       {editedItem && (
-        <Dialog {...dialog} title={t('receipts.item')}>
+        <FormDialog {...dialog} title={t('receipts.item')}>
           <ItemForm
             key={editedItem.id}
             item={editedItem}
@@ -56,7 +56,7 @@ export function ItemsPanel({ split, onChange }: SplitProps): ReactNode {
             onRemove={() => finishEditing(removeItem(split, editedItem.id))}
             onCancel={dialog.onClose}
           />
-        </Dialog>
+        </FormDialog>
       )}
     </>
   );

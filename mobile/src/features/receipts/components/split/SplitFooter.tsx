@@ -2,28 +2,25 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import type { SplitProps } from './SplitProps';
 import { useFormatters } from '../../../../shared/i18n/useFormatters';
 import { joinDetails } from '../../../../shared/text/joinDetails';
 import { SPACING } from '../../../../shared/theme/metrics';
-import { AppText } from '../../../../shared/ui/AppText';
 import { Badge } from '../../../../shared/ui/Badge';
 import { Button } from '../../../../shared/ui/controls/Button';
-import { Toggle } from '../../../../shared/ui/controls/Toggle';
 import { Notice } from '../../../../shared/ui/feedback/Notice';
 import { showToast } from '../../../../shared/ui/feedback/showToast';
 import { useConfirmation } from '../../../../shared/ui/overlays/useConfirmation';
-import { Column, Row } from '../../../../shared/ui/Stack';
 import { useParticipantName } from '../../hooks/useParticipantName';
 import { computeShares } from '../../model/computeShares';
-import { getDifferenceMinor, getTotalMinor, LENDER_ID, sumAmounts } from '../../model/receiptSplit';
+import { getTotalMinor, LENDER_ID, sumAmounts, type ReceiptSplit } from '../../model/receiptSplit';
 
-interface SplitFooterProps extends SplitProps {
+interface SplitFooterProps {
+  split: ReceiptSplit;
   onContinue: () => void;
 }
 
 /** The running shares, and the button that leads to the review. */
-export function SplitFooter({ split, onChange, onContinue }: SplitFooterProps): ReactNode {
+export function SplitFooter({ split, onContinue }: SplitFooterProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const requestConfirmation = useConfirmation();
@@ -32,10 +29,6 @@ export function SplitFooter({ split, onChange, onContinue }: SplitFooterProps): 
   const hasDebt = shares.some(
     (share) => share.participantId !== LENDER_ID && share.amountMinor > 0,
   );
-  const differenceMinor = split.mode === 'items' ? getDifferenceMinor(split) : 0;
-  const differenceLabel = t('receipts.shareDifference', {
-    amount: formatMoney(differenceMinor, split.currency),
-  });
   const mismatchMessage =
     sumAmounts(shares) !== getTotalMinor(split) &&
     t('receipts.mismatch.message', {
@@ -61,18 +54,6 @@ export function SplitFooter({ split, onChange, onContinue }: SplitFooterProps): 
 
   return (
     <>
-      {differenceMinor !== 0 && (
-        <Row>
-          <Column isFlexible>
-            <AppText variant="strongSmall">{differenceLabel}</AppText>
-          </Column>
-          <Toggle
-            label={differenceLabel}
-            isOn={split.sharesDifference}
-            onChange={(sharesDifference) => onChange({ ...split, sharesDifference })}
-          />
-        </Row>
-      )}
       {hasDebt && mismatchMessage && <Notice tone="warning" message={mismatchMessage} />}
       <ScrollView
         horizontal

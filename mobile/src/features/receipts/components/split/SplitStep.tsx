@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DifferenceToggle } from './DifferenceToggle';
 import { ItemsPanel } from './ItemsPanel';
 import { ParticipantsField } from './ParticipantsField';
 import { SplitFooter } from './SplitFooter';
 import { TotalPanel } from './TotalPanel';
-import { Field } from '../../../../shared/forms/Field';
+import { ChipField } from '../../../../shared/forms/ChipField';
 import { Card } from '../../../../shared/ui/Card';
-import { ChipGroup } from '../../../../shared/ui/controls/ChipGroup';
 import { Notice } from '../../../../shared/ui/feedback/Notice';
 import { ScrollContent } from '../../../../shared/ui/layout/ScrollContent';
 import type { ReceiptFlow } from '../../hooks/useReceiptFlow';
@@ -29,10 +29,7 @@ export function SplitStep({ flow }: { flow: ReceiptFlow }): ReactNode {
   }
 
   return (
-    <StepScreen
-      step="split"
-      footer={<SplitFooter split={split} onChange={changeSplit} onContinue={flow.startReview} />}
-    >
+    <StepScreen step="split" footer={<SplitFooter split={split} onContinue={flow.startReview} />}>
       <ScrollContent>
         {scanErrorMessage && split.totalMinor === null && (
           <Notice tone="warning" message={scanErrorMessage} />
@@ -45,14 +42,13 @@ export function SplitStep({ flow }: { flow: ReceiptFlow }): ReactNode {
         />
         <Card>
           <ParticipantsField split={split} onChange={changeSplit} />
-          <Field label={t('receipts.mode')}>
-            <ChipGroup
-              label={t('receipts.mode')}
-              options={SPLIT_MODES.map((value) => ({ value, label: t(`receipts.modes.${value}`) }))}
-              value={split.mode}
-              onChange={(mode) => changeSplit({ ...split, mode })}
-            />
-          </Field>
+          <ChipField
+            label={t('receipts.mode')}
+            options={SPLIT_MODES.map((value) => ({ value, label: t(`receipts.modes.${value}`) }))}
+            value={split.mode}
+            onChange={(mode) => changeSplit({ ...split, mode })}
+          />
+          {split.mode === 'items' && <DifferenceToggle split={split} onChange={changeSplit} />}
         </Card>
         <ItemsPanel split={split} onChange={changeSplit} />
       </ScrollContent>

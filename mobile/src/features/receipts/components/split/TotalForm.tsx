@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { SplitProps } from './SplitProps';
 import { AmountField } from '../../../../shared/forms/AmountField';
 import { CurrencyField } from '../../../../shared/forms/CurrencyField';
-import { DialogButtons } from '../../../../shared/forms/DialogButtons';
+import { DialogForm } from '../../../../shared/forms/DialogForm';
 import { useAmountInput } from '../../../../shared/forms/useAmountInput';
 import { changeCurrency, getTotalMinor } from '../../model/receiptSplit';
 
@@ -33,15 +33,21 @@ export function TotalForm({
   }
 
   return (
-    <>
+    <DialogForm
+      isDirty={form.formState.isDirty}
+      onCancel={onClose}
+      onSave={() => void form.handleSubmit(saveTotal)()}
+    >
       <AmountField
         control={form.control}
         name="amountText"
         label={t('money.amount')}
         currency={currency}
       />
-      <CurrencyField value={currency} onSelect={(value) => form.setValue('currency', value)} />
-      <DialogButtons onCancel={onClose} onSave={() => void form.handleSubmit(saveTotal)()} />
-    </>
+      <CurrencyField
+        value={currency}
+        onSelect={(value) => form.setValue('currency', value, { shouldDirty: true })}
+      />
+    </DialogForm>
   );
 }

@@ -4,6 +4,7 @@ import { Image, StyleSheet } from 'react-native';
 
 import type { SplitProps } from './SplitProps';
 import { TotalForm } from './TotalForm';
+import { FormDialog } from '../../../../shared/forms/FormDialog';
 import { useFormatters } from '../../../../shared/i18n/useFormatters';
 import { RADIUS } from '../../../../shared/theme/metrics';
 import { AppText } from '../../../../shared/ui/AppText';
@@ -14,7 +15,6 @@ import { LargeAmount } from '../../../../shared/ui/LargeAmount';
 import { ListRow } from '../../../../shared/ui/lists/ListRow';
 import { Panel } from '../../../../shared/ui/lists/Panel';
 import { BottomSheet } from '../../../../shared/ui/overlays/BottomSheet';
-import { Dialog } from '../../../../shared/ui/overlays/Dialog';
 import { useOverlay } from '../../../../shared/ui/overlays/useOverlay';
 import { Column } from '../../../../shared/ui/Stack';
 import { ZoomableImage } from '../../../../shared/ui/ZoomableImage';
@@ -53,9 +53,9 @@ export function TotalPanel({
           <Icon name="create-outline" />
         </ListRow>
       </Panel>
-      <Dialog {...dialog} title={t('receipts.total')}>
+      <FormDialog {...dialog} title={t('receipts.total')}>
         <TotalForm split={split} onChange={onChange} onClose={dialog.onClose} />
-      </Dialog>
+      </FormDialog>
       <BottomSheet {...viewer} isTall title={t('receipts.photo')}>
         {imageUri && <ZoomableImage uri={imageUri} label={t('receipts.photo')} />}
         <TextButton label={t('receipts.retake')} onPress={onRetake} />

@@ -2,19 +2,24 @@ import type { ReactNode } from 'react';
 
 import { ListRow } from './ListRow';
 import { AppText } from '../AppText';
-import { Icon } from '../Icon';
+import { Icon, type IconName } from '../Icon';
 import { Column } from '../Stack';
 
-interface AddRowProps {
+export interface ActionRowProps {
   label: string;
+  icon?: IconName;
   onPress: () => void;
 }
 
-/** The last row of a panel, which adds an item to it. */
-export function AddRow({ label, onPress }: AddRowProps): ReactNode {
+/** A row at the end of a panel that starts an action, by default adding an item. */
+export function ActionRow({
+  label,
+  icon = 'add-circle-outline',
+  onPress,
+}: ActionRowProps): ReactNode {
   return (
     <ListRow onPress={onPress}>
-      <Icon name="add-circle-outline" size={22} color="accentText" />
+      <Icon name={icon} color="accentText" />
       <Column isFlexible>
         <AppText variant="strongBody" color="accentText">
           {label}

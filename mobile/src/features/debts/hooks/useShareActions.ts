@@ -1,0 +1,42 @@
+import type { Debt } from '@dueleaf/domain';
+import { useTranslation } from 'react-i18next';
+
+import { useServerConfig } from '../../../shared/api/useServerConfig';
+import { useFormatters } from '../../../shared/i18n/useFormatters';
+import { useServices } from '../../../shared/services/useServices';
+import { showToast } from '../../../shared/ui/feedback/showToast';
+import type { ActionRowProps } from '../../../shared/ui/lists/ActionRow';
+
+/** Copies the debtor's link, or shares a reminder with it. An unsent debt has no link yet. */
+export function useShareActions(debt: Debt): ActionRowProps[] {
+  const { t } = useTranslation();
+  const { sharing } = useServices();
+  const { formatMoney, formatDay } = useFormatters();
+  const publicUrl = useServerConfig()?.publicUrl;
+
+  if (debt.status !== 'active' || !publicUrl || !debt.viewToken) {
+    return [];
+  }
+  const link = `${publicUrl}/d/${debt.viewToken}`;
+  const reminderText = t('debts.share.text', {
+    name: debt.debtorName,
+    title: debt.title,
+    amount: formatMoney(debt.outstandingMinor, debt.currency),
+    date: formatDay(debt.dueDate),
+    link,
+  });
+
+  async function copyLink(): Promise<void> {
+    await sharing.copyText(link);
+    showToast({ tone: 'success', message: t('debts.share.copied') });
+  }
+
+  return [
+    { icon: 'link-outline', label: t('debts.share.copyLink'), onPress: () => void copyLink() },
+    {
+      icon: 'share-outline',
+      label: t('debts.share.shareReminder'),
+      onPress: () => void sharing.shareText(reminderText),
+    },
+  ];
+}

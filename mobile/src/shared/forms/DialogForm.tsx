@@ -1,0 +1,37 @@
+import { use, useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { DirtyStateContext } from './FormDialog';
+import { SPACING } from '../theme/metrics';
+import { Button } from '../ui/controls/Button';
+import { ButtonRow } from '../ui/controls/ButtonRow';
+import { ScrollContent } from '../ui/layout/ScrollContent';
+
+interface DialogFormProps extends PropsWithChildren {
+  isDirty: boolean;
+  onCancel: () => void;
+  onSave: () => void;
+}
+
+/** The content of a `FormDialog`: scrolling fields, with the buttons fixed above the keyboard. */
+export function DialogForm({ isDirty, onCancel, onSave, children }: DialogFormProps): ReactNode {
+  const { t } = useTranslation();
+  const reportDirtyState = use(DirtyStateContext);
+
+  useEffect(() => reportDirtyState?.(isDirty), [reportDirtyState, isDirty]);
+
+  return (
+    <>
+      <ScrollContent contentContainerStyle={styles.fields}>{children}</ScrollContent>
+      <ButtonRow>
+        <Button variant="outline" label={t('common.cancel')} onPress={onCancel} />
+        <Button label={t('common.save')} onPress={onSave} />
+      </ButtonRow>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: SPACING.lg, paddingHorizontal: 0, paddingTop: 0, paddingBottom: SPACING.sm },
+});
