@@ -9,6 +9,7 @@ import {
   pressButton,
   selectTab,
   setSwitch,
+  signIn,
 } from '../interactions';
 import { createLender, setClock } from '../server';
 
@@ -21,7 +22,7 @@ async function launchWithLock() {
   await screen.findByRole('switch', { name: 'App lock', checked: true });
   await selectTab('Home');
   device.services.deviceLock.confirmOwner.mockResolvedValue('refused');
-  return device;
+  return { ...device, lender };
 }
 
 async function stayInBackgroundUntil(now) {
@@ -38,6 +39,18 @@ describe('the app lock', () => {
 
     await expectText('Dueleaf is locked');
     await expectNoText('€50.00');
+  });
+
+  it('still applies after signing in to an expired session', async () => {
+    const device = await launchWithLock();
+    await device.lender.callApi('POST', '/auth/signout', {});
+    await restartApp(device);
+    await screen.findByText('Continue with email');
+    await restartApp(device);
+
+    await signIn(device.lender.email);
+
+    await expectText('Dueleaf is locked');
   });
 
   it('keeps an open form', async () => {

@@ -18,12 +18,12 @@ interface LockState {
 export function useLockState(): LockState {
   const { t } = useTranslation();
   const { clock, deviceLock } = useServices();
-  const isEnabled = useAppSelector(
-    (state) => state.preferences.isLockEnabled && state.session !== null,
-  );
+  const isEnabled = useAppSelector((state) => state.preferences.isLockEnabled);
+  // The lock outlasts an expired session, because a provider's sign-in may take only one tap.
+  const isProtectingAccount = useAppSelector((state) => state.session !== null) && isEnabled;
   const [needsUnlock, setNeedsUnlock] = useState(isEnabled);
   const [isInFront, setIsInFront] = useState(true);
-  const isLocked = isEnabled && needsUnlock;
+  const isLocked = isProtectingAccount && needsUnlock;
 
   function requestUnlock(): void {
     // Removing the phone's passcode takes that passcode, so `unavailable` counts as the owner too.
@@ -62,5 +62,5 @@ export function useLockState(): LockState {
     }
   }, [isLocked]);
 
-  return { isLocked, isCovered: isLocked || (isEnabled && !isInFront), requestUnlock };
+  return { isLocked, isCovered: isLocked || (isProtectingAccount && !isInFront), requestUnlock };
 }
