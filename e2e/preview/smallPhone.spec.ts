@@ -27,6 +27,10 @@ test('the German tab labels fit', async ({ page }) => {
 
 test('the balance shows the largest amount in full', async ({ page }) => {
   await signUp(page);
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await pressButton(page, /^Home currency/);
+  await page.getByRole('radio', { name: 'CAD' }).click();
+  await page.getByRole('tab', { name: 'Home' }).click();
 
   await addEuroDebt(page, '10000000');
   await pressButton(page, 'Back');

@@ -30,6 +30,19 @@ describe('Debtors', () => {
     await expectText('$7.00');
   });
 
+  it('counts the currencies beyond the third', async () => {
+    const lender = await createLender();
+    const { id: debtorId } = await lender.createDebtor();
+    for (const currency of ['CHF', 'EUR', 'GBP', 'JPY', 'USD']) {
+      await lender.createDebt({ debtorId, currency });
+    }
+    await launchApp(lender);
+
+    await selectTab('Debtors');
+
+    await expectText('+2 more');
+  });
+
   it('saves a national phone number as E.164', async () => {
     const lender = await createLender();
     await launchApp(lender, BRITISH_DEVICE);

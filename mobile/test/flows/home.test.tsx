@@ -18,6 +18,15 @@ async function launchWithFailingRates() {
 }
 
 describe('Home', () => {
+  it('does not claim to show saved data before any was loaded', async () => {
+    const device = await createDevice(await createLender());
+    device.network.disconnect();
+
+    renderApp(device);
+
+    await expectText('Offline');
+  });
+
   it('shows the converted total with the date of the rates', async () => {
     await launchApp(await createLenderWithTwoCurrencies());
 

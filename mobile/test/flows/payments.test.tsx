@@ -155,6 +155,16 @@ describe('a part payment', () => {
     await expectText('The amount must be more than what has been paid back.');
   });
 
+  it('opens from its claim on Home', async () => {
+    const { lender, debt } = await createLenderOwed80();
+    await claimPaid(debt, { amount: '30' });
+    await launchApp(lender);
+
+    await pressButton('Concert tickets');
+
+    await expectText('History');
+  });
+
   it('is confirmed on Home when the debtor has claimed it', async () => {
     const { lender, debt } = await createLenderOwed80();
     await claimPaid(debt, { amount: '30' });

@@ -159,7 +159,7 @@ describe('splitting a receipt', () => {
     await enterText('Name', 'Dev Shah');
     await pressButton('Save');
 
-    await expectText('Dev Shah · €10.00');
+    expect(await screen.findByLabelText('Dev Shah · €10.00')).toBeOnTheScreen();
   });
 });
 

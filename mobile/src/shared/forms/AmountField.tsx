@@ -9,6 +9,7 @@ import { createAmountMask, formatAmountText } from './amountText';
 import { TextField, type TextFieldProps } from './TextField';
 import { Calculator } from '../calculator/Calculator';
 import { useInputLocale } from '../i18n/useLocale';
+import { INPUT_BUTTON_STYLE } from '../theme/metrics';
 import { FONT_FAMILIES } from '../theme/typography';
 import { Dialog } from '../ui/overlays/Dialog';
 import { useOverlay } from '../ui/overlays/useOverlay';
@@ -52,6 +53,7 @@ export function AmountField<Values extends FieldValues, Output>({
             accessibilityLabel={t('money.calculator.title')}
             forceTextInputFocus={false}
             onPress={openCalculator}
+            style={INPUT_BUTTON_STYLE}
           />
         }
         style={styles.input}

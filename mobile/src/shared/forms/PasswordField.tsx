@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native-paper';
 
 import { TextField, type TextFieldProps } from './TextField';
+import { INPUT_BUTTON_STYLE } from '../theme/metrics';
 
 interface PasswordFieldProps<Values extends FieldValues, Output> extends TextFieldProps<
   Values,
@@ -34,6 +35,7 @@ export function PasswordField<Values extends FieldValues, Output>({
           icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
           accessibilityLabel={t(isRevealed ? 'auth.hidePassword' : 'auth.showPassword')}
           onPress={() => setIsRevealed(!isRevealed)}
+          style={INPUT_BUTTON_STYLE}
         />
       }
       {...fieldProps}

@@ -19,10 +19,15 @@ export function SectionTitle({ title, icon, action }: SectionTitleProps): ReactN
   const { palette } = useTheme();
 
   return (
-    <Row style={styles.row}>
+    <Row isWrapping style={styles.row}>
       <Row style={[styles.capsule, getCardSurface(palette)]}>
         <IconTile icon={icon} size={32} />
-        <AppText variant="sectionTitle" role="heading" style={styles.title}>
+        <AppText
+          variant="sectionTitle"
+          role="heading"
+          maxFontSizeMultiplier={1.5}
+          style={styles.title}
+        >
           {title}
         </AppText>
       </Row>

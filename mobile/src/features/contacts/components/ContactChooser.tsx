@@ -35,7 +35,6 @@ export function ContactChooser({ isChoosingDebtor, onSubmit }: ContactChooserPro
   const [entries, reloadEntries] = useAddressBookEntries();
   const [choicesById, setChoicesById] = useState<Record<string, ContactChoice | undefined>>({});
   const choices = Object.values(choicesById).filter((choice) => choice !== undefined);
-
   const singleChoice = isChoosingDebtor && choices.length === 1 ? choices[0] : undefined;
   const matchingDebtor = useAppSelector(
     (state) => singleChoice && findMatchingDebtor(selectDebtors(state), singleChoice.contact),

@@ -1,24 +1,30 @@
 import type { Debt } from '@dueleaf/domain';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../../shared/i18n/useFormatters';
 import { getActionAmountMinor } from '../../../shared/offline/predictDebt';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../shared/theme/metrics';
 import { useTheme } from '../../../shared/theme/theme';
 import { AppText } from '../../../shared/ui/AppText';
 import { Card } from '../../../shared/ui/Card';
 import { Button } from '../../../shared/ui/controls/Button';
 import { ButtonRow } from '../../../shared/ui/controls/ButtonRow';
+import { Tappable } from '../../../shared/ui/controls/Tappable';
+import { Icon } from '../../../shared/ui/Icon';
 import { Column } from '../../../shared/ui/Stack';
 import { useDebtActions } from '../hooks/useDebtActions';
 
 interface ClaimCardProps {
   debt: Debt;
-  hasDebtTitle?: boolean;
+  hasDebtLink?: boolean;
 }
 
-export function ClaimCard({ debt, hasDebtTitle }: ClaimCardProps): ReactNode {
+export function ClaimCard({ debt, hasDebtLink }: ClaimCardProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const backgroundColor = useTheme().palette.warningContainer;
   const { formatMoney } = useFormatters();
   const { changeStatus } = useDebtActions(debt);
@@ -27,10 +33,16 @@ export function ClaimCard({ debt, hasDebtTitle }: ClaimCardProps): ReactNode {
   return (
     <Card style={{ backgroundColor }}>
       <Column gap="xs">
-        {hasDebtTitle && (
-          <AppText variant="label" numberOfLines={1}>
-            {debt.title}
-          </AppText>
+        {hasDebtLink && (
+          <Tappable
+            onPress={() => navigation.navigate('DebtDetail', { debtId: debt.id })}
+            style={styles.link}
+          >
+            <AppText variant="label" numberOfLines={1} style={styles.linkLabel}>
+              {debt.title}
+            </AppText>
+            <Icon name="chevron-forward" size={16} color="text" />
+          </Tappable>
         )}
         <AppText variant="strongBody" color="warning" role="heading">
           {t('debts.claim.title', { name: debt.debtorName, amount })}
@@ -52,3 +64,14 @@ export function ClaimCard({ debt, hasDebtTitle }: ClaimCardProps): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    marginTop: -SPACING.md,
+    marginBottom: -SPACING.sm,
+  },
+  linkLabel: { flex: 1 },
+});

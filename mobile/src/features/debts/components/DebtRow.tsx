@@ -10,6 +10,7 @@ import { selectIsRecordPending } from '../../../shared/offline/queueSelectors';
 import { RecordAvatar } from '../../../shared/offline/RecordAvatar';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { AppText } from '../../../shared/ui/AppText';
+import { useIsNarrowScreen } from '../../../shared/ui/layout/useIsNarrowScreen';
 import { ListRow } from '../../../shared/ui/lists/ListRow';
 import { RowText } from '../../../shared/ui/lists/RowText';
 import { Column } from '../../../shared/ui/Stack';
@@ -27,12 +28,11 @@ export const DebtRow = memo(function DebtRow({ debt, isDebtorKnown }: DebtRowPro
   const navigation = useNavigation();
   const { formatMoney, formatDay } = useFormatters();
   const isPending = useAppSelector((state) => selectIsRecordPending(state, debt.id));
+  const hasAvatar = !useIsNarrowScreen() && !isDebtorKnown;
 
   return (
     <ListRow onPress={() => navigation.navigate('DebtDetail', { debtId: debt.id })}>
-      {(isPending || !isDebtorKnown) && (
-        <RecordAvatar name={debt.debtorName} isPending={isPending} />
-      )}
+      {(isPending || hasAvatar) && <RecordAvatar name={debt.debtorName} isPending={isPending} />}
       <RowText
         title={isDebtorKnown ? debt.title : debt.debtorName}
         subtitle={isDebtorKnown ? null : debt.title}

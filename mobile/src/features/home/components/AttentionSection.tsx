@@ -51,6 +51,7 @@ function AttentionRow({
         title={debt.debtorName}
         subtitle={debt.title}
         caption={t(`home.attention.${reason}`, { date: formatDay(debt.dueDate) })}
+        captionColor={ROW_APPEARANCE[reason].tone}
       />
       <AppText variant="smallAmount" maxFontSizeMultiplier={1.4}>
         {formatMoney(debt.outstandingMinor, debt.currency)}
@@ -76,7 +77,7 @@ export function AttentionSection(): ReactNode {
       <SectionTitle icon="flag-outline" title={t('home.attention.title')} />
       {visibleItems.map(
         ({ debt, reason }) =>
-          reason === 'claimed' && <ClaimCard key={debt.id} debt={debt} hasDebtTitle />,
+          reason === 'claimed' && <ClaimCard key={debt.id} debt={debt} hasDebtLink />,
       )}
       {rows.length > 0 && <Panel>{rows}</Panel>}
       {items.length > MAX_ITEM_COUNT && (

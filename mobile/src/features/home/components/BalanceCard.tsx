@@ -28,7 +28,7 @@ export function BalanceCard(): ReactNode {
       <Column gap="xs" style={[styles.card, hasSums && styles.overlapped, { backgroundColor }]}>
         <Row>
           <Icon name="wallet-outline" size={18} color="onAccent" />
-          <AppText variant="strongSmall" color="onAccent" role="heading">
+          <AppText variant="strongSmall" color="onAccent" role="heading" style={styles.heading}>
             {t('home.balance')}
           </AppText>
         </Row>
@@ -38,7 +38,7 @@ export function BalanceCard(): ReactNode {
             text={formatMoney(conversion.convertToHomeMinor(balances), homeCurrency)}
           />
         ) : (
-          <AppText variant="sectionTitle" color="onAccent" style={styles.note}>
+          <AppText color="onAccent" style={styles.note}>
             {t(`home.conversion.${conversion.status}`)}
           </AppText>
         )}
@@ -60,5 +60,6 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: 0,
     borderBottomRightRadius: 0,
   },
+  heading: { flexShrink: 1 },
   note: { paddingVertical: 7 },
 });

@@ -19,7 +19,6 @@ export function CurrencySums({ balances }: { balances: Balance[] }): ReactNode {
   const { t } = useTranslation();
   const backgroundColor = useTheme().palette.surface;
   const { formatMoney } = useFormatters();
-
   const isNarrowScreen = useIsNarrowScreen();
 
   return (

@@ -56,7 +56,11 @@ export function RepaymentChart(): ReactNode {
               <AppText variant="label" color={SERIES_COLORS[series]}>
                 {t(`home.chart.${series}`)}
               </AppText>
-              <AppText variant="mediumAmount" color={SERIES_COLORS[series]}>
+              <AppText
+                variant="mediumAmount"
+                maxFontSizeMultiplier={1.4}
+                color={SERIES_COLORS[series]}
+              >
                 {formatHomeAmount(months.reduce((sum, month) => sum + month[series], 0))}
               </AppText>
             </Column>

@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACING } from '../../../shared/theme/metrics';
+import { SPACING, SYNC_BANNER_HEIGHT } from '../../../shared/theme/metrics';
 import { getToneColor } from '../../../shared/theme/palette';
 import { useTheme } from '../../../shared/theme/theme';
 import { AppText } from '../../../shared/ui/AppText';
@@ -56,6 +56,10 @@ export function SyncBannerLayout({ children }: PropsWithChildren): ReactNode {
 const styles = StyleSheet.create({
   banner: { zIndex: 1 },
   pressed: { opacity: 0.8 },
-  content: { minHeight: 36, justifyContent: 'center', paddingHorizontal: SPACING.lg },
+  content: {
+    minHeight: SYNC_BANNER_HEIGHT,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+  },
   message: { flexShrink: 1 },
 });

@@ -1,7 +1,10 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { selectOmittedBalances } from '../../../shared/offline/accountSelectors';
+import {
+  selectAreRecordsLoaded,
+  selectOmittedBalances,
+} from '../../../shared/offline/accountSelectors';
 import { selectRefusedWrites, selectUnsentWrites } from '../../../shared/offline/queueSelectors';
 import { selectHasStorageFailed, selectIsOffline } from '../../../shared/offline/syncStatusSlice';
 import { useAppSelector } from '../../../shared/store/storeHooks';
@@ -38,6 +41,7 @@ export function useSyncBanner(): SyncBannerContent | null {
   const { t } = useTranslation();
   const isOffline = useAppSelector(selectIsOffline);
   const hasStorageFailed = useAppSelector(selectHasStorageFailed);
+  const areRecordsLoaded = useAppSelector(selectAreRecordsLoaded);
   const isTruncated = useAppSelector((state) => selectOmittedBalances(state) !== null);
   const unsentCount = useAppSelector((state) => selectUnsentWrites(state).length);
   const refusedCount = useAppSelector((state) => selectRefusedWrites(state).length);
@@ -59,7 +63,7 @@ export function useSyncBanner(): SyncBannerContent | null {
       offlineLabel,
       unsentCount > 0 && t('sync.banner.waiting', { count: unsentCount }),
       isTruncated && t('sync.banner.truncated'),
-      unsentCount === 0 && !isTruncated && t('sync.banner.storedData'),
+      areRecordsLoaded && unsentCount === 0 && !isTruncated && t('sync.banner.storedData'),
     ]);
     return { tone: 'warning', icon: 'cloud-offline-outline', message };
   }

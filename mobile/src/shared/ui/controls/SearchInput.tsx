@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Searchbar } from 'react-native-paper';
+import { TextInput } from 'react-native-paper';
 
-import { CONTROL_HEIGHT, RADIUS } from '../../theme/metrics';
+import { CONTROL_HEIGHT, INPUT_BUTTON_STYLE, RADIUS } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
-import { getCardSurface } from '../Card';
 
 interface SearchInputProps {
   label: string;
@@ -15,27 +14,39 @@ interface SearchInputProps {
 
 export function SearchInput({ label, value, onChange }: SearchInputProps): ReactNode {
   const { t } = useTranslation();
-  const { palette } = useTheme();
+  const { palette, colorScheme } = useTheme();
 
   return (
-    <Searchbar
-      icon="search-outline"
-      clearIcon="close"
-      placeholder={label}
+    <TextInput
+      mode="outlined"
+      role="searchbox"
       aria-label={label}
-      searchAccessibilityLabel={t('common.search')}
-      clearAccessibilityLabel={t('common.clearSearch')}
+      placeholder={label}
       value={value}
       onChangeText={onChange}
       autoCorrect={false}
+      enterKeyHint="search"
+      keyboardAppearance={colorScheme}
+      left={<TextInput.Icon icon="search-outline" aria-hidden />}
+      right={
+        value !== '' && (
+          <TextInput.Icon
+            icon="close"
+            accessibilityLabel={t('common.clearSearch')}
+            onPress={() => onChange('')}
+            style={INPUT_BUTTON_STYLE}
+          />
+        )
+      }
       placeholderTextColor={palette.secondaryText}
-      style={[styles.searchBar, getCardSurface(palette)]}
-      inputStyle={[styles.input, { color: palette.text }]}
+      outlineColor={palette.hairline}
+      outlineStyle={styles.outline}
+      style={[styles.input, { backgroundColor: palette.card }]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  searchBar: { height: CONTROL_HEIGHT, borderRadius: RADIUS.panel },
-  input: { minHeight: 0, paddingLeft: 0 },
+  input: { height: CONTROL_HEIGHT },
+  outline: { borderRadius: RADIUS.panel },
 });

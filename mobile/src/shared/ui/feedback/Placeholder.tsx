@@ -28,7 +28,7 @@ export function Placeholder({ icon, title, message, action }: PlaceholderProps):
         </View>
       </View>
       <Column gap="xs">
-        <AppText variant="sectionTitle" role="heading" isCentered>
+        <AppText variant="sectionTitle" role="heading" maxFontSizeMultiplier={1.5} isCentered>
           {title}
         </AppText>
         <AppText variant="small" color="secondaryText" isCentered>

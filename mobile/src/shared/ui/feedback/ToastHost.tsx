@@ -4,15 +4,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import type { ToastContent } from './showToast';
-import { RADIUS, SPACING } from '../../theme/metrics';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING, SYNC_BANNER_HEIGHT } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import { AppText } from '../AppText';
 import { TextButton } from '../controls/TextButton';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Stack';
 
-/** Keeps the toast below the header, so that it does not cover the back button. */
-const HEADER_HEIGHT = 60;
+/** Keeps the toast below the banner and the header, so that it does not cover the back button. */
+const TOP_OFFSET = SYNC_BANNER_HEIGHT + MIN_TOUCH_SIZE + SPACING.lg;
 
 function ToastCard({ tone, message, action }: ToastContent): ReactNode {
   const { palette } = useTheme();
@@ -50,7 +50,7 @@ const TOAST_CONFIG: ToastConfig = {
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
 
-  return <Toast config={TOAST_CONFIG} type="message" topOffset={insets.top + HEADER_HEIGHT} />;
+  return <Toast config={TOAST_CONFIG} type="message" topOffset={insets.top + TOP_OFFSET} />;
 }
 
 const styles = StyleSheet.create({

@@ -46,6 +46,7 @@ export function Header({
               variant={isTab ? 'pageTitle' : 'sectionTitle'}
               role="heading"
               numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={1.3}
               style={styles.title}
             >

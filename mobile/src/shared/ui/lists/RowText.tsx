@@ -1,32 +1,49 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import type { PaletteColor } from '../../theme/palette';
 import { AppText } from '../AppText';
 import { Column } from '../Stack';
+
+/** Content that would leave less width than this wraps below the text. */
+const MIN_TEXT_WIDTH = 96;
 
 interface RowTextProps {
   title: string;
   subtitle?: string | null;
+  /** Never truncated, so it suits a date or a reason. */
   caption?: string;
+  captionColor?: PaletteColor;
 }
 
 /** The lines of text that fill the middle of a `ListRow`. */
-export function RowText({ title, subtitle, caption }: RowTextProps): ReactNode {
+export function RowText({
+  title,
+  subtitle,
+  caption,
+  captionColor = 'secondaryText',
+}: RowTextProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+
   return (
-    <Column style={styles.text}>
+    <Column style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
       <AppText variant="strongBody" numberOfLines={2}>
         {title}
       </AppText>
-      {[subtitle, caption].filter(Boolean).map((line, index) => (
-        <AppText key={index} variant="subtitle" color="secondaryText" numberOfLines={1}>
-          {line}
+      {Boolean(subtitle) && (
+        <AppText variant="subtitle" color="secondaryText" numberOfLines={1}>
+          {subtitle}
         </AppText>
-      ))}
+      )}
+      {Boolean(caption) && (
+        <AppText variant="subtitle" color={captionColor}>
+          {caption}
+        </AppText>
+      )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  // Content that leaves less than the basis wraps below the text.
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 96, minWidth: 0 },
+  text: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
 });

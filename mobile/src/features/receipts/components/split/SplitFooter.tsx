@@ -1,16 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
+import { ShareTiles } from './ShareTiles';
 import { useFormatters } from '../../../../shared/i18n/useFormatters';
-import { joinDetails } from '../../../../shared/text/joinDetails';
-import { SPACING } from '../../../../shared/theme/metrics';
-import { Badge } from '../../../../shared/ui/Badge';
 import { Button } from '../../../../shared/ui/controls/Button';
 import { Notice } from '../../../../shared/ui/feedback/Notice';
 import { showToast } from '../../../../shared/ui/feedback/showToast';
 import { useConfirmation } from '../../../../shared/ui/overlays/useConfirmation';
-import { useParticipantName } from '../../hooks/useParticipantName';
 import { computeShares } from '../../model/computeShares';
 import { getTotalMinor, LENDER_ID, sumAmounts, type ReceiptSplit } from '../../model/receiptSplit';
 
@@ -24,7 +20,6 @@ export function SplitFooter({ split, onContinue }: SplitFooterProps): ReactNode 
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const requestConfirmation = useConfirmation();
-  const getName = useParticipantName();
   const shares = computeShares(split);
   const hasDebt = shares.some(
     (share) => share.participantId !== LENDER_ID && share.amountMinor > 0,
@@ -55,24 +50,8 @@ export function SplitFooter({ split, onContinue }: SplitFooterProps): ReactNode 
   return (
     <>
       {hasDebt && mismatchMessage && <Notice tone="warning" message={mismatchMessage} />}
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.shares}
-      >
-        {shares.map(({ participantId, amountMinor }) => (
-          <Badge
-            key={participantId}
-            tone="accent"
-            label={joinDetails([getName(participantId), formatMoney(amountMinor, split.currency)])}
-          />
-        ))}
-      </ScrollView>
+      {shares.length > 0 && <ShareTiles shares={shares} currency={split.currency} />}
       <Button label={t('receipts.review')} onPress={requestReview} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  shares: { gap: SPACING.xs },
-});

@@ -1,0 +1,67 @@
+import type { Currency } from '@dueleaf/domain';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { useFormatters } from '../../../../shared/i18n/useFormatters';
+import { joinDetails } from '../../../../shared/text/joinDetails';
+import { RADIUS, SPACING } from '../../../../shared/theme/metrics';
+import { useTheme } from '../../../../shared/theme/theme';
+import { AppText } from '../../../../shared/ui/AppText';
+import { getCardSurface } from '../../../../shared/ui/Card';
+import { Column } from '../../../../shared/ui/Stack';
+import { useParticipantName } from '../../hooks/useParticipantName';
+import type { Share } from '../../model/computeShares';
+
+interface ShareTilesProps {
+  shares: readonly Share[];
+  currency: Currency;
+}
+
+/** Each participant's running share. The row scrolls when the tiles do not fit. */
+export function ShareTiles({ shares, currency }: ShareTilesProps): ReactNode {
+  const surface = getCardSurface(useTheme().palette);
+  const { formatMoney } = useFormatters();
+  const getName = useParticipantName();
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.row}
+    >
+      {shares.map(({ participantId, amountMinor }) => (
+        <Column
+          key={participantId}
+          accessible
+          aria-label={joinDetails([getName(participantId), formatMoney(amountMinor, currency)])}
+          style={[styles.tile, surface]}
+        >
+          <AppText
+            variant="caption"
+            color="secondaryText"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            style={styles.name}
+          >
+            {getName(participantId)}
+          </AppText>
+          <AppText variant="smallAmount" color="accentText" maxFontSizeMultiplier={1.4}>
+            {formatMoney(amountMinor, currency)}
+          </AppText>
+        </Column>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 1, gap: SPACING.sm },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.control,
+  },
+  name: { maxWidth: 120 },
+});
