@@ -23,7 +23,9 @@ export function DialogForm({ isDirty, onCancel, onSave, children }: DialogFormPr
 
   return (
     <>
-      <ScrollContent contentContainerStyle={styles.fields}>{children}</ScrollContent>
+      <ScrollContent style={styles.scrollView} contentContainerStyle={styles.fields}>
+        {children}
+      </ScrollContent>
       <ButtonRow>
         <Button variant="outline" label={t('common.cancel')} onPress={onCancel} />
         <Button label={t('common.save')} onPress={onSave} />
@@ -33,5 +35,6 @@ export function DialogForm({ isDirty, onCancel, onSave, children }: DialogFormPr
 }
 
 const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0 },
   fields: { gap: SPACING.lg, paddingHorizontal: 0, paddingTop: 0, paddingBottom: SPACING.sm },
 });

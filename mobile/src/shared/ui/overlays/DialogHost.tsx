@@ -45,21 +45,27 @@ export function DialogHost({ children }: PropsWithChildren): ReactNode {
       <OverlayHost>
         {children}
         {confirmation && (
-          <Dialog title={confirmation.title} isVisible={isVisible} onClose={closeDialog}>
+          <Dialog
+            title={confirmation.title}
+            isVisible={isVisible}
+            onClose={closeDialog}
+            footer={
+              <ButtonRow>
+                <Button
+                  variant="outline"
+                  label={confirmation.cancelLabel ?? t('common.cancel')}
+                  onPress={closeDialog}
+                />
+                <Button
+                  variant={confirmation.isDestructive ? 'destructive' : 'filled'}
+                  label={confirmation.confirmLabel}
+                  onPress={handleConfirm}
+                />
+              </ButtonRow>
+            }
+          >
             <AppText color="secondaryText">{confirmation.message}</AppText>
             {confirmation.warning && <Notice tone="warning" message={confirmation.warning} />}
-            <ButtonRow>
-              <Button
-                variant="outline"
-                label={confirmation.cancelLabel ?? t('common.cancel')}
-                onPress={closeDialog}
-              />
-              <Button
-                variant={confirmation.isDestructive ? 'destructive' : 'filled'}
-                label={confirmation.confirmLabel}
-                onPress={handleConfirm}
-              />
-            </ButtonRow>
           </Dialog>
         )}
       </OverlayHost>

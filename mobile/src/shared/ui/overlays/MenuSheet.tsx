@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { BottomSheet } from './BottomSheet';
 import type { OverlayState } from './Overlay';
@@ -21,7 +21,7 @@ export function MenuSheet({ items, ...sheetProps }: MenuSheetProps): ReactNode {
 
   return (
     <BottomSheet {...sheetProps}>
-      <ScrollView>
+      <ScrollView style={styles.scrollView}>
         {items.map(
           (item) =>
             item && <LabeledRow key={item.label} {...item} onPress={() => selectItem(item)} />,
@@ -30,3 +30,7 @@ export function MenuSheet({ items, ...sheetProps }: MenuSheetProps): ReactNode {
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0 },
+});

@@ -27,6 +27,7 @@ export function ShareTiles({ shares, currency }: ShareTilesProps): ReactNode {
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
       contentContainerStyle={styles.row}
     >
       {shares.map(({ participantId, amountMinor }) => (
@@ -55,6 +56,7 @@ export function ShareTiles({ shares, currency }: ShareTilesProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0 },
   row: { flexGrow: 1, gap: SPACING.sm },
   tile: {
     flexGrow: 1,
