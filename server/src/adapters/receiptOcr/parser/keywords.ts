@@ -51,10 +51,10 @@ export const KEYWORDS = {
   tendered: defineKeywords(
     `cash, tender, tendered, paid, payment, received, accepted, card, credit, debit, visa,
      mastercard, master, maestro, amex, american express, discover, interac, eftpos,
-     contactless, gegeben, geg, bar, bargeld, barzahlung, ec, karte, girocard, kartenzahlung,
+     contactless, gegeben, geg, bargeld, barzahlung, ec, karte, girocard, kartenzahlung,
      contant, pin, pinnen, betaald, especes, comptant, carte, cb, efectivo, entregado, tarjeta,
      contanti, pagamento, pagato`,
-    'pay',
+    'pay, bar, zahlart bar',
   ),
   change: defineKeywords(
     'change due, cash change, your change, ruckgeld, zuruck, wechselgeld, wisselgeld, rendu, monnaie',

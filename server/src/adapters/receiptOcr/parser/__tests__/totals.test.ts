@@ -39,6 +39,12 @@ it.each([
   expect(parseTotal([...BILL, ...footerLines])).toBe(2160);
 });
 
+it('ignores the subtotals of food and bar', () => {
+  const lines = ['Pie|15.00', 'Food total|15.00', 'Ale|5.00', 'Bar subtotal|5.00'];
+
+  expect(parseTotal([...lines, 'Tax|1.60', 'Total|21.60'])).toBe(2160);
+});
+
 it('includes a gratuity between two totals', () => {
   expect(parseTotal([...BILL, 'Gratuity 20%|4.00', 'Total|25.60'])).toBe(2560);
 });
