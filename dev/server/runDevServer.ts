@@ -2,7 +2,7 @@ import { createDatabaseIfMissing, getLocalDatabaseUrl } from './localDatabase';
 import { SEED_ACCOUNTS, TEST_PASSWORD } from './seed/seedData';
 import { startDevServer } from './startDevServer';
 import type { ReceiptOcr } from '../../server/src/services';
-import { throwDatabaseUnavailable } from '../../server/src/startup/command';
+import { throwDatabaseSettingError } from '../../server/src/startup/command';
 import { closeOnSignal } from '../../server/src/startup/serverLifecycle';
 import { productionSettingsSchema, readSettings } from '../../server/src/startup/settings';
 
@@ -14,7 +14,7 @@ const devSettingsSchema = productionSettingsSchema
 export async function runDevServer(receiptOcr: ReceiptOcr): Promise<void> {
   const settings = readSettings(devSettingsSchema);
   const databaseUrl = getLocalDatabaseUrl();
-  await createDatabaseIfMissing(databaseUrl).catch(throwDatabaseUnavailable);
+  await createDatabaseIfMissing(databaseUrl).catch(throwDatabaseSettingError);
 
   const { localUrl, publicUrl, close } = await startDevServer({
     databaseUrl,

@@ -31,7 +31,9 @@ await runCommand(async () => {
     databaseUrl: settings.DATABASE_URL,
     services: {
       clock: systemClock,
-      emailSender: createSmtpEmailSender(settings.SMTP_URL, settings.EMAIL_FROM),
+      emailSender: createSmtpEmailSender(settings.SMTP_URL, settings.EMAIL_FROM, {
+        maxConnections: settings.JOB_CONCURRENCY,
+      }),
       smsSender: settings.SMS_GATEWAY_URL ? createKannelSmsSender(settings.SMS_GATEWAY_URL) : null,
       pushSender: storedPushSender,
       purchaseVerifier: null,

@@ -7,7 +7,7 @@ export interface Clock {
   getTime: () => Instant;
 }
 
-export interface SendReceipt {
+export interface SendAcknowledgement {
   providerMessageId: string | null;
 }
 
@@ -23,7 +23,7 @@ export interface EmailMessage {
 
 export interface EmailSender {
   /** Rejects, within a bounded time, unless the provider accepts `message`. */
-  sendEmail: (message: EmailMessage) => Promise<SendReceipt>;
+  sendEmail: (message: EmailMessage) => Promise<SendAcknowledgement>;
   close: () => void;
 }
 
@@ -34,7 +34,7 @@ export interface SmsMessage {
 
 export interface SmsSender {
   /** Rejects, within a bounded time, unless the provider accepts `message`. */
-  sendSms: (message: SmsMessage) => Promise<SendReceipt>;
+  sendSms: (message: SmsMessage) => Promise<SendAcknowledgement>;
 }
 
 export interface PushMessage {

@@ -4,7 +4,7 @@ import { generateTestDatabaseUrl } from './testDatabase';
 import { createLocalDatabase, dropDatabase } from '../../dev/server/localDatabase';
 import { createPool } from '../src/database/connection';
 import { migrateDatabase } from '../src/database/migrateDatabase';
-import { throwDatabaseUnavailable } from '../src/startup/command';
+import { throwDatabaseSettingError } from '../src/startup/command';
 
 declare module 'vitest' {
   interface ProvidedContext {
@@ -15,7 +15,7 @@ declare module 'vitest' {
 /** Migrates one template database, which each test file clones. */
 export default async function createTemplateDatabase(project: TestProject) {
   const databaseUrl = generateTestDatabaseUrl();
-  await createLocalDatabase(databaseUrl).catch(throwDatabaseUnavailable);
+  await createLocalDatabase(databaseUrl).catch(throwDatabaseSettingError);
 
   const pool = createPool({ databaseUrl, maxConnectionCount: 2, onError: console.error });
   try {

@@ -74,3 +74,9 @@ it('says what to set when the port is in use', async () => {
     output: expect.stringContaining('Set HOST and PORT'),
   });
 });
+
+it('has no dev route', async () => {
+  const url = await (await startProductionServer()).waitForUrl();
+
+  expect((await fetch(`${url}/dev/messages`)).status).toBe(404);
+});

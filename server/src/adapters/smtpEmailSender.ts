@@ -14,11 +14,12 @@ function createUnsubscribeHeaders(unsubscribeUrl: string): Record<string, string
 export function createSmtpEmailSender(
   smtpUrl: string,
   from: string,
-  timeoutMs = DEFAULT_TIMEOUT_MS,
+  { maxConnections = 10, timeoutMs = DEFAULT_TIMEOUT_MS } = {},
 ): EmailSender {
   const transport = createTransport({
     url: smtpUrl,
     pool: true,
+    maxConnections,
     // The scheduler owns retries. A resend by the pool could deliver a message twice.
     maxRequeues: 0,
     connectionTimeout: timeoutMs,

@@ -32,7 +32,6 @@ export async function migrateDatabase(pool: pg.Pool): Promise<void> {
     const migrator = new Migrator({
       db: connection,
       provider: { getMigrations },
-      allowUnorderedMigrations: true,
     });
     const { error } = await migrator.migrateToLatest();
     if (error) {

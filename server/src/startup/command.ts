@@ -16,7 +16,7 @@ export async function runCommand(command: () => Promise<void>): Promise<void> {
   }
 }
 
-export function throwDatabaseUnavailable(cause: NodeJS.ErrnoException): never {
+export function throwDatabaseSettingError(cause: NodeJS.ErrnoException): never {
   // A refused connection to a host with several addresses has a code but no message.
   throw new CommandError(
     `Cannot use the PostgreSQL database: ${cause.message || cause.code}.\n` +
@@ -26,6 +26,6 @@ export function throwDatabaseUnavailable(cause: NodeJS.ErrnoException): never {
 
 export async function checkDatabaseConnection(databaseUrl: string): Promise<void> {
   const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: 5000 });
-  await client.connect().catch(throwDatabaseUnavailable);
+  await client.connect().catch(throwDatabaseSettingError);
   await client.end();
 }

@@ -7,7 +7,7 @@ import { createSmtpEmailSender } from '../smtpEmailSender';
 
 async function sendToStub(onConnection: (socket: Socket) => void, timeoutMs?: number) {
   const host = await listenOnLoopback(createServer(onConnection));
-  const sender = createSmtpEmailSender(`smtp://${host}`, 'reminders@example.com', timeoutMs);
+  const sender = createSmtpEmailSender(`smtp://${host}`, 'reminders@example.com', { timeoutMs });
   onTestFinished(sender.close);
   return sender.sendEmail({
     to: 'sam@example.com',

@@ -43,8 +43,10 @@ CREATE TABLE debts (
   parent_series_id uuid REFERENCES series ON DELETE SET NULL,
   title text NOT NULL,
   amount_minor bigint NOT NULL CHECK (amount_minor > 0),
+  -- The sum of the debt's payments. Only a trigger on payments writes it.
+  paid_minor bigint NOT NULL DEFAULT 0,
   outstanding_minor bigint NOT NULL
-    GENERATED ALWAYS AS (CASE WHEN status = 'paid' THEN 0 ELSE amount_minor END) STORED,
+    GENERATED ALWAYS AS (amount_minor - paid_minor) STORED CHECK (outstanding_minor >= 0),
   currency text NOT NULL,
   start_date date NOT NULL,
   due_date date NOT NULL,

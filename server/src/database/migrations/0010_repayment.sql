@@ -3,8 +3,6 @@ ALTER TABLE users ADD payment_methods jsonb NOT NULL DEFAULT '[]';
 ALTER TABLE debts
   ADD loan_date date,
   ADD reminders_paused boolean NOT NULL DEFAULT false,
-  -- The sum of the debt's payments. Only the trigger below writes it.
-  ADD paid_minor bigint NOT NULL DEFAULT 0,
   ADD claimed_amount_minor bigint,
   -- When the lender is alerted once more about an unanswered claim.
   ADD claim_alert_at timestamptz,
@@ -16,18 +14,6 @@ ALTER TABLE debts
   ADD dispute_message text,
   ADD last_disputed_at timestamptz;
 CREATE INDEX ON debts (claim_alert_at, owner_id) WHERE claim_alert_at IS NOT NULL;
-
--- PostgreSQL cannot alter a generation expression, and dropping the column drops this trigger too.
-ALTER TABLE debts DROP outstanding_minor CASCADE;
-ALTER TABLE debts ADD outstanding_minor bigint NOT NULL
-  GENERATED ALWAYS AS (amount_minor - paid_minor) STORED CHECK (outstanding_minor >= 0);
-CREATE TRIGGER update_balances_on_update AFTER UPDATE ON debts
-FOR EACH ROW
-WHEN (
-  (OLD.status, OLD.debtor_id, OLD.currency, OLD.outstanding_minor)
-  <> (NEW.status, NEW.debtor_id, NEW.currency, NEW.outstanding_minor)
-)
-EXECUTE FUNCTION update_balances();
 
 CREATE TABLE payments (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -55,9 +41,3 @@ END
 $$;
 CREATE TRIGGER update_paid_amount AFTER INSERT OR DELETE ON payments
 FOR EACH ROW EXECUTE FUNCTION update_paid_amount();
-
-INSERT INTO payments (owner_id, debt_id, amount_minor, currency, paid_date, created_at)
-SELECT owner_id, id, amount_minor, currency, updated_at::date, updated_at FROM debts WHERE status = 'paid';
-UPDATE debts SET claimed_amount_minor = amount_minor WHERE status = 'claimed';
-UPDATE series SET template = template || '{"remindersPaused": false}';
-UPDATE users SET revision_epoch = gen_random_uuid();

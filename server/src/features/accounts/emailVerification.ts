@@ -49,10 +49,17 @@ export async function requestEmailVerification(
   return lender.id;
 }
 
+export async function markEmailVerified(
+  transaction: LenderTransaction,
+  email: string,
+): Promise<void> {
+  await updateUserRow(transaction, { email, emailVerifiedAt: transaction.now });
+  await releaseUnverifiedDeferrals(transaction);
+}
+
 export async function verifyEmail(transaction: LenderTransaction, code: string): Promise<string> {
   const email = await redeemEmailCode(transaction, 'verify_email', code);
   await checkEmailAvailable(transaction, email);
-  await updateUserRow(transaction, { email, emailVerifiedAt: transaction.now });
-  await releaseUnverifiedDeferrals(transaction);
+  await markEmailVerified(transaction, email);
   return transaction.ownerId;
 }

@@ -1,5 +1,6 @@
 import type { ConfirmResetRequest } from '@dueleaf/domain';
 
+import { markEmailVerified } from './emailVerification';
 import { runLenderTransaction } from './lenderTransaction';
 import { deleteSessions } from './sessionRepository';
 import { findUserByEmail, updateUserRow } from './userRepository';
@@ -41,7 +42,8 @@ export async function confirmPasswordReset(
       throwInvalidCode();
     }
     // The code proves ownership of the email. Whoever registered it before loses all access.
-    await updateUserRow(transaction, { passwordHash, emailVerifiedAt: transaction.now });
+    await updateUserRow(transaction, { passwordHash });
+    await markEmailVerified(transaction, email);
     await deleteSessions(transaction);
     await deleteEmailCode(transaction, 'verify_email');
     await resetRateLimit(transaction, 'passwordAttempts', email);

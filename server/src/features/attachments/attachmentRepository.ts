@@ -2,6 +2,7 @@ import type { Attachment } from '@dueleaf/domain';
 import type { SelectQueryBuilder } from 'kysely';
 
 import type { OwnerScope } from '../../database/connection';
+import { matchAny } from '../../database/expressions';
 import type { Tables } from '../../database/tables';
 import type { StoredFile } from '../files/storeUpload';
 
@@ -20,7 +21,7 @@ export function findAttachment(scope: OwnerScope, id: string): Promise<Attachmen
 }
 
 export function listAttachmentsById(scope: OwnerScope, ids: string[]): Promise<Attachment[]> {
-  return selectAttachments(scope).where('id', 'in', ids).execute();
+  return selectAttachments(scope).where('id', '=', matchAny(ids)).execute();
 }
 
 export function listAttachmentsOfDebt(scope: OwnerScope, debtId: string): Promise<Attachment[]> {

@@ -16,6 +16,7 @@ import { type SelectQueryBuilder, sql } from 'kysely';
 import { z } from 'zod';
 
 import type { OwnerScope } from '../../database/connection';
+import { matchAny } from '../../database/expressions';
 import { fetchPage, type SortOrder } from '../../database/pagination';
 import type { Tables } from '../../database/tables';
 import { throwNotFound } from '../../http/ApiError';
@@ -80,7 +81,7 @@ export function listDebtors(
 }
 
 export function listDebtorsById(scope: OwnerScope, ids: string[]): Promise<Debtor[]> {
-  return selectDebtors(scope).where('id', 'in', ids).execute();
+  return selectDebtors(scope).where('id', '=', matchAny(ids)).execute();
 }
 
 /** Returns the debtor's id, or undefined when `values.id` is taken. */

@@ -12,6 +12,7 @@ import { createLinkToken } from '../../security/tokens';
 import type { LenderTransaction } from '../accounts/lenderTransaction';
 import { listOpenDebtRows, updateDebtRows } from '../debts/debtRepository';
 import { NO_REPLIES } from '../debts/setDebtStatus';
+import { deleteDeliveriesOfDebt } from '../reminders/deliveryRepository';
 import { getRestartedSchedule } from '../schedule/debtSchedule';
 
 async function checkRequiredAddresses(
@@ -54,6 +55,9 @@ async function resetOpenDebts(
       ...getRestartedSchedule(transaction, debt),
     })),
   );
+  for (const debt of affectedDebts) {
+    await deleteDeliveriesOfDebt(transaction, debt.id);
+  }
 }
 
 export async function updateDebtor(

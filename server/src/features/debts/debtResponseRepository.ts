@@ -8,6 +8,7 @@ import {
 import { type SelectQueryBuilder, sql } from 'kysely';
 
 import type { OwnerScope } from '../../database/connection';
+import { matchAny } from '../../database/expressions';
 import { createNewestFirstOrder, fetchPage } from '../../database/pagination';
 import type { Tables } from '../../database/tables';
 
@@ -76,7 +77,7 @@ export function findDebt(scope: OwnerScope, id: string): Promise<Debt | undefine
 }
 
 export function listDebtsById(scope: OwnerScope, ids: string[]): Promise<Debt[]> {
-  return selectDebts(scope).where('debts.id', 'in', ids).execute();
+  return selectDebts(scope).where('debts.id', '=', matchAny(ids)).execute();
 }
 
 export function listDebtsOfReceipt(scope: OwnerScope, receiptId: string): Promise<Debt[]> {

@@ -50,6 +50,7 @@ function getScheduleUpdate(
     return { ...getInitialSchedule(transaction, edited), ...NO_CLAIM };
   }
   if (isReassigned) {
+    // `edited` has lost the promise, but its nextReminderAt may still be the promised date.
     return getRestartedSchedule(transaction, {
       ...edited,
       firstPromisedDate: previous.firstPromisedDate,

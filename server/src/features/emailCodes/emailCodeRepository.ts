@@ -3,7 +3,7 @@ import type { Instant } from '@dueleaf/domain';
 import type { Database, OwnerScope } from '../../database/connection';
 import type { Tables } from '../../database/tables';
 
-export type EmailCode = Tables['emailCodes'];
+type EmailCode = Tables['emailCodes'];
 export type CodePurpose = EmailCode['purpose'];
 
 export function findEmailCode(
@@ -18,15 +18,13 @@ export function findEmailCode(
     .executeTakeFirst();
 }
 
-export function listUnsentEmailCodes({
-  database,
-  ownerId,
-  now,
-}: OwnerScope): Promise<Pick<EmailCode, 'ownerId' | 'purpose'>[]> {
+export function listUnsentEmailCodes(
+  database: Database,
+  now: Instant,
+): Promise<Pick<EmailCode, 'ownerId' | 'purpose'>[]> {
   return database
     .selectFrom('emailCodes')
     .select(['ownerId', 'purpose'])
-    .where('ownerId', '=', ownerId)
     .where('sendAt', '<=', now)
     .execute();
 }

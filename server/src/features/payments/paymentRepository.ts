@@ -2,6 +2,7 @@ import type { Page, PageQuery, Payment } from '@dueleaf/domain';
 import type { Insertable, SelectQueryBuilder } from 'kysely';
 
 import type { OwnerScope } from '../../database/connection';
+import { matchAny } from '../../database/expressions';
 import { createNewestFirstOrder, fetchPage } from '../../database/pagination';
 import type { Tables } from '../../database/tables';
 
@@ -35,7 +36,7 @@ export function findPayment(scope: OwnerScope, id: string): Promise<Payment | un
 }
 
 export function listPaymentsById(scope: OwnerScope, ids: string[]): Promise<Payment[]> {
-  return selectPayments(scope).where('id', 'in', ids).execute();
+  return selectPayments(scope).where('id', '=', matchAny(ids)).execute();
 }
 
 export function listPaymentsOfDebt(

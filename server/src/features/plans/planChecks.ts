@@ -14,8 +14,7 @@ export function requireProPlan(lender: UserRow, feature: ProFeature): void {
 /** Throws unless the lender's plan allows one more open debt. */
 export async function checkOpenDebtLimit(transaction: LenderTransaction): Promise<void> {
   const { plan } = transaction.lender;
-  const hasLimit = exceedsOpenDebtLimit(plan, Infinity);
-  if (!hasLimit) {
+  if (plan === 'pro') {
     return;
   }
   const openDebtCount = await countOpenDebts(transaction, FREE_OPEN_DEBT_LIMIT);

@@ -10,13 +10,13 @@ const LENDER_DAILY_LIMIT = 500;
 const UNVERIFIED_LENDER_DAILY_LIMIT = 30;
 
 function findReachedLimit(counts: MessageCounts, isEmailVerified: boolean): ReachedLimit {
-  if (counts.recipientCount >= ADDRESS_DAILY_LIMIT) {
+  if (counts.recipientMessageCount >= ADDRESS_DAILY_LIMIT) {
     return 'address_limit';
   }
-  if (!isEmailVerified && counts.lenderCount >= UNVERIFIED_LENDER_DAILY_LIMIT) {
+  if (!isEmailVerified && counts.lenderMessageCount >= UNVERIFIED_LENDER_DAILY_LIMIT) {
     return 'unverified_limit';
   }
-  return counts.lenderCount >= LENDER_DAILY_LIMIT ? 'lender_limit' : null;
+  return counts.lenderMessageCount >= LENDER_DAILY_LIMIT ? 'lender_limit' : null;
 }
 
 /**

@@ -14,8 +14,8 @@ export interface LinkedRecipient extends Recipient {
 }
 
 export interface MessageCounts {
-  recipientCount: number;
-  lenderCount: number;
+  recipientMessageCount: number;
+  lenderMessageCount: number;
 }
 
 /** An existing recipient keeps its token and opt-out. */
@@ -88,8 +88,8 @@ export function getMessageCounts(
   return database
     .selectFrom('dailyMessageCounts')
     .select([
-      sql<number>`coalesce(${recipientSum}, 0)`.as('recipientCount'),
-      sql<number>`coalesce(sum(message_count), 0)`.as('lenderCount'),
+      sql<number>`coalesce(${recipientSum}, 0)`.as('recipientMessageCount'),
+      sql<number>`coalesce(sum(message_count), 0)`.as('lenderMessageCount'),
     ])
     .where('ownerId', '=', ownerId)
     .where('localDate', '=', localDate)
@@ -111,4 +111,11 @@ export async function addToMessageCount(
       })),
     )
     .execute();
+}
+
+export async function deleteMessageCountsBefore(
+  database: Database,
+  localDate: CalendarDate,
+): Promise<void> {
+  await database.deleteFrom('dailyMessageCounts').where('localDate', '<', localDate).execute();
 }

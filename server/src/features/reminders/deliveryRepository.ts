@@ -1,6 +1,7 @@
 import { type Insertable, type Selectable, sql, type Updateable } from 'kysely';
 
 import type { OwnerScope } from '../../database/connection';
+import { matchAny } from '../../database/expressions';
 import type { Tables } from '../../database/tables';
 import type { JobPayloads } from '../../jobs/jobQueue';
 
@@ -59,7 +60,7 @@ export async function postponeDeliveries(
     .updateTable('deliveries')
     .set({ ...values, isImmediate: false })
     .where('ownerId', '=', ownerId)
-    .where('id', '=', sql<number>`ANY (${deliveries.map(({ id }) => id)})`)
+    .where('id', '=', matchAny(deliveries.map(({ id }) => id)))
     .execute();
 }
 
@@ -71,7 +72,7 @@ export async function deleteDeliveries(
   const { numDeletedRows } = await database
     .deleteFrom('deliveries')
     .where('ownerId', '=', ownerId)
-    .where('id', '=', sql<number>`ANY (${deliveries.map(({ id }) => id)})`)
+    .where('id', '=', matchAny(deliveries.map(({ id }) => id)))
     .executeTakeFirstOrThrow();
   return Number(numDeletedRows);
 }

@@ -1,7 +1,7 @@
 import { deleteDeliveries, type Delivery, postponeDeliveries } from './deliveryRepository';
 import type { PreparedReminder } from './prepareReminder';
 import { insertReminder } from './reminderRepository';
-import type { SendReceipt } from '../../services';
+import type { SendAcknowledgement } from '../../services';
 import { addMilliseconds, HOUR_MS } from '../../time/instants';
 import type { LenderTransaction } from '../accounts/lenderTransaction';
 import { insertAuditEvent } from '../activity/activityRepository';
@@ -11,7 +11,8 @@ import { releaseMessage } from '../recipients/dailyLimits';
 import { getNewIntervalSchedule } from '../schedule/debtSchedule';
 import { moveIntoSendWindow } from '../schedule/sendWindow';
 
-export type SendResult = ({ result: 'sent' } & SendReceipt) | { result: 'failed'; error: string };
+export type SendResult =
+  ({ result: 'sent' } & SendAcknowledgement) | { result: 'failed'; error: string };
 
 const RETRY_DELAY_MS = HOUR_MS;
 

@@ -2,7 +2,7 @@ import type { SendTarget } from './deliveryRepository';
 import { type PreparedReminder, prepareReminder } from './prepareReminder';
 import { recordSendResult, type SendResult } from './recordSendResult';
 import { runExclusiveJob } from '../../database/advisoryLock';
-import type { SendReceipt, ServerContext } from '../../services';
+import type { SendAcknowledgement, ServerContext } from '../../services';
 import { runLenderTransaction } from '../accounts/lenderTransaction';
 import { getReminderContent } from '../messages/reminderContent';
 import { composeReminderEmail } from '../messages/reminderEmail';
@@ -10,7 +10,10 @@ import { composeReminderSms } from '../messages/reminderSms';
 
 const MAX_ERROR_LENGTH = 500;
 
-function sendMessage(context: ServerContext, reminder: PreparedReminder): Promise<SendReceipt> {
+function sendMessage(
+  context: ServerContext,
+  reminder: PreparedReminder,
+): Promise<SendAcknowledgement> {
   const content = getReminderContent(reminder, context.getPublicUrl());
   if (reminder.recipient.channel === 'email') {
     return context.emailSender.sendEmail(composeReminderEmail(content));

@@ -8,7 +8,6 @@ import type { ServerContext } from '../../services';
 import { getStartOfDay } from '../../time/timeZones';
 import { type LenderTransaction, runLenderTransaction } from '../accounts/lenderTransaction';
 import { updateDebtRow, updateDebtRows } from '../debts/debtRepository';
-import { listUnsentEmailCodes } from '../emailCodes/emailCodeRepository';
 import { notifyLender } from '../notifications/notifyLender';
 import { deleteExpiredReceipts } from '../receipts/receiptRepository';
 import { listDueSendTargets } from '../reminders/deliveryRepository';
@@ -77,8 +76,6 @@ async function processBatch(transaction: LenderTransaction): Promise<boolean> {
 
   const targets = await listDueSendTargets(transaction);
   await enqueueJobs(transaction.database, 'sendReminders', targets, 'normal');
-  const unsentCodes = await listUnsentEmailCodes(transaction);
-  await enqueueJobs(transaction.database, 'sendEmailCode', unsentCodes, 'high');
   await deleteExpiredReceipts(transaction);
   return false;
 }

@@ -16,7 +16,6 @@ export function listOwnersWithDueWork(
     .union(database.selectFrom('debts').select('ownerId').where('claimAlertAt', '<=', now))
     .union(database.selectFrom('series').select('ownerId').where('nextCycleAt', '<=', now))
     .union(database.selectFrom('deliveries').select('ownerId').where('sendAt', '<=', now))
-    .union(database.selectFrom('emailCodes').select('ownerId').where('sendAt', '<=', now))
     .union(database.selectFrom('receipts').select('ownerId').where('expiresAt', '<=', now))
     .execute();
 }

@@ -2,6 +2,7 @@ import type { Page, PageQuery, Series } from '@dueleaf/domain';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
 
 import type { OwnerScope } from '../../database/connection';
+import { matchAny } from '../../database/expressions';
 import { createNewestFirstOrder, fetchPage } from '../../database/pagination';
 import type { Tables } from '../../database/tables';
 
@@ -36,7 +37,7 @@ export function listSeries(scope: OwnerScope, pageQuery: PageQuery): Promise<Pag
 }
 
 export function listSeriesById(scope: OwnerScope, ids: string[]): Promise<Series[]> {
-  return selectSeries(scope).where('id', 'in', ids).execute();
+  return selectSeries(scope).where('id', '=', matchAny(ids)).execute();
 }
 
 export function findSeriesRow(scope: OwnerScope, id: string): Promise<SeriesRow | undefined> {

@@ -1,7 +1,10 @@
+import { addDays, getDateAtOffset } from '@dueleaf/domain';
+
 import type { ServerContext } from '../../services';
 import { deleteExpiredSessions } from '../accounts/sessions';
 import { deleteExpiredEmailCodes } from '../emailCodes/emailCodeRepository';
 import { deleteExpiredCounters } from '../rateLimits/rateLimitRepository';
+import { deleteMessageCountsBefore } from '../recipients/recipientRepository';
 
 /** The hourly job that removes rows which already have no effect. */
 export async function deleteExpiredRecords({ database, clock }: ServerContext): Promise<void> {
@@ -9,4 +12,6 @@ export async function deleteExpiredRecords({ database, clock }: ServerContext): 
   await deleteExpiredCounters(database, now);
   await deleteExpiredEmailCodes(database, now);
   await deleteExpiredSessions(database, now);
+  // No time zone is more than a day behind UTC.
+  await deleteMessageCountsBefore(database, addDays(getDateAtOffset(now, 0), -1));
 }
