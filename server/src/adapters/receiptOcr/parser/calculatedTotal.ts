@@ -15,6 +15,7 @@ import type { Sections } from './splitSections';
 
 type Calculation = {
   amountMinor: number;
+  hasSubtotal: boolean;
   /** The calculation started from a subtotal that equals the items. */
   isVerified: boolean;
   /** The row on which the result should be printed. */
@@ -40,7 +41,9 @@ export function getCorrectedTotal(sections: Sections): number[] {
 /** Totals that are an expected amount after a dollar sign that was read as 3, 5 or 8. */
 export function getTotalsWithMisreadSymbol(sections: Sections): number[] {
   const totals = getAmounts(sections.summaryRows.filter((row) => row.kind === 'total'));
-  const expectedAmounts = [calculateTotal(sections).amountMinor, ...totals];
+  // The items alone are no basis, because an illegible item may account for the first digit.
+  const calculation = calculateTotal(sections);
+  const expectedAmounts = calculation.hasSubtotal ? [calculation.amountMinor, ...totals] : totals;
   return totals.filter(
     (amountMinor) =>
       /^[358]/.test(String(amountMinor)) && expectedAmounts.includes(removeFirstDigit(amountMinor)),
@@ -56,6 +59,7 @@ function calculateTotal({ itemRows, summaryRows }: Sections): Calculation {
   const adjustments = takeRowsUntil(rowsBelow, (row) => !isAdjustment(row));
   return {
     amountMinor: (subtotalMinor ?? itemSumMinor) + sumAmounts(adjustments),
+    hasSubtotal: subtotalMinor !== undefined,
     isVerified: subtotalMinor === itemSumMinor,
     resultRow: rowsBelow[adjustments.length],
   };

@@ -1,3 +1,5 @@
+import { CURRENCIES } from '@dueleaf/domain';
+
 export type AmountFormat = {
   minorDigits: number;
   /** Whether `350` is an amount. */
@@ -8,7 +10,7 @@ export type AmountFormat = {
 
 export type AmountMatch = { amountMinor: number; startIndex: number; endIndex: number };
 
-const SYMBOL = String.raw`(?:[$¥£]|\bRM|\bEUR)`;
+const SYMBOL = String.raw`(?:[$¥£]|\b(?:RM|${CURRENCIES.join('|')}))`;
 /** A minus sign that is no hyphen, an opening parenthesis, or only a currency symbol. */
 const PREFIX = String.raw`(?<prefix>(?<![\w-])-(?: ?${SYMBOL} ?)?|\(${SYMBOL}?|${SYMBOL} ?-?)?`;
 const SUFFIX = String.raw`(?<suffix>-(?!-)|\))?`;

@@ -1,5 +1,6 @@
 /**
- * Lowercase and without accents, in English, German, Dutch, French, Spanish and Italian.
+ * Lowercase and without accents, in English, German, Dutch, French, Spanish and Italian, with the
+ * Chinese and Japanese characters for sums and tax.
  * `phrases` match anywhere in a label. `labels` match only a whole label, because they also occur
  * in the names of products: "Rib Tips", "Summer Roll", "Imported Beer". A keyword of five or more
  * letters also matches with a misread letter, so "points" as a phrase would match "Pints".
@@ -20,15 +21,14 @@ export const KEYWORDS = {
     `total, amount due, amt due, balance due, bal due, amount payable, amount incl,
      amount to pay, balance to pay, please pay, pay this amount, bill amount, nett, gesamt,
      gesamtbetrag, gesamtsumme, endsumme, endbetrag, rechnungsbetrag, zahlbetrag, summe inkl,
-     zu zahlen, te betalen, a payer, montant du, bruttosumme, a pagar, da pagare, samtals, 合計,
-     合计, 总计`,
-    `balance, due, to pay, tl, ttl, tot, payable, summe, summe brutto, betrag, montant, solde,
+     zu zahlen, te betalen, a payer, montant du, bruttosumme, a pagar, da pagare, 合計, 合计, 总计`,
+    `balance, due, to pay, ttl, tot, payable, summe, summe brutto, betrag, montant, solde,
      importe, importo`,
   ),
   subtotal: defineKeywords(
     `subtotal, subtot, subttl, sbtl, zwischensumme, nettosumme, summe netto, sous total,
      imponibile, base imponible, 小計, 小计`,
-    'amount, net amount, net, netto, items, sub, sb total',
+    'amount, net amount, net, netto, items, sub',
   ),
   tax: defineKeywords(
     `tax, taxes, sales tax, vat, gst, hst, pst, qst, sst, cgst, sgst, mwst, ust, steuer,
@@ -36,17 +36,19 @@ export const KEYWORDS = {
     'tx, tx tl, tax ttl',
   ),
   tip: defineKeywords(
-    `gratuity, grat, service, service charge, serv charge, svc, srv, surcharge, tip amount,
-     tip added, trinkgeld, fooi, pourboire, propina, mancia`,
-    'tip, tips, bedienung, servicio, servizio',
+    `gratuity, grat, service charge, service chg, service fee, optional service,
+     discretionary service, serv charge, svc, srv, surcharge, tip amount, tip added, trinkgeld,
+     fooi, pourboire, propina, mancia`,
+    'tip, tips, service, bedienung, servicio, servizio',
   ),
   rounding: defineKeywords(
     'rounding, round adj, round off, rnd, adj, rundung, afronding, arrondi, redondeo, arrotondamento',
     'round, adjustment',
   ),
   discount: defineKeywords(
-    `discount, disc, coupon, promo, promotion, voucher, rabatt, nachlass, gutschein, korting,
-     remise, rabais, descuento, dto, sconto`,
+    `discount, coupon, promo, promotion, voucher, rabatt, nachlass, gutschein, korting, remise,
+     rabais, descuento, dto, sconto`,
+    'disc',
   ),
   tendered: defineKeywords(
     `cash, tender, tendered, paid, payment, received, accepted, card, credit, debit, visa,
@@ -70,14 +72,15 @@ export const KEYWORDS = {
   /** Numbers that are no part of the bill. */
   note: defineKeywords(
     `total qty, total quantity, item count, items sold, you saved, have saved, total saved,
-     savings, total points, points balance, tel, fax, gespart, punkte, anzahl`,
-    `total items, phone, table, guest, guests, covers, check, order, ticket, receipt,
+     total savings, your savings, total points, points balance, tel, fax, gespart, punkte,
+     anzahl`,
+    `total items, savings, phone, table, guest, guests, covers, check, order, ticket, receipt,
      receipt no, invoice, invoice no, no, date, time, tisch, datum, mesa, tavolo`,
   ),
   /** Headings of the suggested tips and of the tax table. */
   footerHeading: defineKeywords(
-    `suggested, suggestion, recommended, tip guide, gratuity guide, quick guide,
-     your convenience, summary, analysis, breakdown, suggere, sugerida, suggerita`,
+    `suggested, suggestion, recommended, tip guide, gratuity guide, your convenience, summary,
+     analysis, breakdown, suggere, sugerida, suggerita`,
   ),
   columnHeading: defineKeywords(
     `qty, quantity, description, price, amount, menge, preis, aantal, prijs, qte, prix,
@@ -87,5 +90,5 @@ export const KEYWORDS = {
 
 /** Currencies and units of quantity, which say nothing about a row. */
 export const UNIT_WORDS = splitList(
-  'euro, euros, rm, rs, kr, ft, yen, won, x, ea, each, pc, pcs, pkt, ctn, unit, stk, stuck, kg, lb',
+  `euro, euros, rm, rs, kr, kc, ft, tl, zl, lei, yen, won, x, ea, each, pc, pcs, pkt, ctn, unit, stk, stuck, kg, lb`,
 );

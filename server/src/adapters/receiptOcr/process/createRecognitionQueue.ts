@@ -1,4 +1,4 @@
-import type { WorkerRequest, WorkerResponse } from './messages';
+import { TIMEOUT_MESSAGE, type WorkerRequest, type WorkerResponse } from './messages';
 import { startWorker, type Worker } from './startWorker';
 import type { ReceiptOcr } from '../../../services';
 
@@ -28,10 +28,14 @@ export function createRecognitionQueue(options: QueueOptions): ReceiptOcr {
     if (isClosed) {
       return { errorMessage: 'the queue is closed' };
     }
+    const remainingMs = deadlineMs - performance.now();
+    if (remainingMs <= 0) {
+      return { errorMessage: TIMEOUT_MESSAGE };
+    }
     if (!worker?.isRunning()) {
       worker = startWorker(workerUrl);
     }
-    return worker.sendRequest(request, Math.max(deadlineMs - performance.now(), 0));
+    return worker.sendRequest(request, remainingMs);
   }
 
   function finishRequest(): void {

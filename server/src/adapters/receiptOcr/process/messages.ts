@@ -6,3 +6,5 @@ import type { RecognizedReceipt } from '../../../services';
 export type WorkerRequest = { imageUri: string; currency: Currency };
 
 export type WorkerResponse = { receipt: RecognizedReceipt } | { errorMessage: string };
+
+export const TIMEOUT_MESSAGE = 'the request timed out';

@@ -1,6 +1,6 @@
 import { fork } from 'node:child_process';
 
-import type { WorkerRequest, WorkerResponse } from './messages';
+import { TIMEOUT_MESSAGE, type WorkerRequest, type WorkerResponse } from './messages';
 
 export type Worker = {
   isRunning(): boolean;
@@ -33,7 +33,7 @@ export function startWorker(workerUrl: URL): Worker {
     isRunning: () => isRunning,
 
     sendRequest(request, timeoutMs) {
-      const timer = setTimeout(() => terminateProcess('the request timed out'), timeoutMs);
+      const timer = setTimeout(() => terminateProcess(TIMEOUT_MESSAGE), timeoutMs);
       return new Promise<WorkerResponse>((resolve) => {
         resolveResponse = resolve;
         child.send(request);

@@ -27,6 +27,7 @@ it.each([
 
 it.each([
   ['above', ['Pie', '2 x 7.50|15.00', 'Ale', '1 x 5.00|5.00']],
+  ['with a currency above', ['Pie', '2 x 7,50 TL|15,00', 'Ale', '1 x 5,00 TL|5,00']],
   ['below', ['Code Qty Price', '204518 7.50|15.00', 'Pie', '204777 5.00|5.00', 'Ale']],
 ])('takes names from the rows %s the prices', (_, lines) => {
   expect(parseItems([...lines, 'Total|20.00'])).toEqual(['Pie: 1500', 'Ale: 500']);
@@ -39,6 +40,9 @@ it.each([
   'Summer Roll',
   'Promo Pie',
   'Shaved Ice',
+  'Parmesan Shavings',
+  'Brake Disc',
+  'Full Service',
   '2 Pints',
 ])('keeps the product %s', (name) => {
   expect(parseItems([`${name}|15.00`, 'Ale|5.00', 'Total|20.00'])).toEqual([

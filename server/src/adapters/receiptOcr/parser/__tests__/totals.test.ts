@@ -69,6 +69,10 @@ it('corrects a total whose currency symbol was read as a digit', () => {
   expect(parseTotal([...TAXED_ITEMS, 'Total|521.60'])).toBe(2160);
 });
 
+it('keeps the first digit of the total when an item is illegible', () => {
+  expect(parseTotal(['Pie|#?!', 'Ale|4.50', 'Total|34.50'])).toBe(3450);
+});
+
 it('keeps the total when the subtotal is misread', () => {
   expect(parseTotal([...ITEMS, 'Subtotal|28.00', 'Tax|1.60', 'Total|21.60'])).toBe(2160);
 });
