@@ -4,7 +4,7 @@ import { addCleanup } from './cleanups';
 import { buildDebtFields, generateEmail } from './server';
 import { startRuntime } from '../src/app/startRuntime';
 import { createI18n } from '../src/shared/i18n/createI18n';
-import { enqueueWrite } from '../src/shared/offline/enqueueWrite';
+import { enqueueWrite } from '../src/shared/offline/queue/enqueueWrite';
 
 /** Starts the app's store and sync engine on `device`, without any screen. */
 export async function startTestRuntime(device) {

@@ -2,9 +2,9 @@ import type { TFunction } from 'i18next';
 
 import type { StartListening } from './createStore';
 import { getFailureMessage, showFailureToast } from '../shared/api/failureMessages';
-import type { SyncEngine } from '../shared/offline/createSyncEngine';
-import { connectionLost, selectIsOffline } from '../shared/offline/syncStatusSlice';
-import { writeRefused } from '../shared/offline/writeQueueSlice';
+import { writeRefused } from '../shared/offline/queue/writeQueueSlice';
+import type { SyncEngine } from '../shared/offline/sync/createSyncEngine';
+import { connectionLost, selectIsOffline } from '../shared/offline/sync/syncStatusSlice';
 import { signedOut } from '../shared/session/sessionSlice';
 import { showToast } from '../shared/ui/feedback/showToast';
 

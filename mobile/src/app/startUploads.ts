@@ -1,8 +1,8 @@
 import type { AppStore, StartListening } from './createStore';
-import { selectNextUpload } from '../shared/offline/queueSelectors';
-import { changesPulled } from '../shared/offline/recordsSlice';
-import { sendUpload } from '../shared/offline/sendUpload';
-import { isUpload } from '../shared/offline/writes';
+import { changesPulled } from '../shared/offline/cache/recordsSlice';
+import { selectNextUpload } from '../shared/offline/queue/queueSelectors';
+import { isUpload } from '../shared/offline/queue/writes';
+import { sendUpload } from '../shared/offline/sync/sendUpload';
 import type { FileStore } from '../shared/services/files';
 import type { RuntimeServices } from '../shared/services/useServices';
 import { signedOut } from '../shared/session/sessionSlice';

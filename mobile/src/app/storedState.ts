@@ -7,10 +7,10 @@ import {
   persistReducer,
 } from 'redux-persist';
 
-import type { CacheState } from '../shared/offline/cacheReducer';
-import type { RecordsState } from '../shared/offline/recordsSlice';
-import { MAX_STORED_VALUE_BYTES } from '../shared/offline/storedSize';
-import { truncateRecords } from '../shared/offline/truncateRecords';
+import type { CacheState } from '../shared/offline/cache/cacheReducer';
+import type { RecordsState } from '../shared/offline/cache/recordsSlice';
+import { MAX_STORED_VALUE_BYTES } from '../shared/offline/cache/storedSize';
+import { truncateRecords } from '../shared/offline/cache/truncateRecords';
 import { DEFAULT_PREFERENCES, type Preferences } from '../shared/preferences/preferencesSlice';
 import type { AppServices, StateStorage } from '../shared/services/AppServices';
 

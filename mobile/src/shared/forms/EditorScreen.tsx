@@ -2,8 +2,8 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { RefusalNotice } from '../offline/RefusalNotice';
-import type { QueuedWrite } from '../offline/writes';
+import { RefusalNotice } from '../offline/components/RefusalNotice';
+import type { QueuedWrite } from '../offline/queue/writes';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/controls/Button';
 import { Header } from '../ui/layout/Header';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useDiscardGuard } from './useDiscardGuard';
-import { useSubmitWrite } from '../offline/useSubmitWrite';
-import type { Write } from '../offline/writes';
+import { useSubmitWrite } from '../offline/queue/useSubmitWrite';
+import type { Write } from '../offline/queue/writes';
 
 /**
  * Returns an editor's save function, which queues `write` and then leaves the screen, by default

@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 
 import type { AppServices } from './AppServices';
 import type { Billing } from './Billing';
-import type { SyncEngine } from '../offline/createSyncEngine';
+import type { SyncEngine } from '../offline/sync/createSyncEngine';
 
 /** The entry point's services, and those that the app builds from them at start. */
 export interface RuntimeServices extends AppServices {

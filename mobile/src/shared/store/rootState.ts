@@ -1,8 +1,8 @@
 import type { Dispatch, Thunk } from './Thunk';
 import type { baseApi } from '../api/baseApi';
-import type { CacheState } from '../offline/cacheReducer';
-import type { SyncStatusState } from '../offline/syncStatusSlice';
-import type { WriteQueueState } from '../offline/writeQueueSlice';
+import type { CacheState } from '../offline/cache/cacheReducer';
+import type { WriteQueueState } from '../offline/queue/writeQueueSlice';
+import type { SyncStatusState } from '../offline/sync/syncStatusSlice';
 import type { Preferences } from '../preferences/preferencesSlice';
 import type { SessionState } from '../session/sessionSlice';
 

@@ -2,7 +2,7 @@ import { type CalendarDate, getDateAtOffset, type Instant } from '@dueleaf/domai
 import moment from 'moment';
 
 import { useClockValue } from './useClockValue';
-import { selectUser } from '../offline/accountSelectors';
+import { selectUser } from '../offline/account/accountSelectors';
 import { useServices } from '../services/useServices';
 import { useAppSelector } from '../store/storeHooks';
 

@@ -5,7 +5,7 @@ import { ActivityIndicator } from 'react-native-paper';
 import { EventRow } from './EventRow';
 import { FeedPlaceholder } from './FeedPlaceholder';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
-import { useRefreshControl } from '../../../shared/offline/useRefresh';
+import { useRefreshControl } from '../../../shared/offline/sync/useRefreshControl';
 import { SPACING } from '../../../shared/theme/metrics';
 import { useLocalTime } from '../../../shared/time/useLocalTime';
 import { GroupHeading } from '../../../shared/ui/GroupHeading';

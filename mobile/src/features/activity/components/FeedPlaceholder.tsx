@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
-import { useRefresh } from '../../../shared/offline/useRefresh';
+import { useRefresh } from '../../../shared/offline/sync/useRefresh';
 import { LoadError } from '../../../shared/ui/feedback/LoadError';
 import { SkeletonRows } from '../../../shared/ui/feedback/SkeletonRows';
 import type { ActivityFeed } from '../hooks/useActivity';

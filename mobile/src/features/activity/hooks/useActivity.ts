@@ -2,7 +2,7 @@ import type { AuditEvent } from '@dueleaf/domain';
 import { useMemo } from 'react';
 
 import { activityApi, type ActivityFilter } from '../../../shared/api/activityApi';
-import { selectIsOffline } from '../../../shared/offline/syncStatusSlice';
+import { selectIsOffline } from '../../../shared/offline/sync/syncStatusSlice';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { EVENT_APPEARANCE } from '../model/eventAppearance';
 

@@ -4,7 +4,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { useLocale } from '../../../shared/i18n/useLocale';
-import { selectIsRecordPending } from '../../../shared/offline/queueSelectors';
+import { selectIsRecordPending } from '../../../shared/offline/queue/queueSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { joinDetails } from '../../../shared/text/joinDetails';
 import { RADIUS } from '../../../shared/theme/metrics';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AttachmentRow } from './AttachmentRow';
-import { selectAttachmentsOfDebt } from '../../../shared/offline/debtChildSelectors';
+import { selectAttachmentsOfDebt } from '../../../shared/offline/account/debtChildSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { ActionRow } from '../../../shared/ui/lists/ActionRow';
 import { LabeledRow } from '../../../shared/ui/lists/LabeledRow';

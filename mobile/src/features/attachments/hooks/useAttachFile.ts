@@ -1,4 +1,4 @@
-import { useSubmitWrite } from '../../../shared/offline/useSubmitWrite';
+import { useSubmitWrite } from '../../../shared/offline/queue/useSubmitWrite';
 import type { AttachedFile } from '../model/attachedFile';
 
 export function useAttachFile(): (debtId: string, file: AttachedFile) => void {

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { selectIsRecordPending } from '../../../shared/offline/queueSelectors';
-import { selectIsOffline } from '../../../shared/offline/syncStatusSlice';
+import { selectIsRecordPending } from '../../../shared/offline/queue/queueSelectors';
+import { selectIsOffline } from '../../../shared/offline/sync/syncStatusSlice';
 import { useAppDispatch, useAppSelector } from '../../../shared/store/storeHooks';
 import { type AttachmentVariant, loadAttachment } from '../api/loadAttachment';
 import type { AttachedFile } from '../model/attachedFile';

@@ -1,8 +1,8 @@
 import type { Attachment } from '@dueleaf/domain';
 import { useTranslation } from 'react-i18next';
 
-import { selectUnsentWrites } from '../../../shared/offline/queueSelectors';
-import { useSubmitWrite } from '../../../shared/offline/useSubmitWrite';
+import { selectUnsentWrites } from '../../../shared/offline/queue/queueSelectors';
+import { useSubmitWrite } from '../../../shared/offline/queue/useSubmitWrite';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { useConfirmation } from '../../../shared/ui/overlays/useConfirmation';
 

@@ -1,4 +1,4 @@
-import { ownerWritesDiscarded } from '../../../shared/offline/writeQueueSlice';
+import { ownerWritesDiscarded } from '../../../shared/offline/queue/writeQueueSlice';
 import { signedOut } from '../../../shared/session/sessionSlice';
 import type { AppThunk } from '../../../shared/store/rootState';
 

@@ -2,7 +2,7 @@ import { memo, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AddressChoices } from './AddressChoices';
-import { selectDebtors } from '../../../shared/offline/accountSelectors';
+import { selectDebtors } from '../../../shared/offline/account/accountSelectors';
 import type { AddressBookEntry } from '../../../shared/services/AddressBook';
 import { useServices } from '../../../shared/services/useServices';
 import { useAppSelector } from '../../../shared/store/storeHooks';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { AddressBookPlaceholder } from './AddressBookPlaceholder';
 import { AddressBookRow } from './AddressBookRow';
-import { selectDebtors } from '../../../shared/offline/accountSelectors';
+import { selectDebtors } from '../../../shared/offline/account/accountSelectors';
 import type { AddressBookEntry } from '../../../shared/services/AddressBook';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { SPACING } from '../../../shared/theme/metrics';

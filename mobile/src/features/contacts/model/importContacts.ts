@@ -1,8 +1,8 @@
 import type { DebtorFields } from '@dueleaf/domain';
 
 import { findMatchingDebtor } from './findMatchingDebtor';
-import { selectDebtors } from '../../../shared/offline/accountSelectors';
-import { enqueueWrite } from '../../../shared/offline/enqueueWrite';
+import { selectDebtors } from '../../../shared/offline/account/accountSelectors';
+import { enqueueWrite } from '../../../shared/offline/queue/enqueueWrite';
 import type { AddressBookEntry } from '../../../shared/services/AddressBook';
 import type { AppThunk } from '../../../shared/store/rootState';
 

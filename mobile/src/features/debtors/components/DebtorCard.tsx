@@ -6,9 +6,9 @@ import { Divider } from 'react-native-paper';
 
 import { ContactShortcuts } from './ContactShortcuts';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
-import { selectDebtorBalances } from '../../../shared/offline/accountSelectors';
-import { selectIsRecordPending } from '../../../shared/offline/queueSelectors';
-import { RecordAvatar } from '../../../shared/offline/RecordAvatar';
+import { selectDebtorBalances } from '../../../shared/offline/account/accountSelectors';
+import { RecordAvatar } from '../../../shared/offline/components/RecordAvatar';
+import { selectIsRecordPending } from '../../../shared/offline/queue/queueSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { AppText } from '../../../shared/ui/AppText';
 import { Card } from '../../../shared/ui/Card';

@@ -1,14 +1,14 @@
 import type { Debtor } from '@dueleaf/domain';
 import { useNavigation } from '@react-navigation/native';
+import isEqual from 'lodash.isequal';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import isEqual from 'lodash.isequal';
 
 import { useFormatters } from '../../../shared/i18n/useFormatters';
-import { selectDebtorBalances } from '../../../shared/offline/accountSelectors';
-import { selectIsRecordPending } from '../../../shared/offline/queueSelectors';
-import { RecordAvatar } from '../../../shared/offline/RecordAvatar';
+import { selectDebtorBalances } from '../../../shared/offline/account/accountSelectors';
+import { RecordAvatar } from '../../../shared/offline/components/RecordAvatar';
+import { selectIsRecordPending } from '../../../shared/offline/queue/queueSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { Badge } from '../../../shared/ui/Badge';
 import { ListRow } from '../../../shared/ui/lists/ListRow';

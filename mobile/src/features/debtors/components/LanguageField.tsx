@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChipField } from '../../../shared/forms/ChipField';
 import { LANGUAGE_NAMES } from '../../../shared/i18n/getLanguage';
-import { selectUser } from '../../../shared/offline/accountSelectors';
+import { selectUser } from '../../../shared/offline/account/accountSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import type { DebtorFormFields, DebtorFormValues } from '../model/debtorForm';
 

@@ -2,8 +2,11 @@ import { type Debtor, isOpenStatus } from '@dueleaf/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { selectDebtsOfDebtor, selectSeriesList } from '../../../shared/offline/accountSelectors';
-import { useSubmitWrite } from '../../../shared/offline/useSubmitWrite';
+import {
+  selectDebtsOfDebtor,
+  selectSeriesList,
+} from '../../../shared/offline/account/accountSelectors';
+import { useSubmitWrite } from '../../../shared/offline/queue/useSubmitWrite';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { showToast } from '../../../shared/ui/feedback/showToast';
 import { useConfirmation } from '../../../shared/ui/overlays/useConfirmation';

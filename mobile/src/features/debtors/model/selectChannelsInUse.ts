@@ -1,7 +1,10 @@
 import { type Channel, isOpenStatus } from '@dueleaf/domain';
 import { createSelector } from '@reduxjs/toolkit';
 
-import { selectDebtsOfDebtor, selectSeriesList } from '../../../shared/offline/accountSelectors';
+import {
+  selectDebtsOfDebtor,
+  selectSeriesList,
+} from '../../../shared/offline/account/accountSelectors';
 import type { RootState } from '../../../shared/store/rootState';
 
 /** The channels of a debtor's open debts and active series, whose addresses cannot be removed. */

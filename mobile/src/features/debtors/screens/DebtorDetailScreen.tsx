@@ -2,9 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '../../../shared/navigation/routeParams';
-import { selectDebtor, selectDebtsOfDebtor } from '../../../shared/offline/accountSelectors';
-import { MissingRecordScreen } from '../../../shared/offline/MissingRecordScreen';
-import { RecordList } from '../../../shared/offline/RecordList';
+import {
+  selectDebtor,
+  selectDebtsOfDebtor,
+} from '../../../shared/offline/account/accountSelectors';
+import { MissingRecordScreen } from '../../../shared/offline/components/MissingRecordScreen';
+import { RecordList } from '../../../shared/offline/components/RecordList';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { Button } from '../../../shared/ui/controls/Button';
 import { Screen } from '../../../shared/ui/layout/Screen';

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { selectDebtors } from '../../../shared/offline/accountSelectors';
-import { RecordList } from '../../../shared/offline/RecordList';
+import { selectDebtors } from '../../../shared/offline/account/accountSelectors';
+import { RecordList } from '../../../shared/offline/components/RecordList';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { filterBySearch } from '../../../shared/text/search';
 import { AddButton } from '../../../shared/ui/controls/AddButton';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../../shared/i18n/useFormatters';
-import { getActionAmountMinor } from '../../../shared/offline/predictDebt';
+import { getActionAmountMinor } from '../../../shared/offline/account/predictDebt';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../shared/theme/metrics';
 import { useTheme } from '../../../shared/theme/theme';
 import { AppText } from '../../../shared/ui/AppText';

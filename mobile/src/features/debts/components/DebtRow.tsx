@@ -6,8 +6,8 @@ import { StyleSheet } from 'react-native';
 
 import { StatusBadge } from './StatusBadge';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
-import { selectIsRecordPending } from '../../../shared/offline/queueSelectors';
-import { RecordAvatar } from '../../../shared/offline/RecordAvatar';
+import { RecordAvatar } from '../../../shared/offline/components/RecordAvatar';
+import { selectIsRecordPending } from '../../../shared/offline/queue/queueSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { AppText } from '../../../shared/ui/AppText';
 import { useIsNarrowScreen } from '../../../shared/ui/layout/useIsNarrowScreen';

@@ -2,8 +2,8 @@ import type { Debt, LenderStatusAction } from '@dueleaf/domain';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../../shared/i18n/useFormatters';
-import { selectSeries } from '../../../shared/offline/accountSelectors';
-import { getActionAmountMinor } from '../../../shared/offline/predictDebt';
+import { selectSeries } from '../../../shared/offline/account/accountSelectors';
+import { getActionAmountMinor } from '../../../shared/offline/account/predictDebt';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { useConfirmation } from '../../../shared/ui/overlays/useConfirmation';
 

@@ -1,7 +1,7 @@
 import { type Debt, isOpenStatus } from '@dueleaf/domain';
 
 import { useServerConfig } from '../../../shared/api/useServerConfig';
-import { selectDebtor, selectUser } from '../../../shared/offline/accountSelectors';
+import { selectDebtor, selectUser } from '../../../shared/offline/account/accountSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { type ChannelProblem, findChannelProblems } from '../model/reminderAvailability';
 

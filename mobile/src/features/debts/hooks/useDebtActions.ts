@@ -2,7 +2,7 @@ import type { Debt, LenderStatusAction } from '@dueleaf/domain';
 import { useNavigation } from '@react-navigation/native';
 
 import { useActionConfirmation } from './useActionConfirmation';
-import { useSubmitWrite } from '../../../shared/offline/useSubmitWrite';
+import { useSubmitWrite } from '../../../shared/offline/queue/useSubmitWrite';
 
 interface DebtActions {
   editDebt: () => void;

@@ -4,7 +4,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useInputLocale } from '../../../shared/i18n/useLocale';
-import { selectAccount } from '../../../shared/offline/accountSelectors';
+import { selectAccount } from '../../../shared/offline/account/accountSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { useLocalTime } from '../../../shared/time/useLocalTime';
 import { getPaidAmount } from '../model/debtAmounts';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import type { ScreenProps } from '../../../shared/navigation/routeParams';
-import { selectDebt } from '../../../shared/offline/accountSelectors';
-import { MissingRecordScreen } from '../../../shared/offline/MissingRecordScreen';
-import { useRefreshControl } from '../../../shared/offline/useRefresh';
+import { selectDebt } from '../../../shared/offline/account/accountSelectors';
+import { MissingRecordScreen } from '../../../shared/offline/components/MissingRecordScreen';
+import { useRefreshControl } from '../../../shared/offline/sync/useRefreshControl';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { Screen } from '../../../shared/ui/layout/Screen';
 import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';

@@ -2,8 +2,8 @@ import { isOpenStatus } from '@dueleaf/domain';
 import { type ReactNode, useState } from 'react';
 
 import type { ScreenProps } from '../../../shared/navigation/routeParams';
-import { selectDebt } from '../../../shared/offline/accountSelectors';
-import { MissingRecordScreen } from '../../../shared/offline/MissingRecordScreen';
+import { selectDebt } from '../../../shared/offline/account/accountSelectors';
+import { MissingRecordScreen } from '../../../shared/offline/components/MissingRecordScreen';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { ClosedDebtEditor } from '../components/editor/ClosedDebtEditor';
 import { OpenDebtEditor } from '../components/editor/OpenDebtEditor';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { DebtFilter, TabParams } from '../../../shared/navigation/routeParams';
 import { useReturnedParam } from '../../../shared/navigation/useReturnedParam';
-import { selectDebts } from '../../../shared/offline/accountSelectors';
-import { RecordList } from '../../../shared/offline/RecordList';
+import { selectDebts } from '../../../shared/offline/account/accountSelectors';
+import { RecordList } from '../../../shared/offline/components/RecordList';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { useLocalTime } from '../../../shared/time/useLocalTime';
 import { AddButton } from '../../../shared/ui/controls/AddButton';

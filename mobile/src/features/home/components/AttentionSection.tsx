@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../../shared/i18n/useFormatters';
-import { selectDebts, selectLocalDate } from '../../../shared/offline/accountSelectors';
+import { selectDebts, selectLocalDate } from '../../../shared/offline/account/accountSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { AppText } from '../../../shared/ui/AppText';
 import { Button } from '../../../shared/ui/controls/Button';

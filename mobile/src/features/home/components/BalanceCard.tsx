@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CARD_OVERLAP, CurrencySums } from './CurrencySums';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
-import { selectBalances, selectUser } from '../../../shared/offline/accountSelectors';
+import { selectBalances, selectUser } from '../../../shared/offline/account/accountSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { RADIUS, SPACING } from '../../../shared/theme/metrics';
 import { useTheme } from '../../../shared/theme/theme';

@@ -5,7 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { formatDateTime } from '../../../shared/i18n/formatDateTime';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
 import { useLocale } from '../../../shared/i18n/useLocale';
-import { selectAccount, selectOmittedBalances } from '../../../shared/offline/accountSelectors';
+import {
+  selectAccount,
+  selectOmittedBalances,
+} from '../../../shared/offline/account/accountSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { useTheme } from '../../../shared/theme/theme';
 import { useLocalTime } from '../../../shared/time/useLocalTime';

@@ -1,7 +1,7 @@
 import { type Balance, type CalendarDate, convertBalances } from '@dueleaf/domain';
 
-import { selectUser } from '../../../shared/offline/accountSelectors';
-import { selectIsOffline } from '../../../shared/offline/syncStatusSlice';
+import { selectUser } from '../../../shared/offline/account/accountSelectors';
+import { selectIsOffline } from '../../../shared/offline/sync/syncStatusSlice';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { useGetRatesQuery } from '../api/ratesApi';
 

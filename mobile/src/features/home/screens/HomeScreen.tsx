@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { selectDebts } from '../../../shared/offline/accountSelectors';
-import { RecordsGate } from '../../../shared/offline/RecordsGate';
-import { useRefreshControl } from '../../../shared/offline/useRefresh';
+import { selectDebts } from '../../../shared/offline/account/accountSelectors';
+import { RecordsGate } from '../../../shared/offline/components/RecordsGate';
+import { useRefreshControl } from '../../../shared/offline/sync/useRefreshControl';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { Button } from '../../../shared/ui/controls/Button';
 import { ButtonRow } from '../../../shared/ui/controls/ButtonRow';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { writeEnqueued } from '../../../shared/offline/writeQueueSlice';
+import { writeEnqueued } from '../../../shared/offline/queue/writeQueueSlice';
 import { usePermission } from '../../../shared/services/usePermission';
 import { useServices } from '../../../shared/services/useServices';
 import { useActionListener } from '../../../shared/store/useActionListener';

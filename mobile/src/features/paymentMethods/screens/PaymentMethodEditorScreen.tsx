@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { EditorScreen } from '../../../shared/forms/EditorScreen';
 import { useQueuedSave } from '../../../shared/forms/useQueuedSave';
 import type { ScreenProps } from '../../../shared/navigation/routeParams';
-import { selectUser } from '../../../shared/offline/accountSelectors';
+import { selectUser } from '../../../shared/offline/account/accountSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { Card } from '../../../shared/ui/Card';
 import { Button } from '../../../shared/ui/controls/Button';

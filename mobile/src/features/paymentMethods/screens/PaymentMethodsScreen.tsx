@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '../../../shared/navigation/routeParams';
-import { selectUser } from '../../../shared/offline/accountSelectors';
+import { selectUser } from '../../../shared/offline/account/accountSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { Notice } from '../../../shared/ui/feedback/Notice';
 import { Icon } from '../../../shared/ui/Icon';

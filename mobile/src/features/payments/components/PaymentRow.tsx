@@ -6,8 +6,8 @@ import { useFormatters } from '../../../shared/i18n/useFormatters';
 import {
   selectIsProvisionalId,
   selectIsRecordPending,
-} from '../../../shared/offline/queueSelectors';
-import { useSubmitWrite } from '../../../shared/offline/useSubmitWrite';
+} from '../../../shared/offline/queue/queueSelectors';
+import { useSubmitWrite } from '../../../shared/offline/queue/useSubmitWrite';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { joinDetails } from '../../../shared/text/joinDetails';
 import { AppText } from '../../../shared/ui/AppText';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { PaymentForm } from './PaymentForm';
 import { PaymentRow } from './PaymentRow';
 import { FormDialog } from '../../../shared/forms/FormDialog';
-import { selectPaymentsOfDebt } from '../../../shared/offline/debtChildSelectors';
+import { selectPaymentsOfDebt } from '../../../shared/offline/account/debtChildSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { ActionRow } from '../../../shared/ui/lists/ActionRow';
 import { Panel } from '../../../shared/ui/lists/Panel';

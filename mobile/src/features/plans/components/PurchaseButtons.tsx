@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServerConfig } from '../../../shared/api/useServerConfig';
-import { selectIsOffline } from '../../../shared/offline/syncStatusSlice';
+import { selectIsOffline } from '../../../shared/offline/sync/syncStatusSlice';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { Button } from '../../../shared/ui/controls/Button';
 import { Notice } from '../../../shared/ui/feedback/Notice';

@@ -1,6 +1,6 @@
 import { exceedsOpenDebtLimit } from '@dueleaf/domain';
 
-import { selectOpenDebtCount, selectUser } from '../../../shared/offline/accountSelectors';
+import { selectOpenDebtCount, selectUser } from '../../../shared/offline/account/accountSelectors';
 import type { RootState } from '../../../shared/store/rootState';
 
 export function selectIsPro(state: RootState): boolean {

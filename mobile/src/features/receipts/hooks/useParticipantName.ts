@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { selectAccount } from '../../../shared/offline/accountSelectors';
+import { selectAccount } from '../../../shared/offline/account/accountSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { LENDER_ID } from '../model/receiptSplit';
 

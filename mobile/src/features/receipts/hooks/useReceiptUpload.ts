@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import type { RequestResult } from '../../../shared/api/requestResult';
 import { uploadFile } from '../../../shared/api/uploadFile';
-import { selectUser } from '../../../shared/offline/accountSelectors';
+import { selectUser } from '../../../shared/offline/account/accountSelectors';
 import type { LocalFile } from '../../../shared/services/files';
 import { useAppDispatch, useAppSelector } from '../../../shared/store/storeHooks';
 

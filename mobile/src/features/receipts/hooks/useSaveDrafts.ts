@@ -6,8 +6,11 @@ import type { ReceiptFlow } from './useReceiptFlow';
 import { useReceiptUpload } from './useReceiptUpload';
 import { showFailureToast } from '../../../shared/api/failureMessages';
 import type { PaywallReason } from '../../../shared/navigation/routeParams';
-import { selectAccount, selectOpenDebtCount } from '../../../shared/offline/accountSelectors';
-import type { Write } from '../../../shared/offline/writes';
+import {
+  selectAccount,
+  selectOpenDebtCount,
+} from '../../../shared/offline/account/accountSelectors';
+import type { Write } from '../../../shared/offline/queue/writes';
 import { useServices } from '../../../shared/services/useServices';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { useLocalTime } from '../../../shared/time/useLocalTime';

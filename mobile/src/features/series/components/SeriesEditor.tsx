@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { EditorScreen } from '../../../shared/forms/EditorScreen';
 import { getChangedFields } from '../../../shared/forms/getChangedFields';
 import { useQueuedSave } from '../../../shared/forms/useQueuedSave';
-import { useRefusedWrite } from '../../../shared/offline/useRefusedWrite';
+import { useRefusedWrite } from '../../../shared/offline/queue/useRefusedWrite';
 import { useLocalTime } from '../../../shared/time/useLocalTime';
 import { Card } from '../../../shared/ui/Card';
 import { Notice } from '../../../shared/ui/feedback/Notice';

@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../../shared/i18n/useFormatters';
-import { selectDebtor } from '../../../shared/offline/accountSelectors';
-import { selectIsRecordPending } from '../../../shared/offline/queueSelectors';
-import { RecordAvatar } from '../../../shared/offline/RecordAvatar';
-import { useSubmitWrite } from '../../../shared/offline/useSubmitWrite';
+import { selectDebtor } from '../../../shared/offline/account/accountSelectors';
+import { RecordAvatar } from '../../../shared/offline/components/RecordAvatar';
+import { selectIsRecordPending } from '../../../shared/offline/queue/queueSelectors';
+import { useSubmitWrite } from '../../../shared/offline/queue/useSubmitWrite';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { joinDetails } from '../../../shared/text/joinDetails';
 import { Toggle } from '../../../shared/ui/controls/Toggle';

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 
 import type { ScreenProps } from '../../../shared/navigation/routeParams';
-import { selectSeries } from '../../../shared/offline/accountSelectors';
-import { MissingRecordScreen } from '../../../shared/offline/MissingRecordScreen';
+import { selectSeries } from '../../../shared/offline/account/accountSelectors';
+import { MissingRecordScreen } from '../../../shared/offline/components/MissingRecordScreen';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { SeriesEditor } from '../components/SeriesEditor';
 

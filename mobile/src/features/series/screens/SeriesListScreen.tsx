@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { selectSeriesList } from '../../../shared/offline/accountSelectors';
-import { RecordList } from '../../../shared/offline/RecordList';
+import { selectSeriesList } from '../../../shared/offline/account/accountSelectors';
+import { RecordList } from '../../../shared/offline/components/RecordList';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { Placeholder } from '../../../shared/ui/feedback/Placeholder';
 import { Header } from '../../../shared/ui/layout/Header';

@@ -1,7 +1,7 @@
 import type { Session } from '@dueleaf/domain';
 
 import type { RequestFailure } from '../../../shared/api/requestResult';
-import { ownerWritesDiscarded } from '../../../shared/offline/writeQueueSlice';
+import { ownerWritesDiscarded } from '../../../shared/offline/queue/writeQueueSlice';
 import { signedOut } from '../../../shared/session/sessionSlice';
 import type { AppThunk } from '../../../shared/store/rootState';
 

@@ -2,7 +2,7 @@ import { NOTIFICATION_TYPES, type NotificationType } from '@dueleaf/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { selectUser } from '../../../shared/offline/accountSelectors';
+import { selectUser } from '../../../shared/offline/account/accountSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import type { IconName } from '../../../shared/ui/Icon';
 import { Panel } from '../../../shared/ui/lists/Panel';

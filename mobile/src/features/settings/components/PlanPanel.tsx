@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import {
   selectAreRecordsLoaded,
   selectOpenDebtCount,
-} from '../../../shared/offline/accountSelectors';
+} from '../../../shared/offline/account/accountSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { LabeledRow } from '../../../shared/ui/lists/LabeledRow';
 import { LinkRow } from '../../../shared/ui/lists/LinkRow';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { TimeZoneSheet } from './TimeZoneSheet';
 import { CurrencySheet } from '../../../shared/forms/CurrencySheet';
-import { selectUser } from '../../../shared/offline/accountSelectors';
+import { selectUser } from '../../../shared/offline/account/accountSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { LinkRow } from '../../../shared/ui/lists/LinkRow';
 import { Panel } from '../../../shared/ui/lists/Panel';

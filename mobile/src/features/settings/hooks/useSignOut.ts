@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { selectUnsentWrites } from '../../../shared/offline/queueSelectors';
+import { selectUnsentWrites } from '../../../shared/offline/queue/queueSelectors';
 import { useAppDispatch, useAppSelector } from '../../../shared/store/storeHooks';
 import { useConfirmation } from '../../../shared/ui/overlays/useConfirmation';
 import { signOut } from '../../auth/api/signOut';

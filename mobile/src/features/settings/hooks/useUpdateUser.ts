@@ -1,7 +1,7 @@
 import type { UpdateUserRequest } from '@dueleaf/domain';
 
-import { selectUser } from '../../../shared/offline/accountSelectors';
-import { useSubmitWrite } from '../../../shared/offline/useSubmitWrite';
+import { selectUser } from '../../../shared/offline/account/accountSelectors';
+import { useSubmitWrite } from '../../../shared/offline/queue/useSubmitWrite';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 
 export function useUpdateUser(): (fields: UpdateUserRequest) => void {

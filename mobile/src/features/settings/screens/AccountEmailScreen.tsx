@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '../../../shared/navigation/routeParams';
-import { selectUser } from '../../../shared/offline/accountSelectors';
+import { selectUser } from '../../../shared/offline/account/accountSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { CodeRequestForm } from '../../auth/components/CodeRequestForm';
 import { useRequestEmailCodeMutation } from '../api/accountApi';

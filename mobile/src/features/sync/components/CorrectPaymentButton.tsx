@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormDialog } from '../../../shared/forms/FormDialog';
-import { selectDebt } from '../../../shared/offline/accountSelectors';
-import type { QueuedWrite } from '../../../shared/offline/writes';
+import { selectDebt } from '../../../shared/offline/account/accountSelectors';
+import type { QueuedWrite } from '../../../shared/offline/queue/writes';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { Button } from '../../../shared/ui/controls/Button';
 import { useOverlay } from '../../../shared/ui/overlays/useOverlay';

@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { CorrectPaymentButton } from './CorrectPaymentButton';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
-import { selectBlockedWrites } from '../../../shared/offline/queueSelectors';
-import { RefusalNotice } from '../../../shared/offline/RefusalNotice';
-import type { QueuedWrite } from '../../../shared/offline/writes';
+import { RefusalNotice } from '../../../shared/offline/components/RefusalNotice';
+import { selectBlockedWrites } from '../../../shared/offline/queue/queueSelectors';
+import type { QueuedWrite } from '../../../shared/offline/queue/writes';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { joinDetails } from '../../../shared/text/joinDetails';
 import { SPACING } from '../../../shared/theme/metrics';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { selectUnsentWrites } from '../../../shared/offline/queueSelectors';
-import { findOrphanedWrites } from '../../../shared/offline/writeDependencies';
-import { writeDiscarded } from '../../../shared/offline/writeQueueSlice';
-import type { QueuedWrite } from '../../../shared/offline/writes';
+import { selectUnsentWrites } from '../../../shared/offline/queue/queueSelectors';
+import { findOrphanedWrites } from '../../../shared/offline/queue/writeDependencies';
+import { writeDiscarded } from '../../../shared/offline/queue/writeQueueSlice';
+import type { QueuedWrite } from '../../../shared/offline/queue/writes';
 import { useAppStore } from '../../../shared/store/storeHooks';
 import { useConfirmation } from '../../../shared/ui/overlays/useConfirmation';
 

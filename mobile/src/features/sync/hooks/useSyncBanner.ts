@@ -4,9 +4,15 @@ import { useTranslation } from 'react-i18next';
 import {
   selectAreRecordsLoaded,
   selectOmittedBalances,
-} from '../../../shared/offline/accountSelectors';
-import { selectRefusedWrites, selectUnsentWrites } from '../../../shared/offline/queueSelectors';
-import { selectHasStorageFailed, selectIsOffline } from '../../../shared/offline/syncStatusSlice';
+} from '../../../shared/offline/account/accountSelectors';
+import {
+  selectRefusedWrites,
+  selectUnsentWrites,
+} from '../../../shared/offline/queue/queueSelectors';
+import {
+  selectHasStorageFailed,
+  selectIsOffline,
+} from '../../../shared/offline/sync/syncStatusSlice';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { joinDetails } from '../../../shared/text/joinDetails';
 import type { IconName } from '../../../shared/ui/Icon';

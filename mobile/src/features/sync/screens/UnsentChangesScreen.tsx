@@ -1,10 +1,16 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { selectOmittedBalances } from '../../../shared/offline/accountSelectors';
-import { selectPendingWrites, selectUnsentWrites } from '../../../shared/offline/queueSelectors';
-import { RecordList } from '../../../shared/offline/RecordList';
-import { selectHasStorageFailed, selectIsOffline } from '../../../shared/offline/syncStatusSlice';
+import { selectOmittedBalances } from '../../../shared/offline/account/accountSelectors';
+import { RecordList } from '../../../shared/offline/components/RecordList';
+import {
+  selectPendingWrites,
+  selectUnsentWrites,
+} from '../../../shared/offline/queue/queueSelectors';
+import {
+  selectHasStorageFailed,
+  selectIsOffline,
+} from '../../../shared/offline/sync/syncStatusSlice';
 import { useServices } from '../../../shared/services/useServices';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { Button } from '../../../shared/ui/controls/Button';

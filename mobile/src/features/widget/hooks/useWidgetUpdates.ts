@@ -2,9 +2,9 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLocale } from '../../../shared/i18n/useLocale';
-import { selectBalances, selectUser } from '../../../shared/offline/accountSelectors';
-import { changesPulled } from '../../../shared/offline/recordsSlice';
-import { writeEnqueued } from '../../../shared/offline/writeQueueSlice';
+import { selectBalances, selectUser } from '../../../shared/offline/account/accountSelectors';
+import { changesPulled } from '../../../shared/offline/cache/recordsSlice';
+import { writeEnqueued } from '../../../shared/offline/queue/writeQueueSlice';
 import { useServices } from '../../../shared/services/useServices';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { useActionListener } from '../../../shared/store/useActionListener';

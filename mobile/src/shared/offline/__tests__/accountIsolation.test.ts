@@ -2,7 +2,7 @@ import { createDevice } from '../../../../test/device';
 import { buildDebtorCreation, startTestRuntime } from '../../../../test/runtime';
 import { callServer, createLender, PASSWORD } from '../../../../test/server';
 import { signedIn, signedOut } from '../../session/sessionSlice';
-import { selectDebts } from '../accountSelectors';
+import { selectDebts } from '../account/accountSelectors';
 
 /** Queues a write with a token that the server has revoked. */
 async function expireSessionWithQueuedWrite() {

@@ -3,8 +3,8 @@ import fc from 'fast-check';
 import { createDevice } from '../../../../test/device';
 import { buildDebtCreation, buildDebtorCreation, startTestRuntime } from '../../../../test/runtime';
 import { createLender } from '../../../../test/server';
-import { selectDebtors, selectDebts } from '../accountSelectors';
-import { selectNextWrite, selectUnsentWrites } from '../queueSelectors';
+import { selectDebtors, selectDebts } from '../account/accountSelectors';
+import { selectNextWrite, selectUnsentWrites } from '../queue/queueSelectors';
 
 const WRITE_COUNT = Number(process.env.WRITE_COUNT ?? 300);
 const SEED = Number(process.env.SEED ?? 1);

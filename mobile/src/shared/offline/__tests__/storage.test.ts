@@ -4,9 +4,9 @@ import { createDevice } from '../../../../test/device';
 import { buildDebt } from '../../../../test/records';
 import { buildDebtCreation, buildDebtorCreation, startTestRuntime } from '../../../../test/runtime';
 import { createLender } from '../../../../test/server';
-import { selectBalances, selectDebtorBalances, selectDebts } from '../accountSelectors';
-import { selectUnsentWrites } from '../queueSelectors';
-import { changesPulled } from '../recordsSlice';
+import { selectBalances, selectDebtorBalances, selectDebts } from '../account/accountSelectors';
+import { changesPulled } from '../cache/recordsSlice';
+import { selectUnsentWrites } from '../queue/queueSelectors';
 
 async function startOffline() {
   const lender = await createLender();

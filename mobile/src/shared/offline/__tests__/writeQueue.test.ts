@@ -1,9 +1,9 @@
 import { createDevice } from '../../../../test/device';
 import { buildDebtCreation, buildDebtorCreation, startTestRuntime } from '../../../../test/runtime';
 import { createLender, getEmailsTo, runDueJobs, setClock } from '../../../../test/server';
-import { selectDebts } from '../accountSelectors';
-import { selectRefusedWrites, selectUnsentWrites } from '../queueSelectors';
-import { writeDiscarded } from '../writeQueueSlice';
+import { selectDebts } from '../account/accountSelectors';
+import { selectRefusedWrites, selectUnsentWrites } from '../queue/queueSelectors';
+import { writeDiscarded } from '../queue/writeQueueSlice';
 
 async function startSignedIn() {
   const lender = await createLender();

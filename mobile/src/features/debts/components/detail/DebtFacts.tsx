@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../../../shared/i18n/useFormatters';
-import { selectSeries } from '../../../../shared/offline/accountSelectors';
+import { selectSeries } from '../../../../shared/offline/account/accountSelectors';
 import { useAppSelector } from '../../../../shared/store/storeHooks';
 import { AppText } from '../../../../shared/ui/AppText';
 import { LabeledRow } from '../../../../shared/ui/lists/LabeledRow';

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../../../shared/i18n/useFormatters';
-import { selectDebtor } from '../../../../shared/offline/accountSelectors';
-import { PendingBadge } from '../../../../shared/offline/PendingBadge';
-import { selectIsRecordPending } from '../../../../shared/offline/queueSelectors';
+import { selectDebtor } from '../../../../shared/offline/account/accountSelectors';
+import { PendingBadge } from '../../../../shared/offline/components/PendingBadge';
+import { selectIsRecordPending } from '../../../../shared/offline/queue/queueSelectors';
 import { useAppSelector } from '../../../../shared/store/storeHooks';
 import { SPACING } from '../../../../shared/theme/metrics';
 import { AppText } from '../../../../shared/ui/AppText';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../../../shared/i18n/useFormatters';
-import { useSubmitWrite } from '../../../../shared/offline/useSubmitWrite';
+import { useSubmitWrite } from '../../../../shared/offline/queue/useSubmitWrite';
 import { Notice } from '../../../../shared/ui/feedback/Notice';
 import { isDisputed } from '../../model/attention';
 import { ClaimCard } from '../ClaimCard';

@@ -8,7 +8,7 @@ import { NotesField } from './NotesField';
 import { EditorScreen } from '../../../../shared/forms/EditorScreen';
 import { getChangedFields } from '../../../../shared/forms/getChangedFields';
 import { useQueuedSave } from '../../../../shared/forms/useQueuedSave';
-import { useRefusedWrite } from '../../../../shared/offline/useRefusedWrite';
+import { useRefusedWrite } from '../../../../shared/offline/queue/useRefusedWrite';
 import { Card } from '../../../../shared/ui/Card';
 import { Notice } from '../../../../shared/ui/feedback/Notice';
 

@@ -8,7 +8,7 @@ import { MissingAddressNotice } from './MissingAddressNotice';
 import { useServerConfig } from '../../../../shared/api/useServerConfig';
 import { SelectField } from '../../../../shared/forms/SelectField';
 import { useReturnedParam } from '../../../../shared/navigation/useReturnedParam';
-import { selectAccount, selectDebtor } from '../../../../shared/offline/accountSelectors';
+import { selectAccount, selectDebtor } from '../../../../shared/offline/account/accountSelectors';
 import { useAppSelector, useAppStore } from '../../../../shared/store/storeHooks';
 import { Avatar } from '../../../../shared/ui/Avatar';
 import { useOverlay } from '../../../../shared/ui/overlays/useOverlay';

@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../../../shared/i18n/useFormatters';
-import { selectUser } from '../../../../shared/offline/accountSelectors';
+import { selectUser } from '../../../../shared/offline/account/accountSelectors';
 import { useServices } from '../../../../shared/services/useServices';
 import { useAppSelector } from '../../../../shared/store/storeHooks';
 import { joinDetails } from '../../../../shared/text/joinDetails';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 
 import { PhotoSource } from './PhotoSource';
-import { selectIsOffline } from '../../../../shared/offline/syncStatusSlice';
+import { selectIsOffline } from '../../../../shared/offline/sync/syncStatusSlice';
 import type { LocalFile } from '../../../../shared/services/files';
 import { useAppSelector } from '../../../../shared/store/storeHooks';
 import { SPACING } from '../../../../shared/theme/metrics';

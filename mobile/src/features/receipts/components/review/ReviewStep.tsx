@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { DraftRow } from './DraftRow';
 import { useFormatters } from '../../../../shared/i18n/useFormatters';
-import { RefusalNotice } from '../../../../shared/offline/RefusalNotice';
-import type { QueuedWrite, Write } from '../../../../shared/offline/writes';
+import { RefusalNotice } from '../../../../shared/offline/components/RefusalNotice';
+import type { QueuedWrite, Write } from '../../../../shared/offline/queue/writes';
 import { Button } from '../../../../shared/ui/controls/Button';
 import { Notice } from '../../../../shared/ui/feedback/Notice';
 import { ScrollContent } from '../../../../shared/ui/layout/ScrollContent';

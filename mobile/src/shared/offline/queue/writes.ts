@@ -9,10 +9,9 @@ import type {
   UpdateSeriesRequest,
   UpdateUserRequest,
 } from '@dueleaf/domain';
-import type { AxiosRequestConfig } from 'axios';
 
-import type { FailureCode } from '../api/requestResult';
-import type { LocalFile } from '../services/files';
+import type { FailureCode } from '../../api/requestResult';
+import type { LocalFile } from '../../services/files';
 
 /** A change to one record. It is persisted, so changing its shape needs a storage migration. */
 export type Write = { recordId: string } & (
@@ -51,7 +50,7 @@ export type QueuedWrite = Write & {
   subject: WriteSubject;
   /**
    * An accepted write stays applied until the next pull delivers the server's version of its
-   * record. A refused write is never sent again and stays until it is corrected or dismissed.
+   * record. A refused write is never sent again and stays until it is corrected or discarded.
    */
   status: 'pending' | 'accepted' | 'refused';
   refusalCode?: FailureCode;
@@ -63,51 +62,6 @@ export type QueuedJsonWrite = Exclude<QueuedWrite, QueuedUpload>;
 
 export function isUpload(write: QueuedWrite): write is QueuedUpload {
   return write.type === 'createAttachment';
-}
-
-export function getWriteRequest(write: QueuedJsonWrite): AxiosRequestConfig {
-  const { recordId: id, submittedAt } = write;
-
-  switch (write.type) {
-    case 'createDebtor':
-      return { method: 'POST', url: '/debtors', data: { ...write.fields, id } };
-    case 'updateDebtor':
-      return { method: 'PATCH', url: `/debtors/${id}`, data: write.fields };
-    case 'deleteDebtor':
-      return { method: 'DELETE', url: `/debtors/${id}` };
-    case 'createDebt':
-      return { method: 'POST', url: '/debts', data: { ...write.fields, id, submittedAt } };
-    case 'updateDebt':
-      return { method: 'PATCH', url: `/debts/${id}`, data: { ...write.fields, submittedAt } };
-    case 'changeDebtStatus':
-      return {
-        method: 'POST',
-        url: `/debts/${id}/${write.action}`,
-        data: { claimedAt: write.claimedAt },
-      };
-    case 'deleteDebt':
-      return { method: 'DELETE', url: `/debts/${id}` };
-    case 'dismissDispute':
-      return { method: 'POST', url: `/debts/${id}/dismiss-dispute`, data: {} };
-    case 'createPayment':
-      return {
-        method: 'POST',
-        url: `/debts/${write.debtId}/payments`,
-        data: { ...write.fields, id },
-      };
-    case 'deletePayment':
-      return { method: 'DELETE', url: `/payments/${id}` };
-    case 'createReceiptDebts': {
-      const debts = write.debts.map((debt) => ({ ...debt, submittedAt }));
-      return { method: 'POST', url: `/receipts/${id}/debts`, data: { ...write.receipt, debts } };
-    }
-    case 'deleteAttachment':
-      return { method: 'DELETE', url: `/attachments/${id}` };
-    case 'updateSeries':
-      return { method: 'PATCH', url: `/series/${id}`, data: write.fields };
-    case 'updateUser':
-      return { method: 'PATCH', url: '/me', data: write.fields };
-  }
 }
 
 export function isCreation(write: Write): boolean {

@@ -2,9 +2,9 @@ import type { AuditEvent, ServerConfig } from '@dueleaf/domain';
 import { combineReducers, createReducer } from '@reduxjs/toolkit';
 
 import { recordsSlice } from './recordsSlice';
-import { activityApi } from '../api/activityApi';
-import { serverConfigApi } from '../api/serverConfigApi';
-import { signedOut } from '../session/sessionSlice';
+import { activityApi } from '../../api/activityApi';
+import { serverConfigApi } from '../../api/serverConfigApi';
+import { signedOut } from '../../session/sessionSlice';
 
 /** The first page of the unfiltered activity feed. */
 const recentEventsReducer = createReducer<AuditEvent[]>([], (builder) => {

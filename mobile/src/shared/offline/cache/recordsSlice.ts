@@ -11,7 +11,7 @@ import type {
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import isEqual from 'lodash.isequal';
 
-import { signedOut } from '../session/sessionSlice';
+import { signedOut } from '../../session/sessionSlice';
 
 export interface RecordTables {
   debtors: Record<string, Debtor>;

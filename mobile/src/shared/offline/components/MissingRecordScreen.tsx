@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { selectOmittedBalances } from './accountSelectors';
-import { selectUnsentWrites } from './queueSelectors';
 import { RecordsGate } from './RecordsGate';
-import { isCreation } from './writes';
-import { getFailureMessage } from '../api/failureMessages';
-import { useAppSelector } from '../store/storeHooks';
-import { Placeholder } from '../ui/feedback/Placeholder';
-import { Header } from '../ui/layout/Header';
-import { Screen } from '../ui/layout/Screen';
-import { ScrollContent } from '../ui/layout/ScrollContent';
+import { getFailureMessage } from '../../api/failureMessages';
+import { useAppSelector } from '../../store/storeHooks';
+import { Placeholder } from '../../ui/feedback/Placeholder';
+import { Header } from '../../ui/layout/Header';
+import { Screen } from '../../ui/layout/Screen';
+import { ScrollContent } from '../../ui/layout/ScrollContent';
+import { selectOmittedBalances } from '../account/accountSelectors';
+import { selectUnsentWrites } from '../queue/queueSelectors';
+import { isCreation } from '../queue/writes';
 
 /** Replaces a detail screen or an editor whose record is not among the account's records. */
 export function MissingRecordScreen({ recordId }: { recordId?: string }): ReactNode {

@@ -1,10 +1,10 @@
-import { settleWrite } from './sendQueuedWrites';
+import { settleWrite } from './settleWrite';
 import { uploadProgressed } from './syncStatusSlice';
-import { writeRefused } from './writeQueueSlice';
-import type { QueuedUpload } from './writes';
-import type { RequestFailure } from '../api/requestResult';
-import { uploadFile } from '../api/uploadFile';
-import type { AppThunk } from '../store/rootState';
+import type { RequestFailure } from '../../api/requestResult';
+import { uploadFile } from '../../api/uploadFile';
+import type { AppThunk } from '../../store/rootState';
+import { writeRefused } from '../queue/writeQueueSlice';
+import type { QueuedUpload } from '../queue/writes';
 
 /** Resolves with the failure if `upload` must be sent again. */
 export function sendUpload(

@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { selectAccount } from './accountSelectors';
 import { sortByNewest } from './sortRecords';
-import type { RootState } from '../store/rootState';
+import type { RootState } from '../../store/rootState';
 
 interface DebtChild {
   id: string;

@@ -12,11 +12,11 @@ import {
 import { createSelector } from '@reduxjs/toolkit';
 
 import { applyWrites } from './applyWrites';
-import { selectEffectiveWrites } from './queueSelectors';
-import type { OmittedBalances } from './recordsSlice';
 import { sortByNewest } from './sortRecords';
 import { groupDebtsByDebtor, sumUnpaidDebts } from './unpaidBalances';
-import type { RootState } from '../store/rootState';
+import type { RootState } from '../../store/rootState';
+import type { OmittedBalances } from '../cache/recordsSlice';
+import { selectEffectiveWrites } from '../queue/queueSelectors';
 
 const NO_DEBTS: Debt[] = [];
 

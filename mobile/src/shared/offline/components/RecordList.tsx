@@ -2,10 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { RecordsGate } from './RecordsGate';
-import { useRefreshControl } from './useRefresh';
-import { SPACING } from '../theme/metrics';
-import { ADD_BUTTON_SIZE } from '../ui/controls/AddButton';
-import { CardSegment } from '../ui/lists/CardSegment';
+import { SPACING } from '../../theme/metrics';
+import { ADD_BUTTON_SIZE } from '../../ui/controls/AddButton';
+import { CardSegment } from '../../ui/lists/CardSegment';
+import { useRefreshControl } from '../sync/useRefreshControl';
 
 interface RecordListProps<Item> {
   items: readonly Item[];

@@ -1,10 +1,10 @@
 import { getDateAtOffset } from '@dueleaf/domain';
 
-import { selectUser } from './accountSelectors';
 import { pullChanges } from './pullChanges';
 import { sendQueuedWrites } from './sendQueuedWrites';
 import { connectionLost, localDateObserved } from './syncStatusSlice';
-import type { AppThunk } from '../store/rootState';
+import type { AppThunk } from '../../store/rootState';
+import { selectUser } from '../account/accountSelectors';
 
 /** Sends the queued writes, then pulls the server's changes. Resolves with whether both succeeded. */
 export function synchronizeAccount(): AppThunk<Promise<boolean>> {

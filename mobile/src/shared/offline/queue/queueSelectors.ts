@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { findDependentWrites, getChangedIds, getCreatedIds } from './writeDependencies';
 import { isUpload, type QueuedJsonWrite, type QueuedUpload, type QueuedWrite } from './writes';
-import type { RootState } from '../store/rootState';
+import type { RootState } from '../../store/rootState';
 
 const selectOwnWrites = createSelector(
   [(state: RootState) => state.writeQueue.writes, (state: RootState) => state.session?.user.id],

@@ -1,10 +1,11 @@
 import { AppState } from 'react-native';
 
-import { selectNextWrite } from './queueSelectors';
 import { synchronizeAccount } from './synchronizeAccount';
 import { connectionLost } from './syncStatusSlice';
-import type { NetworkMonitor } from '../services/AppServices';
-import type { AppDispatch, RootState } from '../store/rootState';
+import type { NetworkMonitor } from '../../services/AppServices';
+import { createEmitter, type Subscribe } from '../../services/createEmitter';
+import type { AppDispatch, RootState } from '../../store/rootState';
+import { selectNextWrite } from '../queue/queueSelectors';
 
 const POLL_INTERVAL_MS = 30_000;
 const FIRST_RETRY_DELAY_MS = 1000;
@@ -14,8 +15,8 @@ const FOLLOW_UP_DELAY_MS = 2000;
 export interface SyncEngine {
   /** Resolves after a synchronization that started no earlier than this call. Runs never overlap. */
   synchronize(options?: { needsFollowUp: boolean }): Promise<void>;
-  /** Calls `listener` at the start of each run. Returns the function that unsubscribes it. */
-  subscribe: (listener: () => void) => () => void;
+  /** Reports the start of each run. */
+  subscribe: Subscribe<void>;
   /** Resolves after the run in progress has ended. */
   stop(): Promise<void>;
 }
@@ -25,7 +26,7 @@ export function createSyncEngine(
   store: { dispatch: AppDispatch; getState: () => RootState },
   networkMonitor: NetworkMonitor,
 ): SyncEngine {
-  const listeners = new Set<() => void>();
+  const runStarts = createEmitter<void>();
   let latestRun: Promise<void> = Promise.resolve();
   let isRunWaiting = false;
   let isFollowUpDue = false;
@@ -49,7 +50,7 @@ export function createSyncEngine(
       return;
     }
 
-    listeners.forEach((listener) => listener());
+    runStarts.emit();
     const hasSucceeded = await store.dispatch(synchronizeAccount());
     failureCount = hasSucceeded ? 0 : failureCount + 1;
 
@@ -85,10 +86,7 @@ export function createSyncEngine(
 
   return {
     synchronize,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: runStarts.subscribe,
     stop() {
       isStopped = true;
       clearTimeout(timer);

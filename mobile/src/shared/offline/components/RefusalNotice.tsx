@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { QueuedWrite } from './writes';
-import { getFailureMessage } from '../api/failureMessages';
-import { Notice } from '../ui/feedback/Notice';
+import { getFailureMessage } from '../../api/failureMessages';
+import { Notice } from '../../ui/feedback/Notice';
+import type { QueuedWrite } from '../queue/writes';
 
 /** Shows why the server refused `write`, and nothing for any other write. */
 export function RefusalNotice({ write }: { write: QueuedWrite | undefined }): ReactNode {

@@ -4,8 +4,8 @@ import { enqueueWrite } from './enqueueWrite';
 import { selectBlockedWrites } from './queueSelectors';
 import { writeDiscarded } from './writeQueueSlice';
 import type { Write } from './writes';
-import { useAppDispatch, useAppStore } from '../store/storeHooks';
-import { showToast } from '../ui/feedback/showToast';
+import { useAppDispatch, useAppStore } from '../../store/storeHooks';
+import { showToast } from '../../ui/feedback/showToast';
 
 /** Returns false, after telling the lender, when the queue is full. */
 type SubmitWrite = (write: Write, replacedKey?: string) => boolean;

@@ -1,11 +1,11 @@
 import { sumByCurrency } from '@dueleaf/domain';
 
-import { selectAccount } from './accountSelectors';
-import type { Account } from './applyWrites';
-import { getStoredByteCount, MAX_STORED_VALUE_BYTES } from './storedSize';
 import { writeEnqueued } from './writeQueueSlice';
 import type { QueuedWrite, Write, WriteSubject } from './writes';
-import type { AppThunk } from '../store/rootState';
+import type { AppThunk } from '../../store/rootState';
+import { selectAccount } from '../account/accountSelectors';
+import type { Account } from '../account/applyWrites';
+import { getStoredByteCount, MAX_STORED_VALUE_BYTES } from '../cache/storedSize';
 
 /** Leaves space for the refusal code that each write may gain. */
 const MAX_QUEUE_BYTES = MAX_STORED_VALUE_BYTES * 0.85;

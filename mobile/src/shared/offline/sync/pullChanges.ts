@@ -1,12 +1,12 @@
 import type { ChangeSet } from '@dueleaf/domain';
 import { QueryStatus } from '@reduxjs/toolkit/query/react';
 
-import { changesPulled } from './recordsSlice';
 import { selectIsOffline } from './syncStatusSlice';
-import { baseApi } from '../api/baseApi';
-import type { RequestFailure, RequestResult } from '../api/requestResult';
-import { sendApiRequest } from '../api/sendApiRequest';
-import type { AppThunk } from '../store/rootState';
+import { baseApi } from '../../api/baseApi';
+import type { RequestFailure, RequestResult } from '../../api/requestResult';
+import { sendApiRequest } from '../../api/sendApiRequest';
+import type { AppThunk } from '../../store/rootState';
+import { changesPulled } from '../cache/recordsSlice';
 
 /** Fetches every page of changes after the stored cursor, and applies all of them or none. */
 export function pullChanges(): AppThunk<Promise<RequestFailure | null>> {

@@ -10,8 +10,8 @@ import type {
 } from '@dueleaf/domain';
 
 import { predictCreation, predictEdit, predictPayment, predictStatusAction } from './predictDebt';
-import type { RecordTables } from './recordsSlice';
-import type { QueuedWrite } from './writes';
+import type { RecordTables } from '../cache/recordsSlice';
+import type { QueuedWrite } from '../queue/writes';
 
 export interface Account extends RecordTables {
   user: User;

@@ -1,11 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
-import { selectAreRecordsLoaded } from './accountSelectors';
-import { selectIsOffline } from './syncStatusSlice';
-import { useRefresh } from './useRefresh';
-import { useAppSelector } from '../store/storeHooks';
-import { LoadError } from '../ui/feedback/LoadError';
-import { SkeletonRows } from '../ui/feedback/SkeletonRows';
+import { useAppSelector } from '../../store/storeHooks';
+import { LoadError } from '../../ui/feedback/LoadError';
+import { SkeletonRows } from '../../ui/feedback/SkeletonRows';
+import { selectAreRecordsLoaded } from '../account/accountSelectors';
+import { selectIsOffline } from '../sync/syncStatusSlice';
+import { useRefresh } from '../sync/useRefresh';
 
 /** Shows a loading or error state in place of its children until the first pull has succeeded. */
 export function RecordsGate({ children }: PropsWithChildren): ReactNode {

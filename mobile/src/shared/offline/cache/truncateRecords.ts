@@ -1,9 +1,9 @@
 import { type Debt, isOpenStatus } from '@dueleaf/domain';
 
 import type { OmittedBalances, RecordsState, RecordTables } from './recordsSlice';
-import { sortByNewest } from './sortRecords';
 import { getStoredByteCount } from './storedSize';
-import { groupDebtsByDebtor, sumUnpaidDebts } from './unpaidBalances';
+import { sortByNewest } from '../account/sortRecords';
+import { groupDebtsByDebtor, sumUnpaidDebts } from '../account/unpaidBalances';
 
 /** A UUID as an object key, with its escaped quotes and separators. */
 const KEY_BYTE_COUNT = 44;

@@ -1,21 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 
-import { baseApi } from '../api/baseApi';
-import { useServices } from '../services/useServices';
-import { useAppDispatch } from '../store/storeHooks';
-import { useTheme } from '../theme/theme';
-
-/** Returns a function that sends the queued writes and reloads everything on screen. */
-export function useRefresh(): () => Promise<void> {
-  const dispatch = useAppDispatch();
-  const { syncEngine } = useServices();
-
-  return () => {
-    dispatch(baseApi.util.invalidateTags(['AccountData', 'ServerData']));
-    return syncEngine.synchronize();
-  };
-}
+import { useRefresh } from './useRefresh';
+import { useTheme } from '../../theme/theme';
 
 /** Returns the pull-to-refresh control for a scroll view or list. */
 export function useRefreshControl(): ReactElement<RefreshControlProps> {

@@ -1,9 +1,9 @@
 import type { CalendarDate } from '@dueleaf/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { changesPulled } from './recordsSlice';
-import type { FailureCode } from '../api/requestResult';
-import { signedIn } from '../session/sessionSlice';
+import type { FailureCode } from '../../api/requestResult';
+import { signedIn } from '../../session/sessionSlice';
+import { changesPulled } from '../cache/recordsSlice';
 
 export interface SyncStatusState {
   /** True without a network, and also while the server cannot be reached over one. */

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS } from '../theme/metrics';
-import { useTheme } from '../theme/theme';
-import { Avatar } from '../ui/Avatar';
-import { Icon } from '../ui/Icon';
+import { RADIUS } from '../../theme/metrics';
+import { useTheme } from '../../theme/theme';
+import { Avatar } from '../../ui/Avatar';
+import { Icon } from '../../ui/Icon';
 
 interface RecordAvatarProps {
   name: string;

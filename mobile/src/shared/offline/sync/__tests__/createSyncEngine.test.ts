@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 
-import { addCleanup } from '../../../../test/cleanups';
+import { addCleanup } from '../../../../../test/cleanups';
 import { createSyncEngine } from '../createSyncEngine';
 
 const SIGNED_IN_STATE = { session: { user: { id: 'lender-1' } }, writeQueue: { writes: [] } };

@@ -1,9 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { changesPulled } from './recordsSlice';
 import { findDependentWrites, findOrphanedWrites } from './writeDependencies';
 import type { QueuedWrite } from './writes';
-import type { FailureCode } from '../api/requestResult';
+import type { FailureCode } from '../../api/requestResult';
+import { changesPulled } from '../cache/recordsSlice';
 
 export interface WriteQueueState {
   /** Oldest first. Writes of a signed-out account wait here for its next sign-in. */

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '../ui/Badge';
+import { Badge } from '../../ui/Badge';
 
 export function PendingBadge(): ReactNode {
   const { t } = useTranslation();

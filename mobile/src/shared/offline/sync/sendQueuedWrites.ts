@@ -1,0 +1,33 @@
+import { getWriteRequest } from './getWriteRequest';
+import { settleWrite } from './settleWrite';
+import type { RequestFailure } from '../../api/requestResult';
+import { sendApiRequest } from '../../api/sendApiRequest';
+import type { AppThunk } from '../../store/rootState';
+import { selectNextWrite } from '../queue/queueSelectors';
+import type { QueuedJsonWrite } from '../queue/writes';
+
+function sendWrite(write: QueuedJsonWrite): AppThunk<Promise<RequestFailure | null>> {
+  return async (dispatch) => {
+    const headers = { 'Idempotency-Key': write.idempotencyKey };
+    const { error } = await dispatch(sendApiRequest({ ...getWriteRequest(write), headers }));
+    return dispatch(settleWrite(write, error));
+  };
+}
+
+/** Sends the pending writes one at a time, in order. Stops at the first that needs a retry. */
+export function sendQueuedWrites(): AppThunk<Promise<RequestFailure | null>> {
+  return async (dispatch, getState, { flushStorage }) => {
+    for (let write = selectNextWrite(getState()); write; write = selectNextWrite(getState())) {
+      await flushStorage();
+
+      // During the flush, the write may have been discarded or its owner signed out.
+      if (selectNextWrite(getState()) === write) {
+        const failure = await dispatch(sendWrite(write));
+        if (failure) {
+          return failure;
+        }
+      }
+    }
+    return null;
+  };
+}

@@ -1,0 +1,26 @@
+import { isRefusal, type RequestFailure } from '../../api/requestResult';
+import type { AppThunk } from '../../store/rootState';
+import { writeAccepted, writeRefused } from '../queue/writeQueueSlice';
+import { isDeletion, isUpload, type QueuedWrite } from '../queue/writes';
+
+/** Records the outcome of sending `write`. Returns `failure` if the write must be sent again. */
+export function settleWrite(
+  write: QueuedWrite,
+  failure: RequestFailure | undefined,
+): AppThunk<RequestFailure | null> {
+  return (dispatch) => {
+    const { idempotencyKey } = write;
+    // Nothing is left to delete, or to attach a file to.
+    const isObsolete = failure?.code === 'not_found' && (isDeletion(write) || isUpload(write));
+
+    if (!failure || isObsolete) {
+      dispatch(writeAccepted(idempotencyKey));
+      return null;
+    }
+    if (isRefusal(failure)) {
+      dispatch(writeRefused({ idempotencyKey, code: failure.code }));
+      return null;
+    }
+    return failure;
+  };
+}
