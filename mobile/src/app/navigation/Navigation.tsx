@@ -5,7 +5,8 @@ import { RootStack } from './RootStack';
 import { SyncBannerLayout } from '../../features/sync/components/SyncBannerLayout';
 import { useServerConfig } from '../../shared/api/useServerConfig';
 import { useTheme } from '../../shared/theme/theme';
-import { SignedInEffects, SignedOutEffects } from '../components/SessionEffects';
+import { SignedInEffects } from '../components/SignedInEffects';
+import { SignedOutEffects } from '../components/SignedOutEffects';
 
 export function Navigation({ isSignedIn }: { isSignedIn: boolean }): ReactNode {
   const { dark, palette } = useTheme();

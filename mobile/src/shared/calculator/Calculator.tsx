@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { appendKey, evaluateExpression } from './expression';
 import { useFormatters } from '../i18n/useFormatters';
-import { useInputLocale } from '../i18n/useLocale';
+import { useInputLocale } from '../i18n/useInputLocale';
 import { CONTROL_HEIGHT, RADIUS } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 import { AppText } from '../ui/AppText';

@@ -8,7 +8,7 @@ import { TextInput } from 'react-native-paper';
 import { createAmountMask, formatAmountText } from './amountText';
 import { TextField, type TextFieldProps } from './TextField';
 import { Calculator } from '../calculator/Calculator';
-import { useInputLocale } from '../i18n/useLocale';
+import { useInputLocale } from '../i18n/useInputLocale';
 import { INPUT_BUTTON_STYLE } from '../theme/metrics';
 import { FONT_FAMILIES } from '../theme/typography';
 import { Dialog } from '../ui/overlays/Dialog';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatAmountText } from './amountText';
 import { TRANSLATED_ERROR_TYPE } from './TextField';
-import { useInputLocale } from '../i18n/useLocale';
+import { useInputLocale } from '../i18n/useInputLocale';
 
 interface AmountForm {
   getValues(name: 'amountText'): string;

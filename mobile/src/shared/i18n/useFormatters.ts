@@ -24,7 +24,7 @@ export interface Formatters {
   formatInstant: (instant: Instant) => string;
 }
 
-/** Returns formatters for the device's locale and the lender's time zone. */
+/** Returns formatters for the app's locale and the lender's time zone. */
 export function useFormatters(): Formatters {
   const { t } = useTranslation();
   const locale = useLocale();

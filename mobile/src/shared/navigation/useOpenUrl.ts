@@ -1,7 +1,6 @@
 import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '../services/useServices';
 import { showToast } from '../ui/feedback/showToast';
 
 /** Returns a function that opens `url` in another app, and says so when no app can. */
@@ -11,12 +10,4 @@ export function useOpenUrl(): (url: string) => void {
   return (url) => {
     openURL(url).catch(() => showToast({ tone: 'error', message: t('common.noAppForLink') }));
   };
-}
-
-export function useOpenPrivacyPage(): () => void {
-  const { apiUrl } = useServices();
-  const { language } = useTranslation().i18n;
-  const openUrl = useOpenUrl();
-
-  return () => openUrl(`${apiUrl}/privacy?lang=${language}`);
 }

@@ -1,40 +1,19 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { StatusBar } from 'expo-status-bar';
-import {
-  type ComponentProps,
-  type PropsWithChildren,
-  type ReactNode,
-  useEffect,
-  useMemo,
-  useState,
-} from 'react';
-import { AccessibilityInfo, useColorScheme } from 'react-native';
+import { type ComponentProps, type PropsWithChildren, type ReactNode, useMemo } from 'react';
+import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
 import type { AccentName } from './accents';
 import type { ThemeMode } from './palette';
 import { createTheme } from './theme';
+import { useReducedMotion } from './useReducedMotion';
 
 const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
   icon: ({ name, color, size }) => (
     <Ionicons name={name as keyof typeof Ionicons.glyphMap} color={color} size={size} aria-hidden />
   ),
 };
-
-function useReducedMotion(): boolean {
-  const [isMotionReduced, setIsMotionReduced] = useState(false);
-
-  useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
-    const subscription = AccessibilityInfo.addEventListener(
-      'reduceMotionChanged',
-      setIsMotionReduced,
-    );
-    return () => subscription.remove();
-  }, []);
-
-  return isMotionReduced;
-}
 
 interface ThemeRootProps extends PropsWithChildren {
   themeMode?: ThemeMode;

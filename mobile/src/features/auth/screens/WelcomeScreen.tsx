@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { ScreenProps } from '../../../shared/navigation/routeParams';
-import { useOpenPrivacyPage } from '../../../shared/navigation/useOpenUrl';
+import { useOpenPrivacyPage } from '../../../shared/navigation/useOpenPrivacyPage';
 import { SPACING } from '../../../shared/theme/metrics';
 import { AppText } from '../../../shared/ui/AppText';
 import { TextButton } from '../../../shared/ui/controls/TextButton';

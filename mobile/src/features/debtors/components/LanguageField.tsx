@@ -4,7 +4,7 @@ import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ChipField } from '../../../shared/forms/ChipField';
-import { LANGUAGE_NAMES } from '../../../shared/i18n/getLanguage';
+import { LANGUAGE_NAMES } from '../../../shared/i18n/languageNames';
 import { selectUser } from '../../../shared/offline/account/accountSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import type { DebtorFormFields, DebtorFormValues } from '../model/debtorForm';

@@ -1,11 +1,7 @@
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { BackHandler } from 'react-native';
 
-import { AppText } from '../../../shared/ui/AppText';
-import { Button } from '../../../shared/ui/controls/Button';
-import { Screen } from '../../../shared/ui/layout/Screen';
-import { Logo } from '../../../shared/ui/Logo';
+import { LockScreen } from './LockScreen';
 import { Column } from '../../../shared/ui/Stack';
 import { useLockState } from '../hooks/useLockState';
 
@@ -16,7 +12,6 @@ function leaveApp(): boolean {
 
 /** Covers its children while the app is locked. They stay mounted, so an open form is kept. */
 export function LockLayout({ children }: PropsWithChildren): ReactNode {
-  const { t } = useTranslation();
   const { isLocked, isCovered, requestUnlock } = useLockState();
 
   // Android's back button must not navigate the screens behind the cover.
@@ -32,30 +27,7 @@ export function LockLayout({ children }: PropsWithChildren): ReactNode {
       <Column isFlexible collapsable={false} aria-hidden={isCovered}>
         {children}
       </Column>
-      {isCovered && (
-        <View style={StyleSheet.absoluteFill}>
-          <Screen
-            footer={
-              isLocked && (
-                <Button icon="lock-open-outline" label={t('lock.unlock')} onPress={requestUnlock} />
-              )
-            }
-          >
-            <Column isFlexible gap="lg" style={styles.content}>
-              <Logo size={96} />
-              {isLocked && (
-                <AppText variant="sectionTitle" role="heading">
-                  {t('lock.locked')}
-                </AppText>
-              )}
-            </Column>
-          </Screen>
-        </View>
-      )}
+      {isCovered && <LockScreen isLocked={isLocked} onUnlock={requestUnlock} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { alignItems: 'center', justifyContent: 'center' },
-});

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useOpenPrivacyPage } from '../../../shared/navigation/useOpenUrl';
+import { useOpenPrivacyPage } from '../../../shared/navigation/useOpenPrivacyPage';
 import { useServices } from '../../../shared/services/useServices';
 import { LabeledRow } from '../../../shared/ui/lists/LabeledRow';
 import { LinkRow } from '../../../shared/ui/lists/LinkRow';

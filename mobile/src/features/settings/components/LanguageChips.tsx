@@ -2,7 +2,7 @@ import { type Language, LANGUAGES } from '@dueleaf/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LANGUAGE_NAMES } from '../../../shared/i18n/getLanguage';
+import { LANGUAGE_NAMES } from '../../../shared/i18n/languageNames';
 import { preferencesChanged } from '../../../shared/preferences/preferencesSlice';
 import { useAppDispatch } from '../../../shared/store/storeHooks';
 import { ChipGroup } from '../../../shared/ui/controls/ChipGroup';

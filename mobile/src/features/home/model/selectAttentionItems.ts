@@ -1,0 +1,12 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { selectDebts, selectLocalDate } from '../../../shared/offline/account/accountSelectors';
+import { ATTENTION_REASONS, findAttentionReason } from '../../debts/model/attention';
+
+export const selectAttentionItems = createSelector([selectDebts, selectLocalDate], (debts, today) =>
+  ATTENTION_REASONS.flatMap((reason) =>
+    debts
+      .filter((debt) => findAttentionReason(debt, today) === reason)
+      .map((debt) => ({ debt, reason })),
+  ),
+);

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING, SYNC_BANNER_HEIGHT } from '../../../shared/theme/metrics';
+import { getToneColor } from '../../../shared/theme/palette';
+import { useTheme } from '../../../shared/theme/theme';
+import { AppText } from '../../../shared/ui/AppText';
+import { Icon } from '../../../shared/ui/Icon';
+import { Row } from '../../../shared/ui/Stack';
+import type { SyncBannerContent } from '../hooks/useSyncBanner';
+
+/** The banner extends behind the status bar, in a tint against which the bar's icons stay legible. */
+export function SyncBanner({ tone, icon, message }: SyncBannerContent): ReactNode {
+  const navigation = useNavigation();
+  const backgroundColor = useTheme().palette[`${tone}Container`];
+  const paddingTop = useSafeAreaInsets().top;
+  const color = getToneColor(tone);
+
+  return (
+    <Pressable
+      role="button"
+      aria-live="polite"
+      hitSlop={{ bottom: SPACING.sm }}
+      onPress={() => navigation.navigate('UnsentChanges')}
+      style={({ pressed }) => [
+        styles.banner,
+        { backgroundColor, paddingTop },
+        pressed && styles.pressed,
+      ]}
+    >
+      <Row style={styles.content}>
+        <Icon name={icon} size={16} color={color} />
+        <AppText variant="label" color={color} maxFontSizeMultiplier={1.4} style={styles.message}>
+          {message}
+        </AppText>
+        <Icon name="chevron-forward" size={14} color={color} />
+      </Row>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { zIndex: 1 },
+  pressed: { opacity: 0.8 },
+  content: {
+    minHeight: SYNC_BANNER_HEIGHT,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+  },
+  message: { flexShrink: 1 },
+});
