@@ -3,7 +3,7 @@ import type { Session } from '@dueleaf/domain';
 import { createHttpClient } from './createHttpClient';
 import type { SendRequest } from './requestResult';
 
-/** For code that runs without the store. Everything else uses `sendApiRequest`. */
+/** For requests that must not depend on the store's session. All others use `sendApiRequest`. */
 export function createSessionClient(apiUrl: string, session: Session): SendRequest {
   const sendRequest = createHttpClient(apiUrl);
   return (request) =>

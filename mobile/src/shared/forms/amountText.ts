@@ -18,8 +18,17 @@ export function createAmountMask(text = ''): MaskArray {
   });
 }
 
-/** Formats a stored amount as the initial text of an amount field. */
+/** Formats a stored amount as the text of an amount field. */
 export function formatAmountText(amountMinor: number, currency: Currency, locale: string): string {
   const text = formatDecimalAmount(amountMinor, currency).replace('.', getDecimalSeparator(locale));
   return formatWithMask({ text, mask: createAmountMask }).masked;
+}
+
+/** As `formatAmountText`, but empty for zero, so that the field shows its placeholder. */
+export function formatInitialAmountText(
+  amountMinor: number,
+  currency: Currency,
+  locale: string,
+): string {
+  return amountMinor > 0 ? formatAmountText(amountMinor, currency, locale) : '';
 }

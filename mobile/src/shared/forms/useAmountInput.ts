@@ -2,7 +2,7 @@ import { type Currency, parseAmount } from '@dueleaf/domain';
 import type { ErrorOption } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { formatAmountText } from './amountText';
+import { formatInitialAmountText } from './amountText';
 import { TRANSLATED_ERROR_TYPE } from './TextField';
 import { useInputLocale } from '../i18n/useInputLocale';
 
@@ -12,7 +12,6 @@ interface AmountForm {
 }
 
 interface AmountInput {
-  /** Returns empty text for zero. */
   getInitialText: (amountMinor: number, currency: Currency) => string;
   /** Parses the form's `amountText`. If it is invalid, shows the reason and returns null. */
   readAmount: (form: AmountForm, currency: Currency) => number | null;
@@ -24,7 +23,7 @@ export function useAmountInput(): AmountInput {
 
   return {
     getInitialText: (amountMinor, currency) =>
-      amountMinor > 0 ? formatAmountText(amountMinor, currency, locale) : '',
+      formatInitialAmountText(amountMinor, currency, locale),
     readAmount: (form, currency) => {
       const amount = parseAmount(form.getValues('amountText'), currency, locale);
       if (amount.ok) {

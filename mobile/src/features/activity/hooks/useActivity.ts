@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { activityApi, type ActivityFilter } from '../../../shared/api/activityApi';
 import { selectIsOffline } from '../../../shared/offline/sync/syncStatusSlice';
 import { useAppSelector } from '../../../shared/store/storeHooks';
-import { EVENT_APPEARANCE } from '../model/eventAppearance';
+import { isKnownEvent } from '../model/eventAppearance';
 
 export interface ActivityFeed {
   events: AuditEvent[];
@@ -25,8 +25,7 @@ export function useActivity({ debtId, type }: ActivityFilter): ActivityFeed {
     () =>
       (pages?.flatMap((page) => page.items) ?? storedEvents)
         .filter((event) => (!debtId || event.debtId === debtId) && (!type || event.type === type))
-        // A newer server may report a type that this version cannot describe.
-        .filter((event) => event.type in EVENT_APPEARANCE),
+        .filter(isKnownEvent),
     [pages, storedEvents, debtId, type],
   );
   const statusWithoutPages = query.isError || isOffline ? 'unavailable' : 'loading';

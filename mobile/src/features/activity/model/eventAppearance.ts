@@ -1,4 +1,4 @@
-import type { AuditEventType } from '@dueleaf/domain';
+import type { AuditEvent, AuditEventType } from '@dueleaf/domain';
 
 import type { Tone } from '../../../shared/theme/palette';
 import type { IconName } from '../../../shared/ui/Icon';
@@ -21,3 +21,8 @@ export const EVENT_APPEARANCE: Record<AuditEventType, { icon: IconName; tone: To
   opted_out: { icon: 'notifications-off-outline', tone: 'warning' },
   opted_in: { icon: 'notifications-outline', tone: 'info' },
 };
+
+/** A newer server may report an event type that this version cannot describe. */
+export function isKnownEvent(event: AuditEvent): boolean {
+  return event.type in EVENT_APPEARANCE;
+}

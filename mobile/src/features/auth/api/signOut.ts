@@ -1,10 +1,11 @@
+import { createSessionClient } from '../../../shared/api/createSessionClient';
 import { ownerWritesDiscarded } from '../../../shared/offline/queue/writeQueueSlice';
 import { signedOut } from '../../../shared/session/sessionSlice';
 import type { AppThunk } from '../../../shared/store/rootState';
 
 /** Clears the account from this device at once, and revokes its token if the server is reachable. */
 export function signOut(): AppThunk {
-  return (dispatch, getState, { sendRequest }) => {
+  return (dispatch, getState, { services }) => {
     const { session } = getState();
     if (!session) {
       return;
@@ -12,11 +13,7 @@ export function signOut(): AppThunk {
 
     dispatch(ownerWritesDiscarded(session.user.id));
     dispatch(signedOut('requested'));
-    void sendRequest({
-      method: 'POST',
-      url: '/auth/signout',
-      data: {},
-      headers: { Authorization: `Bearer ${session.token}` },
-    });
+    const sendRequest = createSessionClient(services.apiUrl, session);
+    void sendRequest({ method: 'POST', url: '/auth/signout', data: {} });
   };
 }

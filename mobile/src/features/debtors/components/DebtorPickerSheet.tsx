@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { selectDebtors } from '../../../shared/offline/account/accountSelectors';
@@ -36,15 +36,6 @@ export function DebtorPickerSheet({
     [debtors],
   );
 
-  // Selected after a render, because only then does the parent's `onSelect` know the new debtor.
-  const [importedDebtor, setImportedDebtor] = useState<{ id: string }>();
-  const selectDebtor = useEffectEvent(sheetProps.onSelect);
-  useEffect(() => {
-    if (importedDebtor) {
-      selectDebtor(importedDebtor.id);
-    }
-  }, [importedDebtor]);
-
   return (
     <>
       <PickerSheet
@@ -79,7 +70,7 @@ export function DebtorPickerSheet({
         {...contactImport.sheet}
         onChoose={(id) => {
           sheetProps.onClose();
-          setImportedDebtor({ id });
+          sheetProps.onSelect(id);
         }}
       />
     </>

@@ -1,15 +1,12 @@
-import { type Debtor, isOpenStatus } from '@dueleaf/domain';
+import type { Debtor } from '@dueleaf/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import {
-  selectDebtsOfDebtor,
-  selectSeriesList,
-} from '../../../shared/offline/account/accountSelectors';
 import { useSubmitWrite } from '../../../shared/offline/queue/useSubmitWrite';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { showToast } from '../../../shared/ui/feedback/showToast';
 import { useConfirmation } from '../../../shared/ui/overlays/useConfirmation';
+import { selectChannelsInUse } from '../model/selectChannelsInUse';
 
 /** Returns a function that deletes `debtor` after confirmation, or says why that is blocked. */
 export function useDeleteDebtor(debtor: Debtor): () => void {
@@ -17,11 +14,8 @@ export function useDeleteDebtor(debtor: Debtor): () => void {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const submitWrite = useSubmitWrite();
-  const isInUse = useAppSelector(
-    (state) =>
-      selectDebtsOfDebtor(state, debtor.id).some((debt) => isOpenStatus(debt.status)) ||
-      selectSeriesList(state).some((series) => series.debtorId === debtor.id && series.active),
-  );
+  // Every open debt and active series has at least one channel.
+  const isInUse = useAppSelector((state) => selectChannelsInUse(state, debtor.id).length > 0);
 
   return () => {
     if (isInUse) {

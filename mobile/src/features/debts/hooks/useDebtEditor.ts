@@ -47,7 +47,7 @@ export function useDebtEditor({ navigation, route }: ScreenProps<'DebtEditor'>):
   );
   const [draftFiles, setDraftFiles] = useState<AttachedFile[]>([]);
   const attachFile = useAttachFile();
-  const checkPlan = usePlanCheck();
+  const { checkNewDebts, checkEdit } = usePlanCheck();
   const saveWrite = useQueuedSave(form.formState.isDirty || draftFiles.length > 0, refusedKey);
 
   function finishSaving(savedId: string): void {
@@ -60,7 +60,8 @@ export function useDebtEditor({ navigation, route }: ScreenProps<'DebtEditor'>):
   }
 
   function saveDebt(fields: DebtFields): void {
-    if (!checkPlan(fields, originalDebt)) {
+    const isAllowed = originalDebt ? checkEdit(fields, originalDebt) : checkNewDebts([fields]);
+    if (!isAllowed) {
       return;
     }
     const write: Write = originalDebt

@@ -1,6 +1,6 @@
 import { addDays, type CalendarDate, type Currency, type DebtFields } from '@dueleaf/domain';
 
-import { formatAmountText } from '../../../shared/forms/amountText';
+import { formatInitialAmountText } from '../../../shared/forms/amountText';
 
 const DEFAULT_TERM_DAYS = 14;
 
@@ -32,7 +32,7 @@ export function createDebtFormValues(
 ): DebtFormValues {
   return {
     ...fields,
-    amountText: amountMinor > 0 ? formatAmountText(amountMinor, fields.currency, locale) : '',
+    amountText: formatInitialAmountText(amountMinor, fields.currency, locale),
     notes: notes ?? '',
   };
 }

@@ -1,25 +1,35 @@
-import { type DebtFields, findAddedProFeature } from '@dueleaf/domain';
+import { type DebtFields, exceedsOpenDebtLimit, findAddedProFeature } from '@dueleaf/domain';
 import { useNavigation } from '@react-navigation/native';
 
+import type { PaywallReason } from '../../../shared/navigation/routeParams';
+import { selectOpenDebtCount, selectUser } from '../../../shared/offline/account/accountSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
-import { selectIsAtDebtLimit, selectIsPro } from '../model/planSelectors';
 
-/**
- * Returns a function that tells whether the plan allows saving `fields`, and opens the paywall if
- * not. `previousFields` is absent for a new debt.
- */
-export function usePlanCheck(): (fields: DebtFields, previousFields?: DebtFields) => boolean {
+/** Each function returns whether the plan allows the change, and opens the paywall if not. */
+interface PlanCheck {
+  checkNewDebts: (debts: readonly DebtFields[]) => boolean;
+  checkEdit: (fields: DebtFields, previousFields: DebtFields) => boolean;
+}
+
+export function usePlanCheck(): PlanCheck {
   const navigation = useNavigation();
-  const isPro = useAppSelector(selectIsPro);
-  const isAtDebtLimit = useAppSelector(selectIsAtDebtLimit);
+  const { plan } = useAppSelector(selectUser);
+  const openDebtCount = useAppSelector(selectOpenDebtCount);
 
-  return (fields, previousFields) => {
-    const reason =
-      isAtDebtLimit && !previousFields ? 'debtLimit' : findAddedProFeature(fields, previousFields);
-    if (isPro || !reason) {
+  function checkRequirement(reason: PaywallReason | null): boolean {
+    if (plan === 'pro' || !reason) {
       return true;
     }
     navigation.navigate('Paywall', { reason });
     return false;
+  }
+
+  return {
+    checkNewDebts: (debts) =>
+      exceedsOpenDebtLimit(plan, openDebtCount + debts.length)
+        ? checkRequirement('debtLimit')
+        : debts.every((fields) => checkRequirement(findAddedProFeature(fields))),
+    checkEdit: (fields, previousFields) =>
+      checkRequirement(findAddedProFeature(fields, previousFields)),
   };
 }

@@ -1,20 +1,16 @@
-import { exceedsOpenDebtLimit, findAddedProFeature, findDebtViolations } from '@dueleaf/domain';
-import { useNavigation } from '@react-navigation/native';
+import { findDebtViolations } from '@dueleaf/domain';
 import { useTranslation } from 'react-i18next';
 
 import type { ReceiptFlow } from './useReceiptFlow';
 import { useReceiptUpload } from './useReceiptUpload';
 import { showFailureToast } from '../../../shared/api/failureMessages';
-import type { PaywallReason } from '../../../shared/navigation/routeParams';
-import {
-  selectAccount,
-  selectOpenDebtCount,
-} from '../../../shared/offline/account/accountSelectors';
+import { selectAccount } from '../../../shared/offline/account/accountSelectors';
 import type { Write } from '../../../shared/offline/queue/writes';
 import { useServices } from '../../../shared/services/useServices';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { useLocalTime } from '../../../shared/time/useLocalTime';
 import { showToast } from '../../../shared/ui/feedback/showToast';
+import { usePlanCheck } from '../../plans/hooks/usePlanCheck';
 import { getReceiptContent } from '../model/draftDebts';
 
 /** Checks the drafts, uploads the image if the scan could not, and passes the write to `onReady`. */
@@ -23,11 +19,10 @@ export function useSaveDrafts(
   onReady: (write: Write) => void,
 ): { isSaving: boolean; saveDrafts: () => Promise<void> } {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { generateUuid } = useServices();
   const { today } = useLocalTime();
-  const { user, debtors } = useAppSelector(selectAccount);
-  const openDebtCount = useAppSelector(selectOpenDebtCount);
+  const { debtors } = useAppSelector(selectAccount);
+  const { checkNewDebts } = usePlanCheck();
   const { progress, uploadReceipt } = useReceiptUpload();
 
   function findDraftError(): string | undefined {
@@ -46,15 +41,6 @@ export function useSaveDrafts(
     }
   }
 
-  function findPaywallReason(): PaywallReason | null | undefined {
-    if (exceedsOpenDebtLimit(user.plan, openDebtCount + drafts.length)) {
-      return 'debtLimit';
-    }
-    return user.plan === 'pro'
-      ? null
-      : drafts.map(({ fields }) => findAddedProFeature(fields)).find(Boolean);
-  }
-
   async function uploadMissingImage(): Promise<string | undefined> {
     const result =
       image && (await uploadReceipt(image, { currency: split.currency, recognize: 'false' }));
@@ -65,14 +51,12 @@ export function useSaveDrafts(
   }
 
   async function saveDrafts(): Promise<void> {
-    const problem = findDraftError();
-    if (problem) {
-      showToast({ tone: 'error', message: problem });
+    const errorMessage = findDraftError();
+    if (errorMessage) {
+      showToast({ tone: 'error', message: errorMessage });
       return;
     }
-    const reason = findPaywallReason();
-    if (reason) {
-      navigation.navigate('Paywall', { reason });
+    if (!checkNewDebts(drafts.map((draft) => draft.fields))) {
       return;
     }
 

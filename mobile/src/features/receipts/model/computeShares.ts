@@ -1,6 +1,12 @@
 import { splitAmountEvenly, splitAmountProportionally } from '@dueleaf/domain';
 
-import { getTotalMinor, type ReceiptSplit, type SplitItem, sumAmounts } from './receiptSplit';
+import {
+  getTotalMinor,
+  LENDER_ID,
+  type ReceiptSplit,
+  type SplitItem,
+  sumAmounts,
+} from './receiptSplit';
 
 export interface Share {
   participantId: string;
@@ -55,4 +61,9 @@ export function computeShares(split: ReceiptSplit): Share[] {
       ? splitAmountEvenly(getTotalMinor(split), participantIds.length)
       : splitByItems(split),
   );
+}
+
+/** Whether `share` becomes a debt. The lender's own share and an empty share do not. */
+export function isDebtShare(share: Share): boolean {
+  return share.participantId !== LENDER_ID && share.amountMinor > 0;
 }

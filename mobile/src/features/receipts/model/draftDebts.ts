@@ -1,6 +1,6 @@
 import type { DebtFields, ReceiptContent } from '@dueleaf/domain';
 
-import { computeShares } from './computeShares';
+import { computeShares, isDebtShare } from './computeShares';
 import { createEmptySplit, getTotalMinor, LENDER_ID, type ReceiptSplit } from './receiptSplit';
 
 export interface DraftDebt {
@@ -16,7 +16,7 @@ export function createDrafts(
   defaultFields: DebtFields,
 ): DraftDebt[] {
   return computeShares(split)
-    .filter((share) => share.participantId !== LENDER_ID && share.amountMinor > 0)
+    .filter(isDebtShare)
     .map(({ participantId: debtorId, amountMinor }) => {
       const previous = previousDrafts.find((draft) => draft.fields.debtorId === debtorId);
       if (previous?.shareMinor === amountMinor && previous.fields.currency === split.currency) {

@@ -1,5 +1,6 @@
 import type { Session } from '@dueleaf/domain';
 
+import { createSessionClient } from '../../../shared/api/createSessionClient';
 import type { RequestFailure } from '../../../shared/api/requestResult';
 import { ownerWritesDiscarded } from '../../../shared/offline/queue/writeQueueSlice';
 import { signedOut } from '../../../shared/session/sessionSlice';
@@ -13,9 +14,9 @@ export function deleteAccount(
   session: Session,
   { isRetry }: { isRetry: boolean },
 ): AppThunk<Promise<RequestFailure | null>> {
-  return async (dispatch, getState, { sendRequest }) => {
-    const headers = { Authorization: `Bearer ${session.token}` };
-    const { error } = await sendRequest({ method: 'DELETE', url: '/me', headers });
+  return async (dispatch, getState, { services }) => {
+    const sendRequest = createSessionClient(services.apiUrl, session);
+    const { error } = await sendRequest({ method: 'DELETE', url: '/me' });
     if (error && !(isRetry && error.status === 401)) {
       return error;
     }

@@ -5,7 +5,7 @@ import moment from 'moment';
 import { formatDateTime } from '../../../shared/i18n/formatDateTime';
 import type { WidgetSnapshot } from '../../../shared/services/HomeWidget';
 import { describeEvent } from '../../activity/model/describeEvent';
-import { EVENT_APPEARANCE } from '../../activity/model/eventAppearance';
+import { EVENT_APPEARANCE, isKnownEvent } from '../../activity/model/eventAppearance';
 
 export const WIDGET_EVENT_COUNT = 3;
 
@@ -53,7 +53,7 @@ export function createWidgetSnapshot(
       time: formatInstant(updatedAt, 'time'),
     }),
     events: events
-      .filter((event) => event.type in EVENT_APPEARANCE)
+      .filter(isKnownEvent)
       .slice(0, WIDGET_EVENT_COUNT)
       .map((event) => ({
         text: describeEvent(event, formatMoney(event), t),

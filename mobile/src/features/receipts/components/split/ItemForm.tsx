@@ -1,4 +1,4 @@
-import { type Currency, debtFieldsSchema } from '@dueleaf/domain';
+import { type Currency, receiptSchema } from '@dueleaf/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -15,7 +15,7 @@ import { Row } from '../../../../shared/ui/Stack';
 import type { SplitItem } from '../../model/receiptSplit';
 
 const formSchema = z.object({
-  label: debtFieldsSchema.shape.title,
+  label: receiptSchema.shape.items.element.shape.label.min(1),
   amountText: z.string(),
   // The decimal keypad has no minus sign.
   isDiscount: z.boolean(),

@@ -7,8 +7,8 @@ import { Button } from '../../../../shared/ui/controls/Button';
 import { Notice } from '../../../../shared/ui/feedback/Notice';
 import { showToast } from '../../../../shared/ui/feedback/showToast';
 import { useConfirmation } from '../../../../shared/ui/overlays/useConfirmation';
-import { computeShares } from '../../model/computeShares';
-import { getTotalMinor, LENDER_ID, sumAmounts, type ReceiptSplit } from '../../model/receiptSplit';
+import { computeShares, isDebtShare } from '../../model/computeShares';
+import { getTotalMinor, sumAmounts, type ReceiptSplit } from '../../model/receiptSplit';
 
 interface SplitFooterProps {
   split: ReceiptSplit;
@@ -21,9 +21,7 @@ export function SplitFooter({ split, onContinue }: SplitFooterProps): ReactNode 
   const { formatMoney } = useFormatters();
   const requestConfirmation = useConfirmation();
   const shares = computeShares(split);
-  const hasDebt = shares.some(
-    (share) => share.participantId !== LENDER_ID && share.amountMinor > 0,
-  );
+  const hasDebt = shares.some(isDebtShare);
   const mismatchMessage =
     sumAmounts(shares) !== getTotalMinor(split) &&
     t('receipts.mismatch.message', {
