@@ -72,7 +72,7 @@ export async function createDevice(lender?, { deviceRegion, ...serviceOverrides 
     homeWidget: createFakeHomeWidget(),
     backgroundTask: createFakeBackgroundTask(),
     subscribeToLinks: links.subscribe,
-    deviceLock: { confirmOwner: jest.fn().mockResolvedValue('confirmed') },
+    deviceLock: { authenticateUser: jest.fn().mockResolvedValue('confirmed') },
     hideSplashScreen: jest.fn(),
     setSystemThemeMode: jest.fn(),
     generateUuid: randomUUID,

@@ -4,7 +4,7 @@ import { createServer, request as sendHttpRequest } from 'node:http';
 import { addCleanup } from './cleanups';
 import { SERVER_URL } from './server';
 
-function respond(response, status, contentType, body) {
+function sendResponse(response, status, contentType, body) {
   response.writeHead(status, { 'Content-Type': contentType }).end(body);
 }
 
@@ -25,21 +25,25 @@ const FAULT_HANDLERS = {
     ),
   noResponse: () => undefined,
   serverError: (_request, response) =>
-    respond(response, 500, 'application/json', '{"code":"internal_error","message":"Injected"}'),
+    sendResponse(
+      response,
+      500,
+      'application/json',
+      '{"code":"internal_error","message":"Injected"}',
+    ),
   rateLimit: (_request, response) =>
-    respond(response, 429, 'application/json', '{"code":"rate_limited","message":"Injected"}'),
-  captivePortal: (_request, response) => respond(response, 200, 'text/html', '<h1>Hotel</h1>'),
-  proxyRefusal: (_request, response) => respond(response, 403, 'text/html', '<h1>Blocked</h1>'),
+    sendResponse(response, 429, 'application/json', '{"code":"rate_limited","message":"Injected"}'),
+  captivePortal: (_request, response) => sendResponse(response, 200, 'text/html', '<h1>Hotel</h1>'),
+  proxyRefusal: (_request, response) =>
+    sendResponse(response, 403, 'text/html', '<h1>Blocked</h1>'),
 };
 
 /** Starts a loopback proxy between the app and the server that can inject faults. */
 export async function startNetwork() {
   const listeners = new Set();
-  const requests = [];
   let selectFault = () => 'none';
 
   const proxy = createServer((request, response) => {
-    requests.push(request);
     response.setHeader('Connection', 'close');
     FAULT_HANDLERS[selectFault(request)](request, response);
   });
@@ -53,7 +57,6 @@ export async function startNetwork() {
 
   return {
     url: `http://127.0.0.1:${proxy.address().port}`,
-    requests,
     monitor: {
       subscribe(listener) {
         listeners.add(listener);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { buildDebtFields } from './server';
 
-/** Builds a debt as the server reports it, for tests of pure functions. */
+/** Builds a debt as the server reports it. */
 export function buildDebt(fields = {}) {
   return {
     ...buildDebtFields(),
@@ -15,8 +15,4 @@ export function buildDebt(fields = {}) {
     createdAt: '2027-03-01T10:00:00.000Z',
     ...fields,
   };
-}
-
-export function indexById(records) {
-  return Object.fromEntries(records.map((record) => [record.id, record]));
 }

@@ -5,7 +5,7 @@ import { create } from 'axios';
 export const SERVER_URL = process.env.TEST_SERVER_URLS.split(' ')[process.env.JEST_WORKER_ID - 1];
 export const PASSWORD = 'correct horse battery';
 /** A Monday, 11:00 in Berlin. */
-export const DEFAULT_NOW = '2027-03-01T10:00:00Z';
+const DEFAULT_NOW = '2027-03-01T10:00:00Z';
 
 const client = create({ baseURL: SERVER_URL, proxy: false });
 let clockOffsetMs = 0;

@@ -29,12 +29,12 @@ const SCENE_URI = `data:image/svg+xml,${encodeURIComponent(`
   </svg>`)}`;
 
 function Viewfinder({ ref, isTorchOn, onReady, onError }: ViewfinderProps): ReactNode {
-  const image = useRef(new Image());
-  useImperativeHandle(ref, () => ({ capturePhoto: () => encodeJpeg(image.current) }));
+  const imageRef = useRef(new Image());
+  useImperativeHandle(ref, () => ({ capturePhoto: () => encodeJpeg(imageRef.current) }));
 
   return (
     <img
-      ref={image}
+      ref={imageRef}
       src={SCENE_URI}
       alt=""
       onLoad={onReady}

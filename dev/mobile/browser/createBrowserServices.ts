@@ -52,7 +52,7 @@ export function createBrowserServices(apiUrl: string): PlatformServices {
     backgroundTask: { register: doNothing, unregister: doNothing },
     subscribeToLinks: subscribeToHashLinks,
     deviceLock: {
-      confirmOwner: (message) => Promise.resolve(confirm(message) ? 'confirmed' : 'refused'),
+      authenticateUser: (message) => Promise.resolve(confirm(message) ? 'confirmed' : 'refused'),
     },
     hideSplashScreen: () => undefined,
     setSystemThemeMode: () => undefined,

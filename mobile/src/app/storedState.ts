@@ -37,7 +37,7 @@ const SLICE_CONFIGS = {
 
 type SliceName = keyof typeof SLICE_CONFIGS;
 
-export interface StoredState extends Record<SliceName, PersistedState> {
+interface StoredState extends Record<SliceName, PersistedState> {
   session: Session | null;
 }
 

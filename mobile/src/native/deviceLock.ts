@@ -3,7 +3,7 @@ import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-lo
 import type { DeviceLock } from '../shared/services/DeviceLock';
 
 export const deviceLock: DeviceLock = {
-  async confirmOwner(promptMessage) {
+  async authenticateUser(promptMessage) {
     if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) {
       return 'unavailable';
     }

@@ -58,8 +58,9 @@ export const notificationCenter: NotificationCenter = {
 
 async function createChannel(): Promise<void> {
   if (Platform.OS === 'android') {
+    const t = createDeviceTranslator();
     await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-      name: createDeviceTranslator()('notifications.channelName'),
+      name: t('notifications.channelName'),
       importance: Notifications.AndroidImportance.HIGH,
     });
   }

@@ -21,11 +21,11 @@ async function launchWithLock() {
   await setSwitch('App lock', true);
   await screen.findByRole('switch', { name: 'App lock', checked: true });
   await selectTab('Home');
-  device.services.deviceLock.confirmOwner.mockResolvedValue('refused');
+  device.services.deviceLock.authenticateUser.mockResolvedValue('refused');
   return { ...device, lender };
 }
 
-async function stayInBackgroundUntil(now) {
+async function suspendAppUntil(now) {
   await setAppState('background');
   await setClock(now);
   await setAppState('active');
@@ -57,10 +57,10 @@ describe('the app lock', () => {
     const { services } = await launchWithLock();
     await pressButton('Add debt');
     await enterText('What is it for?', 'Taxi');
-    await stayInBackgroundUntil('2027-03-01T10:05:00Z');
+    await suspendAppUntil('2027-03-01T10:05:00Z');
     await expectText('Dueleaf is locked');
 
-    services.deviceLock.confirmOwner.mockResolvedValue('confirmed');
+    services.deviceLock.authenticateUser.mockResolvedValue('confirmed');
     await pressButton('Unlock');
 
     expect(await screen.findByLabelText('What is it for?')).toHaveDisplayValue('Taxi');
@@ -69,7 +69,7 @@ describe('the app lock', () => {
   it('does not lock after less than a minute away', async () => {
     await launchWithLock();
 
-    await stayInBackgroundUntil('2027-03-01T10:00:40Z');
+    await suspendAppUntil('2027-03-01T10:00:40Z');
 
     await expectText('Owed to you');
   });
@@ -82,7 +82,7 @@ describe('the app lock', () => {
 
   it('cannot be turned on without a passcode on the phone', async () => {
     const { services } = await launchOnSettings(await createLender());
-    services.deviceLock.confirmOwner.mockResolvedValue('unavailable');
+    services.deviceLock.authenticateUser.mockResolvedValue('unavailable');
 
     await setSwitch('App lock', true);
 

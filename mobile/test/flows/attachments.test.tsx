@@ -18,7 +18,7 @@ async function attachFile(sourceLabel) {
   await pressButton(sourceLabel);
 }
 
-async function attachAndUpload(sourceLabel) {
+async function attachAndUploadFile(sourceLabel) {
   await attachFile(sourceLabel);
   await expectText(/^You attached/);
   await expectNoText(/Not sent yet/);
@@ -73,7 +73,7 @@ describe('attaching a file', () => {
   it('deletes the local copy after the upload', async () => {
     const { services } = await launchWithDebt();
 
-    await attachAndUpload('Choose photo');
+    await attachAndUploadFile('Choose photo');
 
     await waitFor(() => expect(services.fileStore.copies.size).toBe(0));
   });
@@ -113,7 +113,7 @@ describe('the camera permission', () => {
   it('takes a photo when it is granted', async () => {
     const { services } = await launchWithDebt({ camera: createFakeCamera({ answer: 'granted' }) });
 
-    await attachAndUpload('Take photo');
+    await attachAndUploadFile('Take photo');
 
     expect(services.filePicker.takePhoto).toHaveBeenCalledTimes(1);
   });
@@ -132,7 +132,7 @@ describe('the camera permission', () => {
 describe('a stored attachment', () => {
   it('opens a PDF in the system’s viewer', async () => {
     const { services } = await launchWithDebt();
-    await attachAndUpload('Choose PDF');
+    await attachAndUploadFile('Choose PDF');
 
     await pressButton(/ KB$/);
 
@@ -142,7 +142,7 @@ describe('a stored attachment', () => {
 
   it('opens a photo in the app', async () => {
     await launchWithDebt();
-    await attachAndUpload('Choose photo');
+    await attachAndUploadFile('Choose photo');
 
     await pressButton(/ KB$/);
 
@@ -151,7 +151,7 @@ describe('a stored attachment', () => {
 
   it('is removed after confirmation', async () => {
     const { lender } = await launchWithDebt();
-    await attachAndUpload('Choose photo');
+    await attachAndUploadFile('Choose photo');
 
     await pressButton('Remove photo.jpg');
     await pressButton('Remove');
@@ -161,7 +161,7 @@ describe('a stored attachment', () => {
 
   it('has its download deleted at sign-out', async () => {
     const { services } = await launchWithDebt();
-    await attachAndUpload('Choose photo');
+    await attachAndUploadFile('Choose photo');
     await waitFor(() => expect(services.fileStore.downloads.size).toBe(1));
 
     await pressButton('Back');

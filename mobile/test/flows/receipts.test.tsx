@@ -30,7 +30,7 @@ async function enterTotal(text) {
   await pressButton('Save');
 }
 
-async function fillFreePlan(lender) {
+async function createFourOpenDebts(lender) {
   for (let count = 0; count < 4; count += 1) {
     await lender.createDebt({ amountMinor: 1 });
   }
@@ -178,7 +178,7 @@ describe('reviewing the drafts', () => {
 
   it('keeps the drafts through the paywall when they exceed the free plan', async () => {
     const { lender, network } = await launchOnReview();
-    await fillFreePlan(lender);
+    await createFourOpenDebts(lender);
     network.reconnect();
     await screen.findAllByText('€0.04', { includeHiddenElements: true });
 
@@ -191,7 +191,7 @@ describe('reviewing the drafts', () => {
 
   it('reopens drafts that the server has refused', async () => {
     const { lender } = await launchOnReview();
-    await fillFreePlan(lender);
+    await createFourOpenDebts(lender);
 
     await pressButton('Save 2 debts');
     await pressButton('1 change wasn’t saved');

@@ -16,5 +16,5 @@ it.each([
   getEnrolledLevelAsync.mockResolvedValue(securityLevel);
   authenticateAsync.mockResolvedValue({ success });
 
-  expect(await deviceLock.confirmOwner('Unlock')).toBe(expected);
+  expect(await deviceLock.authenticateUser('Unlock')).toBe(expected);
 });

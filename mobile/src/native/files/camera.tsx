@@ -7,21 +7,21 @@ import type { Camera, ViewfinderProps } from '../../shared/services/files';
 import { createPermission } from '../createPermission';
 
 function Viewfinder({ ref, isTorchOn, onReady, onError }: ViewfinderProps): ReactNode {
-  const cameraView = useRef<CameraView>(null);
+  const cameraViewRef = useRef<CameraView>(null);
 
   useImperativeHandle(ref, () => ({
     async capturePhoto() {
-      if (!cameraView.current) {
+      if (!cameraViewRef.current) {
         throw new Error('capturePhoto was called after Viewfinder unmounted');
       }
-      const { uri } = await cameraView.current.takePictureAsync();
+      const { uri } = await cameraViewRef.current.takePictureAsync();
       return convertToJpeg(uri);
     },
   }));
 
   return (
     <CameraView
-      ref={cameraView}
+      ref={cameraViewRef}
       facing="back"
       enableTorch={isTorchOn}
       onCameraReady={onReady}

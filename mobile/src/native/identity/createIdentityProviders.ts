@@ -6,7 +6,7 @@ import { facebookProvider } from './facebookProvider';
 import type { IdentityProviders } from '../../shared/services/IdentityProvider';
 
 /** `extra` of app.config.ts, which also configures the native projects from the same values. */
-export interface ProviderSettings {
+interface ProviderSettings {
   google?: GoogleSettings;
   isFacebookConfigured?: boolean;
 }

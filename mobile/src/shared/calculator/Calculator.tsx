@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { appendKey, evaluateExpression } from './expression';
+import { appendKey, evaluateExpression, isOperator } from './expression';
 import { useFormatters } from '../i18n/useFormatters';
 import { useInputLocale } from '../i18n/useInputLocale';
 import { CONTROL_HEIGHT, RADIUS } from '../theme/metrics';
@@ -36,11 +36,10 @@ export function Calculator({ initialExpression, currency, onInsert }: Calculator
   const [expression, setExpression] = useState(initialExpression);
   const amountMinor = evaluateExpression(expression, currency);
 
-  function renderKey(key: string, columnIndex: number): ReactNode {
-    const isOperator = columnIndex === 3;
+  function renderKey(key: string): ReactNode {
     const style = [
       styles.key,
-      { backgroundColor: isOperator ? palette.accentContainer : palette.pressed },
+      { backgroundColor: isOperator(key) ? palette.accentContainer : palette.pressed },
     ];
 
     return key === 'backspace' ? (
@@ -59,7 +58,7 @@ export function Calculator({ initialExpression, currency, onInsert }: Calculator
         onPress={() => setExpression((text) => appendKey(text, key))}
         style={style}
       >
-        <AppText variant="sectionTitle" color={isOperator ? 'accentText' : 'text'}>
+        <AppText variant="sectionTitle" color={isOperator(key) ? 'accentText' : 'text'}>
           {key.replace('.', separator)}
         </AppText>
       </Tappable>

@@ -1,11 +1,17 @@
 import { type Currency, getMaxAmountMinor, getMinorDigits } from '@dueleaf/domain';
 
 const OPERATOR_PATTERN = /[+−×÷]/;
+const SIGNED_TERM_PATTERN = /[+−]?[^+−]+/g;
+const FACTOR_PATTERN = /÷?[\d.]+/g;
 const MAX_EXPRESSION_LENGTH = 60;
 
 interface Fraction {
   numerator: bigint;
   denominator: bigint;
+}
+
+export function isOperator(key: string): boolean {
+  return OPERATOR_PATTERN.test(key);
 }
 
 /** Returns `expression` after a press of `key`, which is a digit, a point or an operator. */
@@ -15,8 +21,9 @@ export function appendKey(expression: string, key: string): string {
   if (expression.length >= MAX_EXPRESSION_LENGTH || (key === '.' && lastNumber.includes('.'))) {
     return expression;
   }
-  if (OPERATOR_PATTERN.test(key) && lastNumber === '') {
-    return expression && expression.slice(0, -1) + key;
+  // An operator replaces the operator before it, and cannot start the expression.
+  if (isOperator(key) && lastNumber === '') {
+    return expression === '' ? '' : expression.slice(0, -1) + key;
   }
   return key === '.' && lastNumber === '' ? `${expression}0.` : expression + key;
 }
@@ -25,14 +32,14 @@ function parseDecimal(text: string): Fraction {
   const [integer = '', fraction = ''] = text.split('.');
   return {
     numerator: BigInt(integer + fraction),
-    denominator: BigInt('1'.padEnd(fraction.length + 1, '0')),
+    denominator: BigInt(`1${'0'.repeat(fraction.length)}`),
   };
 }
 
 /** Evaluates a signed product, such as `−2×3÷4`. */
 function evaluateTerm(term: string): Fraction {
   const product = { numerator: term.startsWith('−') ? -1n : 1n, denominator: 1n };
-  for (const factorText of term.match(/÷?[\d.]+/g) ?? []) {
+  for (const factorText of term.match(FACTOR_PATTERN) ?? []) {
     const isDivisor = factorText.startsWith('÷');
     const { numerator, denominator } = parseDecimal(factorText.replace('÷', ''));
     product.numerator *= isDivisor ? denominator : numerator;
@@ -48,12 +55,17 @@ function addFractions(left: Fraction, right: Fraction): Fraction {
   };
 }
 
+function divideRoundingHalfUp(dividend: bigint, divisor: bigint): bigint {
+  return (2n * dividend + divisor) / (2n * divisor);
+}
+
 /**
  * Evaluates `expression` exactly, multiplying before adding, and rounds half up once, to minor
  * units. Returns null for a division by zero, or a result that is not a valid amount.
  */
 export function evaluateExpression(expression: string, currency: Currency): number | null {
-  const { numerator, denominator } = (expression.match(/[+−]?[^+−]+/g) ?? [])
+  const terms = expression.match(SIGNED_TERM_PATTERN) ?? [];
+  const { numerator, denominator } = terms
     .map(evaluateTerm)
     .reduce(addFractions, { numerator: 0n, denominator: 1n });
   if (denominator === 0n) {
@@ -61,6 +73,6 @@ export function evaluateExpression(expression: string, currency: Currency): numb
   }
 
   const minorPerMajor = BigInt(10 ** getMinorDigits(currency));
-  const amountMinor = Number((2n * numerator * minorPerMajor + denominator) / (2n * denominator));
+  const amountMinor = Number(divideRoundingHalfUp(numerator * minorPerMajor, denominator));
   return amountMinor > 0 && amountMinor <= getMaxAmountMinor(currency) ? amountMinor : null;
 }

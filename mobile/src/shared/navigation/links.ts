@@ -4,7 +4,7 @@ export const ACTIVITY_LINK = 'dueleaf://activity';
 
 const LINK_PATTERN = /^dueleaf:\/{2,3}(?:activity|debts\/([^/?#]+))\/?(?:[?#]|$)/i;
 
-export type LinkTarget = { screen: 'Activity' } | { screen: 'DebtDetail'; debtId: string };
+type LinkTarget = { screen: 'Activity' } | { screen: 'DebtDetail'; debtId: string };
 
 /** Returns null for any other URL, such as the redirect of a sign-in provider. */
 export function parseLink(url: string): LinkTarget | null {

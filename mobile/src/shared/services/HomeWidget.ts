@@ -1,6 +1,6 @@
 import type { Tone } from '../theme/palette';
 
-export interface WidgetEvent {
+interface WidgetEvent {
   text: string;
   day: string;
   tone: Tone;

@@ -1,7 +1,7 @@
 export const ACCENT_NAMES = ['green', 'blue', 'teal', 'indigo', 'violet', 'amber'] as const;
 export type AccentName = (typeof ACCENT_NAMES)[number];
 
-export interface AccentColors {
+interface AccentColors {
   accent: string;
   /** The start of the sign-in button's gradient, which ends in `accent`. */
   accentGradient: string;

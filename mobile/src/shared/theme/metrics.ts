@@ -1,4 +1,4 @@
-export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 40 } as const;
+export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const RADIUS = { control: 12, panel: 16, card: 24, capsule: 999 } as const;
 

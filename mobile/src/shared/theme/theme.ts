@@ -10,7 +10,7 @@ import { ACCENT_COLORS, type AccentName } from './accents';
 import { type ColorScheme, type Palette, PALETTES } from './palette';
 import { FONT_FAMILIES } from './typography';
 
-export interface Theme extends MD3Theme {
+interface Theme extends MD3Theme {
   colorScheme: ColorScheme;
   palette: Palette;
   isMotionReduced: boolean;

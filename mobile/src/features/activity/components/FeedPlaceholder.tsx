@@ -5,7 +5,7 @@ import { LoadError } from '../../../shared/ui/feedback/LoadError';
 import { SkeletonRows } from '../../../shared/ui/feedback/SkeletonRows';
 import type { ActivityFeed } from '../hooks/useActivity';
 
-/** Stands in for a feed without events. The children are shown when it is loaded and empty. */
+/** Replaces a feed without events. The children are shown when it is loaded and empty. */
 export function FeedPlaceholder({
   status,
   children,

@@ -1,13 +1,13 @@
 import type { AuditEvent, CalendarDate, Instant } from '@dueleaf/domain';
 
 /** One row of a feed: an event, and how many consecutive views it stands for. */
-export interface ActivityEntry {
+interface ActivityEntry {
   id: string;
   event: AuditEvent;
   repeatCount: number;
 }
 
-export interface ActivityDay {
+interface ActivityDay {
   key: CalendarDate;
   data: ActivityEntry[];
 }

@@ -26,7 +26,7 @@ export function AttachmentsPanel({ debtId, onAdd, drafts }: AttachmentsPanelProp
   const { t } = useTranslation();
   const attachments = useAppSelector((state) => selectAttachmentsOfDebt(state, debtId));
   const removeAttachment = useRemoveAttachment();
-  const pickFrom = usePickAttachment(onAdd);
+  const pickFile = usePickAttachment(onAdd);
   const [menu, openMenu] = useOverlay();
   const isFull = attachments.length + (drafts?.files.length ?? 0) >= MAX_ATTACHMENTS_PER_DEBT;
 
@@ -54,17 +54,17 @@ export function AttachmentsPanel({ debtId, onAdd, drafts }: AttachmentsPanelProp
           {
             icon: 'camera-outline',
             label: t('attachments.takePhoto'),
-            onPress: () => pickFrom('takePhoto'),
+            onPress: () => pickFile('takePhoto'),
           },
           {
             icon: 'image-outline',
             label: t('attachments.pickPhoto'),
-            onPress: () => pickFrom('pickPhoto'),
+            onPress: () => pickFile('pickPhoto'),
           },
           {
             icon: 'document-text-outline',
             label: t('attachments.pickPdf'),
-            onPress: () => pickFrom('pickPdf'),
+            onPress: () => pickFile('pickPdf'),
           },
         ]}
       />

@@ -15,13 +15,13 @@ export function usePickAttachment(
   const { camera, filePicker, fileStore, generateUuid } = useServices();
   const requestConfirmation = useConfirmation();
 
-  async function pickAndCopy(source: keyof FilePicker): Promise<void> {
+  async function pickAndCopyFile(source: keyof FilePicker): Promise<void> {
     if (source === 'takePhoto' && (await camera.permission.request()) !== 'granted') {
       requestConfirmation({
         title: t('attachments.cameraDenied.title'),
         message: t('attachments.cameraDenied.message'),
         confirmLabel: t('attachments.pickPhoto'),
-        onConfirm: () => pickFrom('pickPhoto'),
+        onConfirm: () => pickFile('pickPhoto'),
       });
       return;
     }
@@ -40,11 +40,11 @@ export function usePickAttachment(
     await fileStore.deletePickedFile(file);
   }
 
-  function pickFrom(source: keyof FilePicker): void {
-    pickAndCopy(source).catch(() =>
+  function pickFile(source: keyof FilePicker): void {
+    pickAndCopyFile(source).catch(() =>
       showToast({ tone: 'error', message: t('attachments.unreadable') }),
     );
   }
 
-  return pickFrom;
+  return pickFile;
 }

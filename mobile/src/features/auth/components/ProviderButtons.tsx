@@ -9,7 +9,8 @@ import { useProviderSignIn } from '../hooks/useProviderSignIn';
 
 export function ProviderButtons(): ReactNode {
   const { t } = useTranslation();
-  const { providerNames, activeProviderName, errorMessage, signInWith } = useProviderSignIn();
+  const { providerNames, activeProviderName, errorMessage, signInWithProvider } =
+    useProviderSignIn();
 
   return (
     <>
@@ -20,7 +21,7 @@ export function ProviderButtons(): ReactNode {
           variant="neutral"
           icon={`logo-${name}`}
           label={t(`auth.continueWith.${name}`)}
-          onPress={() => void signInWith(name)}
+          onPress={() => void signInWithProvider(name)}
           isLoading={activeProviderName === name}
           isDisabled={activeProviderName !== null}
           style={styles.button}

@@ -9,7 +9,7 @@ import { useServices } from '../../../shared/services/useServices';
 import { signedIn } from '../../../shared/session/sessionSlice';
 import { useAppDispatch } from '../../../shared/store/storeHooks';
 import { useSignInWithProviderMutation } from '../api/authApi';
-import { guessProfile } from '../model/guessProfile';
+import { inferProfile } from '../model/inferProfile';
 
 const PROVIDER_NAMES: readonly ProviderName[] = ['google', 'facebook'];
 
@@ -18,7 +18,7 @@ interface ProviderSignIn {
   providerNames: ProviderName[];
   activeProviderName: ProviderName | null;
   errorMessage: string | null;
-  signInWith: (name: ProviderName) => Promise<void>;
+  signInWithProvider: (name: ProviderName) => Promise<void>;
 }
 
 export function useProviderSignIn(): ProviderSignIn {
@@ -26,7 +26,7 @@ export function useProviderSignIn(): ProviderSignIn {
   const dispatch = useAppDispatch();
   const { identityProviders, deviceRegion } = useServices();
   const serverProviders = useServerConfig()?.providers;
-  const profile = guessProfile(deviceRegion, useLocale());
+  const profile = inferProfile(deviceRegion, useLocale());
   const [postCredential] = useSignInWithProviderMutation();
   const [activeProviderName, setActiveProviderName] = useState<ProviderName | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -43,7 +43,7 @@ export function useProviderSignIn(): ProviderSignIn {
     }
   }
 
-  async function signInWith(name: ProviderName): Promise<void> {
+  async function signInWithProvider(name: ProviderName): Promise<void> {
     setActiveProviderName(name);
     setErrorMessage(null);
     try {
@@ -64,6 +64,6 @@ export function useProviderSignIn(): ProviderSignIn {
     ),
     activeProviderName,
     errorMessage,
-    signInWith,
+    signInWithProvider,
   };
 }

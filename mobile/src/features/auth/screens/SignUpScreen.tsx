@@ -16,14 +16,14 @@ import { useSignUpMutation } from '../api/authApi';
 import { AuthForm } from '../components/AuthForm';
 import { DisplayNameField } from '../components/DisplayNameField';
 import { FooterLink } from '../components/FooterLink';
-import { guessProfile } from '../model/guessProfile';
+import { inferProfile } from '../model/inferProfile';
 
 const formSchema = signUpSchema.pick({ displayName: true, email: true, password: true });
 
 export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const profile = guessProfile(useServices().deviceRegion, useLocale());
+  const profile = inferProfile(useServices().deviceRegion, useLocale());
   const [signUp] = useSignUpMutation();
   const form = useForm({
     resolver: zodResolver(formSchema),

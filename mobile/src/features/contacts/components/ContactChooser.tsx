@@ -24,9 +24,8 @@ interface ContactChooserProps {
 }
 
 function getSearchText({ name, emails, phones }: AddressBookEntry): string {
-  return [name, ...emails, ...phones, ...phones.map((phone) => phone.replace(/[^+\d]/g, ''))].join(
-    ' ',
-  );
+  const compactPhones = phones.map((phone) => phone.replace(/[^+\d]/g, ''));
+  return [name, ...emails, ...phones, ...compactPhones].join(' ');
 }
 
 export function ContactChooser({ isChoosingDebtor, onSubmit }: ContactChooserProps): ReactNode {

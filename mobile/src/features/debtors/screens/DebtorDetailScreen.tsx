@@ -36,7 +36,7 @@ export function DebtorDetailScreen({ route }: ScreenProps<'DebtorDetail'>): Reac
     >
       <RecordList
         items={debts}
-        renderRow={(debt) => <DebtRow debt={debt} isDebtorKnown />}
+        renderRow={(debt) => <DebtRow debt={debt} isDebtorHidden />}
         header={
           <Column gap="md">
             <DebtorCard debtor={debtor} />

@@ -20,22 +20,22 @@ import { getDisplayedAmountMinor } from '../model/debtAmounts';
 interface DebtRowProps {
   debt: Debt;
   /** Omits the name and avatar, in a list of one debtor's debts. */
-  isDebtorKnown?: boolean;
+  isDebtorHidden?: boolean;
 }
 
-export const DebtRow = memo(function DebtRow({ debt, isDebtorKnown }: DebtRowProps): ReactNode {
+export const DebtRow = memo(function DebtRow({ debt, isDebtorHidden }: DebtRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney, formatDay } = useFormatters();
   const isPending = useAppSelector((state) => selectIsRecordPending(state, debt.id));
-  const hasAvatar = !useIsNarrowScreen() && !isDebtorKnown;
+  const hasAvatar = !useIsNarrowScreen() && !isDebtorHidden;
 
   return (
     <ListRow onPress={() => navigation.navigate('DebtDetail', { debtId: debt.id })}>
       {(isPending || hasAvatar) && <RecordAvatar name={debt.debtorName} isPending={isPending} />}
       <RowText
-        title={isDebtorKnown ? debt.title : debt.debtorName}
-        subtitle={isDebtorKnown ? null : debt.title}
+        title={isDebtorHidden ? debt.title : debt.debtorName}
+        subtitle={isDebtorHidden ? null : debt.title}
         caption={t('debts.dueOn', { date: formatDay(debt.dueDate) })}
       />
       <Column gap="xs" style={styles.trailing}>

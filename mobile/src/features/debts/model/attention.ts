@@ -2,7 +2,7 @@ import { type CalendarDate, type Debt, isDebtOverdue, isOpenStatus } from '@duel
 
 /** Most urgent first. */
 export const ATTENTION_REASONS = ['claimed', 'disputed', 'failed', 'overdue'] as const;
-export type AttentionReason = (typeof ATTENTION_REASONS)[number];
+type AttentionReason = (typeof ATTENTION_REASONS)[number];
 
 export function isDisputed(debt: Debt): boolean {
   return isOpenStatus(debt.status) && debt.disputedAt !== null;

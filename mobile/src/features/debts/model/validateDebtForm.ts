@@ -12,7 +12,7 @@ import type { FieldErrors, ResolverResult } from 'react-hook-form';
 import type { DebtFormValues } from './debtFormValues';
 import { TRANSLATED_ERROR_TYPE } from '../../../shared/forms/TextField';
 
-export interface DebtFormContext extends Omit<DebtRuleContext, 'debtor'> {
+interface DebtFormContext extends Omit<DebtRuleContext, 'debtor'> {
   debtors: Record<string, Debtor>;
   locale: string;
   t: TFunction;

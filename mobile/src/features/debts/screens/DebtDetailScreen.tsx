@@ -13,10 +13,10 @@ import { useAttachFile } from '../../attachments/hooks/useAttachFile';
 import { NoPaymentMethodNotice } from '../../paymentMethods/components/NoPaymentMethodNotice';
 import { PaymentsPanel } from '../../payments/components/PaymentsPanel';
 import { ActiveDebtButtons } from '../components/detail/ActiveDebtButtons';
-import { DebtFacts } from '../components/detail/DebtFacts';
 import { DebtHeader } from '../components/detail/DebtHeader';
 import { DebtorReplies } from '../components/detail/DebtorReplies';
 import { DebtSummaryCard } from '../components/detail/DebtSummaryCard';
+import { DetailsSection } from '../components/detail/DetailsSection';
 import { ReminderNotices } from '../components/detail/ReminderNotices';
 import { ReminderSection } from '../components/detail/ReminderSection';
 
@@ -40,7 +40,7 @@ export function DebtDetailScreen({ route }: ScreenProps<'DebtDetail'>): ReactNod
         <PaymentsPanel debt={debt} />
         <ReminderSection debt={debt} />
         {debt.status === 'active' && <NoPaymentMethodNotice debt={debt} />}
-        <DebtFacts debt={debt} />
+        <DetailsSection debt={debt} />
         <AttachmentsPanel debtId={debt.id} onAdd={(file) => attachFile(debt.id, file)} />
         <DebtHistory debtId={debt.id} />
       </ScrollContent>

@@ -11,7 +11,7 @@ import { getPaidAmount } from '../../debts/model/debtAmounts';
 
 const MONTH_COUNT = 6;
 
-export interface MonthlyTotal {
+interface MonthlyTotal {
   firstDay: CalendarDate;
   lent: Balance[];
   repaid: Balance[];

@@ -5,7 +5,7 @@ import { LockScreen } from './LockScreen';
 import { Column } from '../../../shared/ui/Stack';
 import { useLockState } from '../hooks/useLockState';
 
-function leaveApp(): boolean {
+function exitApp(): boolean {
   BackHandler.exitApp();
   return true;
 }
@@ -17,7 +17,7 @@ export function LockLayout({ children }: PropsWithChildren): ReactNode {
   // Android's back button must not navigate the screens behind the cover.
   useEffect(() => {
     if (isLocked) {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', leaveApp);
+      const subscription = BackHandler.addEventListener('hardwareBackPress', exitApp);
       return () => subscription.remove();
     }
   }, [isLocked]);

@@ -14,7 +14,7 @@ export function LockRow(): ReactNode {
   const isOn = useAppSelector((state) => state.preferences.isLockEnabled);
 
   async function setLockEnabled(isLockEnabled: boolean): Promise<void> {
-    const result = await deviceLock.confirmOwner(t('lock.prompt'));
+    const result = await deviceLock.authenticateUser(t('lock.prompt'));
     if (result === 'unavailable' && isLockEnabled) {
       showToast({ tone: 'error', message: t('lock.noPasscode') });
     } else if (result !== 'refused') {

@@ -10,7 +10,7 @@ const LOCK_DELAY_MS = 60_000;
 
 interface LockState {
   isLocked: boolean;
-  /** Also true while the app is not in front, so that the app switcher shows no amounts. */
+  /** Also true in the background, so that the iOS app switcher shows no amounts. */
   isCovered: boolean;
   requestUnlock: () => void;
 }
@@ -22,13 +22,13 @@ export function useLockState(): LockState {
   // The lock outlasts an expired session, because a provider's sign-in may take only one tap.
   const isProtectingAccount = useAppSelector((state) => state.session !== null) && isEnabled;
   const [needsUnlock, setNeedsUnlock] = useState(isEnabled);
-  const [isInFront, setIsInFront] = useState(true);
+  const [isInForeground, setIsInForeground] = useState(true);
   const isLocked = isProtectingAccount && needsUnlock;
 
   function requestUnlock(): void {
-    // Removing the phone's passcode takes that passcode, so `unavailable` counts as the owner too.
+    // Removing the phone's passcode requires that passcode, so `unavailable` unlocks too.
     void deviceLock
-      .confirmOwner(t('lock.prompt'))
+      .authenticateUser(t('lock.prompt'))
       .then((result) => setNeedsUnlock(result === 'refused'));
   }
 
@@ -38,7 +38,7 @@ export function useLockState(): LockState {
     }
     let backgroundTimeMs: number | null = null;
     const subscription = AppState.addEventListener('change', (appState) => {
-      setIsInFront(appState === 'active');
+      setIsInForeground(appState === 'active');
       if (appState === 'background') {
         backgroundTimeMs ??= clock.getNow().getTime();
       } else if (appState === 'active' && backgroundTimeMs !== null) {
@@ -50,7 +50,7 @@ export function useLockState(): LockState {
     });
     return () => {
       subscription.remove();
-      setIsInFront(true);
+      setIsInForeground(true);
     };
   }, [clock, isEnabled]);
 
@@ -62,5 +62,9 @@ export function useLockState(): LockState {
     }
   }, [isLocked]);
 
-  return { isLocked, isCovered: isLocked || (isProtectingAccount && !isInFront), requestUnlock };
+  return {
+    isLocked,
+    isCovered: isLocked || (isProtectingAccount && !isInForeground),
+    requestUnlock,
+  };
 }

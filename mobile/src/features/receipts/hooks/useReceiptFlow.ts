@@ -17,7 +17,7 @@ import { createEmptySplit, type ReceiptSplit } from '../model/receiptSplit';
 export const RECEIPT_STEPS = ['capture', 'split', 'review'] as const;
 export type ReceiptStep = (typeof RECEIPT_STEPS)[number];
 
-export interface ReceiptFlowState {
+interface ReceiptFlowState {
   step: ReceiptStep;
   image?: LocalFile;
   /** Absent until the image has been uploaded. */

@@ -44,10 +44,10 @@ export function getTotalMinor(split: ReceiptSplit): number {
 
 /** Returns the part of the total that belongs to no one's item: tax, tip and general discounts. */
 export function getDifferenceMinor(split: ReceiptSplit): number {
-  const personalItems = split.items.filter(
+  const assignableItems = split.items.filter(
     (item) => item.amountMinor > 0 || item.participantIds.length > 0,
   );
-  return getTotalMinor(split) - sumAmounts(personalItems);
+  return getTotalMinor(split) - sumAmounts(assignableItems);
 }
 
 function toggleId(ids: readonly string[], id: string): string[] {

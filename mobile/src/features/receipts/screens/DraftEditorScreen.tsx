@@ -17,7 +17,8 @@ import { useParticipantName } from '../hooks/useParticipantName';
 /** Edits one draft of a receipt and returns it to the review. It saves nothing itself. */
 export function DraftEditorScreen({ navigation, route }: ScreenProps<'DraftEditor'>): ReactNode {
   const { t } = useTranslation();
-  const name = useParticipantName()(route.params.debtorId);
+  const getName = useParticipantName();
+  const name = getName(route.params.debtorId);
   const form = useDebtForm(route.params);
   const saveAndLeave = useDiscardGuard(form.formState.isDirty);
 

@@ -46,7 +46,7 @@ export function AccentField(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // The negative margin makes room for six touch targets on the narrowest phone.
+  // The negative margin fits six touch targets on the narrowest phone.
   swatches: { gap: 0, justifyContent: 'space-between', marginHorizontal: -5 },
   touchTarget: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, padding: SPACING.xs },
   swatch: {

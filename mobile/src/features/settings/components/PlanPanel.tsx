@@ -18,7 +18,7 @@ export function PlanPanel(): ReactNode {
   const navigation = useNavigation();
   const isPro = useAppSelector(selectIsPro);
   const areRecordsLoaded = useAppSelector(selectAreRecordsLoaded);
-  const used = useAppSelector(selectOpenDebtCount);
+  const openDebtCount = useAppSelector(selectOpenDebtCount);
 
   return (
     <Panel>
@@ -27,7 +27,9 @@ export function PlanPanel(): ReactNode {
           icon="list-outline"
           label={t('plans.features.openDebts')}
           value={
-            isPro ? t('plans.unlimited') : t('plans.usage', { used, limit: FREE_OPEN_DEBT_LIMIT })
+            isPro
+              ? t('plans.unlimited')
+              : t('plans.usage', { used: openDebtCount, limit: FREE_OPEN_DEBT_LIMIT })
           }
         />
       )}

@@ -31,7 +31,7 @@ export function UnsentChangesScreen(): ReactNode {
   const omittedBalances = useAppSelector(selectOmittedBalances);
   const [isRetrying, setIsRetrying] = useState(false);
 
-  function retryNow(): void {
+  function retrySynchronization(): void {
     setIsRetrying(true);
     void syncEngine.synchronize().finally(() => setIsRetrying(false));
   }
@@ -44,7 +44,7 @@ export function UnsentChangesScreen(): ReactNode {
           <Button
             icon="refresh"
             label={t('sync.retry')}
-            onPress={retryNow}
+            onPress={retrySynchronization}
             isLoading={isRetrying}
           />
         )

@@ -10,7 +10,7 @@ import { useAppSelector } from '../../../shared/store/storeHooks';
 import { useActionListener } from '../../../shared/store/useActionListener';
 import { useActivity } from '../../activity/hooks/useActivity';
 import { useConversion } from '../../home/hooks/useConversion';
-import { createSignedOutSnapshot, createWidgetSnapshot } from '../model/widgetSnapshot';
+import { createLockedSnapshot, createWidgetSnapshot } from '../model/widgetSnapshot';
 
 /** Keeps the widget equal to Home while the app runs. */
 export function useWidgetUpdates(): void {
@@ -32,7 +32,7 @@ export function useWidgetUpdates(): void {
 
   useEffect(() => {
     if (isLockEnabled) {
-      void homeWidget.showSnapshot({ ...createSignedOutSnapshot(t), message: t('widget.locked') });
+      void homeWidget.showSnapshot(createLockedSnapshot(t));
     } else if (updatedAt) {
       const total = amountMinor === null ? null : { amountMinor, currency };
       void homeWidget.showSnapshot(

@@ -73,3 +73,7 @@ export function createSignedOutSnapshot(t: TFunction): WidgetSnapshot {
     message: t('widget.signedOut'),
   };
 }
+
+export function createLockedSnapshot(t: TFunction): WidgetSnapshot {
+  return { ...createSignedOutSnapshot(t), message: t('widget.locked') };
+}

@@ -68,7 +68,7 @@ function addPayment(account: Account, write: QueuedWrite & { type: 'createPaymen
   }
 }
 
-/** The server assigns the id of a payment that the action records. The write's key stands in. */
+/** The server assigns the id of the action's payment. Until then, the idempotency key is its id. */
 function changeDebtStatus(
   account: Account,
   write: QueuedWrite & { type: 'changeDebtStatus' },

@@ -16,8 +16,8 @@ export function useSubmitWrite(): SubmitWrite {
   const store = useAppStore();
 
   return (write, replacedKey) => {
-    const changesNothing = 'fields' in write && Object.keys(write.fields).length === 0;
-    if (changesNothing) {
+    const isEmptyEdit = 'fields' in write && Object.keys(write.fields).length === 0;
+    if (isEmptyEdit) {
       if (replacedKey) {
         dispatch(writeDiscarded(replacedKey));
       }

@@ -29,7 +29,7 @@ export function createSyncEngine(
   const runStarts = createEmitter<void>();
   let latestRun: Promise<void> = Promise.resolve();
   let isRunWaiting = false;
-  let isFollowUpDue = false;
+  let isFollowUpRequested = false;
   let isStopped = false;
   let failureCount = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -42,9 +42,9 @@ export function createSyncEngine(
   }
 
   async function runSynchronization(): Promise<void> {
-    const needsFollowUp = isFollowUpDue || selectNextWrite(store.getState()) !== undefined;
+    const needsFollowUp = isFollowUpRequested || selectNextWrite(store.getState()) !== undefined;
     isRunWaiting = false;
-    isFollowUpDue = false;
+    isFollowUpRequested = false;
     clearTimeout(timer);
     if (isStopped || !store.getState().session) {
       return;
@@ -60,7 +60,7 @@ export function createSyncEngine(
   }
 
   function synchronize({ needsFollowUp } = { needsFollowUp: false }): Promise<void> {
-    isFollowUpDue ||= needsFollowUp;
+    isFollowUpRequested ||= needsFollowUp;
     if (!isRunWaiting) {
       isRunWaiting = true;
       latestRun = latestRun.then(runSynchronization, runSynchronization);

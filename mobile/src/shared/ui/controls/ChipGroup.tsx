@@ -14,7 +14,7 @@ export interface ChipGroupProps<Value> {
 }
 
 /** Chips of which exactly one is selected. */
-export function ChipGroup<Value extends string | number | null>({
+export function ChipGroup<Value extends string | number>({
   label,
   options,
   value,

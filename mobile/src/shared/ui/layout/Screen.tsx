@@ -2,9 +2,9 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { EntranceAnimation } from './EntranceAnimation';
 import { LeafBackground } from './LeafBackground';
 import { RemainingInsets } from './RemainingInsets';
-import { RiseIn } from './RiseIn';
 import { SPACING } from '../../theme/metrics';
 
 interface ScreenProps extends PropsWithChildren {
@@ -21,7 +21,7 @@ export function Screen({ header, footer, children }: ScreenProps): ReactNode {
       <LeafBackground />
       {header}
       <RemainingInsets isBottomConsumed={Boolean(footer)}>
-        <RiseIn>{children}</RiseIn>
+        <EntranceAnimation>{children}</EntranceAnimation>
       </RemainingInsets>
       {footer && (
         <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}>{footer}</View>

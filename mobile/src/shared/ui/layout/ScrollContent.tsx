@@ -15,7 +15,7 @@ export function ScrollContent({ contentContainerStyle, ...props }: ScrollViewPro
   const hasFocusRef = useRef(false);
 
   /** The keyboard shrinks this view after the input has taken focus, which can leave it hidden. */
-  function revealFocusedInput(): void {
+  function scrollToFocusedInput(): void {
     const scrollView = scrollViewRef.current;
     const input = Keyboard.isVisible() ? TextInput.State.currentlyFocusedInput() : null;
 
@@ -34,7 +34,7 @@ export function ScrollContent({ contentContainerStyle, ...props }: ScrollViewPro
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
-      onLayout={() => hasFocusRef.current && revealFocusedInput()}
+      onLayout={() => hasFocusRef.current && scrollToFocusedInput()}
       // Focus events bubble, which tells an input of this view from one on another screen.
       onFocus={() => (hasFocusRef.current = true)}
       onBlur={() => (hasFocusRef.current = false)}

@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 const MIN_REGULAR_WIDTH = 360;
 
-/** True on a small phone, and on a larger one whose font size leaves as little room for text. */
+/** True on a small phone, and on a larger one whose font size leaves as little width for text. */
 export function useIsNarrowScreen(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < MIN_REGULAR_WIDTH;

@@ -11,7 +11,7 @@ export interface ActionRowProps {
   onPress: () => void;
 }
 
-/** A row at the end of a panel that starts an action, by default adding an item. */
+/** A row of a panel that starts an action, by default adding an item. */
 export function ActionRow({
   label,
   icon = 'add-circle-outline',

@@ -5,7 +5,7 @@ import { BottomSheet } from './BottomSheet';
 import type { OverlayState } from './Overlay';
 import { LabeledRow, type LabeledRowProps } from '../lists/LabeledRow';
 
-export type MenuItem = LabeledRowProps & { onPress: () => void };
+type MenuItem = LabeledRowProps & { onPress: () => void };
 
 interface MenuSheetProps extends OverlayState {
   title: string;

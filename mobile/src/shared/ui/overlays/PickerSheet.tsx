@@ -8,7 +8,7 @@ import { ListRow } from '../lists/ListRow';
 import { RowText } from '../lists/RowText';
 import { SearchableList } from '../lists/SearchableList';
 
-export interface PickerOption<Id extends string = string> {
+interface PickerOption<Id extends string = string> {
   id: Id;
   title: string;
   subtitle?: string | null;

@@ -18,7 +18,8 @@ interface DraftRowProps {
 export function DraftRow({ fields, onEdit }: DraftRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney, formatDay } = useFormatters();
-  const name = useParticipantName()(fields.debtorId);
+  const getName = useParticipantName();
+  const name = getName(fields.debtorId);
 
   return (
     <>

@@ -14,7 +14,7 @@ import { Panel } from '../../../../shared/ui/lists/Panel';
 import { SectionTitle } from '../../../../shared/ui/SectionTitle';
 import { Column } from '../../../../shared/ui/Stack';
 
-export function DebtFacts({ debt }: { debt: Debt }): ReactNode {
+export function DetailsSection({ debt }: { debt: Debt }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDay } = useFormatters();

@@ -6,7 +6,7 @@ import type { DeviceRegion } from '../../../shared/services/AppServices';
 const IANA_ZONE_PATTERN = /^[A-Za-z]+\/(?!Unknown)/;
 
 /** Returns a new account's regional settings. The server chooses a default for each absent one. */
-export function guessProfile(
+export function inferProfile(
   { currencyCode, timeZone }: DeviceRegion,
   locale: string,
 ): Partial<Omit<Profile, 'displayName'>> {

@@ -4,13 +4,16 @@ import { Animated, Easing } from 'react-native';
 import { useTheme } from '../../theme/theme';
 
 const DURATION_MS = 300;
-const RISE_DISTANCE = 10;
+const INITIAL_OFFSET_Y = 10;
 
 /** Fills its parent, and fades and raises its children once, when mounted. */
-export function RiseIn({ children }: PropsWithChildren): ReactNode {
+export function EntranceAnimation({ children }: PropsWithChildren): ReactNode {
   const { isMotionReduced } = useTheme();
   const [progress] = useState(() => new Animated.Value(isMotionReduced ? 1 : 0));
-  const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [RISE_DISTANCE, 0] });
+  const translateY = progress.interpolate({
+    inputRange: [0, 1],
+    outputRange: [INITIAL_OFFSET_Y, 0],
+  });
 
   useEffect(() => {
     Animated.timing(progress, {
