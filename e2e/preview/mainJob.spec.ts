@@ -3,11 +3,12 @@ import { expect } from '@playwright/test';
 import { test } from './fixtures';
 import {
   addEuroDebt,
+  claimPaid,
+  confirmClaim,
   fetchLatestEmail,
   followEmailLink,
   pressButton,
   signUp,
-  triggerPoll,
 } from './steps';
 
 test('a debt that the debtor claims and the lender confirms leaves a balance of 0', async ({
@@ -20,11 +21,8 @@ test('a debt that the debtor claims and the lender confirms leaves a balance of 
   const email = await fetchLatestEmail(page, preview.apiUrl, debtorEmail);
   const debtorPage = await followEmailLink(context, email);
 
-  await pressButton(debtorPage, "I've paid");
-  await expect(debtorPage.getByRole('button', { name: "I've paid" })).toBeHidden();
-  await triggerPoll(page);
-  await pressButton(page, 'Confirm');
-  await pressButton(page, 'Yes, it’s paid');
+  await claimPaid(debtorPage);
+  await confirmClaim(page);
   await pressButton(page, 'Back');
 
   await expect(page.getByText('Ana Ruiz paid back €50.00')).toBeVisible();

@@ -3,11 +3,12 @@ import { expect } from '@playwright/test';
 import { test } from './fixtures';
 import {
   addEuroDebt,
+  claimPaid,
+  confirmClaim,
   fetchLatestEmail,
   followEmailLink,
   pressButton,
   signUp,
-  triggerPoll,
 } from './steps';
 
 const EIGHT_DAYS_MS = 8 * 24 * 60 * 60 * 1000;
@@ -27,11 +28,8 @@ test('a confirmed claim of 30.00 on 80.00 leaves 50.00 in the balance, the page 
   );
 
   await debtorPage.getByLabel(/Amount/).fill('30');
-  await pressButton(debtorPage, "I've paid");
-  await expect(debtorPage.getByRole('button', { name: "I've paid" })).toBeHidden();
-  await triggerPoll(page);
-  await pressButton(page, 'Confirm');
-  await pressButton(page, 'Yes, it’s paid');
+  await claimPaid(debtorPage);
+  await confirmClaim(page);
   await pressButton(page, 'Back');
   await page.getByText('You recorded a payment of €30.00').waitFor();
   await debtorPage.reload();

@@ -52,7 +52,14 @@ export async function followEmailLink(context, email) {
   return debtorPage;
 }
 
-/** Makes the app synchronize at once, instead of at its next poll. */
-export function triggerPoll(page) {
-  return page.evaluate(() => dispatchEvent(new Event('online')));
+export async function claimPaid(debtorPage) {
+  await pressButton(debtorPage, "I've paid");
+  await expect(debtorPage.getByRole('button', { name: "I've paid" })).toBeHidden();
+}
+
+export async function confirmClaim(page) {
+  // Makes the app synchronize at once, instead of at its next poll.
+  await page.evaluate(() => dispatchEvent(new Event('online')));
+  await pressButton(page, 'Confirm');
+  await pressButton(page, 'Yes, it’s paid');
 }

@@ -64,6 +64,12 @@ export async function signIn(email, password = PASSWORD) {
   await pressButton('Sign in');
 }
 
+export async function signOut() {
+  await selectTab('Settings');
+  await pressButton('Sign out');
+  await expectText('Continue with email');
+}
+
 export async function expectText(text) {
   await waitFor(() => expect(screen.getAllByText(text)[0]).toBeOnTheScreen());
 }

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { refreshInBackground } from '../../src/app/refreshInBackground';
 import { launchOnSettings, restartApp } from '../app';
 import { installFakeAppState, setAppState } from '../fakes/appState';
 import {
@@ -12,6 +13,12 @@ import {
   signIn,
 } from '../interactions';
 import { createLender, setClock } from '../server';
+
+const LOCKED_SNAPSHOT = {
+  total: '',
+  events: [],
+  message: 'Unlock Dueleaf to see what you’re owed.',
+};
 
 /** Turns the lock on. Every later attempt to unlock is refused until the test says otherwise. */
 async function launchWithLock() {
@@ -77,7 +84,30 @@ describe('the app lock', () => {
   it('hides the widget’s amounts and names', async () => {
     const { services } = await launchWithLock();
 
-    await waitFor(() => expect(JSON.stringify(services.homeWidget.snapshot)).not.toMatch(/50|Ana/));
+    await waitFor(() => expect(services.homeWidget.snapshot).toMatchObject(LOCKED_SNAPSHOT));
+  });
+
+  it('keeps the background task from updating the widget', async () => {
+    const { services } = await launchWithLock();
+    await waitFor(() =>
+      expect(services.stateStorage.values.get('persist:preferences')).toContain(
+        '"isLockEnabled":"true"',
+      ),
+    );
+    await screen.unmountAsync();
+
+    await refreshInBackground(services);
+
+    expect(services.homeWidget.snapshot).toMatchObject(LOCKED_SNAPSHOT);
+  });
+
+  it('hides the account in the app switcher', async () => {
+    await launchWithLock();
+    await expectText('Owed to you');
+
+    await setAppState('inactive');
+
+    await expectNoText('Owed to you');
   });
 
   it('cannot be turned on without a passcode on the phone', async () => {

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { launchApp } from '../app';
-import { expectText, pressButton, selectTab, signIn, signUp } from '../interactions';
+import { expectText, signIn, signOut, signUp } from '../interactions';
 import { createLender, generateEmail } from '../server';
 
 describe('signing in', () => {
@@ -59,14 +59,12 @@ describe('signing up', () => {
 });
 
 describe('signing out', () => {
-  it('returns to Welcome and revokes the token', async () => {
+  it('revokes the token', async () => {
     const lender = await createLender();
     await launchApp(lender);
 
-    await selectTab('Settings');
-    await pressButton('Sign out');
+    await signOut();
 
-    await expectText('Continue with email');
     await waitFor(() =>
       expect(lender.callApi('GET', '/me')).rejects.toMatchObject({ status: 401 }),
     );

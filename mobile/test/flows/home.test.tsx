@@ -1,7 +1,9 @@
+import { screen } from '@testing-library/react-native';
+
 import { launchApp, renderApp } from '../app';
 import { createDevice } from '../device';
 import { expectBalance, expectText } from '../interactions';
-import { createLender } from '../server';
+import { createLender, setClock } from '../server';
 
 async function createLenderWithTwoCurrencies() {
   const lender = await createLender();
@@ -77,5 +79,19 @@ describe('Home', () => {
     await launchApp(lender);
 
     await expectText('You added a debt of €50.00 for {{amount}} $t(common.save) $&');
+  });
+});
+
+describe('the chart on Home', () => {
+  it('shows what was lent and repaid in each month, in the home currency', async () => {
+    const lender = await createLender();
+    const debt = await lender.createDebt({ amountMinor: 21170, currency: 'USD' });
+    await setClock('2027-04-02T10:00:00Z');
+    await lender.callApi('POST', `/debts/${debt.id}/payments`, { amountMinor: 10585 });
+
+    await launchApp(lender);
+
+    expect(await screen.findByLabelText('Mar: lent €200.00, repaid €0.00')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Apr: lent €0.00, repaid €100.00')).toBeOnTheScreen();
   });
 });

@@ -4,9 +4,15 @@ import { Linking } from 'react-native';
 import { refreshInBackground } from '../../src/app/refreshInBackground';
 import { launchApp, renderApp, restartApp } from '../app';
 import { createDevice } from '../device';
-import { expectNoText, expectText, fillNewDebt, pressButton, selectTab } from '../interactions';
+import {
+  expectNoText,
+  expectText,
+  fillNewDebt,
+  pressButton,
+  selectTab,
+  signOut,
+} from '../interactions';
 import { claimPaid, createLender, openDebtorPage } from '../server';
-import { signOut } from '../signOut';
 
 /** Resolves once the phone has its first cursor, after which every message is delivered. */
 async function launchWithDebt() {

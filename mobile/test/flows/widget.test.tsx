@@ -3,9 +3,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { refreshInBackground } from '../../src/app/refreshInBackground';
 import { launchApp, renderApp } from '../app';
 import { createDevice } from '../device';
-import { expectBalance, fillNewDebt, pressButton } from '../interactions';
+import { expectBalance, fillNewDebt, pressButton, signOut } from '../interactions';
 import { claimPaid, createLender, openDebtorPage } from '../server';
-import { signOut } from '../signOut';
 
 const SIGNED_OUT_SNAPSHOT = {
   heading: 'Dueleaf',

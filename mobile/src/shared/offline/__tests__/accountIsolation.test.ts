@@ -18,12 +18,17 @@ async function expireSessionWithQueuedWrite() {
 }
 
 describe('an expired session', () => {
-  it('signs out and erases the token and the cached records', async () => {
+  it('erases the token', async () => {
+    const { services } = await expireSessionWithQueuedWrite();
+
+    expect(await services.sessionStorage.readSession()).toBeNull();
+  });
+
+  it('erases the cached records', async () => {
     const { runtime, services } = await expireSessionWithQueuedWrite();
 
     await runtime.stop();
 
-    expect(await services.sessionStorage.readSession()).toBeNull();
     expect(services.stateStorage.values.get('persist:cache')).not.toContain('Private loan');
   });
 
