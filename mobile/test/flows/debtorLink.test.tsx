@@ -28,4 +28,14 @@ describe('the debtor’s link', () => {
       expect.stringMatching(/^Hi Ana Ruiz, .* €50\.00 for “Concert tickets”, due Jun 1\. .*\/d\//),
     );
   });
+
+  it('is shared in the debtor’s language', async () => {
+    const sharing = await launchWithDebtor({ language: 'de' });
+
+    await pressButton('Share reminder');
+
+    expect(sharing.shareText).toHaveBeenCalledWith(
+      expect.stringMatching(/^Hallo Ana Ruiz, .*50,00\s€.*1\. Juni/),
+    );
+  });
 });

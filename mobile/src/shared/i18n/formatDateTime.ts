@@ -1,3 +1,4 @@
+import type { CalendarDate } from '@dueleaf/domain';
 import moment from 'moment';
 
 const DATE_TIME_STYLES = {
@@ -23,4 +24,14 @@ export function formatDateTime(
     formatterCache.get(cacheKey) ?? new Intl.DateTimeFormat(locale, DATE_TIME_STYLES[style]);
   formatterCache.set(cacheKey, formatter);
   return formatter.format(date);
+}
+
+/** Formats `date` as "Jun 1", with the year unless it is the year of `today`. */
+export function formatCalendarDate(
+  date: CalendarDate,
+  today: CalendarDate,
+  locale: string,
+): string {
+  const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
+  return formatDateTime(date, isCurrentYear ? 'day' : 'dayWithYear', locale);
 }

@@ -7,7 +7,7 @@ import {
 } from '@dueleaf/domain';
 import { useTranslation } from 'react-i18next';
 
-import { formatDateTime } from './formatDateTime';
+import { formatCalendarDate, formatDateTime } from './formatDateTime';
 import { useLocale } from './useLocale';
 import { useLocalTime } from '../time/useLocalTime';
 
@@ -31,8 +31,7 @@ export function useFormatters(): Formatters {
   const { today, getLocalDate, getLocalDateTime } = useLocalTime();
 
   function formatDay(date: CalendarDate): string {
-    const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
-    return formatDateTime(date, isCurrentYear ? 'day' : 'dayWithYear', locale);
+    return formatCalendarDate(date, today, locale);
   }
 
   function formatRelativeDay(date: CalendarDate): string {

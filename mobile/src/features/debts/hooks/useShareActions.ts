@@ -1,8 +1,8 @@
 import type { Debt } from '@dueleaf/domain';
 import { useTranslation } from 'react-i18next';
 
+import { useReminderText } from './useReminderText';
 import { useServerConfig } from '../../../shared/api/useServerConfig';
-import { useFormatters } from '../../../shared/i18n/useFormatters';
 import { useServices } from '../../../shared/services/useServices';
 import { showToast } from '../../../shared/ui/feedback/showToast';
 import type { ActionRowProps } from '../../../shared/ui/lists/ActionRow';
@@ -11,20 +11,13 @@ import type { ActionRowProps } from '../../../shared/ui/lists/ActionRow';
 export function useShareActions(debt: Debt): ActionRowProps[] {
   const { t } = useTranslation();
   const { sharing } = useServices();
-  const { formatMoney, formatDay } = useFormatters();
+  const createReminderText = useReminderText(debt);
   const publicUrl = useServerConfig()?.publicUrl;
 
   if (debt.status !== 'active' || !publicUrl || !debt.viewToken) {
     return [];
   }
   const link = `${publicUrl}/d/${debt.viewToken}`;
-  const reminderText = t('debts.share.text', {
-    name: debt.debtorName,
-    title: debt.title,
-    amount: formatMoney(debt.outstandingMinor, debt.currency),
-    date: formatDay(debt.dueDate),
-    link,
-  });
 
   async function copyLink(): Promise<void> {
     await sharing.copyText(link);
@@ -36,7 +29,7 @@ export function useShareActions(debt: Debt): ActionRowProps[] {
     {
       icon: 'share-outline',
       label: t('debts.share.shareReminder'),
-      onPress: () => void sharing.shareText(reminderText),
+      onPress: () => void sharing.shareText(createReminderText(link)),
     },
   ];
 }
