@@ -9,14 +9,12 @@ import { getLocale } from '../../../shared/i18n/getLocale';
 import { preferencesChanged, THEME_MODES } from '../../../shared/preferences/preferencesSlice';
 import { useServices } from '../../../shared/services/useServices';
 import { useAppDispatch, useAppSelector } from '../../../shared/store/storeHooks';
-import { useTheme } from '../../../shared/theme/theme';
 import { Card } from '../../../shared/ui/Card';
 import { useUpdateUser } from '../hooks/useUpdateUser';
 
 export function AppearanceCard(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { colorScheme } = useTheme();
   const { deviceRegion } = useServices();
   const preferences = useAppSelector((state) => state.preferences);
   const updateUser = useUpdateUser();
