@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { Agent } from 'node:http';
 
 import { create } from 'axios';
 
@@ -7,7 +8,12 @@ export const PASSWORD = 'correct horse battery';
 /** A Monday, 11:00 in Berlin. */
 const DEFAULT_NOW = '2027-03-01T10:00:00Z';
 
-const client = create({ baseURL: SERVER_URL, proxy: false });
+// The global agent's sockets outlive a test file, and each file's axios would add listeners to them.
+const client = create({
+  baseURL: SERVER_URL,
+  proxy: false,
+  httpAgent: new Agent({ keepAlive: false }),
+});
 let clockOffsetMs = 0;
 
 export const serverClock = { getNow: () => new Date(Date.now() + clockOffsetMs) };
