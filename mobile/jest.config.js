@@ -26,6 +26,8 @@ function createProject(platform, testMatch) {
 module.exports = {
   // Each worker has a server process of its own.
   maxWorkers: 2,
+  // Jest gives a worker 500 ms to exit, which on a busy machine is too short to free a large heap.
+  workerIdleMemoryLimit: '600MB',
   testTimeout: 120_000,
   projects: [
     createProject('android', ['<rootDir>/**/*.test.{ts,tsx}']),

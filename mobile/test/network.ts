@@ -10,7 +10,11 @@ function sendResponse(response, status, contentType, body) {
 
 function forwardRequest(request, onResponse) {
   const { method, headers, url } = request;
-  request.pipe(sendHttpRequest(SERVER_URL + url, { method, headers }, onResponse));
+  const upstreamRequest = sendHttpRequest(SERVER_URL + url, { method, headers }, onResponse);
+  // An upstream request that outlived its test would keep the Jest worker from exiting.
+  request.socket.on('close', () => upstreamRequest.destroy());
+  upstreamRequest.on('error', () => request.socket.destroy());
+  request.pipe(upstreamRequest);
 }
 
 const FAULT_HANDLERS = {
