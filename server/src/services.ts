@@ -81,7 +81,7 @@ export interface FileStorage {
 }
 
 export interface RecognizedReceipt {
-  /** A discount has a negative amount. */
+  /** Within the limits of `receiptSchema`. A discount has a negative amount. */
   items: { label: string; amountMinor: number }[];
   totalMinor: number | null;
 }

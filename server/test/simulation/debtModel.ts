@@ -71,7 +71,7 @@ function getDueTime(model: DebtModel) {
   return lastReminderTime ? lastReminderTime + reminderIntervalDays * DAY_MS : resumeTime;
 }
 
-/** Applies one scheduler run to a lender's debts. A due debt takes along the debtor's others of the day. */
+/** Applies one scheduler run to a lender's debts. A digest includes the debtor's other debts of the day. */
 export function startDueReminders(models: DebtModel[], wallTime: number) {
   const today = getWallDate(wallTime);
   for (const model of models.filter(

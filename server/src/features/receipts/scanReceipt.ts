@@ -1,9 +1,4 @@
-import {
-  type Currency,
-  MAX_RECEIPT_ITEM_COUNT,
-  MAX_RECEIPT_LABEL_LENGTH,
-  type ReceiptContent,
-} from '@dueleaf/domain';
+import type { Currency, ReceiptContent } from '@dueleaf/domain';
 
 import { insertReceipt } from './receiptRepository';
 import type { OwnerScope } from '../../database/connection';
@@ -46,12 +41,7 @@ export async function scanReceipt(
   await validateImage(file.content);
   const result = recognize ? await recognizeImage(context, storageKey, currency) : EMPTY_RESULT;
 
-  // The client sends the items back, so they must be within the limits of that request.
-  const items = result.items.slice(0, MAX_RECEIPT_ITEM_COUNT).map(({ label, amountMinor }) => ({
-    label: label.slice(0, MAX_RECEIPT_LABEL_LENGTH),
-    amountMinor,
-    debtorIds: [],
-  }));
+  const items = result.items.map((item) => ({ ...item, debtorIds: [] }));
   return { currency, totalMinor: result.totalMinor, items };
 }
 
