@@ -7,10 +7,13 @@ it.each([
   ['Continue with email', async () => null],
   ['Couldn’t open your data', () => Promise.reject(new Error('Injected'))],
 ])('keeps the splash screen until "%s" is rendered', async (text, readSession) => {
-  const hideSplashScreen = jest.fn(() => screen.queryAllByText(text).length);
+  let wasRendered;
+  function hideSplashScreen() {
+    wasRendered ??= screen.queryByText(text) !== null;
+  }
   const device = await createDevice(null, { hideSplashScreen, sessionStorage: { readSession } });
 
   renderApp(device);
 
-  await waitFor(() => expect(hideSplashScreen).toHaveNthReturnedWith(1, 1));
+  await waitFor(() => expect(wasRendered).toBe(true));
 });
