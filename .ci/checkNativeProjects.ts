@@ -30,6 +30,8 @@ const COMMON_EXPECTATIONS: Expectation[] = [
   ['android/app/src/main/res/values/styles.xml', /"colorAccent">@color\/accent</],
   [INFO_PLIST, /CFBundleURLSchemes<\/key>\s*<array>\s*<string>dueleaf</],
   [INFO_PLIST, /BGTaskSchedulerPermittedIdentifiers/],
+  ['ios/Dueleaf/Supporting/de.lproj/InfoPlist.strings', /NSFaceIDUsageDescription = /],
+  ['ios/Dueleaf/Supporting/es.lproj/InfoPlist.strings', /NSFaceIDUsageDescription = /],
   ['ios/ExpoWidgetsTarget/index.swift', /BalanceWidget\(\)/],
   ['ios/ExpoWidgetsTarget/ExpoWidgetsTarget.entitlements', /group\.app\.dueleaf\.mobile/],
   ['ios/Dueleaf/Dueleaf.entitlements', /group\.app\.dueleaf\.mobile/],

@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 import { APPEARANCE_PLUGINS, COLORS } from './config/appearance';
 import { BLOCKED_PERMISSIONS, PERMISSION_PLUGINS } from './config/permissions';
+import { PERMISSION_TEXTS } from './config/permissionTexts';
 import { readSignInConfig } from './config/readSignInConfig';
 import { createWidgetPlugins } from './config/widgetPlugins';
 import { version } from './package.json';
@@ -32,6 +33,7 @@ const config: ExpoConfig = {
     },
   },
   ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  locales: PERMISSION_TEXTS,
   extra: signIn.extra,
   plugins: [
     // First, because a plugin's changes are applied after those of the plugins that follow it.

@@ -1,9 +1,11 @@
-const cameraPermission =
-  'Dueleaf uses the camera to scan receipts and attach photos to your debts.';
-const photosPermission = 'Dueleaf uses only the photos you choose, for receipts and attachments.';
-const contactsPermission =
-  'Dueleaf shows your contacts so you can add them as debtors. Only the ones you choose leave your phone.';
-const faceIDPermission = 'Dueleaf uses Face ID to unlock the app.';
+const { PERMISSION_TEXTS } = require('./permissionTexts');
+
+const {
+  NSCameraUsageDescription: cameraPermission,
+  NSContactsUsageDescription: contactsPermission,
+  NSFaceIDUsageDescription: faceIDPermission,
+  NSPhotoLibraryUsageDescription: photosPermission,
+} = PERMISSION_TEXTS.en.ios;
 
 const PERMISSION_PLUGINS = [
   [
