@@ -36,12 +36,12 @@ export function decodeCursor<Value>(cursor: string, schema: z.ZodType<Value>): V
   }
 }
 
-/** Reads one page by keyset, so that the last page costs as much as the first. */
-export async function fetchPage<Schema, TableName extends keyof Schema, Item>(
-  query: SelectQueryBuilder<Schema, TableName, Item>,
-  { columns, direction, keySchema, getKey }: SortOrder<NoInfer<Item>>,
+/** Limits `query` to one page and one more row, whose presence shows that another page follows. */
+export function selectPageRows<Schema, TableName extends keyof Schema, Row>(
+  query: SelectQueryBuilder<Schema, TableName, Row>,
+  { columns, direction, keySchema }: Omit<SortOrder<unknown>, 'getKey'>,
   { cursor, limit }: PageQuery,
-): Promise<Page<Item>> {
+): SelectQueryBuilder<Schema, TableName, Row> {
   const references = columns.map((column) => sql.ref(column));
   let pageQuery = query.limit(limit + 1);
   for (const reference of references) {
@@ -58,12 +58,21 @@ export async function fetchPage<Schema, TableName extends keyof Schema, Item>(
       sql<SqlBool>`(${sql.join(references)}) ${operator} (${sql.join(key)})`,
     );
   }
+  return pageQuery;
+}
 
-  const rows = (await pageQuery.execute()) as Item[];
+/** Reads one page by keyset, so that the last page costs as much as the first. */
+export async function fetchPage<Schema, TableName extends keyof Schema, Item>(
+  query: SelectQueryBuilder<Schema, TableName, Item>,
+  order: SortOrder<NoInfer<Item>>,
+  pageQuery: PageQuery,
+): Promise<Page<Item>> {
+  const { limit } = pageQuery;
+  const rows = (await selectPageRows(query, order, pageQuery).execute()) as Item[];
   const items = rows.slice(0, limit);
   const lastItem = items.at(-1);
   return {
     items,
-    nextCursor: lastItem && rows.length > limit ? encodeCursor(getKey(lastItem)) : null,
+    nextCursor: lastItem && rows.length > limit ? encodeCursor(order.getKey(lastItem)) : null,
   };
 }

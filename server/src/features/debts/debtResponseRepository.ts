@@ -5,11 +5,11 @@ import {
   type Page,
   type PageQuery,
 } from '@dueleaf/domain';
-import { type SelectQueryBuilder, sql } from 'kysely';
+import { expressionBuilder, type SelectQueryBuilder, sql } from 'kysely';
 
 import type { OwnerScope } from '../../database/connection';
 import { matchAny } from '../../database/expressions';
-import { createNewestFirstOrder, fetchPage } from '../../database/pagination';
+import { createNewestFirstOrder, fetchPage, selectPageRows } from '../../database/pagination';
 import type { Tables } from '../../database/tables';
 
 interface DebtListQuery extends PageQuery {
@@ -88,20 +88,26 @@ export function listDebts(
   scope: OwnerScope,
   { status, debtorId, search, ...pageQuery }: DebtListQuery,
 ): Promise<Page<Debt>> {
-  let query = selectDebts(scope);
-  if (status) {
-    query = query.where('status', 'in', status);
+  const builder = expressionBuilder<Tables, 'debts'>();
+  const filter = builder.and([
+    ...(status ? [builder('status', 'in', status)] : []),
+    ...(debtorId ? [builder('debtorId', '=', debtorId)] : []),
+  ]);
+  if (!search) {
+    return fetchPage(selectDebts(scope).where(filter), NEWEST_FIRST, pageQuery);
   }
-  if (debtorId) {
-    query = query.where('debtorId', '=', debtorId);
-  }
-  if (search) {
-    // As a join, PostgreSQL may evaluate the name condition again for each debt.
-    const debtorIds = sql<string>`ANY (ARRAY(
-      SELECT id FROM debtors
-      WHERE owner_id = ${scope.ownerId} AND strpos(search_name, ${normalizeSearchText(search)}) > 0
-    ))`;
-    query = query.where('debtorId', '=', debtorIds);
-  }
-  return fetchPage(query, NEWEST_FIRST, pageQuery);
+
+  // As a join, PostgreSQL may evaluate the name condition again for each debt.
+  const debtorIds = sql<string>`ANY (ARRAY(
+    SELECT id FROM debtors
+    WHERE owner_id = ${scope.ownerId} AND strpos(search_name, ${normalizeSearchText(search)}) > 0
+  ))`;
+  // The matches are sorted as index entries, so that only the page's rows are read and joined.
+  const matchingIds = scope.database
+    .selectFrom('debts')
+    .select('id')
+    .where('debtorId', '=', debtorIds)
+    .where(filter);
+  const pageIds = sql<string>`ANY (ARRAY ${selectPageRows(matchingIds, NEWEST_FIRST, pageQuery)})`;
+  return fetchPage(selectDebts(scope).where('debts.id', '=', pageIds), NEWEST_FIRST, pageQuery);
 }

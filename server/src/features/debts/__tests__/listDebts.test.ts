@@ -80,3 +80,26 @@ it.each([
 
   expect(response).toMatchObject({ status: 400, body: { code: 'invalid_input' } });
 });
+
+it('pages through the results of a search', async () => {
+  const { server, lender, debtor } = await setUpDebt({ debt: { title: '10:00' } });
+  for (const time of ['11:00', '12:00']) {
+    server.setTime(`2027-03-01T${time}:00Z`);
+    await createDebt(lender, { debtorId: debtor.id, title: time });
+  }
+
+  const titles = await fetchFieldValues(lender, '/debts?search=sam&limit=1', 'title');
+
+  expect(titles).toEqual(['12:00', '11:00', '10:00']);
+});
+
+it('applies a status filter to a search before it limits the page', async () => {
+  const { server, lender, debtor, debt } = await setUpDebt({ debt: { status: 'paid' } });
+  server.setTime('2027-03-01T11:00:00Z');
+  await createDebt(lender, { debtorId: debtor.id });
+  await createDebt(lender, { debtorId: debtor.id });
+
+  const ids = await fetchFieldValues(lender, '/debts?search=sam&status=paid&limit=1', 'id');
+
+  expect(ids).toEqual([debt.id]);
+});
