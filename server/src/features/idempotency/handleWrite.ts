@@ -48,8 +48,8 @@ async function executeOnce(
 }
 
 /**
- * Handles a signed-in write in one transaction. A replay responds with the record's current state,
- * or with 204 if the record has since been deleted.
+ * Handles a signed-in write in one transaction. A write and its replay both respond with the
+ * record's current state, or with 204 if the record has since been deleted.
  */
 export async function handleWrite(
   context: ServerContext,
@@ -57,12 +57,17 @@ export async function handleWrite(
   write: Write,
 ): Promise<void> {
   const { request } = reply;
-  const result = await runLenderTransaction(context, request.scope.ownerId, async (transaction) => {
-    const recordId = await executeOnce(transaction, request, write);
-    return { record: recordId ? await write.findRecord?.(transaction, recordId) : undefined };
+  const record = await context.database.connection().execute(async (database) => {
+    const recordId = await runLenderTransaction(
+      { ...context, database },
+      request.scope.ownerId,
+      (transaction) => executeOnce(transaction, request, write),
+    );
+    if (recordId === undefined) {
+      throw new ApiError('not_signed_in', 'The account of this session has been deleted');
+    }
+    // Read after the commit, so that the lender's next write does not wait for it.
+    return recordId ? write.findRecord?.({ ...request.scope, database }, recordId) : undefined;
   });
-  if (!result) {
-    throw new ApiError('not_signed_in', 'The account of this session has been deleted');
-  }
-  await reply.status(result.record ? write.statusCode : 204).send(result.record);
+  await reply.status(record ? write.statusCode : 204).send(record);
 }
