@@ -4,7 +4,8 @@ import { storeNewDebt } from './storeNewDebt';
 import { validateDebt } from './validateDebt';
 import type { LenderTransaction } from '../accounts/lenderTransaction';
 import { checkOpenDebtLimit } from '../plans/planChecks';
-import { queueFirstReminder } from '../reminders/queueReminders';
+import { planFirstReminder, queueLenderDeliveries } from '../reminders/queueReminders';
+import { getInitialSchedule } from '../schedule/debtSchedule';
 import { createSeries } from '../series/seriesOfDebt';
 
 export async function createDebt(
@@ -18,8 +19,12 @@ export async function createDebt(
     fields.recurrence === 'none'
       ? null
       : await createSeries(transaction, fields, fields.recurrence);
-  const debt = await storeNewDebt(transaction, { ...fields, parentSeriesId }, 'lender');
+  const values = { ...fields, ...getInitialSchedule(transaction, fields), parentSeriesId };
+  const { schedule, immediateChannels } = planFirstReminder(transaction, values, submittedAt);
 
-  await queueFirstReminder(transaction, debt, submittedAt);
+  const debt = await storeNewDebt(transaction, { ...values, ...schedule }, 'lender');
+  if (immediateChannels) {
+    await queueLenderDeliveries(transaction, debt, immediateChannels);
+  }
   return debt.id;
 }

@@ -9,10 +9,12 @@ import {
 
 import { convertToSnakeCase } from '../../database/caseConversion';
 import type { OwnerScope } from '../../database/connection';
+import { matchAny } from '../../database/expressions';
 import type { Tables } from '../../database/tables';
 import { throwNotFound } from '../../http/ApiError';
 
 export type DebtRow = Selectable<Tables['debts']>;
+export type NewDebt = Omit<Insertable<Tables['debts']>, 'ownerId' | 'createdAt' | 'updatedAt'>;
 export type DebtUpdate = Updateable<Tables['debts']>;
 
 export function selectDebtRows({
@@ -22,13 +24,10 @@ export function selectDebtRows({
   return database.selectFrom('debts').selectAll().where('ownerId', '=', ownerId);
 }
 
-export function findDebtRow(scope: OwnerScope, id: string): Promise<DebtRow | undefined> {
-  return selectDebtRows(scope).where('id', '=', id).executeTakeFirst();
-}
-
 /** Throws `not_found` unless the owner has the debt. */
 export async function getDebtRow(scope: OwnerScope, id: string): Promise<DebtRow> {
-  return (await findDebtRow(scope, id)) ?? throwNotFound('debt', id);
+  const debt = await selectDebtRows(scope).where('id', '=', id).executeTakeFirst();
+  return debt ?? throwNotFound('debt', id);
 }
 
 export function listOpenDebtRows(scope: OwnerScope, debtorId?: string): Promise<DebtRow[]> {
@@ -54,7 +53,7 @@ export async function countOpenDebts(
 /** Returns undefined when `values.id` is taken. */
 export function insertDebt(
   { database, ownerId, now }: OwnerScope,
-  values: Omit<Insertable<Tables['debts']>, 'ownerId' | 'createdAt' | 'updatedAt'>,
+  values: NewDebt,
 ): Promise<DebtRow | undefined> {
   return database
     .insertInto('debts')
@@ -64,18 +63,17 @@ export function insertDebt(
     .executeTakeFirst();
 }
 
-export function updateDebtRow(
+export async function updateDebtRow(
   { database, ownerId, now }: OwnerScope,
   id: string,
   values: DebtUpdate,
-): Promise<DebtRow> {
-  return database
+): Promise<void> {
+  await database
     .updateTable('debts')
     .set({ ...values, updatedAt: now })
     .where('ownerId', '=', ownerId)
     .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
+    .execute();
 }
 
 /** Updates many debts in one statement. All `updates` must have the same properties. */
@@ -90,10 +88,12 @@ export async function updateDebtRows(
   const assignments = Object.keys(updates[0])
     .filter((column) => column !== 'id')
     .map((column) => sql`${sql.ref(column)} = ${sql.ref(`updates.${column}`)}`);
+  // Without the list of ids, PostgreSQL may read all of the owner's debts for the join.
   await sql`
     UPDATE debts SET ${sql.join(assignments)}, updated_at = ${now}
     FROM json_populate_recordset(NULL::debts, ${JSON.stringify(rows)}) AS updates
     WHERE debts.owner_id = ${ownerId} AND debts.id = updates.id
+      AND debts.id = ${matchAny(updates.map(({ id }) => id))}
   `.execute(database);
 }
 

@@ -115,12 +115,13 @@ export async function updateDebt(
   }
 
   const contactUpdate = getContactUpdate(previous, edited);
-  const debt = await updateDebtRow(transaction, id, {
+  await updateDebtRow(transaction, id, {
     ...fields,
     ...contactUpdate,
     ...getScheduleUpdate(transaction, previous, { ...edited, ...contactUpdate }),
     parentSeriesId: await applyDebtEditToSeries(transaction, previous, edited),
   });
+  const debt = await getDebtRow(transaction, id);
   const detail = changedFields.join(',');
   await insertAuditEvent(transaction, debt, { type: 'edited', actor: 'lender', detail });
 

@@ -28,7 +28,7 @@ function selectWording({ items, localDate }: PreparedReminder): ReminderContent[
   if (items.length > 1) {
     return 'digest';
   }
-  if (items.some((item) => item.isFirstNotice)) {
+  if (items.some((item) => item.debt.isFirstNotice)) {
     return 'first';
   }
   return items.some((item) => isDebtOverdue(item.debt, localDate)) ? 'overdue' : 'upcoming';

@@ -1,6 +1,6 @@
 import type { CalendarDate, Debt } from '@dueleaf/domain';
 
-import { addToMessageCount, getMessageCounts, type MessageCounts } from './recipientRepository';
+import { addToMessageCount, type MessageCounts } from './recipientRepository';
 import type { LenderTransaction } from '../accounts/lenderTransaction';
 
 type ReachedLimit = Debt['reminderDeferral'];
@@ -28,19 +28,19 @@ export async function reserveMessage(
   recipientId: string,
 ): Promise<ReachedLimit> {
   const { lender, today } = transaction;
-  const counts = await getMessageCounts(transaction, recipientId, today);
+  const counts = await addToMessageCount(transaction, recipientId, today, 1);
   const reachedLimit = findReachedLimit(counts, lender.emailVerifiedAt !== null);
-  if (!reachedLimit) {
-    await addToMessageCount(transaction, recipientId, today, 1);
+  if (reachedLimit) {
+    await releaseMessage(transaction, recipientId, today);
   }
   return reachedLimit;
 }
 
 /** Undoes `reserveMessage` for a message of `localDate` that could not be sent. */
-export function releaseMessage(
+export async function releaseMessage(
   transaction: LenderTransaction,
   recipientId: string,
   localDate: CalendarDate,
 ): Promise<void> {
-  return addToMessageCount(transaction, recipientId, localDate, -1);
+  await addToMessageCount(transaction, recipientId, localDate, -1);
 }

@@ -79,30 +79,19 @@ export async function listDebtorIdsOfRecipient(
   return rows.map((row) => row.id);
 }
 
-export function getMessageCounts(
-  { database, ownerId }: OwnerScope,
-  recipientId: string,
-  localDate: CalendarDate,
-): Promise<MessageCounts> {
-  const recipientSum = sql`sum(message_count) FILTER (WHERE recipient_id = ${recipientId})`;
-  return database
-    .selectFrom('dailyMessageCounts')
-    .select([
-      sql<number>`coalesce(${recipientSum}, 0)`.as('recipientMessageCount'),
-      sql<number>`coalesce(sum(message_count), 0)`.as('lenderMessageCount'),
-    ])
-    .where('ownerId', '=', ownerId)
-    .where('localDate', '=', localDate)
-    .executeTakeFirstOrThrow();
-}
-
-export async function addToMessageCount(
+/** Returns the counts before the addition. */
+export function addToMessageCount(
   { database, ownerId }: OwnerScope,
   recipientId: string,
   localDate: CalendarDate,
   delta: number,
-): Promise<void> {
-  await database
+): Promise<MessageCounts> {
+  // A subquery does not see the row that its own statement writes.
+  const lenderMessageCount = sql<number>`(
+    SELECT coalesce(sum(message_count), 0) FROM daily_message_counts
+    WHERE owner_id = ${ownerId} AND local_date = ${localDate}
+  )`;
+  return database
     .insertInto('dailyMessageCounts')
     .values({ ownerId, recipientId, localDate, messageCount: delta })
     .onConflict((conflict) =>
@@ -110,7 +99,11 @@ export async function addToMessageCount(
         messageCount: builder('dailyMessageCounts.messageCount', '+', delta),
       })),
     )
-    .execute();
+    .returning([
+      sql<number>`message_count - ${delta}`.as('recipientMessageCount'),
+      lenderMessageCount.as('lenderMessageCount'),
+    ])
+    .executeTakeFirstOrThrow();
 }
 
 export async function deleteMessageCountsBefore(

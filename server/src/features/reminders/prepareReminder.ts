@@ -9,21 +9,19 @@ import {
   type SendTarget,
 } from './deliveryRepository';
 import { findChannelRestriction } from './findChannelRestriction';
-import { hasSentReminder } from './reminderRepository';
+import { listMessageDebts, type MessageDebt } from './reminderRepository';
+import { throwNotFound } from '../../http/ApiError';
 import { HOUR_MS, isWithinDuration } from '../../time/instants';
 import type { LenderTransaction } from '../accounts/lenderTransaction';
 import type { UserRow } from '../accounts/userRepository';
 import { findDebtor } from '../debtors/debtorRepository';
-import { type DebtRow, getDebtRow } from '../debts/debtRepository';
 import { reserveMessage } from '../recipients/dailyLimits';
 import { type Recipient, upsertRecipient } from '../recipients/recipientRepository';
 import { getNextDayWindowStart, getNextWindowStart, isInSendWindow } from '../schedule/sendWindow';
 
 interface ReminderItem {
   delivery: Delivery;
-  debt: DebtRow;
-  /** No message about `debt` has reached the address before. */
-  isFirstNotice: boolean;
+  debt: MessageDebt;
 }
 
 /** Everything that is needed to write one message and to record its result. */
@@ -67,13 +65,12 @@ async function loadItems(
   deliveries: Delivery[],
   recipientId: string,
 ): Promise<ReminderItem[]> {
-  const items: ReminderItem[] = [];
-  for (const delivery of deliveries) {
-    const debt = await getDebtRow(transaction, delivery.debtId);
-    const isFirstNotice = !(await hasSentReminder(transaction, debt.id, recipientId));
-    items.push({ delivery, debt, isFirstNotice });
-  }
-  return items;
+  const debtIds = deliveries.map(({ debtId }) => debtId);
+  const debts = await listMessageDebts(transaction, debtIds, recipientId);
+  return deliveries.map((delivery) => ({
+    delivery,
+    debt: debts.find(({ id }) => id === delivery.debtId) ?? throwNotFound('debt', delivery.debtId),
+  }));
 }
 
 /**

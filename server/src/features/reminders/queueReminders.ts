@@ -5,8 +5,20 @@ import { enqueueJobs } from '../../jobs/jobQueue';
 import { addMilliseconds, getElapsedMs, MINUTE_MS } from '../../time/instants';
 import type { LenderTransaction } from '../accounts/lenderTransaction';
 import { type DebtRow, updateDebtRow, updateDebtRows } from '../debts/debtRepository';
-import { getNewIntervalSchedule, getReminderTime } from '../schedule/debtSchedule';
+import {
+  getNewIntervalSchedule,
+  getReminderTime,
+  type ReminderSchedule,
+  type ScheduleFields,
+} from '../schedule/debtSchedule';
 import { isInSendWindow, moveIntoSendWindow } from '../schedule/sendWindow';
+
+interface FirstReminderPlan {
+  /** Replaces the debt's initial schedule. */
+  schedule: Partial<ReminderSchedule>;
+  /** Null when the reminder is left to the scheduler. */
+  immediateChannels: Channel[] | null;
+}
 
 /** A write that arrives later than this after its `submittedAt` was queued offline. */
 const OFFLINE_THRESHOLD_MS = 5 * MINUTE_MS;
@@ -14,13 +26,10 @@ const OFFLINE_THRESHOLD_MS = 5 * MINUTE_MS;
 /** Lets the rest of an offline queue, such as a correction or a payment, arrive first. */
 const OFFLINE_REMINDER_DELAY_MS = 5 * MINUTE_MS;
 
-/**
- * Creates a pending delivery for each channel of `debts`, and advances their next reminder.
- * Only `immediateChannels` ignore the send window.
- */
-export async function queueReminders(
+/** Creates a pending delivery for each channel. Only `immediateChannels` ignore the send window. */
+export async function queueDeliveries(
   transaction: LenderTransaction,
-  debts: DebtRow[],
+  debts: Pick<DebtRow, 'id' | 'debtorId' | 'channels'>[],
   immediateChannels: Channel[] = [],
 ): Promise<void> {
   const { now, ownerId, lender } = transaction;
@@ -34,7 +43,14 @@ export async function queueReminders(
     }),
   );
   await insertDeliveries(transaction, deliveries);
+}
 
+/** Queues the scheduled reminders of `debts`, and starts their next interval. */
+export async function queueReminders(
+  transaction: LenderTransaction,
+  debts: DebtRow[],
+): Promise<void> {
+  await queueDeliveries(transaction, debts);
   await updateDebtRows(
     transaction,
     debts.map((debt) => ({
@@ -44,38 +60,48 @@ export async function queueReminders(
   );
 }
 
-/** Queues a reminder that the lender started. Its jobs run ahead of the scheduler's. */
-export async function queueLenderReminder(
+/** Queues the deliveries of a reminder that the lender started, ahead of the scheduler's jobs. */
+export async function queueLenderDeliveries(
   transaction: LenderTransaction,
   debt: DebtRow,
   immediateChannels: Channel[],
 ): Promise<void> {
-  await queueReminders(transaction, [debt], immediateChannels);
+  await queueDeliveries(transaction, [debt], immediateChannels);
 
   const { ownerId, debtorId } = debt;
   const targets = debt.channels.map((channel) => ({ ownerId, debtorId, channel }));
   await enqueueJobs(transaction.database, 'sendReminders', targets, 'high');
 }
 
-/** Starts the reminders of a debt that the lender has just saved, unless it is scheduled or paused. */
-export async function queueFirstReminder(
+/** Decides when a debt that the lender has just saved gets its first reminder. */
+export function planFirstReminder(
   transaction: LenderTransaction,
-  debt: DebtRow,
+  debt: ScheduleFields & Pick<DebtRow, 'channels'>,
   submittedAt: Instant = transaction.now,
-): Promise<void> {
+): FirstReminderPlan {
   const { now, lender } = transaction;
-  if (debt.nextReminderAt === null) {
-    return;
-  }
   if (getElapsedMs(submittedAt, now) > OFFLINE_THRESHOLD_MS) {
     const delayedTime = addMilliseconds(now, OFFLINE_REMINDER_DELAY_MS);
     const nextReminderAt = getReminderTime(transaction, debt, delayedTime);
-    await updateDebtRow(transaction, debt.id, { nextReminderAt });
-    return;
+    return { schedule: { nextReminderAt }, immediateChannels: null };
   }
 
-  // If nothing can leave now, the scheduler sends the first reminder at `nextReminderAt`.
-  if (debt.channels.includes('email') || isInSendWindow(now, lender.timeZone)) {
-    await queueLenderReminder(transaction, debt, ['email']);
+  const isScheduledOrPaused = debt.nextReminderAt === null;
+  const canSendNow = debt.channels.includes('email') || isInSendWindow(now, lender.timeZone);
+  return canSendNow && !isScheduledOrPaused
+    ? { schedule: getNewIntervalSchedule(transaction, debt), immediateChannels: ['email'] }
+    : { schedule: {}, immediateChannels: null };
+}
+
+/** Applies `planFirstReminder` to a debt that is already stored. */
+export async function queueFirstReminder(
+  transaction: LenderTransaction,
+  debt: DebtRow,
+  submittedAt?: Instant,
+): Promise<void> {
+  const { schedule, immediateChannels } = planFirstReminder(transaction, debt, submittedAt);
+  await updateDebtRow(transaction, debt.id, schedule);
+  if (immediateChannels) {
+    await queueLenderDeliveries(transaction, debt, immediateChannels);
   }
 }

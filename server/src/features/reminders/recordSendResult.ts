@@ -1,11 +1,12 @@
 import { deleteDeliveries, type Delivery, postponeDeliveries } from './deliveryRepository';
 import type { PreparedReminder } from './prepareReminder';
-import { insertReminder } from './reminderRepository';
+import { queueDeliveries } from './queueReminders';
+import { findReminderState, insertReminder, type ReminderState } from './reminderRepository';
 import type { SendAcknowledgement } from '../../services';
 import { addMilliseconds, HOUR_MS } from '../../time/instants';
 import type { LenderTransaction } from '../accounts/lenderTransaction';
 import { insertAuditEvent } from '../activity/activityRepository';
-import { type DebtRow, findDebtRow, updateDebtRow } from '../debts/debtRepository';
+import { updateDebtRow } from '../debts/debtRepository';
 import { notifyLender } from '../notifications/notifyLender';
 import { releaseMessage } from '../recipients/dailyLimits';
 import { getNewIntervalSchedule } from '../schedule/debtSchedule';
@@ -18,10 +19,15 @@ const RETRY_DELAY_MS = HOUR_MS;
 
 async function handleSuccess(
   transaction: LenderTransaction,
-  debt: DebtRow,
+  debt: ReminderState,
   delivery: Delivery,
 ): Promise<void> {
   const wasPending = (await deleteDeliveries(transaction, [delivery])) > 0;
+  // A retry can run before the scheduler has queued a due reminder, which the new interval replaces.
+  if (wasPending && debt.nextReminderAt !== null && debt.nextReminderAt <= transaction.now) {
+    const otherChannels = debt.channels.filter((channel) => channel !== delivery.channel);
+    await queueDeliveries(transaction, [{ ...debt, channels: otherChannels }]);
+  }
   await updateDebtRow(transaction, debt.id, {
     failedChannels: debt.failedChannels.filter((channel) => channel !== delivery.channel),
     // A write that made the delivery obsolete during the send has set its own schedule.
@@ -31,7 +37,7 @@ async function handleSuccess(
 
 async function handleFailure(
   transaction: LenderTransaction,
-  debt: DebtRow,
+  debt: ReminderState,
   delivery: Delivery,
 ): Promise<void> {
   const { now, lender } = transaction;
@@ -71,7 +77,7 @@ export async function recordSendResult(
 
   for (const { delivery, debt: debtAsSent } of items) {
     const { debtId, channel } = delivery;
-    const currentDebt = await findDebtRow(transaction, debtId);
+    const currentDebt = await findReminderState(transaction, debtId);
     if (currentDebt) {
       await insertReminder(transaction, {
         ...sendResult,

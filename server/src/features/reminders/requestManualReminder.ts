@@ -2,12 +2,13 @@ import { MANUAL_REMINDER_COOLDOWN_MS } from '@dueleaf/domain';
 
 import { deleteDeliveriesOfDebt } from './deliveryRepository';
 import { findChannelRestriction } from './findChannelRestriction';
-import { queueLenderReminder } from './queueReminders';
+import { queueLenderDeliveries } from './queueReminders';
 import { ApiError, throwInvalidStatus } from '../../http/ApiError';
 import { addMilliseconds, getElapsedMs } from '../../time/instants';
 import type { LenderTransaction } from '../accounts/lenderTransaction';
 import { getDebtor } from '../debtors/debtorRepository';
 import { type DebtRow, getDebtRow, updateDebtRow } from '../debts/debtRepository';
+import { getNewIntervalSchedule } from '../schedule/debtSchedule';
 
 async function requireUsableChannel(transaction: LenderTransaction, debt: DebtRow): Promise<void> {
   const { debtorId, channels } = debt;
@@ -41,8 +42,11 @@ export async function requestManualReminder(
   await requireUsableChannel(transaction, debt);
   checkCooldown(transaction, debt);
 
-  await updateDebtRow(transaction, debtId, { lastManualReminderAt: transaction.now });
+  await updateDebtRow(transaction, debtId, {
+    ...getNewIntervalSchedule(transaction, debt),
+    lastManualReminderAt: transaction.now,
+  });
   await deleteDeliveriesOfDebt(transaction, debtId);
-  await queueLenderReminder(transaction, debt, debt.channels);
+  await queueLenderDeliveries(transaction, debt, debt.channels);
   return debtId;
 }

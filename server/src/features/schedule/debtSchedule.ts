@@ -10,9 +10,14 @@ interface ScheduleContext {
   lender: { timeZone: string };
 }
 
-type ReminderSchedule = Pick<DebtRow, 'nextReminderAt' | 'intervalStartAt'>;
+export type ReminderSchedule = Pick<DebtRow, 'nextReminderAt' | 'intervalStartAt'>;
 
 type ReminderHolds = Pick<DebtRow, 'remindersPaused'> & Partial<Pick<DebtRow, 'firstPromisedDate'>>;
+
+/** The fields that determine a debt's next reminder. */
+export type ScheduleFields = ReminderSchedule &
+  ReminderHolds &
+  Pick<DebtRow, 'status' | 'reminderIntervalDays'>;
 
 /** Returns the first time from `dueAt` at which `debt` may be reminded, or null if there is none. */
 export function getReminderTime(
@@ -43,7 +48,10 @@ export function getInitialSchedule(
 }
 
 /** Applies the debt's current settings and the lender's time zone to its next reminder. */
-export function recomputeNextReminder(context: ScheduleContext, debt: DebtRow): Instant | null {
+export function recomputeNextReminder(
+  context: ScheduleContext,
+  debt: ScheduleFields,
+): Instant | null {
   const dueAt = debt.intervalStartAt
     ? addLocalDays(debt.intervalStartAt, debt.reminderIntervalDays, context.lender.timeZone)
     : debt.nextReminderAt;
@@ -51,7 +59,10 @@ export function recomputeNextReminder(context: ScheduleContext, debt: DebtRow): 
 }
 
 /** Returns the schedule for an interval that starts now. */
-export function getNewIntervalSchedule(context: ScheduleContext, debt: DebtRow): ReminderSchedule {
+export function getNewIntervalSchedule(
+  context: ScheduleContext,
+  debt: ScheduleFields,
+): ReminderSchedule {
   const intervalStartAt = context.now;
   return {
     intervalStartAt,
