@@ -6,13 +6,12 @@ import {
 } from '@dueleaf/domain';
 
 import { changePassword } from './changePassword';
-import { requestEmailVerification, verifyEmail } from './emailVerification';
+import { requestEmailChange, requestEmailVerification, verifyEmail } from './emailVerification';
 import { findUser } from './userResponse';
 import type { HttpApp } from '../../http/createHttpApp';
 import { getBearerToken } from '../../http/requireSession';
 import { noContentSchema } from '../../http/routeSchemas';
 import type { ServerContext } from '../../services';
-import { limitCodeRequests, recordCodeAttempt } from '../emailCodes/emailCodes';
 import { handleWrite } from '../idempotency/handleWrite';
 
 export function registerCredentialRoutes(app: HttpApp, context: ServerContext): void {
@@ -22,14 +21,10 @@ export function registerCredentialRoutes(app: HttpApp, context: ServerContext): 
       body: verifyEmailSchema,
       response: { 200: userSchema },
     },
-    handler: async ({ scope, body }, reply) => {
-      await recordCodeAttempt(context, scope.ownerId, 'verify_email');
-      await handleWrite(context, reply, {
-        statusCode: 200,
-        execute: (transaction) => verifyEmail(transaction, body.code),
-        findRecord: findUser,
-      });
-    },
+    handler: ({ scope, body }, reply) =>
+      verifyEmail(context, scope.ownerId, body.code, (execute) =>
+        handleWrite(context, reply, { statusCode: 200, execute, findRecord: findUser }),
+      ),
   });
 
   app.post('/auth/email/verify/resend', {
@@ -48,14 +43,10 @@ export function registerCredentialRoutes(app: HttpApp, context: ServerContext): 
       body: emailRequestSchema,
       response: { 202: userSchema },
     },
-    // Counted before the transaction, so that a refused request counts too.
-    preHandler: async ({ scope }) => limitCodeRequests(scope, 'verify_email', scope.ownerId),
-    handler: ({ body }, reply) =>
-      handleWrite(context, reply, {
-        statusCode: 202,
-        execute: (transaction) => requestEmailVerification(transaction, body.email),
-        findRecord: findUser,
-      }),
+    handler: ({ scope, body }, reply) =>
+      requestEmailChange(scope, body.email, (execute) =>
+        handleWrite(context, reply, { statusCode: 202, execute, findRecord: findUser }),
+      ),
   });
 
   app.post('/me/password', {

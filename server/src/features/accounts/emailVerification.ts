@@ -1,7 +1,13 @@
-import type { LenderScope, LenderTransaction } from './lenderTransaction';
+import type { LenderScope, LenderTransaction, WriteRunner } from './lenderTransaction';
 import { findUserByEmail, updateUserRow } from './userRepository';
 import { ApiError, createFieldError } from '../../http/ApiError';
-import { limitCodeRequests, queueEmailCode, redeemEmailCode } from '../emailCodes/emailCodes';
+import type { ServerContext } from '../../services';
+import {
+  limitCodeRequests,
+  queueEmailCode,
+  recordCodeAttempt,
+  redeemEmailCode,
+} from '../emailCodes/emailCodes';
 import { releaseUnverifiedDeferrals } from '../reminders/deliveryRepository';
 
 export function throwEmailTaken(email: string): never {
@@ -49,6 +55,16 @@ export async function requestEmailVerification(
   return lender.id;
 }
 
+export async function requestEmailChange(
+  scope: LenderScope,
+  email: string,
+  runWrite: WriteRunner,
+): Promise<void> {
+  // Counted before the transaction, so that a refused request counts too.
+  await limitCodeRequests(scope, 'verify_email', scope.ownerId);
+  await runWrite((transaction) => requestEmailVerification(transaction, email));
+}
+
 export async function markEmailVerified(
   transaction: LenderTransaction,
   email: string,
@@ -57,9 +73,17 @@ export async function markEmailVerified(
   await releaseUnverifiedDeferrals(transaction);
 }
 
-export async function verifyEmail(transaction: LenderTransaction, code: string): Promise<string> {
-  const email = await redeemEmailCode(transaction, 'verify_email', code);
-  await checkEmailAvailable(transaction, email);
-  await markEmailVerified(transaction, email);
-  return transaction.ownerId;
+export async function verifyEmail(
+  context: ServerContext,
+  ownerId: string,
+  code: string,
+  runWrite: WriteRunner,
+): Promise<void> {
+  await recordCodeAttempt(context, ownerId, 'verify_email');
+  await runWrite(async (transaction) => {
+    const email = await redeemEmailCode(transaction, 'verify_email', code);
+    await checkEmailAvailable(transaction, email);
+    await markEmailVerified(transaction, email);
+    return ownerId;
+  });
 }

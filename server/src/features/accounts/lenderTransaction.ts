@@ -17,6 +17,11 @@ export interface LenderTransaction extends LenderScope {
   isSmsAvailable: boolean;
 }
 
+/** Runs `execute` as a request's write. A use case takes one if it has steps before the transaction. */
+export type WriteRunner = (
+  execute: (transaction: LenderTransaction) => Promise<string>,
+) => Promise<void>;
+
 export type TransactionContext = Pick<
   ServerContext,
   'database' | 'clock' | 'pushSender' | 'smsSender'

@@ -1,6 +1,5 @@
 import {
   currencySchema,
-  IMAGE_MIME_TYPES,
   receiptSchema,
   receiptWithDebtsSchema,
   splitReceiptSchema,
@@ -8,15 +7,13 @@ import {
 import { z } from 'zod';
 
 import { findReceipt } from './receiptRepository';
-import { createReceipt, scanReceipt } from './scanReceipt';
+import { scanReceipt } from './scanReceipt';
 import { findReceiptWithDebts, splitReceipt } from './splitReceipt';
 import type { HttpApp } from '../../http/createHttpApp';
 import { idParamsSchema } from '../../http/routeSchemas';
 import { uploadedFileSchema } from '../../http/uploads';
 import type { ServerContext } from '../../services';
-import { storeUpload } from '../files/storeUpload';
 import { handleWrite } from '../idempotency/handleWrite';
-import { consumeRateLimit } from '../rateLimits/accountRateLimits';
 
 export function registerReceiptUploadRoute(app: HttpApp, context: ServerContext): void {
   app.post('/receipts', {
@@ -30,16 +27,10 @@ export function registerReceiptUploadRoute(app: HttpApp, context: ServerContext)
       }),
       response: { 201: receiptSchema },
     },
-    preHandler: async ({ scope }) => consumeRateLimit(scope, 'receiptUploads', scope.ownerId),
-    handler: ({ body }, reply) =>
-      storeUpload(context, body.file, IMAGE_MIME_TYPES, async (image) => {
-        const content = await scanReceipt(context, body, image.storageKey);
-        await handleWrite(context, reply, {
-          statusCode: 201,
-          execute: (transaction) => createReceipt(transaction, image, content),
-          findRecord: findReceipt,
-        });
-      }),
+    handler: ({ scope, body }, reply) =>
+      scanReceipt(context, scope, body, (execute) =>
+        handleWrite(context, reply, { statusCode: 201, execute, findRecord: findReceipt }),
+      ),
   });
 }
 

@@ -1,12 +1,14 @@
-import type { Currency, ReceiptContent } from '@dueleaf/domain';
+import { type Currency, IMAGE_MIME_TYPES, type ReceiptContent } from '@dueleaf/domain';
 
 import { insertReceipt } from './receiptRepository';
 import type { OwnerScope } from '../../database/connection';
 import type { UploadedFile } from '../../http/uploads';
 import type { RecognizedReceipt, ServerContext } from '../../services';
 import { addMilliseconds, DAY_MS } from '../../time/instants';
+import type { WriteRunner } from '../accounts/lenderTransaction';
 import { validateImage } from '../files/images';
-import type { StoredFile } from '../files/storeUpload';
+import { type StoredFile, storeUpload } from '../files/storeUpload';
+import { consumeRateLimit } from '../rateLimits/accountRateLimits';
 
 interface ScanRequest {
   file: UploadedFile;
@@ -33,7 +35,7 @@ async function recognizeImage(
 }
 
 /** Proposes the content of the image at `storageKey`. It takes seconds, so it must hold no lock. */
-export async function scanReceipt(
+async function proposeContent(
   context: ServerContext,
   { file, currency, recognize }: ScanRequest,
   storageKey: string,
@@ -45,11 +47,25 @@ export async function scanReceipt(
   return { currency, totalMinor: result.totalMinor, items };
 }
 
-export function createReceipt(
+function createReceipt(
   scope: OwnerScope,
   image: StoredFile,
   content: ReceiptContent,
 ): Promise<string> {
   const expiresAt = addMilliseconds(scope.now, UNUSED_RECEIPT_LIFETIME_MS);
   return insertReceipt(scope, { ...image, ...content, expiresAt });
+}
+
+/** Stores the image, and a receipt with its proposed content. */
+export async function scanReceipt(
+  context: ServerContext,
+  scope: OwnerScope,
+  request: ScanRequest,
+  runWrite: WriteRunner,
+): Promise<void> {
+  await consumeRateLimit(scope, 'receiptUploads', scope.ownerId);
+  await storeUpload(context, request.file, IMAGE_MIME_TYPES, async (image) => {
+    const content = await proposeContent(context, request, image.storageKey);
+    await runWrite((transaction) => createReceipt(transaction, image, content));
+  });
 }
