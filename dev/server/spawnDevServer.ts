@@ -8,7 +8,7 @@ import { createInterface } from 'node:readline';
 
 import { dropDatabase, getLocalDatabaseUrl } from './localDatabase';
 
-export interface DevServerProcess {
+interface DevServerProcess {
   url: string;
   /** Ends the process and deletes its database and files. */
   stop(): Promise<void>;

@@ -6,7 +6,7 @@ import { emailSchema } from '../text/textSchemas';
 export const EMAIL_CODE_LENGTH = 6;
 
 /** Accepts the spaces and dashes with which people type or paste a code. */
-export const emailCodeSchema = z
+const emailCodeSchema = z
   .string()
   .overwrite((text) => text.normalize('NFKC').replace(/[\s\p{Pd}\p{Cf}]/gu, ''))
   .regex(new RegExp(`^\\d{${EMAIL_CODE_LENGTH}}$`), `must have ${EMAIL_CODE_LENGTH} digits`);

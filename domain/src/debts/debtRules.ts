@@ -15,7 +15,7 @@ export const DEBT_VIOLATION_CODES = [
   'debtor_phone_missing',
 ] as const;
 
-export interface DebtViolation {
+interface DebtViolation {
   code: (typeof DEBT_VIOLATION_CODES)[number];
   field: keyof DebtFields;
   message: string;

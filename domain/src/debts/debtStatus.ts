@@ -15,7 +15,7 @@ const UNPAID_STATUSES: readonly DebtStatus[] = ['active', 'claimed'];
 /** Each action is also the last path segment of its route. */
 export const LENDER_STATUS_ACTIONS = ['mark-paid', 'confirm', 'reject', 'cancel'] as const;
 export type LenderStatusAction = (typeof LENDER_STATUS_ACTIONS)[number];
-export type StatusAction = LenderStatusAction | 'claim';
+type StatusAction = LenderStatusAction | 'claim';
 
 const STATUS_TRANSITIONS: Record<StatusAction, { from: readonly DebtStatus[]; to: DebtStatus }> = {
   claim: { from: ['active'], to: 'claimed' },

@@ -16,8 +16,7 @@ export type AmountErrorReason =
   | 'currency_mismatch'
   | 'too_large';
 
-export type ParsedAmount =
-  { ok: true; amountMinor: number } | { ok: false; reason: AmountErrorReason };
+type ParsedAmount = { ok: true; amountMinor: number } | { ok: false; reason: AmountErrorReason };
 
 const MAX_TEXT_LENGTH = 64;
 

@@ -12,7 +12,6 @@ export const channelsSchema = z
 
 export const REMINDER_INTERVALS_DAYS = [1, 3, 7, 14] as const;
 export const reminderIntervalSchema = z.literal(REMINDER_INTERVALS_DAYS);
-export type ReminderIntervalDays = z.infer<typeof reminderIntervalSchema>;
 
 export const SEND_WINDOW_START_HOUR = 9;
 export const SEND_WINDOW_END_HOUR = 20;

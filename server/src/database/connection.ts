@@ -53,7 +53,7 @@ export function createPool({ databaseUrl, maxConnectionCount, onError }: PoolOpt
   return pool;
 }
 
-function throwDatabaseUnreachable(cause: unknown): never {
+export function throwDatabaseUnreachable(cause: unknown): never {
   throw new ApiError('service_unavailable', 'The database is unreachable', { cause });
 }
 

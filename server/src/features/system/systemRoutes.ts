@@ -2,7 +2,7 @@ import { serverConfigSchema, timeZoneListSchema } from '@dueleaf/domain';
 import { z } from 'zod';
 
 import { pingDatabase } from './systemRepository';
-import { ApiError } from '../../http/ApiError';
+import { throwDatabaseUnreachable } from '../../database/connection';
 import type { HttpApp } from '../../http/createHttpApp';
 import type { ServerContext } from '../../services';
 import { listTimeZones } from '../../time/timeZones';
@@ -14,9 +14,7 @@ export function registerSystemRoutes(app: HttpApp, context: ServerContext): void
       response: { 200: z.object({ status: z.string() }) },
     },
     handler: async () => {
-      await pingDatabase(context.database).catch((cause: unknown) => {
-        throw new ApiError('service_unavailable', 'The database is unreachable', { cause });
-      });
+      await pingDatabase(context.database).catch(throwDatabaseUnreachable);
       return { status: 'ok' };
     },
   });
