@@ -8,23 +8,23 @@ function sendResponse(response, status, contentType, body) {
   response.writeHead(status, { 'Content-Type': contentType }).end(body);
 }
 
-function forwardRequest(request, onResponse) {
+function forwardRequest(request, response, onResponse) {
   const { method, headers, url } = request;
   const upstreamRequest = sendHttpRequest(SERVER_URL + url, { method, headers }, onResponse);
   // An upstream request that outlived its test would keep the Jest worker from exiting.
-  request.socket.on('close', () => upstreamRequest.destroy());
+  response.on('close', () => upstreamRequest.destroy());
   upstreamRequest.on('error', () => request.socket.destroy());
   request.pipe(upstreamRequest);
 }
 
 const FAULT_HANDLERS = {
   none: (request, response) =>
-    forwardRequest(request, (upstream) =>
+    forwardRequest(request, response, (upstream) =>
       upstream.pipe(response.writeHead(upstream.statusCode, upstream.headers)),
     ),
   droppedRequest: (request) => request.socket.destroy(),
   lostResponse: (request) =>
-    forwardRequest(request, (upstream) =>
+    forwardRequest(request, response, (upstream) =>
       upstream.resume().on('end', () => request.socket.destroy()),
     ),
   noResponse: () => undefined,
