@@ -23,7 +23,7 @@ const FAULT_HANDLERS = {
       upstream.pipe(response.writeHead(upstream.statusCode, upstream.headers)),
     ),
   droppedRequest: (request) => request.socket.destroy(),
-  lostResponse: (request) =>
+  lostResponse: (request, response) =>
     forwardRequest(request, response, (upstream) =>
       upstream.resume().on('end', () => request.socket.destroy()),
     ),
