@@ -14,7 +14,7 @@ interface DebtActions {
 
 export function useDebtActions(debt: Debt): DebtActions {
   const navigation = useNavigation();
-  const confirmAction = useActionConfirmation(debt);
+  const requestActionConfirmation = useActionConfirmation(debt);
   const submitWrite = useSubmitWrite();
   const recordId = debt.id;
 
@@ -39,7 +39,7 @@ export function useDebtActions(debt: Debt): DebtActions {
         recordId,
         fields: { remindersPaused: !debt.remindersPaused },
       }),
-    changeStatus: (action) => confirmAction(action, () => submitStatusAction(action)),
-    deleteDebt: () => confirmAction('delete', submitDeletion),
+    changeStatus: (action) => requestActionConfirmation(action, () => submitStatusAction(action)),
+    deleteDebt: () => requestActionConfirmation('delete', submitDeletion),
   };
 }

@@ -37,7 +37,7 @@ export function PaymentForm({ debt, refusedWrite, onClose }: PaymentFormProps): 
   const { formatMoney } = useFormatters();
   const { getInitialText, readAmount } = useAmountInput();
   const submitWrite = useSubmitWrite();
-  const confirmAction = useActionConfirmation(debt);
+  const requestActionConfirmation = useActionConfirmation(debt);
   const isSavedRef = useRef(false);
   const form = useForm({
     resolver: zodResolver(formSchema),
@@ -64,7 +64,7 @@ export function PaymentForm({ debt, refusedWrite, onClose }: PaymentFormProps): 
         message: t('payments.tooLarge', { amount }),
       });
     } else if (amountMinor === debt.outstandingMinor) {
-      confirmAction('mark-paid', () => savePayment(amountMinor, note));
+      requestActionConfirmation('mark-paid', () => savePayment(amountMinor, note));
     } else {
       savePayment(amountMinor, note);
     }
