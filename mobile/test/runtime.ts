@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { addCleanup } from './cleanups';
+import { addCleanup, removeCleanup } from './cleanups';
 import { buildDebtFields, generateEmail } from './server';
 import { startRuntime } from '../src/app/startRuntime';
 import { createI18n } from '../src/shared/i18n/createI18n';
@@ -13,7 +13,7 @@ export async function startTestRuntime(device) {
 
   return {
     dispatch: store.dispatch,
-    stop,
+    stop: () => stop().then(() => removeCleanup(stop)),
     synchronize: () => services.syncEngine.synchronize(),
     enqueue: (write, replacedKey?) => store.dispatch(enqueueWrite(write, replacedKey)),
     select: (selector) => selector(store.getState()),

@@ -103,6 +103,8 @@ it(
       } else if (step.nextAction === 'restart') {
         // Not awaited, so that a request of the old runtime can still be in flight.
         runtime.stop();
+        // The preset's mocks record their listeners, which would keep every old store in memory.
+        jest.clearAllMocks();
         runtime = await startTestRuntime(device);
       }
     }
