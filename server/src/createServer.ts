@@ -1,5 +1,6 @@
-import { createDatabase, createPool } from './database/connection';
+import { createDatabase } from './database/connection';
 import { migrateDatabase } from './database/migrateDatabase';
+import { createPool } from './database/pool';
 import { createHttpApp, type HttpApp, type HttpOptions } from './http/createHttpApp';
 import { type IpRateLimits, registerRoutes } from './http/registerRoutes';
 import { createJobRunner, type JobRunner } from './jobs/jobRunner';
@@ -30,6 +31,8 @@ const QUEUE_CONNECTION_COUNT = 2;
 /** Migrates the database and builds the server. The caller starts `app` and `jobRunner`. */
 export async function createServer(dependencies: ServerDependencies): Promise<Server> {
   const { databaseUrl, services, ipRateLimits, jobConcurrency } = dependencies;
+  await migrateDatabase(databaseUrl);
+
   const app = await createHttpApp(dependencies);
   const onError = (error: Error): void => app.log.error(error, 'Database connection failed');
 
@@ -44,7 +47,6 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     maxConnectionCount: jobConcurrency + QUEUE_CONNECTION_COUNT,
     onError,
   });
-  await migrateDatabase(jobPool);
 
   const context = { ...services, database: createDatabase(requestPool), logger: app.log };
   dependencies.configureApp?.(app);

@@ -31,9 +31,7 @@ await runCommand(async () => {
     databaseUrl: settings.DATABASE_URL,
     services: {
       clock: systemClock,
-      emailSender: createSmtpEmailSender(settings.SMTP_URL, settings.EMAIL_FROM, {
-        maxConnections: settings.JOB_CONCURRENCY,
-      }),
+      emailSender: createSmtpEmailSender(settings.SMTP_URL, settings.EMAIL_FROM),
       smsSender: settings.SMS_GATEWAY_URL ? createKannelSmsSender(settings.SMS_GATEWAY_URL) : null,
       pushSender: storedPushSender,
       purchaseVerifier: null,

@@ -119,3 +119,8 @@ export interface ServerContext extends Services {
   database: Database;
   logger: FastifyBaseLogger;
 }
+
+export interface JobContext extends ServerContext {
+  /** Receives an error after which the job has gone on with its other items. */
+  reportError: (error: unknown) => void;
+}

@@ -2,6 +2,7 @@ import { createTransport } from 'nodemailer';
 
 import type { EmailSender } from '../services';
 
+const DEFAULT_CONNECTION_COUNT = 10;
 const DEFAULT_TIMEOUT_MS = 30_000;
 
 function createUnsubscribeHeaders(unsubscribeUrl: string): Record<string, string> {
@@ -14,12 +15,12 @@ function createUnsubscribeHeaders(unsubscribeUrl: string): Record<string, string
 export function createSmtpEmailSender(
   smtpUrl: string,
   from: string,
-  { maxConnections = 10, timeoutMs = DEFAULT_TIMEOUT_MS } = {},
+  { timeoutMs = DEFAULT_TIMEOUT_MS } = {},
 ): EmailSender {
   const transport = createTransport({
     url: smtpUrl,
     pool: true,
-    maxConnections,
+    maxConnections: DEFAULT_CONNECTION_COUNT,
     // The scheduler owns retries. A resend by the pool could deliver a message twice.
     maxRequeues: 0,
     connectionTimeout: timeoutMs,

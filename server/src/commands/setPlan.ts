@@ -3,8 +3,9 @@ import { z } from 'zod';
 
 import { storedPushSender } from '../adapters/storedPushSender';
 import { systemClock } from '../adapters/systemClock';
-import { createDatabase, createPool } from '../database/connection';
+import { createDatabase } from '../database/connection';
 import { migrateDatabase } from '../database/migrateDatabase';
+import { createMaintenancePool } from '../database/pool';
 import { changePlanByEmail } from '../features/plans/changePlan';
 import { checkDatabaseConnection, CommandError, runCommand } from '../startup/command';
 import { productionSettingsSchema, readSettings } from '../startup/settings';
@@ -21,9 +22,9 @@ await runCommand(async () => {
   const settings = readSettings(productionSettingsSchema.pick({ DATABASE_URL: true }));
   const databaseUrl = settings.DATABASE_URL;
   await checkDatabaseConnection(databaseUrl);
-  const pool = createPool({ databaseUrl, maxConnectionCount: 2, onError: console.error });
-  await migrateDatabase(pool);
+  await migrateDatabase(databaseUrl);
 
+  const pool = createMaintenancePool(databaseUrl);
   const context = {
     database: createDatabase(pool),
     clock: systemClock,

@@ -47,3 +47,31 @@ export async function runExclusiveJob(
     }
   }
 }
+
+/** Like `runWithAdvisoryLock`, with one lock per item. Items whose lock is taken are left out. */
+export async function runWithAvailableLocks<Item>(
+  database: Database,
+  items: Item[],
+  getLockName: (item: Item) => string,
+  operation: (connection: Database, lockedItems: Item[]) => Promise<void>,
+): Promise<void> {
+  if (items.length === 0) {
+    return;
+  }
+  await database.connection().execute(async (connection) => {
+    const { rows } = await sql<{ name: string }>`
+      SELECT name FROM unnest(${items.map(getLockName)}::text[]) AS name
+      WHERE pg_try_advisory_lock(hashtextextended(name, 0))
+    `.execute(connection);
+    const lockNames = rows.map((row) => row.name);
+    const lockedItems = items.filter((item) => lockNames.includes(getLockName(item)));
+    try {
+      await operation(connection, lockedItems);
+    } finally {
+      await sql`
+        SELECT count(pg_advisory_unlock(hashtextextended(name, 0)))
+        FROM unnest(${lockNames}::text[]) AS name
+      `.execute(connection);
+    }
+  });
+}

@@ -7,6 +7,7 @@ import type pg from 'pg';
 
 import { runWithAdvisoryLock } from './advisoryLock';
 import { createDatabase } from './connection';
+import { createMaintenancePool } from './pool';
 
 const MIGRATION_DIRECTORY = path.join(import.meta.dirname, 'migrations');
 
@@ -24,8 +25,7 @@ async function getMigrations(): Promise<Record<string, Migration>> {
   return Object.fromEntries(fileNames.map((fileName) => [fileName, createMigration(fileName)]));
 }
 
-/** Applies the job queue's migrations and ours. Several processes may call it at once. */
-export async function migrateDatabase(pool: pg.Pool): Promise<void> {
+async function applyMigrations(pool: pg.Pool): Promise<void> {
   await runWithAdvisoryLock(createDatabase(pool), 'migrations', async (connection) => {
     await runMigrations({ pgPool: pool, logger: new Logger(() => () => {}) });
 
@@ -38,4 +38,10 @@ export async function migrateDatabase(pool: pg.Pool): Promise<void> {
       throw new Error('A database migration failed', { cause: error });
     }
   });
+}
+
+/** Applies the job queue's migrations and ours. Several processes may call it at once. */
+export async function migrateDatabase(databaseUrl: string): Promise<void> {
+  const pool = createMaintenancePool(databaseUrl);
+  await applyMigrations(pool).finally(() => pool.end());
 }

@@ -4,42 +4,51 @@ import { sql } from 'kysely';
 import type { Database, OwnerScope } from '../database/connection';
 import type { Tables } from '../database/tables';
 
-/** Payloads hold only ids. A job reads the current state when it runs. */
+/** Payloads hold only ids and cursors. A job reads the current state when it runs. */
 export interface JobPayloads {
   advanceSchedule: { ownerId: string };
+  remindDueDebtors: { cursor?: string };
   sendReminders: { ownerId: string; debtorId: string; channel: Channel };
   sendEmailCode: Pick<Tables['emailCodes'], 'ownerId' | 'purpose'>;
   cleanUpFile: { cleanupId: number };
 }
 
-/** A lower number runs first. */
-export const JOB_PRIORITIES = { high: -1, normal: 0, low: 20 };
-type JobPriority = keyof typeof JOB_PRIORITIES;
+type TaskName = keyof JobPayloads;
 
-/**
- * Normal jobs run round-robin over the lists in which they were enqueued. Concurrent jobs then
- * belong to different lenders, and do not wait for the same lock.
- */
-function getPriorityValue(priority: JobPriority, index: number): number {
-  const { normal, low } = JOB_PRIORITIES;
-  return priority === 'normal' ? Math.min(normal + index, low) : JOB_PRIORITIES[priority];
+/** A lower number runs first. */
+export const JOB_PRIORITIES = { high: -1, normal: 0, low: 1 };
+
+/** A lender waits for the jobs of high priority. */
+const TASK_PRIORITIES: Record<TaskName, number> = {
+  sendReminders: JOB_PRIORITIES.high,
+  sendEmailCode: JOB_PRIORITIES.high,
+  advanceSchedule: JOB_PRIORITIES.normal,
+  remindDueDebtors: JOB_PRIORITIES.normal,
+  cleanUpFile: JOB_PRIORITIES.low,
+};
+
+/** All pages share one key, so that a new pass over the due debtors replaces the previous one. */
+function getJobKey(taskName: TaskName, payload: object): string {
+  return taskName === 'remindDueDebtors'
+    ? taskName
+    : `${taskName}:${Object.values(payload).join(':')}`;
 }
 
-/** Enqueues one job per payload, unless an equal job is waiting. It commits with `database`. */
-export async function enqueueJobs<TaskName extends keyof JobPayloads>(
+/** A job replaces a waiting one with the same key. The jobs commit with `database`. */
+export async function enqueueJobs<Name extends TaskName>(
   database: Database,
-  taskName: TaskName,
-  payloads: JobPayloads[TaskName][],
-  priority: JobPriority,
+  taskName: Name,
+  payloads: JobPayloads[Name][],
 ): Promise<void> {
   if (payloads.length === 0) {
     return;
   }
-  const specs = payloads.map((payload, index) => ({
+  const payloadsByKey = new Map(payloads.map((payload) => [getJobKey(taskName, payload), payload]));
+  const specs = Array.from(payloadsByKey, ([key, payload]) => ({
     identifier: taskName,
     payload,
-    job_key: [taskName, priority, ...Object.values<string | number>(payload)].join(':'),
-    priority: getPriorityValue(priority, index),
+    job_key: key,
+    priority: TASK_PRIORITIES[taskName],
   }));
   await sql`
     SELECT count(*) FROM graphile_worker.add_jobs(ARRAY(

@@ -51,7 +51,10 @@ export function createJobRunner({
 
   async function startRunner(): Promise<Runner> {
     await enqueueDueWork(context);
-    const taskList = createTaskList(context, (error) => logger.error(error, 'A job failed'));
+    const taskList = createTaskList({
+      ...context,
+      reportError: (error) => logger.error(error, 'A job failed'),
+    });
     // Without a batch delay, a failure to mark a job as done is an unhandled rejection.
     const preset = { worker: { completeJobBatchDelay: 0 } };
     return run({ ...queueOptions, taskList, crontab: CRONTAB, preset });
@@ -71,7 +74,7 @@ export function createJobRunner({
 
     async runDueJobs() {
       const errors: unknown[] = [];
-      const taskList = createTaskList(context, (error) => errors.push(error));
+      const taskList = createTaskList({ ...context, reportError: (error) => errors.push(error) });
       while ((await enqueueDueWork(context)) > 0) {
         await runOnce({ ...queueOptions, taskList });
         if (errors.length > 0) {

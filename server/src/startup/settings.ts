@@ -3,6 +3,8 @@ import { z } from 'zod';
 
 import { CommandError } from './command';
 
+export const DEFAULT_JOB_CONCURRENCY = 4;
+
 const HTTP_PROTOCOL_PATTERN = /^https?$/;
 
 /** Each error message completes the sentence "Set NAME to". */
@@ -37,7 +39,12 @@ export const productionSettingsSchema = z.object({
   FACEBOOK_APP_SECRET: z.string().optional(),
   RATES_FILE: z.string().optional(),
   TRUSTED_PROXIES: z.string().optional(),
-  JOB_CONCURRENCY: z.coerce.number('an integer from 1 to 100').int().min(1).max(100).default(10),
+  JOB_CONCURRENCY: z.coerce
+    .number('an integer from 1 to 100')
+    .int()
+    .min(1)
+    .max(100)
+    .default(DEFAULT_JOB_CONCURRENCY),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'], 'debug, info, warn, error or silent')
     .default('info'),

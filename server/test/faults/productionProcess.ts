@@ -3,22 +3,14 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import pg from 'pg';
 import { onTestFinished } from 'vitest';
 
+import { startDatabaseProxy } from './databaseProxy';
 import { startTcpProxy } from './tcpProxy';
 import { startSmtpSink } from '../../../dev/server/fakes/smtpSink';
 import { startProcess } from '../childProcess';
-import { testDatabaseUrl } from '../createTestServer';
 
-async function startDatabaseProxy() {
-  const { host, port, user, password, database } = new pg.Client(testDatabaseUrl);
-  const proxy = await startTcpProxy(
-    host.startsWith('/') ? { path: `${host}/.s.PGSQL.${port}` } : { host, port },
-  );
-  const credentials = [user, password].map((value) => encodeURIComponent(value ?? '')).join(':');
-  return { ...proxy, url: `postgres://${credentials}@${proxy.host}/${database}` };
-}
+export const JOB_CONCURRENCY = 2;
 
 async function startSmtpServer() {
   const recipients: string[] = [];
@@ -41,6 +33,13 @@ async function startSmtpServer() {
       events.once('email', proxy.bufferResponses);
       return once(events, 'email');
     },
+    /** Resolves when `emailCount` emails have been accepted in all. No later one is acknowledged. */
+    async hangAfterEmailCount(emailCount: number) {
+      while (recipients.length < emailCount) {
+        await once(events, 'email');
+      }
+      proxy.bufferResponses();
+    },
   };
 }
 
@@ -61,7 +60,7 @@ export async function startProductionProcess(sessionToken: string, { smtpQuery =
     SMTP_URL: `smtp://${smtp.host}?${smtpQuery}`,
     EMAIL_FROM: 'reminders@dueleaf.example',
     STORAGE_DIRECTORY: storageDirectory,
-    JOB_CONCURRENCY: '2',
+    JOB_CONCURRENCY: String(JOB_CONCURRENCY),
   });
   onTestFinished(async () => {
     // A graceful shutdown would wait for a send that the test has left hanging.

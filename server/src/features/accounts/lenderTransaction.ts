@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@dueleaf/domain';
 
-import { lockUser, type UserRow } from './userRepository';
-import type { OwnerScope } from '../../database/connection';
+import { lockUsers, type UserRow } from './userRepository';
+import type { BatchScope, OwnerScope } from '../../database/connection';
 import type { PushSender, ServerContext } from '../../services';
 import { getLocalDate } from '../../time/timeZones';
 
@@ -27,9 +27,20 @@ export type TransactionContext = Pick<
   'database' | 'clock' | 'pushSender' | 'smsSender'
 >;
 
+/** `lender` must have been locked by the transaction `database`. */
+export function createLenderTransaction(
+  { pushSender, smsSender }: TransactionContext,
+  { database, now }: BatchScope,
+  lender: UserRow,
+): LenderTransaction {
+  const today = getLocalDate(now, lender.timeZone);
+  const isSmsAvailable = smsSender !== null;
+  return { database, ownerId: lender.id, lender, now, today, pushSender, isSmsAvailable };
+}
+
 /**
  * Runs `operation` in a transaction that first locks the lender's row. Every write of a lender's
- * data goes through here, so what `operation` reads stays true until it commits, and writes cannot
+ * data takes that lock, so what `operation` reads stays true until it commits, and writes cannot
  * deadlock. Returns undefined, without running `operation`, when the account does not exist.
  */
 export function runLenderTransaction<Result>(
@@ -38,19 +49,8 @@ export function runLenderTransaction<Result>(
   operation: (transaction: LenderTransaction) => Promise<Result>,
 ): Promise<Result | undefined> {
   return context.database.transaction().execute(async (database) => {
-    const lender = await lockUser(database, ownerId);
-    if (!lender) {
-      return undefined;
-    }
-    const now = context.clock.getTime();
-    return operation({
-      database,
-      ownerId,
-      lender,
-      now,
-      today: getLocalDate(now, lender.timeZone),
-      pushSender: context.pushSender,
-      isSmsAvailable: context.smsSender !== null,
-    });
+    const [lender] = await lockUsers(database, [ownerId]);
+    const scope = { database, now: context.clock.getTime() };
+    return lender && operation(createLenderTransaction(context, scope, lender));
   });
 }

@@ -1,6 +1,7 @@
 import type { Insertable, Selectable, Updateable } from 'kysely';
 
 import type { Database, OwnerScope } from '../../database/connection';
+import { matchAny } from '../../database/expressions';
 import type { Tables } from '../../database/tables';
 
 export type UserRow = Selectable<Tables['users']>;
@@ -26,14 +27,15 @@ export function findUserRow(database: Database, id: string): Promise<UserRow | u
   return database.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
-/** Holds the row's lock until the transaction `database` ends. */
-export function lockUser(database: Database, id: string): Promise<UserRow | undefined> {
+/** Holds the rows' locks until the transaction `database` ends. The fixed order prevents deadlocks. */
+export function lockUsers(database: Database, ids: string[]): Promise<UserRow[]> {
   return database
     .selectFrom('users')
     .selectAll()
-    .where('id', '=', id)
+    .where('id', '=', matchAny(ids))
+    .orderBy('id')
     .forNoKeyUpdate()
-    .executeTakeFirst();
+    .execute();
 }
 
 export async function updateUserRow(

@@ -8,8 +8,17 @@ import {
 } from '@dueleaf/domain';
 import { z } from 'zod';
 
-import type { OwnerScope } from '../../database/connection';
+import type { BatchScope, OwnerScope } from '../../database/connection';
 import { fetchPage, type SortOrder } from '../../database/pagination';
+import { insertRows } from '../../database/rowSets';
+
+type AuditedDebt = Pick<Debt, 'id' | 'ownerId' | 'debtorId' | 'outstandingMinor' | 'currency'>;
+
+interface NewAuditEvent extends Pick<AuditEvent, 'type' | 'actor'> {
+  detail?: string | null;
+  /** Defaults to what is outstanding on the debt. */
+  amountMinor?: number | null;
+}
 
 interface ActivityQuery extends PageQuery {
   debtId?: string;
@@ -23,21 +32,32 @@ const NEWEST_FIRST: SortOrder<AuditEvent> = {
   getKey: (event) => [event.at, Number(event.id)],
 };
 
-/** The event's amount defaults to what is outstanding on `debt`. */
-export async function insertAuditEvent(
-  { database, ownerId, now }: OwnerScope,
-  debt: Pick<Debt, 'id' | 'debtorId' | 'outstandingMinor' | 'currency'>,
-  event: Pick<AuditEvent, 'type' | 'actor'> & {
-    detail?: string | null;
-    amountMinor?: number | null;
-  },
+export async function insertAuditEvents(
+  { database, now }: BatchScope,
+  events: (NewAuditEvent & { debt: AuditedDebt })[],
 ): Promise<void> {
-  const { id: debtId, debtorId, currency } = debt;
-  const amountMinor = event.amountMinor ?? debt.outstandingMinor;
-  await database
-    .insertInto('auditEvents')
-    .values({ ...event, ownerId, debtId, debtorId, amountMinor, currency, at: now })
-    .execute();
+  const rows = events.map(({ debt, type, actor, detail = null, amountMinor }) => ({
+    ownerId: debt.ownerId,
+    debtId: debt.id,
+    debtorId: debt.debtorId,
+    type,
+    actor,
+    at: now,
+    detail,
+    amountMinor: amountMinor ?? debt.outstandingMinor,
+    currency: debt.currency,
+  }));
+  if (rows.length > 0) {
+    await insertRows(database, 'auditEvents', rows).execute();
+  }
+}
+
+export function insertAuditEvent(
+  scope: OwnerScope,
+  debt: AuditedDebt,
+  event: NewAuditEvent,
+): Promise<void> {
+  return insertAuditEvents(scope, [{ ...event, debt }]);
 }
 
 export function listAuditEvents(

@@ -15,7 +15,7 @@ import {
 import { type SelectQueryBuilder, sql } from 'kysely';
 import { z } from 'zod';
 
-import type { OwnerScope } from '../../database/connection';
+import type { BatchScope, Database, OwnerScope } from '../../database/connection';
 import { matchAny } from '../../database/expressions';
 import { fetchPage, type SortOrder } from '../../database/pagination';
 import type { Tables } from '../../database/tables';
@@ -44,26 +44,26 @@ const BALANCES = sql<Balance[]>`to_json(ARRAY(
   ORDER BY currency
 ))`;
 
-function selectDebtors({ database, ownerId }: OwnerScope): DebtorQuery<Debtor> {
+function selectAllDebtors(database: Database): DebtorQuery<Debtor> {
   return database
     .selectFrom('debtors')
     .select(['id', 'ownerId', 'name', 'email', 'phone', 'contactRef', 'language', 'createdAt'])
     .select(OPTED_OUT_CHANNELS.as('optedOutChannels'))
-    .where('ownerId', '=', ownerId)
     .where('deletedAt', 'is', null);
+}
+
+function selectDebtors({ database, ownerId }: OwnerScope): DebtorQuery<Debtor> {
+  return selectAllDebtors(database).where('ownerId', '=', ownerId);
 }
 
 function selectDebtorsWithBalances(scope: OwnerScope): DebtorQuery<DebtorWithBalances> {
   return selectDebtors(scope).select(BALANCES.as('balances'));
 }
 
-export function findDebtor(scope: OwnerScope, id: string): Promise<Debtor | undefined> {
-  return selectDebtors(scope).where('id', '=', id).executeTakeFirst();
-}
-
 /** Throws `not_found` unless the owner has the debtor. */
 export async function getDebtor(scope: OwnerScope, id: string): Promise<Debtor> {
-  return (await findDebtor(scope, id)) ?? throwNotFound('debtor', id);
+  const debtor = await selectDebtors(scope).where('id', '=', id).executeTakeFirst();
+  return debtor ?? throwNotFound('debtor', id);
 }
 
 export function findDebtorWithBalances(
@@ -82,6 +82,10 @@ export function listDebtors(
 
 export function listDebtorsById(scope: OwnerScope, ids: string[]): Promise<Debtor[]> {
   return selectDebtors(scope).where('id', '=', matchAny(ids)).execute();
+}
+
+export function listDebtorsOfBatch({ database }: BatchScope, ids: string[]): Promise<Debtor[]> {
+  return selectAllDebtors(database).where('id', '=', matchAny(ids)).execute();
 }
 
 /** Returns the debtor's id, or undefined when `values.id` is taken. */

@@ -7,9 +7,9 @@ import {
   type Updateable,
 } from 'kysely';
 
-import { convertToSnakeCase } from '../../database/caseConversion';
-import type { OwnerScope } from '../../database/connection';
+import type { BatchScope, OwnerScope } from '../../database/connection';
 import { matchAny } from '../../database/expressions';
+import { createRowSet } from '../../database/rowSets';
 import type { Tables } from '../../database/tables';
 import { throwNotFound } from '../../http/ApiError';
 
@@ -78,30 +78,21 @@ export async function updateDebtRow(
 
 /** Updates many debts in one statement. All `updates` must have the same properties. */
 export async function updateDebtRows(
-  { database, ownerId, now }: OwnerScope,
+  { database, now }: BatchScope,
   updates: (DebtUpdate & { id: string })[],
 ): Promise<void> {
   if (!updates[0]) {
     return;
   }
-  const rows = updates.map(convertKeysToSnakeCase);
   const assignments = Object.keys(updates[0])
     .filter((column) => column !== 'id')
     .map((column) => sql`${sql.ref(column)} = ${sql.ref(`updates.${column}`)}`);
-  // Without the list of ids, PostgreSQL may read all of the owner's debts for the join.
+  // Without the list of ids, PostgreSQL may read the whole table for the join.
   await sql`
     UPDATE debts SET ${sql.join(assignments)}, updated_at = ${now}
-    FROM json_populate_recordset(NULL::debts, ${JSON.stringify(rows)}) AS updates
-    WHERE debts.owner_id = ${ownerId} AND debts.id = updates.id
-      AND debts.id = ${matchAny(updates.map(({ id }) => id))}
+    FROM ${createRowSet('debts', updates)} AS updates
+    WHERE debts.id = updates.id AND debts.id = ${matchAny(updates.map(({ id }) => id))}
   `.execute(database);
-}
-
-/** Kysely converts identifiers, but not the keys of a JSON parameter. */
-function convertKeysToSnakeCase(values: object): object {
-  return Object.fromEntries(
-    Object.entries(values).map(([key, value]) => [convertToSnakeCase(key), value]),
-  );
 }
 
 export async function deleteDebtRow({ database, ownerId }: OwnerScope, id: string): Promise<void> {

@@ -83,7 +83,7 @@ async function updateDeliveries(
   if (debt.remindersPaused && !previous.remindersPaused) {
     await deleteDeliveriesOfDebt(transaction, debt.id);
   }
-  await deleteObsoleteDeliveries(transaction, previous.debtorId);
+  await deleteObsoleteDeliveries(transaction, [previous.debtorId]);
 
   const isActivated = previous.status === 'scheduled' && debt.status === 'active';
   if (isActivated && !(await hasSentReminder(transaction, debt.id))) {

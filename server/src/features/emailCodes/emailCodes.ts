@@ -45,7 +45,7 @@ export async function queueEmailCode(
     expiresAt: addMilliseconds(now, CODE_LIFETIME_MINUTES * MINUTE_MS),
     attemptCount: 0,
   });
-  await enqueueJobs(database, 'sendEmailCode', [{ ownerId, purpose }], 'high');
+  await enqueueJobs(database, 'sendEmailCode', [{ ownerId, purpose }]);
 }
 
 /** Must precede `redeemEmailCode`. It commits on its own, so a refusal does not roll it back. */

@@ -1,7 +1,7 @@
 import { type Debt, isDebtOverdue } from '@dueleaf/domain';
 
 import { getTextLocale } from '../../i18n/locales';
-import type { PreparedReminder } from '../reminders/prepareReminder';
+import type { PreparedReminder } from '../reminders/prepareReminders';
 
 export interface DebtSummary extends Pick<
   Debt,
@@ -39,7 +39,7 @@ export function getReminderContent(reminder: PreparedReminder, publicUrl: string
   return {
     wording: selectWording(reminder),
     locale: getTextLocale(lender.locale, debtor.language),
-    to: reminder.address,
+    to: recipient.address,
     // An unverified address may belong to someone else.
     replyTo: lender.emailVerifiedAt && lender.email ? lender.email : undefined,
     lenderName: lender.displayName,

@@ -1,7 +1,13 @@
 import type { CalendarDate, Debt } from '@dueleaf/domain';
 
-import { addToMessageCount, type MessageCounts } from './recipientRepository';
-import type { LenderTransaction } from '../accounts/lenderTransaction';
+import {
+  addToMessageCounts,
+  type CountedMessage,
+  listMessageCounts,
+  type MessageCounts,
+} from './messageCountRepository';
+import type { AddressedRecipient } from './recipientRepository';
+import type { LenderBatch } from '../accounts/lenderBatch';
 
 type ReachedLimit = Debt['reminderDeferral'];
 
@@ -19,28 +25,57 @@ function findReachedLimit(counts: MessageCounts, isEmailVerified: boolean): Reac
   return counts.lenderMessageCount >= LENDER_DAILY_LIMIT ? 'lender_limit' : null;
 }
 
-/**
- * Counts one message towards today's limits, or returns the limit that forbids it. Counting before
- * the send keeps concurrent jobs within the limits.
- */
-export async function reserveMessage(
-  transaction: LenderTransaction,
-  recipientId: string,
-): Promise<ReachedLimit> {
-  const { lender, today } = transaction;
-  const counts = await addToMessageCount(transaction, recipientId, today, 1);
-  const reachedLimit = findReachedLimit(counts, lender.emailVerifiedAt !== null);
-  if (reachedLimit) {
-    await releaseMessage(transaction, recipientId, today);
-  }
-  return reachedLimit;
+function addReservations(
+  stored: CountedMessage & MessageCounts,
+  reservations: CountedMessage[],
+): MessageCounts {
+  const ofLender = reservations.filter(({ ownerId }) => ownerId === stored.ownerId);
+  const ofRecipient = ofLender.filter(({ recipientId }) => recipientId === stored.recipientId);
+  return {
+    recipientMessageCount: stored.recipientMessageCount + ofRecipient.length,
+    lenderMessageCount: stored.lenderMessageCount + ofLender.length,
+  };
 }
 
-/** Undoes `reserveMessage` for a message of `localDate` that could not be sent. */
-export async function releaseMessage(
-  transaction: LenderTransaction,
-  recipientId: string,
-  localDate: CalendarDate,
+function describeMessage(recipient: AddressedRecipient, localDate: CalendarDate): CountedMessage {
+  return { ownerId: recipient.ownerId, recipientId: recipient.id, localDate };
+}
+
+/**
+ * Counts one message to each of `recipients` towards today's limits. Returns, in the same order, the
+ * limit that forbids the message, or null. Counting before the send keeps concurrent jobs within
+ * the limits.
+ */
+export async function reserveMessages(
+  batch: LenderBatch,
+  recipients: AddressedRecipient[],
+): Promise<ReachedLimit[]> {
+  const messages = recipients.map((recipient) =>
+    describeMessage(recipient, batch.getTransaction(recipient).today),
+  );
+  const reservations: CountedMessage[] = [];
+  const reachedLimits: ReachedLimit[] = [];
+
+  for (const message of await listMessageCounts(batch, messages)) {
+    const isEmailVerified = batch.getTransaction(message).lender.emailVerifiedAt !== null;
+    const counts = addReservations(message, reservations);
+    const reachedLimit = findReachedLimit(counts, isEmailVerified);
+    reachedLimits.push(reachedLimit);
+    if (!reachedLimit) {
+      reservations.push(message);
+    }
+  }
+  await addToMessageCounts(batch, reservations, 1);
+  return reachedLimits;
+}
+
+/** Undoes `reserveMessages` for messages that could not be sent. */
+export function releaseMessages(
+  batch: LenderBatch,
+  failedSends: { recipient: AddressedRecipient; localDate: CalendarDate }[],
 ): Promise<void> {
-  await addToMessageCount(transaction, recipientId, localDate, -1);
+  const messages = failedSends.map(({ recipient, localDate }) =>
+    describeMessage(recipient, localDate),
+  );
+  return addToMessageCounts(batch, messages, -1);
 }

@@ -1,7 +1,7 @@
-import type { CalendarDate } from '@dueleaf/domain';
+import type { Channel, Debtor } from '@dueleaf/domain';
 import { type Selectable, sql } from 'kysely';
 
-import type { Database, OwnerScope } from '../../database/connection';
+import type { BatchScope, Database, OwnerScope } from '../../database/connection';
 import type { Tables } from '../../database/tables';
 import { getTextLocale } from '../../i18n/locales';
 import { createLinkToken, isLinkToken } from '../../security/tokens';
@@ -13,24 +13,37 @@ export interface LinkedRecipient extends Recipient {
   locale: string;
 }
 
-export interface MessageCounts {
-  recipientMessageCount: number;
-  lenderMessageCount: number;
+export interface AddressedRecipient extends Pick<Recipient, 'id' | 'ownerId' | 'unsubscribeToken'> {
+  address: string;
 }
 
-/** An existing recipient keeps its token and opt-out. */
-export function upsertRecipient(
-  { database, ownerId }: OwnerScope,
-  address: string,
-  values: Pick<Recipient, 'channel' | 'language'>,
-): Promise<Recipient> {
-  const addressHash = sql<Buffer>`hash_address(${address})`;
-  return database
-    .insertInto('recipients')
-    .values({ ...values, ownerId, addressHash, unsubscribeToken: createLinkToken() })
-    .onConflict((conflict) => conflict.columns(['ownerId', 'addressHash']).doUpdateSet(values))
-    .returningAll()
-    .executeTakeFirstOrThrow();
+/** An existing recipient keeps its token and opt-out. Several debtors can have the same address. */
+export async function upsertRecipients(
+  { database }: BatchScope,
+  messages: { debtor: Debtor; channel: Channel; address: string }[],
+): Promise<AddressedRecipient[]> {
+  const inputs = messages.map(({ debtor, channel, address }) => ({
+    owner_id: debtor.ownerId,
+    channel,
+    address,
+    language: debtor.language,
+    token: createLinkToken(),
+  }));
+  const { rows } = await sql<AddressedRecipient>`
+    WITH inputs AS (
+      SELECT DISTINCT ON (owner_id, address) *, hash_address(address) AS address_hash
+      FROM json_to_recordset(${JSON.stringify(inputs)})
+        AS (owner_id uuid, channel text, address text, language text, token text)
+    ), upserted AS (
+      INSERT INTO recipients (owner_id, channel, address_hash, language, unsubscribe_token)
+      SELECT owner_id, channel, address_hash, language, token FROM inputs
+      ON CONFLICT (owner_id, address_hash) DO UPDATE SET language = excluded.language
+      RETURNING *
+    )
+    SELECT id, owner_id, unsubscribe_token, address
+    FROM upserted JOIN inputs USING (owner_id, address_hash)
+  `.execute(database);
+  return rows;
 }
 
 export async function findLinkedRecipient(
@@ -77,38 +90,4 @@ export async function listDebtorIdsOfRecipient(
     .where(sql<boolean>`${addressHash} IN (hash_address(email), hash_address(phone))`)
     .execute();
   return rows.map((row) => row.id);
-}
-
-/** Returns the counts before the addition. */
-export function addToMessageCount(
-  { database, ownerId }: OwnerScope,
-  recipientId: string,
-  localDate: CalendarDate,
-  delta: number,
-): Promise<MessageCounts> {
-  // A subquery does not see the row that its own statement writes.
-  const lenderMessageCount = sql<number>`(
-    SELECT coalesce(sum(message_count), 0) FROM daily_message_counts
-    WHERE owner_id = ${ownerId} AND local_date = ${localDate}
-  )`;
-  return database
-    .insertInto('dailyMessageCounts')
-    .values({ ownerId, recipientId, localDate, messageCount: delta })
-    .onConflict((conflict) =>
-      conflict.columns(['recipientId', 'localDate']).doUpdateSet((builder) => ({
-        messageCount: builder('dailyMessageCounts.messageCount', '+', delta),
-      })),
-    )
-    .returning([
-      sql<number>`message_count - ${delta}`.as('recipientMessageCount'),
-      lenderMessageCount.as('lenderMessageCount'),
-    ])
-    .executeTakeFirstOrThrow();
-}
-
-export async function deleteMessageCountsBefore(
-  database: Database,
-  localDate: CalendarDate,
-): Promise<void> {
-  await database.deleteFrom('dailyMessageCounts').where('localDate', '<', localDate).execute();
 }

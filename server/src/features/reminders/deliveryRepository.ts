@@ -1,7 +1,8 @@
 import { type Insertable, type Selectable, sql, type Updateable } from 'kysely';
 
-import type { OwnerScope } from '../../database/connection';
+import type { BatchScope, OwnerScope } from '../../database/connection';
 import { matchAny } from '../../database/expressions';
+import { insertRows } from '../../database/rowSets';
 import type { Tables } from '../../database/tables';
 import type { JobPayloads } from '../../jobs/jobQueue';
 
@@ -11,23 +12,24 @@ export type SendTarget = JobPayloads['sendReminders'];
 
 /** A delivery that is already pending for the same debt and channel is kept instead. */
 export async function insertDeliveries(
-  { database }: OwnerScope,
+  { database }: BatchScope,
   deliveries: NewDelivery[],
 ): Promise<void> {
   if (deliveries.length > 0) {
-    await database
-      .insertInto('deliveries')
-      .values(deliveries)
+    await insertRows(database, 'deliveries', deliveries)
       .onConflict((conflict) => conflict.columns(['debtId', 'channel']).doNothing())
       .execute();
   }
 }
 
-export function listDueSendTargets({ database, ownerId, now }: OwnerScope): Promise<SendTarget[]> {
+export function listDueSendTargets(
+  { database, now }: BatchScope,
+  debtorIds: string[],
+): Promise<SendTarget[]> {
   return database
     .selectFrom('deliveries')
     .select(['ownerId', 'debtorId', 'channel'])
-    .where('ownerId', '=', ownerId)
+    .where('debtorId', '=', matchAny(debtorIds))
     .where('sendAt', '<=', now)
     .groupBy(['ownerId', 'debtorId', 'channel'])
     .orderBy((builder) => builder.fn.min('id'))
@@ -36,15 +38,13 @@ export function listDueSendTargets({ database, ownerId, now }: OwnerScope): Prom
 
 /** The oldest comes first, so that a daily limit does not defer the same delivery every day. */
 export function listDueDeliveries(
-  { database, ownerId, now }: OwnerScope,
-  { debtorId, channel }: SendTarget,
+  { database, now }: BatchScope,
+  debtorIds: string[],
 ): Promise<Delivery[]> {
   return database
     .selectFrom('deliveries')
     .selectAll()
-    .where('ownerId', '=', ownerId)
-    .where('debtorId', '=', debtorId)
-    .where('channel', '=', channel)
+    .where('debtorId', '=', matchAny(debtorIds))
     .where('sendAt', '<=', now)
     .orderBy('id')
     .execute();
@@ -52,29 +52,28 @@ export function listDueDeliveries(
 
 /** A postponed delivery is started by the scheduler, so the send window applies to it. */
 export async function postponeDeliveries(
-  { database, ownerId }: OwnerScope,
+  { database }: BatchScope,
   deliveries: Delivery[],
   values: Pick<Updateable<Tables['deliveries']>, 'sendAt' | 'deferral' | 'isRetry'>,
 ): Promise<void> {
   await database
     .updateTable('deliveries')
     .set({ ...values, isImmediate: false })
-    .where('ownerId', '=', ownerId)
     .where('id', '=', matchAny(deliveries.map(({ id }) => id)))
     .execute();
 }
 
-/** Returns how many of `deliveries` were still pending. */
+/** Returns the ids of the `deliveries` that were still pending. */
 export async function deleteDeliveries(
-  { database, ownerId }: OwnerScope,
+  { database }: BatchScope,
   deliveries: Delivery[],
-): Promise<number> {
-  const { numDeletedRows } = await database
+): Promise<Set<number>> {
+  const rows = await database
     .deleteFrom('deliveries')
-    .where('ownerId', '=', ownerId)
     .where('id', '=', matchAny(deliveries.map(({ id }) => id)))
-    .executeTakeFirstOrThrow();
-  return Number(numDeletedRows);
+    .returning('id')
+    .execute();
+  return new Set(rows.map(({ id }) => id));
 }
 
 export async function deleteDeliveriesOfDebt(
@@ -88,15 +87,14 @@ export async function deleteDeliveriesOfDebt(
     .execute();
 }
 
-/** Deletes the deliveries to `debtorId` that the current state of their debt does not allow. */
+/** Deletes the deliveries to `debtorIds` that the current state of their debt does not allow. */
 export async function deleteObsoleteDeliveries(
-  { database, ownerId }: OwnerScope,
-  debtorId: string,
+  { database }: BatchScope,
+  debtorIds: string[],
 ): Promise<void> {
   await sql`
     DELETE FROM deliveries USING debts
-    WHERE deliveries.owner_id = ${ownerId}
-      AND deliveries.debtor_id = ${debtorId}
+    WHERE deliveries.debtor_id = ${matchAny(debtorIds)}
       AND debts.id = deliveries.debt_id
       AND NOT (
         debts.status = 'active'

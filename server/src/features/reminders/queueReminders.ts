@@ -4,7 +4,7 @@ import { insertDeliveries, type NewDelivery } from './deliveryRepository';
 import { enqueueJobs } from '../../jobs/jobQueue';
 import { addMilliseconds, getElapsedMs, MINUTE_MS } from '../../time/instants';
 import type { LenderTransaction } from '../accounts/lenderTransaction';
-import { type DebtRow, updateDebtRow, updateDebtRows } from '../debts/debtRepository';
+import { type DebtRow, updateDebtRow } from '../debts/debtRepository';
 import {
   getNewIntervalSchedule,
   getReminderTime,
@@ -12,6 +12,8 @@ import {
   type ScheduleFields,
 } from '../schedule/debtSchedule';
 import { isInSendWindow, moveIntoSendWindow } from '../schedule/sendWindow';
+
+type RemindedDebt = Pick<DebtRow, 'id' | 'debtorId' | 'channels'>;
 
 interface FirstReminderPlan {
   /** Replaces the debt's initial schedule. */
@@ -26,51 +28,34 @@ const OFFLINE_THRESHOLD_MS = 5 * MINUTE_MS;
 /** Lets the rest of an offline queue, such as a correction or a payment, arrive first. */
 const OFFLINE_REMINDER_DELAY_MS = 5 * MINUTE_MS;
 
-/** Creates a pending delivery for each channel. Only `immediateChannels` ignore the send window. */
-export async function queueDeliveries(
-  transaction: LenderTransaction,
-  debts: Pick<DebtRow, 'id' | 'debtorId' | 'channels'>[],
+/** Returns a delivery for each channel. Only `immediateChannels` ignore the send window. */
+export function buildDeliveries(
+  { now, ownerId, lender }: LenderTransaction,
+  { id: debtId, debtorId, channels }: RemindedDebt,
   immediateChannels: Channel[] = [],
-): Promise<void> {
-  const { now, ownerId, lender } = transaction;
-  const windowTime = moveIntoSendWindow(now, lender.timeZone);
-
-  const deliveries = debts.flatMap(({ id: debtId, debtorId, channels }) =>
-    channels.map((channel): NewDelivery => {
-      const isImmediate = immediateChannels.includes(channel);
-      const sendAt = isImmediate ? now : windowTime;
-      return { ownerId, debtId, debtorId, channel, isImmediate, sendAt };
-    }),
-  );
-  await insertDeliveries(transaction, deliveries);
-}
-
-/** Queues the scheduled reminders of `debts`, and starts their next interval. */
-export async function queueReminders(
-  transaction: LenderTransaction,
-  debts: DebtRow[],
-): Promise<void> {
-  await queueDeliveries(transaction, debts);
-  await updateDebtRows(
-    transaction,
-    debts.map((debt) => ({
-      id: debt.id,
-      ...getNewIntervalSchedule(transaction, debt),
-    })),
-  );
+): NewDelivery[] {
+  return channels.map((channel) => {
+    const isImmediate = immediateChannels.includes(channel);
+    const sendAt = isImmediate ? now : moveIntoSendWindow(now, lender.timeZone);
+    return { ownerId, debtId, debtorId, channel, isImmediate, sendAt };
+  });
 }
 
 /** Queues the deliveries of a reminder that the lender started, ahead of the scheduler's jobs. */
 export async function queueLenderDeliveries(
   transaction: LenderTransaction,
-  debt: DebtRow,
+  debt: RemindedDebt,
   immediateChannels: Channel[],
 ): Promise<void> {
-  await queueDeliveries(transaction, [debt], immediateChannels);
+  const deliveries = buildDeliveries(transaction, debt, immediateChannels);
+  await insertDeliveries(transaction, deliveries);
 
-  const { ownerId, debtorId } = debt;
-  const targets = debt.channels.map((channel) => ({ ownerId, debtorId, channel }));
-  await enqueueJobs(transaction.database, 'sendReminders', targets, 'high');
+  const targets = deliveries.map(({ ownerId, debtorId, channel }) => ({
+    ownerId,
+    debtorId,
+    channel,
+  }));
+  await enqueueJobs(transaction.database, 'sendReminders', targets);
 }
 
 /** Decides when a debt that the lender has just saved gets its first reminder. */

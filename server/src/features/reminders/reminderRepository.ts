@@ -1,13 +1,16 @@
+import type { Instant } from '@dueleaf/domain';
 import { type Insertable, sql } from 'kysely';
 
-import type { OwnerScope } from '../../database/connection';
+import type { BatchScope, OwnerScope } from '../../database/connection';
 import { matchAny } from '../../database/expressions';
+import { createRowSet, insertRows } from '../../database/rowSets';
 import type { Tables } from '../../database/tables';
-import { type DebtRow, selectDebtRows } from '../debts/debtRepository';
+import type { DebtRow } from '../debts/debtRepository';
 
 // A send reads only the columns that it uses, because decoding whole rows slows the worker.
 const MESSAGE_COLUMNS = [
   'id',
+  'ownerId',
   'debtorId',
   'title',
   'outstandingMinor',
@@ -18,6 +21,7 @@ const MESSAGE_COLUMNS = [
 ] as const;
 const STATE_COLUMNS = [
   'id',
+  'ownerId',
   'debtorId',
   'status',
   'channels',
@@ -36,41 +40,63 @@ export interface MessageDebt extends Pick<DebtRow, (typeof MESSAGE_COLUMNS)[numb
 
 export type ReminderState = Pick<DebtRow, (typeof STATE_COLUMNS)[number]>;
 
+export interface UpcomingReminderState extends ReminderState {
+  nextReminderAt: Instant;
+}
+
 export function listMessageDebts(
-  scope: OwnerScope,
-  debtIds: string[],
-  recipientId: string,
+  { database }: BatchScope,
+  notices: Pick<Tables['reminders'], 'debtId' | 'recipientId'>[],
 ): Promise<MessageDebt[]> {
+  const noticeRows = database
+    .selectFrom(createRowSet('reminders', notices).as('rows'))
+    .select(['debtId', 'recipientId']);
   const isFirstNotice = sql<boolean>`NOT EXISTS (
     SELECT FROM reminders
-    WHERE debt_id = debts.id AND recipient_id = ${recipientId} AND result = 'sent'
+    WHERE debt_id = debts.id AND recipient_id = notices.recipient_id AND result = 'sent'
   )`;
-  return selectDebtRows(scope)
-    .clearSelect()
+  return database
+    .selectFrom('debts')
+    .innerJoin(noticeRows.as('notices'), 'notices.debtId', 'debts.id')
     .select([...MESSAGE_COLUMNS, isFirstNotice.as('isFirstNotice')])
+    .execute();
+}
+
+export function listReminderStates(
+  { database }: BatchScope,
+  debtIds: string[],
+): Promise<ReminderState[]> {
+  return database
+    .selectFrom('debts')
+    .select(STATE_COLUMNS)
     .where('id', '=', matchAny(debtIds))
     .execute();
 }
 
-export function findReminderState(
-  scope: OwnerScope,
-  debtId: string,
-): Promise<ReminderState | undefined> {
-  return selectDebtRows(scope)
-    .clearSelect()
+/** Lists the debts of `debtorIds` whose next reminder is before `end`, oldest first. */
+export function listUpcomingReminderStates(
+  { database }: BatchScope,
+  debtorIds: string[],
+  end: Instant,
+): Promise<UpcomingReminderState[]> {
+  return database
+    .selectFrom('debts')
     .select(STATE_COLUMNS)
-    .where('id', '=', debtId)
-    .executeTakeFirst();
+    .where('debtorId', '=', matchAny(debtorIds))
+    .where('nextReminderAt', '<', end)
+    .orderBy('createdAt')
+    .$narrowType<{ nextReminderAt: Instant }>()
+    .execute();
 }
 
-export async function insertReminder(
-  { database, ownerId, now }: OwnerScope,
-  values: Omit<Insertable<Tables['reminders']>, 'ownerId' | 'sentAt'>,
+export async function insertReminders(
+  { database, now }: BatchScope,
+  reminders: Omit<Required<Insertable<Tables['reminders']>>, 'sentAt'>[],
 ): Promise<void> {
-  await database
-    .insertInto('reminders')
-    .values({ ...values, ownerId, sentAt: now })
-    .execute();
+  if (reminders.length > 0) {
+    const rows = reminders.map((reminder) => ({ ...reminder, sentAt: now }));
+    await insertRows(database, 'reminders', rows).execute();
+  }
 }
 
 export async function hasSentReminder(

@@ -1,72 +1,65 @@
+import { setTimeout } from 'node:timers/promises';
+
+import { attemptSend, type SendAttempt } from './attemptSend';
 import type { SendTarget } from './deliveryRepository';
-import { type PreparedReminder, prepareReminder } from './prepareReminder';
-import { recordSendResult, type SendResult } from './recordSendResult';
-import { runExclusiveJob } from '../../database/advisoryLock';
-import type { SendAcknowledgement, ServerContext } from '../../services';
-import { runLenderTransaction } from '../accounts/lenderTransaction';
-import { getReminderContent } from '../messages/reminderContent';
-import { composeReminderEmail } from '../messages/reminderEmail';
-import { composeReminderSms } from '../messages/reminderSms';
+import { type PreparedReminder, prepareReminders } from './prepareReminders';
+import { recordSendAttempts } from './recordSendAttempts';
+import { runExclusiveJob, runWithAvailableLocks } from '../../database/advisoryLock';
+import type { JobContext } from '../../services';
+import { runLenderBatch } from '../accounts/lenderBatch';
 
-const MAX_ERROR_LENGTH = 500;
+/** A finished send waits this long at most for the others, with which it shares a transaction. */
+const MAX_RECORD_DELAY_MS = 100;
 
-function sendMessage(
-  context: ServerContext,
-  reminder: PreparedReminder,
-): Promise<SendAcknowledgement> {
-  const content = getReminderContent(reminder, context.getPublicUrl());
-  if (reminder.recipient.channel === 'email') {
-    return context.emailSender.sendEmail(composeReminderEmail(content));
-  }
-  if (!context.smsSender) {
-    throw new Error('channel is sms, but smsSender is null');
-  }
-  return context.smsSender.sendSms(composeReminderSms(content));
-}
-
-async function attemptSend(
-  context: ServerContext,
-  reminder: PreparedReminder,
-): Promise<SendResult> {
-  try {
-    return { result: 'sent', ...(await sendMessage(context, reminder)) };
-  } catch (cause) {
-    // The text comes from the provider, and PostgreSQL cannot store a NUL character.
-    const error = String(cause).replaceAll('\0', '').slice(0, MAX_ERROR_LENGTH);
-    const { ownerId, channel } = reminder.recipient;
-    context.logger.warn({ ownerId, channel, error }, 'A reminder could not be sent');
-    return { result: 'failed', error };
-  }
-}
-
-/** Returns whether more may be due. */
-async function sendNextReminder(context: ServerContext, target: SendTarget): Promise<boolean> {
-  const reminder = await runLenderTransaction(context, target.ownerId, (transaction) =>
-    prepareReminder(transaction, target),
+/** Returns the attempts that have been recorded. */
+async function sendAndRecord(
+  context: JobContext,
+  reminders: PreparedReminder[],
+): Promise<SendAttempt[]> {
+  const finishedAttempts: SendAttempt[] = [];
+  const allSends = Promise.all(
+    reminders.map(async (reminder) => finishedAttempts.push(await attemptSend(context, reminder))),
   );
-  if (!reminder) {
-    return false;
+
+  const recordedAttempts: SendAttempt[] = [];
+  let remainingCount = reminders.length;
+  while (remainingCount > 0) {
+    await Promise.race([allSends, setTimeout(MAX_RECORD_DELAY_MS)]);
+    const attempts = finishedAttempts.splice(0);
+    recordedAttempts.push(...(await runLenderBatch(context, attempts, recordSendAttempts)));
+    remainingCount -= attempts.length;
   }
-
-  const sendResult = await attemptSend(context, reminder);
-
-  await runLenderTransaction(context, target.ownerId, (transaction) =>
-    recordSendResult(transaction, reminder, sendResult),
-  );
-  return reminder.hasMore;
+  return recordedAttempts;
 }
 
 /**
- * The job that sends what is due for one debtor on one channel. While it waits for the provider it
- * holds only the advisory lock, which no request takes. A delivery stays pending until its result
- * is recorded, so a crash can repeat the message in flight but cannot lose it.
+ * While it waits for the provider, the caller holds only advisory locks, which no request takes. A
+ * delivery stays pending until its result is recorded, so a crash can repeat the messages in flight
+ * but cannot lose them.
  */
-export async function sendReminders(context: ServerContext, target: SendTarget): Promise<void> {
-  const lockName = `sendReminders:${target.debtorId}:${target.channel}`;
-  await runExclusiveJob(context.database, lockName, async (connection) => {
-    let hasMore = true;
-    while (hasMore) {
-      hasMore = await sendNextReminder({ ...context, database: connection }, target);
-    }
-  });
+async function sendDueMessages(context: JobContext, lockedTargets: SendTarget[]): Promise<void> {
+  let targets = lockedTargets;
+  while (targets.length > 0) {
+    const reminders = await runLenderBatch(context, targets, prepareReminders);
+    const attempts = await sendAndRecord(context, reminders);
+    targets = attempts.filter((attempt) => attempt.hasMore);
+  }
+}
+
+function getLockName({ debtorId, channel }: SendTarget): string {
+  return `sendReminders:${debtorId}:${channel}`;
+}
+
+/** The job for a lender's own send: it sends what is due for one debtor on one channel. */
+export function sendReminders(context: JobContext, target: SendTarget): Promise<void> {
+  return runExclusiveJob(context.database, getLockName(target), (database) =>
+    sendDueMessages({ ...context, database }, [target]),
+  );
+}
+
+/** `targets` must have the same channel. Those to which another job is sending are skipped. */
+export function sendReminderBatch(context: JobContext, targets: SendTarget[]): Promise<void> {
+  return runWithAvailableLocks(context.database, targets, getLockName, (database, lockedTargets) =>
+    sendDueMessages({ ...context, database }, lockedTargets),
+  );
 }

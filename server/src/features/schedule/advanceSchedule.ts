@@ -1,17 +1,11 @@
-import { addDays } from '@dueleaf/domain';
-
 import { getInitialSchedule } from './debtSchedule';
-import { listDebtsForDigests, listDueDebts } from './scheduleRepository';
-import { getNextWindowStart, isInSendWindow } from './sendWindow';
-import { enqueueJobs, type JobPayloads } from '../../jobs/jobQueue';
+import { listDueDebts } from './scheduleRepository';
+import type { JobPayloads } from '../../jobs/jobQueue';
 import type { ServerContext } from '../../services';
-import { getStartOfDay } from '../../time/timeZones';
 import { type LenderTransaction, runLenderTransaction } from '../accounts/lenderTransaction';
 import { updateDebtRow, updateDebtRows } from '../debts/debtRepository';
 import { notifyLender } from '../notifications/notifyLender';
 import { deleteExpiredReceipts } from '../receipts/receiptRepository';
-import { listDueSendTargets } from '../reminders/deliveryRepository';
-import { queueReminders } from '../reminders/queueReminders';
 import { createNextCycle } from '../series/createNextCycle';
 import { listDueSeriesRows } from '../series/seriesRepository';
 
@@ -35,23 +29,6 @@ async function activateDueDebts(transaction: LenderTransaction): Promise<number>
   return debts.length;
 }
 
-async function queueDueReminders(transaction: LenderTransaction): Promise<number> {
-  const endOfDay = getStartOfDay(addDays(transaction.today, 1), transaction.lender.timeZone);
-  const debts = await listDebtsForDigests(transaction, endOfDay, BATCH_SIZE);
-  await queueReminders(transaction, debts);
-  return debts.length;
-}
-
-async function postponeDueReminders(transaction: LenderTransaction): Promise<number> {
-  const debts = await listDueDebts(transaction, 'nextReminderAt', BATCH_SIZE);
-  const nextReminderAt = getNextWindowStart(transaction.now, transaction.lender.timeZone);
-  await updateDebtRows(
-    transaction,
-    debts.map(({ id }) => ({ id, nextReminderAt })),
-  );
-  return debts.length;
-}
-
 async function reportUnansweredClaims(transaction: LenderTransaction): Promise<number> {
   const debts = await listDueDebts(transaction, 'claimAlertAt', BATCH_SIZE);
   for (const { id } of debts) {
@@ -62,31 +39,22 @@ async function reportUnansweredClaims(transaction: LenderTransaction): Promise<n
 }
 
 /** Returns whether more may be due. */
-async function processBatch(transaction: LenderTransaction): Promise<boolean> {
+async function applyDueChanges(transaction: LenderTransaction): Promise<boolean> {
   const cycleCount = await createDueCycles(transaction);
   const activationCount = await activateDueDebts(transaction);
-  const reminderCount = isInSendWindow(transaction.now, transaction.lender.timeZone)
-    ? await queueDueReminders(transaction)
-    : await postponeDueReminders(transaction);
   const alertCount = await reportUnansweredClaims(transaction);
-  // After downtime, a series can have further cycles due.
-  if (cycleCount > 0 || [activationCount, reminderCount, alertCount].includes(BATCH_SIZE)) {
-    return true;
-  }
-
-  const targets = await listDueSendTargets(transaction);
-  await enqueueJobs(transaction.database, 'sendReminders', targets, 'normal');
   await deleteExpiredReceipts(transaction);
-  return false;
+  // After downtime, a series can have further cycles due.
+  return cycleCount > 0 || activationCount === BATCH_SIZE || alertCount === BATCH_SIZE;
 }
 
-/** The job that applies everything due for one lender, and enqueues the resulting sends. */
+/** The job that applies everything due for one lender, except reminders. */
 export async function advanceSchedule(
   context: ServerContext,
   { ownerId }: JobPayloads['advanceSchedule'],
 ): Promise<void> {
   let hasMore: boolean | undefined = true;
   while (hasMore) {
-    hasMore = await runLenderTransaction(context, ownerId, processBatch);
+    hasMore = await runLenderTransaction(context, ownerId, applyDueChanges);
   }
 }

@@ -4,7 +4,7 @@ import type { ServerContext } from '../../services';
 import { deleteExpiredSessions } from '../accounts/sessions';
 import { deleteExpiredEmailCodes } from '../emailCodes/emailCodeRepository';
 import { deleteExpiredCounters } from '../rateLimits/rateLimitRepository';
-import { deleteMessageCountsBefore } from '../recipients/recipientRepository';
+import { deleteMessageCountsBefore } from '../recipients/messageCountRepository';
 
 /** The hourly job that removes rows which already have no effect. */
 export async function deleteExpiredRecords({ database, clock }: ServerContext): Promise<void> {

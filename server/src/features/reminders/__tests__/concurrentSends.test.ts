@@ -1,3 +1,5 @@
+import assert from 'node:assert/strict';
+
 import { expect, it, onTestFinished, vi } from 'vitest';
 
 import { createBlockingEmailSender } from '../../../../test/blockingEmailSender';
@@ -5,7 +7,8 @@ import { createTestServer } from '../../../../test/createTestServer';
 import { createDebt, createDebtor, createDebts } from '../../../../test/factories';
 import { setUpLender, setUpRemindedDebt } from '../../../../test/fixtures';
 import { fetchEventTypes, reloadDebt } from '../../../../test/queries';
-import { advanceSchedule } from '../../schedule/advanceSchedule';
+import { enqueueDueWork } from '../../schedule/enqueueDueWork';
+import { remindDueDebtors } from '../../schedule/remindDueDebtors';
 import { sendReminders } from '../sendReminders';
 
 async function setUpHangingSends(sendCount = 1) {
@@ -24,7 +27,8 @@ async function setUpHangingSends(sendCount = 1) {
   }
   onTestFinished(finishSends);
   await vi.waitUntil(() => emailSender.startedMessages.length === sendCount, { timeout: 20_000 });
-  return { server, lender, debt, emailSender, finishSends };
+  const jobContext = { ...server.context, reportError: assert.ifError };
+  return { jobContext, lender, debt, emailSender, finishSends };
 }
 
 it('sends one due reminder once in 100 scheduler runs on two workers', async () => {
@@ -42,7 +46,7 @@ it("sends the lender's own reminder ahead of the scheduler's", async () => {
   const { server, lender } = await setUpLender();
   await createDebts(lender, 3, { startDate: '2027-03-04' });
   server.setTime('2027-03-04T09:00:00Z');
-  await advanceSchedule(server.context, { ownerId: lender.id });
+  await enqueueDueWork(server.context);
   const debtor = await createDebtor(lender, { email: 'maya@example.com' });
   await createDebt(lender, { debtorId: debtor.id, startDate: '2027-03-04' });
 
@@ -87,13 +91,21 @@ it('records nothing for a debt that is deleted during the send', async () => {
 });
 
 it('ends a duplicate of a hanging job without sending', async () => {
-  const { server, debt, emailSender } = await setUpHangingSends();
+  const { jobContext, debt, emailSender } = await setUpHangingSends();
 
-  await sendReminders(server.context, {
+  await sendReminders(jobContext, {
     ownerId: debt.ownerId,
     debtorId: debt.debtorId,
     channel: 'email',
   });
+
+  expect(emailSender.startedMessages).toHaveLength(1);
+});
+
+it('makes the scheduler skip a debtor whose send hangs', async () => {
+  const { jobContext, emailSender } = await setUpHangingSends();
+
+  await remindDueDebtors(jobContext, {});
 
   expect(emailSender.startedMessages).toHaveLength(1);
 });

@@ -73,7 +73,7 @@ it.each([
   expect(listViewTokens(server.emails.at(-1)!)).toEqual(viewTokens);
 });
 
-it('splits more debts than one batch and one email hold, and loses none', async () => {
+it('splits more debts than one email holds, and loses none', async () => {
   const { server, lender, debtor } = await setUpDebtor({ lender: { plan: 'pro' } });
   await createDebts(lender, 201, { debtorId: debtor.id, startDate: '2027-03-04' });
 

@@ -1,0 +1,43 @@
+// Rows travel as one JSON parameter. Unlike a VALUES list, that gives one prepared statement for
+// every number of rows, and cannot exceed PostgreSQL's limit of 65,535 parameters.
+import {
+  type Insertable,
+  type InsertQueryBuilder,
+  type InsertResult,
+  type RawBuilder,
+  sql,
+} from 'kysely';
+
+import { convertToSnakeCase } from './caseConversion';
+import type { Database } from './connection';
+import type { Tables } from './tables';
+
+/** Kysely converts identifiers, but not the keys of a JSON parameter. */
+function convertKeysToSnakeCase(row: object): object {
+  return Object.fromEntries(
+    Object.entries(row).map(([key, value]) => [convertToSnakeCase(key), value]),
+  );
+}
+
+/** A FROM item with the columns of `tableName`. Those that `rows` lack are null. */
+export function createRowSet<Row extends object>(
+  tableName: keyof Tables,
+  rows: Row[],
+): RawBuilder<Row> {
+  const json = JSON.stringify(rows.map(convertKeysToSnakeCase));
+  return sql<Row>`json_populate_recordset(NULL::${sql.table(tableName)}, ${json})`;
+}
+
+/** `rows` must not be empty, and must all have the same properties. */
+export function insertRows<TableName extends keyof Tables>(
+  database: Database,
+  tableName: TableName,
+  rows: Insertable<Tables[TableName]>[],
+): InsertQueryBuilder<Tables, TableName, InsertResult> {
+  const columns = Object.keys(rows[0] ?? {}) as (keyof Tables[TableName] & string)[];
+  const references = columns.map((column) => sql.id(column));
+  return database
+    .insertInto(tableName)
+    .columns(columns)
+    .expression(sql`SELECT ${sql.join(references)} FROM ${createRowSet(tableName, rows)}`);
+}
