@@ -28,13 +28,13 @@ export function createRowSet<Row extends object>(
   return sql<Row>`json_populate_recordset(NULL::${sql.table(tableName)}, ${json})`;
 }
 
-/** `rows` must not be empty, and must all have the same properties. */
+/** `rows` must not be empty. A column gets its default only if no row has the property. */
 export function insertRows<TableName extends keyof Tables>(
   database: Database,
   tableName: TableName,
   rows: Insertable<Tables[TableName]>[],
 ): InsertQueryBuilder<Tables, TableName, InsertResult> {
-  const columns = Object.keys(rows[0] ?? {}) as (keyof Tables[TableName] & string)[];
+  const columns = [...new Set(rows.flatMap(Object.keys))] as (keyof Tables[TableName] & string)[];
   const references = columns.map((column) => sql.id(column));
   return database
     .insertInto(tableName)

@@ -12,7 +12,10 @@ import type { BatchScope, OwnerScope } from '../../database/connection';
 import { fetchPage, type SortOrder } from '../../database/pagination';
 import { insertRows } from '../../database/rowSets';
 
-type AuditedDebt = Pick<Debt, 'id' | 'ownerId' | 'debtorId' | 'outstandingMinor' | 'currency'>;
+export type AuditedDebt = Pick<
+  Debt,
+  'id' | 'ownerId' | 'debtorId' | 'outstandingMinor' | 'currency'
+>;
 
 interface NewAuditEvent extends Pick<AuditEvent, 'type' | 'actor'> {
   detail?: string | null;

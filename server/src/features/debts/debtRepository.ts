@@ -9,9 +9,10 @@ import {
 
 import type { BatchScope, OwnerScope } from '../../database/connection';
 import { matchAny } from '../../database/expressions';
-import { createRowSet } from '../../database/rowSets';
+import { createRowSet, insertRows } from '../../database/rowSets';
 import type { Tables } from '../../database/tables';
 import { throwNotFound } from '../../http/ApiError';
+import type { AuditedDebt } from '../activity/activityRepository';
 
 export type DebtRow = Selectable<Tables['debts']>;
 export type NewDebt = Omit<Insertable<Tables['debts']>, 'ownerId' | 'createdAt' | 'updatedAt'>;
@@ -50,17 +51,16 @@ export async function countOpenDebts(
   return rows.length;
 }
 
-/** Returns undefined when `values.id` is taken. */
-export function insertDebt(
+/** Returns the stored debts, which excludes those whose id is taken. */
+export function insertDebts(
   { database, ownerId, now }: OwnerScope,
-  values: NewDebt,
-): Promise<DebtRow | undefined> {
-  return database
-    .insertInto('debts')
-    .values({ ...values, ownerId, createdAt: now, updatedAt: now })
+  debts: NewDebt[],
+): Promise<AuditedDebt[]> {
+  const rows = debts.map((debt) => ({ ...debt, ownerId, createdAt: now, updatedAt: now }));
+  return insertRows(database, 'debts', rows)
     .onConflict((conflict) => conflict.column('id').doNothing())
-    .returningAll()
-    .executeTakeFirst();
+    .returning(['id', 'ownerId', 'debtorId', 'outstandingMinor', 'currency'])
+    .execute();
 }
 
 export async function updateDebtRow(

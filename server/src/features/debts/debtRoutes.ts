@@ -13,7 +13,7 @@ import {
 } from '@dueleaf/domain';
 
 import { changeDebtStatus } from './changeDebtStatus';
-import { createDebt } from './createDebt';
+import { createDebts } from './createDebts';
 import { findDebt, listDebts } from './debtResponseRepository';
 import { deleteDebt } from './deleteDebt';
 import { dismissDispute } from './dismissDispute';
@@ -22,6 +22,7 @@ import { throwNotFound } from '../../http/ApiError';
 import type { HttpApp } from '../../http/createHttpApp';
 import { createListFilterSchema, idParamsSchema, noContentSchema } from '../../http/routeSchemas';
 import type { ServerContext } from '../../services';
+import { createBatchedWriteHandler } from '../idempotency/createBatchedWriteHandler';
 import { handleWrite } from '../idempotency/handleWrite';
 
 const STATUS_ACTION_SUMMARIES: Record<LenderStatusAction, string> = {
@@ -55,12 +56,11 @@ export function registerDebtRoutes(app: HttpApp, context: ServerContext): void {
 
   app.post('/debts', {
     schema: { summary: 'Create a debt', body: createDebtSchema, response: { 201: debtSchema } },
-    handler: ({ body }, reply) =>
-      handleWrite(context, reply, {
-        statusCode: 201,
-        execute: (transaction) => createDebt(transaction, body),
-        findRecord: findDebt,
-      }),
+    handler: createBatchedWriteHandler(context, {
+      statusCode: 201,
+      execute: createDebts,
+      findRecord: findDebt,
+    }),
   });
 
   app.patch('/debts/:id', {

@@ -14,6 +14,7 @@ import { createFieldError } from '../../http/ApiError';
 import { createLinkToken } from '../../security/tokens';
 import type { LenderTransaction } from '../accounts/lenderTransaction';
 import { insertAuditEvent } from '../activity/activityRepository';
+import { getDebtor } from '../debtors/debtorRepository';
 import { deleteDeliveriesOfDebt, deleteObsoleteDeliveries } from '../reminders/deliveryRepository';
 import { queueFirstReminder } from '../reminders/queueReminders';
 import { hasSentReminder } from '../reminders/reminderRepository';
@@ -111,7 +112,8 @@ export async function updateDebt(
     throw createFieldError('invalid_status', readOnlyField, message);
   }
   if (isOpenStatus(previous.status)) {
-    await validateDebt(transaction, edited, { submittedAt, previous });
+    const debtor = await getDebtor(transaction, edited.debtorId);
+    validateDebt(transaction, edited, { debtor, submittedAt, previous });
   }
 
   const contactUpdate = getContactUpdate(previous, edited);

@@ -1,6 +1,7 @@
 import {
   type CalendarDate,
   type DebtFields,
+  type Debtor,
   findAddedProFeature,
   findDebtViolations,
   type Instant,
@@ -10,10 +11,10 @@ import { ApiError, createFieldError } from '../../http/ApiError';
 import { DAY_MS, isWithinDuration } from '../../time/instants';
 import { getLocalDate } from '../../time/timeZones';
 import type { LenderTransaction } from '../accounts/lenderTransaction';
-import { getDebtor } from '../debtors/debtorRepository';
 import { requireProPlan } from '../plans/planChecks';
 
 interface ValidationOptions {
+  debtor: Debtor;
   submittedAt?: Instant;
   /** The stored fields of an edited debt. What they already use stays allowed. */
   previous?: DebtFields & { paidMinor?: number };
@@ -32,14 +33,12 @@ function getSubmittedDate(
 }
 
 /** Throws unless the lender may save a debt with `fields`. */
-export async function validateDebt(
+export function validateDebt(
   transaction: LenderTransaction,
   fields: DebtFields,
-  { submittedAt, previous }: ValidationOptions,
-): Promise<void> {
+  { debtor, submittedAt, previous }: ValidationOptions,
+): void {
   const { lender, isSmsAvailable } = transaction;
-  const debtor = await getDebtor(transaction, fields.debtorId);
-
   const violations = findDebtViolations(fields, {
     debtor,
     submittedDate: getSubmittedDate(transaction, submittedAt),

@@ -1,26 +1,29 @@
 import type { OwnerScope } from '../../database/connection';
+import { matchAny } from '../../database/expressions';
 import type { Tables } from '../../database/tables';
 
-type IdempotencyRecord = Omit<Tables['idempotencyRecords'], 'ownerId'>;
+export type IdempotencyRecord = Omit<Tables['idempotencyRecords'], 'ownerId'>;
 
-export function findIdempotencyRecord(
+export function listIdempotencyRecords(
   { database, ownerId }: OwnerScope,
-  key: string,
-): Promise<IdempotencyRecord | undefined> {
+  keys: string[],
+): Promise<IdempotencyRecord[]> {
   return database
     .selectFrom('idempotencyRecords')
     .select(['key', 'requestHash', 'recordId'])
     .where('ownerId', '=', ownerId)
-    .where('key', '=', key)
-    .executeTakeFirst();
+    .where('key', '=', matchAny(keys))
+    .execute();
 }
 
-export async function insertIdempotencyRecord(
+export async function insertIdempotencyRecords(
   { database, ownerId }: OwnerScope,
-  record: IdempotencyRecord,
+  records: IdempotencyRecord[],
 ): Promise<void> {
-  await database
-    .insertInto('idempotencyRecords')
-    .values({ ...record, ownerId })
-    .execute();
+  if (records.length > 0) {
+    await database
+      .insertInto('idempotencyRecords')
+      .values(records.map((record) => ({ ...record, ownerId })))
+      .execute();
+  }
 }

@@ -11,14 +11,17 @@ export function requireProPlan(lender: UserRow, feature: ProFeature): void {
   }
 }
 
-/** Throws unless the lender's plan allows one more open debt. */
-export async function checkOpenDebtLimit(transaction: LenderTransaction): Promise<void> {
+/** Throws unless the lender's plan allows `addedCount` more open debts. */
+export async function checkOpenDebtLimit(
+  transaction: LenderTransaction,
+  addedCount: number,
+): Promise<void> {
   const { plan } = transaction.lender;
   if (plan === 'pro') {
     return;
   }
   const openDebtCount = await countOpenDebts(transaction, FREE_OPEN_DEBT_LIMIT);
-  if (exceedsOpenDebtLimit(plan, openDebtCount + 1)) {
+  if (exceedsOpenDebtLimit(plan, openDebtCount + addedCount)) {
     throw new ApiError('plan_limit_reached', `plan free allows ${FREE_OPEN_DEBT_LIMIT} open debts`);
   }
 }

@@ -6,7 +6,7 @@ import { ApiError, throwNotFound } from '../../http/ApiError';
 import type { LenderTransaction } from '../accounts/lenderTransaction';
 import { addAttachment } from '../attachments/attachments';
 import { getDebtor } from '../debtors/debtorRepository';
-import { createDebt } from '../debts/createDebt';
+import { createDebts } from '../debts/createDebts';
 import { listDebtsOfReceipt } from '../debts/debtResponseRepository';
 
 /** Stores the edited items, and creates each debt with the receipt's image attached. */
@@ -25,8 +25,8 @@ export async function splitReceipt(
   await markReceiptUsed(transaction, id, content);
 
   const { fileName, mimeType, sizeBytes, storageKey } = receipt;
-  for (const request of debts) {
-    const debtId = await createDebt(transaction, { ...request, receiptId: id });
+  const requests = debts.map((request) => ({ ...request, receiptId: id }));
+  for (const debtId of await createDebts(transaction, requests)) {
     await addAttachment(transaction, debtId, { fileName, mimeType, sizeBytes, storageKey });
   }
   return id;

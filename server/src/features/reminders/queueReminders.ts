@@ -18,8 +18,8 @@ type RemindedDebt = Pick<DebtRow, 'id' | 'debtorId' | 'channels'>;
 interface FirstReminderPlan {
   /** Replaces the debt's initial schedule. */
   schedule: Partial<ReminderSchedule>;
-  /** Null when the reminder is left to the scheduler. */
-  immediateChannels: Channel[] | null;
+  /** Empty when the reminder is left to the scheduler. */
+  deliveries: NewDelivery[];
 }
 
 /** A write that arrives later than this after its `submittedAt` was queued offline. */
@@ -41,41 +41,41 @@ export function buildDeliveries(
   });
 }
 
-/** Queues the deliveries of a reminder that the lender started, ahead of the scheduler's jobs. */
+/** Queues `deliveries` that the lender started, ahead of the scheduler's jobs. */
 export async function queueLenderDeliveries(
   transaction: LenderTransaction,
-  debt: RemindedDebt,
-  immediateChannels: Channel[],
+  deliveries: NewDelivery[],
 ): Promise<void> {
-  const deliveries = buildDeliveries(transaction, debt, immediateChannels);
   await insertDeliveries(transaction, deliveries);
-
-  const targets = deliveries.map(({ ownerId, debtorId, channel }) => ({
-    ownerId,
-    debtorId,
-    channel,
-  }));
-  await enqueueJobs(transaction.database, 'sendReminders', targets);
+  await enqueueJobs(
+    transaction.database,
+    'sendReminders',
+    deliveries.map(({ ownerId, debtorId, channel }) => ({ ownerId, debtorId, channel })),
+  );
 }
 
 /** Decides when a debt that the lender has just saved gets its first reminder. */
 export function planFirstReminder(
   transaction: LenderTransaction,
-  debt: ScheduleFields & Pick<DebtRow, 'channels'>,
+  debt: ScheduleFields & RemindedDebt,
   submittedAt: Instant = transaction.now,
 ): FirstReminderPlan {
   const { now, lender } = transaction;
   if (getElapsedMs(submittedAt, now) > OFFLINE_THRESHOLD_MS) {
     const delayedTime = addMilliseconds(now, OFFLINE_REMINDER_DELAY_MS);
     const nextReminderAt = getReminderTime(transaction, debt, delayedTime);
-    return { schedule: { nextReminderAt }, immediateChannels: null };
+    return { schedule: { nextReminderAt }, deliveries: [] };
   }
 
   const isScheduledOrPaused = debt.nextReminderAt === null;
   const canSendNow = debt.channels.includes('email') || isInSendWindow(now, lender.timeZone);
-  return canSendNow && !isScheduledOrPaused
-    ? { schedule: getNewIntervalSchedule(transaction, debt), immediateChannels: ['email'] }
-    : { schedule: {}, immediateChannels: null };
+  if (isScheduledOrPaused || !canSendNow) {
+    return { schedule: {}, deliveries: [] };
+  }
+  return {
+    schedule: getNewIntervalSchedule(transaction, debt),
+    deliveries: buildDeliveries(transaction, debt, ['email']),
+  };
 }
 
 /** Applies `planFirstReminder` to a debt that is already stored. */
@@ -84,9 +84,7 @@ export async function queueFirstReminder(
   debt: DebtRow,
   submittedAt?: Instant,
 ): Promise<void> {
-  const { schedule, immediateChannels } = planFirstReminder(transaction, debt, submittedAt);
+  const { schedule, deliveries } = planFirstReminder(transaction, debt, submittedAt);
   await updateDebtRow(transaction, debt.id, schedule);
-  if (immediateChannels) {
-    await queueLenderDeliveries(transaction, debt, immediateChannels);
-  }
+  await queueLenderDeliveries(transaction, deliveries);
 }

@@ -2,7 +2,7 @@ import { MANUAL_REMINDER_COOLDOWN_MS } from '@dueleaf/domain';
 
 import { deleteDeliveriesOfDebt } from './deliveryRepository';
 import { findChannelRestriction } from './findChannelRestriction';
-import { queueLenderDeliveries } from './queueReminders';
+import { buildDeliveries, queueLenderDeliveries } from './queueReminders';
 import { ApiError, throwInvalidStatus } from '../../http/ApiError';
 import { addMilliseconds, getElapsedMs } from '../../time/instants';
 import type { LenderTransaction } from '../accounts/lenderTransaction';
@@ -47,6 +47,6 @@ export async function requestManualReminder(
     lastManualReminderAt: transaction.now,
   });
   await deleteDeliveriesOfDebt(transaction, debtId);
-  await queueLenderDeliveries(transaction, debt, debt.channels);
+  await queueLenderDeliveries(transaction, buildDeliveries(transaction, debt, debt.channels));
   return debtId;
 }

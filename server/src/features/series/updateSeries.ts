@@ -10,6 +10,7 @@ import {
 } from './seriesRepository';
 import { throwNotFound } from '../../http/ApiError';
 import type { LenderTransaction } from '../accounts/lenderTransaction';
+import { getDebtor } from '../debtors/debtorRepository';
 import { validateDebt } from '../debts/validateDebt';
 import { requireProPlan } from '../plans/planChecks';
 
@@ -39,7 +40,8 @@ export async function updateSeries(
     requireProPlan(transaction.lender, 'recurrence');
   }
   const previous = getNextCycleFields(series);
-  await validateDebt(transaction, { ...previous, ...templateFields }, { previous });
+  const debtor = await getDebtor(transaction, previous.debtorId);
+  validateDebt(transaction, { ...previous, ...templateFields }, { debtor, previous });
 
   await updateSeriesRow(transaction, id, {
     template: { ...series.template, ...templateFields },

@@ -1,0 +1,31 @@
+import { insertDebts, type NewDebt } from './debtRepository';
+import { throwIdTaken } from '../../http/ApiError';
+import { createLinkToken } from '../../security/tokens';
+import type { LenderTransaction } from '../accounts/lenderTransaction';
+import { insertAuditEvents } from '../activity/activityRepository';
+
+export type DebtValues = Omit<NewDebt, 'viewToken'> & { id: string };
+
+/** Stores and audits `debts`, which must be valid. */
+export async function storeNewDebts(
+  transaction: LenderTransaction,
+  debts: DebtValues[],
+  actor: 'lender' | 'system',
+): Promise<void> {
+  const storedDebts = await insertDebts(
+    transaction,
+    debts.map((debt) => ({ ...debt, viewToken: createLinkToken() })),
+  );
+
+  const ids = debts.map((debt) => debt.id);
+  const storedIds = storedDebts.map((debt) => debt.id);
+  const takenId = ids.find((id, index) => !storedIds.includes(id) || ids.indexOf(id) < index);
+  if (takenId) {
+    throwIdTaken(takenId);
+  }
+
+  await insertAuditEvents(
+    transaction,
+    storedDebts.map((debt) => ({ debt, type: 'created', actor })),
+  );
+}
