@@ -1,12 +1,12 @@
 // Kysely's CamelCasePlugin copies every query tree and converts every key of every row. These two
 // parts give the same names with about a tenth less CPU time per request.
 import {
-  type KyselyPlugin,
   PostgresDialect,
   PostgresQueryCompiler,
   type QueryCompiler,
   type UnknownRow,
 } from 'kysely';
+import type pg from 'pg';
 
 function memoizeConversion(convertName: (name: string) => string): (name: string) => string {
   const convertedNames = new Map<string, string>();
@@ -40,23 +40,16 @@ export class SnakeCaseDialect extends PostgresDialect {
   }
 }
 
-function renameColumns(rows: UnknownRow[]): UnknownRow[] {
-  const names = Object.keys(rows[0] ?? {}).map(
-    (column) => [convertToCamelCase(column), column] as const,
-  );
+/** Builds rows with camel case properties. The keys inside JSON values are left as they are. */
+export function buildCamelCaseRows({ fields, rows }: pg.QueryArrayResult<unknown[]>): UnknownRow[] {
+  const properties = fields.map((field) => convertToCamelCase(field.name));
   // Copies of one template share a V8 shape, which adding many properties one by one would not.
-  const template: UnknownRow = Object.fromEntries(names);
-  return rows.map((row) => {
-    const renamedRow = { ...template };
-    for (const [property, column] of names) {
-      renamedRow[property] = row[column];
-    }
-    return renamedRow;
+  const template: UnknownRow = Object.fromEntries(properties.map((property) => [property, null]));
+  return rows.map((values) => {
+    const row = { ...template };
+    properties.forEach((property, index) => {
+      row[property] = values[index];
+    });
+    return row;
   });
 }
-
-/** The keys inside JSON values are left as they are. */
-export const camelCaseResultPlugin: KyselyPlugin = {
-  transformQuery: ({ node }) => node,
-  transformResult: ({ result }) => Promise.resolve({ ...result, rows: renameColumns(result.rows) }),
-};

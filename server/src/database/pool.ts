@@ -1,3 +1,4 @@
+import type { Instant } from '@dueleaf/domain';
 import pg from 'pg';
 
 interface PoolOptions {
@@ -13,17 +14,27 @@ const DEFAULT_STATEMENT_TIMEOUT_MS = 20_000;
 /** A new connection drops the prepared statements that another process's migration has outdated. */
 const CONNECTION_LIFETIME_SECONDS = 300;
 
+/** Converts `2027-03-01 09:00:00.5+00` to `2027-03-01T09:00:00.500Z`, faster than `Date`. */
+function parseUtcTimestamp(text: string): Instant {
+  const milliseconds = text.slice(20, -3).padEnd(3, '0').slice(0, 3);
+  return `${text.slice(0, 10)}T${text.slice(11, 19)}.${milliseconds}Z`;
+}
+
 /** Returns values in the domain's representation: number, CalendarDate and Instant. */
 function createTypeParsers(): pg.CustomTypesConfig {
   const parsers = new pg.TypeOverrides();
   parsers.setTypeParser(pg.types.builtins.INT8, Number);
   parsers.setTypeParser(pg.types.builtins.DATE, String);
-  parsers.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text).toISOString());
+  parsers.setTypeParser(pg.types.builtins.TIMESTAMPTZ, parseUtcTimestamp);
   return parsers;
 }
 
 function getSessionSettings(statementTimeoutMs: number): string {
   return `
+    -- The type parsers expect this format.
+    SET TimeZone = UTC;
+    SET DateStyle = ISO;
+
     SET statement_timeout = ${statementTimeoutMs};
 
     -- These release the locks of a process that is frozen, or whose machine is gone.

@@ -5,7 +5,13 @@ import {
   type Page,
   type PageQuery,
 } from '@dueleaf/domain';
-import { expressionBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import {
+  type Expression,
+  expressionBuilder,
+  type SelectQueryBuilder,
+  sql,
+  type SqlBool,
+} from 'kysely';
 
 import type { OwnerScope } from '../../database/connection';
 import { matchAny } from '../../database/expressions';
@@ -19,6 +25,9 @@ interface DebtListQuery extends PageQuery {
 }
 
 const NEWEST_FIRST = createNewestFirstOrder('debts');
+
+/** The two ways to search cost the same at about this many matching debtors, of 1,000. */
+export const MAX_SORTED_DEBTOR_COUNT = 50;
 
 /** A field from another table needs a trigger that marks the debt in `record_changes`. */
 function selectDebts({
@@ -84,6 +93,36 @@ export function listDebtsOfReceipt(scope: OwnerScope, receiptId: string): Promis
   return selectDebts(scope).where('receiptId', '=', receiptId).orderBy('searchName').execute();
 }
 
+/**
+ * Selects the ids of one page of the debts whose debtor's name contains `search`. Only one branch
+ * runs: it sorts the debts of a few debtors, or reads the newest debts until enough have matched.
+ */
+function selectSearchPageIds(
+  { database, ownerId }: OwnerScope,
+  search: string,
+  filter: Expression<SqlBool>,
+  pageQuery: PageQuery,
+): Expression<string> {
+  const ids = database.selectFrom('debts').select('id').where(filter);
+  const pageIds = selectPageRows(ids, NEWEST_FIRST, pageQuery);
+  const hasFewMatches = sql<SqlBool>`((SELECT count(*) FROM matches) <= ${MAX_SORTED_DEBTOR_COUNT})`;
+  const ofFewDebtors = pageIds.where(
+    sql<SqlBool>`${hasFewMatches} AND debtor_id = ANY (ARRAY(SELECT id FROM matches))`,
+  );
+  // IS TRUE keeps the condition a hash lookup. As a join, it would lose the order of the index.
+  const ofManyDebtors = pageIds.where(
+    sql<SqlBool>`NOT ${hasFewMatches} AND owner_id = ${ownerId}
+      AND (debtor_id IN (SELECT id FROM matches)) IS TRUE`,
+  );
+  return sql<string>`ANY (ARRAY(
+    WITH matches AS (
+      SELECT id FROM debtors
+      WHERE owner_id = ${ownerId} AND strpos(search_name, ${normalizeSearchText(search)}) > 0
+    )
+    ${ofFewDebtors} UNION ALL ${ofManyDebtors}
+  ))`;
+}
+
 export function listDebts(
   scope: OwnerScope,
   { status, debtorId, search, ...pageQuery }: DebtListQuery,
@@ -93,21 +132,8 @@ export function listDebts(
     ...(status ? [builder('status', 'in', status)] : []),
     ...(debtorId ? [builder('debtorId', '=', debtorId)] : []),
   ]);
-  if (!search) {
-    return fetchPage(selectDebts(scope).where(filter), NEWEST_FIRST, pageQuery);
-  }
-
-  // As a join, PostgreSQL may evaluate the name condition again for each debt.
-  const debtorIds = sql<string>`ANY (ARRAY(
-    SELECT id FROM debtors
-    WHERE owner_id = ${scope.ownerId} AND strpos(search_name, ${normalizeSearchText(search)}) > 0
-  ))`;
-  // The matches are sorted as index entries, so that only the page's rows are read and joined.
-  const matchingIds = scope.database
-    .selectFrom('debts')
-    .select('id')
-    .where('debtorId', '=', debtorIds)
-    .where(filter);
-  const pageIds = sql<string>`ANY (ARRAY ${selectPageRows(matchingIds, NEWEST_FIRST, pageQuery)})`;
-  return fetchPage(selectDebts(scope).where('debts.id', '=', pageIds), NEWEST_FIRST, pageQuery);
+  const condition = search
+    ? builder('debts.id', '=', selectSearchPageIds(scope, search, filter, pageQuery))
+    : filter;
+  return fetchPage(selectDebts(scope).where(condition), NEWEST_FIRST, pageQuery);
 }

@@ -1,9 +1,10 @@
 import { expect, it } from 'vitest';
 
-import { createDebt, createDebtor, createDebts } from '../../../../test/factories';
+import { createDebt, createDebtor, createDebts, createLender } from '../../../../test/factories';
 import { setUpDebt, setUpLender } from '../../../../test/fixtures';
 import { fetchFieldValues } from '../../../../test/queries';
 import { encodeCursor } from '../../../database/pagination';
+import { MAX_SORTED_DEBTOR_COUNT } from '../debtResponseRepository';
 
 it('lists the newest debt first', async () => {
   const { server, lender } = await setUpDebt({ debt: { title: 'Older' } });
@@ -91,6 +92,21 @@ it('pages through the results of a search', async () => {
   const titles = await fetchFieldValues(lender, '/debts?search=sam&limit=1', 'title');
 
   expect(titles).toEqual(['12:00', '11:00', '10:00']);
+});
+
+it('pages through a search that matches many debtors', async () => {
+  const { server, lender } = await setUpDebt({ lender: { plan: 'pro' }, debtor: { name: 'Maya' } });
+  const debts = await createDebts(lender, MAX_SORTED_DEBTOR_COUNT + 1);
+  await createDebt(await createLender(server));
+
+  const ids = await fetchFieldValues(lender, '/debts?search=sam&limit=20', 'id');
+
+  expect(ids).toEqual(
+    debts
+      .map((debt) => debt.id)
+      .sort()
+      .reverse(),
+  );
 });
 
 it('applies a status filter to a search before it limits the page', async () => {
