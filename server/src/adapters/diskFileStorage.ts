@@ -1,6 +1,5 @@
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { access, constants, mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { pathToFileURL } from 'node:url';
 
 import { ApiError } from '../http/ApiError';
 import type { FileStorage } from '../services';
@@ -20,11 +19,13 @@ export function createDiskFileStorage(rootDirectory: string): FileStorage {
       // The row that refers to the file commits next, so the content must be durable first.
       await writeFile(filePath, content, { flush: true });
     },
-    readFile: (key) =>
-      readFile(getFilePath(key)).catch((cause: unknown) => {
+    async getReadablePath(key) {
+      const filePath = getFilePath(key);
+      await access(filePath, constants.R_OK).catch((cause: unknown) => {
         throw new ApiError('service_unavailable', 'The file storage is not readable', { cause });
-      }),
+      });
+      return filePath;
+    },
     deleteFile: (key) => rm(getFilePath(key), { force: true }),
-    getFileUri: (key) => pathToFileURL(getFilePath(key)).href,
   };
 }

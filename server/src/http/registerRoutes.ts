@@ -108,7 +108,7 @@ export function registerRoutes(app: HttpApp, context: ServerContext, limits: IpR
 
   registerGroup(app, '', (uploadGroup) => {
     requireSession(uploadGroup, context);
-    configureUploads(uploadGroup);
+    configureUploads(uploadGroup, context);
     registerAttachmentUploadRoute(uploadGroup, context);
     registerReceiptUploadRoute(uploadGroup, context);
   });

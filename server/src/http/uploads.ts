@@ -1,29 +1,36 @@
 import path from 'node:path';
 
 import { MAX_FILE_BYTES } from '@dueleaf/domain';
-import multipart from '@fastify/multipart';
+import multipart, { type MultipartFile } from '@fastify/multipart';
 import type { FastifyError, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
 import { ApiError } from './ApiError';
 import type { HttpApp } from './createHttpApp';
-import { computeSha256 } from '../security/tokens';
+import { cleanUpFile } from '../features/files/cleanUpFile';
+import {
+  reserveStorage,
+  type StorageReservation,
+  type StoredContent,
+  storeUpload,
+} from '../features/files/storeUpload';
+import type { ServerContext } from '../services';
 
 const MAX_FILE_NAME_LENGTH = 120;
 const MULTIPART_LIMITS = { fileSize: MAX_FILE_BYTES, files: 1, fields: 10, fieldSize: 1000 };
 
 export class UploadedFile {
   readonly fileName: string;
-  readonly content: Buffer;
+  readonly content: StoredContent;
 
-  constructor(fileName: string, content: Buffer) {
+  constructor(fileName: string, content: StoredContent) {
     this.fileName = fileName;
     this.content = content;
   }
 
   /** The request hash of an idempotency key is computed from the body as JSON. */
   toJSON(): string[] {
-    return [this.fileName, computeSha256(this.content).toString('hex')];
+    return [this.fileName, this.content.sha256];
   }
 }
 
@@ -50,31 +57,68 @@ function normalizeFileName(rawName = ''): string {
   return Array.from(name).slice(-MAX_FILE_NAME_LENGTH).join('') || 'file';
 }
 
-async function readParts(request: FastifyRequest): Promise<object> {
+function throwMultipartError(error: FastifyError): never {
+  if (error instanceof ApiError) {
+    throw error;
+  }
+  throw error.statusCode === 413
+    ? new ApiError(
+        'payload_too_large',
+        `The body must hold one file of at most ${MAX_FILE_BYTES} bytes`,
+      )
+    : new ApiError('invalid_input', `The multipart body is malformed: ${error.message}`);
+}
+
+async function* readFilePart({ file }: MultipartFile): AsyncGenerator<Buffer> {
+  try {
+    yield* file;
+  } catch (error) {
+    throwMultipartError(error as FastifyError);
+  }
+}
+
+async function readParts(
+  context: ServerContext,
+  request: FastifyRequest,
+  storageKey: string,
+): Promise<object> {
   const entries: [string, unknown][] = [];
   for await (const part of request.parts()) {
-    const value =
-      part.type === 'file'
-        ? new UploadedFile(normalizeFileName(part.filename), await part.toBuffer())
-        : part.value;
-    entries.push([part.fieldname, value]);
+    if (part.type === 'file') {
+      const content = await storeUpload(context, storageKey, readFilePart(part));
+      entries.push([part.fieldname, new UploadedFile(normalizeFileName(part.filename), content)]);
+    } else {
+      entries.push([part.fieldname, part.value]);
+    }
   }
   return Object.fromEntries(entries);
 }
 
-/** Gives the routes of the encapsulated `app` a multipart request's fields and file as its body. */
-export function configureUploads(app: HttpApp): void {
+/**
+ * Gives the routes of the encapsulated `app` a multipart request's fields and stored file as its
+ * body. The file is erased again unless the route commits a row that refers to it, so a refused or
+ * replayed request leaves nothing behind.
+ */
+export function configureUploads(app: HttpApp, context: ServerContext): void {
+  const reservations = new WeakMap<FastifyRequest, StorageReservation>();
   app.removeAllContentTypeParsers();
   app.register(multipart, { limits: MULTIPART_LIMITS });
 
   app.addHook('preValidation', async (request) => {
-    request.body = await readParts(request).catch((error: FastifyError) => {
-      throw error.statusCode === 413
-        ? new ApiError(
-            'payload_too_large',
-            `The body must hold one file of at most ${MAX_FILE_BYTES} bytes`,
-          )
-        : new ApiError('invalid_input', `The multipart body is malformed: ${error.message}`);
-    });
+    const reservation = await reserveStorage(context);
+    reservations.set(request, reservation);
+    request.body = await readParts(context, request, reservation.storageKey)
+      .catch(throwMultipartError)
+      // After a failure, a client can finish sending, and read the response, only if the rest is read.
+      .finally(() => request.raw.unpipe().resume());
+  });
+
+  app.addHook('onSend', async (request) => {
+    const reservation = reservations.get(request);
+    if (reservation) {
+      await cleanUpFile(context, reservation).catch((error) =>
+        request.log.warn(error, 'A file cleanup failed and will be repeated'),
+      );
+    }
   });
 }

@@ -4,7 +4,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import type { OwnerScope } from '../../database/connection';
 import { matchAny } from '../../database/expressions';
 import type { Tables } from '../../database/tables';
-import type { StoredFile } from '../files/storeUpload';
+import type { StoredFile } from '../files/validateUpload';
 
 function selectAttachments({
   database,

@@ -1,3 +1,6 @@
+import { createReadStream } from 'node:fs';
+import { Readable } from 'node:stream';
+
 import {
   ATTACHMENT_MIME_TYPES,
   attachmentSchema,
@@ -15,8 +18,13 @@ import { uploadedFileSchema } from '../../http/uploads';
 import type { ServerContext } from '../../services';
 import { getDebtRow } from '../debts/debtRepository';
 import { createThumbnail } from '../files/images';
-import { storeUpload } from '../files/storeUpload';
+import { validateUpload } from '../files/validateUpload';
 import { handleWrite } from '../idempotency/handleWrite';
+
+/** Opens the file only when it is read, because a 304 response discards its stream unclosed. */
+async function* readChunks(filePath: string): AsyncGenerator<Buffer> {
+  yield* createReadStream(filePath);
+}
 
 export function registerAttachmentUploadRoute(app: HttpApp, context: ServerContext): void {
   app.post('/debts/:id/attachments', {
@@ -27,14 +35,14 @@ export function registerAttachmentUploadRoute(app: HttpApp, context: ServerConte
       body: z.object({ id: idSchema.optional(), file: uploadedFileSchema }),
       response: { 201: attachmentSchema },
     },
-    handler: ({ params, body }, reply) =>
-      storeUpload(context, body.file, ATTACHMENT_MIME_TYPES, (file) =>
-        handleWrite(context, reply, {
-          statusCode: 201,
-          execute: (transaction) => addAttachment(transaction, params.id, { ...file, id: body.id }),
-          findRecord: findAttachment,
-        }),
-      ),
+    handler: async ({ params, body }, reply) => {
+      const file = await validateUpload(context, body.file, ATTACHMENT_MIME_TYPES);
+      await handleWrite(context, reply, {
+        statusCode: 201,
+        execute: (transaction) => addAttachment(transaction, params.id, { ...file, id: body.id }),
+        findRecord: findAttachment,
+      });
+    },
   });
 }
 
@@ -54,13 +62,14 @@ export function registerAttachmentRoutes(app: HttpApp, context: ServerContext): 
   app.get('/attachments/:id', {
     schema: { summary: "Get an attachment's content", params: idParamsSchema },
     handler: async ({ scope, params }, reply) => {
-      const { storageKey, mimeType, fileName } = await getAttachment(scope, params.id);
-      const content = await context.fileStorage.readFile(storageKey);
+      const { storageKey, mimeType, fileName, sizeBytes } = await getAttachment(scope, params.id);
+      const filePath = await context.fileStorage.getReadablePath(storageKey);
       return reply
         .type(mimeType)
         .header('content-disposition', formatContentDisposition(fileName))
+        .header('content-length', sizeBytes)
         .header('etag', `"${storageKey}"`)
-        .send(content);
+        .send(Readable.from(readChunks(filePath), { objectMode: false }));
     },
   });
 
@@ -68,7 +77,9 @@ export function registerAttachmentRoutes(app: HttpApp, context: ServerContext): 
     schema: { summary: 'Get a JPEG thumbnail of an attached image', params: idParamsSchema },
     handler: async ({ scope, params }, reply) => {
       const { storageKey } = await getAttachment(scope, params.id);
-      const thumbnail = await createThumbnail(await context.fileStorage.readFile(storageKey));
+      const thumbnail = await createThumbnail(
+        await context.fileStorage.getReadablePath(storageKey),
+      );
       return reply.type('image/jpeg').send(thumbnail);
     },
   });

@@ -11,7 +11,7 @@ import { ApiError, throwIdTaken, throwNotFound } from '../../http/ApiError';
 import type { LenderTransaction } from '../accounts/lenderTransaction';
 import { insertAuditEvent } from '../activity/activityRepository';
 import { getDebtRow } from '../debts/debtRepository';
-import type { StoredFile } from '../files/storeUpload';
+import type { StoredFile } from '../files/validateUpload';
 
 export async function getAttachment(scope: OwnerScope, id: string): Promise<Attachment> {
   return (await findAttachment(scope, id)) ?? throwNotFound('attachment', id);

@@ -3,7 +3,7 @@ import type { Selectable } from 'kysely';
 
 import type { OwnerScope } from '../../database/connection';
 import type { Tables } from '../../database/tables';
-import type { StoredFile } from '../files/storeUpload';
+import type { StoredFile } from '../files/validateUpload';
 
 export function findReceiptRow(
   { database, ownerId }: OwnerScope,

@@ -1,3 +1,5 @@
+import { pathToFileURL } from 'node:url';
+
 import { type Currency, IMAGE_MIME_TYPES, type ReceiptContent } from '@dueleaf/domain';
 
 import { insertReceipt } from './receiptRepository';
@@ -7,7 +9,7 @@ import type { RecognizedReceipt, ServerContext } from '../../services';
 import { addMilliseconds, DAY_MS } from '../../time/instants';
 import type { WriteRunner } from '../accounts/lenderTransaction';
 import { validateImage } from '../files/images';
-import { type StoredFile, storeUpload } from '../files/storeUpload';
+import { type StoredFile, validateUpload } from '../files/validateUpload';
 import { consumeRateLimit } from '../rateLimits/accountRateLimits';
 
 interface ScanRequest {
@@ -22,12 +24,12 @@ const EMPTY_RESULT: RecognizedReceipt = { items: [], totalMinor: null };
 
 /** A failure gives an empty result, so that the lender can enter the items and keep the image. */
 async function recognizeImage(
-  { receiptOcr, fileStorage, logger }: ServerContext,
-  storageKey: string,
+  { receiptOcr, logger }: ServerContext,
+  imagePath: string,
   currency: Currency,
 ): Promise<RecognizedReceipt> {
   try {
-    return await receiptOcr.recognize(fileStorage.getFileUri(storageKey), currency);
+    return await receiptOcr.recognize(pathToFileURL(imagePath).href, currency);
   } catch (error) {
     logger.warn(error, 'Receipt recognition failed');
     return EMPTY_RESULT;
@@ -37,11 +39,12 @@ async function recognizeImage(
 /** Proposes the content of the image at `storageKey`. It takes seconds, so it must hold no lock. */
 async function proposeContent(
   context: ServerContext,
-  { file, currency, recognize }: ScanRequest,
+  { currency, recognize }: ScanRequest,
   storageKey: string,
 ): Promise<ReceiptContent> {
-  await validateImage(file.content);
-  const result = recognize ? await recognizeImage(context, storageKey, currency) : EMPTY_RESULT;
+  const imagePath = await context.fileStorage.getReadablePath(storageKey);
+  await validateImage(imagePath);
+  const result = recognize ? await recognizeImage(context, imagePath, currency) : EMPTY_RESULT;
 
   const items = result.items.map((item) => ({ ...item, debtorIds: [] }));
   return { currency, totalMinor: result.totalMinor, items };
@@ -64,8 +67,7 @@ export async function scanReceipt(
   runWrite: WriteRunner,
 ): Promise<void> {
   await consumeRateLimit(scope, 'receiptUploads', scope.ownerId);
-  await storeUpload(context, request.file, IMAGE_MIME_TYPES, async (image) => {
-    const content = await proposeContent(context, request, image.storageKey);
-    await runWrite((transaction) => createReceipt(transaction, image, content));
-  });
+  const image = await validateUpload(context, request.file, IMAGE_MIME_TYPES);
+  const content = await proposeContent(context, request, image.storageKey);
+  await runWrite((transaction) => createReceipt(transaction, image, content));
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { Readable } from 'node:stream';
 
 import sharp from 'sharp';
 import { expect, it } from 'vitest';
@@ -57,7 +58,7 @@ it.each(['/attachments/:id', '/debts/:debtId', '/me'])(
 it('erases only the file of an upload that never finished', async () => {
   const { server, attachment } = await setUpAttachment();
   const orphanKey = randomUUID();
-  await server.context.fileStorage.writeFile(orphanKey, createPdf());
+  await server.context.fileStorage.writeFile(orphanKey, Readable.from(createPdf()));
   await insertFileCleanup(server.database, orphanKey, '2027-03-01T11:00:00Z');
   await insertFileCleanup(server.database, attachment.storageKey, '2027-03-01T11:00:00Z');
 

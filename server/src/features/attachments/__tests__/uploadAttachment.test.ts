@@ -1,4 +1,6 @@
-import { expect, it } from 'vitest';
+import { request } from 'node:http';
+
+import { expect, it, vi } from 'vitest';
 
 import { buildUpload, createPdf, listStoredKeys } from '../../../../test/files';
 import { type FixtureOptions, setUpDebt } from '../../../../test/fixtures';
@@ -6,6 +8,9 @@ import { fetchAllItems, fetchLatestEvent } from '../../../../test/queries';
 
 const TEN_MEGABYTES = 10_485_760;
 const KEY_HEADER = { 'idempotency-key': 'key-1' };
+const UNFINISHED_BODY =
+  '--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n%PDF-1.7';
+const WAIT_OPTIONS = { timeout: 20_000 };
 
 async function setUpUploadUrl(options?: FixtureOptions) {
   const fixture = await setUpDebt(options);
@@ -85,11 +90,7 @@ it.each([
   ['application/json', '{}', 415],
   ['multipart/form-data', '', 400],
   ['multipart/form-data; boundary=b', '--b--', 400],
-  [
-    'multipart/form-data; boundary=b',
-    '--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n%PDF-1.7',
-    400,
-  ],
+  ['multipart/form-data; boundary=b', UNFINISHED_BODY, 400],
 ])('refuses a malformed body of type %s: %j', async (contentType, body, expectedStatus) => {
   const { lender, url } = await setUpUploadUrl();
 
@@ -116,9 +117,23 @@ it('stores a replayed upload once', async () => {
   await lender.post(url, buildUpload(createPdf()), KEY_HEADER);
 
   expect(await fetchAllItems(lender, url)).toEqual([attachment]);
-  await expect
-    .poll(() => listStoredKeys(server), { timeout: 10_000 })
-    .toEqual([attachment.storageKey]);
+  expect(await listStoredKeys(server)).toEqual([attachment.storageKey]);
+});
+
+it('erases the partial file of an upload whose connection is lost', async () => {
+  const { server, lender, url } = await setUpUploadUrl();
+  const origin = await server.app.listen({ host: '127.0.0.1', port: 0 });
+  const headers = {
+    authorization: `Bearer ${lender.token}`,
+    'content-type': 'multipart/form-data; boundary=b',
+  };
+  const upload = request(origin + url, { method: 'POST', headers }).on('error', () => {});
+  upload.write(UNFINISHED_BODY);
+  await vi.waitUntil(async () => (await listStoredKeys(server)).length > 0, WAIT_OPTIONS);
+
+  upload.destroy();
+
+  await expect.poll(() => listStoredKeys(server), WAIT_OPTIONS).toEqual([]);
 });
 
 it('refuses an idempotency key that was used for other content', async () => {
