@@ -6,10 +6,12 @@ import {
   type InsertResult,
   type RawBuilder,
   sql,
+  type Updateable,
 } from 'kysely';
 
 import { convertToSnakeCase } from './caseConversion';
 import type { Database } from './connection';
+import { matchAny } from './expressions';
 import type { Tables } from './tables';
 
 /** Kysely converts identifiers, but not the keys of a JSON parameter. */
@@ -40,4 +42,24 @@ export function insertRows<TableName extends keyof Tables>(
     .insertInto(tableName)
     .columns(columns)
     .expression(sql`SELECT ${sql.join(references)} FROM ${createRowSet(tableName, rows)}`);
+}
+
+/** Updates the row of each `id` in one statement. All `updates` must have the same properties. */
+export async function updateRows<TableName extends 'debts' | 'series'>(
+  database: Database,
+  tableName: TableName,
+  updates: (Updateable<Tables[TableName]> & { id: string })[],
+): Promise<void> {
+  if (!updates[0]) {
+    return;
+  }
+  const assignments = Object.keys(updates[0])
+    .filter((column) => column !== 'id')
+    .map((column) => sql`${sql.id(column)} = ${sql.id('updates', column)}`);
+  // Without the list of ids, PostgreSQL may read the whole table for the join.
+  await sql`
+    UPDATE ${sql.table(tableName)} AS target SET ${sql.join(assignments)}
+    FROM ${createRowSet(tableName, updates)} AS updates
+    WHERE target.id = updates.id AND target.id = ${matchAny(updates.map(({ id }) => id))}
+  `.execute(database);
 }

@@ -1,15 +1,8 @@
 import { OPEN_STATUSES } from '@dueleaf/domain';
-import {
-  type Insertable,
-  type Selectable,
-  type SelectQueryBuilder,
-  sql,
-  type Updateable,
-} from 'kysely';
+import { type Insertable, type Selectable, type SelectQueryBuilder, type Updateable } from 'kysely';
 
 import type { BatchScope, OwnerScope } from '../../database/connection';
-import { matchAny } from '../../database/expressions';
-import { createRowSet, insertRows } from '../../database/rowSets';
+import { insertRows, updateRows } from '../../database/rowSets';
 import type { Tables } from '../../database/tables';
 import { throwNotFound } from '../../http/ApiError';
 import type { AuditedDebt } from '../activity/activityRepository';
@@ -81,18 +74,8 @@ export async function updateDebtRows(
   { database, now }: BatchScope,
   updates: (DebtUpdate & { id: string })[],
 ): Promise<void> {
-  if (!updates[0]) {
-    return;
-  }
-  const assignments = Object.keys(updates[0])
-    .filter((column) => column !== 'id')
-    .map((column) => sql`${sql.ref(column)} = ${sql.ref(`updates.${column}`)}`);
-  // Without the list of ids, PostgreSQL may read the whole table for the join.
-  await sql`
-    UPDATE debts SET ${sql.join(assignments)}, updated_at = ${now}
-    FROM ${createRowSet('debts', updates)} AS updates
-    WHERE debts.id = updates.id AND debts.id = ${matchAny(updates.map(({ id }) => id))}
-  `.execute(database);
+  const rows = updates.map((update) => ({ ...update, updatedAt: now }));
+  await updateRows(database, 'debts', rows);
 }
 
 export async function deleteDebtRow({ database, ownerId }: OwnerScope, id: string): Promise<void> {

@@ -13,7 +13,7 @@ import {
   type SqlBool,
 } from 'kysely';
 
-import type { OwnerScope } from '../../database/connection';
+import type { Database, OwnerScope } from '../../database/connection';
 import { matchAny } from '../../database/expressions';
 import { createNewestFirstOrder, fetchPage, selectPageRows } from '../../database/pagination';
 import type { Tables } from '../../database/tables';
@@ -24,16 +24,15 @@ interface DebtListQuery extends PageQuery {
   search?: string;
 }
 
+type DebtQuery = SelectQueryBuilder<Tables, 'debts' | 'debtors', Debt>;
+
 const NEWEST_FIRST = createNewestFirstOrder('debts');
 
 /** The two ways to search cost the same at about this many matching debtors, of 1,000. */
 export const MAX_SORTED_DEBTOR_COUNT = 50;
 
 /** A field from another table needs a trigger that marks the debt in `record_changes`. */
-function selectDebts({
-  database,
-  ownerId,
-}: OwnerScope): SelectQueryBuilder<Tables, 'debts' | 'debtors', Debt> {
+function selectAllDebts(database: Database): DebtQuery {
   return database
     .selectFrom('debts')
     .innerJoin('debtors', 'debtors.id', 'debts.debtorId')
@@ -77,8 +76,11 @@ function selectDebts({
       'disputeMessage',
       'debts.createdAt',
       'updatedAt',
-    ])
-    .where('debts.ownerId', '=', ownerId);
+    ]);
+}
+
+function selectDebts({ database, ownerId }: OwnerScope): DebtQuery {
+  return selectAllDebts(database).where('debts.ownerId', '=', ownerId);
 }
 
 export function findDebt(scope: OwnerScope, id: string): Promise<Debt | undefined> {
@@ -94,8 +96,8 @@ export function listDebtsOfReceipt(scope: OwnerScope, receiptId: string): Promis
 }
 
 /**
- * Selects the ids of one page of the debts whose debtor's name contains `search`. Only one branch
- * runs: it sorts the debts of a few debtors, or reads the newest debts until enough have matched.
+ * Selects the ids of one page of the owner's debts whose debtor's name contains `search`. Only one
+ * branch runs: it sorts the debts of a few debtors, or reads the newest debts until enough match.
  */
 function selectSearchPageIds(
   { database, ownerId }: OwnerScope,
@@ -132,8 +134,12 @@ export function listDebts(
     ...(status ? [builder('status', 'in', status)] : []),
     ...(debtorId ? [builder('debtorId', '=', debtorId)] : []),
   ]);
-  const condition = search
-    ? builder('debts.id', '=', selectSearchPageIds(scope, search, filter, pageQuery))
-    : filter;
-  return fetchPage(selectDebts(scope).where(condition), NEWEST_FIRST, pageQuery);
+  if (!search) {
+    return fetchPage(selectDebts(scope).where(filter), NEWEST_FIRST, pageQuery);
+  }
+
+  // The ids are the owner's. Checking that again would read the index entries of all their debts.
+  const pageIds = selectSearchPageIds(scope, search, filter, pageQuery);
+  const query = selectAllDebts(scope.database).where('debts.id', '=', pageIds);
+  return fetchPage(query, NEWEST_FIRST, pageQuery);
 }

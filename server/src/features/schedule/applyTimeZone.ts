@@ -3,7 +3,7 @@ import { getStartOfDay } from '../../time/timeZones';
 import type { LenderTransaction } from '../accounts/lenderTransaction';
 import { listOpenDebtRows, updateDebtRows } from '../debts/debtRepository';
 import { getCycleSchedule } from '../series/cycles';
-import { listActiveSeriesRows, updateSeriesRow } from '../series/seriesRepository';
+import { listActiveSeriesRows, updateSeriesRows } from '../series/seriesRepository';
 
 /**
  * Recomputes the lender's future times for `timeZone`. Pending deliveries need no change, because
@@ -23,8 +23,12 @@ export async function applyTimeZone(
     })),
   );
 
-  for (const series of await listActiveSeriesRows(transaction)) {
-    const schedule = getCycleSchedule(series, series.nextCycleIndex, timeZone);
-    await updateSeriesRow(transaction, series.id, schedule);
-  }
+  const seriesRows = await listActiveSeriesRows(transaction);
+  await updateSeriesRows(
+    transaction,
+    seriesRows.map((series) => ({
+      id: series.id,
+      ...getCycleSchedule(series, series.nextCycleIndex, timeZone),
+    })),
+  );
 }

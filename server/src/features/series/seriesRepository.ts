@@ -1,9 +1,10 @@
 import type { Page, PageQuery, Series } from '@dueleaf/domain';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
 
-import type { OwnerScope } from '../../database/connection';
+import type { BatchScope, OwnerScope } from '../../database/connection';
 import { matchAny } from '../../database/expressions';
 import { createNewestFirstOrder, fetchPage } from '../../database/pagination';
+import { updateRows } from '../../database/rowSets';
 import type { Tables } from '../../database/tables';
 
 export type SeriesRow = Selectable<Tables['series']>;
@@ -75,6 +76,13 @@ export async function updateSeriesRow(
     .where('ownerId', '=', ownerId)
     .where('id', '=', id)
     .execute();
+}
+
+export function updateSeriesRows(
+  { database }: BatchScope,
+  updates: (Partial<SeriesValues> & { id: string })[],
+): Promise<void> {
+  return updateRows(database, 'series', updates);
 }
 
 export async function deactivateAllSeries({ database, ownerId }: OwnerScope): Promise<void> {
