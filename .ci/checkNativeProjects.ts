@@ -6,6 +6,8 @@ import path from 'node:path';
 const ANDROID_PERMISSIONS = [
   'ACCESS_NETWORK_STATE',
   'CAMERA',
+  // expo-screen-capture registers a callback at start, which throws without it on Android 14+.
+  'DETECT_SCREEN_CAPTURE',
   'INTERNET',
   'POST_NOTIFICATIONS',
   'READ_CONTACTS',

@@ -6,7 +6,11 @@ import { createFakeAddressBook } from './fakes/addressBook';
 import { createFakeCamera } from './fakes/camera';
 import { createFakeFilePicker, createFakeFileStore } from './fakes/files';
 import { createFakePermission } from './fakes/permission';
-import { createFakeBackgroundTask, createFakeHomeWidget } from './fakes/system';
+import {
+  createFakeBackgroundTask,
+  createFakeDeviceLock,
+  createFakeHomeWidget,
+} from './fakes/system';
 import { startNetwork } from './network';
 import { serverClock } from './server';
 import { createBufferedEmitter } from '../../dev/mobile/fakes/createBufferedEmitter';
@@ -72,7 +76,7 @@ export async function createDevice(lender?, { deviceRegion, ...serviceOverrides 
     homeWidget: createFakeHomeWidget(),
     backgroundTask: createFakeBackgroundTask(),
     subscribeToLinks: links.subscribe,
-    deviceLock: { authenticateUser: jest.fn().mockResolvedValue('confirmed') },
+    deviceLock: createFakeDeviceLock(),
     hideSplashScreen: jest.fn(),
     setSystemThemeMode: jest.fn(),
     generateUuid: randomUUID,

@@ -53,6 +53,7 @@ export function createBrowserServices(apiUrl: string): PlatformServices {
     subscribeToLinks: subscribeToHashLinks,
     deviceLock: {
       authenticateUser: (message) => Promise.resolve(confirm(message) ? 'confirmed' : 'refused'),
+      hideAppThumbnail: () => () => undefined,
     },
     hideSplashScreen: () => undefined,
     setSystemThemeMode: () => undefined,

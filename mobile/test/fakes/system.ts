@@ -18,3 +18,16 @@ export function createFakeBackgroundTask() {
     },
   };
 }
+
+export function createFakeDeviceLock() {
+  return {
+    isThumbnailHidden: false,
+    authenticateUser: jest.fn().mockResolvedValue('confirmed'),
+    hideAppThumbnail() {
+      this.isThumbnailHidden = true;
+      return () => {
+        this.isThumbnailHidden = false;
+      };
+    },
+  };
+}

@@ -119,3 +119,36 @@ describe('the app lock', () => {
     await expectText(/^Set a screen lock/);
   });
 });
+
+describe('the recent-apps thumbnail', () => {
+  it('is visible without the lock', async () => {
+    const { services } = await launchOnSettings(await createLender());
+
+    expect(services.deviceLock.isThumbnailHidden).toBe(false);
+  });
+
+  it('is hidden once the lock is turned on', async () => {
+    const { services } = await launchWithLock();
+
+    expect(services.deviceLock.isThumbnailHidden).toBe(true);
+  });
+
+  it('is hidden after a restart with the lock on', async () => {
+    const device = await launchWithLock();
+
+    await restartApp(device);
+
+    await expectText('Dueleaf is locked');
+    expect(device.services.deviceLock.isThumbnailHidden).toBe(true);
+  });
+
+  it('is visible again once the lock is turned off', async () => {
+    const { services } = await launchWithLock();
+    services.deviceLock.authenticateUser.mockResolvedValue('confirmed');
+    await selectTab('Settings');
+
+    await setSwitch('App lock', false);
+
+    await waitFor(() => expect(services.deviceLock.isThumbnailHidden).toBe(false));
+  });
+});

@@ -54,6 +54,13 @@ export function useLockState(): LockState {
     };
   }, [clock, isEnabled]);
 
+  // Android can take its thumbnail before the cover is drawn.
+  useEffect(() => {
+    if (isEnabled) {
+      return deviceLock.hideAppThumbnail();
+    }
+  }, [deviceLock, isEnabled]);
+
   const handleLock = useEffectEvent(requestUnlock);
   useEffect(() => {
     if (isLocked) {
