@@ -1,8 +1,14 @@
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { selectDebtors } from '../../../shared/offline/account/accountSelectors';
+import {
+  selectAreRecordsTruncated,
+  selectDebtors,
+} from '../../../shared/offline/account/accountSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
+import { SPACING } from '../../../shared/theme/metrics';
+import { Notice } from '../../../shared/ui/feedback/Notice';
 import { IconTile } from '../../../shared/ui/IconTile';
 import { ListRow } from '../../../shared/ui/lists/ListRow';
 import { RowText } from '../../../shared/ui/lists/RowText';
@@ -25,6 +31,7 @@ export function DebtorPickerSheet({
 }: DebtorPickerSheetProps): ReactNode {
   const { t } = useTranslation();
   const debtors = useAppSelector(selectDebtors);
+  const areRecordsTruncated = useAppSelector(selectAreRecordsTruncated);
   const contactImport = useContactImport();
   const options = useMemo(
     () =>
@@ -48,6 +55,11 @@ export function DebtorPickerSheet({
         selectedId={selectedId}
         header={(searchText) => (
           <>
+            {areRecordsTruncated && (
+              <View style={styles.notice}>
+                <Notice tone="warning" message={t('debtors.incompleteList')} />
+              </View>
+            )}
             <ListRow
               onPress={() => {
                 sheetProps.onClose();
@@ -76,3 +88,7 @@ export function DebtorPickerSheet({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+});

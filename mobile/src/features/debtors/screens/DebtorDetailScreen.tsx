@@ -7,6 +7,7 @@ import {
   selectDebtsOfDebtor,
 } from '../../../shared/offline/account/accountSelectors';
 import { MissingRecordScreen } from '../../../shared/offline/components/MissingRecordScreen';
+import { OmittedRecordsGate } from '../../../shared/offline/components/OmittedRecordsGate';
 import { RecordList } from '../../../shared/offline/components/RecordList';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { Button } from '../../../shared/ui/controls/Button';
@@ -43,7 +44,11 @@ export function DebtorDetailScreen({ route }: ScreenProps<'DebtorDetail'>): Reac
             <SectionTitle icon="list-outline" title={t('common.tabs.Debts')} />
           </Column>
         }
-        emptyContent={<NoDebts debtorId={debtorId} />}
+        emptyContent={
+          <OmittedRecordsGate>
+            <NoDebts debtorId={debtorId} />
+          </OmittedRecordsGate>
+        }
       />
     </Screen>
   );

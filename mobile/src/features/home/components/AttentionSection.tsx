@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AttentionRow } from './AttentionRow';
+import { selectAreRecordsTruncated } from '../../../shared/offline/account/accountSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { Button } from '../../../shared/ui/controls/Button';
 import { Panel } from '../../../shared/ui/lists/Panel';
@@ -16,6 +17,7 @@ export function AttentionSection(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const items = useAppSelector(selectAttentionItems);
+  const areRecordsTruncated = useAppSelector(selectAreRecordsTruncated);
   const visibleItems = items.slice(0, MAX_ITEM_COUNT);
   const rows = visibleItems.flatMap(({ debt, reason }) =>
     reason === 'claimed' ? [] : [<AttentionRow key={debt.id} debt={debt} reason={reason} />],
@@ -35,7 +37,11 @@ export function AttentionSection(): ReactNode {
       {items.length > MAX_ITEM_COUNT && (
         <Button
           variant="neutral"
-          label={t('home.attention.showAll', { total: items.length })}
+          label={
+            areRecordsTruncated
+              ? t('home.attention.showAllWithoutCount')
+              : t('home.attention.showAll', { total: items.length })
+          }
           onPress={() =>
             navigation.navigate('Tabs', { screen: 'Debts', params: { filter: 'attention' } })
           }

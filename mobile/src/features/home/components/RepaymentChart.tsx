@@ -8,7 +8,7 @@ import { useFormatters } from '../../../shared/i18n/useFormatters';
 import { useLocale } from '../../../shared/i18n/useLocale';
 import {
   selectAccount,
-  selectOmittedBalances,
+  selectAreRecordsTruncated,
 } from '../../../shared/offline/account/accountSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { useLocalTime } from '../../../shared/time/useLocalTime';
@@ -26,11 +26,11 @@ export function RepaymentChart(): ReactNode {
   const { today } = useLocalTime();
   const { formatMoney } = useFormatters();
   const account = useAppSelector(selectAccount);
-  const omittedBalances = useAppSelector(selectOmittedBalances);
+  const areRecordsTruncated = useAppSelector(selectAreRecordsTruncated);
   const totals = useMemo(() => sumByMonth(account, today), [account, today]);
   const conversion = useConversion(totals.flatMap(({ lent, repaid }) => [...lent, ...repaid]));
 
-  if (conversion.status !== 'available' || omittedBalances) {
+  if (conversion.status !== 'available' || areRecordsTruncated) {
     return null;
   }
   const months = totals.map(({ firstDay, lent, repaid }) => ({

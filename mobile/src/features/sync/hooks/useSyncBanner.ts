@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   selectAreRecordsLoaded,
-  selectOmittedBalances,
+  selectAreRecordsTruncated,
 } from '../../../shared/offline/account/accountSelectors';
 import {
   selectRefusedWrites,
@@ -17,8 +17,8 @@ import { useAppSelector } from '../../../shared/store/storeHooks';
 import { joinDetails } from '../../../shared/text/joinDetails';
 import type { IconName } from '../../../shared/ui/Icon';
 
-/** A write that is answered sooner than this shows no banner, so that the screen does not jump. */
-const SENDING_BANNER_DELAY_MS = 1500;
+/** Sending or loading that ends sooner than this shows no banner, to avoid a layout shift. */
+const PROGRESS_BANNER_DELAY_MS = 1500;
 
 export interface SyncBannerContent {
   tone: 'error' | 'warning' | 'accent';
@@ -26,20 +26,20 @@ export interface SyncBannerContent {
   message: string;
 }
 
-function useIsSendingSlowly(hasUnsentWrites: boolean): boolean {
+function useIsSlow(isInProgress: boolean): boolean {
   const [isSlow, setIsSlow] = useState(false);
 
   useEffect(() => {
-    if (hasUnsentWrites) {
-      const timer = setTimeout(() => setIsSlow(true), SENDING_BANNER_DELAY_MS);
+    if (isInProgress) {
+      const timer = setTimeout(() => setIsSlow(true), PROGRESS_BANNER_DELAY_MS);
       return () => {
         clearTimeout(timer);
         setIsSlow(false);
       };
     }
-  }, [hasUnsentWrites]);
+  }, [isInProgress]);
 
-  return hasUnsentWrites && isSlow;
+  return isInProgress && isSlow;
 }
 
 /** Returns the most important synchronization state to show, or null when there is none. */
@@ -48,10 +48,11 @@ export function useSyncBanner(): SyncBannerContent | null {
   const isOffline = useAppSelector(selectIsOffline);
   const hasStorageFailed = useAppSelector(selectHasStorageFailed);
   const areRecordsLoaded = useAppSelector(selectAreRecordsLoaded);
-  const isTruncated = useAppSelector((state) => selectOmittedBalances(state) !== null);
+  const isTruncated = useAppSelector(selectAreRecordsTruncated);
   const unsentCount = useAppSelector((state) => selectUnsentWrites(state).length);
   const refusedCount = useAppSelector((state) => selectRefusedWrites(state).length);
-  const isSendingSlowly = useIsSendingSlowly(unsentCount > 0);
+  const isSendingSlowly = useIsSlow(unsentCount > 0);
+  const isLoadingSlowly = useIsSlow(isTruncated);
   const offlineLabel = isOffline && t('sync.banner.offline');
 
   if (hasStorageFailed || refusedCount > 0) {
@@ -76,6 +77,9 @@ export function useSyncBanner(): SyncBannerContent | null {
   if (isSendingSlowly) {
     const message = t('sync.banner.sending', { count: unsentCount });
     return { tone: 'accent', icon: 'cloud-upload-outline', message };
+  }
+  if (isLoadingSlowly) {
+    return { tone: 'accent', icon: 'cloud-download-outline', message: t('sync.banner.loading') };
   }
   return null;
 }

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { selectOmittedBalances } from '../../../shared/offline/account/accountSelectors';
+import { selectAreRecordsTruncated } from '../../../shared/offline/account/accountSelectors';
 import { RecordList } from '../../../shared/offline/components/RecordList';
 import {
   selectPendingWrites,
@@ -28,7 +28,7 @@ export function UnsentChangesScreen(): ReactNode {
   const isOffline = useAppSelector(selectIsOffline);
   const hasPendingWrite = useAppSelector((state) => selectPendingWrites(state).length > 0);
   const hasStorageFailed = useAppSelector(selectHasStorageFailed);
-  const omittedBalances = useAppSelector(selectOmittedBalances);
+  const areRecordsTruncated = useAppSelector(selectAreRecordsTruncated);
   const [isRetrying, setIsRetrying] = useState(false);
 
   function retrySynchronization(): void {
@@ -57,7 +57,7 @@ export function UnsentChangesScreen(): ReactNode {
           <Column gap="sm">
             {hasStorageFailed && <Notice tone="error" message={t('sync.storageFailed')} />}
             {isOffline && !hasStorageFailed && <Notice tone="info" message={t('sync.offline')} />}
-            {omittedBalances && <Notice tone="warning" message={t('sync.truncated')} />}
+            {areRecordsTruncated && <Notice tone="warning" message={t('sync.truncated')} />}
           </Column>
         }
         emptyContent={

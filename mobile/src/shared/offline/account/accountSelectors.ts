@@ -61,8 +61,13 @@ export function selectAreRecordsLoaded(state: RootState): boolean {
   return state.cache.records.user !== null;
 }
 
-export function selectOmittedBalances(state: RootState): OmittedBalances | null {
+function selectOmittedBalances(state: RootState): OmittedBalances | null {
   return state.cache.records.omittedBalances;
+}
+
+/** True from a start with a truncated copy until the next pull succeeds. */
+export function selectAreRecordsTruncated(state: RootState): boolean {
+  return selectOmittedBalances(state) !== null;
 }
 
 export function selectUser(state: RootState): User {

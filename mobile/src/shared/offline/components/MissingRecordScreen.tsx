@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OmittedRecordsGate } from './OmittedRecordsGate';
 import { RecordsGate } from './RecordsGate';
 import { getFailureMessage } from '../../api/failureMessages';
 import { useAppSelector } from '../../store/storeHooks';
@@ -9,7 +10,6 @@ import { Placeholder } from '../../ui/feedback/Placeholder';
 import { Header } from '../../ui/layout/Header';
 import { Screen } from '../../ui/layout/Screen';
 import { ScrollContent } from '../../ui/layout/ScrollContent';
-import { selectOmittedBalances } from '../account/accountSelectors';
 import { selectUnsentWrites } from '../queue/queueSelectors';
 import { isCreation } from '../queue/writes';
 
@@ -17,7 +17,6 @@ import { isCreation } from '../queue/writes';
 export function MissingRecordScreen({ recordId }: { recordId?: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const reason = useAppSelector(selectOmittedBalances) ? 'notStored' : 'deleted';
   const unsavedCreation = useAppSelector(selectUnsentWrites).find(
     (write) => write.recordId === recordId && isCreation(write),
   );
@@ -37,11 +36,13 @@ export function MissingRecordScreen({ recordId }: { recordId?: string }): ReactN
               }}
             />
           ) : (
-            <Placeholder
-              icon="help-outline"
-              title={t('common.missingRecord.title')}
-              message={t(`common.missingRecord.${reason}`)}
-            />
+            <OmittedRecordsGate>
+              <Placeholder
+                icon="help-outline"
+                title={t('common.missingRecord.title')}
+                message={t('common.missingRecord.deleted')}
+              />
+            </OmittedRecordsGate>
           )}
         </RecordsGate>
       </ScrollContent>
