@@ -86,7 +86,7 @@ describe('a full queue', () => {
 
 describe('an account of 10,000 debts', () => {
   /** Every second debt is paid, and the debt with the highest index is the newest. */
-  async function restartWithLargeAccount() {
+  async function startWithLargeAccount() {
     const { lender, device, runtime, storage } = await startOffline();
     const debts = Array.from({ length: 10_000 }, (_, index) =>
       buildDebt({
@@ -100,6 +100,11 @@ describe('an account of 10,000 debts', () => {
     const changeSet = await lender.callApi('GET', '/changes');
     const changeSets = [{ ...changeSet, debts, debtors: [{ id: 'debtor-1' }] }];
     runtime.dispatch(changesPulled({ changeSets, acceptedKeys: [] }));
+    return { device, storage, runtime, debts };
+  }
+
+  async function restartWithLargeAccount() {
+    const { device, storage, runtime } = await startWithLargeAccount();
     await runtime.stop();
     return { device, storage, runtime: await startTestRuntime(device) };
   }
@@ -124,6 +129,19 @@ describe('an account of 10,000 debts', () => {
     const expected = [{ currency: 'EUR', amountMinor: 500_000 }];
     expect(runtime.select(selectBalances)).toEqual(expected);
     expect(runtime.select((state) => selectDebtorBalances(state, 'debtor-1'))).toEqual(expected);
+  });
+
+  it('applies an unsent change to its oldest debt after a restart', async () => {
+    const { device, runtime, debts } = await startWithLargeAccount();
+    runtime.enqueue({ type: 'changeDebtStatus', recordId: debts[0].id, action: 'mark-paid' });
+    await runtime.synchronize();
+    await runtime.stop();
+
+    const restartedRuntime = await startTestRuntime(device);
+
+    expect(restartedRuntime.select(selectBalances)).toEqual([
+      { currency: 'EUR', amountMinor: 499_900 },
+    ]);
   });
 
   it('is replaced by a complete pull once online', async () => {

@@ -34,6 +34,8 @@ export interface RecordsState extends RecordTables {
   cursor: string | null;
   /** Null unless the records were restored from a truncated copy. */
   omittedBalances: OmittedBalances | null;
+  /** The ids that queued writes refer to. Truncation keeps those records first. Not stored. */
+  pinnedIds?: string[];
 }
 
 interface Pull {
@@ -92,10 +94,17 @@ export const recordsSlice = createSlice({
     changesPulled(records, action: PayloadAction<Pull>) {
       action.payload.changeSets.forEach((changeSet) => applyChangeSet(records, changeSet));
     },
+
+    recordsPinned(records, { payload: pinnedIds }: PayloadAction<string[]>) {
+      // Keeping an equal list avoids a storage write.
+      if (!isEqual(records.pinnedIds ?? [], pinnedIds)) {
+        records.pinnedIds = pinnedIds;
+      }
+    },
   },
   extraReducers: (builder) => {
     builder.addCase(signedOut, createEmptyRecords);
   },
 });
 
-export const { changesPulled } = recordsSlice.actions;
+export const { changesPulled, recordsPinned } = recordsSlice.actions;

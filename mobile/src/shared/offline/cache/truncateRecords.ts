@@ -1,6 +1,6 @@
 import { type Debt, isOpenStatus } from '@dueleaf/domain';
 
-import type { OmittedBalances, RecordsState, RecordTables } from './recordsSlice';
+import type { OmittedBalances, RecordsState } from './recordsSlice';
 import { getStoredByteCount } from './storedSize';
 import { sortByNewest } from '../account/sortRecords';
 import { groupDebtsByDebtor, sumUnpaidDebts } from '../account/unpaidBalances';
@@ -8,14 +8,26 @@ import { groupDebtsByDebtor, sumUnpaidDebts } from '../account/unpaidBalances';
 /** A UUID as an object key, with its escaped quotes and separators. */
 const KEY_BYTE_COUNT = 44;
 
-/** Open debts with their debtors, then the smaller tables, then closed debts; newest first. */
-function listByPriority(records: RecordTables): Set<{ id: string }> {
+/** Returns the pinned records that balances depend on, each debt preceded by its debtor. */
+function listPinnedRecords(records: RecordsState): { id: string }[] {
+  const { debts, debtors, payments, pinnedIds = [] } = records;
+  return pinnedIds
+    .flatMap<{ id: string } | undefined>((id) => {
+      const debt = debts[id];
+      return debt ? [debtors[debt.debtorId], debt] : [debtors[id], payments[id]];
+    })
+    .filter((record) => record !== undefined);
+}
+
+/** Pinned records, open debts with their debtors, the smaller tables, then closed debts. */
+function listByPriority(records: RecordsState): Set<{ id: string }> {
   const debts = sortByNewest(records.debts);
   const openDebtsWithDebtors = debts
     .filter((debt) => isOpenStatus(debt.status))
     .flatMap((debt) => [records.debtors[debt.debtorId] ?? debt, debt]);
 
   return new Set([
+    ...listPinnedRecords(records),
     ...openDebtsWithDebtors,
     ...sortByNewest(records.series),
     ...sortByNewest(records.debtors),
@@ -25,7 +37,7 @@ function listByPriority(records: RecordTables): Set<{ id: string }> {
   ]);
 }
 
-function findOmittedIds(records: RecordTables, maxByteCount: number): Set<string> {
+function findOmittedIds(records: RecordsState, maxByteCount: number): Set<string> {
   const debtsByDebtorId = groupDebtsByDebtor(Object.values(records.debts));
   const omittedIds = new Set<string>();
   let byteCount = 0;
@@ -66,7 +78,7 @@ function sumOmittedDebts(omittedDebts: Debt[], omittedIds: Set<string>): Omitted
 export function truncateRecords(records: RecordsState, maxByteCount: number): RecordsState {
   const omittedIds = findOmittedIds(records, maxByteCount);
   if (omittedIds.size === 0) {
-    return records;
+    return { ...records, pinnedIds: undefined };
   }
 
   const omittedDebts = Object.values(records.debts).filter((debt) => omittedIds.has(debt.id));
