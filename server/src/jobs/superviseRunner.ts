@@ -20,7 +20,14 @@ export async function superviseRunner(
     }
     const stopRunner = (): void => void runner.stop().catch(onError);
     signal.addEventListener('abort', stopRunner);
-    await runner.promise.finally(() => signal.removeEventListener('abort', stopRunner));
+
+    // In graphile-worker 0.17, `runner.promise` never settles after a second fatal error.
+    const fatalError = new Promise((resolve) => runner.events.once('pool:fatalError', resolve));
+    try {
+      await Promise.race([runner.promise, fatalError.then(stopRunner)]);
+    } finally {
+      signal.removeEventListener('abort', stopRunner);
+    }
   }
 
   while (!signal.aborted) {

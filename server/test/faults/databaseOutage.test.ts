@@ -63,3 +63,24 @@ it('runs jobs again after one has ended during an outage', async () => {
 
   expect(production.smtp.recipients).toContain('after@example.com');
 });
+
+it('runs jobs again after four have ended at different times during an outage', async () => {
+  const smtpTimeoutMs = 4000;
+  const { production, createDebtFor, startHangingSend, waitForEvent } = await setUpProduction({
+    smtpQuery: `socketTimeout=${smtpTimeoutMs}`,
+    jobConcurrency: 4,
+  });
+  await startHangingSend('first@example.com');
+  for (const name of ['second', 'third', 'fourth']) {
+    await createDebtFor(`${name}@example.com`);
+    await setTimeout(300);
+  }
+
+  production.database.disconnect();
+  await setTimeout(smtpTimeoutMs + 1000);
+  production.database.restore();
+  production.smtp.restore();
+  await waitForEvent(await createDebtFor('after@example.com'), 'reminder_sent');
+
+  expect(production.smtp.recipients).toContain('after@example.com');
+});

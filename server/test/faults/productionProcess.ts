@@ -50,7 +50,10 @@ function encodeBody(body: object) {
 }
 
 /** Runs `server/src/main.ts` on the test database, with its own proxies, SMTP server and storage. */
-export async function startProductionProcess(sessionToken: string, { smtpQuery = '' } = {}) {
+export async function startProductionProcess(
+  sessionToken: string,
+  { smtpQuery = '', jobConcurrency = JOB_CONCURRENCY } = {},
+) {
   const database = await startDatabaseProxy();
   const smtp = await startSmtpServer();
   const storageDirectory = await mkdtemp(path.join(tmpdir(), 'dueleaf-storage-'));
@@ -60,7 +63,7 @@ export async function startProductionProcess(sessionToken: string, { smtpQuery =
     SMTP_URL: `smtp://${smtp.host}?${smtpQuery}`,
     EMAIL_FROM: 'reminders@dueleaf.example',
     STORAGE_DIRECTORY: storageDirectory,
-    JOB_CONCURRENCY: String(JOB_CONCURRENCY),
+    JOB_CONCURRENCY: String(jobConcurrency),
   });
   onTestFinished(async () => {
     // A graceful shutdown would wait for a send that the test has left hanging.
