@@ -6,6 +6,13 @@ import type { FileStorage } from '../services';
 
 const OWNER_ONLY_MODE = 0o700;
 
+/** An error of an upload's own stream has no `syscall`, and is passed on unchanged. */
+function throwStorageError(error: unknown): never {
+  throw error instanceof Error && 'syscall' in error
+    ? new ApiError('service_unavailable', 'The file storage is unavailable', { cause: error })
+    : error;
+}
+
 export function createDiskFileStorage(rootDirectory: string): FileStorage {
   /** The key's first two characters spread the files over 256 directories. */
   function getFilePath(key: string): string {
@@ -15,15 +22,17 @@ export function createDiskFileStorage(rootDirectory: string): FileStorage {
   return {
     async writeFile(key, content) {
       const filePath = getFilePath(key);
-      await mkdir(path.dirname(filePath), { recursive: true, mode: OWNER_ONLY_MODE });
-      // The row that refers to the file commits next, so the content must be durable first.
-      await writeFile(filePath, content, { flush: true });
+      try {
+        await mkdir(path.dirname(filePath), { recursive: true, mode: OWNER_ONLY_MODE });
+        // The row that refers to the file commits next, so the content must be durable first.
+        await writeFile(filePath, content, { flush: true });
+      } catch (error) {
+        throwStorageError(error);
+      }
     },
     async getReadablePath(key) {
       const filePath = getFilePath(key);
-      await access(filePath, constants.R_OK).catch((cause: unknown) => {
-        throw new ApiError('service_unavailable', 'The file storage is not readable', { cause });
-      });
+      await access(filePath, constants.R_OK).catch(throwStorageError);
       return filePath;
     },
     deleteFile: (key) => rm(getFilePath(key), { force: true }),

@@ -51,5 +51,7 @@ export function sendJsonError(
   _request: FastifyRequest,
   reply: FastifyReply,
 ): void {
+  // A download that fails at its first byte has already set the file's headers.
+  reply.removeHeader('content-disposition').removeHeader('content-type').removeHeader('etag');
   reply.send(prepareErrorResponse(error, reply));
 }

@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 import { MAX_FILE_BYTES } from '@dueleaf/domain';
-import multipart, { type MultipartFile } from '@fastify/multipart';
+import multipart from '@fastify/multipart';
 import type { FastifyError, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
@@ -69,14 +69,6 @@ function throwMultipartError(error: FastifyError): never {
     : new ApiError('invalid_input', `The multipart body is malformed: ${error.message}`);
 }
 
-async function* readFilePart({ file }: MultipartFile): AsyncGenerator<Buffer> {
-  try {
-    yield* file;
-  } catch (error) {
-    throwMultipartError(error as FastifyError);
-  }
-}
-
 async function readParts(
   context: ServerContext,
   request: FastifyRequest,
@@ -85,7 +77,10 @@ async function readParts(
   const entries: [string, unknown][] = [];
   for await (const part of request.parts()) {
     if (part.type === 'file') {
-      const content = await storeUpload(context, storageKey, readFilePart(part));
+      // By itself, the plugin reports an oversized file only after it has received all of it.
+      const { RequestFileTooLargeError } = request.server.multipartErrors;
+      part.file.once('limit', () => part.file.destroy(new RequestFileTooLargeError()));
+      const content = await storeUpload(context, storageKey, part.file);
       entries.push([part.fieldname, new UploadedFile(normalizeFileName(part.filename), content)]);
     } else {
       entries.push([part.fieldname, part.value]);
@@ -113,9 +108,10 @@ export function configureUploads(app: HttpApp, context: ServerContext): void {
       .finally(() => request.raw.unpipe().resume());
   });
 
-  app.addHook('onSend', async (request) => {
+  app.addHook('onSend', async (request, reply) => {
     const reservation = reservations.get(request);
-    if (reservation) {
+    // After a 500, a commit may still be under way, so the reservation's own cleanup decides later.
+    if (reservation && reply.statusCode !== 500) {
       await cleanUpFile(context, reservation).catch((error) =>
         request.log.warn(error, 'A file cleanup failed and will be repeated'),
       );

@@ -61,15 +61,16 @@ export function registerAttachmentRoutes(app: HttpApp, context: ServerContext): 
 
   app.get('/attachments/:id', {
     schema: { summary: "Get an attachment's content", params: idParamsSchema },
-    handler: async ({ scope, params }, reply) => {
+    handler: async ({ scope, params, method }, reply) => {
       const { storageKey, mimeType, fileName, sizeBytes } = await getAttachment(scope, params.id);
       const filePath = await context.fileStorage.getReadablePath(storageKey);
+      const chunks = method === 'HEAD' ? [] : readChunks(filePath);
       return reply
         .type(mimeType)
         .header('content-disposition', formatContentDisposition(fileName))
         .header('content-length', sizeBytes)
         .header('etag', `"${storageKey}"`)
-        .send(Readable.from(readChunks(filePath), { objectMode: false }));
+        .send(Readable.from(chunks, { objectMode: false }));
     },
   });
 

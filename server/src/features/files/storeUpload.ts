@@ -1,7 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 
 import { insertFileCleanup } from './fileCleanupRepository';
-import { ApiError } from '../../http/ApiError';
 import type { ServerContext } from '../../services';
 import { addMilliseconds, HOUR_MS } from '../../time/instants';
 
@@ -29,10 +28,7 @@ export async function reserveStorage({
   return { storageKey, ...(await insertFileCleanup(database, storageKey, cleanupTime)) };
 }
 
-/**
- * Writes `content` as it arrives, so that no upload is held in memory. If reading `content` fails, it
- * must throw an `ApiError`.
- */
+/** Writes `content` as it arrives, so that no upload is held in memory. */
 export async function storeUpload(
   { fileStorage }: ServerContext,
   storageKey: string,
@@ -49,10 +45,6 @@ export async function storeUpload(
     }
   }
 
-  await fileStorage.writeFile(storageKey, measureChunks()).catch((cause: unknown) => {
-    throw cause instanceof ApiError
-      ? cause
-      : new ApiError('service_unavailable', 'The file storage is not writable', { cause });
-  });
+  await fileStorage.writeFile(storageKey, measureChunks());
   return { storageKey, sizeBytes, sha256: hash.digest('hex') };
 }

@@ -29,6 +29,41 @@ it('serves the content as a download', async () => {
   });
 });
 
+it('answers HEAD with the size', async () => {
+  const { lender, attachment } = await setUpAttachment(createPdf(1234));
+
+  const { headers } = await lender.request('HEAD', `/attachments/${attachment.id}`);
+
+  expect(headers['content-length']).toBe('1234');
+});
+
+it('answers 304 to a client that has the content', async () => {
+  const { lender, attachment } = await setUpAttachment();
+  const url = `/attachments/${attachment.id}`;
+  const { headers } = await lender.get(url);
+
+  const response = await lender.get(url, { 'if-none-match': headers.etag! });
+
+  expect(response).toMatchObject({ status: 304, body: '' });
+});
+
+it.each([
+  [false, 200],
+  [true, 413],
+])(
+  'answers for the thumbnail of a 16 megapixel JPEG with progressive %s: %i',
+  async (progressive, expectedStatus) => {
+    const content = await sharp(await createPng(4000, 4000))
+      .jpeg({ progressive })
+      .toBuffer();
+    const { lender, attachment } = await setUpAttachment(content);
+
+    expect((await lender.get(`/attachments/${attachment.id}/thumbnail`)).status).toBe(
+      expectedStatus,
+    );
+  },
+);
+
 it('serves a square thumbnail of an image', async () => {
   const { lender, attachment } = await setUpAttachment(await createPng(1200, 900));
 

@@ -1,10 +1,12 @@
+import { once } from 'node:events';
 import { request } from 'node:http';
 
-import { expect, it, vi } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 
 import { buildUpload, createPdf, listStoredKeys } from '../../../../test/files';
 import { type FixtureOptions, setUpDebt } from '../../../../test/fixtures';
 import { fetchAllItems, fetchLatestEvent } from '../../../../test/queries';
+import { createDiskFileStorage } from '../../../adapters/diskFileStorage';
 
 const TEN_MEGABYTES = 10_485_760;
 const KEY_HEADER = { 'idempotency-key': 'key-1' };
@@ -120,7 +122,7 @@ it('stores a replayed upload once', async () => {
   expect(await listStoredKeys(server)).toEqual([attachment.storageKey]);
 });
 
-it('erases the partial file of an upload whose connection is lost', async () => {
+async function startUnfinishedUpload() {
   const { server, lender, url } = await setUpUploadUrl();
   const origin = await server.app.listen({ host: '127.0.0.1', port: 0 });
   const headers = {
@@ -128,7 +130,22 @@ it('erases the partial file of an upload whose connection is lost', async () => 
     'content-type': 'multipart/form-data; boundary=b',
   };
   const upload = request(origin + url, { method: 'POST', headers }).on('error', () => {});
+  onTestFinished(() => void upload.destroy());
   upload.write(UNFINISHED_BODY);
+  return { server, upload };
+}
+
+it('refuses an oversized file before its upload has ended', async () => {
+  const { upload } = await startUnfinishedUpload();
+
+  upload.write(Buffer.alloc(TEN_MEGABYTES + 1000));
+
+  const [response] = await once(upload, 'response');
+  expect(response.statusCode).toBe(413);
+});
+
+it('erases the partial file of an upload whose connection is lost', async () => {
+  const { server, upload } = await startUnfinishedUpload();
   await vi.waitUntil(async () => (await listStoredKeys(server)).length > 0, WAIT_OPTIONS);
 
   upload.destroy();
@@ -146,8 +163,8 @@ it('refuses an idempotency key that was used for other content', async () => {
 });
 
 it('answers 503 and stores no row when the storage is not writable', async () => {
-  const rejectAccess = () => Promise.reject(new Error('EROFS'));
-  const fileStorage = { writeFile: rejectAccess, deleteFile: rejectAccess };
+  // No directory can be created below a regular file.
+  const fileStorage = createDiskFileStorage(import.meta.filename);
   const { lender, url } = await setUpUploadUrl({ services: { fileStorage } });
 
   const response = await lender.post(url, buildUpload(createPdf()));
