@@ -26,11 +26,6 @@ textarea {
   resize: vertical;
 }
 
-[aria-invalid] {
-  border-color: var(--error);
-  outline-color: var(--error);
-}
-
 ::placeholder {
   color: var(--secondary);
   opacity: 1;
@@ -69,6 +64,11 @@ summary:active {
 :focus-visible {
   outline: 2px solid var(--accent);
   outline-offset: 2px;
+}
+
+[aria-invalid] {
+  border-color: var(--error);
+  outline-color: var(--error);
 }
 
 .disclosures {
