@@ -3,7 +3,7 @@ import { migrateDatabase } from './database/migrateDatabase';
 import { createPool } from './database/pool';
 import { createHttpApp, type HttpApp, type HttpOptions } from './http/createHttpApp';
 import { type IpRateLimits, registerRoutes } from './http/registerRoutes';
-import { createJobRunner, type JobRunner } from './jobs/jobRunner';
+import { countJobConnections, createJobRunner, type JobRunner } from './jobs/jobRunner';
 import type { ServerContext, Services } from './services';
 
 export interface ServerDependencies extends HttpOptions {
@@ -24,9 +24,10 @@ export interface Server {
 }
 
 const REQUEST_CONNECTION_COUNT = 10;
+const REQUEST_STATEMENT_TIMEOUT_MS = 20_000;
 
-/** The job queue's own connections: one listens for new jobs, and one runs the cron schedule. */
-const QUEUE_CONNECTION_COUNT = 2;
+/** It outlasts a long lock, because a message whose result is not recorded is sent again. */
+const JOB_STATEMENT_TIMEOUT_MS = 120_000;
 
 /** Migrates the database and builds the server. The caller starts `app` and `jobRunner`. */
 export async function createServer(dependencies: ServerDependencies): Promise<Server> {
@@ -40,11 +41,13 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   const requestPool = createPool({
     databaseUrl,
     maxConnectionCount: REQUEST_CONNECTION_COUNT,
+    statementTimeoutMs: REQUEST_STATEMENT_TIMEOUT_MS,
     onError,
   });
   const jobPool = createPool({
     databaseUrl,
-    maxConnectionCount: jobConcurrency + QUEUE_CONNECTION_COUNT,
+    maxConnectionCount: countJobConnections(jobConcurrency),
+    statementTimeoutMs: JOB_STATEMENT_TIMEOUT_MS,
     onError,
   });
 

@@ -19,6 +19,8 @@ export interface EmailMessage {
   replyTo?: string;
   /** Sent as the one-click unsubscribe headers of RFC 8058. */
   unsubscribeUrl?: string;
+  /** Other messages get the next free connection before this one. */
+  isLowPriority?: boolean;
 }
 
 export interface EmailSender {

@@ -1,4 +1,5 @@
 import { createTransport } from 'nodemailer';
+import pLimit from 'p-limit';
 
 import type { EmailSender } from '../services';
 
@@ -17,10 +18,12 @@ export function createSmtpEmailSender(
   from: string,
   { timeoutMs = DEFAULT_TIMEOUT_MS } = {},
 ): EmailSender {
+  const maxConnections =
+    Number(new URL(smtpUrl).searchParams.get('maxConnections')) || DEFAULT_CONNECTION_COUNT;
   const transport = createTransport({
     url: smtpUrl,
     pool: true,
-    maxConnections: DEFAULT_CONNECTION_COUNT,
+    maxConnections,
     // The scheduler owns retries. A resend by the pool could deliver a message twice.
     maxRequeues: 0,
     connectionTimeout: timeoutMs,
@@ -28,10 +31,15 @@ export function createSmtpEmailSender(
     socketTimeout: timeoutMs,
   });
 
+  // Nodemailer's own queue has no priorities, so messages of low priority wait outside it.
+  const runAtLowPriority = pLimit(maxConnections);
+
   return {
-    async sendEmail({ unsubscribeUrl, ...message }) {
+    async sendEmail({ unsubscribeUrl, isLowPriority, ...message }) {
       const headers = unsubscribeUrl ? createUnsubscribeHeaders(unsubscribeUrl) : {};
-      const { messageId } = await transport.sendMail({ ...message, from, headers });
+      const sendMail = (): Promise<{ messageId: string }> =>
+        transport.sendMail({ ...message, from, headers });
+      const { messageId } = await (isLowPriority ? runAtLowPriority(sendMail) : sendMail());
       return { providerMessageId: messageId };
     },
     close: () => transport.close(),

@@ -32,19 +32,21 @@ export function runWithAdvisoryLock<Result>(
 
 /**
  * Like `runWithAdvisoryLock`, but skips `job` when the lock stays taken. Duplicates of a hanging
- * job therefore cannot occupy every worker. The scheduler enqueues the skipped work again.
+ * job therefore cannot occupy every worker. Returns whether `job` has run.
  */
 export async function runExclusiveJob(
   database: Database,
   lockName: string,
   job: (connection: Database) => Promise<void>,
-): Promise<void> {
+): Promise<boolean> {
   try {
     await runWithAdvisoryLock(database, lockName, job, JOB_LOCK_TIMEOUT_MS);
+    return true;
   } catch (error) {
-    if (!(error instanceof pg.DatabaseError && error.code === LOCK_NOT_AVAILABLE_CODE)) {
-      throw error;
+    if (error instanceof pg.DatabaseError && error.code === LOCK_NOT_AVAILABLE_CODE) {
+      return false;
     }
+    throw error;
   }
 }
 

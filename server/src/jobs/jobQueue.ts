@@ -7,13 +7,15 @@ import type { Tables } from '../database/tables';
 /** Payloads hold only ids and cursors. A job reads the current state when it runs. */
 export interface JobPayloads {
   advanceSchedule: { ownerId: string };
-  remindDueDebtors: { cursor?: string };
+  remindDueDebtors: { source: 'deliveries' | 'reminders'; cursor?: string };
   sendReminders: { ownerId: string; debtorId: string; channel: Channel };
   sendEmailCode: Pick<Tables['emailCodes'], 'ownerId' | 'purpose'>;
   cleanUpFile: { cleanupId: number };
 }
 
 type TaskName = keyof JobPayloads;
+
+export const FIRST_REMINDER_PAGE: JobPayloads['remindDueDebtors'] = { source: 'deliveries' };
 
 /** A lower number runs first. */
 export const JOB_PRIORITIES = { high: -1, normal: 0, low: 1 };
@@ -22,16 +24,15 @@ export const JOB_PRIORITIES = { high: -1, normal: 0, low: 1 };
 const TASK_PRIORITIES: Record<TaskName, number> = {
   sendReminders: JOB_PRIORITIES.high,
   sendEmailCode: JOB_PRIORITIES.high,
-  advanceSchedule: JOB_PRIORITIES.normal,
   remindDueDebtors: JOB_PRIORITIES.normal,
+  advanceSchedule: JOB_PRIORITIES.low,
   cleanUpFile: JOB_PRIORITIES.low,
 };
 
-/** All pages share one key, so that a new pass over the due debtors replaces the previous one. */
+/** The key omits the cursor, so that a new pass over a list replaces the previous one. */
 function getJobKey(taskName: TaskName, payload: object): string {
-  return taskName === 'remindDueDebtors'
-    ? taskName
-    : `${taskName}:${Object.values(payload).join(':')}`;
+  const entries = Object.entries(payload).filter(([name]) => name !== 'cursor');
+  return [taskName, ...entries.map(([, value]) => String(value))].join(':');
 }
 
 /** A job replaces a waiting one with the same key. The jobs commit with `database`. */

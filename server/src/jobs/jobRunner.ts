@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import type { FastifyBaseLogger } from 'fastify';
 import { Logger, run, type Runner, runOnce } from 'graphile-worker';
 import type pg from 'pg';
@@ -30,8 +32,18 @@ const CRONTAB = [
   '20 * * * * deleteExpiredRecords',
 ].join('\n');
 
+/** Without a batch delay, a failure to mark a job as done is an unhandled rejection. */
+const RUNNER_PRESET = { worker: { completeJobBatchDelay: 0 } };
+
+const MAX_PASS_DELAY_MS = 200;
+
 /** The queue reports every finished job at its info level. */
 const LOG_METHODS = { error: 'error', warning: 'warn', info: 'debug', debug: 'trace' } as const;
+
+/** Each of the two runners needs one per job and one to listen. Another runs the cron schedule. */
+export function countJobConnections(concurrency: number): number {
+  return 2 * (concurrency + 1) + 1;
+}
 
 export function createJobRunner({
   services,
@@ -47,24 +59,31 @@ export function createJobRunner({
     logger: new Logger(() => (level, message) => logger[LOG_METHODS[level]](message)),
   };
   const stopController = new AbortController();
-  let supervision: Promise<void> | undefined;
+  let supervision: Promise<unknown> | undefined;
 
-  async function startRunner(): Promise<Runner> {
+  const { remindDueDebtors, ...otherTasks } = createTaskList({
+    ...context,
+    reportError: (error) => logger.error(error, 'A job failed'),
+  });
+
+  async function startMainRunner(): Promise<Runner> {
     await enqueueDueWork(context);
-    const taskList = createTaskList({
-      ...context,
-      reportError: (error) => logger.error(error, 'A job failed'),
-    });
-    // Without a batch delay, a failure to mark a job as done is an unhandled rejection.
-    const preset = { worker: { completeJobBatchDelay: 0 } };
-    return run({ ...queueOptions, taskList, crontab: CRONTAB, preset });
+    return run({ ...queueOptions, taskList: otherTasks, crontab: CRONTAB, preset: RUNNER_PRESET });
+  }
+
+  /** It is separate, so that a backlog cannot occupy the workers for which a lender waits. */
+  function startReminderRunner(): Promise<Runner> {
+    const taskList = { remindDueDebtors };
+    return run({ ...queueOptions, taskList, parsedCronItems: [], preset: RUNNER_PRESET });
   }
 
   return {
     start() {
-      supervision = superviseRunner(startRunner, stopController.signal, (error) =>
-        logger.error(error, 'The job runner failed'),
-      );
+      const onError = (error: unknown): void => logger.error(error, 'A job runner failed');
+      supervision = Promise.all([
+        superviseRunner(startMainRunner, stopController.signal, onError),
+        superviseRunner(startReminderRunner, stopController.signal, onError),
+      ]);
     },
 
     async stop() {
@@ -75,11 +94,13 @@ export function createJobRunner({
     async runDueJobs() {
       const errors: unknown[] = [];
       const taskList = createTaskList({ ...context, reportError: (error) => errors.push(error) });
-      while ((await enqueueDueWork(context)) > 0) {
+      for (let passIndex = 0; await enqueueDueWork(context); passIndex += 1) {
         await runOnce({ ...queueOptions, taskList });
         if (errors.length > 0) {
           throw errors[0];
         }
+        // What is still due after a pass is being handled by another runner.
+        await setTimeout(Math.min(passIndex * 10, MAX_PASS_DELAY_MS));
       }
     },
   };

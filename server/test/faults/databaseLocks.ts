@@ -33,6 +33,10 @@ export function lockLenders() {
   return holdLocks('SELECT FROM users FOR UPDATE');
 }
 
+export function lockLender(id: string) {
+  return holdLocks(`SELECT FROM users WHERE id = ${pg.escapeLiteral(id)} FOR UPDATE`);
+}
+
 /** Suspends a write between its change of a debt and its audit event. */
 export function lockAuditEvents() {
   return holdLocks('LOCK TABLE audit_events IN EXCLUSIVE MODE');

@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 
 import { setUpProduction, WAIT_OPTIONS } from './processFixtures';
 import { JOB_CONCURRENCY, startProductionProcess } from './productionProcess';
-import { DEBTORS_PER_PAGE } from '../../src/features/schedule/remindDueDebtors';
+import { REMINDER_PAGE_SIZE } from '../../src/features/schedule/remindDueDebtors';
 import { addMilliseconds, DAY_MS } from '../../src/time/instants';
 import { getLocalDate, getLocalHour, listTimeZones } from '../../src/time/timeZones';
 import { createDebt, createDebtor } from '../factories';
@@ -51,11 +51,11 @@ it('loses no reminder and repeats only the message in flight after a restart', a
 });
 
 it('loses none of a backlog, and repeats at most the pages in flight', async () => {
-  const maxInFlightCount = JOB_CONCURRENCY * DEBTORS_PER_PAGE;
+  const maxInFlightCount = JOB_CONCURRENCY * REMINDER_PAGE_SIZE;
   const reminderCount = 3 * maxInFlightCount;
   const lender = await setUpBacklog(reminderCount);
   const production = await startProductionProcess(lender.token);
-  await production.smtp.hangAfterEmailCount(maxInFlightCount + DEBTORS_PER_PAGE);
+  await production.smtp.hangAfterEmailCount(maxInFlightCount + REMINDER_PAGE_SIZE);
 
   await production.terminate('SIGKILL');
   const restarted = await startProductionProcess(lender.token);

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@dueleaf/domain';
 
-import { lockUsers, type UserRow } from './userRepository';
+import { lockUser, type UserRow } from './userRepository';
 import type { BatchScope, OwnerScope } from '../../database/connection';
 import type { PushSender, ServerContext } from '../../services';
 import { getLocalDate } from '../../time/timeZones';
@@ -49,7 +49,7 @@ export function runLenderTransaction<Result>(
   operation: (transaction: LenderTransaction) => Promise<Result>,
 ): Promise<Result | undefined> {
   return context.database.transaction().execute(async (database) => {
-    const [lender] = await lockUsers(database, [ownerId]);
+    const lender = await lockUser(database, ownerId);
     const scope = { database, now: context.clock.getTime() };
     return lender && operation(createLenderTransaction(context, scope, lender));
   });

@@ -27,14 +27,24 @@ export function findUserRow(database: Database, id: string): Promise<UserRow | u
   return database.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
-/** Holds the rows' locks until the transaction `database` ends. The fixed order prevents deadlocks. */
-export function lockUsers(database: Database, ids: string[]): Promise<UserRow[]> {
+/** Holds the row's lock until the transaction `database` ends. */
+export function lockUser(database: Database, id: string): Promise<UserRow | undefined> {
+  return database
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+}
+
+/** Like `lockUser`, but leaves out the rows that another transaction has locked. */
+export function lockAvailableUsers(database: Database, ids: string[]): Promise<UserRow[]> {
   return database
     .selectFrom('users')
     .selectAll()
     .where('id', '=', matchAny(ids))
-    .orderBy('id')
     .forNoKeyUpdate()
+    .skipLocked()
     .execute();
 }
 

@@ -9,7 +9,7 @@ import type { LenderTransaction } from '../accounts/lenderTransaction';
 import { listDebtorsById } from '../debtors/debtorRepository';
 import { checkOpenDebtLimit } from '../plans/planChecks';
 import type { NewDelivery } from '../reminders/deliveryRepository';
-import { planFirstReminder, queueLenderDeliveries } from '../reminders/queueReminders';
+import { planFirstReminder, queueLenderDeliveries } from '../reminders/queueDeliveries';
 import { getInitialSchedule } from '../schedule/debtSchedule';
 import { createSeries } from '../series/seriesOfDebt';
 

@@ -19,9 +19,10 @@ export async function storeNewDebts(
 
   const ids = debts.map((debt) => debt.id);
   const storedIds = storedDebts.map((debt) => debt.id);
-  const takenId = ids.find((id, index) => !storedIds.includes(id) || ids.indexOf(id) < index);
-  if (takenId) {
-    throwIdTaken(takenId);
+  const existingId = ids.find((id) => !storedIds.includes(id));
+  const repeatedId = ids.find((id, index) => ids.indexOf(id) < index);
+  if (existingId || repeatedId) {
+    throwIdTaken(existingId ?? repeatedId);
   }
 
   await insertAuditEvents(

@@ -16,7 +16,7 @@ import type { LenderTransaction } from '../accounts/lenderTransaction';
 import { insertAuditEvent } from '../activity/activityRepository';
 import { getDebtor } from '../debtors/debtorRepository';
 import { deleteDeliveriesOfDebt, deleteObsoleteDeliveries } from '../reminders/deliveryRepository';
-import { queueFirstReminder } from '../reminders/queueReminders';
+import { queueFirstReminder } from '../reminders/queueDeliveries';
 import { hasSentReminder } from '../reminders/reminderRepository';
 import {
   getInitialSchedule,

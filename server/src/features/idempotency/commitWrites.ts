@@ -10,14 +10,14 @@ import { computeSha256 } from '../../security/tokens';
 import type { ServerContext } from '../../services';
 import { type LenderTransaction, runLenderTransaction } from '../accounts/lenderTransaction';
 
-/** The id of the record with which each request is answered, or null if there is none. */
-export type RecordIds = Map<FastifyRequest, string | null>;
+/** The id of the record with which a request is answered, if there is one. */
+export type RecordId = string | null | undefined;
 
 /** Applies the changes, and returns their record ids in the order of `requests`. */
 type ExecuteWrites<Request> = (
   transaction: LenderTransaction,
   requests: Request[],
-) => Promise<(string | null)[]>;
+) => Promise<RecordId[]>;
 
 function getIdempotencyKey({ headers }: FastifyRequest): string | undefined {
   return headers['idempotency-key']?.toString();
@@ -33,11 +33,11 @@ function hashRequest({ method, url, body, routeOptions }: FastifyRequest): Buffe
 async function findReplays(
   transaction: LenderTransaction,
   requests: FastifyRequest[],
-): Promise<RecordIds> {
+): Promise<Map<FastifyRequest, RecordId>> {
   const keys = requests.map(getIdempotencyKey).filter((key) => key !== undefined);
   const records = keys.length > 0 ? await listIdempotencyRecords(transaction, keys) : [];
 
-  const recordIds: RecordIds = new Map();
+  const recordIds = new Map<FastifyRequest, RecordId>();
   for (const request of requests) {
     const previous = records.find(({ key }) => key === getIdempotencyKey(request));
     if (previous?.requestHash.equals(hashRequest(request))) {
@@ -55,7 +55,7 @@ async function executeOnce<Request extends FastifyRequest>(
   transaction: LenderTransaction,
   requests: Request[],
   execute: ExecuteWrites<Request>,
-): Promise<RecordIds> {
+): Promise<RecordId[]> {
   const recordIds = await findReplays(transaction, requests);
   const newRequests = requests.filter((request) => !recordIds.has(request));
   const newRecordIds = newRequests.length > 0 ? await execute(transaction, newRequests) : [];
@@ -70,7 +70,7 @@ async function executeOnce<Request extends FastifyRequest>(
     }
   }
   await insertIdempotencyRecords(transaction, records);
-  return recordIds;
+  return requests.map((request) => recordIds.get(request));
 }
 
 /** Applies one lender's `requests` in one transaction, except those whose key has been used. */
@@ -79,7 +79,7 @@ export async function commitWrites<Request extends FastifyRequest>(
   ownerId: string,
   requests: Request[],
   execute: ExecuteWrites<Request>,
-): Promise<RecordIds> {
+): Promise<RecordId[]> {
   const recordIds = await runLenderTransaction(context, ownerId, (transaction) =>
     executeOnce(transaction, requests, execute),
   );

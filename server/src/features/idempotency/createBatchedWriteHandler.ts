@@ -1,10 +1,10 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import pg from 'pg';
 
-import { commitWrites, type RecordIds } from './commitWrites';
+import { commitWrites, type RecordId } from './commitWrites';
+import { createBatchQueue } from './createBatchQueue';
 import { sendWriteResponse, type WriteResponse } from './handleWrite';
-import { createBatchQueue } from '../../batching/createBatchQueue';
-import { processBatch } from '../../batching/processBatch';
-import type { Database } from '../../database/connection';
+import { ApiError } from '../../http/ApiError';
 import type { ServerContext } from '../../services';
 import type { LenderTransaction } from '../accounts/lenderTransaction';
 
@@ -15,63 +15,47 @@ interface BatchedWrite<Body> extends WriteResponse {
   execute: (transaction: LenderTransaction, bodies: Body[]) => Promise<string[]>;
 }
 
-interface BatchResult {
-  recordIds: RecordIds;
-  errors: Map<FastifyRequest, unknown>;
-}
-
 const MAX_BATCH_SIZE = 50;
+
+/** PostgreSQL's classes of errors for invalid data and for a violated constraint. */
+const DATA_ERROR_CODE_PATTERN = /^2[23]/;
+
+/** Unlike a timeout or a lost connection, such an error may be caused by one request of a batch. */
+function isRefusal(error: unknown): boolean {
+  return (
+    (error instanceof ApiError && error.statusCode < 500) ||
+    (error instanceof pg.DatabaseError && DATA_ERROR_CODE_PATTERN.test(error.code ?? ''))
+  );
+}
 
 /**
  * Like `handleWrite`, but the requests of one lender that would wait for the lender's lock share the
- * next transaction instead. Each is answered as if it had been sent alone.
+ * next transaction instead. If that is refused, each request is tried again alone.
  */
 export function createBatchedWriteHandler<Body>(
   context: ServerContext,
   write: BatchedWrite<Body>,
 ): (request: RequestWithBody<Body>, reply: FastifyReply) => Promise<void> {
-  function executeRequests(
-    transaction: LenderTransaction,
-    requests: RequestWithBody<Body>[],
-  ): Promise<string[]> {
-    const bodies = requests.map((request) => request.body);
-    return write.execute(transaction, bodies);
+  function commitRequests(ownerId: string, requests: RequestWithBody<Body>[]): Promise<RecordId[]> {
+    return commitWrites(context, ownerId, requests, (transaction, newRequests) => {
+      const bodies = newRequests.map((request) => request.body);
+      return write.execute(transaction, bodies);
+    });
   }
+  const commitInBatch = createBatchQueue(commitRequests, MAX_BATCH_SIZE);
 
-  async function commitBatch(
-    database: Database,
-    ownerId: string,
-    batch: RequestWithBody<Body>[],
-  ): Promise<BatchResult> {
-    const result: BatchResult = { recordIds: new Map(), errors: new Map() };
-    await processBatch(
-      batch,
-      async (requests) => {
-        const recordIds = await commitWrites(
-          { ...context, database },
-          ownerId,
-          requests,
-          executeRequests,
-        );
-        recordIds.forEach((recordId, request) => result.recordIds.set(request, recordId));
-      },
-      (error, request) => result.errors.set(request, error),
-    );
-    return result;
-  }
-
-  // A batch keeps one connection. If that is lost during the commit, no request is applied again.
-  const enqueueRequest = createBatchQueue(
-    (ownerId, batch: RequestWithBody<Body>[]) =>
-      context.database.connection().execute((database) => commitBatch(database, ownerId, batch)),
-    MAX_BATCH_SIZE,
-  );
-
-  return async (request, reply) => {
-    const { recordIds, errors } = await enqueueRequest(request.scope.ownerId, request);
-    if (errors.has(request)) {
-      throw errors.get(request);
+  async function commitRequest(request: RequestWithBody<Body>): Promise<RecordId> {
+    const { ownerId } = request.scope;
+    try {
+      return await commitInBatch(ownerId, request);
+    } catch (error) {
+      if (!isRefusal(error)) {
+        throw error;
+      }
+      const [recordId] = await commitRequests(ownerId, [request]);
+      return recordId;
     }
-    await sendWriteResponse(reply, recordIds, write);
-  };
+  }
+
+  return async (request, reply) => sendWriteResponse(reply, await commitRequest(request), write);
 }

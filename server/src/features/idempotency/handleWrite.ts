@@ -1,7 +1,7 @@
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 
-import { commitWrites, type RecordIds } from './commitWrites';
+import { commitWrites, type RecordId } from './commitWrites';
 import type { OwnerScope } from '../../database/connection';
 import type { ServerContext } from '../../services';
 import type { LenderTransaction } from '../accounts/lenderTransaction';
@@ -26,10 +26,9 @@ interface Write extends WriteResponse {
  */
 export async function sendWriteResponse(
   reply: FastifyReply,
-  recordIds: RecordIds,
+  recordId: RecordId,
   { statusCode, findRecord }: WriteResponse,
 ): Promise<void> {
-  const recordId = recordIds.get(reply.request);
   const record = recordId ? await findRecord?.(reply.request.scope, recordId) : undefined;
   await reply.status(record ? statusCode : 204).send(record);
 }
@@ -41,11 +40,11 @@ export async function handleWrite(
   write: Write,
 ): Promise<void> {
   const { request } = reply;
-  const recordIds = await commitWrites(
+  const [recordId] = await commitWrites(
     context,
     request.scope.ownerId,
     [request],
     async (transaction) => [(await write.execute(transaction)) ?? null],
   );
-  await sendWriteResponse(reply, recordIds, write);
+  await sendWriteResponse(reply, recordId, write);
 }

@@ -21,7 +21,8 @@ function sendMessage(
 ): Promise<SendAcknowledgement> {
   const content = getReminderContent(reminder, context.getPublicUrl());
   if (reminder.channel === 'email') {
-    return context.emailSender.sendEmail(composeReminderEmail(content));
+    const isLowPriority = reminder.items.every(({ delivery }) => !delivery.isImmediate);
+    return context.emailSender.sendEmail({ ...composeReminderEmail(content), isLowPriority });
   }
   if (!context.smsSender) {
     throw new Error('channel is sms, but smsSender is null');

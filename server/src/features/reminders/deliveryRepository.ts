@@ -22,6 +22,7 @@ export async function insertDeliveries(
   }
 }
 
+/** The target with the oldest delivery comes first. */
 export function listDueSendTargets(
   { database, now }: BatchScope,
   debtorIds: string[],

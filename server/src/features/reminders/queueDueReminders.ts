@@ -1,12 +1,12 @@
 import { insertDeliveries, listDueSendTargets, type SendTarget } from './deliveryRepository';
-import { buildDeliveries } from './queueReminders';
+import { buildDeliveries } from './queueDeliveries';
 import { listUpcomingReminderStates, type UpcomingReminderState } from './reminderRepository';
 import { addMilliseconds, DAY_MS } from '../../time/instants';
 import { getLocalDate } from '../../time/timeZones';
 import type { LenderBatch } from '../accounts/lenderBatch';
 import { updateDebtRows } from '../debts/debtRepository';
 import { getNewIntervalSchedule } from '../schedule/debtSchedule';
-import type { DueDebtor } from '../schedule/scheduleRepository';
+import type { DueDebtor } from '../schedule/dueDebtorRepository';
 import { getNextWindowStart, isInSendWindow } from '../schedule/sendWindow';
 
 function isWindowOpen(batch: LenderBatch, debt: UpcomingReminderState): boolean {

@@ -4,9 +4,10 @@ import {
   insertDeliveries,
   type NewDelivery,
   postponeDeliveries,
+  type SendTarget,
 } from './deliveryRepository';
 import type { ReminderItem } from './prepareReminders';
-import { buildDeliveries } from './queueReminders';
+import { buildDeliveries } from './queueDeliveries';
 import { insertReminders, listReminderStates, type ReminderState } from './reminderRepository';
 import { addMilliseconds, HOUR_MS } from '../../time/instants';
 import type { LenderBatch } from '../accounts/lenderBatch';
@@ -40,7 +41,8 @@ async function loadItems(batch: LenderBatch, attempts: SendAttempt[]): Promise<A
   const debtsById = new Map(debts.map((debt) => [debt.id, debt]));
   return items.flatMap((item) => {
     const currentDebt = debtsById.get(item.debt.id);
-    return currentDebt ? [{ ...item, currentDebt }] : [];
+    // Clients choose ids, so another lender may have taken the id of a deleted debt.
+    return currentDebt?.ownerId === item.debt.ownerId ? [{ ...item, currentDebt }] : [];
   });
 }
 
@@ -127,11 +129,14 @@ async function handleFailure(
   }
 }
 
-/** `attempts` must have the same channel, so that no debt occurs twice. Returns `attempts`. */
+/**
+ * `attempts` must have the same channel, so that no debt occurs twice. Returns the targets for which
+ * further deliveries are due.
+ */
 export async function recordSendAttempts(
   batch: LenderBatch,
   attempts: SendAttempt[],
-): Promise<SendAttempt[]> {
+): Promise<SendTarget[]> {
   const failedAttempts = attempts.filter((attempt) => !isSent(attempt));
   await releaseMessages(batch, failedAttempts);
 
@@ -144,5 +149,5 @@ export async function recordSendAttempts(
   for (const item of failedItems) {
     await handleFailure(batch.getTransaction(item.attempt), item);
   }
-  return attempts;
+  return attempts.filter((attempt) => attempt.hasMore);
 }

@@ -2,7 +2,7 @@ import { MANUAL_REMINDER_COOLDOWN_MS } from '@dueleaf/domain';
 
 import { deleteDeliveriesOfDebt } from './deliveryRepository';
 import { findChannelRestriction } from './findChannelRestriction';
-import { buildDeliveries, queueLenderDeliveries } from './queueReminders';
+import { buildDeliveries, queueLenderDeliveries } from './queueDeliveries';
 import { ApiError, throwInvalidStatus } from '../../http/ApiError';
 import { addMilliseconds, getElapsedMs } from '../../time/instants';
 import type { LenderTransaction } from '../accounts/lenderTransaction';

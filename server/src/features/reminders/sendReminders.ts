@@ -5,31 +5,32 @@ import type { SendTarget } from './deliveryRepository';
 import { type PreparedReminder, prepareReminders } from './prepareReminders';
 import { recordSendAttempts } from './recordSendAttempts';
 import { runExclusiveJob, runWithAvailableLocks } from '../../database/advisoryLock';
+import { enqueueJobs } from '../../jobs/jobQueue';
 import type { JobContext } from '../../services';
 import { runLenderBatch } from '../accounts/lenderBatch';
 
 /** A finished send waits this long at most for the others, with which it shares a transaction. */
 const MAX_RECORD_DELAY_MS = 100;
 
-/** Returns the attempts that have been recorded. */
-async function sendAndRecord(
+/** Sends `reminders` at once, and yields the attempts in groups as they finish. */
+async function* attemptSends(
   context: JobContext,
   reminders: PreparedReminder[],
-): Promise<SendAttempt[]> {
+): AsyncGenerator<SendAttempt[]> {
   const finishedAttempts: SendAttempt[] = [];
   const allSends = Promise.all(
-    reminders.map(async (reminder) => finishedAttempts.push(await attemptSend(context, reminder))),
+    reminders.map(async (reminder) => {
+      finishedAttempts.push(await attemptSend(context, reminder));
+    }),
   );
 
-  const recordedAttempts: SendAttempt[] = [];
-  let remainingCount = reminders.length;
-  while (remainingCount > 0) {
+  let yieldedCount = 0;
+  while (yieldedCount < reminders.length) {
     await Promise.race([allSends, setTimeout(MAX_RECORD_DELAY_MS)]);
-    const attempts = finishedAttempts.splice(0);
-    recordedAttempts.push(...(await runLenderBatch(context, attempts, recordSendAttempts)));
-    remainingCount -= attempts.length;
+    const attempts = finishedAttempts.slice(yieldedCount);
+    yieldedCount += attempts.length;
+    yield attempts;
   }
-  return recordedAttempts;
 }
 
 /**
@@ -37,12 +38,15 @@ async function sendAndRecord(
  * delivery stays pending until its result is recorded, so a crash can repeat the messages in flight
  * but cannot lose them.
  */
-async function sendDueMessages(context: JobContext, lockedTargets: SendTarget[]): Promise<void> {
-  let targets = lockedTargets;
-  while (targets.length > 0) {
-    const reminders = await runLenderBatch(context, targets, prepareReminders);
-    const attempts = await sendAndRecord(context, reminders);
-    targets = attempts.filter((attempt) => attempt.hasMore);
+async function sendToLockedTargets(context: JobContext, targets: SendTarget[]): Promise<void> {
+  const reminders = await runLenderBatch(context, targets, prepareReminders);
+
+  const unfinishedTargets: SendTarget[] = [];
+  for await (const attempts of attemptSends(context, reminders)) {
+    unfinishedTargets.push(...(await runLenderBatch(context, attempts, recordSendAttempts)));
+  }
+  if (unfinishedTargets.length > 0) {
+    await sendToLockedTargets(context, unfinishedTargets);
   }
 }
 
@@ -51,15 +55,18 @@ function getLockName({ debtorId, channel }: SendTarget): string {
 }
 
 /** The job for a lender's own send: it sends what is due for one debtor on one channel. */
-export function sendReminders(context: JobContext, target: SendTarget): Promise<void> {
-  return runExclusiveJob(context.database, getLockName(target), (database) =>
-    sendDueMessages({ ...context, database }, [target]),
+export async function sendReminders(context: JobContext, target: SendTarget): Promise<void> {
+  const hasRun = await runExclusiveJob(context.database, getLockName(target), (database) =>
+    sendToLockedTargets({ ...context, database }, [target]),
   );
+  if (!hasRun) {
+    await enqueueJobs(context.database, 'sendReminders', [target]);
+  }
 }
 
-/** `targets` must have the same channel. Those to which another job is sending are skipped. */
-export function sendReminderBatch(context: JobContext, targets: SendTarget[]): Promise<void> {
+/** Skips the `targets` to which another job is sending. All must have the same channel. */
+export function sendToAvailableTargets(context: JobContext, targets: SendTarget[]): Promise<void> {
   return runWithAvailableLocks(context.database, targets, getLockName, (database, lockedTargets) =>
-    sendDueMessages({ ...context, database }, lockedTargets),
+    sendToLockedTargets({ ...context, database }, lockedTargets),
   );
 }

@@ -1,6 +1,7 @@
 import { getInitialSchedule } from './debtSchedule';
 import { listDueDebts } from './scheduleRepository';
-import type { JobPayloads } from '../../jobs/jobQueue';
+import { isInSendWindow } from './sendWindow';
+import { enqueueJobs, FIRST_REMINDER_PAGE, type JobPayloads } from '../../jobs/jobQueue';
 import type { ServerContext } from '../../services';
 import { type LenderTransaction, runLenderTransaction } from '../accounts/lenderTransaction';
 import { updateDebtRow, updateDebtRows } from '../debts/debtRepository';
@@ -44,7 +45,12 @@ async function applyDueChanges(transaction: LenderTransaction): Promise<boolean>
   const activationCount = await activateDueDebts(transaction);
   const alertCount = await reportUnansweredClaims(transaction);
   await deleteExpiredReceipts(transaction);
-  // After downtime, a series can have further cycles due.
+
+  // After downtime, a debt can start within the send window, and a series can have more cycles due.
+  const { database, now, lender } = transaction;
+  if (cycleCount + activationCount > 0 && isInSendWindow(now, lender.timeZone)) {
+    await enqueueJobs(database, 'remindDueDebtors', [FIRST_REMINDER_PAGE]);
+  }
   return cycleCount > 0 || activationCount === BATCH_SIZE || alertCount === BATCH_SIZE;
 }
 

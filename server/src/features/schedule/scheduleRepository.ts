@@ -1,23 +1,6 @@
-import { type Instant, instantSchema, type Page, type PageQuery } from '@dueleaf/domain';
-import { z } from 'zod';
-
 import type { BatchScope, OwnerScope } from '../../database/connection';
 import { matchAny } from '../../database/expressions';
-import { fetchPage, type SortOrder } from '../../database/pagination';
 import { type DebtRow, selectDebtRows } from '../debts/debtRepository';
-
-export interface DueDebtor {
-  dueAt: Instant | null;
-  ownerId: string;
-  debtorId: string;
-}
-
-const LONGEST_DUE_FIRST: SortOrder<DueDebtor> = {
-  columns: ['dueAt', 'ownerId', 'debtorId'],
-  direction: 'asc',
-  keySchema: z.tuple([instantSchema, z.guid(), z.guid()]),
-  getKey: (debtor) => [debtor.dueAt, debtor.ownerId, debtor.debtorId],
-};
 
 /**
  * Lists the lenders for whom `advanceSchedule` has work, among `ownerIds` if given. Each branch has a
@@ -39,23 +22,6 @@ export function listOwnersToAdvance(
     .distinct()
     .where('dueAt', '<=', now);
   return (ownerIds ? query.where('ownerId', '=', matchAny(ownerIds)) : query).execute();
-}
-
-/** Lists the debtors with a due reminder or delivery, once per due time. It reads only indexes. */
-export function listDueDebtors(
-  { database, now }: BatchScope,
-  pageQuery: PageQuery,
-): Promise<Page<DueDebtor>> {
-  const times = database
-    .selectFrom('debts')
-    .select(['nextReminderAt as dueAt', 'ownerId', 'debtorId'])
-    .unionAll(database.selectFrom('deliveries').select(['sendAt as dueAt', 'ownerId', 'debtorId']));
-  const query = database
-    .selectFrom(times.as('times'))
-    .selectAll()
-    .distinct()
-    .where('dueAt', '<=', now);
-  return fetchPage(query, LONGEST_DUE_FIRST, pageQuery);
 }
 
 export function listDueDebts(

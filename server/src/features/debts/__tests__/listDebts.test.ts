@@ -109,6 +109,15 @@ it('pages through a search that matches many debtors', async () => {
   );
 });
 
+it('applies a status filter to a search that matches many debtors', async () => {
+  const { lender, debt } = await setUpDebt({ lender: { plan: 'pro' }, debt: { status: 'paid' } });
+  await createDebts(lender, MAX_SORTED_DEBTOR_COUNT);
+
+  const ids = await fetchFieldValues(lender, '/debts?search=sam&status=paid', 'id');
+
+  expect(ids).toEqual([debt.id]);
+});
+
 it('applies a status filter to a search before it limits the page', async () => {
   const { server, lender, debtor, debt } = await setUpDebt({ debt: { status: 'paid' } });
   server.setTime('2027-03-01T11:00:00Z');

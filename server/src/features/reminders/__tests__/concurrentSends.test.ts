@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 
+import { sql } from 'kysely';
 import { expect, it, onTestFinished, vi } from 'vitest';
 
 import { createBlockingEmailSender } from '../../../../test/blockingEmailSender';
 import { createTestServer } from '../../../../test/createTestServer';
-import { createDebt, createDebtor, createDebts } from '../../../../test/factories';
+import { createDebt, createDebtor, createDebts, createLender } from '../../../../test/factories';
 import { setUpLender, setUpRemindedDebt } from '../../../../test/fixtures';
 import { fetchEventTypes, reloadDebt } from '../../../../test/queries';
 import { enqueueDueWork } from '../../schedule/enqueueDueWork';
@@ -28,7 +29,7 @@ async function setUpHangingSends(sendCount = 1) {
   onTestFinished(finishSends);
   await vi.waitUntil(() => emailSender.startedMessages.length === sendCount, { timeout: 20_000 });
   const jobContext = { ...server.context, reportError: assert.ifError };
-  return { jobContext, lender, debt, emailSender, finishSends };
+  return { server, jobContext, lender, debt, emailSender, finishSends };
 }
 
 it('sends one due reminder once in 100 scheduler runs on two workers', async () => {
@@ -102,10 +103,32 @@ it('ends a duplicate of a hanging job without sending', async () => {
   expect(emailSender.startedMessages).toHaveLength(1);
 });
 
+it("enqueues the lender's send again when another send to the debtor hangs", async () => {
+  const { jobContext, debt } = await setUpHangingSends();
+  const { ownerId, debtorId } = debt;
+
+  await sendReminders(jobContext, { ownerId, debtorId, channel: 'email' });
+
+  const waitingJobs = await sql`
+    SELECT task_identifier FROM graphile_worker.jobs WHERE locked_at IS NULL
+  `.execute(jobContext.database);
+  expect(waitingJobs.rows).toContainEqual({ taskIdentifier: 'sendReminders' });
+});
+
+it("records nothing for another lender's debt that takes the id of a deleted one", async () => {
+  const { server, lender, debt, finishSends } = await setUpHangingSends();
+  await lender.delete(`/debts/${debt.id}`);
+  await createDebt(await createLender(server), { id: debt.id, remindersPaused: true });
+
+  await finishSends();
+
+  expect(await fetchEventTypes(lender)).toEqual([]);
+});
+
 it('makes the scheduler skip a debtor whose send hangs', async () => {
   const { jobContext, emailSender } = await setUpHangingSends();
 
-  await remindDueDebtors(jobContext, {});
+  await remindDueDebtors(jobContext, { source: 'deliveries' });
 
   expect(emailSender.startedMessages).toHaveLength(1);
 });

@@ -10,7 +10,10 @@ function createEchoQueue(maxBatchSize = 10) {
     if (items.includes('fail')) {
       throw new Error('The batch failed');
     }
-    return items.includes('hang') ? new Promise<string>(() => {}) : items.join('');
+    if (items.includes('hang')) {
+      await new Promise(() => {});
+    }
+    return items.map(() => items.join(''));
   }, maxBatchSize);
 }
 
