@@ -224,6 +224,7 @@ export interface Tables {
   debtors: DebtorsTable;
   series: SeriesTable;
   debts: DebtsTable;
+  debtResponses: Debt;
   payments: PaymentsTable;
   auditEvents: AuditEventsTable;
   notifications: NotificationsTable;

@@ -24,75 +24,32 @@ interface DebtListQuery extends PageQuery {
   search?: string;
 }
 
-type DebtQuery = SelectQueryBuilder<Tables, 'debts' | 'debtors', Debt>;
+type DebtQuery = SelectQueryBuilder<Tables, 'debtResponses', Debt>;
 
-const NEWEST_FIRST = createNewestFirstOrder('debts');
+const NEWEST_FIRST = createNewestFirstOrder('debtResponses');
 
 /** The two ways to search cost the same at about this many matching debtors, of 1,000. */
 export const MAX_SORTED_DEBTOR_COUNT = 50;
 
-/** A field from another table needs a trigger that marks the debt in `record_changes`. */
 function selectAllDebts(database: Database): DebtQuery {
-  return database
-    .selectFrom('debts')
-    .innerJoin('debtors', 'debtors.id', 'debts.debtorId')
-    .select((builder) => [
-      'debts.id',
-      'debts.ownerId',
-      'debtorId',
-      'debtors.name as debtorName',
-      'title',
-      'amountMinor',
-      'outstandingMinor',
-      'currency',
-      'loanDate',
-      'startDate',
-      'dueDate',
-      'recurrence',
-      'parentSeriesId',
-      'receiptId',
-      'notes',
-      'status',
-      'reminderIntervalDays',
-      'channels',
-      'remindersPaused',
-      'failedChannels',
-      'nextReminderAt',
-      'lastManualReminderAt',
-      builder
-        .selectFrom('deliveries')
-        .select('deferral')
-        .whereRef('deliveries.debtId', '=', 'debts.id')
-        .where('deferral', 'is not', null)
-        .limit(1)
-        .as('reminderDeferral'),
-      'viewToken',
-      'lastViewedAt',
-      'claimedAt',
-      'claimedAmountMinor',
-      'claimMessage',
-      'promisedDate',
-      'disputedAt',
-      'disputeMessage',
-      'debts.createdAt',
-      'updatedAt',
-    ]);
+  return database.selectFrom('debtResponses').selectAll();
 }
 
 function selectDebts({ database, ownerId }: OwnerScope): DebtQuery {
-  return selectAllDebts(database).where('debts.ownerId', '=', ownerId);
+  return selectAllDebts(database).where('ownerId', '=', ownerId);
 }
 
 export function findDebt(scope: OwnerScope, id: string): Promise<Debt | undefined> {
-  return selectDebts(scope).where('debts.id', '=', id).executeTakeFirst();
+  return selectDebts(scope).where('id', '=', id).executeTakeFirst();
 }
 
 export function listDebtsById(scope: OwnerScope, ids: string[]): Promise<Debt[]> {
-  return selectDebts(scope).where('debts.id', '=', matchAny(ids)).execute();
+  return selectDebts(scope).where('id', '=', matchAny(ids)).execute();
 }
 
 export function listDebtsOfReceipt(scope: OwnerScope, receiptId: string): Promise<Debt[]> {
-  return selectDebts(scope).where('receiptId', '=', receiptId).orderBy('searchName').execute();
+  const searchName = sql`(SELECT search_name FROM debtors WHERE id = debtor_id)`;
+  return selectDebts(scope).where('receiptId', '=', receiptId).orderBy(searchName).execute();
 }
 
 /**
@@ -106,7 +63,7 @@ function selectSearchPageIds(
   pageQuery: PageQuery,
 ): Expression<string> {
   const ids = database.selectFrom('debts').select('id').where(filter);
-  const pageIds = selectPageRows(ids, NEWEST_FIRST, pageQuery);
+  const pageIds = selectPageRows(ids, createNewestFirstOrder('debts'), pageQuery);
   const hasFewMatches = sql<SqlBool>`((SELECT count(*) FROM matches) <= ${MAX_SORTED_DEBTOR_COUNT})`;
   const ofFewDebtors = pageIds.where(
     sql<SqlBool>`${hasFewMatches} AND debtor_id = ANY (ARRAY(SELECT id FROM matches))`,
@@ -140,6 +97,6 @@ export function listDebts(
 
   // The ids are the owner's. Checking that again would read the index entries of all their debts.
   const pageIds = selectSearchPageIds(scope, search, filter, pageQuery);
-  const query = selectAllDebts(scope.database).where('debts.id', '=', pageIds);
+  const query = selectAllDebts(scope.database).where('id', '=', pageIds);
   return fetchPage(query, NEWEST_FIRST, pageQuery);
 }
