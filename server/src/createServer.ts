@@ -63,8 +63,9 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
 
   async function close(): Promise<void> {
     await Promise.all([app.close(), jobRunner.stop()]);
-    services.emailSender.close();
+    // A send holds a connection, so this also waits for those of a runner that has been replaced.
     await Promise.all([services.receiptOcr.close(), requestPool.end(), jobPool.end()]);
+    services.emailSender.close();
   }
 
   return { app, context, jobRunner, close };

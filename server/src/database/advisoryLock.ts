@@ -38,9 +38,10 @@ export async function runExclusiveJob(
   database: Database,
   lockName: string,
   job: (connection: Database) => Promise<void>,
+  lockTimeoutMs = JOB_LOCK_TIMEOUT_MS,
 ): Promise<boolean> {
   try {
-    await runWithAdvisoryLock(database, lockName, job, JOB_LOCK_TIMEOUT_MS);
+    await runWithAdvisoryLock(database, lockName, job, lockTimeoutMs);
     return true;
   } catch (error) {
     if (error instanceof pg.DatabaseError && error.code === LOCK_NOT_AVAILABLE_CODE) {

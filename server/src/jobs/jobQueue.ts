@@ -15,8 +15,6 @@ export interface JobPayloads {
 
 type TaskName = keyof JobPayloads;
 
-export const FIRST_REMINDER_PAGE: JobPayloads['remindDueDebtors'] = { source: 'deliveries' };
-
 /** A lower number runs first. */
 export const JOB_PRIORITIES = { high: -1, normal: 0, low: 1 };
 
@@ -29,7 +27,7 @@ const TASK_PRIORITIES: Record<TaskName, number> = {
   cleanUpFile: JOB_PRIORITIES.low,
 };
 
-/** The key omits the cursor, so that a new pass over a list replaces the previous one. */
+/** The key omits the cursor, so that at most one page of each source is waiting. */
 function getJobKey(taskName: TaskName, payload: object): string {
   const entries = Object.entries(payload).filter(([name]) => name !== 'cursor');
   return [taskName, ...entries.map(([, value]) => String(value))].join(':');

@@ -35,6 +35,7 @@ const CRONTAB = [
 /** Without a batch delay, a failure to mark a job as done is an unhandled rejection. */
 const RUNNER_PRESET = { worker: { completeJobBatchDelay: 0 } };
 
+const PASS_DELAY_STEP_MS = 10;
 const MAX_PASS_DELAY_MS = 200;
 
 /** The queue reports every finished job at its info level. */
@@ -100,7 +101,7 @@ export function createJobRunner({
           throw errors[0];
         }
         // What is still due after a pass is being handled by another runner.
-        await setTimeout(Math.min(passIndex * 10, MAX_PASS_DELAY_MS));
+        await setTimeout(Math.min(passIndex * PASS_DELAY_STEP_MS, MAX_PASS_DELAY_MS));
       }
     },
   };

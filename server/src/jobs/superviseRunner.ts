@@ -5,8 +5,8 @@ import type { Runner } from 'graphile-worker';
 const RESTART_DELAY_MS = 1000;
 
 /**
- * Keeps one runner going until `signal` aborts, and resolves when its jobs have finished. A runner
- * stops by itself when it cannot mark a job as done, as during a database outage.
+ * Keeps one runner going until `signal` aborts, and resolves when the last one has stopped. A runner
+ * is replaced when it cannot mark a job as done, as during a database outage.
  */
 export async function superviseRunner(
   startRunner: () => Promise<Runner>,

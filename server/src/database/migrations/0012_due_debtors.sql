@@ -7,5 +7,5 @@ CREATE INDEX ON debts (next_reminder_at, owner_id, debtor_id) WHERE next_reminde
 
 -- A page spans lenders, so it finds its deliveries by debtor.
 DROP INDEX deliveries_owner_id_debtor_id_channel_idx;
-CREATE INDEX ON deliveries (owner_id);
-CREATE INDEX ON deliveries (debtor_id);
+CREATE INDEX ON deliveries (owner_id, send_at);
+CREATE INDEX ON deliveries (debtor_id, send_at, id);

@@ -19,10 +19,10 @@ export async function storeNewDebts(
 
   const ids = debts.map((debt) => debt.id);
   const storedIds = storedDebts.map((debt) => debt.id);
-  const existingId = ids.find((id) => !storedIds.includes(id));
+  const conflictingId = ids.find((id) => !storedIds.includes(id));
   const repeatedId = ids.find((id, index) => ids.indexOf(id) < index);
-  if (existingId || repeatedId) {
-    throwIdTaken(existingId ?? repeatedId);
+  if (conflictingId || repeatedId) {
+    throwIdTaken(conflictingId ?? repeatedId);
   }
 
   await insertAuditEvents(

@@ -12,6 +12,9 @@ import { runLenderBatch } from '../accounts/lenderBatch';
 /** A finished send waits this long at most for the others, with which it shares a transaction. */
 const MAX_RECORD_DELAY_MS = 100;
 
+/** After this wait for another send to its debtor, a job frees its worker and is enqueued again. */
+const LOCK_TIMEOUT_MS = 250;
+
 /** Sends `reminders` at once, and yields the attempts in groups as they finish. */
 async function* attemptSends(
   context: JobContext,
@@ -56,8 +59,11 @@ function getLockName({ debtorId, channel }: SendTarget): string {
 
 /** The job for a lender's own send: it sends what is due for one debtor on one channel. */
 export async function sendReminders(context: JobContext, target: SendTarget): Promise<void> {
-  const hasRun = await runExclusiveJob(context.database, getLockName(target), (database) =>
-    sendToLockedTargets({ ...context, database }, [target]),
+  const hasRun = await runExclusiveJob(
+    context.database,
+    getLockName(target),
+    (database) => sendToLockedTargets({ ...context, database }, [target]),
+    LOCK_TIMEOUT_MS,
   );
   if (!hasRun) {
     await enqueueJobs(context.database, 'sendReminders', [target]);

@@ -1,7 +1,7 @@
 import { getInitialSchedule } from './debtSchedule';
 import { listDueDebts } from './scheduleRepository';
 import { isInSendWindow } from './sendWindow';
-import { enqueueJobs, FIRST_REMINDER_PAGE, type JobPayloads } from '../../jobs/jobQueue';
+import { enqueueJobs, type JobPayloads } from '../../jobs/jobQueue';
 import type { ServerContext } from '../../services';
 import { type LenderTransaction, runLenderTransaction } from '../accounts/lenderTransaction';
 import { updateDebtRow, updateDebtRows } from '../debts/debtRepository';
@@ -9,6 +9,12 @@ import { notifyLender } from '../notifications/notifyLender';
 import { deleteExpiredReceipts } from '../receipts/receiptRepository';
 import { createNextCycle } from '../series/createNextCycle';
 import { listDueSeriesRows } from '../series/seriesRepository';
+
+interface BatchResult {
+  hasMore: boolean;
+  /** A debt has started within the send window, as happens after downtime. */
+  hasDueReminders: boolean;
+}
 
 /** Bounds the memory of one transaction and the time for which it blocks the lender's requests. */
 const BATCH_SIZE = 200;
@@ -39,19 +45,18 @@ async function reportUnansweredClaims(transaction: LenderTransaction): Promise<n
   return debts.length;
 }
 
-/** Returns whether more may be due. */
-async function applyDueChanges(transaction: LenderTransaction): Promise<boolean> {
+async function applyDueChanges(transaction: LenderTransaction): Promise<BatchResult> {
   const cycleCount = await createDueCycles(transaction);
   const activationCount = await activateDueDebts(transaction);
   const alertCount = await reportUnansweredClaims(transaction);
   await deleteExpiredReceipts(transaction);
 
-  // After downtime, a debt can start within the send window, and a series can have more cycles due.
-  const { database, now, lender } = transaction;
-  if (cycleCount + activationCount > 0 && isInSendWindow(now, lender.timeZone)) {
-    await enqueueJobs(database, 'remindDueDebtors', [FIRST_REMINDER_PAGE]);
-  }
-  return cycleCount > 0 || activationCount === BATCH_SIZE || alertCount === BATCH_SIZE;
+  const isWindowOpen = isInSendWindow(transaction.now, transaction.lender.timeZone);
+  return {
+    // After downtime, a series can have further cycles due.
+    hasMore: cycleCount > 0 || activationCount === BATCH_SIZE || alertCount === BATCH_SIZE,
+    hasDueReminders: isWindowOpen && cycleCount + activationCount > 0,
+  };
 }
 
 /** The job that applies everything due for one lender, except reminders. */
@@ -59,8 +64,11 @@ export async function advanceSchedule(
   context: ServerContext,
   { ownerId }: JobPayloads['advanceSchedule'],
 ): Promise<void> {
-  let hasMore: boolean | undefined = true;
-  while (hasMore) {
-    hasMore = await runLenderTransaction(context, ownerId, applyDueChanges);
-  }
+  let result: BatchResult | undefined;
+  do {
+    result = await runLenderTransaction(context, ownerId, applyDueChanges);
+    if (result?.hasDueReminders) {
+      await enqueueJobs(context.database, 'remindDueDebtors', [{ source: 'reminders' }]);
+    }
+  } while (result?.hasMore);
 }

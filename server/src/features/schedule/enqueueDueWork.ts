@@ -1,7 +1,7 @@
 import { hasDueDebtors } from './dueDebtorRepository';
 import { listOwnersToAdvance } from './scheduleRepository';
 import { runWithAdvisoryLock } from '../../database/advisoryLock';
-import { enqueueJobs, FIRST_REMINDER_PAGE } from '../../jobs/jobQueue';
+import { enqueueJobs } from '../../jobs/jobQueue';
 import type { ServerContext } from '../../services';
 import { listUnsentEmailCodes } from '../emailCodes/emailCodeRepository';
 import { listDueFileCleanups } from '../files/fileCleanupRepository';
@@ -25,7 +25,7 @@ export async function enqueueDueWork({ database, clock }: ServerContext): Promis
 
   const hasReminders = await hasDueDebtors({ database, now });
   if (hasReminders) {
-    await enqueueJobs(database, 'remindDueDebtors', [FIRST_REMINDER_PAGE]);
+    await enqueueJobs(database, 'remindDueDebtors', [{ source: 'deliveries' }]);
   }
   return hasReminders || jobCount > 0;
 }

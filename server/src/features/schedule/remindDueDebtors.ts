@@ -19,7 +19,7 @@ type PagePosition = JobPayloads['remindDueDebtors'];
 /** A larger page shares each statement between more messages, but they wait longer to be sent. */
 export const REMINDER_PAGE_SIZE = 15;
 
-/** Enqueues the next page at once. Every idle worker then takes one, and only one is ever waiting. */
+/** Enqueues the next page at once. Every idle worker then takes one. */
 async function takePage(scope: BatchScope, { source, cursor }: PagePosition): Promise<DueDebtor[]> {
   const listDebtors =
     source === 'deliveries' ? listDebtorsOfDueDeliveries : listDebtorsOfDueReminders;
@@ -33,8 +33,8 @@ async function takePage(scope: BatchScope, { source, cursor }: PagePosition): Pr
 }
 
 /**
- * The job that reminds one page of debtors. A pass covers the due deliveries, which have waited
- * longer, and then the due reminders.
+ * The job that reminds one page of debtors. Every minute, the pages start again with the due
+ * deliveries, and go on to the due reminders. Earlier pages of reminders continue until then.
  */
 export async function remindDueDebtors(context: JobContext, position: PagePosition): Promise<void> {
   const scope = { database: context.database, now: context.clock.getTime() };
