@@ -42,7 +42,7 @@ function buildSessionSettingsSql(statementTimeoutMs: number): string {
 
     SET statement_timeout = ${statementTimeoutMs};
 
-    -- These release the locks of a process that is frozen, or whose machine is gone.
+    -- These release the locks of a process that is suspended, or whose host is unreachable.
     SET idle_in_transaction_session_timeout = ${Math.min(statementTimeoutMs, MAX_IDLE_TRANSACTION_MS)};
     SET tcp_keepalives_idle = 20;
     SET tcp_keepalives_interval = 5;

@@ -1,4 +1,4 @@
-// Rows travel as one JSON parameter. Unlike a VALUES list, that gives one prepared statement for
+// Rows are sent as one JSON parameter. Unlike a VALUES list, that gives one prepared statement for
 // every number of rows, and cannot exceed PostgreSQL's limit of 65,535 parameters.
 import {
   type Insertable,

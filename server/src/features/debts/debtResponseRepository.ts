@@ -28,7 +28,7 @@ type DebtQuery = SelectQueryBuilder<Tables, 'debtResponses', Debt>;
 
 const NEWEST_FIRST = createNewestFirstOrder('debtResponses');
 
-/** The two ways to search cost the same at about this many matching debtors, of 1,000. */
+/** The estimated number of matches, of 1,000 debtors, at which both search branches cost the same. */
 export const MAX_SORTED_DEBTOR_COUNT = 50;
 
 function selectAllDebts(database: Database): DebtQuery {

@@ -4,7 +4,7 @@ import { getReminderContent } from '../messages/reminderContent';
 import { composeReminderEmail } from '../messages/reminderEmail';
 import { composeReminderSms } from '../messages/reminderSms';
 
-export interface SendResult extends SendAcknowledgement {
+interface SendResult extends SendAcknowledgement {
   result: 'sent' | 'failed';
   error: string | null;
 }
