@@ -12,16 +12,17 @@ export interface DevTools {
   server: Server;
   clock: SettableClock;
   fakes: Fakes;
+  runDueJobs: () => Promise<void>;
 }
 
 /** A JSON boolean, or the value of a checkbox, which a form omits when it is unchecked. */
 const flagSchema = z.union([z.boolean(), z.stringbool()]).default(false);
 
-async function moveClock({ server, clock }: DevTools, instant: Instant): Promise<void> {
-  // A send that is still in flight belongs to the old time.
-  await server.jobRunner.runDueJobs();
+async function setTimeAndRunJobs({ clock, runDueJobs }: DevTools, instant: Instant): Promise<void> {
+  // Jobs that are due before the change must record the previous time.
+  await runDueJobs();
   clock.setTime(instant);
-  await server.jobRunner.runDueJobs();
+  await runDueJobs();
 }
 
 export function registerDevRoutes(app: HttpApp, tools: DevTools): void {
@@ -38,7 +39,7 @@ export function registerDevRoutes(app: HttpApp, tools: DevTools): void {
   app.post('/dev/clock', {
     schema: { body: z.object({ now: instantSchema }) },
     handler: async ({ body }) => {
-      await moveClock(tools, body.now);
+      await setTimeAndRunJobs(tools, body.now);
       return { now: clock.getTime() };
     },
   });

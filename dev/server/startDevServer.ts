@@ -3,6 +3,7 @@ import type { AddressInfo } from 'node:net';
 
 import cors from '@fastify/cors';
 
+import { createManualJobRunner } from './createManualJobRunner';
 import { registerDevRoutes } from './devRoutes';
 import { createSettableClock } from './fakes/settableClock';
 import { startFakes } from './fakes/startFakes';
@@ -11,6 +12,7 @@ import { getLocalUrl, getNetworkUrl } from './serverUrls';
 import { createServer } from '../../server/src/createServer';
 import type { ReceiptOcr } from '../../server/src/services';
 import { startListening } from '../../server/src/startup/serverLifecycle';
+import { DEFAULT_JOB_CONCURRENCY } from '../../server/src/startup/settings';
 
 interface DevServerOptions {
   databaseUrl: string;
@@ -38,7 +40,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const fakes = await startFakes(clock, options.storageDirectory);
 
   // Seeded messages need the real port for their links, so the server listens first. Requests wait
-  // until seeding ends, because it moves the clock.
+  // until seeding ends, because it sets the clock.
   const startupEvents = new EventEmitter();
   const seeded = once(startupEvents, 'seeded');
   let publicUrl = '';
@@ -51,16 +53,20 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
       authRequestsPerMinute: 1_000_000,
       pageRequestsPerMinute: 1_000_000,
     },
-    jobConcurrency: 4,
+    jobConcurrency: DEFAULT_JOB_CONCURRENCY,
     logging: { level: 'error' },
-    configureApp: (app) => {
-      app.register(cors, CORS_OPTIONS);
-      app.addHook('onRequest', async () => {
-        await seeded;
-      });
-    },
   });
-  const tools = { server, clock, fakes };
+  server.app.register(cors, CORS_OPTIONS);
+  server.app.addHook('onRequest', async () => {
+    await seeded;
+  });
+
+  const manualJobRunner = createManualJobRunner(
+    server.context,
+    options.databaseUrl,
+    DEFAULT_JOB_CONCURRENCY,
+  );
+  const tools = { server, clock, fakes, runDueJobs: manualJobRunner.runDueJobs };
   registerDevRoutes(server.app, tools);
 
   await startListening(server, options.host, options.port);
@@ -73,6 +79,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
 
   async function close(): Promise<void> {
     await server.close();
+    await manualJobRunner.close();
     await fakes.close();
   }
   return { localUrl: getLocalUrl(boundAddress), publicUrl, close };

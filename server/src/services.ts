@@ -19,11 +19,11 @@ export interface EmailMessage {
   replyTo?: string;
   /** Sent as the one-click unsubscribe headers of RFC 8058. */
   unsubscribeUrl?: string;
-  /** Other messages get the next free connection before this one. */
-  isLowPriority?: boolean;
 }
 
 export interface EmailSender {
+  /** The number of messages that it can send at once. */
+  connectionCount: number;
   /** Rejects, within a bounded time, unless the provider accepts `message`. */
   sendEmail: (message: EmailMessage) => Promise<SendAcknowledgement>;
   close: () => void;
@@ -120,9 +120,4 @@ export interface Services {
 export interface ServerContext extends Services {
   database: Database;
   logger: FastifyBaseLogger;
-}
-
-export interface JobContext extends ServerContext {
-  /** Receives an error after which the job has gone on with its other items. */
-  reportError: (error: unknown) => void;
 }

@@ -8,6 +8,7 @@ export function createBlockingEmailSender() {
   const released = once(events, 'release');
   const startedMessages: EmailMessage[] = [];
   return {
+    connectionCount: 1,
     startedMessages,
     release: () => events.emit('release'),
     async sendEmail(message: EmailMessage) {

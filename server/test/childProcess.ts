@@ -36,8 +36,13 @@ export function startProcess(scriptPath: string, settings: object, scriptArgumen
     return vi.waitUntil(() => /http:\/\/127\.0\.0\.1:\d+/.exec(output)?.[0], { timeout: 50_000 });
   }
 
+  /** Resolves when the process has printed `text` at least `minCount` times. */
+  function waitForOutput(text: string, minCount = 1) {
+    return vi.waitUntil(() => output.split(text).length > minCount, { timeout: 50_000 });
+  }
+
   onTestFinished(async () => {
     await terminate();
   });
-  return { waitForExit, waitForUrl, terminate };
+  return { waitForExit, waitForUrl, waitForOutput, terminate };
 }

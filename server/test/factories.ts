@@ -14,7 +14,7 @@ import type {
 
 import { createApiClient } from './apiClient';
 import type { TestServer } from './startTestServer';
-import { runLenderTransaction } from '../src/features/accounts/lenderTransaction';
+import { runLenderTransaction } from '../src/database/lenderTransaction';
 import { updateUserRow } from '../src/features/accounts/userRepository';
 import { deleteEmailCode } from '../src/features/emailCodes/emailCodeRepository';
 

@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { createApiClient } from './apiClient';
 import { fakeReceiptOcr } from './fakeReceiptOcr';
+import { createManualJobRunner } from '../../dev/server/createManualJobRunner';
 import { startFakes } from '../../dev/server/fakes/startFakes';
 import { createServer, type ServerDependencies } from '../src/createServer';
 import type { Services } from '../src/services';
@@ -18,7 +19,12 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 /** Builds the production server on the dev fakes. Its clock and jobs move only when told to. */
 export async function startTestServer(
   databaseUrl: string,
-  { now = '2027-03-01T10:00:00Z', services, ...dependencies }: TestServerOptions = {},
+  {
+    now = '2027-03-01T10:00:00Z',
+    services,
+    jobConcurrency = 1,
+    ...dependencies
+  }: TestServerOptions = {},
 ) {
   let currentTime = now;
   const clock = { getTime: () => new Date(currentTime).toISOString() };
@@ -38,10 +44,16 @@ export async function startTestServer(
       authRequestsPerMinute: 10_000,
       pageRequestsPerMinute: 10_000,
     },
-    jobConcurrency: 1,
+    jobConcurrency,
     logging: { level: 'info', stream: { write: (line) => logLines.push(line) } },
     ...dependencies,
   });
+
+  const manualJobRunner = createManualJobRunner(
+    server.context,
+    dependencies.databaseUrl ?? databaseUrl,
+    jobConcurrency,
+  );
 
   function setTime(instant: string) {
     currentTime = instant;
@@ -56,13 +68,14 @@ export async function startTestServer(
     storageDirectory,
     logLines,
     setTime,
-    runDueJobs: server.jobRunner.runDueJobs,
+    runDueJobs: manualJobRunner.runDueJobs,
     async runJobsAt(instant: string) {
       setTime(instant);
-      await server.jobRunner.runDueJobs();
+      await manualJobRunner.runDueJobs();
     },
     async close() {
       await server.close();
+      await manualJobRunner.close();
       await fakes.close();
       await rm(storageDirectory, { recursive: true });
     },

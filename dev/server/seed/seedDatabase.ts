@@ -1,9 +1,9 @@
-import type { Instant } from '@dueleaf/domain';
+import { addMilliseconds, DAY_MS, type Instant } from '@dueleaf/domain';
 
 import { SEED_ACCOUNTS, type SeedAccount, TEST_PASSWORD } from './seedData';
 import { listSeedSteps, type SeedStep } from './seedSteps';
+import { runLenderTransaction } from '../../../server/src/database/lenderTransaction';
 import { signUpWithEmail } from '../../../server/src/features/accounts/emailAuthentication';
-import { runLenderTransaction } from '../../../server/src/features/accounts/lenderTransaction';
 import { updateProfile } from '../../../server/src/features/accounts/updateProfile';
 import {
   findUserByEmail,
@@ -12,7 +12,6 @@ import {
 import { deleteEmailCode } from '../../../server/src/features/emailCodes/emailCodeRepository';
 import { changePlan } from '../../../server/src/features/plans/changePlan';
 import type { ServerContext } from '../../../server/src/services';
-import { addMilliseconds, DAY_MS } from '../../../server/src/time/instants';
 import type { DevTools } from '../devRoutes';
 
 const ACCOUNT_AGE_MS = 45 * DAY_MS;
@@ -41,11 +40,14 @@ async function findNextDueTime({ database }: ServerContext): Promise<Instant | u
 }
 
 /** Stops the clock at each reminder and cycle on the way to `endTime`. */
-async function runSchedulerUntil({ server, clock }: DevTools, endTime: Instant): Promise<void> {
+async function runSchedulerUntil(
+  { server, clock, runDueJobs }: DevTools,
+  endTime: Instant,
+): Promise<void> {
   let dueAt = await findNextDueTime(server.context);
   while (dueAt && dueAt < endTime) {
     clock.setTime(dueAt);
-    await server.jobRunner.runDueJobs();
+    await runDueJobs();
     dueAt = await findNextDueTime(server.context);
   }
   clock.setTime(endTime);
@@ -53,7 +55,7 @@ async function runSchedulerUntil({ server, clock }: DevTools, endTime: Instant):
 
 /** Creates the test logins that do not exist, and replays their history through the use cases. */
 export async function seedDatabase(tools: DevTools): Promise<void> {
-  const { server, clock } = tools;
+  const { server, clock, runDueJobs } = tools;
   const now = clock.getTime();
 
   const steps: SeedStep[] = [];
@@ -67,7 +69,7 @@ export async function seedDatabase(tools: DevTools): Promise<void> {
   for (const step of steps.sort((left, right) => left.at.localeCompare(right.at))) {
     await runSchedulerUntil(tools, step.at);
     await runLenderTransaction(server.context, step.ownerId, step.execute);
-    await server.jobRunner.runDueJobs();
+    await runDueJobs();
   }
   if (steps.length > 0) {
     await runSchedulerUntil(tools, now);

@@ -57,6 +57,10 @@ export const userSchema = profileSchema.extend({
   pushToken: z.string().nullable(),
   notificationSettings: z.record(notificationTypeSchema, z.boolean()),
   utcOffsetMinutes: z.int().describe('The current offset of timeZone, positive east of UTC'),
+  utcOffsetPeriods: z
+    .array(z.object({ endsAt: instantSchema, utcOffsetMinutes: z.int() }))
+    .optional()
+    .describe('The offsets of timeZone from createdAt until over a year from now, oldest first'),
   createdAt: instantSchema,
 });
 export type User = z.infer<typeof userSchema>;

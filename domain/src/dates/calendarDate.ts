@@ -7,7 +7,7 @@ export type CalendarDate = string;
 /** A point in time, as ISO 8601 in UTC with milliseconds. String order equals time order. */
 export type Instant = string;
 
-export const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
+const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
 
 const SUPPORTED_YEAR_PATTERN = /^(19|20|21)\d\d/;
 const SUPPORTED_YEAR_MESSAGE = 'year must be from 1900 to 2199';
@@ -33,12 +33,4 @@ export function addMonths(date: CalendarDate, monthCount: number): CalendarDate 
 /** Negative when `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
   return moment.utc(endDate).diff(moment.utc(startDate), 'days');
-}
-
-export function getDateAtOffset(instant: Instant, utcOffsetMinutes: number): CalendarDate {
-  return moment.utc(instant).add(utcOffsetMinutes, 'minutes').format(CALENDAR_DATE_FORMAT);
-}
-
-export function getHourAtOffset(instant: Instant, utcOffsetMinutes: number): number {
-  return moment.utc(instant).add(utcOffsetMinutes, 'minutes').hour();
 }

@@ -4,6 +4,8 @@ import { debtStatusSchema } from './debtStatus';
 import { calendarDateSchema, instantSchema } from '../dates/calendarDate';
 import { amountMinorSchema, currencySchema } from '../money/currencies';
 import { recurrenceSchema } from '../recurrence/cycleDates';
+import { dailyLimitSchema } from '../reminders/dailyLimits';
+import { deliverySchema } from '../reminders/deliverySchema';
 import {
   channelSchema,
   channelsSchema,
@@ -67,21 +69,37 @@ export const debtSchema = debtFieldsSchema.extend({
   status: debtStatusSchema,
   parentSeriesId: idSchema.nullable(),
   receiptId: idSchema.nullable(),
+
   nextReminderAt: instantSchema.nullable(),
+  intervalStartAt: instantSchema
+    .nullable()
+    .describe('The time from which nextReminderAt counts one interval, if it does'),
   lastManualReminderAt: instantSchema.nullable().describe('The last accepted "Send now"'),
-  failedChannels: z.array(channelSchema).describe('Channels whose latest send attempt failed'),
-  reminderDeferral: z
-    .enum(['address_limit', 'lender_limit', 'unverified_limit'])
+  deliveries: z.array(deliverySchema).describe('Queued reminders, at most one per channel'),
+  reminderDeferral: dailyLimitSchema
     .nullable()
     .describe('The daily limit for which a reminder is waiting'),
+  sentChannels: z
+    .array(channelSchema)
+    .describe("Channels on which a reminder was sent to the debtor's current address"),
+  failedChannels: z.array(channelSchema).describe('Channels whose latest send attempt failed'),
+
   viewToken: z.string(),
   lastViewedAt: instantSchema.nullable(),
+  lastViewPushAt: instantSchema.nullable().describe('The last view that alerted the lender'),
+
   claimedAt: instantSchema.nullable().describe('Null unless the debt is claimed'),
   claimedAmountMinor: z.int().nullable(),
   claimMessage: z.string().nullable(),
+  claimAlertAt: instantSchema
+    .nullable()
+    .describe('When an unanswered claim alerts the lender again'),
   promisedDate: calendarDateSchema.nullable().describe("The debtor's latest promise"),
+  firstPromisedDate: calendarDateSchema.nullable().describe('The promise that postpones reminders'),
   disputedAt: instantSchema.nullable().describe('Null once dismissed or the debt is closed'),
   disputeMessage: z.string().nullable(),
+  lastDisputedAt: instantSchema.nullable().describe('Kept after the dispute is dismissed'),
+
   createdAt: instantSchema,
   updatedAt: instantSchema,
 });

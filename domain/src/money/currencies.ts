@@ -10,7 +10,7 @@ export const CURRENCIES = [
 export const currencySchema = z.enum(CURRENCIES);
 export type Currency = z.infer<typeof currencySchema>;
 
-export const amountMinorSchema = z.int().positive();
+export const amountMinorSchema = z.int().min(1);
 
 const ZERO_DECIMAL_CURRENCIES: readonly Currency[] = ['ISK', 'JPY', 'KRW'];
 const MAX_AMOUNT_MAJOR = 10_000_000;

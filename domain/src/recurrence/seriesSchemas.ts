@@ -25,7 +25,9 @@ export const seriesSchema = z.object({
   template: seriesTemplateSchema,
   cadence: cadenceSchema,
   anchorDate: calendarDateSchema,
+  dueOffsetDays: z.int().describe("The days from a cycle's startDate to its dueDate"),
   active: z.boolean(),
+  nextCycleIndex: z.int().describe('Cycle 0 starts on anchorDate'),
   nextCycleDate: calendarDateSchema.nullable().describe('Null unless the series is active'),
   createdAt: instantSchema,
 });

@@ -13,16 +13,6 @@ export const channelsSchema = z
 export const REMINDER_INTERVALS_DAYS = [1, 3, 7, 14] as const;
 export const reminderIntervalSchema = z.literal(REMINDER_INTERVALS_DAYS);
 
-export const SEND_WINDOW_START_HOUR = 9;
-export const SEND_WINDOW_END_HOUR = 20;
-
-/** The minimum time between two "Send now" requests for one debt. */
-export const MANUAL_REMINDER_COOLDOWN_MS = 24 * 60 * 60 * 1000;
-
-export function isHourInSendWindow(localHour: number): boolean {
-  return localHour >= SEND_WINDOW_START_HOUR && localHour < SEND_WINDOW_END_HOUR;
-}
-
 export interface ChannelAddresses {
   email: string | null;
   phone: string | null;
@@ -30,4 +20,12 @@ export interface ChannelAddresses {
 
 export function getChannelAddress(addresses: ChannelAddresses, channel: Channel): string | null {
   return channel === 'email' ? addresses.email : addresses.phone;
+}
+
+export function addChannel(channels: Channel[], addedChannel: Channel): Channel[] {
+  return CHANNELS.filter((channel) => channel === addedChannel || channels.includes(channel));
+}
+
+export function removeChannels(channels: Channel[], removedChannels: Channel[]): Channel[] {
+  return channels.filter((channel) => !removedChannels.includes(channel));
 }

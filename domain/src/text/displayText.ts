@@ -5,11 +5,27 @@ const POP_DIRECTIONAL_ISOLATE = '\u2069';
  * A flag, or one code point with its combining marks, skin tone and zero-width-joined parts.
  * Hermes has no `Intl.Segmenter`.
  */
-const FIRST_GRAPHEME_PATTERN =
-  /^(?:[\u{1F1E6}-\u{1F1FF}]{2}|.(?:\p{M}|[\u{1F3FB}-\u{1F3FF}]|[\u{E0020}-\u{E007F}]|\u200D.)*)/u;
+const GRAPHEME_PATTERN =
+  /[\u{1F1E6}-\u{1F1FF}]{2}|.(?:\p{M}|[\u{1F3FB}-\u{1F3FF}]|[\u{E0020}-\u{E007F}]|\u200D.)*/gsu;
+
+const ELLIPSIS = '...';
+
+export function splitGraphemes(text: string): string[] {
+  return text.match(GRAPHEME_PATTERN) ?? [];
+}
 
 export function getFirstGrapheme(text: string): string {
-  return FIRST_GRAPHEME_PATTERN.exec(text)?.[0] ?? '';
+  return splitGraphemes(text)[0] ?? '';
+}
+
+/** Shortens `text` to `maxLength` graphemes, ellipsis included, so that no emoji is split. */
+export function truncateText(text: string, maxLength: number): string {
+  const graphemes = splitGraphemes(text);
+  if (graphemes.length <= maxLength) {
+    return text;
+  }
+  const prefix = graphemes.slice(0, maxLength - ELLIPSIS.length).join('');
+  return prefix.trimEnd() + ELLIPSIS;
 }
 
 const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08FF\u200F\u202B\u202E\u2067\uFB1D-\uFDFF\uFE70-\uFEFC]/;

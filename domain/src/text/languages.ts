@@ -13,3 +13,16 @@ export function findLanguageOfLocale(locale: string): Language | undefined {
 export function getLanguageOfLocale(locale: string): Language {
   return findLanguageOfLocale(locale) ?? 'en';
 }
+
+/**
+ * Returns the locale of a text, so that its dates and amounts match its language. It combines
+ * `debtorLanguage`, or else the lender's, with the lender's region.
+ */
+export function getTextLocale(
+  lenderLocale: string,
+  debtorLanguage: Language | null = null,
+): string {
+  const language = debtorLanguage ?? getLanguageOfLocale(lenderLocale);
+  const regionSuffix = /-([A-Z]{2}|\d{3})$/.exec(lenderLocale)?.[0] ?? '';
+  return language + regionSuffix;
+}

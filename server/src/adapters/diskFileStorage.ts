@@ -1,7 +1,8 @@
 import { access, constants, mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { ApiError } from '../http/ApiError';
+import { ApiError } from '@dueleaf/domain';
+
 import type { FileStorage } from '../services';
 
 const OWNER_ONLY_MODE = 0o700;

@@ -1,5 +1,6 @@
+import { isGsmText } from '@dueleaf/domain';
+
 import type { SmsSender } from '../services';
-import { isGsmText } from '../text/gsmAlphabet';
 
 const DEFAULT_TIMEOUT_MS = 30_000;
 const ACCEPTED_STATUS = 202;

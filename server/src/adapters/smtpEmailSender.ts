@@ -1,5 +1,4 @@
 import { createTransport } from 'nodemailer';
-import pLimit from 'p-limit';
 
 import type { EmailSender } from '../services';
 
@@ -31,15 +30,11 @@ export function createSmtpEmailSender(
     socketTimeout: timeoutMs,
   });
 
-  // Nodemailer's own queue has no priorities, so messages of low priority wait outside it.
-  const runAtLowPriority = pLimit(maxConnections);
-
   return {
-    async sendEmail({ unsubscribeUrl, isLowPriority, ...message }) {
+    connectionCount: maxConnections,
+    async sendEmail({ unsubscribeUrl, ...message }) {
       const headers = unsubscribeUrl ? createUnsubscribeHeaders(unsubscribeUrl) : {};
-      const sendMail = (): Promise<{ messageId: string }> =>
-        transport.sendMail({ ...message, from, headers });
-      const { messageId } = await (isLowPriority ? runAtLowPriority(sendMail) : sendMail());
+      const { messageId } = await transport.sendMail({ ...message, from, headers });
       return { providerMessageId: messageId };
     },
     close: () => transport.close(),

@@ -1,11 +1,15 @@
 import { sql } from 'kysely';
-import pg from 'pg';
 
 import type { Database } from './connection';
 
-const NO_TIMEOUT = 0;
-const JOB_LOCK_TIMEOUT_MS = 2000;
-const LOCK_NOT_AVAILABLE_CODE = '55P03';
+/** The second argument of `hashtextextended`, which converts a lock's name to its integer key. */
+const HASH_SEED = sql.lit(0);
+
+async function releaseLock(connection: Database, lockName: string): Promise<void> {
+  await sql`SELECT pg_advisory_unlock(hashtextextended(${lockName}, ${HASH_SEED}))`.execute(
+    connection,
+  );
+}
 
 /**
  * Runs `operation` on one connection that holds the advisory lock `lockName`, waiting for the lock
@@ -15,66 +19,30 @@ export function runWithAdvisoryLock<Result>(
   database: Database,
   lockName: string,
   operation: (connection: Database) => Promise<Result>,
-  lockTimeoutMs = NO_TIMEOUT,
 ): Promise<Result> {
-  const lockId = sql`hashtextextended(${lockName}, 0)`;
   return database.connection().execute(async (connection) => {
-    await sql`
-      SELECT set_config('lock_timeout', ${lockTimeoutMs}, true), pg_advisory_lock(${lockId})
-    `.execute(connection);
-    try {
-      return await operation(connection);
-    } finally {
-      await sql`SELECT pg_advisory_unlock(${lockId})`.execute(connection);
-    }
+    await sql`SELECT pg_advisory_lock(hashtextextended(${lockName}, ${HASH_SEED}))`.execute(
+      connection,
+    );
+    return operation(connection).finally(() => releaseLock(connection, lockName));
   });
 }
 
-/**
- * Like `runWithAdvisoryLock`, but skips `job` when the lock stays taken. Duplicates of a hanging
- * job therefore cannot occupy every worker. Returns whether `job` has run.
- */
-export async function runExclusiveJob(
+/** Like `runWithAdvisoryLock`, but returns false without running `operation` if the lock is held. */
+export function tryRunWithAdvisoryLock(
   database: Database,
   lockName: string,
-  job: (connection: Database) => Promise<void>,
-  lockTimeoutMs = JOB_LOCK_TIMEOUT_MS,
+  operation: (connection: Database) => Promise<void>,
 ): Promise<boolean> {
-  try {
-    await runWithAdvisoryLock(database, lockName, job, lockTimeoutMs);
-    return true;
-  } catch (error) {
-    if (error instanceof pg.DatabaseError && error.code === LOCK_NOT_AVAILABLE_CODE) {
+  return database.connection().execute(async (connection) => {
+    const { rows } = await sql<{ isAcquired: boolean }>`
+      SELECT pg_try_advisory_lock(hashtextextended(${lockName}, ${HASH_SEED})) AS is_acquired
+    `.execute(connection);
+    if (!rows[0]?.isAcquired) {
       return false;
     }
-    throw error;
-  }
-}
 
-/** Like `runWithAdvisoryLock`, with one lock per item. Items whose lock is taken are left out. */
-export async function runWithAvailableLocks<Item>(
-  database: Database,
-  items: Item[],
-  getLockName: (item: Item) => string,
-  operation: (connection: Database, lockedItems: Item[]) => Promise<void>,
-): Promise<void> {
-  if (items.length === 0) {
-    return;
-  }
-  await database.connection().execute(async (connection) => {
-    const { rows } = await sql<{ name: string }>`
-      SELECT name FROM unnest(${items.map(getLockName)}::text[]) AS name
-      WHERE pg_try_advisory_lock(hashtextextended(name, 0))
-    `.execute(connection);
-    const lockNames = rows.map((row) => row.name);
-    const lockedItems = items.filter((item) => lockNames.includes(getLockName(item)));
-    try {
-      await operation(connection, lockedItems);
-    } finally {
-      await sql`
-        SELECT count(pg_advisory_unlock(hashtextextended(name, 0)))
-        FROM unnest(${lockNames}::text[]) AS name
-      `.execute(connection);
-    }
+    await operation(connection).finally(() => releaseLock(connection, lockName));
+    return true;
   });
 }

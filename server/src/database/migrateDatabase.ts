@@ -2,12 +2,12 @@ import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { Logger, runMigrations } from 'graphile-worker';
-import { Kysely, type Migration, Migrator, PostgresDialect, sql } from 'kysely';
+import { type Migration, Migrator, sql } from 'kysely';
 import type pg from 'pg';
 
 import { runWithAdvisoryLock } from './advisoryLock';
+import { createDatabase } from './connection';
 import { createMaintenancePool } from './pool';
-import type { Tables } from './tables';
 
 const MIGRATION_DIRECTORY = path.join(import.meta.dirname, 'migrations');
 
@@ -26,8 +26,7 @@ async function getMigrations(): Promise<Record<string, Migration>> {
 }
 
 async function applyMigrations(pool: pg.Pool): Promise<void> {
-  // A migration has several statements, which `createDatabase` does not accept.
-  const database = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  const database = createDatabase(pool);
   await runWithAdvisoryLock(database, 'migrations', async (connection) => {
     await runMigrations({ pgPool: pool, logger: new Logger(() => () => {}) });
 

@@ -1,8 +1,12 @@
-import { idSchema, instantSchema, type Page, type PageQuery } from '@dueleaf/domain';
+import {
+  createFieldError,
+  idSchema,
+  instantSchema,
+  type Page,
+  type PageQuery,
+} from '@dueleaf/domain';
 import { type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import { z } from 'zod';
-
-import { createFieldError } from '../http/ApiError';
 
 /** A unique sort order. A cursor holds the values of `columns` for the last item of a page. */
 export interface SortOrder<Item> {
@@ -36,13 +40,15 @@ export function decodeCursor<Value>(cursor: string, schema: z.ZodType<Value>): V
   }
 }
 
-/** Limits `query` to one page and one more row, whose presence shows that another page follows. */
-export function selectPageRows<Schema, TableName extends keyof Schema, Row>(
-  query: SelectQueryBuilder<Schema, TableName, Row>,
-  { columns, direction, keySchema }: Omit<SortOrder<unknown>, 'getKey'>,
+/** Reads one page by keyset, so that the last page costs as much as the first. */
+export async function fetchPage<Schema, TableName extends keyof Schema, Item>(
+  query: SelectQueryBuilder<Schema, TableName, Item>,
+  { columns, direction, keySchema, getKey }: SortOrder<NoInfer<Item>>,
   { cursor, limit }: PageQuery,
-): SelectQueryBuilder<Schema, TableName, Row> {
+): Promise<Page<Item>> {
   const references = columns.map((column) => sql.ref(column));
+
+  // The additional row shows whether another page follows.
   let pageQuery = query.limit(limit + 1);
   for (const reference of references) {
     pageQuery = pageQuery.orderBy(reference, direction);
@@ -58,21 +64,12 @@ export function selectPageRows<Schema, TableName extends keyof Schema, Row>(
       sql<SqlBool>`(${sql.join(references)}) ${operator} (${sql.join(key)})`,
     );
   }
-  return pageQuery;
-}
 
-/** Reads one page by keyset, so that the last page costs as much as the first. */
-export async function fetchPage<Schema, TableName extends keyof Schema, Item>(
-  query: SelectQueryBuilder<Schema, TableName, Item>,
-  order: SortOrder<NoInfer<Item>>,
-  pageQuery: PageQuery,
-): Promise<Page<Item>> {
-  const { limit } = pageQuery;
-  const rows = (await selectPageRows(query, order, pageQuery).execute()) as Item[];
+  const rows = (await pageQuery.execute()) as Item[];
   const items = rows.slice(0, limit);
   const lastItem = items.at(-1);
   return {
     items,
-    nextCursor: lastItem && rows.length > limit ? encodeCursor(order.getKey(lastItem)) : null,
+    nextCursor: lastItem && rows.length > limit ? encodeCursor(getKey(lastItem)) : null,
   };
 }

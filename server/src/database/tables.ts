@@ -3,14 +3,11 @@ import type {
   AuditEvent,
   AuditEventType,
   Balance,
-  Cadence,
   CalendarDate,
   Channel,
   Currency,
   Debt,
-  DebtFields,
   DebtorFields,
-  DebtStatus,
   Instant,
   Language,
   NotificationType,
@@ -19,9 +16,9 @@ import type {
   Plan,
   Profile,
   ReceiptItem,
-  SeriesTemplate,
+  Series,
 } from '@dueleaf/domain';
-import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
+import type { Generated, GeneratedAlways, JSONColumnType, Selectable } from 'kysely';
 
 interface OwnedRow {
   ownerId: string;
@@ -41,6 +38,8 @@ interface UsersTable extends Profile {
   revisionEpoch: Generated<string>;
   createdAt: Instant;
 }
+
+export type UserRow = Selectable<UsersTable>;
 
 interface SessionsTable extends OwnedRow {
   tokenHash: Buffer;
@@ -80,50 +79,14 @@ interface DebtorsTable extends OwnedRow, DebtorFields {
   deletedAt: Instant | null;
 }
 
-interface SeriesTable extends OwnedRow {
-  id: Generated<string>;
-  debtorId: string;
-  template: SeriesTemplate;
-  cadence: Cadence;
-  anchorDate: CalendarDate;
-  dueOffsetDays: number;
-  active: boolean;
-  nextCycleIndex: number;
-  nextCycleDate: CalendarDate | null;
+interface SeriesTable extends Series {
   nextCycleAt: Instant | null;
-  createdAt: Instant;
 }
 
-interface DebtsTable extends OwnedRow, DebtFields {
-  id: Generated<string>;
-  parentSeriesId: string | null;
-  receiptId: string | null;
-  paidMinor: GeneratedAlways<number>;
-  outstandingMinor: GeneratedAlways<number>;
-  status: DebtStatus;
-  activatesAt: Instant | null;
-  failedChannels: Generated<Channel[]>;
-  nextReminderAt: Instant | null;
-  intervalStartAt: Instant | null;
-  lastManualReminderAt: Instant | null;
-  viewToken: string;
-  lastViewedAt: Instant | null;
-  lastViewPushAt: Instant | null;
-  claimedAt: Instant | null;
-  claimedAmountMinor: number | null;
-  claimMessage: string | null;
-  claimAlertAt: Instant | null;
-  promisedDate: CalendarDate | null;
-  firstPromisedDate: CalendarDate | null;
-  disputedAt: Instant | null;
-  disputeMessage: string | null;
-  lastDisputedAt: Instant | null;
-  createdAt: Instant;
-  updatedAt: Instant;
-}
-
-interface PaymentsTable extends OwnedRow, Omit<Payment, 'id'> {
-  id: Generated<string>;
+interface DebtsTable extends Omit<Debt, 'debtorName' | 'deliveries'> {
+  deliveries: JSONColumnType<Debt['deliveries']>;
+  advanceAt: Instant | null;
+  nextDeliveryAt: Instant | null;
 }
 
 interface AuditEventsTable extends OwnedRow, Balance {
@@ -158,17 +121,6 @@ interface DailyMessageCountsTable extends OwnedRow {
   recipientId: string;
   localDate: CalendarDate;
   messageCount: number;
-}
-
-interface DeliveriesTable extends OwnedRow {
-  id: GeneratedAlways<number>;
-  debtId: string;
-  debtorId: string;
-  channel: Channel;
-  sendAt: Instant;
-  isImmediate: boolean;
-  isRetry: Generated<boolean>;
-  deferral: Debt['reminderDeferral'];
 }
 
 interface RemindersTable extends OwnedRow {
@@ -224,13 +176,11 @@ export interface Tables {
   debtors: DebtorsTable;
   series: SeriesTable;
   debts: DebtsTable;
-  debtResponses: Debt;
-  payments: PaymentsTable;
+  payments: OwnedRow & Payment;
   auditEvents: AuditEventsTable;
   notifications: NotificationsTable;
   recipients: RecipientsTable;
   dailyMessageCounts: DailyMessageCountsTable;
-  deliveries: DeliveriesTable;
   reminders: RemindersTable;
   attachments: AttachmentsTable;
   receipts: ReceiptsTable;

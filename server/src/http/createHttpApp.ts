@@ -1,9 +1,11 @@
 import type { IncomingMessage, Server, ServerResponse } from 'node:http';
 
+import { throwNotFound } from '@dueleaf/domain';
 import etag from '@fastify/etag';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
+import buildSerializer, { type Schema } from 'fast-json-stringify';
 import fastify, {
   type FastifyBaseLogger,
   type FastifyError,
@@ -13,8 +15,8 @@ import fastify, {
   LogController,
 } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 
-import { throwNotFound } from './ApiError';
 import { sendJsonError } from './errorHandler';
 import { createLoggerOptions, type LoggingOptions, logResponse } from './logging';
 import { OPENAPI_OPTIONS } from './openApi';
@@ -36,6 +38,12 @@ export interface HttpOptions {
 
 const MAX_BODY_BYTES = 256 * 1024;
 const REQUEST_TIMEOUT_MS = 5 * 60 * 1000;
+
+/** Writes only the fields of `schema`. It does not apply the schema's input rules to stored data. */
+function compileSerializer({ schema }: { schema: z.ZodType }): (body: unknown) => string {
+  const jsonSchema = z.toJSONSchema(schema, { target: 'openapi-3.0', unrepresentable: 'any' });
+  return buildSerializer(jsonSchema as Schema);
+}
 
 /** Many clients send `Content-Type: application/json` on a POST or DELETE without a body. */
 function acceptEmptyJsonBody(app: HttpApp): void {
@@ -82,9 +90,7 @@ export async function createHttpApp({ logging, trustedProxies }: HttpOptions): P
   }).withTypeProvider<ZodTypeProvider>();
 
   app.setValidatorCompiler(validatorCompiler);
-  // Response schemas type the handlers and the OpenAPI document. Stored data is not parsed again,
-  // so a repository selects exactly the fields of a response.
-  app.setSerializerCompiler(() => (body) => JSON.stringify(body));
+  app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(sendJsonError);
   app.setNotFoundHandler((request) => throwNotFound('route', `${request.method} ${request.url}`));
   app.addHook('onResponse', logResponse);

@@ -1,7 +1,7 @@
-import type { ErrorCode, ErrorResponse } from '@dueleaf/domain';
+import { ApiError, type ErrorCode, type ErrorResponse } from '@dueleaf/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
-import { ApiError } from './ApiError';
+import { STATUS_CODES } from './statusCodes';
 
 /** Codes for the client errors that Fastify and its plugins raise. */
 const CODES_BY_STATUS: Partial<Record<number, ErrorCode>> = {
@@ -35,7 +35,8 @@ function convertToApiError(error: FastifyError | ApiError): ApiError {
 
 /** Sets the status and headers for `error`, logs a server fault, and returns the response body. */
 export function prepareErrorResponse(error: FastifyError, reply: FastifyReply): ErrorResponse {
-  const { code, message, statusCode, fieldErrors, retryAfterMs, cause } = convertToApiError(error);
+  const { code, message, fieldErrors, retryAfterMs, cause } = convertToApiError(error);
+  const statusCode = STATUS_CODES[code];
   if (statusCode >= 500) {
     reply.log.error({ err: cause ?? error }, message);
   }

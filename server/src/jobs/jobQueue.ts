@@ -1,53 +1,36 @@
-import type { Channel } from '@dueleaf/domain';
 import { sql } from 'kysely';
 
 import type { Database, OwnerScope } from '../database/connection';
 import type { Tables } from '../database/tables';
 
-/** Payloads hold only ids and cursors. A job reads the current state when it runs. */
+/** Payloads hold only ids. A job reads the current state when it runs. */
 export interface JobPayloads {
   advanceSchedule: { ownerId: string };
-  remindDueDebtors: { source: 'deliveries' | 'reminders'; cursor?: string };
-  sendReminders: { ownerId: string; debtorId: string; channel: Channel };
+  sendEmailReminders: { ownerId: string };
+  sendSmsReminders: { ownerId: string };
   sendEmailCode: Pick<Tables['emailCodes'], 'ownerId' | 'purpose'>;
   cleanUpFile: { cleanupId: number };
 }
 
-type TaskName = keyof JobPayloads;
+/** A lower number runs first. `high` is for a job whose result a user is waiting for. */
+export const JOB_PRIORITIES = { high: -1, normal: 0 };
 
-/** A lower number runs first. */
-export const JOB_PRIORITIES = { high: -1, normal: 0, low: 1 };
-
-/** A lender waits for the jobs of high priority. */
-const TASK_PRIORITIES: Record<TaskName, number> = {
-  sendReminders: JOB_PRIORITIES.high,
-  sendEmailCode: JOB_PRIORITIES.high,
-  remindDueDebtors: JOB_PRIORITIES.normal,
-  advanceSchedule: JOB_PRIORITIES.low,
-  cleanUpFile: JOB_PRIORITIES.low,
-};
-
-/** The key omits the cursor, so that at most one page of each source is waiting. */
-function getJobKey(taskName: TaskName, payload: object): string {
-  const entries = Object.entries(payload).filter(([name]) => name !== 'cursor');
-  return [taskName, ...entries.map(([, value]) => String(value))].join(':');
-}
-
-/** A job replaces a waiting one with the same key. The jobs commit with `database`. */
-export async function enqueueJobs<Name extends TaskName>(
+/** A job is not added while an equal one is waiting. The jobs commit with `database`. */
+export async function enqueueJobs<TaskName extends keyof JobPayloads>(
   database: Database,
-  taskName: Name,
-  payloads: JobPayloads[Name][],
+  taskName: TaskName,
+  payloads: JobPayloads[TaskName][],
+  priority: keyof typeof JOB_PRIORITIES = 'normal',
 ): Promise<void> {
   if (payloads.length === 0) {
     return;
   }
-  const payloadsByKey = new Map(payloads.map((payload) => [getJobKey(taskName, payload), payload]));
-  const specs = Array.from(payloadsByKey, ([key, payload]) => ({
+
+  const specs = payloads.map((payload) => ({
     identifier: taskName,
     payload,
-    job_key: key,
-    priority: TASK_PRIORITIES[taskName],
+    job_key: [taskName, priority, ...Object.values<string | number>(payload)].join(':'),
+    priority: JOB_PRIORITIES[priority],
   }));
   await sql`
     SELECT count(*) FROM graphile_worker.add_jobs(ARRAY(

@@ -1,6 +1,5 @@
+import { ApiError } from '@dueleaf/domain';
 import pg from 'pg';
-
-import { ApiError } from '../http/ApiError';
 
 /** A failure that the operator can correct. It is printed without a stack trace. */
 export class CommandError extends Error {}

@@ -1,13 +1,7 @@
-import {
-  CALENDAR_DATE_FORMAT,
-  type CalendarDate,
-  type Instant,
-  type TimeZoneList,
-} from '@dueleaf/domain';
+import type { Instant, TimeZone, TimeZoneList, User } from '@dueleaf/domain';
 import moment from 'moment-timezone';
 
 // The zone data of Node, PostgreSQL and moment-timezone differ, so only this module reads any.
-
 const TIME_ZONE_NAMES = new Set(moment.tz.names());
 
 /** Also accepts the aliases that devices report, such as Asia/Calcutta. */
@@ -15,8 +9,35 @@ export function isTimeZone(name: string): boolean {
   return TIME_ZONE_NAMES.has(name);
 }
 
-export function getUtcOffsetMinutes(instant: Instant, timeZone: string): number {
-  return moment.tz(Date.parse(instant), timeZone).utcOffset();
+function getMomentZone(name: string): moment.MomentZone {
+  const zone = moment.tz.zone(name);
+  if (!zone) {
+    throw new RangeError(`name must be an IANA time zone name, received ${name}`);
+  }
+  return zone;
+}
+
+export function getTimeZone(name: string): TimeZone {
+  const zone = getMomentZone(name);
+  // moment-timezone's offsets are positive west of UTC.
+  return { getUtcOffsetMinutes: (instant) => 0 - zone.utcOffset(Date.parse(instant)) };
+}
+
+/** Lists the periods of constant UTC offset that end between `start` and `end`. */
+export function listUtcOffsetPeriods(
+  name: string,
+  start: Instant,
+  end: Instant,
+): User['utcOffsetPeriods'] {
+  const zone = getMomentZone(name);
+  const [minMs, maxMs] = [Date.parse(start), Date.parse(end)];
+
+  return zone.untils
+    .filter((endMs) => endMs > minMs && endMs < maxMs)
+    .map((endMs) => ({
+      endsAt: new Date(endMs).toISOString(),
+      utcOffsetMinutes: 0 - zone.utcOffset(endMs - 1),
+    }));
 }
 
 /** Lists UTC and the zones of every country, which excludes deprecated aliases. */
@@ -25,27 +46,8 @@ export function listTimeZones(now: Instant): TimeZoneList['timeZones'] {
     .countries()
     .flatMap((country) => moment.tz.zonesForCountry(country));
   const names = [...new Set([...countryZones, 'UTC'])].sort();
-  return names.map((name) => ({ name, utcOffsetMinutes: getUtcOffsetMinutes(now, name) }));
-}
-
-export function getLocalDate(instant: Instant, timeZone: string): CalendarDate {
-  return moment.tz(Date.parse(instant), timeZone).format(CALENDAR_DATE_FORMAT);
-}
-
-export function getLocalHour(instant: Instant, timeZone: string): number {
-  return moment.tz(Date.parse(instant), timeZone).hour();
-}
-
-/** An `hour` that a daylight saving shift skips resolves to the hour after it. */
-export function getInstantAtHour(date: CalendarDate, hour: number, timeZone: string): Instant {
-  return moment.tz(`${date}T${String(hour).padStart(2, '0')}:00`, timeZone).toISOString();
-}
-
-export function getStartOfDay(date: CalendarDate, timeZone: string): Instant {
-  return getInstantAtHour(date, 0, timeZone);
-}
-
-/** Keeps the local time of day across a daylight saving shift. */
-export function addLocalDays(instant: Instant, dayCount: number, timeZone: string): Instant {
-  return moment.tz(Date.parse(instant), timeZone).add(dayCount, 'days').toISOString();
+  return names.map((name) => ({
+    name,
+    utcOffsetMinutes: getTimeZone(name).getUtcOffsetMinutes(now),
+  }));
 }

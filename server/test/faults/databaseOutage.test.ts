@@ -1,14 +1,12 @@
-import { setTimeout } from 'node:timers/promises';
-
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 
 import { lockAuditEvents } from './databaseLocks';
-import { setUpProduction } from './processFixtures';
-import { buildDebtRequest, createDebtor } from '../factories';
+import { setUpProduction, WAIT_OPTIONS } from './processFixtures';
+import { buildDebtRequest, createDebt, createDebtor, createLender } from '../factories';
 import { fetchBalances } from '../queries';
 
-/** Longer than the job queue's poll interval, so that idle workers meet the outage too. */
-const OUTAGE_DURATION_MS = 2500;
+/** What graphile-worker logs when it cannot poll for jobs. */
+const POLL_FAILURE_MESSAGE = 'Failed to acquire job';
 
 it('answers 503 until the database is reachable again', async () => {
   const { production, createDebtFor } = await setUpProduction();
@@ -57,7 +55,8 @@ it('runs jobs again after one has ended during an outage', async () => {
 
   production.database.disconnect();
   production.smtp.restore();
-  await setTimeout(OUTAGE_DURATION_MS);
+  await production.waitForOutput('A job failed');
+  await production.waitForOutput(POLL_FAILURE_MESSAGE);
   production.database.restore();
   await waitForEvent(await createDebtFor('after@example.com'), 'reminder_sent');
 
@@ -65,19 +64,19 @@ it('runs jobs again after one has ended during an outage', async () => {
 });
 
 it('runs jobs again after four have ended at different times during an outage', async () => {
-  const smtpTimeoutMs = 4000;
-  const { production, createDebtFor, startHangingSend, waitForEvent } = await setUpProduction({
-    smtpQuery: `socketTimeout=${smtpTimeoutMs}`,
-    jobConcurrency: 4,
-  });
+  const { production, server, debtDates, createDebtFor, startHangingSend, waitForEvent } =
+    await setUpProduction({
+      smtpQuery: 'socketTimeout=4000',
+    });
+  const otherLenders = await Promise.all([1, 2, 3].map(() => createLender(server)));
   await startHangingSend('first@example.com');
-  for (const name of ['second', 'third', 'fourth']) {
-    await createDebtFor(`${name}@example.com`);
-    await setTimeout(300);
+  for (const [index, otherLender] of otherLenders.entries()) {
+    await createDebt(otherLender, debtDates);
+    await vi.waitUntil(() => production.smtp.countConnections() === index + 2, WAIT_OPTIONS);
   }
 
   production.database.disconnect();
-  await setTimeout(smtpTimeoutMs + 1000);
+  await production.waitForOutput('A job failed', 4);
   production.database.restore();
   production.smtp.restore();
   await waitForEvent(await createDebtFor('after@example.com'), 'reminder_sent');

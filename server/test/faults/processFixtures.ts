@@ -46,5 +46,5 @@ export async function setUpProduction(options?: Parameters<typeof startProductio
     return debt;
   }
 
-  return { production, lender, debtDates, createDebtFor, startHangingSend, waitForEvent };
+  return { production, server, lender, debtDates, createDebtFor, startHangingSend, waitForEvent };
 }

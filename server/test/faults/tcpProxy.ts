@@ -32,6 +32,7 @@ export async function startTcpProxy(target: NetConnectOpts) {
   return {
     host: await listenOnLoopback(createServer({ noDelay: true }, forwardConnection)),
 
+    countConnections: () => clients.size,
     /** Resets the open connections, and each new one until `restore` is called. */
     disconnect() {
       state = 'disconnected';

@@ -31,7 +31,7 @@ function createProviders() {
   }
 
   const services = {
-    emailSender: { sendEmail: (message) => send('email', message), close() {} },
+    emailSender: { connectionCount: 1, sendEmail: (message) => send('email', message), close() {} },
     smsSender: { sendSms: (message) => send('sms', message) },
   };
   return { state, services };

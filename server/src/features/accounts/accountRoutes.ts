@@ -1,15 +1,15 @@
 import { updateUserSchema, userSchema } from '@dueleaf/domain';
 
 import { deleteAccount } from './deleteAccount';
-import { runLenderTransaction } from './lenderTransaction';
+import { getBearerToken } from './requireSession';
 import { revokeSession } from './sessions';
 import { updateProfile } from './updateProfile';
-import { findUser, serializeUser } from './userResponse';
+import { getUser, serializeUser } from './userResponse';
+import { runLenderTransaction } from '../../database/lenderTransaction';
 import type { HttpApp } from '../../http/createHttpApp';
-import { getBearerToken } from '../../http/requireSession';
+import { handleWrite } from '../../http/handleWrite';
 import { noContentSchema } from '../../http/routeSchemas';
 import type { ServerContext } from '../../services';
-import { handleWrite } from '../idempotency/handleWrite';
 
 export function registerAccountRoutes(app: HttpApp, context: ServerContext): void {
   app.post('/auth/signout', {
@@ -31,7 +31,7 @@ export function registerAccountRoutes(app: HttpApp, context: ServerContext): voi
       handleWrite(context, reply, {
         statusCode: 200,
         execute: (transaction) => updateProfile(transaction, body),
-        findRecord: findUser,
+        findRecord: getUser,
       }),
   });
 

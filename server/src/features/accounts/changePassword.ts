@@ -1,13 +1,12 @@
-import type { ChangePasswordRequest } from '@dueleaf/domain';
+import { type ChangePasswordRequest, createFieldError } from '@dueleaf/domain';
 
-import { type LenderScope, runLenderTransaction } from './lenderTransaction';
 import { deleteSessions } from './sessionRepository';
 import { updateUserRow } from './userRepository';
-import { createFieldError } from '../../http/ApiError';
+import { type LenderScope, runLenderTransaction } from '../../database/lenderTransaction';
+import { consumeRateLimit, resetRateLimit } from '../../security/accountRateLimits';
 import { hashPassword, verifyPassword } from '../../security/passwords';
 import { computeSha256 } from '../../security/tokens';
 import type { ServerContext } from '../../services';
-import { consumeRateLimit, resetRateLimit } from '../rateLimits/accountRateLimits';
 
 /** Revokes every session except that of `sessionToken`. */
 export async function changePassword(

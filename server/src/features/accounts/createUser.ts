@@ -1,8 +1,9 @@
 import type { Instant, Profile } from '@dueleaf/domain';
 
-import { insertUser, type UserRow } from './userRepository';
+import { insertUser } from './userRepository';
 import { validateTimeZone } from './validateTimeZone';
 import type { Database } from '../../database/connection';
+import type { UserRow } from '../../database/tables';
 import { getTranslator } from '../../i18n/translator';
 
 const DEFAULT_PROFILE: Omit<Profile, 'displayName'> = {

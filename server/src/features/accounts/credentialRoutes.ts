@@ -6,13 +6,14 @@ import {
 } from '@dueleaf/domain';
 
 import { changePassword } from './changePassword';
-import { requestEmailChange, requestEmailVerification, verifyEmail } from './emailVerification';
-import { findUser } from './userResponse';
+import { requestEmailVerification, verifyEmail } from './emailVerification';
+import { getBearerToken } from './requireSession';
+import { getUser } from './userResponse';
 import type { HttpApp } from '../../http/createHttpApp';
-import { getBearerToken } from '../../http/requireSession';
+import { handleWrite } from '../../http/handleWrite';
 import { noContentSchema } from '../../http/routeSchemas';
 import type { ServerContext } from '../../services';
-import { handleWrite } from '../idempotency/handleWrite';
+import { limitCodeRequests, recordCodeAttempt } from '../emailCodes/emailCodes';
 
 export function registerCredentialRoutes(app: HttpApp, context: ServerContext): void {
   app.post('/auth/email/verify', {
@@ -21,10 +22,14 @@ export function registerCredentialRoutes(app: HttpApp, context: ServerContext): 
       body: verifyEmailSchema,
       response: { 200: userSchema },
     },
-    handler: ({ scope, body }, reply) =>
-      verifyEmail(context, scope.ownerId, body.code, (execute) =>
-        handleWrite(context, reply, { statusCode: 200, execute, findRecord: findUser }),
-      ),
+    handler: async ({ scope, body }, reply) => {
+      await recordCodeAttempt(context, scope.ownerId, 'verify_email');
+      await handleWrite(context, reply, {
+        statusCode: 200,
+        execute: (transaction) => verifyEmail(transaction, body.code),
+        findRecord: getUser,
+      });
+    },
   });
 
   app.post('/auth/email/verify/resend', {
@@ -33,7 +38,7 @@ export function registerCredentialRoutes(app: HttpApp, context: ServerContext): 
       handleWrite(context, reply, {
         statusCode: 202,
         execute: requestEmailVerification,
-        findRecord: findUser,
+        findRecord: getUser,
       }),
   });
 
@@ -43,10 +48,15 @@ export function registerCredentialRoutes(app: HttpApp, context: ServerContext): 
       body: emailRequestSchema,
       response: { 202: userSchema },
     },
-    handler: ({ scope, body }, reply) =>
-      requestEmailChange(scope, body.email, (execute) =>
-        handleWrite(context, reply, { statusCode: 202, execute, findRecord: findUser }),
-      ),
+    handler: async ({ scope, body }, reply) => {
+      // Counted before the transaction, so that a refused request counts too.
+      await limitCodeRequests(scope, 'verify_email', scope.ownerId);
+      await handleWrite(context, reply, {
+        statusCode: 202,
+        execute: (transaction) => requestEmailVerification(transaction, body.email),
+        findRecord: getUser,
+      });
+    },
   });
 
   app.post('/me/password', {

@@ -1,5 +1,5 @@
-import type { LenderTransaction } from './lenderTransaction';
 import { deleteUserRow } from './userRepository';
+import type { LenderTransaction } from '../../database/lenderTransaction';
 import { removeJobsOfOwner } from '../../jobs/jobQueue';
 
 /** Every table that holds a lender's data cascades from `users`. */

@@ -1,14 +1,13 @@
-import type { Session, SignInRequest, SignUpRequest } from '@dueleaf/domain';
+import { ApiError, type Session, type SignInRequest, type SignUpRequest } from '@dueleaf/domain';
 
 import { createUser } from './createUser';
 import { queueSignUpCode, throwEmailTaken } from './emailVerification';
-import { runLenderTransaction } from './lenderTransaction';
 import { createSession } from './sessions';
 import { findUserByEmail } from './userRepository';
-import { ApiError } from '../../http/ApiError';
+import { runLenderTransaction } from '../../database/lenderTransaction';
+import { consumeRateLimit, resetRateLimit } from '../../security/accountRateLimits';
 import { hashPassword, verifyPassword } from '../../security/passwords';
 import type { ServerContext } from '../../services';
-import { consumeRateLimit, resetRateLimit } from '../rateLimits/accountRateLimits';
 
 function throwInvalidCredentials(): never {
   throw new ApiError('invalid_credentials', 'email or password is incorrect');

@@ -1,14 +1,11 @@
-import type { LenderScope, LenderTransaction, WriteRunner } from './lenderTransaction';
+import { ApiError, applyEmailVerification, createFieldError, type User } from '@dueleaf/domain';
+
 import { findUserByEmail, updateUserRow } from './userRepository';
-import { ApiError, createFieldError } from '../../http/ApiError';
-import type { ServerContext } from '../../services';
-import {
-  limitCodeRequests,
-  queueEmailCode,
-  recordCodeAttempt,
-  redeemEmailCode,
-} from '../emailCodes/emailCodes';
-import { releaseUnverifiedDeferrals } from '../reminders/deliveryRepository';
+import { getUser, serializeUser } from './userResponse';
+import type { LenderScope, LenderTransaction } from '../../database/lenderTransaction';
+import { listDebtsWithDeliveries } from '../debts/repositories/debtRepository';
+import { saveChanges } from '../debts/saveChanges';
+import { limitCodeRequests, queueEmailCode, redeemEmailCode } from '../emailCodes/emailCodes';
 
 export function throwEmailTaken(email: string): never {
   throw createFieldError('email_taken', 'email', `email ${email} already has an account`);
@@ -40,7 +37,7 @@ export async function queueSignUpCode(scope: LenderScope, email: string): Promis
 export async function requestEmailVerification(
   transaction: LenderTransaction,
   email = transaction.lender.email,
-): Promise<string> {
+): Promise<User> {
   const { lender } = transaction;
   if (lender.emailVerifiedAt) {
     throw new ApiError('invalid_status', "The account's email is already verified");
@@ -52,17 +49,7 @@ export async function requestEmailVerification(
 
   await limitCodeRequests(transaction, 'verify_email', email);
   await queueEmailCode(transaction, 'verify_email', email);
-  return lender.id;
-}
-
-export async function requestEmailChange(
-  scope: LenderScope,
-  email: string,
-  runWrite: WriteRunner,
-): Promise<void> {
-  // Counted before the transaction, so that a refused request counts too.
-  await limitCodeRequests(scope, 'verify_email', scope.ownerId);
-  await runWrite((transaction) => requestEmailVerification(transaction, email));
+  return serializeUser(lender, transaction.now);
 }
 
 export async function markEmailVerified(
@@ -70,20 +57,14 @@ export async function markEmailVerified(
   email: string,
 ): Promise<void> {
   await updateUserRow(transaction, { email, emailVerifiedAt: transaction.now });
-  await releaseUnverifiedDeferrals(transaction);
+
+  const debts = await listDebtsWithDeliveries(transaction);
+  await saveChanges(transaction, applyEmailVerification(debts, transaction));
 }
 
-export async function verifyEmail(
-  context: ServerContext,
-  ownerId: string,
-  code: string,
-  runWrite: WriteRunner,
-): Promise<void> {
-  await recordCodeAttempt(context, ownerId, 'verify_email');
-  await runWrite(async (transaction) => {
-    const email = await redeemEmailCode(transaction, 'verify_email', code);
-    await checkEmailAvailable(transaction, email);
-    await markEmailVerified(transaction, email);
-    return ownerId;
-  });
+export async function verifyEmail(transaction: LenderTransaction, code: string): Promise<User> {
+  const email = await redeemEmailCode(transaction, 'verify_email', code);
+  await checkEmailAvailable(transaction, email);
+  await markEmailVerified(transaction, email);
+  return getUser(transaction);
 }

@@ -1,6 +1,5 @@
-import type { UserRow } from './userRepository';
 import type { Database } from '../../database/connection';
-import type { Tables } from '../../database/tables';
+import type { Tables, UserRow } from '../../database/tables';
 
 export type IdentityKey = Omit<Tables['identities'], 'ownerId'>;
 

@@ -1,9 +1,10 @@
 import type { ConfirmResetRequest } from '@dueleaf/domain';
 
 import { markEmailVerified } from './emailVerification';
-import { runLenderTransaction } from './lenderTransaction';
 import { deleteSessions } from './sessionRepository';
 import { findUserByEmail, updateUserRow } from './userRepository';
+import { runLenderTransaction } from '../../database/lenderTransaction';
+import { resetRateLimit } from '../../security/accountRateLimits';
 import { hashPassword } from '../../security/passwords';
 import type { ServerContext } from '../../services';
 import { deleteEmailCode } from '../emailCodes/emailCodeRepository';
@@ -14,7 +15,6 @@ import {
   redeemEmailCode,
   throwInvalidCode,
 } from '../emailCodes/emailCodes';
-import { resetRateLimit } from '../rateLimits/accountRateLimits';
 
 /** Succeeds and fails in the same way whether or not `email` has an account. */
 export async function requestPasswordReset(context: ServerContext, email: string): Promise<void> {

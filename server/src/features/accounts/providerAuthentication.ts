@@ -1,12 +1,12 @@
-import type { Instant, Profile, Session } from '@dueleaf/domain';
+import { ApiError, type Instant, type Profile, type Session } from '@dueleaf/domain';
 
 import { createUser } from './createUser';
 import { findUserByIdentity, type IdentityKey, insertIdentity } from './identityRepository';
 import { createSession } from './sessions';
-import { findUserByEmail, type UserRow } from './userRepository';
+import { findUserByEmail } from './userRepository';
 import { runWithAdvisoryLock } from '../../database/advisoryLock';
 import type { Database } from '../../database/connection';
-import { ApiError } from '../../http/ApiError';
+import type { UserRow } from '../../database/tables';
 import type { IdentityVerifier, ProviderIdentity, ServerContext } from '../../services';
 
 type Provider = IdentityKey['provider'];

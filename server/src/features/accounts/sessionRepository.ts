@@ -1,7 +1,7 @@
 import type { Instant } from '@dueleaf/domain';
 
-import type { UserRow } from './userRepository';
 import type { Database, OwnerScope } from '../../database/connection';
+import type { UserRow } from '../../database/tables';
 
 export async function insertSession(
   { database, ownerId, now }: OwnerScope,

@@ -1,6 +1,13 @@
-import type { Instant, Session } from '@dueleaf/domain';
+import {
+  addMilliseconds,
+  ApiError,
+  DAY_MS,
+  getElapsedMs,
+  HOUR_MS,
+  type Instant,
+  type Session,
+} from '@dueleaf/domain';
 
-import type { LenderScope } from './lenderTransaction';
 import {
   deleteSession,
   deleteSessionsUnusedSince,
@@ -10,10 +17,9 @@ import {
 } from './sessionRepository';
 import { serializeUser } from './userResponse';
 import type { Database, OwnerScope } from '../../database/connection';
-import { ApiError } from '../../http/ApiError';
+import type { LenderScope } from '../../database/lenderTransaction';
 import { computeSha256, createSessionToken } from '../../security/tokens';
 import type { ServerContext } from '../../services';
-import { addMilliseconds, DAY_MS, getElapsedMs, HOUR_MS } from '../../time/instants';
 
 const IDLE_TIMEOUT_MS = 90 * DAY_MS;
 

@@ -1,15 +1,16 @@
-import { NOTIFICATION_TYPES, type UpdateUserRequest } from '@dueleaf/domain';
+import { NOTIFICATION_TYPES, type UpdateUserRequest, type User } from '@dueleaf/domain';
 
-import type { LenderTransaction } from './lenderTransaction';
 import { updateUserRow } from './userRepository';
-import { getNotificationSettings } from './userResponse';
+import { getNotificationSettings, getUser } from './userResponse';
 import { validateTimeZone } from './validateTimeZone';
-import { applyTimeZone } from '../schedule/applyTimeZone';
+import type { LenderTransaction } from '../../database/lenderTransaction';
+import { getTimeZone } from '../../time/timeZones';
+import { rescheduleForTimeZone } from '../debts/rescheduleForTimeZone';
 
 export async function updateProfile(
   transaction: LenderTransaction,
   { notificationSettings, ...fields }: UpdateUserRequest,
-): Promise<string> {
+): Promise<User> {
   const { lender } = transaction;
   const timeZone = fields.timeZone ?? lender.timeZone;
   validateTimeZone(timeZone);
@@ -21,7 +22,7 @@ export async function updateProfile(
 
   await updateUserRow(transaction, { ...fields, disabledNotificationTypes, paymentMethods });
   if (timeZone !== lender.timeZone) {
-    await applyTimeZone(transaction, timeZone);
+    await rescheduleForTimeZone(transaction, getTimeZone(timeZone));
   }
-  return lender.id;
+  return getUser(transaction);
 }

@@ -1,10 +1,7 @@
-import type { Insertable, Selectable, Updateable } from 'kysely';
+import type { Insertable, Updateable } from 'kysely';
 
 import type { Database, OwnerScope } from '../../database/connection';
-import { matchAny } from '../../database/expressions';
-import type { Tables } from '../../database/tables';
-
-export type UserRow = Selectable<Tables['users']>;
+import type { Tables, UserRow } from '../../database/tables';
 
 /** Returns undefined when `values.email` is taken. */
 export function insertUser(
@@ -25,27 +22,6 @@ export function findUserByEmail(database: Database, email: string): Promise<User
 
 export function findUserRow(database: Database, id: string): Promise<UserRow | undefined> {
   return database.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
-}
-
-/** Holds the row's lock until the transaction `database` ends. */
-export function lockUser(database: Database, id: string): Promise<UserRow | undefined> {
-  return database
-    .selectFrom('users')
-    .selectAll()
-    .where('id', '=', id)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
-}
-
-/** Like `lockUser`, but leaves out the rows that another transaction has locked. */
-export function lockAvailableUsers(database: Database, ids: string[]): Promise<UserRow[]> {
-  return database
-    .selectFrom('users')
-    .selectAll()
-    .where('id', '=', matchAny(ids))
-    .forNoKeyUpdate()
-    .skipLocked()
-    .execute();
 }
 
 export async function updateUserRow(

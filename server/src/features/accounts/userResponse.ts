@@ -1,8 +1,18 @@
-import { type Instant, NOTIFICATION_TYPES, type User } from '@dueleaf/domain';
+import {
+  addMilliseconds,
+  DAY_MS,
+  type Instant,
+  NOTIFICATION_TYPES,
+  throwNotFound,
+  type User,
+} from '@dueleaf/domain';
 
-import { findUserRow, type UserRow } from './userRepository';
+import { findUserRow } from './userRepository';
 import type { OwnerScope } from '../../database/connection';
-import { getUtcOffsetMinutes } from '../../time/timeZones';
+import type { UserRow } from '../../database/tables';
+import { getTimeZone, listUtcOffsetPeriods } from '../../time/timeZones';
+
+const OFFSET_HORIZON_MS = 2 * 365 * DAY_MS;
 
 export function getNotificationSettings(row: UserRow): User['notificationSettings'] {
   const entries = NOTIFICATION_TYPES.map((type) => [
@@ -22,7 +32,12 @@ export function serializeUser(row: UserRow, now: Instant): User {
     displayName: row.displayName,
     homeCurrency: row.homeCurrency,
     timeZone: row.timeZone,
-    utcOffsetMinutes: getUtcOffsetMinutes(now, row.timeZone),
+    utcOffsetMinutes: getTimeZone(row.timeZone).getUtcOffsetMinutes(now),
+    utcOffsetPeriods: listUtcOffsetPeriods(
+      row.timeZone,
+      row.createdAt,
+      addMilliseconds(now, OFFSET_HORIZON_MS),
+    ),
     locale: row.locale,
     plan: row.plan,
     paymentMethods: row.paymentMethods,
@@ -32,7 +47,7 @@ export function serializeUser(row: UserRow, now: Instant): User {
   };
 }
 
-export async function findUser({ database, ownerId, now }: OwnerScope): Promise<User | undefined> {
-  const row = await findUserRow(database, ownerId);
-  return row && serializeUser(row, now);
+export async function getUser({ database, ownerId, now }: OwnerScope): Promise<User> {
+  const row = (await findUserRow(database, ownerId)) ?? throwNotFound('user', ownerId);
+  return serializeUser(row, now);
 }

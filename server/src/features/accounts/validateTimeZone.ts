@@ -1,4 +1,5 @@
-import { createFieldError } from '../../http/ApiError';
+import { createFieldError } from '@dueleaf/domain';
+
 import { isTimeZone } from '../../time/timeZones';
 
 export function validateTimeZone(timeZone: string): void {

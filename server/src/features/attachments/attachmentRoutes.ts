@@ -11,15 +11,15 @@ import { z } from 'zod';
 
 import { findAttachment, listAttachmentsOfDebt } from './attachmentRepository';
 import { addAttachment, deleteAttachment, getAttachment } from './attachments';
+import { createThumbnail } from '../../files/images';
+import { uploadedFileSchema } from '../../files/uploads';
+import { validateUpload } from '../../files/validateUpload';
 import { formatContentDisposition } from '../../http/contentDisposition';
 import type { HttpApp } from '../../http/createHttpApp';
+import { handleWrite } from '../../http/handleWrite';
 import { idParamsSchema, noContentSchema } from '../../http/routeSchemas';
-import { uploadedFileSchema } from '../../http/uploads';
 import type { ServerContext } from '../../services';
-import { getDebtRow } from '../debts/debtRepository';
-import { createThumbnail } from '../files/images';
-import { validateUpload } from '../files/validateUpload';
-import { handleWrite } from '../idempotency/handleWrite';
+import { getDebt } from '../debts/repositories/debtRepository';
 
 /** Opens the file only when it is read, because a 304 response discards its stream unclosed. */
 async function* readChunks(filePath: string): AsyncGenerator<Buffer> {
@@ -54,7 +54,7 @@ export function registerAttachmentRoutes(app: HttpApp, context: ServerContext): 
       response: { 200: createPageSchema(attachmentSchema) },
     },
     handler: async ({ scope, params }) => {
-      const debt = await getDebtRow(scope, params.id);
+      const debt = await getDebt(scope, params.id);
       return { items: await listAttachmentsOfDebt(scope, debt.id), nextCursor: null };
     },
   });

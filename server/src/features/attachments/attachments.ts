@@ -1,17 +1,19 @@
-import { type Attachment, MAX_ATTACHMENTS_PER_DEBT } from '@dueleaf/domain';
+import { randomUUID } from 'node:crypto';
 
 import {
-  deleteAttachmentRow,
-  findAttachment,
-  insertAttachment,
-  listAttachmentsOfDebt,
-} from './attachmentRepository';
+  ApiError,
+  type Attachment,
+  MAX_ATTACHMENTS_PER_DEBT,
+  throwNotFound,
+} from '@dueleaf/domain';
+
+import { findAttachment, listAttachmentsOfDebt } from './attachmentRepository';
 import type { OwnerScope } from '../../database/connection';
-import { ApiError, throwIdTaken, throwNotFound } from '../../http/ApiError';
-import type { LenderTransaction } from '../accounts/lenderTransaction';
-import { insertAuditEvent } from '../activity/activityRepository';
-import { getDebtRow } from '../debts/debtRepository';
-import type { StoredFile } from '../files/validateUpload';
+import type { LenderTransaction } from '../../database/lenderTransaction';
+import { deleteRows, insertRows } from '../../database/writeRows';
+import type { StoredFile } from '../../files/validateUpload';
+import { insertAuditEvents } from '../debts/repositories/activityRepository';
+import { getDebt } from '../debts/repositories/debtRepository';
 
 export async function getAttachment(scope: OwnerScope, id: string): Promise<Attachment> {
   return (await findAttachment(scope, id)) ?? throwNotFound('attachment', id);
@@ -21,9 +23,9 @@ export async function getAttachment(scope: OwnerScope, id: string): Promise<Atta
 export async function addAttachment(
   transaction: LenderTransaction,
   debtId: string,
-  file: StoredFile & { id?: string },
-): Promise<string> {
-  const debt = await getDebtRow(transaction, debtId);
+  { id = randomUUID(), ...file }: StoredFile & { id?: string },
+): Promise<Attachment> {
+  const debt = await getDebt(transaction, debtId);
   const attachments = await listAttachmentsOfDebt(transaction, debtId);
   if (attachments.length >= MAX_ATTACHMENTS_PER_DEBT) {
     throw new ApiError(
@@ -32,16 +34,15 @@ export async function addAttachment(
     );
   }
 
-  const id = (await insertAttachment(transaction, { ...file, debtId })) ?? throwIdTaken(file.id);
-  await insertAuditEvent(transaction, debt, {
-    type: 'attachment_added',
-    actor: 'lender',
-    detail: file.fileName,
-  });
-  return id;
+  const attachment = { ...file, id, debtId, createdAt: transaction.now };
+  await insertRows(transaction, 'attachments', [{ ...attachment, ownerId: transaction.ownerId }]);
+  await insertAuditEvents(transaction, [
+    { type: 'attachment_added', actor: 'lender', debt, detail: file.fileName },
+  ]);
+  return attachment;
 }
 
 export async function deleteAttachment(transaction: LenderTransaction, id: string): Promise<void> {
   const attachment = await getAttachment(transaction, id);
-  await deleteAttachmentRow(transaction, attachment.id);
+  await deleteRows(transaction, 'attachments', [attachment.id]);
 }

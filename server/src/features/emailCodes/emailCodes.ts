@@ -1,3 +1,5 @@
+import { addMilliseconds, createFieldError, MINUTE_MS } from '@dueleaf/domain';
+
 import {
   type CodePurpose,
   deleteEmailCode,
@@ -5,13 +7,11 @@ import {
   upsertEmailCode,
 } from './emailCodeRepository';
 import type { OwnerScope } from '../../database/connection';
-import { createFieldError } from '../../http/ApiError';
+import { type LenderTransaction, runLenderTransaction } from '../../database/lenderTransaction';
 import { enqueueJobs } from '../../jobs/jobQueue';
+import { consumeRateLimit, type RateLimitScope } from '../../security/accountRateLimits';
 import { computeSha256 } from '../../security/tokens';
 import type { ServerContext } from '../../services';
-import { addMilliseconds, MINUTE_MS } from '../../time/instants';
-import { type LenderTransaction, runLenderTransaction } from '../accounts/lenderTransaction';
-import { consumeRateLimit, type RateLimitScope } from '../rateLimits/accountRateLimits';
 
 export const CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPT_COUNT = 5;
@@ -45,7 +45,7 @@ export async function queueEmailCode(
     expiresAt: addMilliseconds(now, CODE_LIFETIME_MINUTES * MINUTE_MS),
     attemptCount: 0,
   });
-  await enqueueJobs(database, 'sendEmailCode', [{ ownerId, purpose }]);
+  await enqueueJobs(database, 'sendEmailCode', [{ ownerId, purpose }], 'high');
 }
 
 /** Must precede `redeemEmailCode`. It commits on its own, so a refusal does not roll it back. */

@@ -1,20 +1,19 @@
 import { randomInt } from 'node:crypto';
 
-import { EMAIL_CODE_LENGTH } from '@dueleaf/domain';
+import { addMilliseconds, EMAIL_CODE_LENGTH, isDue, MINUTE_MS } from '@dueleaf/domain';
 
+import { type CodeEmailContent, composeCodeEmail } from './codeEmail';
 import {
   type CodePurpose,
   deleteEmailCode,
   findEmailCode,
   upsertEmailCode,
 } from './emailCodeRepository';
-import { runExclusiveJob } from '../../database/advisoryLock';
-import type { JobPayloads } from '../../jobs/jobQueue';
+import { tryRunWithAdvisoryLock } from '../../database/advisoryLock';
+import { type LenderTransaction, runLenderTransaction } from '../../database/lenderTransaction';
+import { enqueueJobs, type JobPayloads } from '../../jobs/jobQueue';
 import { computeSha256 } from '../../security/tokens';
 import type { ServerContext } from '../../services';
-import { addMilliseconds, MINUTE_MS } from '../../time/instants';
-import { type LenderTransaction, runLenderTransaction } from '../accounts/lenderTransaction';
-import { type CodeEmailContent, composeCodeEmail } from '../messages/codeEmail';
 
 /** A failed send is repeated, with a new code, until the request expires. */
 const RETRY_DELAY_MS = MINUTE_MS;
@@ -67,7 +66,7 @@ export async function sendEmailCode(
   { ownerId, purpose }: JobPayloads['sendEmailCode'],
 ): Promise<void> {
   const lockName = `sendEmailCode:${ownerId}:${purpose}`;
-  await runExclusiveJob(context.database, lockName, async (database) => {
+  const hasRun = await tryRunWithAdvisoryLock(context.database, lockName, async (database) => {
     const lockedContext = { ...context, database };
     const content = await runLenderTransaction(lockedContext, ownerId, (transaction) =>
       generateDueCode(transaction, purpose),
@@ -79,4 +78,12 @@ export async function sendEmailCode(
       );
     }
   });
+
+  // The job of a request that arrived during the send was skipped, because this one held the lock.
+  const { database, clock } = context;
+  const now = clock.getTime();
+  const emailCode = await findEmailCode({ database, ownerId, now }, purpose);
+  if (hasRun && isDue(emailCode?.sendAt, now)) {
+    await enqueueJobs(database, 'sendEmailCode', [{ ownerId, purpose }], 'high');
+  }
 }

@@ -1,29 +1,23 @@
-import { type Channel, formatAmount, isolateText, type NotificationType } from '@dueleaf/domain';
+import {
+  formatAmount,
+  formatDate,
+  getTextLocale,
+  isolateText,
+  type LenderAlert,
+} from '@dueleaf/domain';
 
-import { throwNotFound } from '../../http/ApiError';
-import { formatDate } from '../../i18n/formatDate';
-import { getTextLocale } from '../../i18n/locales';
+import type { LenderTransaction } from '../../database/lenderTransaction';
 import { getTranslator } from '../../i18n/translator';
-import type { LenderTransaction } from '../accounts/lenderTransaction';
-import { findDebt } from '../debts/debtResponseRepository';
 
-interface NotificationEvent {
-  type: NotificationType;
-  channel?: Channel;
-}
-
-/** Describes the debt as it is stored, so it must be called after the change that it reports. */
 export async function notifyLender(
   transaction: LenderTransaction,
-  debtId: string,
-  { type, channel }: NotificationEvent,
+  { type, debt, channel }: LenderAlert,
 ): Promise<void> {
   const { lender } = transaction;
   if (lender.disabledNotificationTypes.includes(type)) {
     return;
   }
 
-  const debt = (await findDebt(transaction, debtId)) ?? throwNotFound('debt', debtId);
   const locale = getTextLocale(lender.locale);
   const t = getTranslator(locale);
   const values = {
@@ -38,7 +32,7 @@ export async function notifyLender(
     addressType: channel ? t(`addressTypes.${channel}`) : '',
   };
   await transaction.pushSender.sendPush(transaction, {
-    debtId,
+    debtId: debt.id,
     type,
     title: t(`push.${type}.title`, values),
     body: t(`push.${type}.body`, values),

@@ -1,11 +1,12 @@
+import { ApiError, type User } from '@dueleaf/domain';
+
 import { changePlan } from './changePlan';
-import { ApiError } from '../../http/ApiError';
-import type { LenderTransaction } from '../accounts/lenderTransaction';
+import type { LenderTransaction } from '../../database/lenderTransaction';
 
 export async function applyPurchase(
   transaction: LenderTransaction,
   isVerified: boolean,
-): Promise<string> {
+): Promise<User> {
   if (!isVerified) {
     throw new ApiError('purchase_rejected', 'purchaseToken could not be verified');
   }

@@ -1,20 +1,20 @@
-import type { Plan } from '@dueleaf/domain';
+import { type Plan, throwNotFound, type User } from '@dueleaf/domain';
 
-import { throwNotFound } from '../../http/ApiError';
 import {
   type LenderTransaction,
   runLenderTransaction,
   type TransactionContext,
-} from '../accounts/lenderTransaction';
+} from '../../database/lenderTransaction';
 import { findUserByEmail, updateUserRow } from '../accounts/userRepository';
-import { deactivateAllSeries } from '../series/seriesRepository';
+import { getUser } from '../accounts/userResponse';
+import { deactivateAllSeries } from '../debts/seriesWrites';
 
-export async function changePlan(transaction: LenderTransaction, plan: Plan): Promise<string> {
+export async function changePlan(transaction: LenderTransaction, plan: Plan): Promise<User> {
   await updateUserRow(transaction, { plan });
   if (plan === 'free') {
     await deactivateAllSeries(transaction);
   }
-  return transaction.ownerId;
+  return getUser(transaction);
 }
 
 export async function changePlanByEmail(

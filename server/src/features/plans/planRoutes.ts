@@ -3,9 +3,9 @@ import { z } from 'zod';
 
 import { applyPurchase } from './applyPurchase';
 import type { HttpApp } from '../../http/createHttpApp';
+import { handleWrite } from '../../http/handleWrite';
 import type { ServerContext } from '../../services';
-import { findUser } from '../accounts/userResponse';
-import { handleWrite } from '../idempotency/handleWrite';
+import { getUser } from '../accounts/userResponse';
 
 export function registerPlanRoutes(app: HttpApp, context: ServerContext): void {
   app.post('/billing/purchases', {
@@ -21,7 +21,7 @@ export function registerPlanRoutes(app: HttpApp, context: ServerContext): void {
       await handleWrite(context, reply, {
         statusCode: 200,
         execute: (transaction) => applyPurchase(transaction, isVerified ?? false),
-        findRecord: findUser,
+        findRecord: getUser,
       });
     },
   });

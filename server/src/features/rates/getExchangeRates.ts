@@ -1,9 +1,7 @@
-import type { ExchangeRates } from '@dueleaf/domain';
+import { ApiError, type ExchangeRates, HOUR_MS, isWithinDuration } from '@dueleaf/domain';
 
 import { findCachedRates, replaceCachedRates } from './rateRepository';
-import { ApiError } from '../../http/ApiError';
 import type { ServerContext } from '../../services';
-import { HOUR_MS, isWithinDuration } from '../../time/instants';
 
 const CACHE_LIFETIME_MS = 12 * HOUR_MS;
 

@@ -3,7 +3,7 @@ import type { Selectable } from 'kysely';
 
 import type { OwnerScope } from '../../database/connection';
 import type { Tables } from '../../database/tables';
-import type { StoredFile } from '../files/validateUpload';
+import type { StoredFile } from '../../files/validateUpload';
 
 export function findReceiptRow(
   { database, ownerId }: OwnerScope,
@@ -59,18 +59,5 @@ export async function deleteExpiredReceipts({ database, ownerId, now }: OwnerSco
     .deleteFrom('receipts')
     .where('ownerId', '=', ownerId)
     .where('expiresAt', '<=', now)
-    .execute();
-}
-
-export async function deleteReceiptWithoutDebts(
-  { database, ownerId }: OwnerScope,
-  id: string,
-): Promise<void> {
-  const debts = database.selectFrom('debts').select('debts.id').where('receiptId', '=', id);
-  await database
-    .deleteFrom('receipts')
-    .where('ownerId', '=', ownerId)
-    .where('id', '=', id)
-    .where((builder) => builder.not(builder.exists(debts)))
     .execute();
 }

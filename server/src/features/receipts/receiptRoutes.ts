@@ -7,13 +7,13 @@ import {
 import { z } from 'zod';
 
 import { findReceipt } from './receiptRepository';
-import { scanReceipt } from './scanReceipt';
+import { createReceipt, scanReceipt } from './scanReceipt';
 import { findReceiptWithDebts, splitReceipt } from './splitReceipt';
+import { uploadedFileSchema } from '../../files/uploads';
 import type { HttpApp } from '../../http/createHttpApp';
+import { handleWrite } from '../../http/handleWrite';
 import { idParamsSchema } from '../../http/routeSchemas';
-import { uploadedFileSchema } from '../../http/uploads';
 import type { ServerContext } from '../../services';
-import { handleWrite } from '../idempotency/handleWrite';
 
 export function registerReceiptUploadRoute(app: HttpApp, context: ServerContext): void {
   app.post('/receipts', {
@@ -27,10 +27,14 @@ export function registerReceiptUploadRoute(app: HttpApp, context: ServerContext)
       }),
       response: { 201: receiptSchema },
     },
-    handler: ({ scope, body }, reply) =>
-      scanReceipt(context, scope, body, (execute) =>
-        handleWrite(context, reply, { statusCode: 201, execute, findRecord: findReceipt }),
-      ),
+    handler: async ({ scope, body }, reply) => {
+      const scan = await scanReceipt(context, scope, body);
+      await handleWrite(context, reply, {
+        statusCode: 201,
+        execute: (transaction) => createReceipt(transaction, scan),
+        findRecord: findReceipt,
+      });
+    },
   });
 }
 

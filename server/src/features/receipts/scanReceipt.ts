@@ -1,16 +1,21 @@
 import { pathToFileURL } from 'node:url';
 
-import { type Currency, IMAGE_MIME_TYPES, type ReceiptContent } from '@dueleaf/domain';
+import {
+  addMilliseconds,
+  type Currency,
+  DAY_MS,
+  IMAGE_MIME_TYPES,
+  type Receipt,
+  type ReceiptContent,
+} from '@dueleaf/domain';
 
-import { insertReceipt } from './receiptRepository';
+import { findReceipt, insertReceipt } from './receiptRepository';
 import type { OwnerScope } from '../../database/connection';
-import type { UploadedFile } from '../../http/uploads';
+import { validateImage } from '../../files/images';
+import type { UploadedFile } from '../../files/uploads';
+import { type StoredFile, validateUpload } from '../../files/validateUpload';
+import { consumeRateLimit } from '../../security/accountRateLimits';
 import type { RecognizedReceipt, ServerContext } from '../../services';
-import { addMilliseconds, DAY_MS } from '../../time/instants';
-import type { WriteRunner } from '../accounts/lenderTransaction';
-import { validateImage } from '../files/images';
-import { type StoredFile, validateUpload } from '../files/validateUpload';
-import { consumeRateLimit } from '../rateLimits/accountRateLimits';
 
 interface ScanRequest {
   file: UploadedFile;
@@ -50,24 +55,21 @@ async function proposeContent(
   return { currency, totalMinor: result.totalMinor, items };
 }
 
-function createReceipt(
-  scope: OwnerScope,
-  image: StoredFile,
-  content: ReceiptContent,
-): Promise<string> {
-  const expiresAt = addMilliseconds(scope.now, UNUSED_RECEIPT_LIFETIME_MS);
-  return insertReceipt(scope, { ...image, ...content, expiresAt });
-}
-
-/** Stores the image, and a receipt with its proposed content. */
+/** Validates the uploaded image and proposes its content. It stores no receipt. */
 export async function scanReceipt(
   context: ServerContext,
   scope: OwnerScope,
   request: ScanRequest,
-  runWrite: WriteRunner,
-): Promise<void> {
+): Promise<StoredFile & ReceiptContent> {
   await consumeRateLimit(scope, 'receiptUploads', scope.ownerId);
   const image = await validateUpload(context, request.file, IMAGE_MIME_TYPES);
-  const content = await proposeContent(context, request, image.storageKey);
-  await runWrite((transaction) => createReceipt(transaction, image, content));
+  return { ...image, ...(await proposeContent(context, request, image.storageKey)) };
+}
+
+export async function createReceipt(
+  scope: OwnerScope,
+  scan: StoredFile & ReceiptContent,
+): Promise<Receipt | undefined> {
+  const expiresAt = addMilliseconds(scope.now, UNUSED_RECEIPT_LIFETIME_MS);
+  return findReceipt(scope, await insertReceipt(scope, { ...scan, expiresAt }));
 }

@@ -1,20 +1,24 @@
-import type { ReceiptWithDebts, SplitReceiptRequest } from '@dueleaf/domain';
+import {
+  ApiError,
+  type ReceiptWithDebts,
+  type SplitReceiptRequest,
+  throwNotFound,
+} from '@dueleaf/domain';
 
 import { findReceipt, findReceiptRow, markReceiptUsed } from './receiptRepository';
 import type { OwnerScope } from '../../database/connection';
-import { ApiError, throwNotFound } from '../../http/ApiError';
-import type { LenderTransaction } from '../accounts/lenderTransaction';
+import type { LenderTransaction } from '../../database/lenderTransaction';
 import { addAttachment } from '../attachments/attachments';
-import { getDebtor } from '../debtors/debtorRepository';
-import { createDebts } from '../debts/createDebts';
-import { listDebtsOfReceipt } from '../debts/debtResponseRepository';
+import { createDebt } from '../debts/debtWrites';
+import { getDebtor } from '../debts/repositories/debtorRepository';
+import { listDebtsOfReceipt } from '../debts/repositories/debtRepository';
 
 /** Stores the edited items, and creates each debt with the receipt's image attached. */
 export async function splitReceipt(
   transaction: LenderTransaction,
   id: string,
   { debts, ...content }: SplitReceiptRequest,
-): Promise<string> {
+): Promise<ReceiptWithDebts | undefined> {
   const receipt = (await findReceiptRow(transaction, id)) ?? throwNotFound('receipt', id);
   for (const debtorId of new Set(content.items.flatMap((item) => item.debtorIds))) {
     await getDebtor(transaction, debtorId);
@@ -25,11 +29,11 @@ export async function splitReceipt(
   await markReceiptUsed(transaction, id, content);
 
   const { fileName, mimeType, sizeBytes, storageKey } = receipt;
-  const requests = debts.map((request) => ({ ...request, receiptId: id }));
-  for (const debtId of await createDebts(transaction, requests)) {
-    await addAttachment(transaction, debtId, { fileName, mimeType, sizeBytes, storageKey });
+  for (const request of debts) {
+    const debt = await createDebt(transaction, { ...request, receiptId: id });
+    await addAttachment(transaction, debt.id, { fileName, mimeType, sizeBytes, storageKey });
   }
-  return id;
+  return findReceiptWithDebts(transaction, id);
 }
 
 export async function findReceiptWithDebts(

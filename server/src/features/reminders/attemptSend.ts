@@ -1,48 +1,61 @@
-import type { PreparedReminder } from './prepareReminders';
-import type { SendAcknowledgement, ServerContext } from '../../services';
-import { getReminderContent } from '../messages/reminderContent';
-import { composeReminderEmail } from '../messages/reminderEmail';
-import { composeReminderSms } from '../messages/reminderSms';
+import {
+  buildReminderContent,
+  composeReminderEmail,
+  composeReminderSms,
+  type ReminderContent,
+} from '@dueleaf/domain';
 
-interface SendResult extends SendAcknowledgement {
+import type { PreparedReminder } from './prepareReminder';
+import type { EmailMessage, SendAcknowledgement, ServerContext } from '../../services';
+import { renderTemplate } from '../../templates/renderTemplate';
+
+export interface SendResult extends SendAcknowledgement {
   result: 'sent' | 'failed';
   error: string | null;
 }
 
-export interface SendAttempt extends PreparedReminder {
-  sendResult: SendResult;
-}
-
 const MAX_ERROR_LENGTH = 500;
+
+export function renderReminderEmail(to: string, content: ReminderContent): EmailMessage {
+  const { wording, locale, replyTo, unsubscribeUrl } = content;
+  const email = composeReminderEmail(content);
+  const templateName = wording === 'digest' ? 'emails/digest' : 'emails/reminder';
+  const html = renderTemplate(templateName, locale, { ...email, unsubscribeUrl });
+
+  return { to, replyTo, unsubscribeUrl, subject: email.subject, text: email.text, html };
+}
 
 function sendMessage(
   context: ServerContext,
   reminder: PreparedReminder,
 ): Promise<SendAcknowledgement> {
-  const content = getReminderContent(reminder, context.getPublicUrl());
+  const content = buildReminderContent(reminder, context.getPublicUrl());
+
   if (reminder.channel === 'email') {
-    const isLowPriority = reminder.items.every(({ delivery }) => !delivery.isImmediate);
-    return context.emailSender.sendEmail({ ...composeReminderEmail(content), isLowPriority });
+    return context.emailSender.sendEmail(renderReminderEmail(reminder.address, content));
   }
   if (!context.smsSender) {
     throw new Error('channel is sms, but smsSender is null');
   }
-  return context.smsSender.sendSms(composeReminderSms(content));
+  return context.smsSender.sendSms({ to: reminder.address, text: composeReminderSms(content) });
 }
 
-/** Never rejects: a failure is part of the attempt. */
+/** Never rejects: a failure is part of the result. */
 export async function attemptSend(
   context: ServerContext,
   reminder: PreparedReminder,
-): Promise<SendAttempt> {
+): Promise<SendResult> {
   try {
     const { providerMessageId } = await sendMessage(context, reminder);
-    return { ...reminder, sendResult: { result: 'sent', providerMessageId, error: null } };
+    return { result: 'sent', providerMessageId, error: null };
   } catch (cause) {
     // The text comes from the provider, and PostgreSQL cannot store NUL or an unpaired surrogate.
     const error = String(cause).replaceAll('\0', '').slice(0, MAX_ERROR_LENGTH).toWellFormed();
-    const { ownerId, channel } = reminder;
-    context.logger.warn({ ownerId, channel, error }, 'A reminder could not be sent');
-    return { ...reminder, sendResult: { result: 'failed', providerMessageId: null, error } };
+    const { debtor, channel } = reminder;
+    context.logger.warn(
+      { ownerId: debtor.ownerId, channel, error },
+      'A reminder could not be sent',
+    );
+    return { result: 'failed', providerMessageId: null, error };
   }
 }

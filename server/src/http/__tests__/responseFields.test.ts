@@ -1,4 +1,3 @@
-// Responses are serialized without their schemas, so nothing strips a column that a query adds.
 import {
   attachmentSchema,
   auditEventSchema,

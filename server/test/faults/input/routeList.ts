@@ -1,8 +1,8 @@
 import type { InjectOptions } from 'fastify';
 import { z } from 'zod';
 
+import { registerRoutes } from '../../../src/app/registerRoutes';
 import { createHttpApp } from '../../../src/http/createHttpApp';
-import { registerRoutes } from '../../../src/http/registerRoutes';
 import type { ServerContext } from '../../../src/services';
 
 export interface Route {

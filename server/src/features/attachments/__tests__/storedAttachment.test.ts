@@ -6,7 +6,7 @@ import { expect, it } from 'vitest';
 
 import { buildUpload, createPdf, createPng, listStoredKeys } from '../../../../test/files';
 import { setUpDebt } from '../../../../test/fixtures';
-import { insertFileCleanup } from '../../files/fileCleanupRepository';
+import { insertFileCleanup } from '../../../files/fileCleanupRepository';
 
 async function setUpAttachment(content: Buffer = createPdf()) {
   const { server, lender, debt } = await setUpDebt();

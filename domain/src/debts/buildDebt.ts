@@ -1,0 +1,22 @@
+import type { Debt, DebtFields } from './debtSchemas';
+import { INITIAL_DEBT_STATE } from './debtState';
+import { resetSchedule } from '../reminders/reminderSchedule';
+import type { RuleContext } from '../rules/ruleContext';
+
+type NewDebtValues = DebtFields &
+  Pick<Debt, 'id' | 'debtorName'> &
+  Partial<Pick<Debt, 'parentSeriesId' | 'receiptId'>>;
+
+/** Returns a scheduled or active debt with no delivery. It does not validate `values`. */
+export function buildDebt(values: NewDebtValues, context: RuleContext): Debt {
+  const debt = {
+    ...INITIAL_DEBT_STATE,
+    ...values,
+    ownerId: context.ownerId,
+    outstandingMinor: values.amountMinor,
+    viewToken: context.createLinkToken(),
+    createdAt: context.now,
+    updatedAt: context.now,
+  };
+  return resetSchedule(debt, context);
+}

@@ -1,0 +1,25 @@
+import { runWithAdvisoryLock } from '../database/advisoryLock';
+import { listUnsentEmailCodes } from '../features/emailCodes/emailCodeRepository';
+import { listOwnersWithDueWork } from '../features/reminders/scheduleRepository';
+import { listDueFileCleanups } from '../files/fileCleanupRepository';
+import { enqueueJobs } from '../jobs/jobQueue';
+import type { ServerContext } from '../services';
+
+/** Enqueues the jobs for everything that is due. Returns their number. */
+export async function enqueueDueWork({ database, clock }: ServerContext): Promise<number> {
+  const now = clock.getTime();
+  const owners = await listOwnersWithDueWork(database, now);
+  const emailCodes = await listUnsentEmailCodes(database, now);
+  const cleanups = await listDueFileCleanups(database, now);
+  const jobCount = owners.length + emailCodes.length + cleanups.length;
+
+  if (jobCount > 0) {
+    // Two overlapping runs would otherwise deadlock on the job keys that they share.
+    await runWithAdvisoryLock(database, 'enqueueDueWork', async (connection) => {
+      await enqueueJobs(connection, 'sendEmailCode', emailCodes, 'high');
+      await enqueueJobs(connection, 'advanceSchedule', owners);
+      await enqueueJobs(connection, 'cleanUpFile', cleanups);
+    });
+  }
+  return jobCount;
+}

@@ -1,0 +1,100 @@
+import type { FastifyBaseLogger } from 'fastify';
+import { Logger, parseCrontab, run, type RunnerOptions } from 'graphile-worker';
+
+import { enqueueDueWork } from './enqueueDueWork';
+import { createTaskList } from './taskList';
+import { createDatabase } from '../database/connection';
+import { createPool } from '../database/pool';
+import { JOB_PRIORITIES } from '../jobs/jobQueue';
+import { superviseRunner } from '../jobs/superviseRunner';
+import type { Services } from '../services';
+
+export interface JobRunner {
+  /** Runs jobs as they are enqueued, and looks for due work every minute. */
+  start: () => void;
+  /** Waits for the running jobs, then closes their database connections. */
+  stop: () => Promise<void>;
+}
+
+interface JobRunnerOptions {
+  databaseUrl: string;
+  services: Services;
+  concurrency: number;
+  logger: FastifyBaseLogger;
+}
+
+const CRON_ITEMS = parseCrontab(`
+* * * * * enqueueDueWork ?priority=${JOB_PRIORITIES.high}
+20 * * * * deleteExpiredRecords
+`);
+
+/** Longer than a request's, because a message whose result is not recorded is sent again. */
+const JOB_STATEMENT_TIMEOUT_MS = 120_000;
+
+/** Each of the three runners listens on a connection, and the cron schedule uses another. */
+const RUNNER_CONNECTION_COUNT = 4;
+
+/** graphile-worker reports every finished job at its info level. */
+const LOG_METHODS = { error: 'error', warning: 'warn', info: 'debug', debug: 'trace' } as const;
+
+export function createJobRunner({
+  databaseUrl,
+  services,
+  concurrency,
+  logger,
+}: JobRunnerOptions): JobRunner {
+  // With one email job per SMTP connection, no prepared message waits for a connection.
+  const emailConcurrency = services.emailSender.connectionCount;
+  const pool = createPool({
+    databaseUrl,
+    maxConnectionCount: 2 * concurrency + emailConcurrency + RUNNER_CONNECTION_COUNT,
+    statementTimeoutMs: JOB_STATEMENT_TIMEOUT_MS,
+    onError: (error) => logger.error(error, 'Database connection failed'),
+  });
+  const context = { ...services, database: createDatabase(pool), logger };
+  const { sendEmailReminders, sendSmsReminders, ...otherTasks } = createTaskList(context, (error) =>
+    logger.error(error, 'A job failed'),
+  );
+
+  const sharedOptions: RunnerOptions = {
+    pgPool: pool,
+    concurrency,
+    parsedCronItems: [],
+    noHandleSignals: true,
+    logger: new Logger(() => (level, message) => logger[LOG_METHODS[level]](message)),
+    // Without a batch delay, a failure to mark a job as done is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0 } },
+  };
+
+  // Each channel has its own runner, so that a slow provider delays no other job.
+  const startFunctions = [
+    () =>
+      run({ ...sharedOptions, taskList: { sendEmailReminders }, concurrency: emailConcurrency }),
+    () => run({ ...sharedOptions, taskList: { sendSmsReminders } }),
+    () =>
+      enqueueDueWork(context).then(() =>
+        run({ ...sharedOptions, taskList: otherTasks, parsedCronItems: CRON_ITEMS }),
+      ),
+  ];
+
+  const stopController = new AbortController();
+  let runnersStopped: Promise<unknown> | undefined;
+
+  return {
+    start() {
+      const onError = (error: unknown): void => logger.error(error, 'A job runner failed');
+      runnersStopped = Promise.all(
+        startFunctions.map((startRunner) =>
+          superviseRunner(startRunner, stopController.signal, onError),
+        ),
+      );
+    },
+
+    async stop() {
+      stopController.abort();
+      await runnersStopped;
+      // A send holds a connection, so this also waits for the sends of a replaced runner.
+      await pool.end();
+    },
+  };
+}

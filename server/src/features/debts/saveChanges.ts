@@ -1,0 +1,55 @@
+import type { Changes, Debt } from '@dueleaf/domain';
+
+import { enqueueReminderJobs } from './enqueueReminderJobs';
+import { insertAuditEvents } from './repositories/activityRepository';
+import { buildDebtorRow, markDebtorDeleted } from './repositories/debtorRepository';
+import { buildDebtRows } from './repositories/debtRepository';
+import { buildSeriesRows } from './repositories/seriesRepository';
+import type { LenderTransaction } from '../../database/lenderTransaction';
+import { deleteRows, insertRows, updateRows } from '../../database/writeRows';
+import { notifyLender } from '../notifications/notifyLender';
+
+/** Stores the result of a rule. An empty list runs no statement. Foreign keys determine the order. */
+export async function saveChanges(transaction: LenderTransaction, changes: Changes): Promise<void> {
+  const { ownerId, timeZone } = transaction;
+  const { newDebtors = [], updatedDebtors = [], deletedDebtorIds = [] } = changes;
+  const { newSeries = [], updatedSeries = [], deletedSeriesIds = [] } = changes;
+  const { newDebts = [], updatedDebts = [], deletedDebtIds = [] } = changes;
+  const { newPayments = [], deletedPaymentIds = [], events = [], alerts = [] } = changes;
+
+  await insertRows(transaction, 'debtors', newDebtors.map(buildDebtorRow));
+  await updateRows(transaction, 'debtors', updatedDebtors.map(buildDebtorRow));
+  await insertRows(transaction, 'series', buildSeriesRows(newSeries, timeZone));
+  await updateRows(transaction, 'series', buildSeriesRows(updatedSeries, timeZone));
+  await insertRows(transaction, 'debts', buildDebtRows(newDebts, timeZone));
+  await updateRows(transaction, 'debts', buildDebtRows(updatedDebts, timeZone));
+  await insertRows(
+    transaction,
+    'payments',
+    newPayments.map((payment) => ({ ...payment, ownerId })),
+  );
+  await insertAuditEvents(transaction, events);
+
+  await deleteRows(transaction, 'payments', deletedPaymentIds);
+  await deleteRows(transaction, 'debts', deletedDebtIds);
+  await deleteRows(transaction, 'series', deletedSeriesIds);
+  for (const debtorId of deletedDebtorIds) {
+    await markDebtorDeleted(transaction, debtorId);
+  }
+
+  for (const alert of alerts) {
+    await notifyLender(transaction, alert);
+  }
+  const deliveries = [...newDebts, ...updatedDebts].flatMap((debt) => debt.deliveries);
+  await enqueueReminderJobs(transaction, deliveries);
+}
+
+/** Stores the result of a rule that changes `debt` alone, and returns the debt's new state. */
+export async function saveDebtChanges(
+  transaction: LenderTransaction,
+  debt: Debt,
+  changes: Changes,
+): Promise<Debt> {
+  await saveChanges(transaction, changes);
+  return changes.updatedDebts?.[0] ?? debt;
+}

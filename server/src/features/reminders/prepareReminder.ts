@@ -1,0 +1,60 @@
+import {
+  type Channel,
+  getChannelAddress,
+  planReminder,
+  type ReminderSubject,
+  throwNotFound,
+} from '@dueleaf/domain';
+
+import { listDueDebts } from './deliveryRepository';
+import { addToMessageCount, getMessageCounts } from './messageCountRepository';
+import { upsertRecipient } from './recipientRepository';
+import type { LenderTransaction } from '../../database/lenderTransaction';
+import { serializeUser } from '../accounts/userResponse';
+import { getDebtor } from '../debts/repositories/debtorRepository';
+import { saveChanges } from '../debts/saveChanges';
+
+/** Everything that is needed to compose one message and to record its result. */
+export interface PreparedReminder extends ReminderSubject {
+  address: string;
+  recipientId: string;
+}
+
+/** Returns the next message to a debtor, or null if none may be sent now. */
+export async function prepareReminder(
+  transaction: LenderTransaction,
+  debtorId: string,
+  channel: Channel,
+): Promise<PreparedReminder | null> {
+  const { now, today } = transaction;
+  const dueDebts = await listDueDebts(transaction, debtorId, channel);
+  if (dueDebts.length === 0) {
+    return null;
+  }
+
+  const debtor = await getDebtor(transaction, debtorId);
+  const address =
+    getChannelAddress(debtor, channel) ?? throwNotFound(`${channel} address of debtor`, debtorId);
+  const recipient = await upsertRecipient(transaction, channel, address, debtor.language);
+  const messageCounts = await getMessageCounts(transaction, recipient.id, today);
+
+  const plan = planReminder({ debtor, channel, dueDebts, messageCounts }, transaction);
+  if (!plan.canSend) {
+    await saveChanges(transaction, { updatedDebts: plan.updatedDebts });
+    return null;
+  }
+
+  // Counting before the send keeps the jobs of both channels together within the lender's limit.
+  await addToMessageCount(transaction, recipient.id, today, 1);
+
+  return {
+    lender: serializeUser(transaction.lender, now),
+    debtor,
+    channel,
+    debts: plan.coveredDebts,
+    today,
+    address,
+    recipientId: recipient.id,
+    unsubscribeToken: recipient.unsubscribeToken,
+  };
+}

@@ -1,0 +1,38 @@
+import { addMilliseconds, DAY_MS, type Debt, type Instant } from '@dueleaf/domain';
+
+import type { Database, OwnerScope } from '../../database/connection';
+import { selectDebts } from '../debts/repositories/debtRepository';
+
+/** Lists the lenders for whom `advanceSchedule` has work. Each branch has a covering index. */
+export function listOwnersWithDueWork(
+  database: Database,
+  now: Instant,
+): Promise<{ ownerId: string }[]> {
+  return database
+    .selectFrom('debts')
+    .select('ownerId')
+    .where('advanceAt', '<=', now)
+    .union(database.selectFrom('debts').select('ownerId').where('nextDeliveryAt', '<=', now))
+    .union(database.selectFrom('series').select('ownerId').where('nextCycleAt', '<=', now))
+    .union(database.selectFrom('receipts').select('ownerId').where('expiresAt', '<=', now))
+    .execute();
+}
+
+/**
+ * Lists `limit` debts whose `advanceAt` is due, together with the debts of the same debtors whose
+ * `advanceAt` is within a day, because those may join the same message.
+ */
+export function listDebtsToAdvance(scope: OwnerScope, limit: number): Promise<Debt[]> {
+  const { database, ownerId, now } = scope;
+  const dueDebtorIds = database
+    .selectFrom('debts')
+    .select('debtorId')
+    .where('ownerId', '=', ownerId)
+    .where('advanceAt', '<=', now)
+    .limit(limit);
+
+  return selectDebts(scope)
+    .where('debtorId', 'in', dueDebtorIds)
+    .where('advanceAt', '<', addMilliseconds(now, DAY_MS))
+    .execute();
+}

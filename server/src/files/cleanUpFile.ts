@@ -1,0 +1,15 @@
+import { deleteFileCleanup, findUnreferencedKey } from './fileCleanupRepository';
+import type { JobPayloads } from '../jobs/jobQueue';
+import type { ServerContext } from '../services';
+
+/** The job that erases a stored file unless a row still refers to it. */
+export async function cleanUpFile(
+  { database, fileStorage }: ServerContext,
+  { cleanupId }: JobPayloads['cleanUpFile'],
+): Promise<void> {
+  const storageKey = await findUnreferencedKey(database, cleanupId);
+  if (storageKey) {
+    await fileStorage.deleteFile(storageKey);
+  }
+  await deleteFileCleanup(database, cleanupId);
+}

@@ -1,0 +1,119 @@
+import path from 'node:path';
+
+import { ApiError, MAX_FILE_BYTES } from '@dueleaf/domain';
+import multipart from '@fastify/multipart';
+import type { FastifyError, FastifyRequest } from 'fastify';
+import { z } from 'zod';
+
+import { cleanUpFile } from './cleanUpFile';
+import {
+  reserveStorage,
+  type StorageReservation,
+  type StoredContent,
+  storeUpload,
+} from './storeUpload';
+import type { HttpApp } from '../http/createHttpApp';
+import type { ServerContext } from '../services';
+
+const MAX_FILE_NAME_LENGTH = 120;
+const MULTIPART_LIMITS = { fileSize: MAX_FILE_BYTES, files: 1, fields: 10, fieldSize: 1000 };
+
+export class UploadedFile {
+  readonly fileName: string;
+  readonly content: StoredContent;
+
+  constructor(fileName: string, content: StoredContent) {
+    this.fileName = fileName;
+    this.content = content;
+  }
+
+  /** The request hash of an idempotency key is computed from the body as JSON. */
+  toJSON(): string[] {
+    return [this.fileName, this.content.sha256];
+  }
+}
+
+export const uploadedFileSchema = z
+  .instanceof(UploadedFile, { error: 'must be a file' })
+  .meta({ type: 'string', format: 'binary' });
+
+/** React Native percent-encodes the name. Other clients may send a literal "%". */
+function decodeFileName(rawName: string): string {
+  try {
+    return decodeURIComponent(rawName);
+  } catch {
+    return rawName;
+  }
+}
+
+/** A long name keeps its end, which has the extension. */
+function normalizeFileName(rawName = ''): string {
+  const baseName = path.win32.basename(decodeFileName(rawName));
+  const name = baseName
+    .replace(/[\s\p{Cc}\p{Bidi_Control}]+/gu, ' ')
+    .trim()
+    .normalize('NFC');
+  return Array.from(name).slice(-MAX_FILE_NAME_LENGTH).join('') || 'file';
+}
+
+function throwMultipartError(error: FastifyError): never {
+  if (error instanceof ApiError) {
+    throw error;
+  }
+  throw error.statusCode === 413
+    ? new ApiError(
+        'payload_too_large',
+        `The body must hold one file of at most ${MAX_FILE_BYTES} bytes`,
+      )
+    : new ApiError('invalid_input', `The multipart body is malformed: ${error.message}`);
+}
+
+async function readParts(
+  context: ServerContext,
+  request: FastifyRequest,
+  storageKey: string,
+): Promise<object> {
+  const entries: [string, unknown][] = [];
+  for await (const part of request.parts()) {
+    if (part.type === 'file') {
+      // By itself, the plugin reports an oversized file only after it has received all of it.
+      const { RequestFileTooLargeError } = request.server.multipartErrors;
+      part.file.once('limit', () => part.file.destroy(new RequestFileTooLargeError()));
+      const content = await storeUpload(context, storageKey, part.file);
+      entries.push([part.fieldname, new UploadedFile(normalizeFileName(part.filename), content)]);
+    } else {
+      entries.push([part.fieldname, part.value]);
+    }
+  }
+  return Object.fromEntries(entries);
+}
+
+/**
+ * Gives the routes of the encapsulated `app` a multipart request's fields and stored file as its
+ * body. The file is erased again unless the route commits a row that refers to it, so a refused or
+ * replayed request leaves nothing behind.
+ */
+export function configureUploads(app: HttpApp, context: ServerContext): void {
+  const reservations = new WeakMap<FastifyRequest, StorageReservation>();
+  app.removeAllContentTypeParsers();
+  app.register(multipart, { limits: MULTIPART_LIMITS });
+
+  app.addHook('preValidation', async (request) => {
+    const reservation = await reserveStorage(context);
+    reservations.set(request, reservation);
+    request.body = await readParts(context, request, reservation.storageKey)
+      .catch(throwMultipartError)
+      // After a failure, a client can finish sending, and read the response, only if the rest is read.
+      .finally(() => request.raw.unpipe().resume());
+  });
+
+  app.addHook('onSend', async (request, reply) => {
+    const reservation = reservations.get(request);
+    // After a 500, a commit may still be under way, so the reservation's own cleanup decides later.
+    if (reservation && reply.statusCode !== 500) {
+      await cleanUpFile(context, reservation).catch((error) =>
+        request.log.warn(error, 'A file cleanup failed and will be repeated'),
+      );
+    }
+  });
+}
