@@ -12,7 +12,7 @@ import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
 import { useIsNarrowScreen } from '../../../shared/ui/layout/useIsNarrowScreen';
 import { Logo } from '../../../shared/ui/Logo';
 import { Column, Row } from '../../../shared/ui/Stack';
-import { LanguageChips } from '../../settings/components/LanguageChips';
+import { LanguageChips } from '../../../shared/preferences/LanguageChips';
 import { FooterLink } from '../components/FooterLink';
 import { GradientButton } from '../components/GradientButton';
 import { ProviderButtons } from '../components/ProviderButtons';

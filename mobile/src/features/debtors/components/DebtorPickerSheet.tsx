@@ -14,8 +14,8 @@ import { ListRow } from '../../../shared/ui/lists/ListRow';
 import { RowText } from '../../../shared/ui/lists/RowText';
 import type { OverlayState } from '../../../shared/ui/overlays/Overlay';
 import { PickerSheet } from '../../../shared/ui/overlays/PickerSheet';
-import { ContactImportSheet } from '../../contacts/components/ContactImportSheet';
-import { useContactImport } from '../../contacts/hooks/useContactImport';
+import { ContactImportSheet } from './contacts/ContactImportSheet';
+import { useContactImport } from '../hooks/useContactImport';
 import { formatMainAddress } from '../model/formatMainAddress';
 
 interface DebtorPickerSheetProps extends OverlayState {

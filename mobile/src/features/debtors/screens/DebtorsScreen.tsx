@@ -15,8 +15,8 @@ import { Placeholder } from '../../../shared/ui/feedback/Placeholder';
 import { Header } from '../../../shared/ui/layout/Header';
 import { Screen } from '../../../shared/ui/layout/Screen';
 import { Column } from '../../../shared/ui/Stack';
-import { ContactImportSheet } from '../../contacts/components/ContactImportSheet';
-import { useContactImport } from '../../contacts/hooks/useContactImport';
+import { ContactImportSheet } from '../components/contacts/ContactImportSheet';
+import { useContactImport } from '../hooks/useContactImport';
 import { DebtorRow } from '../components/DebtorRow';
 
 export function DebtorsScreen(): ReactNode {

@@ -14,7 +14,7 @@ import { useIsNarrowScreen } from '../../../shared/ui/layout/useIsNarrowScreen';
 import { ListRow } from '../../../shared/ui/lists/ListRow';
 import { RowText } from '../../../shared/ui/lists/RowText';
 import { Column } from '../../../shared/ui/Stack';
-import { RepaymentProgress } from '../../payments/components/RepaymentProgress';
+import { RepaymentProgress } from './payments/RepaymentProgress';
 import { getDisplayedAmountMinor } from '../model/debtAmounts';
 
 interface DebtRowProps {

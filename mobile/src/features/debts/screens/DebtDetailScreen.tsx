@@ -11,7 +11,7 @@ import { DebtHistory } from '../../activity/components/DebtHistory';
 import { AttachmentsPanel } from '../../attachments/components/AttachmentsPanel';
 import { useAttachFile } from '../../attachments/hooks/useAttachFile';
 import { NoPaymentMethodNotice } from '../../paymentMethods/components/NoPaymentMethodNotice';
-import { PaymentsPanel } from '../../payments/components/PaymentsPanel';
+import { PaymentsPanel } from '../components/payments/PaymentsPanel';
 import { ActiveDebtButtons } from '../components/detail/ActiveDebtButtons';
 import { DebtHeader } from '../components/detail/DebtHeader';
 import { DebtorReplies } from '../components/detail/DebtorReplies';

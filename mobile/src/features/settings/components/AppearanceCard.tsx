@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccentField } from './AccentField';
-import { LanguageChips } from './LanguageChips';
+import { LanguageChips } from '../../../shared/preferences/LanguageChips';
 import { ChipField } from '../../../shared/forms/ChipField';
 import { Field } from '../../../shared/forms/Field';
 import { getLocale } from '../../../shared/i18n/getLocale';

@@ -8,7 +8,7 @@ import type { QueuedWrite } from '../../../shared/offline/queue/writes';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { Button } from '../../../shared/ui/controls/Button';
 import { useOverlay } from '../../../shared/ui/overlays/useOverlay';
-import { PaymentForm } from '../../payments/components/PaymentForm';
+import { PaymentForm } from '../../debts/components/payments/PaymentForm';
 
 export function CorrectPaymentButton({
   write,

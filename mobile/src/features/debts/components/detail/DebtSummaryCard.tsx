@@ -19,7 +19,7 @@ import { Panel } from '../../../../shared/ui/lists/Panel';
 import { RowText } from '../../../../shared/ui/lists/RowText';
 import { Column, Row } from '../../../../shared/ui/Stack';
 import { formatMainAddress } from '../../../debtors/model/formatMainAddress';
-import { RepaymentProgress } from '../../../payments/components/RepaymentProgress';
+import { RepaymentProgress } from '../payments/RepaymentProgress';
 import { getDisplayedAmountMinor } from '../../model/debtAmounts';
 import { StatusBadge } from '../StatusBadge';
 

@@ -5,18 +5,18 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { AmountField } from '../../../shared/forms/AmountField';
-import { CalendarField } from '../../../shared/forms/CalendarField';
-import { DialogForm } from '../../../shared/forms/DialogForm';
-import { TextField, TRANSLATED_ERROR_TYPE } from '../../../shared/forms/TextField';
-import { useAmountInput } from '../../../shared/forms/useAmountInput';
-import { useFormatters } from '../../../shared/i18n/useFormatters';
-import { RefusalNotice } from '../../../shared/offline/components/RefusalNotice';
-import { useSubmitWrite } from '../../../shared/offline/queue/useSubmitWrite';
-import type { QueuedWrite } from '../../../shared/offline/queue/writes';
-import { useServices } from '../../../shared/services/useServices';
-import { useLocalTime } from '../../../shared/time/useLocalTime';
-import { useActionConfirmation } from '../../debts/hooks/useActionConfirmation';
+import { AmountField } from '../../../../shared/forms/AmountField';
+import { CalendarField } from '../../../../shared/forms/CalendarField';
+import { DialogForm } from '../../../../shared/forms/DialogForm';
+import { TextField, TRANSLATED_ERROR_TYPE } from '../../../../shared/forms/TextField';
+import { useAmountInput } from '../../../../shared/forms/useAmountInput';
+import { useFormatters } from '../../../../shared/i18n/useFormatters';
+import { RefusalNotice } from '../../../../shared/offline/components/RefusalNotice';
+import { useSubmitWrite } from '../../../../shared/offline/queue/useSubmitWrite';
+import type { QueuedWrite } from '../../../../shared/offline/queue/writes';
+import { useServices } from '../../../../shared/services/useServices';
+import { useLocalTime } from '../../../../shared/time/useLocalTime';
+import { useActionConfirmation } from '../../hooks/useActionConfirmation';
 
 const formSchema = z.object({
   amountText: z.string(),

@@ -4,18 +4,18 @@ import { StyleSheet } from 'react-native';
 
 import { AddressBookPlaceholder } from './AddressBookPlaceholder';
 import { AddressBookRow } from './AddressBookRow';
-import { selectDebtors } from '../../../shared/offline/account/accountSelectors';
-import type { AddressBookEntry } from '../../../shared/services/AddressBook';
-import { useAppSelector } from '../../../shared/store/storeHooks';
-import { SPACING } from '../../../shared/theme/metrics';
-import { useTheme } from '../../../shared/theme/theme';
-import { AppText } from '../../../shared/ui/AppText';
-import { Button } from '../../../shared/ui/controls/Button';
-import { SearchableList } from '../../../shared/ui/lists/SearchableList';
-import { Column } from '../../../shared/ui/Stack';
-import { useAddressBookEntries } from '../hooks/useAddressBookEntries';
-import { findMatchingDebtor } from '../model/findMatchingDebtor';
-import type { ContactChoice } from '../model/importContacts';
+import { selectDebtors } from '../../../../shared/offline/account/accountSelectors';
+import type { AddressBookEntry } from '../../../../shared/services/AddressBook';
+import { useAppSelector } from '../../../../shared/store/storeHooks';
+import { SPACING } from '../../../../shared/theme/metrics';
+import { useTheme } from '../../../../shared/theme/theme';
+import { AppText } from '../../../../shared/ui/AppText';
+import { Button } from '../../../../shared/ui/controls/Button';
+import { SearchableList } from '../../../../shared/ui/lists/SearchableList';
+import { Column } from '../../../../shared/ui/Stack';
+import { useAddressBookEntries } from '../../hooks/useAddressBookEntries';
+import { findMatchingDebtor } from '../../model/findMatchingDebtor';
+import type { ContactChoice } from '../../model/importContacts';
 
 interface ContactChooserProps {
   /** When a debt's debtor is being chosen, a contact who is already a debtor can be chosen too. */

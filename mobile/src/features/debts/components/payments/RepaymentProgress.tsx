@@ -2,10 +2,10 @@ import { type Debt, isOpenStatus } from '@dueleaf/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../../../shared/i18n/useFormatters';
-import { AppText } from '../../../shared/ui/AppText';
-import { ProgressLine } from '../../../shared/ui/feedback/ProgressLine';
-import { getPaidAmount } from '../../debts/model/debtAmounts';
+import { useFormatters } from '../../../../shared/i18n/useFormatters';
+import { AppText } from '../../../../shared/ui/AppText';
+import { ProgressLine } from '../../../../shared/ui/feedback/ProgressLine';
+import { getPaidAmount } from '../../model/debtAmounts';
 
 interface RepaymentProgressProps {
   debt: Debt;

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ContactChooser } from './ContactChooser';
-import { useAppDispatch } from '../../../shared/store/storeHooks';
-import { showToast } from '../../../shared/ui/feedback/showToast';
-import { BottomSheet } from '../../../shared/ui/overlays/BottomSheet';
-import type { OverlayState } from '../../../shared/ui/overlays/Overlay';
-import { type ContactChoice, importContacts } from '../model/importContacts';
+import { useAppDispatch } from '../../../../shared/store/storeHooks';
+import { showToast } from '../../../../shared/ui/feedback/showToast';
+import { BottomSheet } from '../../../../shared/ui/overlays/BottomSheet';
+import type { OverlayState } from '../../../../shared/ui/overlays/Overlay';
+import { type ContactChoice, importContacts } from '../../model/importContacts';
 
 interface ContactImportSheetProps extends OverlayState {
   /** Receives the new or existing debtor when exactly one contact was chosen. */

@@ -2,18 +2,18 @@ import { memo, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AddressChoices } from './AddressChoices';
-import { selectDebtors } from '../../../shared/offline/account/accountSelectors';
-import type { AddressBookEntry } from '../../../shared/services/AddressBook';
-import { useServices } from '../../../shared/services/useServices';
-import { useAppSelector } from '../../../shared/store/storeHooks';
-import { Avatar } from '../../../shared/ui/Avatar';
-import { CheckboxIcon } from '../../../shared/ui/controls/CheckboxIcon';
-import { ListRow } from '../../../shared/ui/lists/ListRow';
-import { RowText } from '../../../shared/ui/lists/RowText';
-import { formatMainAddress } from '../../debtors/model/formatMainAddress';
-import { findMatchingDebtor } from '../model/findMatchingDebtor';
-import type { ContactChoice } from '../model/importContacts';
-import { getDefaultFields, normalizeContact } from '../model/normalizeContact';
+import { selectDebtors } from '../../../../shared/offline/account/accountSelectors';
+import type { AddressBookEntry } from '../../../../shared/services/AddressBook';
+import { useServices } from '../../../../shared/services/useServices';
+import { useAppSelector } from '../../../../shared/store/storeHooks';
+import { Avatar } from '../../../../shared/ui/Avatar';
+import { CheckboxIcon } from '../../../../shared/ui/controls/CheckboxIcon';
+import { ListRow } from '../../../../shared/ui/lists/ListRow';
+import { RowText } from '../../../../shared/ui/lists/RowText';
+import { formatMainAddress } from '../../model/formatMainAddress';
+import { findMatchingDebtor } from '../../model/findMatchingDebtor';
+import type { ContactChoice } from '../../model/importContacts';
+import { getDefaultFields, normalizeContact } from '../../model/normalizeContact';
 
 interface AddressBookRowProps {
   entry: AddressBookEntry;

@@ -2,20 +2,20 @@ import { isUnpaidStatus, type Debt, type Payment } from '@dueleaf/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../../../shared/i18n/useFormatters';
+import { useFormatters } from '../../../../shared/i18n/useFormatters';
 import {
   selectIsProvisionalId,
   selectIsRecordPending,
-} from '../../../shared/offline/queue/queueSelectors';
-import { useSubmitWrite } from '../../../shared/offline/queue/useSubmitWrite';
-import { useAppSelector } from '../../../shared/store/storeHooks';
-import { joinDetails } from '../../../shared/text/joinDetails';
-import { AppText } from '../../../shared/ui/AppText';
-import { SquareButton } from '../../../shared/ui/controls/SquareButton';
-import { IconTile } from '../../../shared/ui/IconTile';
-import { ListRow } from '../../../shared/ui/lists/ListRow';
-import { useConfirmation } from '../../../shared/ui/overlays/useConfirmation';
-import { Column } from '../../../shared/ui/Stack';
+} from '../../../../shared/offline/queue/queueSelectors';
+import { useSubmitWrite } from '../../../../shared/offline/queue/useSubmitWrite';
+import { useAppSelector } from '../../../../shared/store/storeHooks';
+import { joinDetails } from '../../../../shared/text/joinDetails';
+import { AppText } from '../../../../shared/ui/AppText';
+import { SquareButton } from '../../../../shared/ui/controls/SquareButton';
+import { IconTile } from '../../../../shared/ui/IconTile';
+import { ListRow } from '../../../../shared/ui/lists/ListRow';
+import { useConfirmation } from '../../../../shared/ui/overlays/useConfirmation';
+import { Column } from '../../../../shared/ui/Stack';
 
 export function PaymentRow({ payment, debt }: { payment: Payment; debt: Debt }): ReactNode {
   const { t } = useTranslation();

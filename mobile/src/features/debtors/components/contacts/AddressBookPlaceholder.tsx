@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Placeholder } from '../../../shared/ui/feedback/Placeholder';
-import { SkeletonRows } from '../../../shared/ui/feedback/SkeletonRows';
+import { Placeholder } from '../../../../shared/ui/feedback/Placeholder';
+import { SkeletonRows } from '../../../../shared/ui/feedback/SkeletonRows';
 
 interface AddressBookPlaceholderProps {
   status: 'loading' | 'failed' | 'empty';

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { PaymentForm } from './PaymentForm';
 import { PaymentRow } from './PaymentRow';
-import { FormDialog } from '../../../shared/forms/FormDialog';
-import { selectPaymentsOfDebt } from '../../../shared/offline/account/debtChildSelectors';
-import { useAppSelector } from '../../../shared/store/storeHooks';
-import { ActionRow } from '../../../shared/ui/lists/ActionRow';
-import { Panel } from '../../../shared/ui/lists/Panel';
-import { useOverlay } from '../../../shared/ui/overlays/useOverlay';
-import { SectionTitle } from '../../../shared/ui/SectionTitle';
+import { FormDialog } from '../../../../shared/forms/FormDialog';
+import { selectPaymentsOfDebt } from '../../../../shared/offline/account/debtChildSelectors';
+import { useAppSelector } from '../../../../shared/store/storeHooks';
+import { ActionRow } from '../../../../shared/ui/lists/ActionRow';
+import { Panel } from '../../../../shared/ui/lists/Panel';
+import { useOverlay } from '../../../../shared/ui/overlays/useOverlay';
+import { SectionTitle } from '../../../../shared/ui/SectionTitle';
 
 export function PaymentsPanel({ debt }: { debt: Debt }): ReactNode {
   const { t } = useTranslation();

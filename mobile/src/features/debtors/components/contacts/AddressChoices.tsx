@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { SPACING } from '../../../shared/theme/metrics';
-import { AppText } from '../../../shared/ui/AppText';
-import { ChipGroup } from '../../../shared/ui/controls/ChipGroup';
-import { Column } from '../../../shared/ui/Stack';
-import type { ContactChoice } from '../model/importContacts';
+import { SPACING } from '../../../../shared/theme/metrics';
+import { AppText } from '../../../../shared/ui/AppText';
+import { ChipGroup } from '../../../../shared/ui/controls/ChipGroup';
+import { Column } from '../../../../shared/ui/Stack';
+import type { ContactChoice } from '../../model/importContacts';
 
 interface AddressChoicesProps extends ContactChoice {
   onChange: (fields: DebtorFields) => void;

@@ -2,10 +2,10 @@ import { type Language, LANGUAGES } from '@dueleaf/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LANGUAGE_NAMES } from '../../../shared/i18n/languageNames';
-import { preferencesChanged } from '../../../shared/preferences/preferencesSlice';
-import { useAppDispatch } from '../../../shared/store/storeHooks';
-import { ChipGroup } from '../../../shared/ui/controls/ChipGroup';
+import { LANGUAGE_NAMES } from '../i18n/languageNames';
+import { preferencesChanged } from './preferencesSlice';
+import { useAppDispatch } from '../store/storeHooks';
+import { ChipGroup } from '../ui/controls/ChipGroup';
 
 interface LanguageChipsProps {
   isCompact?: boolean;
