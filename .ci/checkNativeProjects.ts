@@ -20,18 +20,18 @@ const ANDROID_PERMISSIONS = [
 /** A build phase of expo-dev-client removes LocalNetwork from release builds. */
 const IOS_PERMISSIONS = ['Camera', 'Contacts', 'FaceID', 'LocalNetwork', 'PhotoLibrary'];
 
-const MANIFEST = 'android/app/src/main/AndroidManifest.xml';
-const INFO_PLIST = 'ios/Dueleaf/Info.plist';
+const MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
+const INFO_PLIST_PATH = 'ios/Dueleaf/Info.plist';
 
 type Expectation = [file: string, pattern: RegExp];
 
 const COMMON_EXPECTATIONS: Expectation[] = [
-  [MANIFEST, /<data android:scheme="dueleaf"\/>/],
-  [MANIFEST, /<receiver android:name="\.widget\.BalanceWidget"/],
+  [MANIFEST_PATH, /<data android:scheme="dueleaf"\/>/],
+  [MANIFEST_PATH, /<receiver android:name="\.widget\.BalanceWidget"/],
   ['android/app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml', /<monochrome /],
   ['android/app/src/main/res/values/styles.xml', /"colorAccent">@color\/accent</],
-  [INFO_PLIST, /CFBundleURLSchemes<\/key>\s*<array>\s*<string>dueleaf</],
-  [INFO_PLIST, /BGTaskSchedulerPermittedIdentifiers/],
+  [INFO_PLIST_PATH, /CFBundleURLSchemes<\/key>\s*<array>\s*<string>dueleaf</],
+  [INFO_PLIST_PATH, /BGTaskSchedulerPermittedIdentifiers/],
   ['ios/Dueleaf/Supporting/de.lproj/InfoPlist.strings', /NSFaceIDUsageDescription = /],
   ['ios/Dueleaf/Supporting/es.lproj/InfoPlist.strings', /NSFaceIDUsageDescription = /],
   ['ios/ExpoWidgetsTarget/index.swift', /BalanceWidget\(\)/],
@@ -39,12 +39,12 @@ const COMMON_EXPECTATIONS: Expectation[] = [
   ['ios/Dueleaf/Dueleaf.entitlements', /group\.app\.dueleaf\.mobile/],
 ];
 
-interface Variant {
+interface BuildVariant {
   environment: Record<string, string>;
   expectations: Expectation[];
 }
 
-const WITHOUT_PROVIDERS: Variant = {
+const WITHOUT_PROVIDERS: BuildVariant = {
   environment: {
     EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID: '',
     EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID: '',
@@ -54,7 +54,7 @@ const WITHOUT_PROVIDERS: Variant = {
   expectations: [['ios/Podfile', /exclude: \['react-native-fbsdk-next'\]/]],
 };
 
-const WITH_PROVIDERS: Variant = {
+const WITH_PROVIDERS: BuildVariant = {
   environment: {
     EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID: '1-web.apps.googleusercontent.com',
     EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID: '1-ios.apps.googleusercontent.com',
@@ -62,12 +62,12 @@ const WITH_PROVIDERS: Variant = {
     EXPO_PUBLIC_FACEBOOK_CLIENT_TOKEN: 'abcd',
   },
   expectations: [
-    [MANIFEST, /AutoLogAppEventsEnabled" android:value="false"/],
-    [MANIFEST, /AdvertiserIDCollectionEnabled" android:value="false"/],
-    [INFO_PLIST, /FacebookAutoLogAppEventsEnabled<\/key>\s*<false/],
-    [INFO_PLIST, /FacebookAdvertiserIDCollectionEnabled<\/key>\s*<false/],
-    [INFO_PLIST, /<string>fb1234</],
-    [INFO_PLIST, /<string>com\.googleusercontent\.apps\.1-ios</],
+    [MANIFEST_PATH, /AutoLogAppEventsEnabled" android:value="false"/],
+    [MANIFEST_PATH, /AdvertiserIDCollectionEnabled" android:value="false"/],
+    [INFO_PLIST_PATH, /FacebookAutoLogAppEventsEnabled<\/key>\s*<false/],
+    [INFO_PLIST_PATH, /FacebookAdvertiserIDCollectionEnabled<\/key>\s*<false/],
+    [INFO_PLIST_PATH, /<string>fb1234</],
+    [INFO_PLIST_PATH, /<string>com\.googleusercontent\.apps\.1-ios</],
   ],
 };
 
@@ -94,21 +94,29 @@ function listAndroidLibraries(directory: string): string[] {
   ].map((library) => library.sourceDir);
 }
 
-/** Merges the manifests of the app and its npm libraries. Only Gradle can see those from Maven. */
+/**
+ * Returns the permissions in the manifests of the app and its npm libraries. Manifests of Maven
+ * dependencies are excluded, because resolving them requires Gradle.
+ */
 function listAndroidPermissions(directory: string): string[] {
-  const appManifest = path.join(directory, MANIFEST);
+  const appManifest = path.join(directory, MANIFEST_PATH);
   const libraryManifests = listAndroidLibraries(directory)
     .map((library) => path.join(library, 'src/main/AndroidManifest.xml'))
     .filter((manifest) => existsSync(manifest));
 
-  const declared = [appManifest, ...libraryManifests].flatMap((manifest) =>
+  const declaredPermissions = [appManifest, ...libraryManifests].flatMap((manifest) =>
     listMatches(manifest, /<uses-permission[^>]*android:name="([^"]+)"/g),
   );
-  const removed = listMatches(appManifest, /android:name="([^"]+)"[^>]*tools:node="remove"/g);
-  return [...new Set(declared)].filter((name) => !removed.includes(name)).sort();
+  const removedPermissions = listMatches(
+    appManifest,
+    /android:name="([^"]+)"[^>]*tools:node="remove"/g,
+  );
+  return [...new Set(declaredPermissions)]
+    .filter((name) => !removedPermissions.includes(name))
+    .sort();
 }
 
-function checkProject(directory: string, { environment, expectations }: Variant): void {
+function checkProject(directory: string, { environment, expectations }: BuildVariant): void {
   runCommand(directory, 'expo prebuild --no-install --clean', environment);
 
   for (const [file, pattern] of [...COMMON_EXPECTATIONS, ...expectations]) {
@@ -117,7 +125,7 @@ function checkProject(directory: string, { environment, expectations }: Variant)
   }
   assert.deepEqual(listAndroidPermissions(directory), ANDROID_PERMISSIONS);
   assert.deepEqual(
-    listMatches(path.join(directory, INFO_PLIST), /<key>NS(\w+)UsageDescription</g),
+    listMatches(path.join(directory, INFO_PLIST_PATH), /<key>NS(\w+)UsageDescription</g),
     IOS_PERMISSIONS,
   );
   assert.deepEqual(

@@ -13,7 +13,7 @@ export function findChromium() {
       .find(existsSync);
 
   if (!executablePath) {
-    throw new Error('Chromium is not on PATH. Set CHROMIUM_PATH to its executable.');
+    throw new Error('CHROMIUM_PATH is not set and PATH contains no Chromium executable');
   }
   return executablePath;
 }

@@ -36,7 +36,7 @@ const config: ExpoConfig = {
   locales: PERMISSION_TEXTS,
   extra: signIn.extra,
   plugins: [
-    // First, because a plugin's changes are applied after those of the plugins that follow it.
+    // This plugin must be first: Expo applies a plugin's changes after those of later plugins.
     './config/withoutPushEntitlement',
     // Before Android 10, taking a photo needs access to the whole shared storage.
     ['expo-build-properties', { android: { minSdkVersion: 29 } }],

@@ -7,7 +7,7 @@ function rebasePaths(config: ExpoConfig): ExpoConfig {
   return JSON.parse(JSON.stringify(config).replaceAll('"./', `"${APP_DIRECTORY}/`)) as ExpoConfig;
 }
 
-/** The app's own configuration, plus the browser preview. */
+/** Extends mobile/app.config.ts with the `web` platform for the browser preview. */
 export default function createDevConfig({ projectRoot }: ConfigContext): ExpoConfig {
   const { exp } = getConfig(`${projectRoot}/${APP_DIRECTORY}`, { isPublicConfig: true });
   const config = rebasePaths(exp);

@@ -9,7 +9,7 @@ import { generateTestDatabaseUrl } from '../../server/test/testDatabase';
 export const test = baseTest.extend<{ lender: TestLender }, { server: TestServer }>({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
-    async ({}, use) => {
+    async ({}, provideFixture) => {
       const databaseUrl = generateTestDatabaseUrl();
       await createLocalDatabase(databaseUrl);
       const server: TestServer = await startTestServer(databaseUrl, {
@@ -17,16 +17,16 @@ export const test = baseTest.extend<{ lender: TestLender }, { server: TestServer
       });
       await server.app.listen({ host: '127.0.0.1', port: 0 });
 
-      await use(server);
+      await provideFixture(server);
 
       await server.close();
       await dropDatabase(databaseUrl);
     },
     { scope: 'worker' },
   ],
-  lender: async ({ server }, use) =>
-    use(await createLender(server, { displayName: 'Lena Fischer' })),
-  baseURL: ({ server }, use) => use(server.app.listeningOrigin),
+  lender: async ({ server }, provideFixture) =>
+    provideFixture(await createLender(server, { displayName: 'Lena Fischer' })),
+  baseURL: ({ server }, provideFixture) => provideFixture(server.app.listeningOrigin),
   javaScriptEnabled: false,
   viewport: { width: 320, height: 568 },
 });

@@ -44,7 +44,7 @@ export const test = baseTest.extend({
       const metro = spawnMetro(port, server.url);
       const appUrl = `http://localhost:${port}`;
       try {
-        // The first load builds the bundle, which takes longer than a test may.
+        // The first page load builds the bundle, which can exceed the test timeout.
         const page = await browser.newPage();
         await expect(() => page.goto(appUrl, { timeout: 0 })).toPass();
         await page.close();

@@ -16,7 +16,7 @@ function drawTile({ accent, onAccent }: typeof light, radius: number): string {
   return `<rect width="100" height="100" rx="${radius}" fill="${accent}"/>${drawLeaf(onAccent, 64)}`;
 }
 
-/** Has bars in place of text, so that it suits every language. */
+/** Draws bars instead of text, so that the image needs no translation. */
 function drawWidgetPreview(): string {
   const rows = [light.warning, light.neutral, light.info].map(
     (color, index) => `

@@ -1,4 +1,7 @@
-/** From src/shared/theme/palette.ts. Expo transpiles only app.config.ts, so it cannot be imported. */
+/**
+ * Copied from src/shared/theme/palette.ts, which cannot be imported here because Expo transpiles
+ * only app.config.ts.
+ */
 const COLORS = {
   light: { accent: '#15803D', background: '#F5F7FB' },
   dark: { accent: '#4ADE80', background: '#0B1120' },

@@ -17,7 +17,8 @@ const PERMISSION_PLUGINS = [
       barcodeScannerEnabled: false,
     },
   ],
-  // The photo picker never asks, but the App Store requires the text for the linked framework.
+  // The photo picker requests no permission, but the App Store requires `photosPermission` because
+  // the Photos framework is linked.
   ['expo-image-picker', { cameraPermission, photosPermission, microphonePermission: false }],
   ['expo-contacts', { contactsPermission }],
   ['expo-local-authentication', { faceIDPermission }],

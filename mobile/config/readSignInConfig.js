@@ -35,7 +35,10 @@ function getFacebookPlugin(environment, displayName) {
   ];
 }
 
-/** Returns the plugins of the configured providers, and the `extra` that tells the app about them. */
+/**
+ * Returns the config `plugins` of the providers set in `environment`, and the `extra` values that
+ * `createIdentityProviders` reads at runtime.
+ */
 function readSignInConfig(environment, appName) {
   requireVariable(environment, GOOGLE_WEB_CLIENT_ID, GOOGLE_IOS_CLIENT_ID);
   requireVariable(environment, FACEBOOK_CLIENT_TOKEN, FACEBOOK_APP_ID);

@@ -1,6 +1,9 @@
 const { withEntitlementsPlist } = require('expo/config-plugins');
 
-/** Notifications are local, but expo-notifications and expo-widgets always add this entitlement. */
+/**
+ * Removes the `aps-environment` entitlement, which expo-notifications and expo-widgets always add.
+ * Local notifications do not need it.
+ */
 module.exports = function withoutPushEntitlement(config) {
   return withEntitlementsPlist(config, (modConfig) => {
     delete modConfig.modResults['aps-environment'];

@@ -11,7 +11,7 @@ import {
   createFakeDeviceLock,
   createFakeHomeWidget,
 } from './fakes/system';
-import { startNetwork } from './network';
+import { startFaultProxy } from './network';
 import { serverClock } from './server';
 import { createBufferedEmitter } from '../../dev/mobile/fakes/createBufferedEmitter';
 import { createFakeBilling } from '../../dev/mobile/fakes/createFakeBilling';
@@ -38,9 +38,9 @@ function TextDatePicker({ isVisible, onSelect, onClose }) {
   return isVisible && <TextInput aria-label="Date picker" onChangeText={selectDate} />;
 }
 
-/** Returns the services of a phone on which `lender`, if given, is signed in. */
+/** Creates fake device services, with `lender.session` stored if `lender` is given. */
 export async function createDevice(lender?, { deviceRegion, ...serviceOverrides } = {}) {
-  const network = await startNetwork();
+  const network = await startFaultProxy();
   const stateStorage = createMemoryStorage();
   const links = createBufferedEmitter();
   const services = {

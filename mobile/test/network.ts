@@ -43,7 +43,7 @@ const FAULT_HANDLERS = {
 };
 
 /** Starts a loopback proxy between the app and the server that can inject faults. */
-export async function startNetwork() {
+export async function startFaultProxy() {
   const listeners = new Set();
   let selectFault = () => 'none';
 

@@ -28,7 +28,10 @@ export async function setClock(now) {
   await callServer('POST', '/dev/clock', { now });
 }
 
-/** Advances the clock by a second, so that the request's latency cannot set it back. */
+/**
+ * Runs the due jobs through `setClock`. Adds 1 s so that request latency cannot move the server
+ * clock backwards.
+ */
 export function runDueJobs() {
   return setClock(new Date(serverClock.getNow().getTime() + 1000).toISOString());
 }

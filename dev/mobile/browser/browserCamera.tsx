@@ -21,7 +21,7 @@ const RECEIPT_ROWS = [
     <text x="710" y="${290 + index * 70}" text-anchor="end">${amount}</text>`,
 );
 
-const SCENE_URI = `data:image/svg+xml,${encodeURIComponent(`
+const RECEIPT_IMAGE_URI = `data:image/svg+xml,${encodeURIComponent(`
   <svg xmlns="http://www.w3.org/2000/svg" width="900" height="1200" font-family="monospace" font-size="38">
     <rect width="900" height="1200" fill="#4A3B2E" />
     <rect x="150" y="170" width="600" height="860" fill="#F4F1EA" />
@@ -35,7 +35,7 @@ function Viewfinder({ ref, isTorchOn, onReady, onError }: ViewfinderProps): Reac
   return (
     <img
       ref={imageRef}
-      src={SCENE_URI}
+      src={RECEIPT_IMAGE_URI}
       alt=""
       onLoad={onReady}
       onError={onError}
@@ -50,5 +50,5 @@ function Viewfinder({ ref, isTorchOn, onReady, onError }: ViewfinderProps): Reac
   );
 }
 
-/** A camera that always points at the same drawn receipt. */
+/** A fake camera whose preview and photos show `RECEIPT_IMAGE_URI`. */
 export const browserCamera: Camera = { permission: createStoredPermission('camera'), Viewfinder };

@@ -28,7 +28,7 @@ export type PlatformServices = Omit<
   'clock' | 'createBilling' | 'identityProviders' | 'pushService'
 >;
 
-function doNothing(): Promise<void> {
+function asyncNoop(): Promise<void> {
   return Promise.resolve();
 }
 
@@ -48,8 +48,8 @@ export function createBrowserServices(apiUrl: string): PlatformServices {
     fileStore: browserFileStore,
     sharing: browserSharing,
     addressBook: browserAddressBook,
-    homeWidget: { showSnapshot: doNothing },
-    backgroundTask: { register: doNothing, unregister: doNothing },
+    homeWidget: { showSnapshot: asyncNoop },
+    backgroundTask: { register: asyncNoop, unregister: asyncNoop },
     subscribeToLinks: subscribeToHashLinks,
     deviceLock: {
       authenticateUser: (message) => Promise.resolve(confirm(message) ? 'confirmed' : 'refused'),

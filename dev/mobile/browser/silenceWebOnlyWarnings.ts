@@ -1,4 +1,4 @@
-/** What react-native-web reports about correct phone code in the app and its libraries. */
+/** Prefixes of the warnings that react-native-web logs for valid React Native code. */
 const WEB_ONLY_WARNINGS = [
   'Animated: `useNativeDriver` is not supported',
   'BackHandler is not supported on web',

@@ -1,6 +1,9 @@
 import { createEmitter, type Emitter } from '../../../mobile/src/shared/services/createEmitter';
 
-/** Keeps the latest undelivered value for the next subscriber, as a phone does at a cold start. */
+/**
+ * Buffers the last value emitted without a subscriber and delivers it to the next one, like the
+ * link or notification tap that launches an app.
+ */
 export function createBufferedEmitter(): Emitter<string> {
   const emitter = createEmitter<string>();
   let undeliveredValue: string | undefined;

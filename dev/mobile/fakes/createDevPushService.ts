@@ -5,7 +5,7 @@ import { createStoredPermission } from './createStoredPermission';
 import type { PushService } from '../../../mobile/src/shared/services/PushService';
 import { showToast } from '../../../mobile/src/shared/ui/feedback/showToast';
 
-/** The fake, with a toast in place of each notification. */
+/** Wraps `createFakePushService` and shows each notification as a toast. */
 export function createDevPushService(apiUrl: string): PushService {
   const pushService = createFakePushService(
     { apiUrl, stateStorage: AsyncStorage },

@@ -7,7 +7,7 @@ import type { Permission } from '../../../mobile/src/shared/services/Permission'
 import type { PushMessage, PushService } from '../../../mobile/src/shared/services/PushService';
 
 interface FakePushService extends PushService {
-  /** The notifications that a phone would show, oldest first. */
+  /** The messages passed to `showMessage`, oldest first. */
   log: PushMessage[];
   tapNotification(message: PushMessage): void;
 }

@@ -4,7 +4,7 @@ import type { SessionStorage, StateStorage } from '../../../mobile/src/shared/se
 
 const SESSION_KEY = 'session';
 
-/** Keeps the session unencrypted in `storage`, where no keychain exists. */
+/** Stores the session unencrypted in `storage`, for environments without a keychain. */
 export function createPlainSessionStorage(storage: StateStorage): SessionStorage {
   return {
     readSession: async () =>

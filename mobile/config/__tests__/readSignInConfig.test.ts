@@ -4,7 +4,7 @@ it('configures no provider without variables', () => {
   expect(readSignInConfig({}, 'Dueleaf').extra).toEqual({ isFacebookConfigured: false });
 });
 
-it('tells the app about the configured providers', () => {
+it('lists the configured providers in extra', () => {
   const environment = {
     EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID: 'web-client',
     EXPO_PUBLIC_FACEBOOK_APP_ID: '1234',

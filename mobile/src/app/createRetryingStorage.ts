@@ -4,7 +4,10 @@ interface RetryingStorage extends StateStorage {
   retryFailedWrites(): Promise<unknown>;
 }
 
-/** Keeps each value whose write failed, because redux-persist writes a key only when it changes. */
+/**
+ * Wraps `storage` and retains the value of each failed `setItem` for `retryFailedWrites`, because
+ * redux-persist writes a key only when its value changes.
+ */
 export function createRetryingStorage(
   storage: StateStorage,
   onWriteSettled: (result: { key: string; hasFailed: boolean }) => void,

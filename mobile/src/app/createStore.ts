@@ -29,7 +29,9 @@ interface PersistedStore {
   startListening: StartListening;
 }
 
-/** Resolves with the rehydrated store. Rejects, having written nothing, if storage is unreadable. */
+/**
+ * Resolves with the rehydrated store. Rejects before any storage write if `readStoredState` fails.
+ */
 export async function createStore(
   services: AppServices,
   sendRequest: SendRequest,
@@ -69,7 +71,7 @@ export async function createStore(
         immutableCheck: false,
         serializableCheck: false,
       }).concat(middleware, baseApi.middleware),
-    // The default waits for an animation frame, which never comes in the background.
+    // The default `autoBatch` type uses requestAnimationFrame, which is paused in the background.
     enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
 

@@ -1,6 +1,6 @@
 import type { Session, User } from '@dueleaf/domain';
 
-import { removeAccountFromSystem } from './removeAccountFromSystem';
+import { clearAccountIntegrations } from './clearAccountIntegrations';
 import { readPreferences } from './storedState';
 import { fetchWidgetData } from '../features/widget/api/fetchWidgetData';
 import { createWidgetSnapshot } from '../features/widget/model/widgetSnapshot';
@@ -11,7 +11,9 @@ import { getLanguage } from '../shared/i18n/getLanguage';
 import { getLocale } from '../shared/i18n/getLocale';
 import type { AppServices } from '../shared/services/AppServices';
 
-/** The lender can sign out, or sign in again, while a request is in flight. */
+/**
+ * Returns whether `session` is still the stored one. It can change while a request is in flight.
+ */
 async function isCurrentSession(services: AppServices, session: Session): Promise<boolean> {
   return (await services.sessionStorage.readSession())?.token === session.token;
 }
@@ -25,13 +27,13 @@ export async function refreshInBackground(services: AppServices): Promise<void> 
   const { t, language } = createI18n(getLanguage(preferences, services.deviceRegion));
   const session = await services.sessionStorage.readSession();
   if (!session) {
-    return removeAccountFromSystem(services, t);
+    return clearAccountIntegrations(services, t);
   }
 
   const sendRequest = createSessionClient(services.apiUrl, session);
   const userResult = await sendRequest<User>({ url: '/me' });
   if (userResult.error?.status === 401 && (await isCurrentSession(services, session))) {
-    return removeAccountFromSystem(services, t);
+    return clearAccountIntegrations(services, t);
   }
   const { homeCurrency } = unwrapResult(userResult);
 
@@ -40,7 +42,7 @@ export async function refreshInBackground(services: AppServices): Promise<void> 
   const data = await fetchWidgetData(sendRequest, homeCurrency);
   const locale = getLocale(language, services.deviceRegion);
   const snapshot = createWidgetSnapshot(data, { updatedAt: services.clock.getNow(), t, locale });
-  // Read again, because the lender may have turned the lock on during the requests.
+  // `isLockEnabled` may have changed during the requests, so it is read again.
   const { isLockEnabled } = await readPreferences(services.stateStorage);
   if (!isLockEnabled && (await isCurrentSession(services, session))) {
     await services.homeWidget.showSnapshot(snapshot);

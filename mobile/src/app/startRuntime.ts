@@ -22,7 +22,7 @@ export interface Runtime {
   stop(): Promise<void>;
 }
 
-/** Starts everything that lives outside the component tree. */
+/** Creates the store, the sync engine and their listeners, and starts the first synchronization. */
 export async function startRuntime(services: AppServices, translator: i18n): Promise<Runtime> {
   const { store, persistor, startListening } = await createStore(
     services,
@@ -55,8 +55,8 @@ export async function startRuntime(services: AppServices, translator: i18n): Pro
     store,
     services: runtimeServices,
     async stop() {
-      // Android can mount the app again in the same process. From then on, storage belongs to
-      // the new runtime, so this one must not write after its requests in flight are answered.
+      // Android can mount the app again in the same process, with a new runtime on the same
+      // storage. Pausing `persistor` keeps late responses from overwriting that runtime's state.
       const flush = persistor.flush();
       persistor.pause();
       await Promise.all([flush, syncEngine.stop()]);

@@ -8,7 +8,9 @@ import { connectionLost, selectIsOffline } from '../shared/offline/sync/syncStat
 import { signedOut } from '../shared/session/sessionSlice';
 import { showToast } from '../shared/ui/feedback/showToast';
 
-/** Shows a toast for the background failures that the lender would not notice otherwise. */
+/**
+ * Shows a toast when a synchronization times out, a queued write is refused or the session expires.
+ */
 export function startSyncAlerts(
   startListening: StartListening,
   syncEngine: SyncEngine,

@@ -12,7 +12,7 @@ function listUploadKeys(state: RootState): string[] {
   return state.writeQueue.writes.filter(isUpload).map((upload) => upload.recordId);
 }
 
-/** Deletes each of the copies with `keys` that no queued upload needs. */
+/** Deletes the file copy of each key in `keys` that no queued upload refers to. */
 async function deleteUnusedCopies(
   keys: string[],
   store: AppStore,
@@ -24,7 +24,10 @@ async function deleteUnusedCopies(
   );
 }
 
-/** Uploads queued files beside the sync engine, so that a slow upload delays no other write. */
+/**
+ * Sends queued uploads concurrently with the sync engine, so that a slow upload does not block
+ * other writes.
+ */
 export function startUploads(
   store: AppStore,
   startListening: StartListening,
@@ -36,7 +39,10 @@ export function startUploads(
 
   let isUploading = false;
 
-  /** The pull after a settled upload starts the next one, and any later pull retries a failed one. */
+  /**
+   * Runs after every pull. A settled upload triggers a pull, which starts the next upload. A failed
+   * upload is retried after the next pull.
+   */
   async function sendNextUpload(): Promise<void> {
     const upload = selectNextUpload(store.getState());
     if (!upload || isUploading) {
@@ -74,6 +80,6 @@ export function startUploads(
     effect: () => fileStore.deleteTemporaryFiles().finally(() => void deleteAllUnusedCopies()),
   });
 
-  // A form that was left unsaved leaves its copies behind.
+  // Deletes the copies of files that were picked in a form that was never saved.
   void deleteAllUnusedCopies();
 }

@@ -14,7 +14,7 @@ import { truncateRecords } from '../shared/offline/cache/truncateRecords';
 import { DEFAULT_PREFERENCES, type Preferences } from '../shared/preferences/preferencesSlice';
 import type { AppServices, StateStorage } from '../shared/services/AppServices';
 
-/** Leaves space for the user, the recent events and the server's configuration. */
+/** Reserves 250 kB of the stored cache for `records.user`, `recentEvents` and `serverConfig`. */
 const MAX_RECORDS_BYTES = MAX_STORED_VALUE_BYTES - 250_000;
 
 const SLICE_CONFIGS = {
@@ -49,7 +49,10 @@ export async function readPreferences(storage: StateStorage): Promise<Preference
   return { ...DEFAULT_PREFERENCES, ...(await readSlice('preferences', storage)) };
 }
 
-/** The cache can be fetched again, so an unreadable, outdated or foreign one is ignored. */
+/**
+ * Returns undefined if the stored cache is unreadable, has another version or belongs to a user
+ * other than `session.user`. The next pull rebuilds it.
+ */
 async function readCache(storage: StateStorage, session: Session | null): Promise<PersistedState> {
   const cache = (await readSlice('cache', storage).catch(() => undefined)) as
     (PersistedState & CacheState) | undefined;
@@ -61,8 +64,9 @@ async function readCache(storage: StateStorage, session: Session | null): Promis
 }
 
 /**
- * Reads everything before the store exists, and rejects if anything but the cache cannot be
- * read. Left to itself, redux-persist overwrites a slice whose read is slow or fails.
+ * Reads the session and the persisted slices, and rejects if any read except that of `cache` fails.
+ * Runs before the store is created, because redux-persist overwrites a slice whose read fails or
+ * times out.
  */
 export async function readStoredState(services: AppServices): Promise<StoredState> {
   const [session, writeQueue, preferences] = await Promise.all([

@@ -48,7 +48,9 @@ function AndroidDatePicker(props: DatePickerProps): ReactNode {
   return null;
 }
 
-/** The sheet stays open after a change, because choosing a month or a year is also one. */
+/**
+ * The sheet stays open after `onValueChange`, which also fires when a month or a year is selected.
+ */
 function IosDatePicker(props: DatePickerProps): ReactNode {
   const { t } = useTranslation();
   const { palette, colorScheme } = useTheme();

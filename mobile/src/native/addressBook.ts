@@ -9,13 +9,13 @@ import {
 import { createPermission } from './createPermission';
 import type { AddressBook } from '../shared/services/AddressBook';
 
-const FIELDS = [ContactField.FULL_NAME, ContactField.EMAILS, ContactField.PHONES] as const;
+const CONTACT_FIELDS = [ContactField.FULL_NAME, ContactField.EMAILS, ContactField.PHONES] as const;
 
 export const addressBook: AddressBook = {
   permission: createPermission(getPermissionsAsync, requestPermissionsAsync),
 
   async readEntries() {
-    const contacts = await Contact.getAllDetails(FIELDS, {
+    const contacts = await Contact.getAllDetails(CONTACT_FIELDS, {
       sortOrder: ContactsSortOrder.GivenName,
     });
     // Both lists are nullable in the native records, although the types say otherwise.

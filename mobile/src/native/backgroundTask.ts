@@ -4,7 +4,7 @@ import { defineTask } from 'expo-task-manager';
 import type { BackgroundTask } from '../shared/services/AppServices';
 
 const TASK_NAME = 'refresh';
-/** The shortest interval that Android allows. Both systems may wait much longer. */
+/** Android's minimum interval. Android and iOS may both run the task less often. */
 const INTERVAL_MINUTES = 15;
 
 /** The entry point must call this as it loads, because a background start mounts no component. */

@@ -4,7 +4,7 @@ import type { TFunction } from 'i18next';
 import { readDeviceRegion } from './readDeviceRegion';
 import { createI18n } from '../shared/i18n/createI18n';
 
-/** Translates text that appears in the system's own screens, into the system's language. */
+/** Returns a translator for the device language, for text that the operating system displays. */
 export function createDeviceTranslator(): TFunction {
   return createI18n(getLanguageOfLocale(readDeviceRegion().languageTag)).t;
 }

@@ -2,7 +2,7 @@ import { type PermissionResponse, PermissionStatus as ExpoStatus } from 'expo';
 
 import type { Permission, PermissionStatus } from '../shared/services/Permission';
 
-function toPermissionStatus({ status, canAskAgain }: PermissionResponse): PermissionStatus {
+function convertToPermissionStatus({ status, canAskAgain }: PermissionResponse): PermissionStatus {
   if (status === ExpoStatus.GRANTED) {
     return 'granted';
   }
@@ -18,7 +18,7 @@ export function createPermission(
   requestPermission: () => Promise<PermissionResponse>,
 ): Permission {
   return {
-    getStatus: async () => toPermissionStatus(await getPermission()),
-    request: async () => toPermissionStatus(await requestPermission()),
+    getStatus: async () => convertToPermissionStatus(await getPermission()),
+    request: async () => convertToPermissionStatus(await requestPermission()),
   };
 }

@@ -3,7 +3,10 @@ import type { Plan, User } from '@dueleaf/domain';
 import { type SendRequest, unwrapResult } from '../shared/api/requestResult';
 import type { Billing } from '../shared/services/Billing';
 
-/** Billing without a store: the server's operator sets the plan, and the app reads it. */
+/**
+ * Billing without in-app purchases. The server operator sets the plan, and the app reads it from
+ * `/me`.
+ */
 export function createServerBilling(sendRequest: SendRequest): Billing {
   async function getPlan(): Promise<Plan> {
     return unwrapResult(await sendRequest<User>({ url: '/me' })).plan;

@@ -15,13 +15,15 @@ export const deviceLock: DeviceLock = {
   },
 
   hideAppThumbnail() {
-    // iOS reports the `inactive` state before its snapshot, which therefore shows the lock's cover.
+    // iOS reports the `inactive` state before it captures the thumbnail, so `LockScreen` is already
+    // rendered.
     if (Platform.OS !== 'android') {
       return () => undefined;
     }
-    // The library ignores a key that is in use, but a recreated activity needs FLAG_SECURE again.
+    // `preventScreenCaptureAsync` ignores a repeated key, but a recreated Android activity needs
+    // FLAG_SECURE set again.
     const key = randomUUID();
-    // Both calls reject only when there is no activity, and hence no window to change.
+    // Both screen capture calls reject only if no Android activity exists, which is harmless.
     preventScreenCaptureAsync(key).catch(() => undefined);
     return () => {
       allowScreenCaptureAsync(key).catch(() => undefined);

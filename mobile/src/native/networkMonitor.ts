@@ -4,7 +4,8 @@ import type { NetworkMonitor } from '../shared/services/AppServices';
 
 export const networkMonitor: NetworkMonitor = {
   subscribe(listener) {
-    // By default the library probes a third-party URL. Our own requests show what is reachable.
+    // Disable NetInfo's reachability requests to a third-party URL. Failed API requests already
+    // indicate that the server is unreachable.
     NetInfo.configure({ reachabilityShouldRun: () => false });
     return NetInfo.addEventListener((state) => listener(state.isConnected !== false));
   },

@@ -29,7 +29,7 @@ export const notificationCenter: NotificationCenter = {
   async showMessage({ id, debtId, title, body }) {
     await createChannel();
     await Notifications.scheduleNotificationAsync({
-      // If the process ends before the cursor is stored, the repeat replaces this notification.
+      // A message that is delivered twice has the same `identifier`, so it is displayed once.
       identifier: id,
       content: { title, body, data: { debtId }, sound: true },
       trigger: { channelId: CHANNEL_ID },

@@ -2,7 +2,7 @@ import { getCalendars, getLocales } from 'expo-localization';
 
 import type { DeviceRegion } from '../shared/services/AppServices';
 
-/** Regional preferences, as in `de-DE-u-mu-celsius`. */
+/** Matches BCP 47 extensions, such as `-u-mu-celsius` in `de-DE-u-mu-celsius`. */
 const EXTENSIONS_PATTERN = /-\w-.*/;
 
 export function readDeviceRegion(): DeviceRegion {

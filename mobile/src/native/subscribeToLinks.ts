@@ -1,6 +1,9 @@
 import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 
-/** The library keeps the latest link until it is cleared, so a link can wait for a sign-in. */
+/**
+ * expo-linking retains the latest URL until `clearInitialURL`, so a link opened before sign-in is
+ * delivered when `listener` subscribes.
+ */
 export function subscribeToLinks(listener: (url: string) => void): () => void {
   function reportLink(url: string | null): void {
     if (url) {

@@ -1,4 +1,4 @@
-/** A test sets `status` for the current state, and `answer` for the user's reply to the prompt. */
+/** `status` is the current permission status, and `answer` the status after a prompt. */
 export function createFakePermission({ status = 'undetermined', answer = 'granted' } = {}) {
   const permission = {
     status,

@@ -24,7 +24,7 @@ describe('deleting the account', () => {
     await expect(openDebtorPage(debt)).rejects.toMatchObject({ status: 410 });
   });
 
-  it('clears the device', async () => {
+  it('deletes the account’s data from device storage', async () => {
     const { services } = await requestDeletion();
 
     await pressButton('Delete forever');

@@ -58,7 +58,7 @@ describe('attaching a file', () => {
     await expectStoredTypes(lender, ['image/jpeg']);
   });
 
-  it('holds up no other write while the upload hangs', async () => {
+  it('sends other writes while the upload has no response', async () => {
     const { network } = await launchWithDebt();
     network.injectFaults(({ url }) => (url.endsWith('/attachments') ? 'noResponse' : 'none'));
     await attachFile('Choose photo');

@@ -178,7 +178,7 @@ describe('importing from the debt editor', () => {
     ).toBeOnTheScreen();
   });
 
-  it('selects the debtor that the contact already is', async () => {
+  it('selects the existing debtor that matches the contact', async () => {
     await launchWithContacts({
       contacts: [BEN],
       debtor: { name: 'Benny', email: 'ben@example.com' },

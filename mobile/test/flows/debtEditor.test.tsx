@@ -52,7 +52,7 @@ describe('the editor of a new debt', () => {
     await expectText('You added a debt of €2,340.75 for Ana Ruiz');
   });
 
-  it('saves a zero-decimal currency in whole units', async () => {
+  it('saves a zero-decimal currency without decimal places', async () => {
     await launchWithDebtor();
     await fillNewDebt({ amount: '25000' });
     await pressButton('Currency: EUR');

@@ -49,7 +49,7 @@ describe('signing up', () => {
     await expectText(/^An account with this email already exists/);
   });
 
-  it('marks a short password', async () => {
+  it('shows an error for a short password', async () => {
     await launchApp();
 
     await signUp(generateEmail(), 'short');

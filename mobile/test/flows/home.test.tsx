@@ -20,7 +20,7 @@ async function launchWithFailingRates() {
 }
 
 describe('Home', () => {
-  it('does not claim to show saved data before any was loaded', async () => {
+  it('omits "Showing saved data" from the offline banner before the first pull', async () => {
     const device = await createDevice(await createLender());
     device.network.disconnect();
 
@@ -52,7 +52,7 @@ describe('Home', () => {
     await expectBalance('€150.00');
   });
 
-  it('drops the converted total when the connection is lost', async () => {
+  it('hides the converted total when the connection is lost', async () => {
     const { network } = await launchApp(await createLenderWithTwoCurrencies());
     await expectBalance('€150.00');
 

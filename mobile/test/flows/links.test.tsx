@@ -19,7 +19,7 @@ async function startAppFromLink(lender, link) {
   renderApp(device);
 }
 
-async function startNewDebt() {
+async function openDirtyDebtForm() {
   await pressButton('Add debt');
   await enterText('What is it for?', 'Taxi');
 }
@@ -49,7 +49,7 @@ describe('dueleaf://activity', () => {
 
   it('asks before it closes a changed form', async () => {
     const { openLink } = await launchApp(await createLender());
-    await startNewDebt();
+    await openDirtyDebtForm();
 
     openLink('dueleaf://activity');
 
@@ -72,7 +72,7 @@ describe('dueleaf://debts/:id', () => {
   it('keeps the input of an open form', async () => {
     const { lender, link } = await createLinkedDebt();
     const { openLink } = await launchApp(lender);
-    await startNewDebt();
+    await openDirtyDebtForm();
     openLink(link);
     await expectText('History');
 

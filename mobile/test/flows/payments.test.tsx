@@ -11,7 +11,7 @@ import {
 } from '../interactions';
 import { claimPaid, createLender } from '../server';
 
-async function createLenderOwed80({ paidMinor = 0 } = {}) {
+async function createLenderWith80EuroDebt({ paidMinor = 0 } = {}) {
   const lender = await createLender();
   const debt = await lender.createDebt({ amountMinor: 8000 });
   if (paidMinor > 0) {
@@ -28,7 +28,7 @@ async function recordPayment(amountText) {
 
 describe('recording a payment', () => {
   it('reduces the outstanding amount at once, offline too', async () => {
-    const { lender } = await createLenderOwed80();
+    const { lender } = await createLenderWith80EuroDebt();
     const { network } = await launchOnDebt(lender);
     network.disconnect();
 
@@ -39,7 +39,7 @@ describe('recording a payment', () => {
   });
 
   it('counts it once while its response is lost', async () => {
-    const { lender } = await createLenderOwed80();
+    const { lender } = await createLenderWith80EuroDebt();
     const { network } = await launchOnDebt(lender);
     const faults = ['lostResponse'];
     network.injectFaults(({ method }) =>
@@ -52,8 +52,8 @@ describe('recording a payment', () => {
     await expectText('€30.00 of €80.00 paid back');
   });
 
-  it('closes the debt when nothing is left', async () => {
-    const { lender } = await createLenderOwed80({ paidMinor: 3000 });
+  it('marks the debt paid when the outstanding amount reaches 0', async () => {
+    const { lender } = await createLenderWith80EuroDebt({ paidMinor: 3000 });
     await launchOnDebt(lender);
 
     await recordPayment('50');
@@ -64,7 +64,7 @@ describe('recording a payment', () => {
   });
 
   it('refuses more than is owed', async () => {
-    const { lender } = await createLenderOwed80();
+    const { lender } = await createLenderWith80EuroDebt();
     await launchOnDebt(lender);
 
     await recordPayment('80.01');
@@ -73,7 +73,7 @@ describe('recording a payment', () => {
   });
 
   it('can be corrected after another device has made it too large', async () => {
-    const { lender, debt } = await createLenderOwed80();
+    const { lender, debt } = await createLenderWith80EuroDebt();
     await launchOnDebt(lender);
     await lender.callApi('POST', `/debts/${debt.id}/payments`, { amountMinor: 6000 });
     await recordPayment('30');
@@ -90,7 +90,7 @@ describe('recording a payment', () => {
 
 describe('a part claim that is confirmed offline', () => {
   async function confirmClaimOffline() {
-    const { lender, debt } = await createLenderOwed80();
+    const { lender, debt } = await createLenderWith80EuroDebt();
     await claimPaid(debt, { amount: '30' });
     const { network } = await launchOnDebt(lender);
     network.disconnect();
@@ -125,7 +125,7 @@ describe('a part claim that is confirmed offline', () => {
 
 describe('a part payment', () => {
   it('is deleted after confirmation', async () => {
-    const { lender } = await createLenderOwed80({ paidMinor: 3000 });
+    const { lender } = await createLenderWith80EuroDebt({ paidMinor: 3000 });
     await launchOnDebt(lender);
 
     await pressButton('Delete the payment of €30.00');
@@ -136,7 +136,7 @@ describe('a part payment', () => {
   });
 
   it('shows as progress in the debt’s row', async () => {
-    const { lender } = await createLenderOwed80({ paidMinor: 2000 });
+    const { lender } = await createLenderWith80EuroDebt({ paidMinor: 2000 });
     await launchApp(lender);
 
     await selectTab('Debts');
@@ -144,8 +144,8 @@ describe('a part payment', () => {
     expect(await screen.findByRole('progressbar')).toHaveAccessibilityValue({ now: 25 });
   });
 
-  it('keeps the editor from lowering the amount to what is paid', async () => {
-    const { lender } = await createLenderOwed80({ paidMinor: 3000 });
+  it('makes the editor refuse an amount equal to the paid sum', async () => {
+    const { lender } = await createLenderWith80EuroDebt({ paidMinor: 3000 });
     await launchOnDebt(lender);
     await pressButton('Edit debt');
 
@@ -156,7 +156,7 @@ describe('a part payment', () => {
   });
 
   it('opens from its claim on Home', async () => {
-    const { lender, debt } = await createLenderOwed80();
+    const { lender, debt } = await createLenderWith80EuroDebt();
     await claimPaid(debt, { amount: '30' });
     await launchApp(lender);
 
@@ -166,7 +166,7 @@ describe('a part payment', () => {
   });
 
   it('is confirmed on Home when the debtor has claimed it', async () => {
-    const { lender, debt } = await createLenderOwed80();
+    const { lender, debt } = await createLenderWith80EuroDebt();
     await claimPaid(debt, { amount: '30' });
     await launchApp(lender);
     await expectText('Ana Ruiz says €30.00 is paid');

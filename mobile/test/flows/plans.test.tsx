@@ -51,7 +51,7 @@ describe('the paywall', () => {
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
-  it('says when there is nothing to restore', async () => {
+  it('shows a message when no purchase can be restored', async () => {
     await launchOnPaywall();
 
     await pressButton('Restore purchase');

@@ -151,7 +151,7 @@ describe('splitting a receipt', () => {
     await expectNoText('Flat white');
   });
 
-  it('includes a debtor who is created on the way', async () => {
+  it('adds a debtor created in the picker as a participant', async () => {
     await launchOnScannedReceipt();
 
     await pressButton('Add person');

@@ -40,7 +40,7 @@ describe('Recurring debts', () => {
     expect(await lender.listItems('/debts')).toMatchObject([{ amountMinor: 5000 }]);
   });
 
-  it('turns a series on again by way of the paywall after a downgrade', async () => {
+  it('reactivates a series after a downgrade and a new purchase', async () => {
     await launchOnSeriesList({ plan: 'free' });
     await expectText('Monthly · Off');
 

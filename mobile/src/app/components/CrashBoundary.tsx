@@ -6,7 +6,10 @@ interface CrashBoundaryState {
   hasCrashed: boolean;
 }
 
-/** Replaces a tree that threw while rendering. The store lives outside, so no write is lost. */
+/**
+ * Renders `FailureScreen` when `children` throw during rendering. The store is created outside this
+ * boundary, so queued writes are kept.
+ */
 export class CrashBoundary extends Component<PropsWithChildren, CrashBoundaryState> {
   override state: CrashBoundaryState = { hasCrashed: false };
 

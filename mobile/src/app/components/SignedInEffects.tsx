@@ -6,7 +6,10 @@ import { useWidgetUpdates } from '../../features/widget/hooks/useWidgetUpdates';
 import { useServices } from '../../shared/services/useServices';
 import { useIncomingLinks } from '../navigation/useIncomingLinks';
 
-/** Connects the account to the parts of the phone outside the app. */
+/**
+ * Starts link handling, notifications, widget updates and the background task for the signed-in
+ * account.
+ */
 export function SignedInEffects(): ReactNode {
   const { backgroundTask } = useServices();
 

@@ -2,14 +2,17 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../shared/services/useServices';
-import { removeAccountFromSystem } from '../removeAccountFromSystem';
+import { clearAccountIntegrations } from '../clearAccountIntegrations';
 
-/** Also runs at each signed-out start, which completes a sign-out that was interrupted. */
+/**
+ * Calls `clearAccountIntegrations` after a sign-out and at each launch without a session, in case
+ * the process ended during the previous call.
+ */
 export function SignedOutEffects(): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
 
-  useEffect(() => void removeAccountFromSystem(services, t), [services, t]);
+  useEffect(() => void clearAccountIntegrations(services, t), [services, t]);
 
   return null;
 }

@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     gap: 4,
     paddingTop: 4,
   },
-  // Short labels give tabs of equal width, and a longer one widens its own tab.
+  // `minWidth` gives tabs with short labels equal widths. A longer label widens only its tab.
   label: { minWidth: 50 },
   dot: { width: 5, height: 5, borderRadius: 2.5 },
 });

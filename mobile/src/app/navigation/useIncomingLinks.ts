@@ -6,8 +6,9 @@ import { parseLink } from '../../shared/navigation/links';
 import { useServices } from '../../shared/services/useServices';
 
 /**
- * Opens links and tapped notifications. A debt opens above the current screen, so that a form keeps
- * its input. Going to Activity closes the screens above the tabs, and a changed form asks first.
+ * Navigates to the target of a deep link or a tapped notification. DebtDetail is pushed onto the
+ * stack, so an open form keeps its input. Activity pops the stack to Tabs, which triggers the
+ * discard confirmation of a dirty form.
  */
 export function useIncomingLinks(): void {
   const { subscribeToLinks, pushService } = useServices();

@@ -36,7 +36,7 @@ it('returns the saved JPEG with its size', async () => {
 });
 
 it.each([
-  ['reduces a photo of 48 megapixels', 6000, 8000, 1732],
+  ['downscales a photo of 48 megapixels', 6000, 8000, 1732],
   ['keeps the width of a long screenshot', 800, 5000, 800],
   ['does not enlarge a small image', 640, 480, 640],
 ])('%s', async (_title, width, height, expectedWidth) => {

@@ -11,7 +11,7 @@ it.each([
   expect(await permission.getStatus()).toBe(expectedStatus);
 });
 
-it('resolves a request with the answer', async () => {
+it('resolves a request with the new status', async () => {
   const permission = createPermission(jest.fn(), async () => ({ status: 'granted' }));
 
   expect(await permission.request()).toBe('granted');

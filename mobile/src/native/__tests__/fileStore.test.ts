@@ -24,7 +24,7 @@ beforeEach(async () => {
 });
 
 describe('a copy', () => {
-  it('outlives the picked file', async () => {
+  it('is readable after the picked file is deleted', async () => {
     const file = createPickedFile();
     await fileStore.saveCopy('key', file);
 

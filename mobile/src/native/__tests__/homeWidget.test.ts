@@ -64,9 +64,9 @@ describePlatform('android', () => {
   const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask').mockReturnValue();
 
   async function drawWidget(snapshot) {
-    const drawing = new Promise((resolve) => drawWidgetById.mockImplementationOnce(resolve));
+    const renderedTrees = new Promise((resolve) => drawWidgetById.mockImplementationOnce(resolve));
     await loadHomeWidget().showSnapshot(snapshot);
-    return drawing;
+    return renderedTrees;
   }
 
   async function addWidgetToLauncher() {

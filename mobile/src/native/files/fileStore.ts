@@ -6,7 +6,7 @@ import type { FileStore } from '../../shared/services/files';
 
 const COPIES_DIRECTORY = 'uploads';
 const DOWNLOADS_DIRECTORY = 'downloads';
-/** Where the Expo modules put the files that they return. */
+/** The cache subdirectories to which the Expo modules write their output files. */
 const PICKER_DIRECTORIES = ['Camera', 'DocumentPicker', 'ImageManipulator', 'ImagePicker'];
 /** At 4 bytes per character, this stays under the file systems' limit of 255 bytes. */
 const MAX_FILE_NAME_LENGTH = 60;
@@ -27,12 +27,17 @@ function deleteIfExists(entry: Directory | File): void {
   }
 }
 
-/** iOS moves the app's container at an update, so a path is derived from its key each time. */
+/**
+ * Derives the directory from `key` on every call, because iOS changes the app container's path at
+ * each app update.
+ */
 function getCopyDirectory(key: string): Directory {
   return new Directory(Paths.document, COPIES_DIRECTORY, key);
 }
 
-/** Each file has a directory of its own, so that it keeps its name in the share sheet. */
+/**
+ * Stores each file in a separate directory, so that the share sheet shows its original `fileName`.
+ */
 export const fileStore: FileStore = {
   async saveCopy(key, { uri, fileName }) {
     const directory = getCopyDirectory(key);
@@ -56,7 +61,8 @@ export const fileStore: FileStore = {
     }
 
     directory.create({ intermediates: true, idempotent: true });
-    // Android writes to the destination as it receives, so only a complete file gets the name.
+    // Android streams into the destination file, so download to `partialFile` and rename it when
+    // complete.
     const partialFile = new File(directory, `${randomUUID()}.partial`);
     try {
       await File.downloadFileAsync(url, partialFile, {

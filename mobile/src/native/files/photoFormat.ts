@@ -1,4 +1,6 @@
-/** A limit on the area, unlike one on the longer side, keeps a long receipt's text legible. */
+/**
+ * Limits `width * height`. A limit on the longer side would make a long receipt's text illegible.
+ */
 const MAX_PIXEL_COUNT = 4_000_000;
 
 export const JPEG_QUALITY = 0.8;

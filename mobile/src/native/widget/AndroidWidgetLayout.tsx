@@ -7,7 +7,7 @@ import { createLeafSvg } from '../../shared/theme/leaf';
 import { RADIUS, SPACING } from '../../shared/theme/metrics';
 import type { Palette, PaletteColor } from '../../shared/theme/palette';
 
-interface LineProps {
+interface WidgetRowProps {
   leading: ReactElement;
   text: string;
   detail: string;
@@ -15,7 +15,13 @@ interface LineProps {
   detailColor: ColorProp;
 }
 
-function Line({ leading, text, detail, textColor, detailColor }: LineProps): ReactElement {
+function WidgetRow({
+  leading,
+  text,
+  detail,
+  textColor,
+  detailColor,
+}: WidgetRowProps): ReactElement {
   return (
     <FlexWidget style={{ width: 'match_parent', flexDirection: 'row', alignItems: 'center' }}>
       {leading}
@@ -37,18 +43,21 @@ interface AndroidWidgetLayoutProps {
   palette: Palette;
 }
 
-/** The library calls components as plain functions: no hooks, no fragments and no null. */
+/**
+ * react-native-android-widget calls components as plain functions, so they cannot use hooks or
+ * fragments, or return null.
+ */
 export function AndroidWidgetLayout({ snapshot, palette }: AndroidWidgetLayoutProps): ReactElement {
   const { heading, total, updateTime, events, message } = snapshot;
   const colors = palette as Record<PaletteColor, ColorProp>;
-  const sentences = events.length > 0 ? events.map((event) => event.text) : [message];
+  const bodyTexts = events.length > 0 ? events.map((event) => event.text) : [message];
 
   return (
     <FlexWidget
       clickAction="OPEN_URI"
       clickActionData={{ uri: ACTIVITY_LINK }}
       // The widget is drawn as one image, so a screen reader has only this label.
-      accessibilityLabel={[heading, total, ...sentences, updateTime].filter(Boolean).join('. ')}
+      accessibilityLabel={[heading, total, ...bodyTexts, updateTime].filter(Boolean).join('. ')}
       style={{
         width: 'match_parent',
         height: 'match_parent',
@@ -58,7 +67,7 @@ export function AndroidWidgetLayout({ snapshot, palette }: AndroidWidgetLayoutPr
         backgroundColor: colors.surface,
       }}
     >
-      <Line
+      <WidgetRow
         leading={<SvgWidget svg={createLeafSvg(colors.accent)} style={{ width: 16, height: 16 }} />}
         text={heading}
         detail={updateTime}
@@ -83,7 +92,7 @@ export function AndroidWidgetLayout({ snapshot, palette }: AndroidWidgetLayoutPr
       <FlexWidget style={{ width: 'match_parent', flex: 1, justifyContent: 'space-evenly' }}>
         {events.length > 0 ? (
           events.map(({ text, day, tone }, index) => (
-            <Line
+            <WidgetRow
               key={index}
               leading={
                 <FlexWidget

@@ -28,7 +28,7 @@ async function readSnapshot(): Promise<WidgetSnapshot> {
 }
 
 export function createAndroidWidget(widgetName: string): HomeWidget {
-  // The launcher asks for a new drawing when a widget is added or resized, with the app closed too.
+  // The launcher requests a render when a widget is added or resized, even if the app is closed.
   registerWidgetTaskHandler(async ({ renderWidget }) => {
     renderWidget(createLayouts(await readSnapshot()));
   });

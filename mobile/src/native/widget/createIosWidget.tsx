@@ -36,7 +36,7 @@ function IosWidgetLayout(props: IosWidgetProps, environment: WidgetEnvironment):
   }
   const colors = palettes[environment.colorScheme ?? 'light'];
 
-  function renderLine(leading: ReactElement, text: string, detail: string): ReactElement {
+  function renderRow(leading: ReactElement, text: string, detail: string): ReactElement {
     return (
       <HStack spacing={8}>
         {leading}
@@ -71,7 +71,7 @@ function IosWidgetLayout(props: IosWidgetProps, environment: WidgetEnvironment):
         containerBackground(colors.surface, 'widget'),
       ]}
     >
-      {renderLine(
+      {renderRow(
         renderSymbol('leaf.fill', 13, colors.accent),
         snapshot.heading,
         snapshot.updateTime,
@@ -89,7 +89,7 @@ function IosWidgetLayout(props: IosWidgetProps, environment: WidgetEnvironment):
       <Spacer minLength={0} />
       {snapshot.events.length > 0 ? (
         snapshot.events.map((event) =>
-          renderLine(renderSymbol('circle.fill', 7, colors[event.tone]), event.text, event.day),
+          renderRow(renderSymbol('circle.fill', 7, colors[event.tone]), event.text, event.day),
         )
       ) : (
         <Text modifiers={[font({ size: 15 }), foregroundStyle(colors.secondaryText)]}>

@@ -6,19 +6,19 @@ import type { RequestFailure, RequestResult, SendRequest } from './requestResult
 export const REQUEST_TIMEOUT_MS = 15_000;
 const TIMER_TOLERANCE_MS = 100;
 
-function toRequestFailure(
+function createRequestFailure(
   response: AxiosResponse<Partial<ErrorResponse> | undefined> | undefined,
   durationMs: number,
 ): RequestFailure {
   if (typeof response?.data?.code === 'string') {
     return { code: response.data.code, status: response.status };
   }
-  // A proxy's size limit refuses the same request every time.
+  // Status 413 without a `code` is a proxy's body size limit, so a retry cannot succeed.
   if (response?.status === 413) {
     return { code: 'payload_too_large', status: 413 };
   }
-  // Any other response without our `code` comes from a proxy or a captive portal. Android reports
-  // a timeout as a network error, so only the duration tells them apart.
+  // Any other response without a `code` comes from a proxy or a captive portal. Android reports a
+  // timeout as a network error, so `durationMs` distinguishes the two.
   const hasTimedOut = durationMs >= REQUEST_TIMEOUT_MS - TIMER_TOLERANCE_MS;
   return { code: hasTimedOut ? 'timeout' : 'network_error' };
 }
@@ -39,7 +39,7 @@ export function createHttpClient(apiUrl: string): SendRequest {
       return { data };
     } catch (error) {
       if (isAxiosError<Partial<ErrorResponse>>(error)) {
-        return { error: toRequestFailure(error.response, Date.now() - startTimeMs) };
+        return { error: createRequestFailure(error.response, Date.now() - startTimeMs) };
       }
       throw error;
     }

@@ -14,10 +14,10 @@ export function showFailureToast(
   t: TFunction,
   onRetry: () => void,
 ): void {
-  const isUnanswered = code === 'timeout' || code === 'network_error';
+  const isConnectionFailure = code === 'timeout' || code === 'network_error';
   showToast({
     tone: 'error',
     message: getFailureMessage(code, t),
-    action: isUnanswered ? { label: t('common.retry'), onPress: onRetry } : undefined,
+    action: isConnectionFailure ? { label: t('common.retry'), onPress: onRetry } : undefined,
   });
 }

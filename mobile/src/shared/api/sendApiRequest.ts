@@ -17,7 +17,7 @@ export function sendApiRequest<Data>(
       headers: { ...request.headers, Authorization: session && `Bearer ${session.token}` },
     });
 
-    // The response to an earlier session's request must not reach the current account's state.
+    // Discard the response if `session` changed during the request: it belongs to another session.
     if (getState().session !== session) {
       return { error: SESSION_ENDED_FAILURE };
     }

@@ -10,7 +10,7 @@ const MAX_SOCKET_BUFFER_BYTES = 2_000_000;
 const MIN_BYTES_PER_MS = 20;
 
 interface Upload extends Pick<AxiosRequestConfig, 'url' | 'headers'> {
-  /** Nothing is sent unless this account is still signed in once the file has been prepared. */
+  /** The request is sent only if this user is still signed in after `createFormPart` resolves. */
   ownerId: string;
   fields: Record<string, string>;
   file: LocalFile;
@@ -38,7 +38,8 @@ export function uploadFile<Data>({
 
     let timer: ReturnType<typeof setTimeout> | undefined;
     function restartTimeout(progress: number): void {
-      // Progress counts the bytes handed to the socket, so at 100% its buffer has yet to drain.
+      // `progress` counts bytes written to the socket buffer, so at 1 the timeout is extended by
+      // the time needed to transmit that buffer.
       const bufferedBytes = progress < 1 ? 0 : Math.min(file.sizeBytes, MAX_SOCKET_BUFFER_BYTES);
       clearTimeout(timer);
       timer = setTimeout(

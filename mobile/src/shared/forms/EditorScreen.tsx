@@ -29,7 +29,7 @@ export function EditorScreen<Values extends FieldValues, Output>({
   children,
 }: EditorScreenProps<Values, Output>): ReactNode {
   const { t } = useTranslation();
-  // The invalid field may be scrolled out of view, where Save would seem to do nothing.
+  // The footer reports errors too, because the invalid field may be outside the viewport.
   const hasErrors = Object.keys(form.formState.errors).length > 0;
 
   return (

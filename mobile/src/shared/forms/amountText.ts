@@ -5,8 +5,8 @@ import { formatWithMask, type MaskArray } from 'react-native-mask-input';
 const GROUP_SEPARATOR = '\u2009';
 
 /**
- * Returns a mask that groups the leading digits of `text` in threes and leaves every other
- * character in place, so that `parseAmount` judges exactly what the user typed or pasted.
+ * Returns a mask that groups the leading digits of `text` in threes and preserves every other
+ * character, so that `parseAmount` validates the complete input.
  */
 export function createAmountMask(text = ''): MaskArray {
   const characters = text.replaceAll(GROUP_SEPARATOR, '');
@@ -24,7 +24,9 @@ export function formatAmountText(amountMinor: number, currency: Currency, locale
   return formatWithMask({ text, mask: createAmountMask }).masked;
 }
 
-/** As `formatAmountText`, but empty for zero, so that the field shows its placeholder. */
+/**
+ * Like `formatAmountText`, but returns '' if `amountMinor` is 0, so that the placeholder is shown.
+ */
 export function formatInitialAmountText(
   amountMinor: number,
   currency: Currency,

@@ -4,9 +4,9 @@ import { useRef } from 'react';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
 
 /**
- * Asks before a back button or gesture discards a changed form, or calls `showPreviousStep` instead
- * if it is given. Returns a function that runs `saveForm` and, if that succeeds, `leaveScreen`
- * without the question. After a successful save it does nothing, so a double tap cannot save twice.
+ * Intercepts back navigation while `isDirty`: calls `showPreviousStep` if given, or else requests a
+ * discard confirmation. The returned function calls `saveForm` and, on success, `leaveScreen`
+ * without a confirmation. Later calls are ignored, so a double tap saves once.
  */
 export function useDiscardGuard(
   isDirty: boolean,

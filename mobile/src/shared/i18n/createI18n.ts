@@ -20,7 +20,7 @@ export function createI18n(language: Language = 'en'): i18n {
     lng: language,
     resources: { en: { translation: en }, es: { translation: es }, de: { translation: de } },
     initAsync: false,
-    // Text components render no markup, so the only hazard in a value is its writing direction.
+    // Values need no HTML escaping in Text components, only bidirectional isolation.
     interpolation: { escape: isolateText },
   });
   return instance;

@@ -10,7 +10,10 @@ const DATE_TIME_STYLES = {
 
 const formatterCache = new Map<string, Intl.DateTimeFormat>();
 
-/** Formats an ISO 8601 date, or date and time, that has no offset. No time zone shifts it. */
+/**
+ * Formats `localDateTime`, an ISO 8601 date or date-time without an offset, with no time zone
+ * conversion.
+ */
 export function formatDateTime(
   localDateTime: string,
   style: keyof typeof DATE_TIME_STYLES,
@@ -18,7 +21,8 @@ export function formatDateTime(
 ): string {
   // Hermes rejects some timeZone options, so both parsing and formatting use the device's zone.
   const date = moment(localDateTime).toDate();
-  // A formatter keeps the zone in which it was created, and the device can change zones.
+  // `cacheKey` includes the UTC offset, because a formatter keeps its initial time zone when the
+  // device's zone changes.
   const cacheKey = `${locale} ${style} ${date.getTimezoneOffset()}`;
   const formatter =
     formatterCache.get(cacheKey) ?? new Intl.DateTimeFormat(locale, DATE_TIME_STYLES[style]);

@@ -1,6 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
 
-/** Calls `onReturn` for each new value of a route parameter through which a screen returns a result. */
+/**
+ * Calls `onReturn` whenever `value`, a route parameter that holds another screen's result, changes
+ * to a defined value.
+ */
 export function useReturnedParam<Value>(
   value: Value | undefined,
   onReturn: (value: Value) => void,

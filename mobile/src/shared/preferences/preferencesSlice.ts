@@ -11,7 +11,7 @@ export const THEME_MODES: readonly ThemeMode[] = ['system', 'light', 'dark'];
 export interface Preferences {
   themeMode: ThemeMode;
   accentName: AccentName;
-  /** Null follows the device. */
+  /** Null selects the device language. */
   language: Language | null;
   isLockEnabled: boolean;
 }

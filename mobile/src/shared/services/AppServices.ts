@@ -36,7 +36,7 @@ export interface NetworkMonitor {
   subscribe(listener: (isConnected: boolean) => void): () => void;
 }
 
-/** The task that the operating system runs from time to time while the app is closed. */
+/** The task that the operating system runs periodically while the app is closed. */
 export interface BackgroundTask {
   register(): Promise<void>;
   unregister(): Promise<void>;
@@ -51,7 +51,7 @@ export interface DeviceRegion {
   timeZone: string | null;
 }
 
-/** Everything that an entry point hands to `createApp`. */
+/** The dependencies that an entry point passes to `createApp`. */
 export interface AppServices {
   apiUrl: string;
   appVersion: string;

@@ -12,13 +12,13 @@ export interface PushMessage {
 
 export interface PushService {
   permission: Permission;
-  /** From now on, this phone receives the messages of the account of `session`. */
+  /** Registers this device for the messages of `session.user`. */
   register(session: Session): Promise<void>;
   /** Ends the registration and removes the notifications that are still shown. */
   unregister(): Promise<void>;
   /** Shows the registered account's new messages. Rejects if the request fails. */
   fetchMessages(session: Session): Promise<void>;
-  /** Reports each message once, also without the permission. */
+  /** Emits each message once, even if `permission` is not granted. */
   onReceive: Subscribe<PushMessage>;
   /** Reports the debt id of each tapped notification, including one that started the app. */
   onOpen: Subscribe<string>;

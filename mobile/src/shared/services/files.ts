@@ -9,7 +9,10 @@ export interface LocalFile {
   sizeBytes: number;
 }
 
-/** Each method resolves with null on cancellation. A photo is an upright, reduced JPEG. */
+/**
+ * Each method resolves with null on cancellation. A photo is a downscaled JPEG with its EXIF
+ * orientation applied.
+ */
 export interface FilePicker {
   /** Rejects unless the permission of `Camera` is granted. */
   takePhoto(): Promise<LocalFile | null>;
@@ -18,7 +21,7 @@ export interface FilePicker {
 }
 
 export interface ViewfinderHandle {
-  /** Resolves with an upright, reduced JPEG. */
+  /** Resolves with a downscaled JPEG with its EXIF orientation applied. */
   capturePhoto(): Promise<LocalFile>;
 }
 
@@ -52,7 +55,7 @@ export interface FileStore {
   deleteCopy(key: string): Promise<void>;
   /** Returns the value that `FormData.append` needs to upload `file`. */
   createFormPart(file: LocalFile): Promise<Blob>;
-  /** Resolves with a local URI. Rejects, leaving nothing behind, unless the response is 2xx. */
+  /** Resolves with a local URI. Rejects and deletes the partial file unless the status is 2xx. */
   downloadFile(request: DownloadRequest): Promise<string>;
   /** Deletes the downloads, and the app's own copies of picked files. */
   deleteTemporaryFiles(): Promise<void>;

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { createEmitter } from './createEmitter';
 import type { Permission, PermissionStatus } from './Permission';
 
-const answeredRequests = createEmitter<void>();
+const permissionChanges = createEmitter<void>();
 
 /**
  * Returns the status, which is undefined until it has been read, and the function that requests
@@ -21,7 +21,7 @@ export function usePermission(
     }
 
     readStatus();
-    const unsubscribe = answeredRequests.subscribe(readStatus);
+    const unsubscribe = permissionChanges.subscribe(readStatus);
     const appStateSubscription = AppState.addEventListener('change', readStatus);
     return () => {
       unsubscribe();
@@ -30,9 +30,9 @@ export function usePermission(
   }, [permission]);
 
   async function requestPermission(): Promise<PermissionStatus> {
-    const answer = await permission.request();
-    answeredRequests.emit();
-    return answer;
+    const nextStatus = await permission.request();
+    permissionChanges.emit();
+    return nextStatus;
   }
 
   return [status, requestPermission];

@@ -58,7 +58,7 @@ const DARK_PALETTE: Palette = {
 
 export const PALETTES: Record<ColorScheme, Palette> = { light: LIGHT_PALETTE, dark: DARK_PALETTE };
 
-/** A meaning that has a foreground colour and a matching container colour. */
+/** A semantic color role, with a foreground color and a container color in `Palette`. */
 export type Tone = 'accent' | 'success' | 'error' | 'info' | 'warning' | 'neutral';
 
 export function getToneColor(tone: Tone): PaletteColor {

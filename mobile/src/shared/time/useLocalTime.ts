@@ -20,7 +20,10 @@ export function useLocalTime(): LocalTime {
   const currentOffset = useAppSelector((state) => selectUser(state).utcOffsetMinutes);
   const today = useClockValue((now) => getDateAtOffset(now, currentOffset));
 
-  /** The server reports only the current offset. In its own zone, the device knows all of them. */
+  /**
+   * The server reports only `currentOffset`. If the device is in the lender's `timeZone`, it
+   * supplies the exact offset at `instant`.
+   */
   function getOffsetMinutes(instant: Instant): number {
     const isDeviceZone =
       timeZone === deviceRegion.timeZone && moment(clock.getNow()).utcOffset() === currentOffset;

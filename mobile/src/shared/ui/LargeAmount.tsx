@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { AppText } from './AppText';
 import type { PaletteColor } from '../theme/palette';
 
-/** The most characters that fit in a card of the narrowest phone at the full size. */
+/** The maximum `text.length` that fits a card on the narrowest phone in the `amount` variant. */
 const MAX_FULL_SIZE_LENGTH = 13;
 
 interface LargeAmountProps {
@@ -11,7 +11,7 @@ interface LargeAmountProps {
   color?: PaletteColor;
 }
 
-/** An amount on one line. It shrinks to fit, because a cut amount would read as another one. */
+/** A single-line amount whose font shrinks to fit, because truncation would hide digits. */
 export function LargeAmount({ text, color }: LargeAmountProps): ReactNode {
   return (
     <AppText

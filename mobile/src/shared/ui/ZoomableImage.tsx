@@ -3,7 +3,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 const MAX_SCALE = 6;
-const INITIAL_VIEW = { scale: 1, x: 0, y: 0 };
+const INITIAL_TRANSFORM = { scale: 1, x: 0, y: 0 };
 
 interface ZoomableImageProps {
   uri: string;
@@ -12,27 +12,27 @@ interface ZoomableImageProps {
 
 /** Pinch zooms, drag pans, and a double tap zooms in or resets. */
 export function ZoomableImage({ uri, label }: ZoomableImageProps): ReactNode {
-  const [{ scale, x, y }, setView] = useState(INITIAL_VIEW);
+  const [{ scale, x, y }, setTransform] = useState(INITIAL_TRANSFORM);
 
   const pinch = Gesture.Pinch().onChange(({ scaleChange }) =>
-    setView((view) => {
-      const nextScale = Math.min(view.scale * scaleChange, MAX_SCALE);
-      return nextScale <= 1 ? INITIAL_VIEW : { ...view, scale: nextScale };
+    setTransform((transform) => {
+      const nextScale = Math.min(transform.scale * scaleChange, MAX_SCALE);
+      return nextScale <= 1 ? INITIAL_TRANSFORM : { ...transform, scale: nextScale };
     }),
   );
   const pan = Gesture.Pan()
     .enabled(scale > 1)
     .averageTouches(true)
     .onChange(({ changeX, changeY }) =>
-      setView((view) => ({
-        ...view,
-        x: view.x + changeX / view.scale,
-        y: view.y + changeY / view.scale,
+      setTransform((transform) => ({
+        ...transform,
+        x: transform.x + changeX / transform.scale,
+        y: transform.y + changeY / transform.scale,
       })),
     );
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
-    .onEnd(() => setView({ ...INITIAL_VIEW, scale: scale > 1 ? 1 : 2.5 }));
+    .onEnd(() => setTransform({ ...INITIAL_TRANSFORM, scale: scale > 1 ? 1 : 2.5 }));
 
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>

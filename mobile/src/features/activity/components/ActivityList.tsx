@@ -28,7 +28,7 @@ export function ActivityList({ feed, header, emptyContent }: ActivityListProps):
     <SectionList
       sections={groupEventsByDay(feed.events, getLocalDate)}
       renderSectionHeader={({ section }) => (
-        <View style={styles.spaced}>
+        <View style={styles.verticalPadding}>
           <GroupHeading title={formatRelativeDay(section.key)} />
         </View>
       )}
@@ -39,11 +39,13 @@ export function ActivityList({ feed, header, emptyContent }: ActivityListProps):
       )}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        <View style={styles.spaced}>
+        <View style={styles.verticalPadding}>
           <FeedPlaceholder status={feed.status}>{emptyContent}</FeedPlaceholder>
         </View>
       }
-      ListFooterComponent={feed.isLoadingMore ? <ActivityIndicator style={styles.spaced} /> : null}
+      ListFooterComponent={
+        feed.isLoadingMore ? <ActivityIndicator style={styles.verticalPadding} /> : null
+      }
       onEndReached={feed.hasMore ? feed.loadMore : undefined}
       stickySectionHeadersEnabled={false}
       refreshControl={refreshControl}
@@ -54,5 +56,5 @@ export function ActivityList({ feed, header, emptyContent }: ActivityListProps):
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl },
-  spaced: { paddingVertical: SPACING.sm },
+  verticalPadding: { paddingVertical: SPACING.sm },
 });

@@ -15,7 +15,7 @@ import { EVENT_APPEARANCE } from '../model/eventAppearance';
 interface EventRowProps {
   event: AuditEvent;
   repeatCount: number;
-  /** In a debt's own history, the row neither names nor opens the debt. */
+  /** If true, the row omits `event.debtTitle` and does not navigate to the debt. */
   isInHistory?: boolean;
   isUnderDayHeading?: boolean;
 }

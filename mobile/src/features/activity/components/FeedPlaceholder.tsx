@@ -5,7 +5,7 @@ import { LoadError } from '../../../shared/ui/feedback/LoadError';
 import { SkeletonRows } from '../../../shared/ui/feedback/SkeletonRows';
 import type { ActivityFeed } from '../hooks/useActivity';
 
-/** Replaces a feed without events. The children are shown when it is loaded and empty. */
+/** Renders the loading or error state of an empty feed, or `children` when `status` is `loaded`. */
 export function FeedPlaceholder({
   status,
   children,

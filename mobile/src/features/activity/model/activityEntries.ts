@@ -1,6 +1,6 @@
 import type { AuditEvent, CalendarDate, Instant } from '@dueleaf/domain';
 
-/** One row of a feed: an event, and how many consecutive views it stands for. */
+/** One feed row. `repeatCount` is the number of consecutive `viewed` events merged into it. */
 interface ActivityEntry {
   id: string;
   event: AuditEvent;
@@ -12,18 +12,18 @@ interface ActivityDay {
   data: ActivityEntry[];
 }
 
-/** Merges consecutive views of one debt into the entry of the first. */
+/** Merges consecutive `viewed` events with the same `debtId` into one entry. */
 export function mergeRepeatedViews(events: readonly AuditEvent[]): ActivityEntry[] {
   const entries: ActivityEntry[] = [];
   for (const event of events) {
-    const previous = entries.at(-1);
+    const previousEntry = entries.at(-1);
     const isRepeatedView =
       event.type === 'viewed' &&
-      previous?.event.type === 'viewed' &&
-      previous.event.debtId === event.debtId;
+      previousEntry?.event.type === 'viewed' &&
+      previousEntry.event.debtId === event.debtId;
 
     if (isRepeatedView) {
-      previous.repeatCount += 1;
+      previousEntry.repeatCount += 1;
     } else {
       entries.push({ id: event.id, event, repeatCount: 1 });
     }

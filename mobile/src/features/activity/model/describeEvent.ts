@@ -1,7 +1,7 @@
 import type { AuditEvent, Channel, DebtFields } from '@dueleaf/domain';
 import type { TFunction } from 'i18next';
 
-function listChangedFields(detail: string | null, t: TFunction): string {
+function formatChangedFields(detail: string | null, t: TFunction): string {
   const fieldNames = (detail ?? '').split(/,\s*/) as (keyof DebtFields)[];
   const labels = fieldNames.map((name) => t([`activity.fields.${name}`, 'activity.fields.other']));
   return [...new Set(labels)].join(', ');
@@ -15,7 +15,10 @@ export function describeEvent(event: AuditEvent, amount: string, t: TFunction): 
     case 'created':
       return t(`activity.events.${event.actor === 'system' ? 'cycle_created' : 'created'}`, values);
     case 'edited':
-      return t('activity.events.edited', { ...values, fields: listChangedFields(event.detail, t) });
+      return t('activity.events.edited', {
+        ...values,
+        fields: formatChangedFields(event.detail, t),
+      });
     case 'reminder_sent':
     case 'reminder_failed':
     case 'opted_out':

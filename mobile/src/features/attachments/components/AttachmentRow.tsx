@@ -9,7 +9,7 @@ import { useAppSelector } from '../../../shared/store/storeHooks';
 import { joinDetails } from '../../../shared/text/joinDetails';
 import { RADIUS } from '../../../shared/theme/metrics';
 import { SquareButton } from '../../../shared/ui/controls/SquareButton';
-import { ProgressLine } from '../../../shared/ui/feedback/ProgressLine';
+import { ProgressBar } from '../../../shared/ui/feedback/ProgressBar';
 import { IconTile } from '../../../shared/ui/IconTile';
 import { ListRow } from '../../../shared/ui/lists/ListRow';
 import { RowText } from '../../../shared/ui/lists/RowText';
@@ -77,9 +77,7 @@ export function AttachmentRow({ file, onRemove }: AttachmentRowProps): ReactNode
         />
         {isOpening && <ActivityIndicator />}
       </ListRow>
-      {isUploading && (
-        <ProgressLine label={t('attachments.uploading')} fraction={upload.fraction} />
-      )}
+      {isUploading && <ProgressBar label={t('attachments.uploading')} fraction={upload.fraction} />}
     </View>
   );
 }

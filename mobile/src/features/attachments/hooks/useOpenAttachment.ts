@@ -27,7 +27,7 @@ export function useOpenAttachment(file: AttachedFile): {
     setIsOpening(true);
     dispatch(loadAttachment(file, 'original'))
       .finally(() => setIsOpening(false))
-      // A phone without a PDF viewer can still pass the file on.
+      // `openFile` rejects when no PDF viewer is installed. The share sheet is the fallback.
       .then((uri) =>
         sharing.openFile({ ...file, uri }).catch(() => sharing.shareFile({ ...file, uri })),
       )

@@ -13,7 +13,8 @@ export function useRemoveAttachment(): (attachment: Attachment) => void {
   const unsentWrites = useAppSelector(selectUnsentWrites);
 
   return ({ id, debtId, fileName }) => {
-    // The deletion replaces a queued upload, which may have arrived although its response was lost.
+    // `deleteAttachment` replaces the queued upload and is still sent, because the server may have
+    // stored an upload whose response was lost.
     const uploadKey = unsentWrites.find((write) => write.recordId === id)?.idempotencyKey;
     requestConfirmation({
       title: t('attachments.removeDialog.title'),

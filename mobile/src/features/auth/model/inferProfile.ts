@@ -5,7 +5,10 @@ import type { DeviceRegion } from '../../../shared/services/AppServices';
 /** Excludes `GMT+03:00` and `Etc/Unknown`, which devices report but are not IANA names. */
 const IANA_ZONE_PATTERN = /^[A-Za-z]+\/(?!Unknown)/;
 
-/** Returns a new account's regional settings. The server chooses a default for each absent one. */
+/**
+ * Derives a new account's regional settings from the device. The server applies a default for each
+ * undefined field.
+ */
 export function inferProfile(
   { currencyCode, timeZone }: DeviceRegion,
   locale: string,

@@ -5,7 +5,9 @@ import { useServices } from '../../../shared/services/useServices';
 
 type Entries = AddressBookEntry[] | 'loading' | 'failed';
 
-/** Returns the entries, and the function that reads them again. They never enter the store. */
+/**
+ * Returns the entries and a function that reloads them. Entries are never put in the Redux store.
+ */
 export function useAddressBookEntries(): [Entries, () => void] {
   const { addressBook } = useServices();
   const [entries, setEntries] = useState<Entries>('loading');

@@ -8,9 +8,9 @@ import type { OverlayState } from '../../../shared/ui/overlays/Overlay';
 import { useOverlay } from '../../../shared/ui/overlays/useOverlay';
 
 interface ContactImport {
-  /** False after a refusal, until the permission is granted in the system settings. */
+  /** True while the contacts permission is `undetermined` or `granted`. */
   isAvailable: boolean;
-  /** Asks for the permission first. */
+  /** Requests the contacts permission, and opens the sheet if it is granted. */
   openSheet: () => void;
   /** The props of `ContactImportSheet`. */
   sheet: OverlayState;

@@ -43,7 +43,7 @@ export function createPhoneMask(text: string, regionCode: string | null): MaskAr
     return text.split('').map(() => /./);
   }
   const region = regionCode && isSupportedCountry(regionCode) ? regionCode : undefined;
-  // Only spaces separate the groups: a closing parenthesis would reappear after each backspace.
+  // Replace punctuation with spaces, because the mask would reinsert a deleted `)`.
   return formatIncompletePhoneNumber(text, region)
     .replace(/[^+\d]+/g, ' ')
     .trim()

@@ -13,9 +13,9 @@ function isSamePerson(
 
   return (
     hasSameEmail ||
-    // A household or an office shares a number.
+    // Several people can share a phone number, so it is no match if both name and email differ.
     (hasSamePhone && (hasSameName || !hasOtherEmail)) ||
-    // Android numbers its contacts from 1, so on another phone the same id is another person.
+    // Android contact ids are sequential per device, so `contactRef` alone is not unique.
     (contactRef === contact.id && hasSameName)
   );
 }

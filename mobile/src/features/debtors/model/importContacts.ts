@@ -12,12 +12,15 @@ export interface ContactChoice {
 }
 
 interface ImportResult {
-  /** One id per imported choice. Fewer than the choices if the write queue became full. */
+  /** One id per imported choice. Shorter than `choices` if the write queue became full. */
   debtorIds: string[];
   createdCount: number;
 }
 
-/** Queues a debtor for each choice that matches none, including those of earlier choices. */
+/**
+ * Queues a `createDebtor` write for each choice that matches no debtor. Debtors queued for earlier
+ * `choices` count as matches.
+ */
 export function importContacts(choices: readonly ContactChoice[]): AppThunk<ImportResult> {
   return (dispatch, getState, { services }) => {
     const result: ImportResult = { debtorIds: [], createdCount: 0 };

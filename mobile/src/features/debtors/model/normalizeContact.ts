@@ -33,7 +33,12 @@ export function normalizeContact(
   return { id: entry.id, name, emails, phones };
 }
 
-export function getDefaultFields({ id, name, emails, phones }: AddressBookEntry): DebtorFields {
+export function getDefaultDebtorFields({
+  id,
+  name,
+  emails,
+  phones,
+}: AddressBookEntry): DebtorFields {
   return {
     name,
     email: emails[0] ?? null,

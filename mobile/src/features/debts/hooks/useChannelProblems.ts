@@ -17,7 +17,7 @@ export function useChannelProblems(debt: Debt): {
   const problems = isOpenStatus(debt.status)
     ? findChannelProblems(debt, { optedOutChannels, plan, isSmsAvailable })
     : [];
-  const stoppedCount = problems.filter((problem) => problem.cause !== 'failed').length;
+  const unusableChannelCount = problems.filter((problem) => problem.cause !== 'failed').length;
 
-  return { problems, hasUsableChannel: stoppedCount < debt.channels.length };
+  return { problems, hasUsableChannel: unusableChannelCount < debt.channels.length };
 }

@@ -19,7 +19,8 @@ export function useDebtActions(debt: Debt): DebtActions {
   const recordId = debt.id;
 
   function submitStatusAction(action: LenderStatusAction): void {
-    // A queued answer must not apply to a later claim.
+    // `claimedAt` identifies the claim, so that a queued confirm or reject cannot apply to a later
+    // one.
     const answersClaim = action === 'confirm' || action === 'reject';
     const claimedAt = answersClaim && debt.claimedAt ? debt.claimedAt : undefined;
     submitWrite({ type: 'changeDebtStatus', recordId, action, claimedAt });

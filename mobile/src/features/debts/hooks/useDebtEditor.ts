@@ -33,7 +33,8 @@ export function useDebtEditor({ navigation, route }: ScreenProps<'DebtEditor'>):
   const { today } = useLocalTime();
   const { homeCurrency } = useAppSelector(selectUser);
   const refusedWrite = useRefusedWrite(refusedKey);
-  // Comparing with a later version would send back the fields that another device has changed.
+  // `originalDebt` is fixed at mount. A diff against a newer version would revert the fields that
+  // another device has changed.
   const [originalDebt] = useState(useAppSelector((state) => selectDebt(state, debtId)));
 
   const isRefusedForm = refusedWrite?.type === 'createDebt' || refusedWrite?.type === 'updateDebt';

@@ -32,7 +32,8 @@ export function useDebtForm(initialFields: DebtFields, storedDebt?: Debt): DebtF
       }),
   });
 
-  // An address is added on another screen, so no change to this form clears a channel's error.
+  // Revalidate `channels` when `debtors` changes, because a missing address is added on another
+  // screen.
   const {
     trigger,
     formState: { isSubmitted },

@@ -8,7 +8,7 @@ import { useServices } from '../../../shared/services/useServices';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { useLocalTime } from '../../../shared/time/useLocalTime';
 
-/** Returns a function that writes a reminder of `debt` in the debtor's language. */
+/** Returns a function that formats the reminder text of `debt` in the debtor's language. */
 export function useReminderText(debt: Debt): (link: string) => string {
   const { t } = useTranslation();
   const { deviceRegion } = useServices();

@@ -17,8 +17,8 @@ import { useConfirmation } from '../../../shared/ui/overlays/useConfirmation';
 import { useSendReminderMutation } from '../api/remindersApi';
 import { getCooldownEnd } from '../model/reminderAvailability';
 
-interface SendNow {
-  /** Why the action is disabled, in the lender's words. */
+interface SendNowAction {
+  /** The translated reason why the action is disabled, or null if it is enabled. */
   disabledReason: string | null;
   isSending: boolean;
   requestSend: () => void;
@@ -43,7 +43,7 @@ function useDisabledReason(debt: Debt): string | null {
     : null;
 }
 
-export function useSendNow(debt: Debt): SendNow {
+export function useSendNow(debt: Debt): SendNowAction {
   const { t } = useTranslation();
   const { clock, generateUuid, syncEngine } = useServices();
   const { formatTime } = useFormatters();
@@ -61,7 +61,7 @@ export function useSendNow(debt: Debt): SendNow {
 
   async function sendReminder(idempotencyKey: string): Promise<void> {
     setIsSending(true);
-    // Queued corrections go first, so that the message has the amount and address on screen.
+    // Send queued writes first, so that the reminder uses the displayed amount and address.
     await syncEngine.synchronize();
     if (hasUnsentChanges()) {
       showToast({ tone: 'error', message: t('reminders.sendNow.unsentChanges') });

@@ -7,7 +7,10 @@ import { useServices } from '../../../shared/services/useServices';
 import { showToast } from '../../../shared/ui/feedback/showToast';
 import type { ActionRowProps } from '../../../shared/ui/lists/ActionRow';
 
-/** Copies the debtor's link, or shares a reminder with it. An unsent debt has no link yet. */
+/**
+ * Returns the actions that copy and share the debtor page URL. A debt has no `viewToken`, and thus
+ * no URL, until the server has created it.
+ */
 export function useShareActions(debt: Debt): ActionRowProps[] {
   const { t } = useTranslation();
   const { sharing } = useServices();

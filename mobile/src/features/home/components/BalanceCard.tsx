@@ -12,7 +12,7 @@ import { AppText } from '../../../shared/ui/AppText';
 import { Icon } from '../../../shared/ui/Icon';
 import { LargeAmount } from '../../../shared/ui/LargeAmount';
 import { Column, Row } from '../../../shared/ui/Stack';
-import { useConversion } from '../hooks/useConversion';
+import { useCurrencyConversion } from '../hooks/useCurrencyConversion';
 
 export function BalanceCard(): ReactNode {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ export function BalanceCard(): ReactNode {
   const { formatMoney, formatDay } = useFormatters();
   const balances = useAppSelector(selectBalances);
   const { homeCurrency } = useAppSelector(selectUser);
-  const conversion = useConversion(balances);
+  const conversion = useCurrencyConversion(balances);
   const hasSums = balances.length > 0;
 
   return (

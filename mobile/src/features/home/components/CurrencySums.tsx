@@ -12,7 +12,7 @@ import { Card } from '../../../shared/ui/Card';
 import { useIsNarrowScreen } from '../../../shared/ui/layout/useIsNarrowScreen';
 import { Row } from '../../../shared/ui/Stack';
 
-/** How far this card covers the balance card above it. */
+/** The overlap of this card and `BalanceCard`, in points. */
 export const CARD_OVERLAP = 32;
 
 export function CurrencySums({ balances }: { balances: Balance[] }): ReactNode {

@@ -8,15 +8,15 @@ import { useTheme } from '../../../shared/theme/theme';
 import { AppText } from '../../../shared/ui/AppText';
 import { Column, Row } from '../../../shared/ui/Stack';
 
-export const SERIES_NAMES = ['lent', 'repaid'] as const;
-export const SERIES_COLORS = { lent: 'info', repaid: 'success' } as const;
+export const CHART_SERIES_NAMES = ['lent', 'repaid'] as const;
+export const CHART_SERIES_COLORS = { lent: 'info', repaid: 'success' } as const;
 const PLOT_HEIGHT = 88;
 
 interface MonthBarsProps {
   /** `lent` and `repaid` are in minor units of `currency`. */
   month: { name: string; lent: number; repaid: number };
   currency: Currency;
-  /** The amount of a bar of full height. */
+  /** The amount that is drawn at `PLOT_HEIGHT`. */
   maxMinor: number;
 }
 
@@ -38,14 +38,15 @@ export function MonthBars({ month, currency, maxMinor }: MonthBarsProps): ReactN
       })}
     >
       <Row gap="xs" style={styles.plot}>
-        {SERIES_NAMES.map((series) => (
+        {CHART_SERIES_NAMES.map((series) => (
           <View
             key={series}
             style={[
               styles.bar,
               {
                 height: (PLOT_HEIGHT * month[series]) / maxMinor,
-                backgroundColor: palette[month[series] > 0 ? SERIES_COLORS[series] : 'outline'],
+                backgroundColor:
+                  palette[month[series] > 0 ? CHART_SERIES_COLORS[series] : 'outline'],
               },
             ]}
           />

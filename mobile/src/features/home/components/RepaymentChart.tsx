@@ -2,7 +2,7 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { MonthBars, SERIES_COLORS, SERIES_NAMES } from './MonthBars';
+import { MonthBars, CHART_SERIES_COLORS, CHART_SERIES_NAMES } from './MonthBars';
 import { formatDateTime } from '../../../shared/i18n/formatDateTime';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
 import { useLocale } from '../../../shared/i18n/useLocale';
@@ -16,10 +16,13 @@ import { AppText } from '../../../shared/ui/AppText';
 import { Card } from '../../../shared/ui/Card';
 import { SectionTitle } from '../../../shared/ui/SectionTitle';
 import { Column, Row } from '../../../shared/ui/Stack';
-import { useConversion } from '../hooks/useConversion';
+import { useCurrencyConversion } from '../hooks/useCurrencyConversion';
 import { sumByMonth } from '../model/monthlyTotals';
 
-/** Lent against repaid per month. It is hidden while a rate or a record is missing. */
+/**
+ * Charts the lent and repaid amounts per month. Renders nothing if an exchange rate is unavailable
+ * or the records are truncated.
+ */
 export function RepaymentChart(): ReactNode {
   const { t } = useTranslation();
   const locale = useLocale();
@@ -28,7 +31,9 @@ export function RepaymentChart(): ReactNode {
   const account = useAppSelector(selectAccount);
   const areRecordsTruncated = useAppSelector(selectAreRecordsTruncated);
   const totals = useMemo(() => sumByMonth(account, today), [account, today]);
-  const conversion = useConversion(totals.flatMap(({ lent, repaid }) => [...lent, ...repaid]));
+  const conversion = useCurrencyConversion(
+    totals.flatMap(({ lent, repaid }) => [...lent, ...repaid]),
+  );
 
   if (conversion.status !== 'available' || areRecordsTruncated) {
     return null;
@@ -46,15 +51,15 @@ export function RepaymentChart(): ReactNode {
       <SectionTitle icon="bar-chart-outline" title={t('home.chart.title')} />
       <Card>
         <Row gap="lg" isWrapping>
-          {SERIES_NAMES.map((series) => (
+          {CHART_SERIES_NAMES.map((series) => (
             <Column key={series} accessible style={styles.legendItem}>
-              <AppText variant="label" color={SERIES_COLORS[series]}>
+              <AppText variant="label" color={CHART_SERIES_COLORS[series]}>
                 {t(`home.chart.${series}`)}
               </AppText>
               <AppText
                 variant="mediumAmount"
                 maxFontSizeMultiplier={1.4}
-                color={SERIES_COLORS[series]}
+                color={CHART_SERIES_COLORS[series]}
               >
                 {formatMoney(
                   months.reduce((sum, month) => sum + month[series], 0),

@@ -10,11 +10,13 @@ function exitApp(): boolean {
   return true;
 }
 
-/** Covers its children while the app is locked. They stay mounted, so an open form is kept. */
+/**
+ * Renders `LockScreen` over `children`, which stay mounted so that an open form keeps its input.
+ */
 export function LockLayout({ children }: PropsWithChildren): ReactNode {
-  const { isLocked, isCovered, requestUnlock } = useLockState();
+  const { isLocked, isContentHidden, requestUnlock } = useLockState();
 
-  // Android's back button must not navigate the screens behind the cover.
+  // Android's back button must not navigate the screens under `LockScreen`.
   useEffect(() => {
     if (isLocked) {
       const subscription = BackHandler.addEventListener('hardwareBackPress', exitApp);
@@ -24,10 +26,10 @@ export function LockLayout({ children }: PropsWithChildren): ReactNode {
 
   return (
     <>
-      <Column isFlexible collapsable={false} aria-hidden={isCovered}>
+      <Column isFlexible collapsable={false} aria-hidden={isContentHidden}>
         {children}
       </Column>
-      {isCovered && <LockScreen isLocked={isLocked} onUnlock={requestUnlock} />}
+      {isContentHidden && <LockScreen isLocked={isLocked} onUnlock={requestUnlock} />}
     </>
   );
 }

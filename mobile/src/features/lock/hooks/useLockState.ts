@@ -5,13 +5,16 @@ import { AppState, Keyboard } from 'react-native';
 import { useServices } from '../../../shared/services/useServices';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 
-/** Picking a photo or copying an IBAN leaves the app briefly, and must not lock it. */
+/**
+ * The time in the background after which the app locks. Permits a short switch to another app, such
+ * as the photo picker.
+ */
 const LOCK_DELAY_MS = 60_000;
 
 interface LockState {
   isLocked: boolean;
   /** Also true in the background, so that the iOS app switcher shows no amounts. */
-  isCovered: boolean;
+  isContentHidden: boolean;
   requestUnlock: () => void;
 }
 
@@ -19,14 +22,15 @@ export function useLockState(): LockState {
   const { t } = useTranslation();
   const { clock, deviceLock } = useServices();
   const isEnabled = useAppSelector((state) => state.preferences.isLockEnabled);
-  // The lock outlasts an expired session, because a provider's sign-in may take only one tap.
-  const isProtectingAccount = useAppSelector((state) => state.session !== null) && isEnabled;
+  // `isEnabled` stays true when a session expires, because a provider sign-in can succeed without a
+  // password.
+  const isLockActive = useAppSelector((state) => state.session !== null) && isEnabled;
   const [needsUnlock, setNeedsUnlock] = useState(isEnabled);
   const [isInForeground, setIsInForeground] = useState(true);
-  const isLocked = isProtectingAccount && needsUnlock;
+  const isLocked = isLockActive && needsUnlock;
 
   function requestUnlock(): void {
-    // Removing the phone's passcode requires that passcode, so `unavailable` unlocks too.
+    // `unavailable` also unlocks: the device passcode was removed, which required entering it.
     void deviceLock
       .authenticateUser(t('lock.prompt'))
       .then((result) => setNeedsUnlock(result === 'refused'));
@@ -54,7 +58,7 @@ export function useLockState(): LockState {
     };
   }, [clock, isEnabled]);
 
-  // Android can take its thumbnail before the cover is drawn.
+  // Android can capture the recent-apps thumbnail before `LockScreen` is rendered.
   useEffect(() => {
     if (isEnabled) {
       return deviceLock.hideAppThumbnail();
@@ -71,7 +75,7 @@ export function useLockState(): LockState {
 
   return {
     isLocked,
-    isCovered: isLocked || (isProtectingAccount && !isInForeground),
+    isContentHidden: isLocked || (isLockActive && !isInForeground),
     requestUnlock,
   };
 }

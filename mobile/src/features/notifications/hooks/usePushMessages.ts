@@ -4,7 +4,10 @@ import { useEffect } from 'react';
 import { useServices } from '../../../shared/services/useServices';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 
-/** Every message comes with a changed record, so messages are fetched when the sync cursor moves. */
+/**
+ * Fetches messages whenever `syncCursor` changes, because the server changes a record with every
+ * message.
+ */
 export function usePushMessages(): void {
   const { pushService, syncEngine } = useServices();
   const session = useAppSelector((state) => state.session);
@@ -34,7 +37,7 @@ export function usePushMessages(): void {
     });
   }, [pushService, syncEngine, session, syncCursor]);
 
-  // Activity then shows the event of a message that was newer than the last synchronization.
+  // A message can be newer than the last pull. Synchronizing adds its event to Activity.
   useEffect(
     () => pushService.onReceive(() => void syncEngine.synchronize()),
     [pushService, syncEngine],

@@ -9,7 +9,7 @@ import type { PushMessage, PushService } from '../../../shared/services/PushServ
 
 const REGISTRATION_KEY = 'pushRegistration';
 
-/** The phone's list of notifications. */
+/** The operating system's local notification API. */
 export interface NotificationCenter extends Pick<PushService, 'permission' | 'onOpen'> {
   showMessage(message: PushMessage): Promise<void>;
   clearMessages(): Promise<void>;
@@ -31,9 +31,12 @@ export function createPushService(
   const receivedMessages = createEmitter<PushMessage>();
   let latestOperation: Promise<unknown> = Promise.resolve();
 
-  /** The app and the background task share one JavaScript runtime, and therefore this lock. */
+  /**
+   * Runs operations one at a time, each with the stored registration. The app and the background
+   * task share one JavaScript runtime, so this serializes both.
+   */
   function runExclusively<Result>(
-    operation: (stored: Registration | null) => Result | Promise<Result>,
+    operation: (storedRegistration: Registration | null) => Result | Promise<Result>,
   ): Promise<Result> {
     const result = latestOperation.then(async () => {
       const json = await stateStorage.getItem(REGISTRATION_KEY);
@@ -59,7 +62,7 @@ export function createPushService(
   }
 
   async function fetchMessages(session: Session): Promise<void> {
-    const registration = await runExclusively((stored) => stored);
+    const registration = await runExclusively((storedRegistration) => storedRegistration);
     if (registration?.userId !== session.user.id) {
       return;
     }
@@ -73,9 +76,9 @@ export function createPushService(
       }),
     );
 
-    const isComplete = await runExclusively(async (stored) => {
+    const isComplete = await runExclusively(async (storedRegistration) => {
       // Another fetch has delivered from the same cursor, or the lender has signed out.
-      if (!isEqual(stored, registration)) {
+      if (!isEqual(storedRegistration, registration)) {
         return false;
       }
       await deliverPage(registration.userId, page);
@@ -92,8 +95,8 @@ export function createPushService(
     onReceive: receivedMessages.subscribe,
     fetchMessages,
     register: ({ user }) =>
-      runExclusively(async (stored) => {
-        if (stored?.userId !== user.id) {
+      runExclusively(async (storedRegistration) => {
+        if (storedRegistration?.userId !== user.id) {
           await writeRegistration({ userId: user.id, cursor: LATEST_NOTIFICATION_CURSOR });
         }
       }),

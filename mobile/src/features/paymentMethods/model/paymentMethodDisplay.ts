@@ -2,7 +2,7 @@ import { formatIban, type PaymentMethod } from '@dueleaf/domain';
 
 import type { IconName } from '../../../shared/ui/Icon';
 
-export const METHOD_ICONS: Record<PaymentMethod['type'], IconName> = {
+export const PAYMENT_METHOD_ICONS: Record<PaymentMethod['type'], IconName> = {
   bank_transfer: 'business-outline',
   paypal: 'logo-paypal',
   venmo: 'logo-venmo',
@@ -12,7 +12,7 @@ export const METHOD_ICONS: Record<PaymentMethod['type'], IconName> = {
   other: 'chatbox-outline',
 };
 
-export function summarizeMethod(method: PaymentMethod): string {
+export function summarizePaymentMethod(method: PaymentMethod): string {
   switch (method.type) {
     case 'bank_transfer':
       return formatIban(method.iban);

@@ -14,7 +14,7 @@ export const paymentMethodFormSchema = z.preprocess(
   paymentMethodSchema,
 );
 
-export function createMethodFormValues(
+export function createPaymentMethodFormValues(
   type: PaymentMethod['type'],
   method: PaymentMethod | undefined,
   displayName: string,

@@ -11,8 +11,8 @@ import { selectUser } from '../../../shared/offline/account/accountSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { Card } from '../../../shared/ui/Card';
 import { Button } from '../../../shared/ui/controls/Button';
-import { MethodFields } from '../components/MethodFields';
-import { createMethodFormValues, paymentMethodFormSchema } from '../model/paymentMethodForm';
+import { PaymentMethodFields } from '../components/PaymentMethodFields';
+import { createPaymentMethodFormValues, paymentMethodFormSchema } from '../model/paymentMethodForm';
 
 export function PaymentMethodEditorScreen({
   route,
@@ -24,11 +24,11 @@ export function PaymentMethodEditorScreen({
   const otherMethods = user.paymentMethods.filter((method) => method.type !== type);
   const form = useForm({
     resolver: zodResolver(paymentMethodFormSchema),
-    defaultValues: createMethodFormValues(type, storedMethod, user.displayName),
+    defaultValues: createPaymentMethodFormValues(type, storedMethod, user.displayName),
   });
   const saveWrite = useQueuedSave(form.formState.isDirty);
 
-  function saveMethods(paymentMethods: PaymentMethod[]): void {
+  function savePaymentMethods(paymentMethods: PaymentMethod[]): void {
     saveWrite({ type: 'updateUser', recordId: user.id, fields: { paymentMethods } });
   }
 
@@ -36,16 +36,16 @@ export function PaymentMethodEditorScreen({
     <EditorScreen
       title={t(`paymentMethods.types.${type}`)}
       form={form}
-      onSave={(method) => saveMethods([...otherMethods, method])}
+      onSave={(method) => savePaymentMethods([...otherMethods, method])}
     >
       <Card>
-        <MethodFields type={type} control={form.control} />
+        <PaymentMethodFields type={type} control={form.control} />
       </Card>
       {storedMethod && (
         <Button
           variant="destructive"
           label={t('common.remove')}
-          onPress={() => saveMethods(otherMethods)}
+          onPress={() => savePaymentMethods(otherMethods)}
         />
       )}
     </EditorScreen>

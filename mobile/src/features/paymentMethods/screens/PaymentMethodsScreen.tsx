@@ -14,7 +14,7 @@ import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
 import { ListRow } from '../../../shared/ui/lists/ListRow';
 import { Panel } from '../../../shared/ui/lists/Panel';
 import { RowText } from '../../../shared/ui/lists/RowText';
-import { METHOD_ICONS, summarizeMethod } from '../model/paymentMethodDisplay';
+import { PAYMENT_METHOD_ICONS, summarizePaymentMethod } from '../model/paymentMethodDisplay';
 
 export function PaymentMethodsScreen({ navigation }: ScreenProps<'PaymentMethods'>): ReactNode {
   const { t } = useTranslation();
@@ -32,10 +32,10 @@ export function PaymentMethodsScreen({ navigation }: ScreenProps<'PaymentMethods
                 key={type}
                 onPress={() => navigation.navigate('PaymentMethodEditor', { type })}
               >
-                <IconTile icon={METHOD_ICONS[type]} tone={method ? 'accent' : 'neutral'} />
+                <IconTile icon={PAYMENT_METHOD_ICONS[type]} tone={method ? 'accent' : 'neutral'} />
                 <RowText
                   title={t(`paymentMethods.types.${type}`)}
-                  subtitle={method && summarizeMethod(method)}
+                  subtitle={method && summarizePaymentMethod(method)}
                 />
                 <Icon name={method ? 'checkmark-circle' : 'add'} size={22} color="accentText" />
               </ListRow>

@@ -12,12 +12,12 @@ export function PurchaseButtons({ onUpgraded }: { onUpgraded: () => void }): Rea
   const { t } = useTranslation();
   const isOffline = useAppSelector(selectIsOffline);
   const canBuy = useServerConfig()?.purchasesAvailable ?? true;
-  const { activeOperation, problem, startOperation } = usePurchase(onUpgraded);
+  const { activeOperation, failureReason, startOperation } = usePurchase(onUpgraded);
   const isDisabled = isOffline || activeOperation !== null;
 
   return (
     <>
-      {problem && <Notice tone="error" message={t(`plans.problems.${problem}`)} />}
+      {failureReason && <Notice tone="error" message={t(`plans.problems.${failureReason}`)} />}
       {!canBuy && <Notice tone="info" message={t('plans.problems.unavailable')} />}
       {canBuy && isOffline && <Notice tone="warning" message={t('plans.problems.offline')} />}
       <Button

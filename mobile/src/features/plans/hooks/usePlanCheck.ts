@@ -16,7 +16,7 @@ export function usePlanCheck(): PlanCheck {
   const { plan } = useAppSelector(selectUser);
   const openDebtCount = useAppSelector(selectOpenDebtCount);
 
-  function checkRequirement(reason: PaywallReason | null): boolean {
+  function checkPlanOrOpenPaywall(reason: PaywallReason | null): boolean {
     if (plan === 'pro' || !reason) {
       return true;
     }
@@ -27,9 +27,9 @@ export function usePlanCheck(): PlanCheck {
   return {
     checkNewDebts: (debts) =>
       exceedsOpenDebtLimit(plan, openDebtCount + debts.length)
-        ? checkRequirement('debtLimit')
-        : debts.every((fields) => checkRequirement(findAddedProFeature(fields))),
+        ? checkPlanOrOpenPaywall('debtLimit')
+        : debts.every((fields) => checkPlanOrOpenPaywall(findAddedProFeature(fields))),
     checkEdit: (fields, previousFields) =>
-      checkRequirement(findAddedProFeature(fields, previousFields)),
+      checkPlanOrOpenPaywall(findAddedProFeature(fields, previousFields)),
   };
 }

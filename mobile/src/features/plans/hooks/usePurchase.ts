@@ -10,7 +10,7 @@ type BillingResult = PurchaseOutcome | 'nothingToRestore' | 'failed';
 
 interface Purchase {
   activeOperation: BillingOperation | null;
-  problem: Exclude<BillingResult, 'purchased' | 'cancelled'> | null;
+  failureReason: Exclude<BillingResult, 'purchased' | 'cancelled'> | null;
   startOperation: (operation: BillingOperation) => Promise<void>;
 }
 
@@ -18,7 +18,7 @@ export function usePurchase(onUpgraded: () => void): Purchase {
   const { t } = useTranslation();
   const { billing, syncEngine } = useServices();
   const [activeOperation, setActiveOperation] = useState<BillingOperation | null>(null);
-  const [problem, setProblem] = useState<Purchase['problem']>(null);
+  const [failureReason, setFailureReason] = useState<Purchase['failureReason']>(null);
 
   async function callBilling(operation: BillingOperation): Promise<BillingResult> {
     if (operation === 'restore') {
@@ -30,7 +30,7 @@ export function usePurchase(onUpgraded: () => void): Purchase {
 
   async function startOperation(operation: BillingOperation): Promise<void> {
     setActiveOperation(operation);
-    setProblem(null);
+    setFailureReason(null);
     const result = await callBilling(operation).catch(() => 'failed' as const);
 
     if (result === 'purchased') {
@@ -38,10 +38,10 @@ export function usePurchase(onUpgraded: () => void): Purchase {
       showToast({ tone: 'success', message: t('plans.upgraded') });
       onUpgraded();
     } else if (result !== 'cancelled') {
-      setProblem(result);
+      setFailureReason(result);
     }
     setActiveOperation(null);
   }
 
-  return { activeOperation, problem, startOperation };
+  return { activeOperation, failureReason, startOperation };
 }

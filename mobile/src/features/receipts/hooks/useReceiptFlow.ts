@@ -22,7 +22,7 @@ interface ReceiptFlowState {
   image?: LocalFile;
   /** Absent until the image has been uploaded. */
   receiptId?: string;
-  /** Why the receipt must be entered by hand. */
+  /** The translated message shown when the upload failed or no total was recognized. */
   scanErrorMessage?: string;
   split: ReceiptSplit;
   drafts: DraftDebt[];

@@ -13,7 +13,10 @@ import { showToast } from '../../../shared/ui/feedback/showToast';
 import { usePlanCheck } from '../../plans/hooks/usePlanCheck';
 import { getReceiptContent } from '../model/draftDebts';
 
-/** Checks the drafts, uploads the image if the scan could not, and passes the write to `onReady`. */
+/**
+ * `saveDrafts` validates `drafts`, uploads `image` if `receiptId` is undefined, and passes the
+ * write to `onReady`.
+ */
 export function useSaveDrafts(
   { image, receiptId, split, drafts }: ReceiptFlow,
   onReady: (write: Write) => void,
@@ -62,7 +65,8 @@ export function useSaveDrafts(
 
     const recordId = receiptId ?? (await uploadMissingImage());
     if (recordId) {
-      // The draft of a refused write keeps its id, to which later writes may refer.
+      // `fields` restored from a refused write has an `id`, which overrides the generated one
+      // because later writes may refer to it.
       const debts = drafts.map(({ fields }) => ({ id: generateUuid(), ...fields }));
       onReady({ type: 'createReceiptDebts', recordId, receipt: getReceiptContent(split), debts });
     }

@@ -13,7 +13,9 @@ export interface Share {
   amountMinor: number;
 }
 
-/** Returns each participant's part of `item`. The first ones receive its remainder. */
+/**
+ * Splits `item.amountMinor` evenly among its participants. The first shares receive the remainder.
+ */
 function splitItem(item: SplitItem, participantIds: readonly string[]): Share[] {
   const assignedIds = participantIds.filter((id) => item.participantIds.includes(id));
   if (assignedIds.length === 0) {
@@ -42,8 +44,8 @@ function splitByItems(split: ReceiptSplit): number[] {
     return subtotals;
   }
 
-  // An unassigned item keeps its weight, so that it causes a mismatch instead of being charged to
-  // everyone as tax. An unassigned discount has no weight, so that it reduces every share.
+  // `unassignedMinor` is an extra weight, so that unassigned items are not distributed like tax. It
+  // excludes unassigned discounts, which therefore reduce every share.
   const unassignedMinor = sumAmounts(
     split.items.filter((item) => item.participantIds.length === 0 && item.amountMinor > 0),
   );

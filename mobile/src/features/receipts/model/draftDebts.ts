@@ -5,11 +5,14 @@ import { createEmptySplit, getTotalMinor, LENDER_ID, type ReceiptSplit } from '.
 
 export interface DraftDebt {
   fields: DebtFields;
-  /** The share that the draft was made from. The lender may have edited its amount since. */
+  /** The computed share. `fields.amountMinor` differs from it after a manual edit. */
   shareMinor: number;
 }
 
-/** Returns one draft per debtor with a share. Edits survive, and an amount does if its share has. */
+/**
+ * Returns one draft per debtor with a share. Keeps the edited fields of `previousDrafts`, but
+ * resets `amountMinor` when the computed share or the currency changes.
+ */
 export function createDrafts(
   split: ReceiptSplit,
   previousDrafts: readonly DraftDebt[],
@@ -18,12 +21,15 @@ export function createDrafts(
   return computeShares(split)
     .filter(isDebtShare)
     .map(({ participantId: debtorId, amountMinor }) => {
-      const previous = previousDrafts.find((draft) => draft.fields.debtorId === debtorId);
-      if (previous?.shareMinor === amountMinor && previous.fields.currency === split.currency) {
-        return previous;
+      const previousDraft = previousDrafts.find((draft) => draft.fields.debtorId === debtorId);
+      if (
+        previousDraft?.shareMinor === amountMinor &&
+        previousDraft.fields.currency === split.currency
+      ) {
+        return previousDraft;
       }
       const fields = {
-        ...(previous?.fields ?? defaultFields),
+        ...(previousDraft?.fields ?? defaultFields),
         debtorId,
         amountMinor,
         currency: split.currency,

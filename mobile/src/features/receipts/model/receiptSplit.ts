@@ -1,6 +1,6 @@
 import { type Currency, getMinorDigits } from '@dueleaf/domain';
 
-/** The participant id of the lender, who takes a share but gets no debt. */
+/** The participant id of the lender, whose share creates no debt. */
 export const LENDER_ID = 'lender';
 
 export interface SplitItem {
@@ -19,7 +19,10 @@ export interface ReceiptSplit {
   /** Debtors in the order in which they were added, then the lender. */
   participantIds: string[];
   mode: 'even' | 'items';
-  /** Whether `getDifferenceMinor` is shared in proportion. Off at first: it may be a misread. */
+  /**
+   * Whether `getDifferenceMinor(split)` is distributed in proportion to the item subtotals.
+   * Defaults to false, because the difference may be a recognition error.
+   */
   sharesDifference: boolean;
 }
 
@@ -42,7 +45,7 @@ export function getTotalMinor(split: ReceiptSplit): number {
   return split.totalMinor ?? Math.max(sumAmounts(split.items), 0);
 }
 
-/** Returns the part of the total that belongs to no one's item: tax, tip and general discounts. */
+/** Returns the total minus the assignable items, which leaves tax, tip and unassigned discounts. */
 export function getDifferenceMinor(split: ReceiptSplit): number {
   const assignableItems = split.items.filter(
     (item) => item.amountMinor > 0 || item.participantIds.length > 0,
@@ -70,7 +73,7 @@ export function toggleParticipant(split: ReceiptSplit, participantId: string): R
 }
 
 /** Replaces the item with the id of `item`, or appends `item`. */
-export function saveItem(split: ReceiptSplit, item: SplitItem): ReceiptSplit {
+export function upsertItem(split: ReceiptSplit, item: SplitItem): ReceiptSplit {
   const items = split.items.map((otherItem) => (otherItem.id === item.id ? item : otherItem));
   return { ...split, items: items.includes(item) ? items : [...items, item] };
 }
@@ -84,10 +87,16 @@ export function toggleAssignment(
   item: SplitItem,
   participantId: string,
 ): ReceiptSplit {
-  return saveItem(split, { ...item, participantIds: toggleId(item.participantIds, participantId) });
+  return upsertItem(split, {
+    ...item,
+    participantIds: toggleId(item.participantIds, participantId),
+  });
 }
 
-/** Keeps the printed figures: 1200.00 in one currency becomes 1200 in another. */
+/**
+ * Changes the currency without conversion. Rescales minor units so that 1200.00 EUR becomes 1200
+ * JPY.
+ */
 export function changeCurrency(split: ReceiptSplit, currency: Currency): ReceiptSplit {
   function rescaleAmount(amountMinor: number): number {
     return Math.round(

@@ -14,7 +14,9 @@ import { TitleField } from '../../debts/components/editor/TitleField';
 import { useDebtForm } from '../../debts/hooks/useDebtForm';
 import { useParticipantName } from '../hooks/useParticipantName';
 
-/** Edits one draft of a receipt and returns it to the review. It saves nothing itself. */
+/**
+ * Edits one draft and returns it to Receipt in the `editedDraft` route parameter. Queues no write.
+ */
 export function DraftEditorScreen({ navigation, route }: ScreenProps<'DraftEditor'>): ReactNode {
   const { t } = useTranslation();
   const getName = useParticipantName();

@@ -19,7 +19,7 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>): Re
   const submitWrite = useSubmitWrite();
   const flow = useReceiptFlow(refusedWrite);
   const { step, split, drafts, updateState } = flow;
-  // A refused write holds its debts but not how they were split, so it has only the review step.
+  // `refusedWrite` does not store the split settings, so only the review step is available.
   const canReturnToSplit = step === 'review' && !refusedWrite;
   const saveAndLeave = useDiscardGuard(
     step !== 'capture',

@@ -7,8 +7,8 @@ import { signedOut } from '../../../shared/session/sessionSlice';
 import type { AppThunk } from '../../../shared/store/rootState';
 
 /**
- * Deletes the account of `session` and clears it from this device. For a retry, a 401 counts as
- * success: the first request deleted the account, and its response was lost.
+ * Deletes the account of `session` and clears it from this device. If `isRetry` is true, status 401
+ * counts as success: the first request deleted the account, and its response was lost.
  */
 export function deleteAccount(
   session: Session,

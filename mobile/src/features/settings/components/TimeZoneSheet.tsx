@@ -15,7 +15,7 @@ interface TimeZoneSheetProps extends OverlayState {
   onSelect: (timeZone: string) => void;
 }
 
-/** Lists the current zone and the device's first. */
+/** Lists `value` and the device's time zone before the other zones. */
 export function TimeZoneSheet({ value, ...sheetProps }: TimeZoneSheetProps): ReactNode {
   const { t } = useTranslation();
   const deviceZone = useServices().deviceRegion.timeZone;

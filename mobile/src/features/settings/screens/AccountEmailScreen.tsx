@@ -7,7 +7,7 @@ import { useAppSelector } from '../../../shared/store/storeHooks';
 import { CodeRequestForm } from '../../auth/components/CodeRequestForm';
 import { useRequestEmailCodeMutation } from '../api/accountApi';
 
-/** Adds an email to an account without one, or verifies and if need be corrects an unverified one. */
+/** Requests a verification code for a new or unverified account email address. */
 export function AccountEmailScreen({ navigation }: ScreenProps<'AccountEmail'>): ReactNode {
   const { t } = useTranslation();
   const user = useAppSelector(selectUser);

@@ -16,7 +16,7 @@ import { Notice } from '../../../shared/ui/feedback/Notice';
 import { IconTile } from '../../../shared/ui/IconTile';
 import { RowText } from '../../../shared/ui/lists/RowText';
 import { Column, Row } from '../../../shared/ui/Stack';
-import { useCorrectWrite } from '../hooks/useCorrectWrite';
+import { useOpenWriteEditor } from '../hooks/useOpenWriteEditor';
 import { useDiscardWrite } from '../hooks/useDiscardWrite';
 
 export const QueuedWriteRow = memo(function QueuedWriteRow({
@@ -27,7 +27,7 @@ export const QueuedWriteRow = memo(function QueuedWriteRow({
   const { t } = useTranslation();
   const { formatMoney, formatInstant } = useFormatters();
   const isBlocked = useAppSelector((state) => selectBlockedWrites(state).has(write));
-  const correctWrite = useCorrectWrite(write);
+  const openWriteEditor = useOpenWriteEditor(write);
   const discardWrite = useDiscardWrite(write);
   const { name, title, amount } = write.subject;
   const action = t(`sync.actions.${write.type === 'changeDebtStatus' ? write.action : write.type}`);
@@ -54,8 +54,8 @@ export const QueuedWriteRow = memo(function QueuedWriteRow({
       <RefusalNotice write={write} />
       {isBlocked && <Notice tone="info" message={t('sync.blocked')} />}
       {write.type === 'createPayment' && <CorrectPaymentButton write={write} />}
-      {correctWrite && (
-        <Button variant="outline" label={t('sync.correct')} onPress={correctWrite} />
+      {openWriteEditor && (
+        <Button variant="outline" label={t('sync.correct')} onPress={openWriteEditor} />
       )}
     </Column>
   );

@@ -11,7 +11,9 @@ import { Icon } from '../../../shared/ui/Icon';
 import { Row } from '../../../shared/ui/Stack';
 import type { SyncBannerContent } from '../hooks/useSyncBanner';
 
-/** The banner extends behind the status bar, in a tint against which the bar's icons stay legible. */
+/**
+ * Extends under the status bar. The container color of `tone` contrasts with the status bar icons.
+ */
 export function SyncBanner({ tone, icon, message }: SyncBannerContent): ReactNode {
   const navigation = useNavigation();
   const backgroundColor = useTheme().palette[`${tone}Container`];

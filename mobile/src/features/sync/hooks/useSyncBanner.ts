@@ -17,7 +17,7 @@ import { useAppSelector } from '../../../shared/store/storeHooks';
 import { joinDetails } from '../../../shared/text/joinDetails';
 import type { IconName } from '../../../shared/ui/Icon';
 
-/** Sending or loading that ends sooner than this shows no banner, to avoid a layout shift. */
+/** The delay before a progress banner appears, so that a fast request causes no layout shift. */
 const PROGRESS_BANNER_DELAY_MS = 1500;
 
 export interface SyncBannerContent {
@@ -26,20 +26,20 @@ export interface SyncBannerContent {
   message: string;
 }
 
-function useIsSlow(isInProgress: boolean): boolean {
-  const [isSlow, setIsSlow] = useState(false);
+function useDelayedFlag(isInProgress: boolean): boolean {
+  const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
 
   useEffect(() => {
     if (isInProgress) {
-      const timer = setTimeout(() => setIsSlow(true), PROGRESS_BANNER_DELAY_MS);
+      const timer = setTimeout(() => setHasDelayElapsed(true), PROGRESS_BANNER_DELAY_MS);
       return () => {
         clearTimeout(timer);
-        setIsSlow(false);
+        setHasDelayElapsed(false);
       };
     }
   }, [isInProgress]);
 
-  return isInProgress && isSlow;
+  return isInProgress && hasDelayElapsed;
 }
 
 /** Returns the most important synchronization state to show, or null when there is none. */
@@ -51,18 +51,18 @@ export function useSyncBanner(): SyncBannerContent | null {
   const isTruncated = useAppSelector(selectAreRecordsTruncated);
   const unsentCount = useAppSelector((state) => selectUnsentWrites(state).length);
   const refusedCount = useAppSelector((state) => selectRefusedWrites(state).length);
-  const isSendingSlowly = useIsSlow(unsentCount > 0);
-  const isLoadingSlowly = useIsSlow(isTruncated);
+  const isSendingSlowly = useDelayedFlag(unsentCount > 0);
+  const isLoadingSlowly = useDelayedFlag(isTruncated);
   const offlineLabel = isOffline && t('sync.banner.offline');
 
   if (hasStorageFailed || refusedCount > 0) {
-    const problem = hasStorageFailed
+    const errorMessage = hasStorageFailed
       ? t('sync.banner.storageFailed')
       : t('sync.banner.refused', { count: refusedCount });
     return {
       tone: 'error',
       icon: 'alert-circle-outline',
-      message: joinDetails([offlineLabel, problem]),
+      message: joinDetails([offlineLabel, errorMessage]),
     };
   }
   if (isOffline) {

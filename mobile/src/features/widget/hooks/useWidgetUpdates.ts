@@ -9,23 +9,24 @@ import { useServices } from '../../../shared/services/useServices';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { useActionListener } from '../../../shared/store/useActionListener';
 import { useActivity } from '../../activity/hooks/useActivity';
-import { useConversion } from '../../home/hooks/useConversion';
+import { useCurrencyConversion } from '../../home/hooks/useCurrencyConversion';
 import { createLockedSnapshot, createWidgetSnapshot } from '../model/widgetSnapshot';
 
-/** Keeps the widget equal to Home while the app runs. */
+/** Updates the widget with the current balance and events while the app is running. */
 export function useWidgetUpdates(): void {
   const { t } = useTranslation();
   const locale = useLocale();
   const { homeWidget, clock } = useServices();
   const balances = useAppSelector(selectBalances);
   const currency = useAppSelector(selectUser).homeCurrency;
-  const conversion = useConversion(balances);
+  const conversion = useCurrencyConversion(balances);
   const amountMinor =
     conversion.status === 'available' ? conversion.convertToHomeMinor(balances) : null;
   const { events } = useActivity({});
   const isLockEnabled = useAppSelector((state) => state.preferences.isLockEnabled);
 
-  // Unset at start, because the background task may have shown newer data than the stored cache.
+  // `updatedAt` is undefined until the first pull or write, so that the stored cache does not
+  // overwrite a newer snapshot from the background task.
   const [updatedAt, setUpdatedAt] = useState<Date>();
   useActionListener(changesPulled, () => setUpdatedAt(clock.getNow()));
   useActionListener(writeEnqueued, () => setUpdatedAt(clock.getNow()));

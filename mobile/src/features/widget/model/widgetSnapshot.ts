@@ -40,7 +40,10 @@ export function createWidgetSnapshot(
     return isConverted ? t('widget.approximateTotal', { amount }) : amount;
   }
 
-  /** In the zone of the clock beside the widget, and never "Today", which would become wrong. */
+  /**
+   * Formats `instant` in the device's time zone. Uses no relative day, because a snapshot can be
+   * displayed for several days.
+   */
   function formatInstant(instant: Date | string, style: 'day' | 'time'): string {
     return formatDateTime(moment(instant).format(moment.HTML5_FMT.DATETIME_LOCAL), style, locale);
   }

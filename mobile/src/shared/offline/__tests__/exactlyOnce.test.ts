@@ -23,7 +23,7 @@ const faultArbitrary = fc.oneof(
 );
 
 /** Returns a valid write for `step`, and records its expected effect in `model`. */
-function planWrite(model, { operation, targetIndex }, sequenceNumber) {
+function buildWriteAndUpdateModel(model, { operation, targetIndex }, sequenceNumber) {
   const debtorIds = Object.keys(model.debtorNames);
   const debtorId = debtorIds[targetIndex % debtorIds.length];
   const debtId = model.openDebtIds[targetIndex % model.openDebtIds.length];
@@ -81,7 +81,7 @@ async function fetchLenderEvents(lender) {
   return events.reverse().map(({ type, debtId, amountMinor }) => ({ type, debtId, amountMinor }));
 }
 
-function mapIdsTo(records, fieldName) {
+function getFieldValuesById(records, fieldName) {
   return Object.fromEntries(records.map((record) => [record.id, record[fieldName]]));
 }
 
@@ -97,7 +97,7 @@ it(
     let runtime = await startTestRuntime(device);
 
     for (const [index, step] of steps.entries()) {
-      runtime.enqueue(planWrite(model, step, index + 1));
+      runtime.enqueue(buildWriteAndUpdateModel(model, step, index + 1));
       if (step.nextAction === 'synchronize') {
         await runtime.synchronize();
       } else if (step.nextAction === 'restart') {
@@ -116,8 +116,10 @@ it(
 
     expect(runtime.select(selectUnsentWrites)).toEqual([]);
     expect(await fetchLenderEvents(lender)).toEqual(model.events);
-    expect(mapIdsTo(runtime.select(selectDebts), 'amountMinor')).toEqual(model.debtAmounts);
-    expect(mapIdsTo(runtime.select(selectDebtors), 'name')).toEqual(model.debtorNames);
+    expect(getFieldValuesById(runtime.select(selectDebts), 'amountMinor')).toEqual(
+      model.debtAmounts,
+    );
+    expect(getFieldValuesById(runtime.select(selectDebtors), 'name')).toEqual(model.debtorNames);
   },
   120_000 + WRITE_COUNT * 200,
 );

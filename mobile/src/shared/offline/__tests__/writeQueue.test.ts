@@ -15,7 +15,7 @@ async function startSignedIn() {
 }
 
 describe('sending a write', () => {
-  it('stores it before the request leaves', async () => {
+  it('persists it before the request is sent', async () => {
     const { runtime, network, services } = await startSignedIn();
     const write = buildDebtorCreation();
     let storedQueue;
@@ -79,7 +79,7 @@ describe('sending a write', () => {
     expect(runtime.select(selectDebts)).toHaveLength(1);
   });
 
-  it('has a debt that was queued on Monday accepted on Wednesday', async () => {
+  it('keeps the startDate of a debt that is sent two days after it was queued', async () => {
     const { lender, debtor, runtime, network } = await startSignedIn();
     network.disconnect();
     runtime.enqueue(buildDebtCreation({ debtorId: debtor.id, startDate: '2027-03-01' }));
@@ -112,13 +112,13 @@ describe('a refused edit', () => {
     return context;
   }
 
-  it('is not overtaken by a later change to the same record', async () => {
+  it('blocks a later write to the same record', async () => {
     const { lender } = await refuseEditBeforeCancellation();
 
     expect(await lender.listItems('/debts')).toMatchObject([{ status: 'active' }]);
   });
 
-  it('releases that change when it is discarded', async () => {
+  it('unblocks the later write when it is discarded', async () => {
     const { lender, runtime } = await refuseEditBeforeCancellation();
 
     runtime.dispatch(writeDiscarded(runtime.select(selectRefusedWrites)[0].idempotencyKey));
@@ -170,17 +170,17 @@ describe('a refused creation', () => {
     expect(await lender.listItems('/debts')).toMatchObject([{ title: 'Rent' }]);
   });
 
-  it('releases its dependents once it is corrected', async () => {
+  it('unblocks its dependent writes when it is corrected', async () => {
     const { lender, runtime, refusedWrite } = await refuseDebtorWithDebt();
-    const correction = { ...buildDebtorCreation(), recordId: refusedWrite.recordId };
+    const correctedWrite = { ...buildDebtorCreation(), recordId: refusedWrite.recordId };
 
-    runtime.enqueue(correction, refusedWrite.idempotencyKey);
+    runtime.enqueue(correctedWrite, refusedWrite.idempotencyKey);
     await runtime.synchronize();
 
     expect(await lender.listItems('/debts')).toMatchObject([{ debtorId: refusedWrite.recordId }]);
   });
 
-  it('takes its dependents with it when it is discarded', async () => {
+  it('is discarded together with its dependent writes', async () => {
     const { runtime, refusedWrite } = await refuseDebtorWithDebt();
 
     runtime.dispatch(writeDiscarded(refusedWrite.idempotencyKey));

@@ -34,13 +34,16 @@ export interface RecordsState extends RecordTables {
   cursor: string | null;
   /** Null unless the records were restored from a truncated copy. */
   omittedBalances: OmittedBalances | null;
-  /** The ids that queued writes refer to. Truncation keeps those records first. Not stored. */
+  /** The ids that queued writes refer to, which `truncateRecords` keeps first. Not persisted. */
   pinnedIds?: string[];
 }
 
 interface Pull {
   changeSets: ChangeSet[];
-  /** The keys of the writes that were accepted before the pull began, and that it therefore includes. */
+  /**
+   * The idempotency keys of the writes accepted before the pull began. `changeSets` includes their
+   * effects.
+   */
   acceptedKeys: string[];
 }
 
@@ -81,7 +84,7 @@ function applyChangeSet(records: RecordsState, changeSet: ChangeSet): void {
   updateTable(records.attachments, changeSet.attachments, changeSet.deletedIds);
   records.cursor = changeSet.cursor;
 
-  // Every response carries the user. Keeping an equal one avoids a render and a storage write.
+  // Every `changeSet` includes `user`. Skipping an equal value avoids a render and a storage write.
   if (!isEqual(records.user, changeSet.user)) {
     records.user = changeSet.user;
   }
@@ -96,7 +99,7 @@ export const recordsSlice = createSlice({
     },
 
     recordsPinned(records, { payload: pinnedIds }: PayloadAction<string[]>) {
-      // Keeping an equal list avoids a storage write.
+      // Skipping an equal `pinnedIds` avoids a storage write.
       if (!isEqual(records.pinnedIds ?? [], pinnedIds)) {
         records.pinnedIds = pinnedIds;
       }

@@ -1,4 +1,4 @@
-/** Android cannot read back a stored value of about 2 MB. */
+/** AsyncStorage on Android cannot read a value larger than about 2 MB. */
 export const MAX_STORED_VALUE_BYTES = 1_500_000;
 
 const sizeCache = new WeakMap<object, number>();

@@ -5,7 +5,7 @@ import { getStoredByteCount } from './storedSize';
 import { sortByNewest } from '../account/sortRecords';
 import { groupDebtsByDebtor, sumUnpaidDebts } from '../account/unpaidBalances';
 
-/** A UUID as an object key, with its escaped quotes and separators. */
+/** The stored size of a UUID object key, including its escaped quotes and separators. */
 const KEY_BYTE_COUNT = 44;
 
 /** Returns the pinned records that balances depend on, each debt preceded by its debtor. */
@@ -19,7 +19,10 @@ function listPinnedRecords(records: RecordsState): { id: string }[] {
     .filter((record) => record !== undefined);
 }
 
-/** Pinned records, open debts with their debtors, the smaller tables, then closed debts. */
+/**
+ * Returns the records in retention order: pinned records, open debts with their debtors, series,
+ * debtors, payments, attachments, closed debts.
+ */
 function listByPriority(records: RecordsState): Set<{ id: string }> {
   const debts = sortByNewest(records.debts);
   const openDebtsWithDebtors = debts
@@ -71,9 +74,9 @@ function sumOmittedDebts(omittedDebts: Debt[], omittedIds: Set<string>): Omitted
 }
 
 /**
- * Returns the most useful part of `records` that fits in `maxByteCount`. A truncated copy keeps
- * the sums of what it omits, so that balances stay right, and has no cursor, so that the next
- * pull fetches everything.
+ * Returns the highest-priority `records` that fit in `maxByteCount`. If any are omitted,
+ * `omittedBalances` holds their unpaid sums and `cursor` is null, so that the next pull fetches all
+ * records.
  */
 export function truncateRecords(records: RecordsState, maxByteCount: number): RecordsState {
   const omittedIds = findOmittedIds(records, maxByteCount);

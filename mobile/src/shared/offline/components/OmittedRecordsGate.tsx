@@ -7,7 +7,10 @@ import { SkeletonRows } from '../../ui/feedback/SkeletonRows';
 import { selectAreRecordsTruncated } from '../account/accountSelectors';
 import { selectIsOffline } from '../sync/syncStatusSlice';
 
-/** Wraps content that says no such record exists, which a truncated copy cannot establish. */
+/**
+ * Renders `children`, an empty or not-found state, only if the records are not truncated. Otherwise
+ * renders a loading or offline state.
+ */
 export function OmittedRecordsGate({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation();
   const areRecordsTruncated = useAppSelector(selectAreRecordsTruncated);

@@ -12,7 +12,7 @@ interface RecordAvatarProps {
   isPending: boolean;
 }
 
-/** A row's avatar. While the row has an unsent write, it is dimmed and carries a clock. */
+/** An avatar that is dimmed and has a clock icon while `isPending`. */
 export function RecordAvatar({ name, isPending }: RecordAvatarProps): ReactNode {
   const { t } = useTranslation();
   const backgroundColor = useTheme().palette.warningContainer;

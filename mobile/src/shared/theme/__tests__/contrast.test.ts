@@ -10,11 +10,11 @@ const TONES = ['accent', 'success', 'error', 'info', 'warning', 'neutral'];
 /** Returns the red, green and blue of `layers` drawn over each other, first at the bottom. */
 function composeLayers(layers) {
   return layers.reduce(
-    (below, [color, opacity = 1]) => {
+    (backdropRgb, [color, opacity = 1]) => {
       const argb = processColor(color);
       const alpha = ((argb >>> 24) / 255) * opacity;
       return [16, 8, 0].map(
-        (shift, index) => ((argb >>> shift) & 255) * alpha + below[index] * (1 - alpha),
+        (shift, index) => ((argb >>> shift) & 255) * alpha + backdropRgb[index] * (1 - alpha),
       );
     },
     [0, 0, 0],
@@ -28,7 +28,7 @@ function getLuminance(channels) {
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
-function getContrast(textColor, backgroundLayers) {
+function getContrastRatio(textColor, backgroundLayers) {
   const luminances = [[[textColor]], backgroundLayers].map(composeLayers).map(getLuminance);
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
@@ -37,34 +37,38 @@ const THEMES = ['light', 'dark'].flatMap((scheme) => ACCENT_NAMES.map((name) => 
 
 describe.each(THEMES)('text contrast in %s mode with the %s accent', (colorScheme, accentName) => {
   const { palette } = createTheme(colorScheme, accentName, false);
-  // The bottom of the leaf background, where its gradient and both waves overlap.
-  const waves = [[palette.background], [palette.accent, 0.15], [palette.info, 0.08]];
+  // The bottom of the leaf background, where its gradient and both backgroundLayers overlap.
+  const backgroundLayers = [[palette.background], [palette.accent, 0.15], [palette.info, 0.08]];
 
   it.each(['text', 'secondaryText', 'accentText', 'error'])(
     'is at least 4.5 for %s on the background, a card and a dialog',
     (name) => {
-      const backgrounds = [waves, [...waves, [palette.card]], [[palette.surface]]];
+      const backgrounds = [
+        backgroundLayers,
+        [...backgroundLayers, [palette.card]],
+        [[palette.surface]],
+      ];
 
-      const contrasts = backgrounds.map((layers) => getContrast(palette[name], layers));
+      const contrasts = backgrounds.map((layers) => getContrastRatio(palette[name], layers));
 
       expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(4.5);
     },
   );
 
   it.each(TONES)('is at least 4.5 for the %s tone on its container', (tone) => {
-    const contrast = getContrast(palette[getToneColor(tone)], [[palette[`${tone}Container`]]]);
+    const contrast = getContrastRatio(palette[getToneColor(tone)], [[palette[`${tone}Container`]]]);
 
     expect(contrast).toBeGreaterThanOrEqual(4.5);
   });
 
   it.each(['accent', 'accentGradient'])('is at least 4.5 on %s', (name) => {
-    expect(getContrast(palette.onAccent, [[palette[name]]])).toBeGreaterThanOrEqual(4.5);
+    expect(getContrastRatio(palette.onAccent, [[palette[name]]])).toBeGreaterThanOrEqual(4.5);
   });
 
   it('is at least 4.5 for the initials of every avatar hue', () => {
     const contrasts = Array.from('ABCDEFGHIJKL', (name) => {
       const { color, backgroundColor } = getAvatarColors(name, colorScheme);
-      return getContrast(color, [[backgroundColor]]);
+      return getContrastRatio(color, [[backgroundColor]]);
     });
 
     expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(4.5);

@@ -13,7 +13,7 @@ interface ChipProps {
   accessibilityLabel?: string;
   role: 'radio' | 'checkbox' | 'button';
   isSelected?: boolean;
-  /** Takes a share of the free width of its row. */
+  /** Grows to fill the free width of its row. */
   isStretched?: boolean;
   leading?: ReactNode;
   onPress: () => void;

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has the screen reader speak `message` when it appears. iOS has no live regions. */
+/** Announces each new `message` to the screen reader, because iOS has no live regions. */
 export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
     if (message) {

@@ -14,7 +14,10 @@ export function ScrollContent({ contentContainerStyle, ...props }: ScrollViewPro
   const scrollOffsetRef = useRef(0);
   const hasFocusRef = useRef(false);
 
-  /** The keyboard shrinks this view after the input has taken focus, which can leave it hidden. */
+  /**
+   * Opening the keyboard resizes this view after the input has focus, which can move the input out
+   * of the viewport.
+   */
   function scrollToFocusedInput(): void {
     const scrollView = scrollViewRef.current;
     const input = Keyboard.isVisible() ? TextInput.State.currentlyFocusedInput() : null;
@@ -35,7 +38,7 @@ export function ScrollContent({ contentContainerStyle, ...props }: ScrollViewPro
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       onLayout={() => hasFocusRef.current && scrollToFocusedInput()}
-      // Focus events bubble, which tells an input of this view from one on another screen.
+      // Focus events bubble, so `hasFocusRef` is true only for an input inside this view.
       onFocus={() => (hasFocusRef.current = true)}
       onBlur={() => (hasFocusRef.current = false)}
       onScroll={({ nativeEvent }) => (scrollOffsetRef.current = nativeEvent.contentOffset.y)}

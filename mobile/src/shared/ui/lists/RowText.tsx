@@ -5,7 +5,7 @@ import type { PaletteColor } from '../../theme/palette';
 import { AppText } from '../AppText';
 import { Column } from '../Stack';
 
-/** Content that would leave less width than this wraps below the text. */
+/** Sibling content wraps to the next line when the text would be narrower than this. */
 const MIN_TEXT_WIDTH = 96;
 
 interface RowTextProps {

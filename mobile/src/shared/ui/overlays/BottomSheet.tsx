@@ -10,10 +10,15 @@ import { useTheme } from '../../theme/theme';
 interface BottomSheetProps extends OverlayState, PropsWithChildren {
   title: string;
   /** Keeps the height fixed, for content that a search field filters. */
-  isTall?: boolean;
+  hasFixedHeight?: boolean;
 }
 
-export function BottomSheet({ title, isTall, children, ...overlay }: BottomSheetProps): ReactNode {
+export function BottomSheet({
+  title,
+  hasFixedHeight,
+  children,
+  ...overlay
+}: BottomSheetProps): ReactNode {
   const backgroundColor = useTheme().palette.surface;
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.sm;
 
@@ -22,7 +27,7 @@ export function BottomSheet({ title, isTall, children, ...overlay }: BottomSheet
       <View
         role="dialog"
         aria-label={title}
-        style={[styles.sheet, isTall && styles.tall, { backgroundColor, paddingBottom }]}
+        style={[styles.sheet, hasFixedHeight && styles.tall, { backgroundColor, paddingBottom }]}
       >
         <View style={styles.header}>
           <OverlayHeader title={title} onClose={overlay.onClose} />

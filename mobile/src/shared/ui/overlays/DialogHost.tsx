@@ -16,7 +16,7 @@ import { Notice } from '../feedback/Notice';
 /** An `OverlayHost` with the confirmation dialog, which screens and other overlays can open. */
 export function DialogHost({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation();
-  // The content outlives isVisible, so that the dialog keeps its text while it fades out.
+  // `confirmation` stays set when `isVisible` is false, so the text remains during the fade-out.
   const [confirmation, setConfirmation] = useState<Confirmation>();
   const [isVisible, setIsVisible] = useState(false);
   const isAnsweredRef = useRef(false);

@@ -33,7 +33,7 @@ export function Overlay({ isVisible, onClose, placement, children }: OverlayProp
     }
   }, [isVisible, registerOverlay]);
 
-  // Mounting on demand makes this overlay's Android back handler the first to be called.
+  // BackHandler calls the newest listener first, so mounting on open gives this overlay priority.
   if (!isVisible && !isOnScreen) {
     return null;
   }
@@ -42,7 +42,7 @@ export function Overlay({ isVisible, onClose, placement, children }: OverlayProp
       <ReactNativeModal
         isVisible={isVisible}
         coverScreen={false}
-        // iOS's number pad has no key that closes it, so people tap beside it.
+        // The iOS number pad has no dismiss key, so a backdrop press dismisses the keyboard first.
         onBackdropPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
         onBackButtonPress={onClose}
         onAccessibilityEscape={onClose}

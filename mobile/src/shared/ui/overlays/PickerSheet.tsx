@@ -44,7 +44,7 @@ export function PickerSheet<Id extends string>({
   }
 
   return (
-    <BottomSheet {...sheetProps} isTall>
+    <BottomSheet {...sheetProps} hasFixedHeight>
       <SearchableList
         searchLabel={searchLabel}
         items={options}

@@ -13,7 +13,7 @@ import { RowText } from '../../../../shared/ui/lists/RowText';
 import { formatMainAddress } from '../../model/formatMainAddress';
 import { findMatchingDebtor } from '../../model/findMatchingDebtor';
 import type { ContactChoice } from '../../model/importContacts';
-import { getDefaultFields, normalizeContact } from '../../model/normalizeContact';
+import { getDefaultDebtorFields, normalizeContact } from '../../model/normalizeContact';
 
 interface AddressBookRowProps {
   entry: AddressBookEntry;
@@ -32,7 +32,7 @@ export const AddressBookRow = memo(function AddressBookRow({
   const { regionCode } = useServices().deviceRegion;
   const contact = useMemo(() => normalizeContact(entry, regionCode), [entry, regionCode]);
   const debtor = useAppSelector((state) => findMatchingDebtor(selectDebtors(state), contact));
-  const fields = choice?.fields ?? getDefaultFields(contact);
+  const fields = choice?.fields ?? getDefaultDebtorFields(contact);
 
   if (contact.name === '') {
     return null;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ContactChooser } from './ContactChooser';
+import { ContactPicker } from './ContactPicker';
 import { useAppDispatch } from '../../../../shared/store/storeHooks';
 import { showToast } from '../../../../shared/ui/feedback/showToast';
 import { BottomSheet } from '../../../../shared/ui/overlays/BottomSheet';
@@ -33,8 +33,8 @@ export function ContactImportSheet({ onChoose, ...sheet }: ContactImportSheetPro
   }
 
   return (
-    <BottomSheet {...sheet} isTall title={t('contacts.title')}>
-      <ContactChooser isChoosingDebtor={onChoose !== undefined} onSubmit={submitChoices} />
+    <BottomSheet {...sheet} hasFixedHeight title={t('contacts.title')}>
+      <ContactPicker isChoosingDebtor={onChoose !== undefined} onSubmit={submitChoices} />
     </BottomSheet>
   );
 }

@@ -14,7 +14,7 @@ export function ReminderNotices({ debt }: { debt: Debt }): ReactNode {
   const { problems } = useChannelProblems(debt);
   const name = debt.debtorName;
 
-  function describeProblem({ channel, cause }: ChannelProblem): NoticeProps {
+  function getProblemNoticeProps({ channel, cause }: ChannelProblem): NoticeProps {
     switch (cause) {
       case 'optedOut':
         return { tone: 'warning', message: t(`reminders.problems.optedOut.${channel}`, { name }) };
@@ -44,7 +44,7 @@ export function ReminderNotices({ debt }: { debt: Debt }): ReactNode {
   return (
     <>
       {problems.map((problem) => (
-        <Notice key={problem.channel} {...describeProblem(problem)} />
+        <Notice key={problem.channel} {...getProblemNoticeProps(problem)} />
       ))}
       {debt.status === 'active' && debt.reminderDeferral && (
         <Notice

@@ -8,7 +8,7 @@ import { CurrencyField } from '../../../../shared/forms/CurrencyField';
 import { Column, Row } from '../../../../shared/ui/Stack';
 import type { DebtForm } from '../../hooks/useDebtForm';
 
-/** The currency moves below the amount when it would leave less than this. */
+/** The currency field wraps to the next line when the amount field would be narrower than this. */
 const MIN_AMOUNT_WIDTH = 184;
 
 interface AmountFieldsProps {

@@ -24,16 +24,28 @@ export function DateFields({ form: { control }, canChangeStartDate }: DateFields
     flexBasis: MIN_FIELD_WIDTH * useWindowDimensions().fontScale,
   };
   const { today } = useLocalTime();
-  const start = useController({ control, name: 'startDate', rules: { deps: 'dueDate' } });
-  const due = useController({ control, name: 'dueDate' });
+  const startDateController = useController({
+    control,
+    name: 'startDate',
+    rules: { deps: 'dueDate' },
+  });
+  const dueDateController = useController({ control, name: 'dueDate' });
   const loanDate = useWatch({ control, name: 'loanDate' });
 
-  /** A start date past the due date moves the due date with it, keeping the term. */
+  /**
+   * If `startDate` is after `dueDate` and `loanDate` is null, shifts `dueDate` by the same number
+   * of days.
+   */
   function selectStartDate(startDate: CalendarDate): void {
-    if (!loanDate && startDate > due.field.value) {
-      due.field.onChange(addDays(startDate, countDaysBetween(start.field.value, due.field.value)));
+    if (!loanDate && startDate > dueDateController.field.value) {
+      dueDateController.field.onChange(
+        addDays(
+          startDate,
+          countDaysBetween(startDateController.field.value, dueDateController.field.value),
+        ),
+      );
     }
-    start.field.onChange(startDate);
+    startDateController.field.onChange(startDate);
   }
 
   return (
@@ -42,9 +54,9 @@ export function DateFields({ form: { control }, canChangeStartDate }: DateFields
         <View style={cellStyle}>
           <CalendarField
             label={t('debts.startDate')}
-            value={start.field.value}
+            value={startDateController.field.value}
             minimumDate={today}
-            error={start.fieldState.error?.message}
+            error={startDateController.fieldState.error?.message}
             onSelect={selectStartDate}
           />
         </View>
@@ -52,10 +64,10 @@ export function DateFields({ form: { control }, canChangeStartDate }: DateFields
       <View style={cellStyle}>
         <CalendarField
           label={t('debts.dueDate')}
-          value={due.field.value}
-          minimumDate={loanDate ?? start.field.value}
-          error={due.fieldState.error?.message}
-          onSelect={due.field.onChange}
+          value={dueDateController.field.value}
+          minimumDate={loanDate ?? startDateController.field.value}
+          error={dueDateController.fieldState.error?.message}
+          onSelect={dueDateController.field.onChange}
         />
       </View>
     </Row>

@@ -17,7 +17,10 @@ import type { DebtForm } from '../../hooks/useDebtForm';
 
 interface DebtorFieldProps {
   form: DebtForm;
-  /** Selected whenever it changes: the debtor editor returns a new debtor through it. */
+  /**
+   * The `debtorId` route parameter, through which DebtorEditor returns a new debtor. Each new value
+   * is selected.
+   */
   routeDebtorId: string | undefined;
 }
 
@@ -36,8 +39,8 @@ export function DebtorField({ form, routeDebtorId }: DebtorFieldProps): ReactNod
   const store = useAppStore();
   const debtor = debtors[field.value];
 
-  /** A debtor with a single address can be reminded in only one way. */
-  function selectOnlyChannel({ email, phone }: Debtor): void {
+  /** Sets `channels` to the only usable channel if the debtor has either `email` or `phone`. */
+  function preselectChannel({ email, phone }: Debtor): void {
     if (email && !phone) {
       form.setValue('channels', ['email']);
     } else if (phone && !email && canSendSms) {
@@ -46,15 +49,15 @@ export function DebtorField({ form, routeDebtorId }: DebtorFieldProps): ReactNod
   }
 
   function setDebtor(debtorId: string): void {
-    // A contact that was imported by this same press is not among the rendered debtors yet.
+    // Read from `store`, because `debtors` lacks a contact imported in the same event handler.
     const selectedDebtor = selectDebtor(store.getState(), debtorId);
     if (selectedDebtor) {
-      selectOnlyChannel(selectedDebtor);
+      preselectChannel(selectedDebtor);
       field.onChange(debtorId);
     }
   }
 
-  function pickDebtor(debtorId: string): void {
+  function handleDebtorSelect(debtorId: string): void {
     setDebtor(debtorId);
     if (form.getValues('title') === '') {
       form.setFocus('title');
@@ -77,7 +80,7 @@ export function DebtorField({ form, routeDebtorId }: DebtorFieldProps): ReactNod
       <DebtorPickerSheet
         {...sheet}
         selectedId={debtor?.id}
-        onSelect={pickDebtor}
+        onSelect={handleDebtorSelect}
         onCreate={(initialName) =>
           navigation.navigate('DebtorEditor', { returnScreen: 'DebtEditor', initialName })
         }

@@ -8,7 +8,7 @@ import { useLocalTime } from '../../../../shared/time/useLocalTime';
 import { Checkbox } from '../../../../shared/ui/controls/Checkbox';
 import type { DebtForm } from '../../hooks/useDebtForm';
 
-/** Lets an older loan be entered with its date, which allows a due date in the past. */
+/** Edits the optional `loanDate`. Setting it permits a `dueDate` before `startDate`. */
 export function LoanDateField({ form: { control } }: { form: DebtForm }): ReactNode {
   const { t } = useTranslation();
   const { today } = useLocalTime();

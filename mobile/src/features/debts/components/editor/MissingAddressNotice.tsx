@@ -7,7 +7,7 @@ import { selectDebtor } from '../../../../shared/offline/account/accountSelector
 import { useAppSelector } from '../../../../shared/store/storeHooks';
 import { Notice } from '../../../../shared/ui/feedback/Notice';
 
-/** Offers to add the address that a channel needs, without leaving the form behind. */
+/** Links to DebtorEditor if the debtor has no address for one of `channels`. */
 export function MissingAddressNotice({
   debtorId,
   channels,

@@ -10,7 +10,10 @@ import type { DebtForm } from '../../hooks/useDebtForm';
 
 interface RecurrenceFieldProps {
   form: DebtForm;
-  /** The next cycle of a stored debt depends on its series, so only a new debt previews it. */
+  /**
+   * Enables the next cycle hint. For a stored debt, that date depends on its series and not on
+   * `startDate`.
+   */
   isNewDebt: boolean;
 }
 

@@ -16,9 +16,9 @@ export function ReminderFields({ form: { control } }: { form: DebtForm }): React
   const { t } = useTranslation();
   const isSmsAvailable = useServerConfig()?.smsAvailable;
   const { isLocked, runWithPro } = useProGate('sms');
-  const interval = useController({ control, name: 'reminderIntervalDays' }).field;
+  const intervalField = useController({ control, name: 'reminderIntervalDays' }).field;
   const channels = useController({ control, name: 'channels' });
-  const pause = useController({ control, name: 'remindersPaused' }).field;
+  const pauseField = useController({ control, name: 'remindersPaused' }).field;
   const selectedChannels = channels.field.value;
   const isSmsSelected = selectedChannels.includes('sms');
 
@@ -37,8 +37,8 @@ export function ReminderFields({ form: { control } }: { form: DebtForm }): React
           value: count,
           label: t('reminders.days', { count }),
         }))}
-        value={interval.value}
-        onChange={interval.onChange}
+        value={intervalField.value}
+        onChange={intervalField.onChange}
       />
 
       <Field label={t('reminders.sendBy')} error={channels.fieldState.error?.message}>
@@ -65,7 +65,11 @@ export function ReminderFields({ form: { control } }: { form: DebtForm }): React
           )}
         </Row>
       </Field>
-      <Checkbox label={t('reminders.pause')} isChecked={pause.value} onChange={pause.onChange} />
+      <Checkbox
+        label={t('reminders.pause')}
+        isChecked={pauseField.value}
+        onChange={pauseField.onChange}
+      />
     </>
   );
 }

@@ -53,7 +53,7 @@ export function PaymentForm({ debt, refusedWrite, onClose }: PaymentFormProps): 
   }).field;
   const amount = formatMoney(debt.outstandingMinor, debt.currency);
 
-  function validatePayment({ note }: { note: string | null }): void {
+  function submitPayment({ note }: { note: string | null }): void {
     const amountMinor = readAmount(form, debt.currency);
     if (amountMinor === null) {
       return;
@@ -88,7 +88,7 @@ export function PaymentForm({ debt, refusedWrite, onClose }: PaymentFormProps): 
     <DialogForm
       isDirty={form.formState.isDirty}
       onCancel={onClose}
-      onSave={() => void form.handleSubmit(validatePayment)()}
+      onSave={() => void form.handleSubmit(submitPayment)()}
     >
       <RefusalNotice write={refusedWrite} />
       <AmountField

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../../../shared/i18n/useFormatters';
 import { AppText } from '../../../../shared/ui/AppText';
-import { ProgressLine } from '../../../../shared/ui/feedback/ProgressLine';
+import { ProgressBar } from '../../../../shared/ui/feedback/ProgressBar';
 import { getPaidAmount } from '../../model/debtAmounts';
 
 interface RepaymentProgressProps {
@@ -28,7 +28,7 @@ export function RepaymentProgress({ debt, hasCaption }: RepaymentProgressProps):
 
   return (
     <>
-      <ProgressLine label={label} fraction={paidMinor / debt.amountMinor} />
+      <ProgressBar label={label} fraction={paidMinor / debt.amountMinor} />
       {hasCaption && (
         <AppText variant="subtitle" color="secondaryText">
           {label}

@@ -10,14 +10,14 @@ import { SPACING } from '../../../../shared/theme/metrics';
 import { AppText } from '../../../../shared/ui/AppText';
 import { Button } from '../../../../shared/ui/controls/Button';
 import { Placeholder } from '../../../../shared/ui/feedback/Placeholder';
-import { ProgressLine } from '../../../../shared/ui/feedback/ProgressLine';
+import { ProgressBar } from '../../../../shared/ui/feedback/ProgressBar';
 import { ScrollContent } from '../../../../shared/ui/layout/ScrollContent';
 import type { ReceiptFlow } from '../../hooks/useReceiptFlow';
 import { useReceiptUpload } from '../../hooks/useReceiptUpload';
 import { changeCurrency } from '../../model/receiptSplit';
 import { StepScreen } from '../StepScreen';
 
-/** The part of the progress line that the upload fills. Recognition takes the rest. */
+/** The fraction of the progress bar for the upload. The remainder is for text recognition. */
 const UPLOAD_FRACTION = 0.7;
 
 export function CaptureStep({ flow }: { flow: ReceiptFlow }): ReactNode {
@@ -45,7 +45,7 @@ export function CaptureStep({ flow }: { flow: ReceiptFlow }): ReactNode {
             <AppText variant="strongBody" isCentered>
               {status}
             </AppText>
-            <ProgressLine label={status} fraction={progress * UPLOAD_FRACTION} />
+            <ProgressBar label={status} fraction={progress * UPLOAD_FRACTION} />
             <Button variant="outline" label={t('common.cancel')} onPress={cancelUpload} />
           </>
         }

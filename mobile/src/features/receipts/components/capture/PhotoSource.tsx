@@ -33,19 +33,19 @@ export function PhotoSource({ currency, onSelectCurrency, onPhoto }: PhotoSource
   const [cameraState, setCameraState] = useState<CameraState>('starting');
   const [permissionStatus, requestPermission] = usePermission(camera.permission);
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const [isBusy, setIsBusy] = useState(false);
+  const [isLoadingPhoto, setIsLoadingPhoto] = useState(false);
   const isCameraUnusable =
     permissionStatus === 'denied' || permissionStatus === 'blocked' || cameraState === 'failed';
 
   const handleMount = useEffectEvent(requestPermission);
   useEffect(() => void handleMount(), []);
 
-  function acceptPhoto(pendingPhoto: Promise<LocalFile | null> | undefined): void {
-    setIsBusy(true);
+  function handlePendingPhoto(pendingPhoto: Promise<LocalFile | null> | undefined): void {
+    setIsLoadingPhoto(true);
     Promise.resolve(pendingPhoto)
       .then((photo) => photo && onPhoto(photo))
       .catch(() => showToast({ tone: 'error', message: t('attachments.unreadable') }))
-      .finally(() => setIsBusy(false));
+      .finally(() => setIsLoadingPhoto(false));
   }
 
   return (
@@ -59,15 +59,15 @@ export function PhotoSource({ currency, onSelectCurrency, onPhoto }: PhotoSource
               variant={isCameraUnusable ? 'filled' : 'outline'}
               icon="image-outline"
               label={t('attachments.pickPhoto')}
-              onPress={() => acceptPhoto(filePicker.pickPhoto())}
-              isDisabled={isBusy}
+              onPress={() => handlePendingPhoto(filePicker.pickPhoto())}
+              isDisabled={isLoadingPhoto}
             />
             {!isCameraUnusable && (
               <Button
                 icon="camera-outline"
                 label={t('attachments.takePhoto')}
-                onPress={() => acceptPhoto(viewfinderRef.current?.capturePhoto())}
-                isDisabled={isBusy || cameraState !== 'ready'}
+                onPress={() => handlePendingPhoto(viewfinderRef.current?.capturePhoto())}
+                isDisabled={isLoadingPhoto || cameraState !== 'ready'}
               />
             )}
           </ButtonRow>

@@ -35,17 +35,17 @@ export function ReviewStep({
   const requestConfirmation = useConfirmation();
 
   function requestSave(): void {
-    const draftedMinor = sumAmounts(flow.drafts.map((draft) => draft.fields));
-    const sharedMinor = flow.drafts.reduce((sum, draft) => sum + draft.shareMinor, 0);
-    if (draftedMinor === sharedMinor) {
+    const draftTotalMinor = sumAmounts(flow.drafts.map((draft) => draft.fields));
+    const shareTotalMinor = flow.drafts.reduce((sum, draft) => sum + draft.shareMinor, 0);
+    if (draftTotalMinor === shareTotalMinor) {
       void saveDrafts();
       return;
     }
     requestConfirmation({
       title: t('receipts.mismatch.title'),
       message: t('receipts.draftsDiffer', {
-        assigned: formatMoney(draftedMinor, flow.split.currency),
-        total: formatMoney(sharedMinor, flow.split.currency),
+        assigned: formatMoney(draftTotalMinor, flow.split.currency),
+        total: formatMoney(shareTotalMinor, flow.split.currency),
       }),
       confirmLabel: t('receipts.mismatch.confirm'),
       onConfirm: () => void saveDrafts(),

@@ -8,7 +8,7 @@ import { Toggle } from '../../../../shared/ui/controls/Toggle';
 import { Column, Row } from '../../../../shared/ui/Stack';
 import { getDifferenceMinor } from '../../model/receiptSplit';
 
-/** Offers to share the part of the total that no item accounts for. */
+/** Toggles `split.sharesDifference`. Renders nothing if `getDifferenceMinor(split)` is 0. */
 export function DifferenceToggle({ split, onChange }: SplitProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();

@@ -9,7 +9,12 @@ import { useServices } from '../../../../shared/services/useServices';
 import { ActionRow } from '../../../../shared/ui/lists/ActionRow';
 import { Panel } from '../../../../shared/ui/lists/Panel';
 import { useOverlay } from '../../../../shared/ui/overlays/useOverlay';
-import { type ReceiptSplit, removeItem, saveItem, type SplitItem } from '../../model/receiptSplit';
+import {
+  type ReceiptSplit,
+  removeItem,
+  upsertItem,
+  type SplitItem,
+} from '../../model/receiptSplit';
 
 export function ItemsPanel({ split, onChange }: SplitProps): ReactNode {
   const { t } = useTranslation();
@@ -52,7 +57,7 @@ export function ItemsPanel({ split, onChange }: SplitProps): ReactNode {
             key={editedItem.id}
             item={editedItem}
             currency={split.currency}
-            onSave={(item) => finishEditing(saveItem(split, item))}
+            onSave={(item) => finishEditing(upsertItem(split, item))}
             onRemove={() => finishEditing(removeItem(split, editedItem.id))}
             onCancel={dialog.onClose}
           />

@@ -17,7 +17,7 @@ interface ShareTilesProps {
   currency: Currency;
 }
 
-/** Each participant's running share. The row scrolls when the tiles do not fit. */
+/** Shows each participant's current share in a horizontally scrolling row. */
 export function ShareTiles({ shares, currency }: ShareTilesProps): ReactNode {
   const surface = getCardSurface(useTheme().palette);
   const { formatMoney } = useFormatters();

@@ -15,7 +15,6 @@ interface SplitFooterProps {
   onContinue: () => void;
 }
 
-/** The running shares, and the button that leads to the review. */
 export function SplitFooter({ split, onContinue }: SplitFooterProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();

@@ -21,7 +21,8 @@ export function SplitStep({ flow }: { flow: ReceiptFlow }): ReactNode {
   const { split, image, scanErrorMessage } = flow;
 
   function changeSplit(changedSplit: ReceiptSplit): void {
-    // The lender agreed to share one amount. A different one needs their consent again.
+    // Reset `sharesDifference` when the difference changes, so that the lender confirms the new
+    // amount.
     const sharesDifference =
       changedSplit.sharesDifference &&
       getDifferenceMinor(changedSplit) === getDifferenceMinor(split);

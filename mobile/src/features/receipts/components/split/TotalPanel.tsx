@@ -56,7 +56,7 @@ export function TotalPanel({
       <FormDialog {...dialog} title={t('receipts.total')}>
         <TotalForm split={split} onChange={onChange} onClose={dialog.onClose} />
       </FormDialog>
-      <BottomSheet {...viewer} isTall title={t('receipts.photo')}>
+      <BottomSheet {...viewer} hasFixedHeight title={t('receipts.photo')}>
         {imageUri && <ZoomableImage uri={imageUri} label={t('receipts.photo')} />}
         <TextButton label={t('receipts.retake')} onPress={onRetake} />
       </BottomSheet>

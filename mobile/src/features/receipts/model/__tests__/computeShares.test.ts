@@ -33,17 +33,17 @@ describe('computeShares', () => {
     expect(computeAmounts(buildSplit(7700, items))).toEqual([3850, 1283, 2567]);
   });
 
-  it('leaves tax out when sharing it is turned off', () => {
+  it('excludes tax when sharesDifference is false', () => {
     expect(computeAmounts(buildSplit(7700, items, { sharesDifference: false }))).toEqual([
       3000, 1000, 2000,
     ]);
   });
 
-  it('spreads an unassigned discount over everyone', () => {
+  it('distributes an unassigned discount among all participants', () => {
     expect(computeAmounts(buildSplit(5400, [...items, [-600, []]]))).toEqual([2700, 900, 1800]);
   });
 
-  it('gives an assigned discount to its participant alone', () => {
+  it('applies an assigned discount only to its participant', () => {
     expect(computeAmounts(buildSplit(5400, [...items, [-600, ['b']]]))).toEqual([3000, 400, 2000]);
   });
 

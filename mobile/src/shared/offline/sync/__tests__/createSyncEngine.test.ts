@@ -5,20 +5,23 @@ import { createSyncEngine } from '../createSyncEngine';
 
 const SIGNED_IN_STATE = { session: { user: { id: 'lender-1' } }, writeQueue: { writes: [] } };
 
-/** Starts an engine whose runs all end with `hasSucceeded`, and records their times in seconds. */
+/**
+ * Starts an engine whose synchronizations all resolve with `hasSucceeded`. Returns the array that
+ * collects their start times.
+ */
 function startEngine({ hasSucceeded }) {
-  const runTimes = [];
+  const syncTimesSeconds = [];
   const store = {
     getState: () => SIGNED_IN_STATE,
     dispatch: async () => {
-      runTimes.push(Date.now() / 1000);
+      syncTimesSeconds.push(Date.now() / 1000);
       return hasSucceeded;
     },
   };
   const engine = createSyncEngine(store, { subscribe: () => jest.fn() });
   addCleanup(engine.stop);
   engine.synchronize();
-  return runTimes;
+  return syncTimesSeconds;
 }
 
 function emitAppState(appState) {
@@ -30,23 +33,23 @@ afterEach(() => jest.useRealTimers());
 
 describe('createSyncEngine', () => {
   it('polls every 30 seconds', async () => {
-    const runTimes = startEngine({ hasSucceeded: true });
+    const syncTimesSeconds = startEngine({ hasSucceeded: true });
 
     await jest.advanceTimersByTimeAsync(70_000);
 
-    expect(runTimes).toEqual([0, 30, 60]);
+    expect(syncTimesSeconds).toEqual([0, 30, 60]);
   });
 
   it('retries with a doubling delay that is capped at 30 seconds', async () => {
-    const runTimes = startEngine({ hasSucceeded: false });
+    const syncTimesSeconds = startEngine({ hasSucceeded: false });
 
     await jest.advanceTimersByTimeAsync(100_000);
 
-    expect(runTimes).toEqual([0, 1, 3, 7, 15, 31, 61, 91]);
+    expect(syncTimesSeconds).toEqual([0, 1, 3, 7, 15, 31, 61, 91]);
   });
 
   it('stops polling in the background and resumes at once in the foreground', async () => {
-    const runTimes = startEngine({ hasSucceeded: true });
+    const syncTimesSeconds = startEngine({ hasSucceeded: true });
     await jest.advanceTimersByTimeAsync(10_000);
 
     emitAppState('background');
@@ -54,6 +57,6 @@ describe('createSyncEngine', () => {
     emitAppState('active');
     await jest.advanceTimersByTimeAsync(0);
 
-    expect(runTimes).toEqual([0, 100]);
+    expect(syncTimesSeconds).toEqual([0, 100]);
   });
 });

@@ -17,8 +17,8 @@ import { useAddressBookEntries } from '../../hooks/useAddressBookEntries';
 import { findMatchingDebtor } from '../../model/findMatchingDebtor';
 import type { ContactChoice } from '../../model/importContacts';
 
-interface ContactChooserProps {
-  /** When a debt's debtor is being chosen, a contact who is already a debtor can be chosen too. */
+interface ContactPickerProps {
+  /** If true, a contact that matches an existing debtor is selectable too. */
   isChoosingDebtor: boolean;
   onSubmit: (choices: ContactChoice[]) => void;
 }
@@ -28,7 +28,7 @@ function getSearchText({ name, emails, phones }: AddressBookEntry): string {
   return [name, ...emails, ...phones, ...compactPhones].join(' ');
 }
 
-export function ContactChooser({ isChoosingDebtor, onSubmit }: ContactChooserProps): ReactNode {
+export function ContactPicker({ isChoosingDebtor, onSubmit }: ContactPickerProps): ReactNode {
   const { t } = useTranslation();
   const borderColor = useTheme().palette.hairline;
   const [entries, reloadEntries] = useAddressBookEntries();

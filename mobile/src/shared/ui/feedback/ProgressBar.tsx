@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 
-interface ProgressLineProps {
+interface ProgressBarProps {
   label: string;
   /** From 0 to 1. */
   fraction: number;
 }
 
-export function ProgressLine({ label, fraction }: ProgressLineProps): ReactNode {
+export function ProgressBar({ label, fraction }: ProgressBarProps): ReactNode {
   const { palette } = useTheme();
   const percent = Math.round(fraction * 100);
 

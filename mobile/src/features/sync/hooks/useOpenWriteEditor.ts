@@ -5,7 +5,7 @@ import { isCreation, type QueuedWrite } from '../../../shared/offline/queue/writ
 import { useAppSelector } from '../../../shared/store/storeHooks';
 
 /** Returns a function that reopens a refused write in its editor, or null if it has no editor. */
-export function useCorrectWrite(write: QueuedWrite): (() => void) | null {
+export function useOpenWriteEditor(write: QueuedWrite): (() => void) | null {
   const navigation = useNavigation();
   const { recordId, idempotencyKey: refusedKey } = write;
 

@@ -6,12 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { TextField } from '../../../shared/forms/TextField';
 import type { PaymentMethodFormValues } from '../model/paymentMethodForm';
 
-interface MethodFieldsProps {
+interface PaymentMethodFieldsProps {
   type: PaymentMethod['type'];
   control: Control<PaymentMethodFormValues, unknown, PaymentMethod>;
 }
 
-export function MethodFields({ type, control }: MethodFieldsProps): ReactNode {
+export function PaymentMethodFields({ type, control }: PaymentMethodFieldsProps): ReactNode {
   const { t } = useTranslation();
 
   switch (type) {

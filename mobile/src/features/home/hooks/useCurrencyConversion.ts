@@ -7,7 +7,7 @@ import { useGetRatesQuery } from '../api/ratesApi';
 
 const RATES_POLL_INTERVAL_MS = 60 * 60 * 1000;
 
-type Conversion =
+type CurrencyConversion =
   | { status: 'loading' | 'unavailable' }
   | {
       status: 'available';
@@ -17,7 +17,7 @@ type Conversion =
     };
 
 /** Provides conversion to the home currency for the currencies that occur in `balances`. */
-export function useConversion(balances: Balance[]): Conversion {
+export function useCurrencyConversion(balances: Balance[]): CurrencyConversion {
   const isOffline = useAppSelector(selectIsOffline);
   const homeCurrency = useAppSelector((state) => selectUser(state).homeCurrency);
   const needsRates = balances.some((balance) => balance.currency !== homeCurrency);
