@@ -16,14 +16,23 @@ test('opens the debt from the button in the email', async ({ page, server, lende
   );
 });
 
-test('submits a claim with a message', async ({ page, lender }) => {
+test('acknowledges a claim', async ({ page, lender }) => {
+  const debt = await createDebt(lender);
+  await page.goto(`/d/${debt.viewToken}`);
+
+  await page.getByRole('button', { name: "I've paid" }).click();
+
+  await expect(page.getByRole('status')).toContainText('We’ve told Lena Fischer that you paid');
+});
+
+test('stores the message of a claim', async ({ page, lender }) => {
   const debt = await createDebt(lender);
   await page.goto(`/d/${debt.viewToken}`);
 
   await page.getByLabel('Message (optional)').fill('Überwiesen 👍');
   await page.getByRole('button', { name: "I've paid" }).click();
+  await page.getByRole('status').waitFor();
 
-  await expect(page.getByRole('status')).toContainText('We’ve told Lena Fischer that you paid');
   expect((await reloadDebt(lender, debt)).claimMessage).toBe('Überwiesen 👍');
 });
 

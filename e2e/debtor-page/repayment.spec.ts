@@ -76,14 +76,23 @@ test('submits a claim for part of the amount', async ({ page, lender }) => {
   await expect(page.getByRole('main')).toContainText(/You reported paying\s*€12\.50/);
 });
 
+test('refuses a claim above the outstanding amount', async ({ page, lender }) => {
+  await openDebt(page, lender);
+
+  await page.getByLabel('Amount').fill('60');
+  await page.getByRole('button', { name: "I've paid" }).click();
+
+  await expect(page.getByLabel('Amount')).toHaveAccessibleDescription(/more than the €50\.00/);
+});
+
 test('keeps the message when the amount is refused', async ({ page, lender }) => {
   await openDebt(page, lender);
 
   await page.getByLabel('Amount').fill('60');
   await page.getByLabel('Message (optional)').fill('By transfer');
   await page.getByRole('button', { name: "I've paid" }).click();
+  await page.getByText(/more than the €50\.00/).waitFor();
 
-  await expect(page.getByLabel('Amount')).toHaveAccessibleDescription(/more than the €50\.00/);
   await expect(page.getByLabel('Message (optional)')).toHaveValue('By transfer');
 });
 

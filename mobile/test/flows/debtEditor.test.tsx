@@ -33,13 +33,22 @@ describe('the editor of a new debt', () => {
     await expectText('Choose at least one way to send reminders.');
   });
 
-  it('keeps an ambiguous amount and explains it', async () => {
+  it('explains an ambiguous amount', async () => {
     await launchWithDebtor();
     await fillNewDebt({ amount: '1.250' });
 
     await pressButton('Save');
 
     await expectText(/could mean thousands or decimals/);
+  });
+
+  it('keeps the text of an ambiguous amount', async () => {
+    await launchWithDebtor();
+    await fillNewDebt({ amount: '1.250' });
+
+    await pressButton('Save');
+    await screen.findByRole('alert');
+
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1.250');
   });
 

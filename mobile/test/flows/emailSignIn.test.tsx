@@ -14,13 +14,22 @@ describe('signing in', () => {
     await expectText('No debts yet');
   });
 
-  it('explains a wrong password and keeps the input', async () => {
+  it('explains a wrong password', async () => {
     const { email } = await createLender();
     await launchApp();
 
     await signIn(email, 'wrong password');
 
     await expectText('That email and password don’t match.');
+  });
+
+  it('keeps the email after a wrong password', async () => {
+    const { email } = await createLender();
+    await launchApp();
+
+    await signIn(email, 'wrong password');
+    await screen.findByRole('alert');
+
     expect(screen.getByLabelText('Email')).toHaveDisplayValue(email);
   });
 });

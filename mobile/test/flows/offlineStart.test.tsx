@@ -82,11 +82,20 @@ describe('starting without stored data', () => {
 });
 
 describe('starting with unreadable storage', () => {
-  it('explains the failure and opens after a retry', async () => {
+  async function launchWithFailingRead() {
     const device = await createDevice(await createLender());
     jest.spyOn(device.services.stateStorage, 'getItem').mockRejectedValueOnce(new Error('Locked'));
     renderApp(device);
+  }
+
+  it('explains the failure', async () => {
+    await launchWithFailingRead();
+
     await expectText('Couldn’t open your data');
+  });
+
+  it('opens Home after a retry', async () => {
+    await launchWithFailingRead();
 
     await pressButton('Try again');
 

@@ -154,27 +154,45 @@ describe('a part payment', () => {
 
     await expectText('The amount must be more than what has been paid back.');
   });
+});
 
-  it('opens from its claim on Home', async () => {
+describe('a part claim on Home', () => {
+  async function launchWithPartClaim() {
     const { lender, debt } = await createLenderWith80EuroDebt();
     await claimPaid(debt, { amount: '30' });
     await launchApp(lender);
+  }
+
+  it('shows the claimed amount', async () => {
+    await launchWithPartClaim();
+
+    await expectText('Ana Ruiz says €30.00 is paid');
+  });
+
+  it('opens its debt', async () => {
+    await launchWithPartClaim();
 
     await pressButton('Concert tickets');
 
     await expectText('History');
   });
 
-  it('is confirmed on Home when the debtor has claimed it', async () => {
-    const { lender, debt } = await createLenderWith80EuroDebt();
-    await claimPaid(debt, { amount: '30' });
-    await launchApp(lender);
-    await expectText('Ana Ruiz says €30.00 is paid');
+  it('reduces the balance when it is confirmed', async () => {
+    await launchWithPartClaim();
 
     await pressButton('Confirm');
     await pressButton('Yes, it’s paid');
 
     await expectBalance('€50.00');
+  });
+
+  it('is removed when it is confirmed', async () => {
+    await launchWithPartClaim();
+
+    await pressButton('Confirm');
+    await pressButton('Yes, it’s paid');
+    await screen.findByText('Owed to you');
+
     await expectNoText('Needs your attention');
   });
 });

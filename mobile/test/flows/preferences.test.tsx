@@ -21,13 +21,20 @@ describe('the language', () => {
     await expectText('Anmelden');
   });
 
+  it('changes the displayed texts when it is chosen in Settings', async () => {
+    await launchOnSettings(await createLender());
+
+    await selectOption('Deutsch');
+
+    await expectText('Einstellungen');
+  });
+
   it('becomes the account’s language when it is chosen in Settings', async () => {
     const lender = await createLender();
     await launchOnSettings(lender);
 
     await selectOption('Deutsch');
 
-    await expectText('Einstellungen');
     await waitFor(async () => expect((await lender.callApi('GET', '/me')).locale).toBe('de-US'));
   });
 });

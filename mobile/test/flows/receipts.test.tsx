@@ -116,14 +116,23 @@ describe('splitting a receipt', () => {
     expect(await getDraftAmounts()).toEqual(['€4.80', '€7.20']);
   });
 
-  it('asks for confirmation when the assigned sum differs from the total', async () => {
+  async function reviewWithUnassignedItem() {
     await launchOnScannedReceipt();
     await addParticipants(['Ana Ruiz']);
     await selectOption('By item');
     await toggleCheckbox('Flat white for Ana Ruiz');
-
     await pressButton('Review debts');
+  }
+
+  it('warns when the assigned sum differs from the total', async () => {
+    await reviewWithUnassignedItem();
+
     await expectText('The shares add up to €4.00, but the total is €10.00.');
+  });
+
+  it('drafts only the assigned sum after the warning is confirmed', async () => {
+    await reviewWithUnassignedItem();
+
     await pressButton('Continue anyway');
 
     expect(await getDraftAmounts()).toEqual(['€4.00']);

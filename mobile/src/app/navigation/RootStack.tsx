@@ -8,10 +8,10 @@ import { NewPasswordScreen } from '../../features/auth/screens/NewPasswordScreen
 import { SignInScreen } from '../../features/auth/screens/SignInScreen';
 import { SignUpScreen } from '../../features/auth/screens/SignUpScreen';
 import { WelcomeScreen } from '../../features/auth/screens/WelcomeScreen';
-import { DebtorDetailScreen } from '../../features/debts/screens/DebtorDetailScreen';
 import { DebtorEditorScreen } from '../../features/debtors/screens/DebtorEditorScreen';
 import { DebtDetailScreen } from '../../features/debts/screens/DebtDetailScreen';
 import { DebtEditorScreen } from '../../features/debts/screens/DebtEditorScreen';
+import { DebtorDetailScreen } from '../../features/debts/screens/DebtorDetailScreen';
 import { PaymentMethodEditorScreen } from '../../features/paymentMethods/screens/PaymentMethodEditorScreen';
 import { PaymentMethodsScreen } from '../../features/paymentMethods/screens/PaymentMethodsScreen';
 import { PaywallScreen } from '../../features/plans/screens/PaywallScreen';

@@ -49,10 +49,15 @@ describe('a build without settings', () => {
 });
 
 describe('Google', () => {
-  it('returns an ID token for the configured clients', async () => {
-    const credential = await createProviders().google.requestCredential();
+  it('passes the client ids to the SDK', async () => {
+    await createProviders().google.requestCredential();
 
     expect(GoogleSignin.configure).toHaveBeenCalledWith(GOOGLE_SETTINGS);
+  });
+
+  it('returns an ID token', async () => {
+    const credential = await createProviders().google.requestCredential();
+
     expect(credential).toEqual({ idToken: 'google-token' });
   });
 

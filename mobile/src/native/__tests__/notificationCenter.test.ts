@@ -43,20 +43,32 @@ it('reports a tap', () => {
   expect(listener.mock.calls).toEqual([['debt-1']]);
 });
 
-it('consumes the tap that started the app', () => {
+it('reports the tap that started the app', () => {
   const listener = jest.fn();
   Notifications.getLastNotificationResponse.mockReturnValueOnce(RESPONSE);
 
   notificationCenter.onOpen(listener);
 
   expect(listener.mock.calls).toEqual([['debt-1']]);
+});
+
+it('clears a reported tap', () => {
+  Notifications.getLastNotificationResponse.mockReturnValueOnce(RESPONSE);
+
+  notificationCenter.onOpen(jest.fn());
+
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
 });
 
-it('clears the shown notifications and an unhandled tap', async () => {
+it('dismisses the shown notifications in clearMessages', async () => {
   await notificationCenter.clearMessages();
 
   expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
+});
+
+it('clears an unhandled tap in clearMessages', async () => {
+  await notificationCenter.clearMessages();
+
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
 });
 

@@ -4,13 +4,20 @@ import { subscribeToLinks } from '../subscribeToLinks';
 
 jest.mock('expo-linking');
 
-it('consumes the link that started the app', () => {
+it('reports the link that started the app', () => {
   const listener = jest.fn();
   getLinkingURL.mockReturnValueOnce('dueleaf://activity');
 
   subscribeToLinks(listener);
 
   expect(listener.mock.calls).toEqual([['dueleaf://activity']]);
+});
+
+it('clears a reported link', () => {
+  getLinkingURL.mockReturnValueOnce('dueleaf://activity');
+
+  subscribeToLinks(jest.fn());
+
   expect(clearInitialURL).toHaveBeenCalledTimes(1);
 });
 

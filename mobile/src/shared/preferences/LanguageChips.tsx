@@ -2,8 +2,8 @@ import { type Language, LANGUAGES } from '@dueleaf/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LANGUAGE_NAMES } from '../i18n/languageNames';
 import { preferencesChanged } from './preferencesSlice';
+import { LANGUAGE_NAMES } from '../i18n/languageNames';
 import { useAppDispatch } from '../store/storeHooks';
 import { ChipGroup } from '../ui/controls/ChipGroup';
 

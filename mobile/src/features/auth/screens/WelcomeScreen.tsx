@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { ScreenProps } from '../../../shared/navigation/routeParams';
 import { useOpenPrivacyPage } from '../../../shared/navigation/useOpenPrivacyPage';
+import { LanguageChips } from '../../../shared/preferences/LanguageChips';
 import { SPACING } from '../../../shared/theme/metrics';
 import { AppText } from '../../../shared/ui/AppText';
 import { TextButton } from '../../../shared/ui/controls/TextButton';
@@ -12,7 +13,6 @@ import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
 import { useIsNarrowScreen } from '../../../shared/ui/layout/useIsNarrowScreen';
 import { Logo } from '../../../shared/ui/Logo';
 import { Column, Row } from '../../../shared/ui/Stack';
-import { LanguageChips } from '../../../shared/preferences/LanguageChips';
 import { FooterLink } from '../components/FooterLink';
 import { GradientButton } from '../components/GradientButton';
 import { ProviderButtons } from '../components/ProviderButtons';

@@ -2,6 +2,7 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ContactImportSheet } from './contacts/ContactImportSheet';
 import {
   selectAreRecordsTruncated,
   selectDebtors,
@@ -14,7 +15,6 @@ import { ListRow } from '../../../shared/ui/lists/ListRow';
 import { RowText } from '../../../shared/ui/lists/RowText';
 import type { OverlayState } from '../../../shared/ui/overlays/Overlay';
 import { PickerSheet } from '../../../shared/ui/overlays/PickerSheet';
-import { ContactImportSheet } from './contacts/ContactImportSheet';
 import { useContactImport } from '../hooks/useContactImport';
 import { formatMainAddress } from '../model/formatMainAddress';
 

@@ -16,8 +16,8 @@ import { Header } from '../../../shared/ui/layout/Header';
 import { Screen } from '../../../shared/ui/layout/Screen';
 import { Column } from '../../../shared/ui/Stack';
 import { ContactImportSheet } from '../components/contacts/ContactImportSheet';
-import { useContactImport } from '../hooks/useContactImport';
 import { DebtorRow } from '../components/DebtorRow';
+import { useContactImport } from '../hooks/useContactImport';
 
 export function DebtorsScreen(): ReactNode {
   const { t } = useTranslation();

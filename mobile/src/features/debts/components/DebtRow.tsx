@@ -4,6 +4,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { RepaymentProgress } from './payments/RepaymentProgress';
 import { StatusBadge } from './StatusBadge';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
 import { RecordAvatar } from '../../../shared/offline/components/RecordAvatar';
@@ -14,7 +15,6 @@ import { useIsNarrowScreen } from '../../../shared/ui/layout/useIsNarrowScreen';
 import { ListRow } from '../../../shared/ui/lists/ListRow';
 import { RowText } from '../../../shared/ui/lists/RowText';
 import { Column } from '../../../shared/ui/Stack';
-import { RepaymentProgress } from './payments/RepaymentProgress';
 import { getDisplayedAmountMinor } from '../model/debtAmounts';
 
 interface DebtRowProps {

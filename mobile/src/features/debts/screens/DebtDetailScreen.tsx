@@ -11,7 +11,6 @@ import { DebtHistory } from '../../activity/components/DebtHistory';
 import { AttachmentsPanel } from '../../attachments/components/AttachmentsPanel';
 import { useAttachFile } from '../../attachments/hooks/useAttachFile';
 import { NoPaymentMethodNotice } from '../../paymentMethods/components/NoPaymentMethodNotice';
-import { PaymentsPanel } from '../components/payments/PaymentsPanel';
 import { ActiveDebtButtons } from '../components/detail/ActiveDebtButtons';
 import { DebtHeader } from '../components/detail/DebtHeader';
 import { DebtorReplies } from '../components/detail/DebtorReplies';
@@ -19,6 +18,7 @@ import { DebtSummaryCard } from '../components/detail/DebtSummaryCard';
 import { DetailsSection } from '../components/detail/DetailsSection';
 import { ReminderNotices } from '../components/detail/ReminderNotices';
 import { ReminderSection } from '../components/detail/ReminderSection';
+import { PaymentsPanel } from '../components/payments/PaymentsPanel';
 
 export function DebtDetailScreen({ route }: ScreenProps<'DebtDetail'>): ReactNode {
   const debt = useAppSelector((state) => selectDebt(state, route.params.debtId));

@@ -14,11 +14,11 @@ import { Button } from '../../../shared/ui/controls/Button';
 import { Screen } from '../../../shared/ui/layout/Screen';
 import { SectionTitle } from '../../../shared/ui/SectionTitle';
 import { Column } from '../../../shared/ui/Stack';
+import { DebtorCard } from '../../debtors/components/DebtorCard';
+import { DebtorHeader } from '../../debtors/components/DebtorHeader';
 import { DebtRow } from '../components/DebtRow';
 import { NoDebts } from '../components/NoDebts';
 import { useAddDebt } from '../hooks/useAddDebt';
-import { DebtorCard } from '../../debtors/components/DebtorCard';
-import { DebtorHeader } from '../../debtors/components/DebtorHeader';
 
 export function DebtorDetailScreen({ route }: ScreenProps<'DebtorDetail'>): ReactNode {
   const { t } = useTranslation();

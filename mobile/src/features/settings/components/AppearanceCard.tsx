@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccentField } from './AccentField';
-import { LanguageChips } from '../../../shared/preferences/LanguageChips';
 import { ChipField } from '../../../shared/forms/ChipField';
 import { Field } from '../../../shared/forms/Field';
 import { getLocale } from '../../../shared/i18n/getLocale';
+import { LanguageChips } from '../../../shared/preferences/LanguageChips';
 import { preferencesChanged, THEME_MODES } from '../../../shared/preferences/preferencesSlice';
 import { useServices } from '../../../shared/services/useServices';
 import { useAppDispatch, useAppSelector } from '../../../shared/store/storeHooks';

@@ -16,8 +16,8 @@ import { Notice } from '../../../shared/ui/feedback/Notice';
 import { IconTile } from '../../../shared/ui/IconTile';
 import { RowText } from '../../../shared/ui/lists/RowText';
 import { Column, Row } from '../../../shared/ui/Stack';
-import { useOpenWriteEditor } from '../hooks/useOpenWriteEditor';
 import { useDiscardWrite } from '../hooks/useDiscardWrite';
+import { useOpenWriteEditor } from '../hooks/useOpenWriteEditor';
 
 export const QueuedWriteRow = memo(function QueuedWriteRow({
   write,

@@ -1,5 +1,3 @@
-import { setTimeout as delay } from 'node:timers/promises';
-
 import { createDevice } from '../../../../test/device';
 import { buildDebt } from '../../../../test/records';
 import { buildDebtCreation, buildDebtorCreation, startTestRuntime } from '../../../../test/runtime';
@@ -24,13 +22,20 @@ describe('reading the stored queue', () => {
     return context;
   }
 
-  it('waits for a read that takes longer than the 5 s default of redux-persist', async () => {
+  it('waits for a read that exceeds the 5 s default timeout of redux-persist', async () => {
     const { device, storage } = await storeOneWrite();
+    let resolveRead;
+    const pendingRead = new Promise((resolve) => (resolveRead = resolve));
     jest
       .spyOn(storage, 'getItem')
-      .mockImplementationOnce((key) => delay(5500).then(() => storage.values.get(key)));
+      .mockImplementationOnce((key) => pendingRead.then(() => storage.values.get(key)));
 
-    const runtime = await startTestRuntime(device);
+    jest.useFakeTimers();
+    const startup = startTestRuntime(device);
+    await jest.advanceTimersByTimeAsync(5500);
+    jest.useRealTimers();
+    resolveRead();
+    const runtime = await startup;
 
     expect(runtime.select(selectUnsentWrites)).toHaveLength(1);
   });
@@ -71,15 +76,24 @@ describe('a failed write of the queue', () => {
 });
 
 describe('a full queue', () => {
-  it('refuses further writes and stays under 1.5 MB', async () => {
+  async function fillQueue() {
     const { runtime, storage } = await startOffline();
-
-    const results = Array.from({ length: 300 }, () =>
+    const enqueueResults = Array.from({ length: 300 }, () =>
       runtime.enqueue(buildDebtCreation({ notes: '借'.repeat(2000) })),
     );
-
     await runtime.stop();
-    expect(results.at(-1)).toBe(false);
+    return { enqueueResults, storage };
+  }
+
+  it('refuses further writes', async () => {
+    const { enqueueResults } = await fillQueue();
+
+    expect(enqueueResults.at(-1)).toBe(false);
+  });
+
+  it('is stored in under 1.5 MB', async () => {
+    const { storage } = await fillQueue();
+
     expect(Buffer.byteLength(storage.values.get('persist:writeQueue'))).toBeLessThan(1_500_000);
   });
 });
@@ -123,12 +137,18 @@ describe('an account of 10,000 debts', () => {
     expect(titles.slice(0, 3)).toEqual(['Debt 9998', 'Debt 9996', 'Debt 9994']);
   });
 
-  it('counts the omitted debts in the balance and in their debtor’s sum', async () => {
+  it('counts the omitted debts in the total balance', async () => {
     const { runtime } = await restartWithLargeAccount();
 
-    const expected = [{ currency: 'EUR', amountMinor: 500_000 }];
-    expect(runtime.select(selectBalances)).toEqual(expected);
-    expect(runtime.select((state) => selectDebtorBalances(state, 'debtor-1'))).toEqual(expected);
+    expect(runtime.select(selectBalances)).toEqual([{ currency: 'EUR', amountMinor: 500_000 }]);
+  });
+
+  it('counts the omitted debts in their debtor’s balance', async () => {
+    const { runtime } = await restartWithLargeAccount();
+
+    expect(runtime.select((state) => selectDebtorBalances(state, 'debtor-1'))).toEqual([
+      { currency: 'EUR', amountMinor: 500_000 },
+    ]);
   });
 
   it('applies an unsent change to its oldest debt after a restart', async () => {

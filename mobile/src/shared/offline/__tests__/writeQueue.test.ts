@@ -30,21 +30,6 @@ describe('sending a write', () => {
     expect(storedQueue).toContain(write.recordId);
   });
 
-  it('creates one debt and one email when the response is lost and the write is resent', async () => {
-    const { lender, debtor, runtime, network } = await startSignedIn();
-    network.injectFaults(() => 'lostResponse');
-    runtime.enqueue(buildDebtCreation({ debtorId: debtor.id }));
-    await runtime.synchronize();
-
-    network.reconnect();
-    await runtime.synchronize();
-
-    await runDueJobs();
-    expect(await lender.listItems('/debts')).toHaveLength(1);
-    expect(await getEmailsTo(debtor.email)).toHaveLength(1);
-    expect(runtime.select(selectUnsentWrites)).toEqual([]);
-  });
-
   it.each(['droppedRequest', 'serverError', 'rateLimit', 'captivePortal', 'proxyRefusal'])(
     'keeps it pending after a %s',
     async (fault) => {
@@ -97,6 +82,39 @@ describe('sending a write', () => {
 
     runtime.enqueue({ type: 'deleteDebtor', recordId: debtor.id });
     await runtime.synchronize();
+
+    expect(runtime.select(selectUnsentWrites)).toEqual([]);
+  });
+});
+
+describe('a debt creation that is resent after a lost response', () => {
+  async function resendDebtCreation() {
+    const context = await startSignedIn();
+    const { debtor, runtime, network } = context;
+    network.injectFaults(() => 'lostResponse');
+    runtime.enqueue(buildDebtCreation({ debtorId: debtor.id }));
+    await runtime.synchronize();
+
+    network.reconnect();
+    await runtime.synchronize();
+    await runDueJobs();
+    return context;
+  }
+
+  it('creates one debt', async () => {
+    const { lender } = await resendDebtCreation();
+
+    expect(await lender.listItems('/debts')).toHaveLength(1);
+  });
+
+  it('sends one email', async () => {
+    const { debtor } = await resendDebtCreation();
+
+    expect(await getEmailsTo(debtor.email)).toHaveLength(1);
+  });
+
+  it('is removed from the queue', async () => {
+    const { runtime } = await resendDebtCreation();
 
     expect(runtime.select(selectUnsentWrites)).toEqual([]);
   });

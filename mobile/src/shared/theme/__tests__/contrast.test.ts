@@ -37,7 +37,7 @@ const THEMES = ['light', 'dark'].flatMap((scheme) => ACCENT_NAMES.map((name) => 
 
 describe.each(THEMES)('text contrast in %s mode with the %s accent', (colorScheme, accentName) => {
   const { palette } = createTheme(colorScheme, accentName, false);
-  // The bottom of the leaf background, where its gradient and both backgroundLayers overlap.
+  // The bottom of the leaf background, where its gradient and both waves overlap.
   const backgroundLayers = [[palette.background], [palette.accent, 0.15], [palette.info, 0.08]];
 
   it.each(['text', 'secondaryText', 'accentText', 'error'])(

@@ -10,8 +10,8 @@ import { Avatar } from '../../../../shared/ui/Avatar';
 import { CheckboxIcon } from '../../../../shared/ui/controls/CheckboxIcon';
 import { ListRow } from '../../../../shared/ui/lists/ListRow';
 import { RowText } from '../../../../shared/ui/lists/RowText';
-import { formatMainAddress } from '../../model/formatMainAddress';
 import { findMatchingDebtor } from '../../model/findMatchingDebtor';
+import { formatMainAddress } from '../../model/formatMainAddress';
 import type { ContactChoice } from '../../model/importContacts';
 import { getDefaultDebtorFields, normalizeContact } from '../../model/normalizeContact';
 

@@ -19,8 +19,8 @@ import { Panel } from '../../../../shared/ui/lists/Panel';
 import { RowText } from '../../../../shared/ui/lists/RowText';
 import { Column, Row } from '../../../../shared/ui/Stack';
 import { formatMainAddress } from '../../../debtors/model/formatMainAddress';
-import { RepaymentProgress } from '../payments/RepaymentProgress';
 import { getDisplayedAmountMinor } from '../../model/debtAmounts';
+import { RepaymentProgress } from '../payments/RepaymentProgress';
 import { StatusBadge } from '../StatusBadge';
 
 export function DebtSummaryCard({ debt }: { debt: Debt }): ReactNode {
