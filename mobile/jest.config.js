@@ -7,6 +7,7 @@ const TRANSPILED_PACKAGES = [
   'standard-navigation',
   'immer',
   'react-redux',
+  'uuid',
 ];
 
 function createProject(platform, testMatch) {

@@ -10,6 +10,7 @@ import { startFakes } from './fakes/startFakes';
 import { seedDatabase } from './seed/seedDatabase';
 import { getLocalUrl, getNetworkUrl } from './serverUrls';
 import { createServer } from '../../server/src/createServer';
+import { createHttpApp } from '../../server/src/http/createHttpApp';
 import type { ReceiptOcr } from '../../server/src/services';
 import { startListening } from '../../server/src/startup/serverLifecycle';
 import { DEFAULT_JOB_CONCURRENCY } from '../../server/src/startup/settings';
@@ -46,6 +47,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   let publicUrl = '';
 
   const server = await createServer({
+    app: await createHttpApp({ logging: { level: 'error' } }),
     databaseUrl: options.databaseUrl,
     services: { ...fakes.services, receiptOcr: options.receiptOcr, getPublicUrl: () => publicUrl },
     ipRateLimits: {
@@ -54,7 +56,6 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
       pageRequestsPerMinute: 1_000_000,
     },
     jobConcurrency: DEFAULT_JOB_CONCURRENCY,
-    logging: { level: 'error' },
   });
   server.app.register(cors, CORS_OPTIONS);
   server.app.addHook('onRequest', async () => {

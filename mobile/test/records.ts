@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
+import { INITIAL_DEBT_STATE } from '@dueleaf/domain';
+
 import { buildDebtFields } from './server';
 
 /** Builds a debt as the server reports it. */
 export function buildDebt(fields = {}) {
   return {
+    ...INITIAL_DEBT_STATE,
     ...buildDebtFields(),
     id: randomUUID(),
     debtorId: 'debtor-1',

@@ -3,10 +3,11 @@ import { type IpRateLimits, registerRoutes } from './app/registerRoutes';
 import { createDatabase } from './database/connection';
 import { migrateDatabase } from './database/migrateDatabase';
 import { createPool } from './database/pool';
-import { createHttpApp, type HttpApp, type HttpOptions } from './http/createHttpApp';
+import type { HttpApp } from './http/createHttpApp';
 import type { ServerContext, Services } from './services';
 
-export interface ServerDependencies extends HttpOptions {
+export interface ServerDependencies {
+  app: HttpApp;
   databaseUrl: string;
   services: Services;
   ipRateLimits: IpRateLimits;
@@ -24,12 +25,11 @@ export interface Server {
 const REQUEST_CONNECTION_COUNT = 10;
 const REQUEST_STATEMENT_TIMEOUT_MS = 20_000;
 
-/** Migrates the database and builds the server. The caller starts `app` and `jobRunner`. */
+/** Migrates the database and adds the routes to `app`. The caller starts `app` and `jobRunner`. */
 export async function createServer(dependencies: ServerDependencies): Promise<Server> {
-  const { databaseUrl, services, ipRateLimits, jobConcurrency } = dependencies;
+  const { app, databaseUrl, services, ipRateLimits, jobConcurrency } = dependencies;
   await migrateDatabase(databaseUrl);
 
-  const app = await createHttpApp(dependencies);
   const logger = app.log;
   const requestPool = createPool({
     databaseUrl,

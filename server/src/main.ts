@@ -8,6 +8,7 @@ import { createSmtpEmailSender } from './adapters/smtpEmailSender';
 import { storedPushSender } from './adapters/storedPushSender';
 import { systemClock } from './adapters/systemClock';
 import { createServer } from './createServer';
+import { createHttpApp } from './http/createHttpApp';
 import type { FacebookVerifier } from './services';
 import { checkDatabaseConnection, CommandError, runCommand } from './startup/command';
 import { closeOnSignal, startListening } from './startup/serverLifecycle';
@@ -27,7 +28,12 @@ await runCommand(async () => {
   const settings = readSettings(productionSettingsSchema);
   await checkDatabaseConnection(settings.DATABASE_URL);
 
+  const app = await createHttpApp({
+    logging: { level: settings.LOG_LEVEL },
+    trustedProxies: settings.TRUSTED_PROXIES,
+  });
   const server = await createServer({
+    app,
     databaseUrl: settings.DATABASE_URL,
     services: {
       clock: systemClock,
@@ -46,8 +52,6 @@ await runCommand(async () => {
     },
     ipRateLimits: { signUpsPerHour: 20, authRequestsPerMinute: 20, pageRequestsPerMinute: 120 },
     jobConcurrency: settings.JOB_CONCURRENCY,
-    logging: { level: settings.LOG_LEVEL },
-    trustedProxies: settings.TRUSTED_PROXIES,
   });
 
   await startListening(server, settings.HOST, settings.PORT);

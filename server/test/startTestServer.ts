@@ -7,10 +7,12 @@ import { fakeReceiptOcr } from './fakeReceiptOcr';
 import { createManualJobRunner } from '../../dev/server/createManualJobRunner';
 import { startFakes } from '../../dev/server/fakes/startFakes';
 import { createServer, type ServerDependencies } from '../src/createServer';
+import { createHttpApp } from '../src/http/createHttpApp';
 import type { Services } from '../src/services';
 
 export interface TestServerOptions extends Partial<Omit<ServerDependencies, 'services'>> {
   now?: string;
+  trustedProxies?: string;
   services?: Partial<Services>;
 }
 
@@ -23,6 +25,7 @@ export async function startTestServer(
     now = '2027-03-01T10:00:00Z',
     services,
     jobConcurrency = 1,
+    trustedProxies,
     ...dependencies
   }: TestServerOptions = {},
 ) {
@@ -32,6 +35,10 @@ export async function startTestServer(
   const fakes = await startFakes(clock, storageDirectory);
   const logLines: string[] = [];
   const server = await createServer({
+    app: await createHttpApp({
+      logging: { level: 'info', stream: { write: (line) => logLines.push(line) } },
+      trustedProxies,
+    }),
     databaseUrl,
     services: {
       ...fakes.services,
@@ -45,7 +52,6 @@ export async function startTestServer(
       pageRequestsPerMinute: 10_000,
     },
     jobConcurrency,
-    logging: { level: 'info', stream: { write: (line) => logLines.push(line) } },
     ...dependencies,
   });
 

@@ -7,7 +7,7 @@ export type CalendarDate = string;
 /** A point in time, as ISO 8601 in UTC with milliseconds. String order equals time order. */
 export type Instant = string;
 
-const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
+export const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
 
 const SUPPORTED_YEAR_PATTERN = /^(19|20|21)\d\d/;
 const SUPPORTED_YEAR_MESSAGE = 'year must be from 1900 to 2199';

@@ -1,18 +1,12 @@
 import type { Debt, DebtFields, UpdateDebtRequest } from './debtSchemas';
-import { getPaidMinor, NO_VIEWS, updateDebt } from './debtState';
+import { getPaidMinor, updateDebt } from './debtState';
 import { isOpenStatus } from './debtStatus';
-import { resetRecipient } from './resetRecipient';
+import { editOpenDebt } from './editOpenDebt';
 import { validateDebt } from './validateDebt';
 import { createFieldError, throwNotFound } from '../api/ApiError';
-import type { Instant } from '../dates/calendarDate';
 import type { Debtor } from '../debtors/debtorSchemas';
 import { applyDebtEditToSeries } from '../recurrence/seriesOfDebt';
 import type { Series } from '../recurrence/seriesSchemas';
-import {
-  recomputeNextReminder,
-  resetSchedule,
-  startFirstReminder,
-} from '../reminders/reminderSchedule';
 import type { Changes } from '../rules/changes';
 import { listChangedFields } from '../rules/listChangedFields';
 import type { RuleContext } from '../rules/ruleContext';
@@ -39,56 +33,6 @@ function checkFieldsEditable(debt: Debt, fields: (keyof DebtFields)[]): void {
   }
 }
 
-function setFields(debt: Debt, fields: Partial<DebtFields>, context: RuleContext): Debt {
-  const outstandingMinor = (fields.amountMinor ?? debt.amountMinor) - getPaidMinor(debt);
-  const isNewlyPaused = fields.remindersPaused && !debt.remindersPaused;
-  const deliveries = isNewlyPaused ? [] : debt.deliveries;
-  return recomputeNextReminder({ ...debt, ...fields, outstandingMinor, deliveries }, context);
-}
-
-/** The previous debtor loses access to the page, and `debtor` does not inherit their replies. */
-function reassignDebt(debt: Debt, debtor: Debtor, context: RuleContext): Debt {
-  const reassignedDebt = {
-    ...resetRecipient(debt, context),
-    ...NO_VIEWS,
-    debtorName: debtor.name,
-    viewToken: context.createLinkToken(),
-    sentChannels: [],
-    failedChannels: [],
-  };
-  return debt.status === 'claimed' ? resetSchedule(reassignedDebt, context) : reassignedDebt;
-}
-
-/** Sets the status and the schedule of a debt whose `startDate` has changed. */
-function applyStartDate(debt: Debt, submittedAt: Instant | undefined, context: RuleContext): Debt {
-  if (debt.status === 'active' && debt.startDate <= context.today) {
-    return debt;
-  }
-
-  const rescheduledDebt = resetSchedule(debt, context);
-  return debt.sentChannels.length === 0
-    ? startFirstReminder(rescheduledDebt, submittedAt, context)
-    : rescheduledDebt;
-}
-
-function editOpenDebt(
-  previous: Debt,
-  debtor: Debtor,
-  { submittedAt, ...fields }: UpdateDebtRequest,
-  context: RuleContext,
-): Debt {
-  let debt = setFields(previous, fields, context);
-  validateDebt(debt, { debtor, submittedAt, previous, paidMinor: getPaidMinor(previous) }, context);
-
-  if (debt.debtorId !== previous.debtorId) {
-    debt = reassignDebt(debt, debtor, context);
-  }
-  if (debt.startDate !== previous.startDate) {
-    debt = applyStartDate(debt, submittedAt, context);
-  }
-  return debt;
-}
-
 export function applyDebtEdit(
   { debt: previous, debtor, series }: EditedRecords,
   request: UpdateDebtRequest,
@@ -101,10 +45,16 @@ export function applyDebtEdit(
   }
   checkFieldsEditable(previous, changedFields);
 
-  const debtorId = fields.debtorId ?? previous.debtorId;
-  const debt = isOpenStatus(previous.status)
-    ? editOpenDebt(previous, debtor ?? throwNotFound('debtor', debtorId), request, context)
-    : updateDebt(previous, fields, context);
+  let debt = updateDebt(previous, fields, context);
+  if (isOpenStatus(previous.status)) {
+    const newDebtor = debtor ?? throwNotFound('debtor', debt.debtorId);
+    validateDebt(
+      debt,
+      { debtor: newDebtor, submittedAt, previous, paidMinor: getPaidMinor(previous) },
+      context,
+    );
+    debt = { ...editOpenDebt(previous, request, context), debtorName: newDebtor.name };
+  }
 
   const seriesChanges = applyDebtEditToSeries(series, previous, debt, context);
   const parentSeriesId = seriesChanges.newSeries?.[0]?.id ?? debt.parentSeriesId;

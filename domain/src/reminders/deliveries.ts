@@ -1,6 +1,8 @@
 import type { Delivery } from './deliverySchema';
 import type { Channel } from './reminderSettings';
 import { moveIntoSendWindow } from './sendWindow';
+import type { Instant } from '../dates/calendarDate';
+import { findEarliestInstant } from '../dates/instants';
 import type { Debt } from '../debts/debtSchemas';
 import { updateDebt } from '../debts/debtState';
 import type { RuleContext } from '../rules/ruleContext';
@@ -40,4 +42,8 @@ export function rescheduleDelivery(
 export function removeDelivery(debt: Debt, channel: Channel, context: RuleContext): Debt {
   const deliveries = debt.deliveries.filter((delivery) => delivery.channel !== channel);
   return updateDebt(debt, { deliveries }, context);
+}
+
+export function getNextDeliveryTime(debt: Debt): Instant | null {
+  return findEarliestInstant(debt.deliveries.map((delivery) => delivery.sendAt));
 }

@@ -9,7 +9,7 @@ import type { Debt } from '../debts/debtSchemas';
 import type { RuleContext } from '../rules/ruleContext';
 
 interface ReminderInput {
-  debtor: Debtor;
+  debtor: Pick<Debtor, 'optedOutChannels'>;
   channel: Channel;
   /** The debtor's debts whose delivery on `channel` is due. */
   dueDebts: Debt[];

@@ -11,6 +11,7 @@ import type { CacheState } from '../shared/offline/cache/cacheReducer';
 import type { RecordsState } from '../shared/offline/cache/recordsSlice';
 import { MAX_STORED_VALUE_BYTES } from '../shared/offline/cache/storedSize';
 import { truncateRecords } from '../shared/offline/cache/truncateRecords';
+import { upgradeRecords } from '../shared/offline/cache/upgradeRecords';
 import { DEFAULT_PREFERENCES, type Preferences } from '../shared/preferences/preferencesSlice';
 import type { AppServices, StateStorage } from '../shared/services/AppServices';
 
@@ -22,7 +23,7 @@ const SLICE_CONFIGS = {
   writeQueue: { key: 'writeQueue', version: 1 },
   cache: {
     key: 'cache',
-    version: 1,
+    version: 2,
     transforms: [
       createTransform<RecordsState, RecordsState>(
         (records: RecordsState) => truncateRecords(records, MAX_RECORDS_BYTES),
@@ -56,11 +57,15 @@ export async function readPreferences(storage: StateStorage): Promise<Preference
 async function readCache(storage: StateStorage, session: Session | null): Promise<PersistedState> {
   const cache = (await readSlice('cache', storage).catch(() => undefined)) as
     (PersistedState & CacheState) | undefined;
-  const isUsable =
-    cache?._persist.version === SLICE_CONFIGS.cache.version &&
-    session !== null &&
-    cache.records.user?.id === session.user.id;
-  return isUsable ? cache : undefined;
+  if (!cache || !session || cache.records.user?.id !== session.user.id) {
+    return undefined;
+  }
+
+  const { version } = cache._persist;
+  if (version === 1) {
+    return { ...cache, records: upgradeRecords(cache.records) } as PersistedState;
+  }
+  return version === SLICE_CONFIGS.cache.version ? cache : undefined;
 }
 
 /**

@@ -106,11 +106,14 @@ describe('a part claim that is confirmed offline', () => {
     await expectText('Today · Not sent yet');
   });
 
-  it('cannot be deleted as a payment before it is sent', async () => {
-    await confirmClaimOffline();
+  it('can be deleted as a payment before it is sent', async () => {
+    const network = await confirmClaimOffline();
+    await pressButton('Delete the payment of €30.00');
+    await pressButton('Delete');
 
-    await screen.findByText('€30.00');
-    expect(screen.queryByRole('button', { name: /^Delete the payment/ })).toBeNull();
+    network.reconnect();
+
+    await expectText('You deleted a payment of €30.00 from Ana Ruiz');
   });
 
   it('is listed once after it is sent', async () => {
@@ -118,7 +121,7 @@ describe('a part claim that is confirmed offline', () => {
 
     network.reconnect();
 
-    await screen.findByRole('button', { name: 'Delete the payment of €30.00' });
+    await screen.findByText(/^You recorded/);
     expect(screen.getAllByText('€30.00')).toHaveLength(1);
   });
 });

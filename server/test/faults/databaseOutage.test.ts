@@ -5,9 +5,6 @@ import { setUpProduction, WAIT_OPTIONS } from './processFixtures';
 import { buildDebtRequest, createDebt, createDebtor, createLender } from '../factories';
 import { fetchBalances } from '../queries';
 
-/** What graphile-worker logs when it cannot poll for jobs. */
-const POLL_FAILURE_MESSAGE = 'Failed to acquire job';
-
 it('answers 503 until the database is reachable again', async () => {
   const { production, createDebtFor } = await setUpProduction();
   const { viewToken } = await createDebtFor('sam@example.com');
@@ -56,7 +53,7 @@ it('runs jobs again after one has ended during an outage', async () => {
   production.database.disconnect();
   production.smtp.restore();
   await production.waitForOutput('A job failed');
-  await production.waitForOutput(POLL_FAILURE_MESSAGE);
+  await production.waitForOutput('Failed to complete jobs');
   production.database.restore();
   await waitForEvent(await createDebtFor('after@example.com'), 'reminder_sent');
 

@@ -1,7 +1,12 @@
-import { NOTIFICATION_TYPES, type UpdateUserRequest, type User } from '@dueleaf/domain';
+import {
+  applyUserEdit,
+  NOTIFICATION_TYPES,
+  type UpdateUserRequest,
+  type User,
+} from '@dueleaf/domain';
 
 import { updateUserRow } from './userRepository';
-import { getNotificationSettings, getUser } from './userResponse';
+import { getUser, serializeUser } from './userResponse';
 import { validateTimeZone } from './validateTimeZone';
 import type { LenderTransaction } from '../../database/lenderTransaction';
 import { getTimeZone } from '../../time/timeZones';
@@ -9,18 +14,25 @@ import { rescheduleForTimeZone } from '../debts/rescheduleForTimeZone';
 
 export async function updateProfile(
   transaction: LenderTransaction,
-  { notificationSettings, ...fields }: UpdateUserRequest,
+  request: UpdateUserRequest,
 ): Promise<User> {
-  const { lender } = transaction;
-  const timeZone = fields.timeZone ?? lender.timeZone;
+  const { lender, now } = transaction;
+  const user = applyUserEdit(serializeUser(lender, now), request);
+  const { displayName, homeCurrency, timeZone, locale, pushToken } = user;
   validateTimeZone(timeZone);
 
-  const settings = { ...getNotificationSettings(lender), ...notificationSettings };
-  const disabledNotificationTypes = NOTIFICATION_TYPES.filter((type) => !settings[type]);
+  await updateUserRow(transaction, {
+    displayName,
+    homeCurrency,
+    timeZone,
+    locale,
+    pushToken,
+    paymentMethods: JSON.stringify(user.paymentMethods),
+    disabledNotificationTypes: NOTIFICATION_TYPES.filter(
+      (type) => !user.notificationSettings[type],
+    ),
+  });
 
-  const paymentMethods = JSON.stringify(fields.paymentMethods ?? lender.paymentMethods);
-
-  await updateUserRow(transaction, { ...fields, disabledNotificationTypes, paymentMethods });
   if (timeZone !== lender.timeZone) {
     await rescheduleForTimeZone(transaction, getTimeZone(timeZone));
   }

@@ -14,7 +14,7 @@ import { getTimeZone, listUtcOffsetPeriods } from '../../time/timeZones';
 
 const OFFSET_HORIZON_MS = 2 * 365 * DAY_MS;
 
-export function getNotificationSettings(row: UserRow): User['notificationSettings'] {
+function getNotificationSettings(row: UserRow): User['notificationSettings'] {
   const entries = NOTIFICATION_TYPES.map((type) => [
     type,
     !row.disabledNotificationTypes.includes(type),

@@ -44,10 +44,8 @@ interface Route {
 /** Collects the routes as they are registered, so that a new route is tested automatically. */
 async function setUpRouteList() {
   const routes: Route[] = [];
-  const server = await createTestServer({
-    configureApp: (app) =>
-      app.addHook('onRoute', (route) => void routes.push({ ...route } as Route)),
-  });
+  const server = await createTestServer();
+  server.app.addHook('onRoute', (route) => void routes.push({ ...route } as Route));
   await server.app.ready();
   return { server, routes: routes.filter((route) => route.method !== 'HEAD') };
 }

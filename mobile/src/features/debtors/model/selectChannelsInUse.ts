@@ -1,4 +1,4 @@
-import { type Channel, isOpenStatus } from '@dueleaf/domain';
+import { type Channel, listChannelsInUse } from '@dueleaf/domain';
 import { createSelector } from '@reduxjs/toolkit';
 
 import {
@@ -10,10 +10,9 @@ import type { RootState } from '../../../shared/store/rootState';
 /** The channels of a debtor's open debts and active series, whose addresses cannot be removed. */
 export const selectChannelsInUse = createSelector(
   [selectDebtsOfDebtor, selectSeriesList, (_state: RootState, debtorId: string) => debtorId],
-  (debts, seriesList, debtorId): Channel[] => [
-    ...debts.filter((debt) => isOpenStatus(debt.status)).flatMap((debt) => debt.channels),
-    ...seriesList
-      .filter((series) => series.debtorId === debtorId && series.active)
-      .flatMap((series) => series.template.channels),
-  ],
+  (debts, seriesList, debtorId): Channel[] =>
+    listChannelsInUse({
+      debts,
+      series: seriesList.filter((series) => series.debtorId === debtorId),
+    }),
 );

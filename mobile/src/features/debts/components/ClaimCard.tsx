@@ -1,11 +1,10 @@
-import type { Debt } from '@dueleaf/domain';
+import { type Debt, getConfirmedAmountMinor } from '@dueleaf/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../../shared/i18n/useFormatters';
-import { getActionAmountMinor } from '../../../shared/offline/account/predictDebt';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../shared/theme/metrics';
 import { useTheme } from '../../../shared/theme/theme';
 import { AppText } from '../../../shared/ui/AppText';
@@ -28,7 +27,7 @@ export function ClaimCard({ debt, hasDebtLink }: ClaimCardProps): ReactNode {
   const backgroundColor = useTheme().palette.warningContainer;
   const { formatMoney } = useFormatters();
   const { changeStatus } = useDebtActions(debt);
-  const amount = formatMoney(getActionAmountMinor(debt, 'confirm'), debt.currency);
+  const amount = formatMoney(getConfirmedAmountMinor(debt), debt.currency);
 
   return (
     <Card style={{ backgroundColor }}>

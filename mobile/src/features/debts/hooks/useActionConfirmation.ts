@@ -1,9 +1,8 @@
-import type { Debt, LenderStatusAction } from '@dueleaf/domain';
+import { type Debt, getConfirmedAmountMinor, type LenderStatusAction } from '@dueleaf/domain';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../../shared/i18n/useFormatters';
 import { selectSeries } from '../../../shared/offline/account/accountSelectors';
-import { getActionAmountMinor } from '../../../shared/offline/account/predictDebt';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { useConfirmation } from '../../../shared/ui/overlays/useConfirmation';
 
@@ -17,7 +16,8 @@ export function useActionConfirmation(
   const series = useAppSelector((state) => selectSeries(state, debt.parentSeriesId));
 
   return (action, onConfirm) => {
-    const amountMinor = getActionAmountMinor(debt, action);
+    const amountMinor =
+      action === 'confirm' ? getConfirmedAmountMinor(debt) : debt.outstandingMinor;
     const isPartial = amountMinor < debt.outstandingMinor;
     const values = { name: debt.debtorName, amount: formatMoney(amountMinor, debt.currency) };
     const nextCycleDate = (action === 'cancel' || action === 'delete') && series?.nextCycleDate;

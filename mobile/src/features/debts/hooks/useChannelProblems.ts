@@ -1,7 +1,6 @@
 import { type Debt, isOpenStatus } from '@dueleaf/domain';
 
-import { useServerConfig } from '../../../shared/api/useServerConfig';
-import { selectDebtor, selectUser } from '../../../shared/offline/account/accountSelectors';
+import { selectDebtor, selectRuleContext } from '../../../shared/offline/account/accountSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { type ChannelProblem, findChannelProblems } from '../model/reminderAvailability';
 
@@ -9,14 +8,10 @@ export function useChannelProblems(debt: Debt): {
   problems: ChannelProblem[];
   hasUsableChannel: boolean;
 } {
-  const { plan } = useAppSelector(selectUser);
+  const context = useAppSelector(selectRuleContext);
   const debtor = useAppSelector((state) => selectDebtor(state, debt.debtorId));
-  const isSmsAvailable = useServerConfig()?.smsAvailable ?? true;
-
-  const optedOutChannels = debtor?.optedOutChannels ?? [];
-  const problems = isOpenStatus(debt.status)
-    ? findChannelProblems(debt, { optedOutChannels, plan, isSmsAvailable })
-    : [];
+  const problems =
+    debtor && isOpenStatus(debt.status) ? findChannelProblems(debt, debtor, context) : [];
   const unusableChannelCount = problems.filter((problem) => problem.cause !== 'failed').length;
 
   return { problems, hasUsableChannel: unusableChannelCount < debt.channels.length };

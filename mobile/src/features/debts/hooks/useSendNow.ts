@@ -1,21 +1,20 @@
-import { type Debt, getHourAtOffset, isHourInSendWindow } from '@dueleaf/domain';
+import { type Debt, getCooldownEnd, isInSendWindow } from '@dueleaf/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useChannelProblems } from './useChannelProblems';
 import { showFailureToast } from '../../../shared/api/failureMessages';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
-import { selectUser } from '../../../shared/offline/account/accountSelectors';
+import { selectTimeZone } from '../../../shared/offline/account/accountSelectors';
 import { selectUnsentWrites } from '../../../shared/offline/queue/queueSelectors';
-import { getReferencedIds } from '../../../shared/offline/queue/writeDependencies';
 import { selectIsOffline } from '../../../shared/offline/sync/syncStatusSlice';
+import { getReferencedIds } from '../../../shared/offline/writeTypes/writeTypes';
 import { useServices } from '../../../shared/services/useServices';
 import { useAppSelector, useAppStore } from '../../../shared/store/storeHooks';
 import { useClockValue } from '../../../shared/time/useClockValue';
 import { showToast } from '../../../shared/ui/feedback/showToast';
 import { useConfirmation } from '../../../shared/ui/overlays/useConfirmation';
 import { useSendReminderMutation } from '../api/remindersApi';
-import { getCooldownEnd } from '../model/reminderAvailability';
 
 interface SendNowAction {
   /** The translated reason why the action is disabled, or null if it is enabled. */
@@ -47,7 +46,7 @@ export function useSendNow(debt: Debt): SendNowAction {
   const { t } = useTranslation();
   const { clock, generateUuid, syncEngine } = useServices();
   const { formatTime } = useFormatters();
-  const { utcOffsetMinutes } = useAppSelector(selectUser);
+  const timeZone = useAppSelector(selectTimeZone);
   const requestConfirmation = useConfirmation();
   const store = useAppStore();
   const [postReminder] = useSendReminderMutation();
@@ -81,7 +80,7 @@ export function useSendNow(debt: Debt): SendNowAction {
 
   function requestSend(): void {
     const now = clock.getNow().toISOString();
-    if (isHourInSendWindow(getHourAtOffset(now, utcOffsetMinutes))) {
+    if (isInSendWindow(now, timeZone)) {
       void sendReminder(generateUuid());
       return;
     }

@@ -1,9 +1,10 @@
 import {
   type Channel,
+  type ChannelRestriction,
   type Debt,
-  type Instant,
-  MANUAL_REMINDER_COOLDOWN_MS,
-  type Plan,
+  type Debtor,
+  findChannelRestriction,
+  type RuleContext,
 } from '@dueleaf/domain';
 
 export interface ChannelProblem {
@@ -12,43 +13,22 @@ export interface ChannelProblem {
   cause: 'optedOut' | 'needsPro' | 'unavailable' | 'failed';
 }
 
-interface ChannelContext {
-  optedOutChannels: readonly Channel[];
-  plan: Plan;
-  isSmsAvailable: boolean;
-}
-
-function findProblemCause(
-  channel: Channel,
-  debt: Pick<Debt, 'failedChannels'>,
-  { optedOutChannels, plan, isSmsAvailable }: ChannelContext,
-): ChannelProblem['cause'] | null {
-  if (optedOutChannels.includes(channel)) {
-    return 'optedOut';
-  }
-  if (channel === 'sms' && !isSmsAvailable) {
-    return 'unavailable';
-  }
-  if (channel === 'sms' && plan === 'free') {
-    return 'needsPro';
-  }
-  return debt.failedChannels.includes(channel) ? 'failed' : null;
-}
+const RESTRICTION_CAUSES: Record<ChannelRestriction, ChannelProblem['cause']> = {
+  debtor_opted_out: 'optedOut',
+  pro_required: 'needsPro',
+  sms_unavailable: 'unavailable',
+};
 
 export function findChannelProblems(
   debt: Pick<Debt, 'channels' | 'failedChannels'>,
-  context: ChannelContext,
+  debtor: Debtor,
+  context: RuleContext,
 ): ChannelProblem[] {
   return debt.channels.flatMap((channel) => {
-    const cause = findProblemCause(channel, debt, context);
-    return cause ? [{ channel, cause }] : [];
+    const restriction = findChannelRestriction(debtor, channel, context);
+    if (restriction) {
+      return [{ channel, cause: RESTRICTION_CAUSES[restriction] }];
+    }
+    return debt.failedChannels.includes(channel) ? [{ channel, cause: 'failed' }] : [];
   });
-}
-
-/** Returns when "Send now" is allowed again, or null if it has not been used. */
-export function getCooldownEnd({ lastManualReminderAt }: Debt): Instant | null {
-  return (
-    lastManualReminderAt &&
-    new Date(Date.parse(lastManualReminderAt) + MANUAL_REMINDER_COOLDOWN_MS).toISOString()
-  );
 }

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { selectAccount } from '../../../shared/offline/account/accountSelectors';
-import { isCreation, type QueuedWrite } from '../../../shared/offline/queue/writes';
+import type { QueuedWrite } from '../../../shared/offline/queue/writes';
+import { isCreation } from '../../../shared/offline/writeTypes/writeTypes';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 
 /** Returns a function that reopens a refused write in its editor, or null if it has no editor. */

@@ -1,10 +1,14 @@
 import {
+  activateIfStarted,
   type Balance,
   type CalendarDate,
+  createUserTimeZone,
   type Debt,
   type Debtor,
+  getStartOfDay,
   isOpenStatus,
   normalizeSearchText,
+  type RuleContext,
   type Series,
   sumByCurrency,
   type User,
@@ -31,15 +35,37 @@ export function selectLocalDate(state: RootState): CalendarDate {
   return state.syncStatus.localDate;
 }
 
-/** A scheduled debt starts on its date even when the server cannot be reached to say so. */
+export const selectTimeZone = createSelector([selectServerUser], createUserTimeZone);
+
+/** The context for rules at the start of the lender's current day. */
+export const selectRuleContext = createSelector(
+  [
+    selectServerUser,
+    selectTimeZone,
+    selectLocalDate,
+    (state: RootState) => state.cache.serverConfig?.smsAvailable ?? true,
+  ],
+  (user, timeZone, today, isSmsAvailable): RuleContext => ({
+    ownerId: user.id,
+    plan: user.plan,
+    isEmailVerified: user.emailVerified,
+    isSmsAvailable,
+    now: getStartOfDay(today, timeZone),
+    today,
+    timeZone,
+    writeKey: '',
+    // Only the server issues links.
+    createLinkToken: () => '',
+  }),
+);
+
+/** A scheduled debt becomes active on its `startDate` even while the app is offline. */
 const selectStartedDebts = createSelector(
-  [(state: RootState) => state.cache.records.debts, selectLocalDate],
-  (storedDebts, today) => {
+  [(state: RootState) => state.cache.records.debts, selectRuleContext],
+  (storedDebts, context) => {
     const debts = { ...storedDebts };
     for (const debt of Object.values(storedDebts)) {
-      if (debt.status === 'scheduled' && debt.startDate <= today) {
-        debts[debt.id] = { ...debt, status: 'active' };
-      }
+      debts[debt.id] = activateIfStarted(debt, context);
     }
     return debts;
   },
@@ -51,10 +77,11 @@ export const selectAccount = createSelector(
     (state: RootState) => state.cache.records,
     selectStartedDebts,
     selectServerUser,
-    selectLocalDate,
+    selectRuleContext,
     selectEffectiveWrites,
   ],
-  (records, debts, user, today, writes) => applyWrites({ ...records, debts, user, today }, writes),
+  (records, debts, user, context, writes) =>
+    applyWrites({ ...records, debts, user }, writes, context),
 );
 
 export function selectAreRecordsLoaded(state: RootState): boolean {

@@ -1,195 +1,85 @@
-import type {
-  CalendarDate,
-  Debt,
-  DebtFields,
-  DebtorFields,
-  Series,
-  UpdateSeriesRequest,
-  UpdateUserRequest,
-  User,
-} from '@dueleaf/domain';
+import { ApiError, type Debtor, type RuleContext } from '@dueleaf/domain';
 
-import { predictCreation, predictEdit, predictPayment, predictStatusAction } from './predictDebt';
-import type { RecordTables } from '../cache/recordsSlice';
-import type { QueuedWrite } from '../queue/writes';
+import type { Account, AccountChanges } from './account';
+import { updateTable } from '../cache/recordsSlice';
+import type { QueuedWrite, SubmittedWrite } from '../queue/writes';
+import { getCreatedIds, getWriteType } from '../writeTypes/writeTypes';
 
-export interface Account extends RecordTables {
-  user: User;
-  today: CalendarDate;
-}
-
-function replaceRecord<Item>(
-  table: Record<string, Item>,
-  id: string,
-  getReplacement: (item: Item) => Item,
-): void {
-  const item = table[id];
-  if (item) {
-    table[id] = getReplacement(item);
-  }
-}
-
-function editDebtor(account: Account, debtorId: string, fields: Partial<DebtorFields>): void {
-  replaceRecord(account.debtors, debtorId, (debtor) => ({ ...debtor, ...fields }));
-  if (fields.name) {
-    for (const debt of Object.values(account.debts)) {
-      if (debt.debtorId === debtorId) {
-        account.debts[debt.id] = { ...debt, debtorName: fields.name };
-      }
-    }
-  }
-}
-
-function addDebt(
-  account: Account,
-  fields: DebtFields & Pick<Debt, 'id' | 'receiptId'>,
-  { ownerId, submittedAt: createdAt, subject }: QueuedWrite,
-): void {
-  const debtorName = account.debtors[fields.debtorId]?.name ?? subject.name;
-  account.debts[fields.id] ??= predictCreation(
-    { ...fields, ownerId, debtorName, createdAt },
-    account.today,
-  );
-}
-
-function editDebt(account: Account, debtId: string, fields: Partial<DebtFields>): void {
-  replaceRecord(account.debts, debtId, (debt) => ({
-    ...predictEdit(debt, fields, account.today),
-    debtorName: account.debtors[fields.debtorId ?? debt.debtorId]?.name ?? debt.debtorName,
-  }));
-}
-
-function addPayment(account: Account, write: QueuedWrite & { type: 'createPayment' }): void {
-  const { recordId: id, debtId, fields, submittedAt: createdAt } = write;
-  const debt = account.debts[debtId];
-  if (debt && !account.payments[id]) {
-    account.payments[id] = { ...fields, id, debtId, currency: debt.currency, createdAt };
-    account.debts[debtId] = predictPayment(debt, fields.amountMinor);
-  }
-}
-
-/** The server assigns the id of the action's payment. Until then, the idempotency key is its id. */
-function changeDebtStatus(
-  account: Account,
-  write: QueuedWrite & { type: 'changeDebtStatus' },
-): void {
-  const { recordId: debtId, idempotencyKey: id, submittedAt: createdAt } = write;
-  const debt = account.debts[debtId];
-  if (!debt) {
-    return;
-  }
-  const changedDebt = predictStatusAction(debt, write.action);
-  const amountMinor = debt.outstandingMinor - changedDebt.outstandingMinor;
-  account.debts[debtId] = changedDebt;
-  if (amountMinor > 0) {
-    account.payments[id] = {
-      id,
-      debtId,
-      amountMinor,
-      currency: debt.currency,
-      paidDate: account.today,
-      note: null,
-      createdAt,
-    };
-  }
-}
-
-function removePayment(account: Account, paymentId: string): void {
-  const payment = account.payments[paymentId];
-  if (payment) {
-    delete account.payments[paymentId];
-    replaceRecord(account.debts, payment.debtId, (debt) => ({
-      ...debt,
-      outstandingMinor: debt.outstandingMinor + payment.amountMinor,
-    }));
-  }
-}
-
-function editSeries(series: Series, { active, ...template }: UpdateSeriesRequest): Series {
+function copyAccount(account: Account): Account {
   return {
-    ...series,
-    active: active ?? series.active,
-    template: { ...series.template, ...template },
-  };
-}
-
-function editUser(user: User, fields: UpdateUserRequest): User {
-  const notificationSettings = { ...user.notificationSettings, ...fields.notificationSettings };
-  return { ...user, ...fields, notificationSettings };
-}
-
-/** Idempotent, because the records already include a write whose response was lost. */
-function applyWrite(account: Account, write: QueuedWrite): void {
-  const { recordId: id, ownerId, submittedAt: createdAt } = write;
-
-  switch (write.type) {
-    case 'createDebtor':
-      account.debtors[id] ??= { ...write.fields, id, ownerId, optedOutChannels: [], createdAt };
-      break;
-    case 'updateDebtor':
-      editDebtor(account, id, write.fields);
-      break;
-    case 'deleteDebtor':
-      delete account.debtors[id];
-      break;
-    case 'createDebt':
-      addDebt(account, { ...write.fields, id, receiptId: null }, write);
-      break;
-    case 'createReceiptDebts':
-      write.debts.forEach((fields) => addDebt(account, { ...fields, receiptId: id }, write));
-      break;
-    case 'updateDebt':
-      editDebt(account, id, write.fields);
-      break;
-    case 'changeDebtStatus':
-      changeDebtStatus(account, write);
-      break;
-    case 'dismissDispute':
-      replaceRecord(account.debts, id, (debt) => ({ ...debt, disputedAt: null }));
-      break;
-    case 'deleteDebt':
-      delete account.debts[id];
-      break;
-    case 'createPayment':
-      addPayment(account, write);
-      break;
-    case 'deletePayment':
-      removePayment(account, id);
-      break;
-    case 'createAttachment':
-      account.attachments[id] ??= {
-        ...write.file,
-        id,
-        debtId: write.debtId,
-        storageKey: '',
-        createdAt,
-      };
-      break;
-    case 'deleteAttachment':
-      delete account.attachments[id];
-      break;
-    case 'updateSeries':
-      replaceRecord(account.series, id, (series) => editSeries(series, write.fields));
-      break;
-    case 'updateUser':
-      account.user = editUser(account.user, write.fields);
-      break;
-  }
-}
-
-/** Predicts the account after `writes`. Records that no write touches keep their identity. */
-export function applyWrites(account: Account, writes: readonly QueuedWrite[]): Account {
-  if (writes.length === 0) {
-    return account;
-  }
-  const predictedAccount: Account = {
-    ...account,
+    user: account.user,
     debtors: { ...account.debtors },
     debts: { ...account.debts },
     series: { ...account.series },
     payments: { ...account.payments },
     attachments: { ...account.attachments },
   };
-  writes.forEach((write) => applyWrite(predictedAccount, write));
+}
+
+/** The server reads `debtorName` from the debtor's row, so no rule updates it. */
+function copyDebtorName(account: Account, debtor: Debtor): void {
+  for (const debt of Object.values(account.debts)) {
+    if (debt.debtorId === debtor.id && debt.debtorName !== debtor.name) {
+      account.debts[debt.id] = { ...debt, debtorName: debtor.name };
+    }
+  }
+}
+
+/** The app's counterpart of the server's `saveChanges`. It mutates `account`. */
+function storeChanges(account: Account, changes: AccountChanges): void {
+  const { newDebtors = [], updatedDebtors = [], newSeries = [], updatedSeries = [] } = changes;
+  const { newDebts = [], updatedDebts = [] } = changes;
+
+  updateTable(account.debtors, [...newDebtors, ...updatedDebtors], changes.deletedDebtorIds);
+  updateTable(account.series, [...newSeries, ...updatedSeries], changes.deletedSeriesIds);
+  updateTable(account.debts, [...newDebts, ...updatedDebts], changes.deletedDebtIds);
+  updateTable(account.payments, changes.newPayments, changes.deletedPaymentIds);
+  updateTable(account.attachments, changes.newAttachments, changes.deletedAttachmentIds);
+  updatedDebtors.forEach((debtor) => copyDebtorName(account, debtor));
+  account.user = changes.user ?? account.user;
+}
+
+function hasRecord({ debtors, debts, payments, attachments }: Account, id: string): boolean {
+  return [debtors, debts, payments, attachments].some((table) => id in table);
+}
+
+/** Returns what the server is expected to store for `write`: nothing, if its rule refuses it. */
+export function predictChanges(
+  account: Account,
+  write: SubmittedWrite,
+  context: RuleContext,
+): AccountChanges {
+  const writeType = getWriteType(write);
+
+  // The records already include a write whose response was lost.
+  if (getCreatedIds(write).some((id) => hasRecord(account, id))) {
+    return {};
+  }
+
+  try {
+    return writeType.applyRule(write, account, context);
+  } catch (error) {
+    if (error instanceof ApiError) {
+      return {};
+    }
+    throw error;
+  }
+}
+
+/** Predicts the account after `writes`. Records that no write changes keep their identity. */
+export function applyWrites(
+  account: Account,
+  writes: readonly QueuedWrite[],
+  context: RuleContext,
+): Account {
+  if (writes.length === 0) {
+    return account;
+  }
+
+  const predictedAccount = copyAccount(account);
+  for (const write of writes) {
+    const writeContext = { ...context, now: write.submittedAt, writeKey: write.idempotencyKey };
+    storeChanges(predictedAccount, predictChanges(predictedAccount, write, writeContext));
+  }
   return predictedAccount;
 }

@@ -60,10 +60,10 @@ function createEmptyRecords(): RecordsState {
   };
 }
 
-function updateTable<Item extends { id: string }>(
+export function updateTable<Item extends { id: string }>(
   table: Record<string, Item>,
-  changedItems: Item[],
-  deletedIds: string[],
+  changedItems: Item[] = [],
+  deletedIds: string[] = [],
 ): void {
   for (const item of changedItems) {
     table[item.id] = item;

@@ -11,7 +11,7 @@ import { Header } from '../../ui/layout/Header';
 import { Screen } from '../../ui/layout/Screen';
 import { ScrollContent } from '../../ui/layout/ScrollContent';
 import { selectUnsentWrites } from '../queue/queueSelectors';
-import { isCreation } from '../queue/writes';
+import { isCreation } from '../writeTypes/writeTypes';
 
 /** Replaces a detail screen or an editor whose record is not among the account's records. */
 export function MissingRecordScreen({ recordId }: { recordId?: string }): ReactNode {

@@ -1,8 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { findDependentWrites, getChangedIds, getCreatedIds } from './writeDependencies';
+import { findDependentWrites } from './writeDependencies';
 import { isUpload, type QueuedJsonWrite, type QueuedUpload, type QueuedWrite } from './writes';
 import type { RootState } from '../../store/rootState';
+import { getChangedIds, getCreatedIds } from '../writeTypes/writeTypes';
 
 const selectOwnWrites = createSelector(
   [(state: RootState) => state.writeQueue.writes, (state: RootState) => state.session?.user.id],
@@ -37,11 +38,6 @@ const selectPendingRecordIds = createSelector(
 
 export function selectIsRecordPending(state: RootState, recordId: string): boolean {
   return selectPendingRecordIds(state).has(recordId);
-}
-
-/** True for the id of a predicted record that the server will store under another id. */
-export function selectIsProvisionalId(state: RootState, recordId: string): boolean {
-  return selectEffectiveWrites(state).some((write) => write.idempotencyKey === recordId);
 }
 
 export const selectPendingWrites = createSelector([selectEffectiveWrites], (writes) =>

@@ -1,30 +1,15 @@
-import { isCreation, isDeletion, type QueuedWrite } from './writes';
-
-/** Returns the ids of the records that `write` changes or refers to. */
-export function getReferencedIds(write: QueuedWrite): string[] {
-  if (write.type === 'createDebt' || write.type === 'updateDebt') {
-    return [write.recordId, write.fields.debtorId].filter((id) => id !== undefined);
-  }
-  if (write.type === 'createReceiptDebts') {
-    return write.debts.flatMap((debt) => [debt.id, debt.debtorId]);
-  }
-  return 'debtId' in write ? [write.recordId, write.debtId] : [write.recordId];
-}
-
-export function getCreatedIds(write: QueuedWrite): string[] {
-  if (write.type === 'createReceiptDebts') {
-    return write.debts.map((debt) => debt.id);
-  }
-  return isCreation(write) ? [write.recordId] : [];
-}
-
-export function getChangedIds(write: QueuedWrite): string[] {
-  const isPayment = write.type === 'createPayment' || write.type === 'deletePayment';
-  return [isPayment ? write.debtId : write.recordId, ...getCreatedIds(write)];
-}
+import type { QueuedWrite } from './writes';
+import {
+  getChangedIds,
+  getCreatedIds,
+  getReferencedIds,
+  getWriteType,
+  isCreation,
+  isDeletion,
+} from '../writeTypes/writeTypes';
 
 /**
- * Returns the writes of `queue` that must not overtake one of `prerequisites`: those that need a
+ * Returns the writes of `queue` that must be sent after one of `prerequisites`: those that need a
  * record which it creates, and later changes to a record which it edits.
  */
 export function findDependentWrites(
@@ -43,7 +28,7 @@ export function findDependentWrites(
   function trackUnsentWrite(write: QueuedWrite): void {
     if (isCreation(write)) {
       getCreatedIds(write).forEach((id) => missingIds.add(id));
-    } else if ('fields' in write && write.type !== 'updateUser') {
+    } else if (getWriteType(write).kind === 'edit') {
       editedIds.add(write.recordId);
     }
   }
@@ -59,7 +44,7 @@ export function findDependentWrites(
   return dependentWrites;
 }
 
-/** Returns the writes that are void without `write`. Those behind an edit can still be sent. */
+/** Returns the writes that need a record which `write` creates. */
 export function findOrphanedWrites(
   queue: readonly QueuedWrite[],
   write: QueuedWrite,

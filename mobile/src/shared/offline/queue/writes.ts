@@ -36,6 +36,12 @@ export type Write = { recordId: string } & (
   | { type: 'updateUser'; fields: UpdateUserRequest }
 );
 
+export type WriteOfType<Type extends Write['type']> = Extract<Write, { type: Type }>;
+
+export type SubmittedWrite<Type extends Write['type'] = Write['type']> = WriteOfType<Type> & {
+  submittedAt: Instant;
+};
+
 /** Names a write in the list of unsent changes, even after its record is gone. */
 export interface WriteSubject {
   name: string;
@@ -43,10 +49,9 @@ export interface WriteSubject {
   amount?: Balance;
 }
 
-export type QueuedWrite = Write & {
+export type QueuedWrite = SubmittedWrite & {
   idempotencyKey: string;
   ownerId: string;
-  submittedAt: Instant;
   subject: WriteSubject;
   /**
    * An accepted write stays applied until the next pull delivers the server's version of its
@@ -62,12 +67,4 @@ export type QueuedJsonWrite = Exclude<QueuedWrite, QueuedUpload>;
 
 export function isUpload(write: QueuedWrite): write is QueuedUpload {
   return write.type === 'createAttachment';
-}
-
-export function isCreation(write: Write): boolean {
-  return write.type.startsWith('create');
-}
-
-export function isDeletion(write: Write): boolean {
-  return write.type.startsWith('delete');
 }

@@ -1,15 +1,17 @@
-import { getWriteRequest } from './getWriteRequest';
 import { settleWrite } from './settleWrite';
 import type { RequestFailure } from '../../api/requestResult';
 import { sendApiRequest } from '../../api/sendApiRequest';
 import type { AppThunk } from '../../store/rootState';
 import { selectNextWrite } from '../queue/queueSelectors';
 import type { QueuedJsonWrite } from '../queue/writes';
+import { getWriteType } from '../writeTypes/writeTypes';
 
 function sendWrite(write: QueuedJsonWrite): AppThunk<Promise<RequestFailure | null>> {
   return async (dispatch) => {
     const headers = { 'Idempotency-Key': write.idempotencyKey };
-    const { error } = await dispatch(sendApiRequest({ ...getWriteRequest(write), headers }));
+    const { error } = await dispatch(
+      sendApiRequest({ ...getWriteType(write).getRequest(write), headers }),
+    );
     return dispatch(settleWrite(write, error));
   };
 }

@@ -5,6 +5,7 @@ import { uploadFile } from '../../api/uploadFile';
 import type { AppThunk } from '../../store/rootState';
 import { writeRefused } from '../queue/writeQueueSlice';
 import type { QueuedUpload } from '../queue/writes';
+import { getWriteType } from '../writeTypes/writeTypes';
 
 /** Resolves with the failure if `upload` must be sent again. */
 export function sendUpload(
@@ -22,7 +23,7 @@ export function sendUpload(
     dispatch(uploadProgressed({ recordId, fraction: 0 }));
     const { error } = await dispatch(
       uploadFile({
-        url: `/debts/${upload.debtId}/attachments`,
+        url: getWriteType(upload).getRequest(upload).url,
         headers: { 'Idempotency-Key': idempotencyKey },
         ownerId: upload.ownerId,
         controller,

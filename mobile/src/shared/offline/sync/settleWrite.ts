@@ -1,7 +1,8 @@
 import { isRefusal, type RequestFailure } from '../../api/requestResult';
 import type { AppThunk } from '../../store/rootState';
 import { writeAccepted, writeRefused } from '../queue/writeQueueSlice';
-import { isDeletion, isUpload, type QueuedWrite } from '../queue/writes';
+import { isUpload, type QueuedWrite } from '../queue/writes';
+import { isDeletion } from '../writeTypes/writeTypes';
 
 /** Records the outcome of sending `write`. Returns `failure` if the write must be sent again. */
 export function settleWrite(

@@ -8,7 +8,7 @@ import { changesPulled } from '../cache/recordsSlice';
 export interface SyncStatusState {
   /** True without a network, and also while the server cannot be reached over one. */
   isOffline: boolean;
-  /** The lender's date at the latest attempt to synchronize, or empty before the first. */
+  /** The lender's date at the latest write or attempt to synchronize. */
   localDate: CalendarDate;
   /** For each storage key, whether its latest write failed. */
   storageFailures: Record<string, boolean>;
@@ -17,7 +17,7 @@ export interface SyncStatusState {
 
 const initialState: SyncStatusState = {
   isOffline: false,
-  localDate: '',
+  localDate: '1970-01-01',
   storageFailures: {},
   upload: null,
 };

@@ -1,19 +1,19 @@
-import { getDateAtOffset } from '@dueleaf/domain';
+import { getLocalDate } from '@dueleaf/domain';
 
 import { pullChanges } from './pullChanges';
 import { sendQueuedWrites } from './sendQueuedWrites';
 import { connectionLost, localDateObserved } from './syncStatusSlice';
 import type { AppThunk } from '../../store/rootState';
-import { selectUser } from '../account/accountSelectors';
+import { selectTimeZone } from '../account/accountSelectors';
 import { recordsPinned } from '../cache/recordsSlice';
 import { selectEffectiveWrites } from '../queue/queueSelectors';
-import { getReferencedIds } from '../queue/writeDependencies';
+import { getReferencedIds } from '../writeTypes/writeTypes';
 
 /** Sends the queued writes, then pulls the server's changes. Resolves with whether both succeeded. */
 export function synchronizeAccount(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { services, flushStorage }) => {
     const now = services.clock.getNow().toISOString();
-    dispatch(localDateObserved(getDateAtOffset(now, selectUser(getState()).utcOffsetMinutes)));
+    dispatch(localDateObserved(getLocalDate(now, selectTimeZone(getState()))));
     await flushStorage();
     const sendFailure = await dispatch(sendQueuedWrites());
     if (!getState().session) {

@@ -37,6 +37,9 @@ describe('sign-up', () => {
         pushToken: null,
         notificationSettings: expect.objectContaining({ viewed: true }),
         utcOffsetMinutes: 60,
+        utcOffsetPeriods: expect.arrayContaining([
+          { endsAt: '2027-10-31T01:00:00.000Z', utcOffsetMinutes: 120 },
+        ]),
         createdAt: '2027-03-01T10:00:00.000Z',
       },
     });

@@ -16,6 +16,7 @@ it('adds the message and changes nothing else', async () => {
   expect(await reloadDebt(lender, debt)).toEqual({
     ...debt,
     disputedAt: '2027-03-01T10:00:00.000Z',
+    lastDisputedAt: '2027-03-01T10:00:00.000Z',
     disputeMessage: 'It was 40',
   });
 });

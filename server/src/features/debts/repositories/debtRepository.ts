@@ -1,8 +1,8 @@
 import {
   type Debt,
   type DebtStatus,
-  findEarliestInstant,
   getAdvanceTime,
+  getNextDeliveryTime,
   OPEN_STATUSES,
   type Page,
   type PageQuery,
@@ -31,7 +31,7 @@ export function buildDebtRows(debts: Debt[], timeZone: TimeZone): Insertable<Tab
       ...columns,
       deliveries: JSON.stringify(deliveries),
       advanceAt: getAdvanceTime(debt, timeZone),
-      nextDeliveryAt: findEarliestInstant(deliveries.map((delivery) => delivery.sendAt)),
+      nextDeliveryAt: getNextDeliveryTime(debt),
     };
   });
 }

@@ -7,7 +7,7 @@ import {
   setUpLender,
   setUpRemindedDebt,
 } from '../../../../test/fixtures';
-import { getUnsubscribePath } from '../../../../test/queries';
+import { getUnsubscribePath, reloadDebt } from '../../../../test/queries';
 import { insertAuditEvents } from '../../debts/repositories/activityRepository';
 
 async function fetchChanges(lender: TestLender, cursor = '') {
@@ -29,7 +29,7 @@ describe('without a usable cursor', () => {
     expect(await fetchChanges(lender)).toMatchObject({
       user: { id: lender.id },
       debtors: [{ id: debtor.id }],
-      debts: [debt],
+      debts: [await reloadDebt(lender, debt)],
       series: [{ id: debt.parentSeriesId }],
       isReset: true,
       hasMore: false,

@@ -1,16 +1,21 @@
-import type { Debt } from '@dueleaf/domain';
+import {
+  buildDebt,
+  type Debt,
+  editOpenDebt,
+  forecastReminders,
+  getLocalDate,
+  startFirstReminder,
+} from '@dueleaf/domain';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../../../shared/i18n/useFormatters';
-import { selectUser } from '../../../../shared/offline/account/accountSelectors';
-import { useServices } from '../../../../shared/services/useServices';
-import { useAppSelector } from '../../../../shared/store/storeHooks';
+import { useRuleContext } from '../../../../shared/offline/account/useRuleContext';
 import { joinDetails } from '../../../../shared/text/joinDetails';
 import { Notice } from '../../../../shared/ui/feedback/Notice';
 import type { DebtForm } from '../../hooks/useDebtForm';
-import { previewReminderDates } from '../../model/previewReminderDates';
+import { getDefaultDebtFields } from '../../model/debtFormValues';
 
 interface ReminderPreviewProps {
   form: DebtForm;
@@ -19,9 +24,8 @@ interface ReminderPreviewProps {
 
 export function ReminderPreview({ form: { control }, debt }: ReminderPreviewProps): ReactNode {
   const { t } = useTranslation();
-  const { clock } = useServices();
   const { formatRelativeDay } = useFormatters();
-  const { utcOffsetMinutes } = useAppSelector(selectUser);
+  const getRuleContext = useRuleContext();
   const [startDate, reminderIntervalDays, channels, remindersPaused] = useWatch({
     control,
     name: ['startDate', 'reminderIntervalDays', 'channels', 'remindersPaused'],
@@ -33,10 +37,20 @@ export function ReminderPreview({ form: { control }, debt }: ReminderPreviewProp
   if (channels.length === 0 || debt?.status === 'claimed') {
     return null;
   }
-  const dates = previewReminderDates(
-    { startDate, reminderIntervalDays, channels },
-    { now: clock.getNow().toISOString(), utcOffsetMinutes, debt },
-  );
+  const context = getRuleContext();
+  const fields = { startDate, reminderIntervalDays, channels, remindersPaused };
+  const newDebt = {
+    ...getDefaultDebtFields(context.today, 'EUR'),
+    ...fields,
+    id: '',
+    debtorName: '',
+  };
+  const savedDebt = debt
+    ? editOpenDebt(debt, fields, context)
+    : startFirstReminder(buildDebt(newDebt, context), undefined, context);
+  const input = { debt: savedDebt, debtor: { optedOutChannels: [] }, otherDebts: [] };
+  const reminders = forecastReminders(input, 3, context);
+  const dates = [...new Set(reminders.map(({ sendAt }) => getLocalDate(sendAt, context.timeZone)))];
 
   return (
     <Notice

@@ -1,12 +1,8 @@
-import { isUnpaidStatus, type Debt, type Payment } from '@dueleaf/domain';
+import { type Debt, isUnpaidStatus, type Payment } from '@dueleaf/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../../../shared/i18n/useFormatters';
-import {
-  selectIsProvisionalId,
-  selectIsRecordPending,
-} from '../../../../shared/offline/queue/queueSelectors';
 import { useSubmitWrite } from '../../../../shared/offline/queue/useSubmitWrite';
 import { useAppSelector } from '../../../../shared/store/storeHooks';
 import { joinDetails } from '../../../../shared/text/joinDetails';
@@ -22,9 +18,7 @@ export function PaymentRow({ payment, debt }: { payment: Payment; debt: Debt }):
   const { formatMoney, formatRelativeDay } = useFormatters();
   const requestConfirmation = useConfirmation();
   const submitWrite = useSubmitWrite();
-  const isProvisional = useAppSelector((state) => selectIsProvisionalId(state, payment.id));
-  const isPending =
-    useAppSelector((state) => selectIsRecordPending(state, payment.id)) || isProvisional;
+  const isPending = useAppSelector((state) => !(payment.id in state.cache.records.payments));
   const amount = formatMoney(payment.amountMinor, payment.currency);
 
   function confirmDeletion(): void {
@@ -61,7 +55,7 @@ export function PaymentRow({ payment, debt }: { payment: Payment; debt: Debt }):
           ])}
         </AppText>
       </Column>
-      {isUnpaidStatus(debt.status) && !isProvisional && (
+      {isUnpaidStatus(debt.status) && (
         <SquareButton
           icon="trash-outline"
           label={t('payments.delete', { amount })}

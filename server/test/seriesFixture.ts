@@ -1,6 +1,6 @@
-import type { DebtOptions } from '../../../../test/factories';
-import { setUpRemindedDebt } from '../../../../test/fixtures';
-import { fetchFieldValues } from '../../../../test/queries';
+import type { DebtOptions } from './factories';
+import { setUpRemindedDebt } from './fixtures';
+import { fetchFieldValues } from './queries';
 
 /** By default, a monthly series that is anchored on 2027-03-01. */
 export async function setUpSeries(debt: DebtOptions = {}, now?: string) {

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
-import { setUpSeries } from './seriesFixture';
 import { fetchAllItems, fetchSeries } from '../../../../test/queries';
+import { setUpSeries } from '../../../../test/seriesFixture';
 import { advanceSchedule } from '../../reminders/advanceSchedule';
 
 it('shows the next cycle date of a new series', async () => {

@@ -1,0 +1,117 @@
+import { advanceDebts, getAdvanceTime } from './advanceDebts';
+import { applySendResult } from './applySendResult';
+import type { MessageCounts } from './dailyLimits';
+import { findDelivery, getNextDeliveryTime } from './deliveries';
+import { findChannelRestriction } from './findChannelRestriction';
+import { planReminder } from './planReminder';
+import { type Channel, CHANNELS } from './reminderSettings';
+import type { CalendarDate, Instant } from '../dates/calendarDate';
+import { findEarliestInstant, getLatestInstant, isDue } from '../dates/instants';
+import { getLocalDate, type TimeZone } from '../dates/localTime';
+import type { Debtor } from '../debtors/debtorSchemas';
+import type { Debt } from '../debts/debtSchemas';
+import type { Changes } from '../rules/changes';
+import type { RuleContext } from '../rules/ruleContext';
+
+export interface ForecastInput {
+  debt: Debt;
+  debtor: Pick<Debtor, 'optedOutChannels'>;
+  /** The debtor's other debts, whose reminders can include `debt`. */
+  otherDebts: Debt[];
+}
+
+export interface ExpectedReminder {
+  sendAt: Instant;
+  channel: Channel;
+  /** The debts that the message covers, in their state at `sendAt`. */
+  debts: Debt[];
+}
+
+interface SchedulerRun {
+  debts: Debt[];
+  reminders: ExpectedReminder[];
+}
+
+const NO_MESSAGES: MessageCounts = { addressMessageCount: 0, lenderMessageCount: 0 };
+
+/** Bounds the work for a debt whose next reminder is far ahead. Later runs omit `otherDebts`. */
+const MAX_RUNS_WITH_OTHER_DEBTS = 60;
+
+function replaceDebts(debts: Debt[], { updatedDebts = [] }: Changes): Debt[] {
+  const updatedDebtsById = new Map(updatedDebts.map((debt) => [debt.id, debt]));
+  return debts.map((debt) => updatedDebtsById.get(debt.id) ?? debt);
+}
+
+function getNextRunTime(debts: Debt[], timeZone: TimeZone): Instant | null {
+  return findEarliestInstant(
+    debts.flatMap((debt) => [getAdvanceTime(debt, timeZone), getNextDeliveryTime(debt)]),
+  );
+}
+
+/** Takes the steps of the server's jobs at `context.now`, and assumes that every send succeeds. */
+function simulateRun(
+  initialDebts: Debt[],
+  { debtor }: ForecastInput,
+  context: RuleContext,
+): SchedulerRun {
+  const { now } = context;
+  const reminders: ExpectedReminder[] = [];
+  let debts = replaceDebts(initialDebts, advanceDebts(initialDebts, context));
+
+  for (const channel of CHANNELS) {
+    const dueDebts = debts.filter((debt) => isDue(findDelivery(debt, channel)?.sendAt, now));
+    const plan = planReminder({ debtor, channel, dueDebts, messageCounts: NO_MESSAGES }, context);
+
+    if (plan.canSend) {
+      const composedDebts = plan.coveredDebts;
+      reminders.push({ sendAt: now, channel, debts: composedDebts });
+      debts = replaceDebts(
+        debts,
+        applySendResult(composedDebts, { composedDebts, channel, result: 'sent' }, context),
+      );
+    } else {
+      debts = replaceDebts(debts, plan);
+    }
+  }
+  return { debts, reminders };
+}
+
+/**
+ * Runs the scheduler's rules ahead of time, and returns the messages about `input.debt` on its next
+ * `dayCount` reminder days.
+ */
+export function forecastReminders(
+  input: ForecastInput,
+  dayCount: number,
+  context: RuleContext,
+): ExpectedReminder[] {
+  const { debt, debtor, otherDebts } = input;
+  const { timeZone } = context;
+  if (debt.channels.every((channel) => findChannelRestriction(debtor, channel, context))) {
+    return [];
+  }
+
+  const reminders: ExpectedReminder[] = [];
+  const reminderDates = new Set<CalendarDate>();
+  // `debts[0]` is always the simulated state of `debt`.
+  let debts = [debt, ...otherDebts];
+
+  for (
+    let runIndex = 0;
+    reminderDates.size < dayCount && getNextRunTime(debts.slice(0, 1), timeZone);
+    runIndex += 1
+  ) {
+    const now = getLatestInstant(context.now, getNextRunTime(debts, timeZone) ?? context.now);
+    const today = getLocalDate(now, timeZone);
+    const run = simulateRun(debts, input, { ...context, now, today });
+
+    for (const reminder of run.reminders.filter((item) =>
+      item.debts.some(({ id }) => id === debt.id),
+    )) {
+      reminders.push(reminder);
+      reminderDates.add(today);
+    }
+    debts = runIndex < MAX_RUNS_WITH_OTHER_DEBTS ? run.debts : run.debts.slice(0, 1);
+  }
+  return reminders;
+}

@@ -1,0 +1,40 @@
+import {
+  type Attachment,
+  type Changes,
+  type Debt,
+  type DebtorRecords,
+  type Series,
+  throwNotFound,
+  type User,
+} from '@dueleaf/domain';
+
+import type { RecordTables } from '../cache/recordsSlice';
+
+/** The records of the signed-in lender. */
+export interface Account extends RecordTables {
+  user: User;
+}
+
+/** The result of a rule, and the changes to records that no rule in `domain` covers. */
+export interface AccountChanges extends Changes {
+  newAttachments?: Attachment[];
+  deletedAttachmentIds?: string[];
+  user?: User;
+}
+
+/** Throws `not_found`, as the server does, unless `table` has the record. */
+export function getRecord<Item>(table: Record<string, Item>, id: string): Item {
+  return table[id] ?? throwNotFound('record', id);
+}
+
+export function getDebtorRecords(account: Account, debtorId: string): DebtorRecords {
+  return {
+    debtor: getRecord(account.debtors, debtorId),
+    debts: Object.values(account.debts).filter((debt) => debt.debtorId === debtorId),
+    series: Object.values(account.series).filter((series) => series.debtorId === debtorId),
+  };
+}
+
+export function findSeriesOfDebt(account: Account, { parentSeriesId }: Debt): Series | undefined {
+  return parentSeriesId ? account.series[parentSeriesId] : undefined;
+}

@@ -1,0 +1,68 @@
+import {
+  applyDebtDeletion,
+  applyDebtEdit,
+  applyDisputeDismissal,
+  applyStatusAction,
+} from '@dueleaf/domain';
+
+import { getDebtSubject } from './getDebtSubject';
+import type { WriteType } from './WriteType';
+import { findSeriesOfDebt, getRecord } from '../account/account';
+
+export const DEBT_EDIT: WriteType<'updateDebt'> = {
+  kind: 'edit',
+  getIds: ({ recordId, fields }) => ({
+    changed: [recordId],
+    required: fields.debtorId ? [fields.debtorId] : [],
+  }),
+  getRequest: ({ recordId, fields, submittedAt }) => ({
+    method: 'PATCH',
+    url: `/debts/${recordId}`,
+    data: { ...fields, submittedAt },
+  }),
+  applyRule({ recordId, fields, submittedAt }, account, context) {
+    const debt = getRecord(account.debts, recordId);
+    const debtor = account.debtors[fields.debtorId ?? debt.debtorId];
+    const series = findSeriesOfDebt(account, debt);
+    return applyDebtEdit({ debt, debtor, series }, { ...fields, submittedAt }, context);
+  },
+  getSubject: ({ recordId, fields }, account) =>
+    getDebtSubject(account, { ...account.debts[recordId], ...fields }),
+};
+
+export const STATUS_ACTION: WriteType<'changeDebtStatus'> = {
+  kind: 'action',
+  getIds: ({ recordId }) => ({ changed: [recordId] }),
+  getRequest: ({ recordId, action, claimedAt }) => ({
+    method: 'POST',
+    url: `/debts/${recordId}/${action}`,
+    data: { claimedAt },
+  }),
+  applyRule: (write, account, context) =>
+    applyStatusAction(getRecord(account.debts, write.recordId), write, context),
+  getSubject: ({ recordId }, account) => getDebtSubject(account, account.debts[recordId]),
+};
+
+export const DISPUTE_DISMISSAL: WriteType<'dismissDispute'> = {
+  kind: 'action',
+  getIds: ({ recordId }) => ({ changed: [recordId] }),
+  getRequest: ({ recordId }) => ({
+    method: 'POST',
+    url: `/debts/${recordId}/dismiss-dispute`,
+    data: {},
+  }),
+  applyRule: ({ recordId }, account, context) =>
+    applyDisputeDismissal(getRecord(account.debts, recordId), context),
+  getSubject: ({ recordId }, account) => getDebtSubject(account, account.debts[recordId]),
+};
+
+export const DEBT_DELETION: WriteType<'deleteDebt'> = {
+  kind: 'delete',
+  getIds: ({ recordId }) => ({ changed: [recordId] }),
+  getRequest: ({ recordId }) => ({ method: 'DELETE', url: `/debts/${recordId}` }),
+  applyRule({ recordId }, account) {
+    const debt = getRecord(account.debts, recordId);
+    return applyDebtDeletion(debt, findSeriesOfDebt(account, debt));
+  },
+  getSubject: ({ recordId }, account) => getDebtSubject(account, account.debts[recordId]),
+};

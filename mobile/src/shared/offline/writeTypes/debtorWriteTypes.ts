@@ -1,0 +1,44 @@
+import { applyDebtorCreation, applyDebtorDeletion, applyDebtorEdit } from '@dueleaf/domain';
+
+import type { WriteType } from './WriteType';
+import { type Account, getDebtorRecords } from '../account/account';
+
+function getDebtorName(account: Account, debtorId: string): string {
+  return account.debtors[debtorId]?.name ?? '';
+}
+
+export const DEBTOR_CREATION: WriteType<'createDebtor'> = {
+  kind: 'create',
+  getIds: ({ recordId }) => ({ created: [recordId] }),
+  getRequest: ({ recordId: id, fields }) => ({
+    method: 'POST',
+    url: '/debtors',
+    data: { ...fields, id },
+  }),
+  applyRule: ({ recordId: id, fields }, _account, context) =>
+    applyDebtorCreation({ ...fields, id }, context),
+  getSubject: ({ fields }) => ({ name: fields.name }),
+};
+
+export const DEBTOR_EDIT: WriteType<'updateDebtor'> = {
+  kind: 'edit',
+  getIds: ({ recordId }) => ({ changed: [recordId] }),
+  getRequest: ({ recordId, fields }) => ({
+    method: 'PATCH',
+    url: `/debtors/${recordId}`,
+    data: fields,
+  }),
+  applyRule: ({ recordId, fields }, account, context) =>
+    applyDebtorEdit(getDebtorRecords(account, recordId), fields, context),
+  getSubject: ({ recordId, fields }, account) => ({
+    name: fields.name ?? getDebtorName(account, recordId),
+  }),
+};
+
+export const DEBTOR_DELETION: WriteType<'deleteDebtor'> = {
+  kind: 'delete',
+  getIds: ({ recordId }) => ({ changed: [recordId] }),
+  getRequest: ({ recordId }) => ({ method: 'DELETE', url: `/debtors/${recordId}` }),
+  applyRule: ({ recordId }, account) => applyDebtorDeletion(getDebtorRecords(account, recordId)),
+  getSubject: ({ recordId }, account) => ({ name: getDebtorName(account, recordId) }),
+};

@@ -1,0 +1,29 @@
+import { applyPayment, applyPaymentDeletion } from '@dueleaf/domain';
+
+import { getDebtSubject } from './getDebtSubject';
+import type { WriteType } from './WriteType';
+import { getRecord } from '../account/account';
+
+export const PAYMENT_CREATION: WriteType<'createPayment'> = {
+  kind: 'create',
+  getIds: ({ recordId, debtId }) => ({ created: [recordId], changed: [debtId] }),
+  getRequest: ({ recordId: id, debtId, fields }) => ({
+    method: 'POST',
+    url: `/debts/${debtId}/payments`,
+    data: { ...fields, id },
+  }),
+  applyRule: ({ recordId: id, debtId, fields }, account, context) =>
+    applyPayment(getRecord(account.debts, debtId), { ...fields, id }, context),
+  getSubject: ({ debtId, fields }, account) =>
+    getDebtSubject(account, { ...account.debts[debtId], ...fields }),
+};
+
+export const PAYMENT_DELETION: WriteType<'deletePayment'> = {
+  kind: 'delete',
+  getIds: ({ recordId, debtId }) => ({ changed: [recordId, debtId] }),
+  getRequest: ({ recordId }) => ({ method: 'DELETE', url: `/payments/${recordId}` }),
+  applyRule: ({ recordId, debtId }, { debts, payments }, context) =>
+    applyPaymentDeletion(getRecord(debts, debtId), getRecord(payments, recordId), context),
+  getSubject: ({ recordId, debtId }, account) =>
+    getDebtSubject(account, { ...account.debts[debtId], ...account.payments[recordId] }),
+};

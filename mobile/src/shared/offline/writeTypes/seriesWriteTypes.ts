@@ -1,0 +1,24 @@
+import { applySeriesEdit } from '@dueleaf/domain';
+
+import { getDebtSubject } from './getDebtSubject';
+import type { WriteType } from './WriteType';
+import { getRecord } from '../account/account';
+
+export const SERIES_EDIT: WriteType<'updateSeries'> = {
+  kind: 'edit',
+  getIds: ({ recordId }) => ({ changed: [recordId] }),
+  getRequest: ({ recordId, fields }) => ({
+    method: 'PATCH',
+    url: `/series/${recordId}`,
+    data: fields,
+  }),
+  applyRule({ recordId, fields }, account, context) {
+    const series = getRecord(account.series, recordId);
+    const debtor = getRecord(account.debtors, series.debtorId);
+    return applySeriesEdit({ series, debtor }, fields, context);
+  },
+  getSubject({ recordId, fields }, account) {
+    const series = account.series[recordId];
+    return getDebtSubject(account, { ...series?.template, debtorId: series?.debtorId, ...fields });
+  },
+};

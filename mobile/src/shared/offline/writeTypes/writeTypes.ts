@@ -1,0 +1,54 @@
+import { ATTACHMENT_CREATION, ATTACHMENT_DELETION } from './attachmentWriteTypes';
+import { DEBT_CREATION, RECEIPT_SPLIT } from './debtCreationWriteTypes';
+import { DEBTOR_CREATION, DEBTOR_DELETION, DEBTOR_EDIT } from './debtorWriteTypes';
+import { DEBT_DELETION, DEBT_EDIT, DISPUTE_DISMISSAL, STATUS_ACTION } from './debtWriteTypes';
+import { PAYMENT_CREATION, PAYMENT_DELETION } from './paymentWriteTypes';
+import { SERIES_EDIT } from './seriesWriteTypes';
+import { USER_EDIT } from './userWriteTypes';
+import type { WriteType } from './WriteType';
+import type { Write } from '../queue/writes';
+
+const WRITE_TYPES: { [Type in Write['type']]: WriteType<Type> } = {
+  createDebtor: DEBTOR_CREATION,
+  updateDebtor: DEBTOR_EDIT,
+  deleteDebtor: DEBTOR_DELETION,
+  createDebt: DEBT_CREATION,
+  createReceiptDebts: RECEIPT_SPLIT,
+  updateDebt: DEBT_EDIT,
+  changeDebtStatus: STATUS_ACTION,
+  dismissDispute: DISPUTE_DISMISSAL,
+  deleteDebt: DEBT_DELETION,
+  createPayment: PAYMENT_CREATION,
+  deletePayment: PAYMENT_DELETION,
+  createAttachment: ATTACHMENT_CREATION,
+  deleteAttachment: ATTACHMENT_DELETION,
+  updateSeries: SERIES_EDIT,
+  updateUser: USER_EDIT,
+};
+
+export function getWriteType<Type extends Write['type']>(write: { type: Type }): WriteType<Type> {
+  return WRITE_TYPES[write.type];
+}
+
+export function isCreation(write: Write): boolean {
+  return getWriteType(write).kind === 'create';
+}
+
+export function isDeletion(write: Write): boolean {
+  return getWriteType(write).kind === 'delete';
+}
+
+export function getCreatedIds(write: Write): string[] {
+  return getWriteType(write).getIds(write).created ?? [];
+}
+
+/** Returns the ids of the records that `write` creates, changes or deletes. */
+export function getChangedIds(write: Write): string[] {
+  const { created = [], changed = [] } = getWriteType(write).getIds(write);
+  return [...created, ...changed];
+}
+
+export function getReferencedIds(write: Write): string[] {
+  const { required = [] } = getWriteType(write).getIds(write);
+  return [...getChangedIds(write), ...required];
+}
