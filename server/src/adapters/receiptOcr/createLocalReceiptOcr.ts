@@ -5,9 +5,9 @@ import { createRecognitionQueue } from './process/createRecognitionQueue';
 export function createLocalReceiptOcr(): ReceiptOcr {
   return createRecognitionQueue({
     workerUrl: new URL('process/workerMain.ts', import.meta.url),
-    // The app abandons a request after 15 s.
+    // Shorter than the app's request timeout of 15 s.
     timeoutMs: 12_000,
-    // At about 2 s an image, a longer queue could not finish within timeoutMs.
+    // A scan takes up to about 2 s, so a seventh pending request would exceed `timeoutMs`.
     maxPendingCount: 6,
     idleTimeoutMs: 60_000,
   });

@@ -1,4 +1,4 @@
-/** A run of text in an upright image. Lengths are in pixels, and y grows downwards. */
+/** A recognized text segment of an upright image. Lengths are in pixels; y increases downwards. */
 export type TextBox = {
   text: string;
   /** The mean probability of the characters, from 0 to 1. */

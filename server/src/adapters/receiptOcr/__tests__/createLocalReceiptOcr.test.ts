@@ -61,7 +61,7 @@ it('reads a receipt in a zero-decimal currency', async () => {
   });
 });
 
-it('finds nothing in a blank image', async () => {
+it('returns no items and a null total for a blank image', async () => {
   const imageUri = await saveImage(await renderReceiptImage([]));
 
   expect(await receiptOcr.recognize(imageUri, 'USD')).toEqual({ items: [], totalMinor: null });

@@ -4,8 +4,8 @@ import type { TextBox } from '../textBox';
 export type DecodedText = Pick<TextBox, 'text' | 'confidence'>;
 
 /**
- * Greedy CTC decoding, except for spaces. The model was trained mostly on Chinese and often ranks
- * a space below the blank, so a space is accepted at a low probability.
+ * Decodes `probabilities` by greedy CTC, except for spaces. The model often scores a space below
+ * the CTC blank, so a space is inserted when `spaceProbability` reaches `getSpaceThreshold`.
  */
 export function decodeText(probabilities: Float32Array, alphabet: readonly string[]): DecodedText {
   const characterProbabilities: number[] = [];
@@ -37,6 +37,6 @@ function getSpaceThreshold(characterPair: string): number {
   if (/[a-z][A-Z]/.test(characterPair)) {
     return 0.005;
   }
-  // A narrow letter in a monospaced font leaves a gap inside its word.
+  // The threshold is higher inside a word, where a narrow monospaced letter resembles a space.
   return /[A-Za-z][a-z]/.test(characterPair) ? 0.3 : 0.08;
 }

@@ -9,7 +9,9 @@ type Corners = NonNullable<Box['points']>;
 
 export type Region = Omit<TextBox, 'text' | 'confidence'> & { corners: Corners };
 
-/** A limit on the area, unlike one on the long side, keeps a long receipt's text legible. */
+/**
+ * The detector's input area. Limiting the long side instead would downscale long images too far.
+ */
 const DETECTION_PIXEL_COUNT = 800_000;
 
 export async function detectRegions(models: Models, image: Image): Promise<Region[]> {

@@ -19,7 +19,7 @@ export async function findRotation(
   const isSideways = tallLines.length > wideLines.length;
   const lines = isSideways ? tallLines : wideLines;
 
-  // cropRotated turns a tall region counterclockwise, so isUpsideDown judges the text after that.
+  // `cropRotated` rotates a tall region by -90 degrees, so `isUpsideDown` receives horizontal text.
   const quarterTurnDegrees = isSideways ? -90 : 0;
   const halfTurnDegrees = (await isUpsideDown(models, image, lines)) ? 180 : 0;
   return quarterTurnDegrees + halfTurnDegrees - getSkewDegrees(lines);
@@ -29,7 +29,7 @@ function getSkewDegrees(lines: readonly Region[]): number {
   return (Math.atan(getMedian(lines.map(({ slope }) => slope))) * 180) / Math.PI;
 }
 
-/** Recognizes a sample of lines in both directions, and compares the confidence. */
+/** Returns true if a sample of `lines` has a higher `confidence` when rotated by 180 degrees. */
 async function isUpsideDown(
   models: Models,
   image: Image,
@@ -39,9 +39,9 @@ async function isUpsideDown(
   let confidenceGain = 0;
   for (const { corners } of lines.filter((_, index) => index % stride === 0)) {
     const lineImage = image.cropRotated(corners);
-    const original = await recognizeLine(models, lineImage);
-    const rotated = await recognizeLine(models, lineImage.rotate180());
-    confidenceGain += rotated.confidence - original.confidence;
+    const originalText = await recognizeLine(models, lineImage);
+    const rotatedText = await recognizeLine(models, lineImage.rotate180());
+    confidenceGain += rotatedText.confidence - originalText.confidence;
   }
   return confidenceGain > 0;
 }

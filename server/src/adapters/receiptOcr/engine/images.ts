@@ -2,10 +2,12 @@ import { Image } from 'paddleocr';
 import sharp, { type Sharp } from 'sharp';
 
 const MAX_SIDE_LENGTH = 2400;
-/** A fraction of the image's side. It keeps text that the detector missed near the rest. */
-const CROP_MARGIN = 0.08;
+/**
+ * The crop margin as a fraction of `sideLength`. It includes adjacent text that was not detected.
+ */
+const CROP_MARGIN_RATIO = 0.08;
 
-// No image is read twice, so the cache would only hold memory.
+// Each image is decoded once, so sharp's cache would use memory without any hits.
 sharp.cache(false);
 
 export function loadImage(imagePath: string): Promise<Image> {
@@ -40,7 +42,7 @@ function getPaddedRange(
   coordinates: number[],
   sideLength: number,
 ): [start: number, length: number] {
-  const margin = sideLength * CROP_MARGIN;
+  const margin = sideLength * CROP_MARGIN_RATIO;
   const start = Math.max(Math.floor(Math.min(...coordinates) - margin), 0);
   const end = Math.min(Math.ceil(Math.max(...coordinates) + margin), sideLength);
   return [start, end - start];

@@ -22,9 +22,9 @@ const modelPathsSchema = z.object({
 
 const SESSION_OPTIONS: InferenceSession.SessionOptions = {
   intraOpNumThreads: 2,
-  // Input sizes differ on every call, so a memory plan is never reused.
+  // The input shape differs on every call, so a memory pattern would never be reused.
   enableMemPattern: false,
-  // A spinning thread would take a core from the API while JavaScript prepares the next input.
+  // Disables busy-waiting, which would occupy a CPU core between inferences.
   extra: { session: { intra_op: { allow_spinning: '0' } } },
 };
 
@@ -41,7 +41,7 @@ export async function loadModels(): Promise<Models> {
   ]);
 
   return {
-    // The casts bridge paddleocr's own, narrower declarations of the runtime's types.
+    // The casts are needed because paddleocr declares narrower types than onnxruntime-node.
     detector: new DetectionService(
       onnxRuntime as OrtModule,
       detectionSession as OrtInferenceSession,

@@ -7,12 +7,12 @@ import { cropImage, loadImage, rotateImage } from './images';
 import type { Models } from './loadModels';
 import { recognizeLine } from './recognizeLine';
 
-/** The parser follows a smaller skew. */
+/** Up to this angle the image is not rotated, because `groupRows` compensates for the slope. */
 const MAX_UNCORRECTED_DEGREES = 4;
-/** The detector misses lines of a receipt that fills less of the image. */
+/** Below this `textAreaRatio` the detector misses lines, so it runs again on the cropped image. */
 const MIN_TEXT_AREA_RATIO = 0.4;
 
-/** Reads all text of an image. Detects it a second time if it is rotated or small. */
+/** Returns the text boxes of `imagePath`. Repeats detection if the text is rotated or small. */
 export async function readTextBoxes(models: Models, imagePath: string): Promise<TextBox[]> {
   const image = await loadImage(imagePath);
   const regions = await detectRegions(models, image);

@@ -5,20 +5,20 @@ import {
   type AmountRow,
   getAmounts,
   isAdjustment,
-  isPlainItem,
+  isReliableItem,
   sumAmounts,
-  takeRowsUntil,
+  sliceRowsBefore,
 } from './rows';
 import type { Sections } from './splitSections';
 
-// Evidence from calculating the total, which also holds when the printed total is illegible.
+// Evidence functions for `findTotal` that calculate the total, so they need no legible total row.
 
 type Calculation = {
   amountMinor: number;
   hasSubtotal: boolean;
-  /** The calculation started from a subtotal that equals the items. */
+  /** True if the subtotal equals the sum of the items. */
   isVerified: boolean;
-  /** The row on which the result should be printed. */
+  /** The first row after the adjustments, which is expected to contain `amountMinor`. */
   resultRow: AmountRow | undefined;
 };
 
@@ -26,22 +26,22 @@ export function getCalculatedTotal(sections: Sections): number[] {
   return [calculateTotal(sections).amountMinor];
 }
 
-/** What the printed total should be, if it is missing or has one misread character. */
+/** Returns the calculated total if `resultRow` is missing or differs from it by one digit. */
 export function getCorrectedTotal(sections: Sections): number[] {
   const { amountMinor, isVerified, resultRow } = calculateTotal(sections);
   const isMisread =
     !resultRow ||
-    (!resultRow.isUncertain &&
+    (!resultRow.isMalformed &&
       getEditDistance(String(resultRow.amountMinor), String(amountMinor)) === 1);
   return isVerified && isMisread
     ? [amountMinor]
     : getTotalsWithMisreadSymbol(sections).map(removeFirstDigit);
 }
 
-/** Totals that are an expected amount after a dollar sign that was read as 3, 5 or 8. */
+/** Returns the totals that equal an expected amount prefixed with 3, 5 or 8: a misread `$`. */
 export function getTotalsWithMisreadSymbol(sections: Sections): number[] {
   const totals = getAmounts(sections.summaryRows.filter((row) => row.kind === 'total'));
-  // The items alone are no basis, because an illegible item may account for the first digit.
+  // Requires `hasSubtotal`, because an unrecognized item could also explain the first digit.
   const calculation = calculateTotal(sections);
   const expectedAmounts = calculation.hasSubtotal ? [calculation.amountMinor, ...totals] : totals;
   return totals.filter(
@@ -50,13 +50,13 @@ export function getTotalsWithMisreadSymbol(sections: Sections): number[] {
   );
 }
 
-/** Adds the charges and discounts that directly follow the last subtotal, or else the items. */
+/** Returns the last subtotal, or else the item sum, plus the adjustments directly below it. */
 function calculateTotal({ itemRows, summaryRows }: Sections): Calculation {
-  const itemSumMinor = sumAmounts(itemRows.filter(isPlainItem));
+  const itemSumMinor = sumAmounts(itemRows.filter(isReliableItem));
   const subtotalIndex = summaryRows.findLastIndex((row) => row.kind === 'subtotal');
   const subtotalMinor = summaryRows[subtotalIndex]?.amountMinor;
   const rowsBelow = summaryRows.slice(subtotalIndex + 1);
-  const adjustments = takeRowsUntil(rowsBelow, (row) => !isAdjustment(row));
+  const adjustments = sliceRowsBefore(rowsBelow, (row) => !isAdjustment(row));
   return {
     amountMinor: (subtotalMinor ?? itemSumMinor) + sumAmounts(adjustments),
     hasSubtotal: subtotalMinor !== undefined,

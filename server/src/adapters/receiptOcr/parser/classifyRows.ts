@@ -1,11 +1,18 @@
 import { KEYWORDS } from './keywords';
 import { getWords, matchesKeywords } from './matchKeywords';
-import { type AmountRow, isPlainItem, isSum, type RowKind, sumAmounts, type TextRow } from './rows';
+import {
+  type AmountRow,
+  isReliableItem,
+  isSum,
+  type RowKind,
+  sumAmounts,
+  type TextRow,
+} from './rows';
 
-/** A tax, tip or discount is smaller than this fraction of the bill. */
+/** The upper bound of a tax, tip or discount, as a fraction of `billMinor`. */
 const MAX_ADJUSTMENT_RATIO = 0.6;
 
-/** Gives each row of the bill its kind. Drops notes, zero amounts, suggested tips and tax tables. */
+/** Assigns a `kind` to each row. Omits metadata, zero amounts, suggested tips and tax tables. */
 export function classifyRows(textRows: readonly TextRow[]): AmountRow[] {
   const rows: AmountRow[] = [];
   let isInFooter = false;
@@ -13,18 +20,18 @@ export function classifyRows(textRows: readonly TextRow[]): AmountRow[] {
   for (const [index, textRow] of textRows.entries()) {
     const { label, amount } = textRow;
     isInFooter ||= hasTotal(rows) && startsFooter(textRow, textRows.slice(index + 1, index + 3));
-    if (!amount || amount.amountMinor === 0 || matchesKeywords(label, KEYWORDS.note)) {
+    if (!amount || amount.amountMinor === 0 || matchesKeywords(label, KEYWORDS.metadata)) {
       continue;
     }
     const kind = findKind(label, amount.amountMinor, rows);
     if (!isInFooter || canFollowFooter(label, kind)) {
-      rows.push({ ...amount, label, kind, amountMinor: applySign(amount.amountMinor, kind) });
+      rows.push({ ...amount, label, kind, amountMinor: normalizeSign(amount.amountMinor, kind) });
     }
   }
   return rows;
 }
 
-/** Whether `row`, which is below a total, starts the suggested tips or a tax table. */
+/** Returns true if `row`, located below a total, starts the suggested tips or a tax table. */
 function startsFooter(row: TextRow, nextRows: TextRow[]): boolean {
   return (
     matchesKeywords(row.label, KEYWORDS.footerHeading) ||
@@ -50,11 +57,11 @@ function findKind(label: string, amountMinor: number, rowsAbove: AmountRow[]): R
   const adjustmentKind = findKeywordKind(label, ['rounding', 'discount', 'tip', 'tax']);
   const paymentKind = findKeywordKind(label, ['change', 'tendered']);
 
-  // The amount tells "Total tax" from "Total with tax" in every language.
+  // "Total tax" and "Total with tax" match the same keywords, so `amountMinor` decides the kind.
   if (sumKind && adjustmentKind) {
-    return isAdjustmentSize(amountMinor, rowsAbove) ? adjustmentKind : sumKind;
+    return isWithinAdjustmentRatio(amountMinor, rowsAbove) ? adjustmentKind : sumKind;
   }
-  // "Total paid" is the total only if there is no other sum.
+  // "Total paid" is a payment if `rowsAbove` contains a subtotal or total.
   if (sumKind && paymentKind) {
     return rowsAbove.some(isSum) ? paymentKind : sumKind;
   }
@@ -70,9 +77,9 @@ function findKeywordKind(label: string, kinds: Exclude<RowKind, 'item'>[]): RowK
   return kinds.find((kind) => matchesKeywords(label, KEYWORDS[kind]));
 }
 
-function isAdjustmentSize(amountMinor: number, rowsAbove: AmountRow[]): boolean {
+function isWithinAdjustmentRatio(amountMinor: number, rowsAbove: AmountRow[]): boolean {
   const billMinor =
-    rowsAbove.findLast(isSum)?.amountMinor ?? sumAmounts(rowsAbove.filter(isPlainItem));
+    rowsAbove.findLast(isSum)?.amountMinor ?? sumAmounts(rowsAbove.filter(isReliableItem));
   return amountMinor < billMinor * MAX_ADJUSTMENT_RATIO;
 }
 
@@ -80,8 +87,8 @@ function hasTotal(rows: AmountRow[]): boolean {
   return rows.some(({ kind }) => kind === 'total');
 }
 
-/** Receipts print discounts and payments with or without a minus sign. */
-function applySign(amountMinor: number, kind: RowKind): number {
+/** Makes a discount negative and other kinds positive. A rounding keeps its printed sign. */
+function normalizeSign(amountMinor: number, kind: RowKind): number {
   if (kind === 'rounding') {
     return amountMinor;
   }

@@ -1,12 +1,15 @@
-import { type AmountRow, isPayment, isPlainItem, isSum, type RowKind, sumAmounts } from './rows';
+import { type AmountRow, isPayment, isReliableItem, isSum, type RowKind, sumAmounts } from './rows';
 
-/** Lets the amounts overrule the keywords about where the items end. */
+/** Corrects each `kind` that was assigned by keyword and is inconsistent with the amounts. */
 export function correctKinds(rows: AmountRow[]): AmountRow[] {
-  return markUnlabelledSubtotal(restoreItemNamedTotal(restoreItemsNamedPayment(rows)));
+  return reclassifyItemAsSubtotal(reclassifyFirstSumAsItem(reclassifyPaymentsAsItems(rows)));
 }
 
-/** "Birthday Card" is no payment, because the first sum is below it and includes it. */
-function restoreItemsNamedPayment(rows: AmountRow[]): AmountRow[] {
+/**
+ * Reclassifies a payment as an item ("Birthday Card") if it precedes the first sum row and does not
+ * exceed it.
+ */
+function reclassifyPaymentsAsItems(rows: AmountRow[]): AmountRow[] {
   const sumIndex = rows.findIndex(isSum);
   const sumMinor = rows[sumIndex]?.amountMinor ?? 0;
   return rows.map((row, index) =>
@@ -16,22 +19,28 @@ function restoreItemsNamedPayment(rows: AmountRow[]): AmountRow[] {
   );
 }
 
-/** "Total Care Toothpaste" is no sum, because the next sum adds it to the other items. */
-function restoreItemNamedTotal(rows: AmountRow[]): AmountRow[] {
+/**
+ * Reclassifies `firstSum` as an item ("Total Care Toothpaste") if `secondSum` equals `firstSum`
+ * plus the other items.
+ */
+function reclassifyFirstSumAsItem(rows: AmountRow[]): AmountRow[] {
   const [firstSum, secondSum] = rows.filter(isSum);
   if (!firstSum || !secondSum) {
     return rows;
   }
-  const itemSumMinor = sumAmounts(rows.slice(0, rows.indexOf(secondSum)).filter(isPlainItem));
+  const itemSumMinor = sumAmounts(rows.slice(0, rows.indexOf(secondSum)).filter(isReliableItem));
   const isItem = itemSumMinor > 0 && itemSumMinor + firstSum.amountMinor === secondSum.amountMinor;
   return isItem ? setKind(rows, firstSum, 'item') : rows;
 }
 
-/** A row that equals the items above it is their subtotal, unless a sum is large enough for both. */
-function markUnlabelledSubtotal(rows: AmountRow[]): AmountRow[] {
+/**
+ * Reclassifies an item as a subtotal if it equals the sum of `itemsAbove`, unless a sum row is at
+ * least twice its amount.
+ */
+function reclassifyItemAsSubtotal(rows: AmountRow[]): AmountRow[] {
   const subtotal = rows.find((row, index) => {
     const rowsAbove = rows.slice(0, index);
-    const itemsAbove = rowsAbove.filter(isPlainItem);
+    const itemsAbove = rowsAbove.filter(isReliableItem);
     return (
       row.kind === 'item' &&
       !rowsAbove.some(isSum) &&

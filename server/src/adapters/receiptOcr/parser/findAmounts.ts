@@ -3,82 +3,86 @@ import { CURRENCIES } from '@dueleaf/domain';
 export type AmountFormat = {
   minorDigits: number;
   /** Whether `350` is an amount. */
-  allowsWholeAmounts: boolean;
+  allowsIntegerAmounts: boolean;
   /** Whether `1 200` is one amount, and not a quantity and a price. */
   allowsSpaceGrouping: boolean;
 };
 
 export type AmountMatch = { amountMinor: number; startIndex: number; endIndex: number };
 
-const SYMBOL = String.raw`(?:[$¥£]|\b(?:RM|${CURRENCIES.join('|')}))`;
-/** A minus sign that is no hyphen, an opening parenthesis, or only a currency symbol. */
-const PREFIX = String.raw`(?<prefix>(?<![\w-])-(?: ?${SYMBOL} ?)?|\(${SYMBOL}?|${SYMBOL} ?-?)?`;
-const SUFFIX = String.raw`(?<suffix>-(?!-)|\))?`;
+const SYMBOL_PATTERN = String.raw`(?:[$¥£]|\b(?:RM|${CURRENCIES.join('|')}))`;
+/**
+ * Matches a minus sign (not a hyphen after a word), an opening parenthesis or a currency symbol.
+ */
+const PREFIX_PATTERN = String.raw`(?<prefix>(?<![\w-])-(?: ?${SYMBOL_PATTERN} ?)?|\(${SYMBOL_PATTERN}?|${SYMBOL_PATTERN} ?-?)?`;
+const SUFFIX_PATTERN = String.raw`(?<suffix>-(?!-)|\))?`;
 /** Rejects the start of a longer number, a date, a time, a percentage or a measure. */
-const END = String.raw`(?!\d|[.,/:-]\d| ?%| ?(?:kg|lb|oz|ltr)\b|l\b)`;
+const END_LOOKAHEAD = String.raw`(?!\d|[.,/:-]\d| ?%| ?(?:kg|lb|oz|ltr)\b|l\b)`;
 
-/** A separator that was lost or misread, or a numeric tax code joined to the fraction. */
-const DAMAGED_PATTERN =
-  String.raw`${PREFIX}(?<![\d#]|\d[.,/:-])(?<whole>\d{1,4})[ .,:;'-]?(?<fraction>\d\d)` +
+/** Matches an amount with a missing or misread separator, or with a tax code after the fraction. */
+const MALFORMED_AMOUNT_PATTERN =
+  String.raw`${PREFIX_PATTERN}(?<![\d#]|\d[.,/:-])(?<integerPart>\d{1,4})[ .,:;'-]?(?<fraction>\d\d)` +
   String.raw`(?:(?<=[.,]\d\d)\d\d?)?(?: [a-z]{1,2})?$`;
 
 /** Returns the formats in which `texts` may print amounts, the most likely first. */
 export function getAmountFormats(texts: readonly string[], minorDigits: number): AmountFormat[] {
   const hasSpaceGrouping = texts.some((text) => /^\d{1,2} \d{3},\d\d/.test(text));
-  const formats = [false, true].flatMap((allowsWholeAmounts) =>
+  const formats = [false, true].flatMap((allowsIntegerAmounts) =>
     [hasSpaceGrouping, !hasSpaceGrouping].map((allowsSpaceGrouping) => ({
       minorDigits,
-      allowsWholeAmounts,
+      allowsIntegerAmounts,
       allowsSpaceGrouping,
     })),
   );
   return formats.filter(
     (format) =>
-      format.allowsWholeAmounts || texts.some((text) => findAmounts(text, format).length > 0),
+      format.allowsIntegerAmounts || texts.some((text) => findAmounts(text, format).length > 0),
   );
 }
 
 /** Finds the amounts in a row's text, from left to right. */
 export function findAmounts(text: string, format: AmountFormat): AmountMatch[] {
   const decimalAmounts =
-    format.minorDigits > 0 ? matchAmounts(text, getDecimalPattern(format), format) : [];
-  return decimalAmounts.length === 0 && format.allowsWholeAmounts
-    ? matchAmounts(text, getWholePattern(format), format)
+    format.minorDigits > 0 ? matchAmounts(text, getDecimalAmountPattern(format), format) : [];
+  return decimalAmounts.length === 0 && format.allowsIntegerAmounts
+    ? matchAmounts(text, getIntegerAmountPattern(format), format)
     : decimalAmounts;
 }
 
-/** Finds at most one group of digits that ends a row and may be an amount: `41 30`, `41-30`. */
-export function findDamagedAmount(text: string, format: AmountFormat): AmountMatch[] {
-  return format.allowsWholeAmounts ? [] : matchAmounts(text, DAMAGED_PATTERN, format);
+/** Returns at most one match: digits at the end of `text` such as `41 30` or `41-30`. */
+export function findMalformedAmount(text: string, format: AmountFormat): AmountMatch[] {
+  return format.allowsIntegerAmounts ? [] : matchAmounts(text, MALFORMED_AMOUNT_PATTERN, format);
 }
 
-/** Also matches `.50`, unless the point belongs to the label. */
-function getDecimalPattern(format: AmountFormat): string {
-  const whole = String.raw`(?<whole>${getIntegerPattern(format)}|(?<![a-z.]))`;
-  return String.raw`${PREFIX}(?<!\d[.,/]?)${whole}[.,](?<fraction>\d\d)${END}${SUFFIX}`;
+/** The pattern also matches `.50`, unless a letter or another point precedes it. */
+function getDecimalAmountPattern(format: AmountFormat): string {
+  const integerPart = String.raw`(?<integerPart>${getGroupedDigitsPattern(format)}|(?<![a-z.]))`;
+  return String.raw`${PREFIX_PATTERN}(?<!\d[.,/]?)${integerPart}[.,](?<fraction>\d\d)${END_LOOKAHEAD}${SUFFIX_PATTERN}`;
 }
 
-/** Any number resembles a whole amount, so it must end its row, apart from a unit or tax code. */
-function getWholePattern(format: AmountFormat): string {
-  // A single digit without a symbol is a count, because nothing costs so few yen or won.
-  const notCount = format.minorDigits === 0 ? String.raw`(?!(?<!¥)\d(?![\d.,]| \d))` : '';
-  const whole = String.raw`(?!0\d)${notCount}(?<whole>${getIntegerPattern(format)})(?:[.,]00)?`;
-  return String.raw`${PREFIX}(?<!\d[.,/:-]?|# ?)${whole}${END}(?=\W*[a-z]{0,3}\W*$)`;
+/**
+ * The pattern matches an integer only at the end of the text, or before a final unit or tax code.
+ */
+function getIntegerAmountPattern(format: AmountFormat): string {
+  // In a zero-decimal currency, a single digit without `¥` is a quantity and not an amount.
+  const quantityLookahead = format.minorDigits === 0 ? String.raw`(?!(?<!¥)\d(?![\d.,]| \d))` : '';
+  const integerPart = String.raw`(?!0\d)${quantityLookahead}(?<integerPart>${getGroupedDigitsPattern(format)})(?:[.,]00)?`;
+  return String.raw`${PREFIX_PATTERN}(?<!\d[.,/:-]?|# ?)${integerPart}${END_LOOKAHEAD}(?=\W*[a-z]{0,3}\W*$)`;
 }
 
 /** Matches `1234`, `1,234`, `1.234`, `1'234` and the Indian `1,23,456`. */
-function getIntegerPattern({ allowsSpaceGrouping }: AmountFormat): string {
+function getGroupedDigitsPattern({ allowsSpaceGrouping }: AmountFormat): string {
   const separator = allowsSpaceGrouping ? "[.,' ]" : "[.,']";
   return String.raw`\d{1,3}(?:,\d\d)*(?:${separator}\d{3})+|\d{1,8}`;
 }
 
 function matchAmounts(text: string, pattern: string, format: AmountFormat): AmountMatch[] {
   return [...text.matchAll(new RegExp(pattern, 'gi'))].map((match) => {
-    const { prefix = '', whole = '', fraction = '', suffix = '' } = match.groups ?? {};
-    const wholeMinor = Number(whole.replace(/\D/g, '')) * 10 ** format.minorDigits;
+    const { prefix = '', integerPart = '', fraction = '', suffix = '' } = match.groups ?? {};
+    const integerPartMinor = Number(integerPart.replace(/\D/g, '')) * 10 ** format.minorDigits;
     const sign = /-|\(.*\)/.test(prefix + suffix) ? -1 : 1;
     return {
-      amountMinor: sign * (wholeMinor + Number(fraction)),
+      amountMinor: sign * (integerPartMinor + Number(fraction)),
       startIndex: match.index,
       endIndex: match.index + match[0].length,
     };

@@ -1,29 +1,31 @@
 import { getSubsetSums } from './getSubsetSums';
-import { proposeItemLists } from './proposeItemLists';
+import { generateItemCandidates } from './generateItemCandidates';
 import {
   type AmountRow,
   isAdjustment,
   isCharge,
-  isPlainItem,
+  isReliableItem,
   isSum,
   sumAmounts,
-  takeRowsUntil,
+  sliceRowsBefore,
 } from './rows';
 import type { Sections } from './splitSections';
 
 type ItemList = {
   rows: AmountRow[];
-  /** The rows add up to a subtotal or to the total. */
+  /** True if the sum of `rows` matches a subtotal or the total. */
   isConfirmed: boolean;
 };
 
-/** Returns the first proposed list that adds up or, if none does, the rows in the price column. */
+/**
+ * Returns the first candidate whose sum matches the summary, or else the rows in the price column.
+ */
 export function findItems(sections: Sections, totalMinor: number | null): ItemList {
   const confirmedRows = findConfirmedRows(sections, totalMinor);
   const rows =
     confirmedRows ??
     sections.itemRows.filter(
-      (row) => isPlainItem(row) && row.amountMinor <= (totalMinor ?? Infinity),
+      (row) => isReliableItem(row) && row.amountMinor <= (totalMinor ?? Infinity),
     );
   return {
     rows: addSummaryDiscounts(rows, sections, totalMinor),
@@ -38,11 +40,11 @@ function findConfirmedRows(sections: Sections, totalMinor: number | null): Amoun
     isSum(row) ? getExpectedItemSums(row.amountMinor, summaryRows.slice(0, index)) : [],
   );
 
-  // The total comes first, because a subtotal may cover only one seat or only the food.
-  const proposals = [...proposeItemLists(sections)].filter((rows) => rows.length > 0);
+  // `sumsFromTotal` has priority, because a subtotal may include only some of the items.
+  const candidates = [...generateItemCandidates(sections)].filter((rows) => rows.length > 0);
   return (
-    proposals.find((rows) => sumsFromTotal.includes(sumAmounts(rows))) ??
-    proposals.find((rows) => sumsFromSubtotals.includes(sumAmounts(rows)))
+    candidates.find((rows) => sumsFromTotal.includes(sumAmounts(rows))) ??
+    candidates.find((rows) => sumsFromSubtotals.includes(sumAmounts(rows)))
   );
 }
 
@@ -52,15 +54,18 @@ function getExpectedItemSums(sumMinor: number, rowsAbove: AmountRow[]): number[]
   );
 }
 
-/** Adds discounts from the summary until the total is reached. The rest repeat earlier rows. */
+/**
+ * Appends the discounts of `summaryRows` until the rows and charges sum to `totalMinor`. Any
+ * further discount duplicates one in `itemRows`.
+ */
 function addSummaryDiscounts(
   itemRows: AmountRow[],
   { summaryRows }: Sections,
   totalMinor: number | null,
 ): AmountRow[] {
   const chargeSums = getSubsetSums(summaryRows.filter(isCharge));
-  const discounts = takeRowsUntil(summaryRows, (row) => row.amountMinor === totalMinor).filter(
-    (row) => row.kind === 'discount' && !row.isUncertain && !itemRows.includes(row),
+  const discounts = sliceRowsBefore(summaryRows, (row) => row.amountMinor === totalMinor).filter(
+    (row) => row.kind === 'discount' && !row.isMalformed && !itemRows.includes(row),
   );
 
   const rows = [...itemRows];

@@ -17,19 +17,21 @@ const EVIDENCE_WEIGHTS: [getAmounts: (sections: Sections) => number[], weight: n
   [getCorrectedTotal, 2],
   [evidence.getLastSumBeforePayment, 1],
   [evidence.getRepeatedAmounts, 1],
-  [evidence.getUncertainAmounts, -1],
+  [evidence.getMalformedAmounts, -1],
   [getTotalsWithMisreadSymbol, -2],
-  [evidence.getSumsAboveLargerTotal, -3],
-  [evidence.getAmountsBelowAnItem, -3],
+  [evidence.getSumsBeforeLargerTotal, -3],
+  [evidence.getAmountsBelowItemPrice, -3],
   [evidence.getIntermediateSums, -8],
 ];
 
-/** More than any one weight, so that a total always needs two kinds of evidence. */
+/** Exceeds every weight in `EVIDENCE_WEIGHTS`, so a total needs at least two kinds of evidence. */
 const MIN_SCORE = 4;
-/** More than a keyword, its position and a repetition can reach without arithmetic. */
+/** Exceeds 5, the score of a keyword (3), the last position (1) and a repetition (1). */
 const MIN_CONFIRMED_SCORE = 6;
 
-/** Returns the amount with the most evidence, or null if that evidence is weak or tied. */
+/**
+ * Returns the amount with the highest score. `amountMinor` is null on a tie or below `MIN_SCORE`.
+ */
 export function findTotal(sections: Sections): Total {
   const scoreByAmount = new Map<number, number>();
   for (const [getAmounts, weight] of EVIDENCE_WEIGHTS) {

@@ -1,6 +1,6 @@
 import type { AmountRow } from './rows';
 
-/** Bounds the number of subsets, and with it the chance that one matches by coincidence. */
+/** Limits the number of subsets, and so the probability of a coincidental match. */
 const MAX_ROW_COUNT = 6;
 
 /**

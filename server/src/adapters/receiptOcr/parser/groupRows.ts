@@ -4,11 +4,11 @@ import type { TextBox } from '../textBox';
 /** The boxes of one printed line, from left to right. */
 export type BoxRow = TextBox[];
 
-/** In box heights. */
+/** The maximum vertical distance between two boxes of one row, in box heights. */
 const MAX_ROW_OFFSET = 0.6;
-/** In box heights. The detector pads each box, so neighbours in a row may overlap. */
+/** The maximum overlap of two boxes of one row, in box heights. The detector pads each box. */
 const MAX_HORIZONTAL_OVERLAP = 1;
-/** In box heights: the vertical distance at which a box's influence on a slope is halved. */
+/** The vertical distance, in box heights, at which a box's weight in `getLocalSlope` is halved. */
 const SLOPE_RADIUS = 2;
 
 /**
@@ -16,12 +16,12 @@ const SLOPE_RADIUS = 2;
  * to end `rightEdgeOffset` box heights lower than that slope predicts.
  */
 export function groupRows(boxes: readonly TextBox[], rightEdgeOffset: number): BoxRow[] {
-  const levelBoxes = removeSlope(boxes, rightEdgeOffset);
-  const rowByBox = new Map(levelBoxes.map((box) => [box, [box]]));
+  const deskewedBoxes = deskewBoxes(boxes, rightEdgeOffset);
+  const rowByBox = new Map(deskewedBoxes.map((box) => [box, [box]]));
 
-  for (const [first, second] of findAlignedPairs(levelBoxes)) {
-    const firstRow = rowByBox.get(first) ?? [];
-    const secondRow = rowByBox.get(second) ?? [];
+  for (const [firstBox, secondBox] of findAlignedPairs(deskewedBoxes)) {
+    const firstRow = rowByBox.get(firstBox) ?? [];
+    const secondRow = rowByBox.get(secondBox) ?? [];
     if (firstRow !== secondRow && canMergeRows(firstRow, secondRow)) {
       const mergedRow = [...firstRow, ...secondRow];
       mergedRow.forEach((box) => rowByBox.set(box, mergedRow));
@@ -33,8 +33,8 @@ export function groupRows(boxes: readonly TextBox[], rightEdgeOffset: number): B
     .toSorted((upper, lower) => getRowY(upper) - getRowY(lower));
 }
 
-/** Moves each box to the y at which its line crosses the middle of the receipt. */
-function removeSlope(boxes: readonly TextBox[], rightEdgeOffset: number): TextBox[] {
+/** Sets each box's `centerY` to the y at which its baseline crosses `middleX`. */
+function deskewBoxes(boxes: readonly TextBox[], rightEdgeOffset: number): TextBox[] {
   const centerXs = boxes.map(({ centerX }) => centerX);
   const middleX = getMean(centerXs);
   const textWidth = Math.max(Math.max(...centerXs) - Math.min(...centerXs), 1);
@@ -45,40 +45,46 @@ function removeSlope(boxes: readonly TextBox[], rightEdgeOffset: number): TextBo
   }));
 }
 
-/** A short box's own slope is noisy, so long and near boxes weigh most. */
+/** Returns the mean `slope` of `boxes`, weighted by aspect ratio and by proximity to `box`. */
 function getLocalSlope(box: TextBox, boxes: readonly TextBox[]): number {
-  function getWeight(other: TextBox): number {
-    const distance = (other.centerY - box.centerY) / (box.height * SLOPE_RADIUS);
-    return (other.width / other.height) ** 2 / (1 + distance ** 2);
+  function getWeight(otherBox: TextBox): number {
+    const distance = (otherBox.centerY - box.centerY) / (box.height * SLOPE_RADIUS);
+    return (otherBox.width / otherBox.height) ** 2 / (1 + distance ** 2);
   }
   return (
-    getSum(boxes.map((other) => other.slope * getWeight(other))) / getSum(boxes.map(getWeight))
+    getSum(boxes.map((otherBox) => otherBox.slope * getWeight(otherBox))) /
+    getSum(boxes.map(getWeight))
   );
 }
 
-/** Returns the best aligned pairs first. */
+/** Returns the pairs within `MAX_ROW_OFFSET`, sorted by ascending offset. */
 function findAlignedPairs(boxes: readonly TextBox[]): [TextBox, TextBox][] {
   return boxes
-    .flatMap((first, index) =>
+    .flatMap((firstBox, index) =>
       boxes
         .slice(index + 1)
-        .filter((second) => getRowOffset(first, second) < MAX_ROW_OFFSET)
-        .map((second): [TextBox, TextBox] => [first, second]),
+        .filter((secondBox) => getRowOffset(firstBox, secondBox) < MAX_ROW_OFFSET)
+        .map((secondBox): [TextBox, TextBox] => [firstBox, secondBox]),
     )
     .toSorted((left, right) => getRowOffset(...left) - getRowOffset(...right));
 }
 
-function getRowOffset(first: TextBox, second: TextBox): number {
-  return Math.abs(first.centerY - second.centerY) / getMean([first.height, second.height]);
+function getRowOffset(firstBox: TextBox, secondBox: TextBox): number {
+  return (
+    Math.abs(firstBox.centerY - secondBox.centerY) / getMean([firstBox.height, secondBox.height])
+  );
 }
 
 function canMergeRows(firstRow: BoxRow, secondRow: BoxRow): boolean {
-  return firstRow.every((first) => secondRow.every((second) => !areStacked(first, second)));
+  return firstRow.every((firstBox) =>
+    secondRow.every((secondBox) => !overlapHorizontally(firstBox, secondBox)),
+  );
 }
 
-function areStacked(first: TextBox, second: TextBox): boolean {
-  const overlap = (first.width + second.width) / 2 - Math.abs(first.centerX - second.centerX);
-  return overlap > Math.min(first.height, second.height) * MAX_HORIZONTAL_OVERLAP;
+function overlapHorizontally(firstBox: TextBox, secondBox: TextBox): boolean {
+  const overlap =
+    (firstBox.width + secondBox.width) / 2 - Math.abs(firstBox.centerX - secondBox.centerX);
+  return overlap > Math.min(firstBox.height, secondBox.height) * MAX_HORIZONTAL_OVERLAP;
 }
 
 function getRowY(row: BoxRow): number {

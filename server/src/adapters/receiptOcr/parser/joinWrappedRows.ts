@@ -2,7 +2,9 @@ import { KEYWORDS } from './keywords';
 import { containsName, getWords, matchesKeywords } from './matchKeywords';
 import type { TextRow } from './rows';
 
-/** Gives an amount without a name the text of the row above it or, failing that, below it. */
+/**
+ * Sets the `label` of each unnamed price to that of the row above it, or else of the row below it.
+ */
 export function joinWrappedRows(rows: readonly TextRow[]): TextRow[] {
   const usedRows = new Set<TextRow>();
 
@@ -25,7 +27,7 @@ export function joinWrappedRows(rows: readonly TextRow[]): TextRow[] {
 }
 
 function isUnnamedPrice(row: TextRow): boolean {
-  return row.amount !== null && !row.amount.isUncertain && !containsName(row.label);
+  return row.amount !== null && !row.amount.isMalformed && !containsName(row.label);
 }
 
 /** Whether the row at `index` names a sum whose amount is on the next row. */

@@ -11,7 +11,7 @@ function defineKeywords(phrases: string, labels = ''): Keywords {
   return { phrases: splitList(phrases), labels: splitList(labels) };
 }
 
-/** Removes spaces too, because recognition loses them. */
+/** Splits `list` at commas and removes all whitespace, because OCR often omits spaces. */
 function splitList(list: string): string[] {
   return list.replace(/\s/g, '').split(',').filter(Boolean);
 }
@@ -69,8 +69,8 @@ export const KEYWORDS = {
   ),
   /** Marks the sum that is to be paid. */
   finalQualifier: defineKeywords('grand total, final total, due, to pay'),
-  /** Numbers that are no part of the bill. */
-  note: defineKeywords(
+  /** Labels of numbers that are not charged, such as item counts, savings and phone numbers. */
+  metadata: defineKeywords(
     `total qty, total quantity, item count, items sold, you saved, have saved, total saved,
      total savings, your savings, total points, points balance, tel, fax, gespart, punkte,
      anzahl`,
@@ -88,7 +88,7 @@ export const KEYWORDS = {
   ),
 };
 
-/** Currencies and units of quantity, which say nothing about a row. */
+/** Currency names and units of quantity, which `getWords` omits. */
 export const UNIT_WORDS = splitList(
   `euro, euros, rm, rs, kr, kc, ft, tl, zl, lei, yen, won, x, ea, each, pc, pcs, pkt, ctn, unit, stk, stuck, kg, lb`,
 );

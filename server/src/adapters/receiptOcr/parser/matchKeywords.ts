@@ -7,18 +7,18 @@ const MAX_PHRASE_WORD_COUNT = 3;
 const MIN_LENGTH_FOR_ONE_ERROR = 5;
 const MIN_LENGTH_FOR_TWO_ERRORS = 10;
 
-/** Tolerates misread letters, and lost or added spaces. */
+/** Returns true if `label` matches a keyword, ignoring spaces and allowing for misread letters. */
 export function matchesKeywords(label: string, { phrases, labels }: Keywords): boolean {
   const words = getWords(label);
-  const wholeLabel = words.join('');
-  const wordSequences = [wholeLabel, ...getWordSequences(words)];
+  const joinedWords = words.join('');
+  const wordSequences = [joinedWords, ...getWordSequences(words)];
   return (
-    labels.some((keyword) => isSimilar(wholeLabel, keyword)) ||
+    labels.some((keyword) => isSimilar(joinedWords, keyword)) ||
     phrases.some((keyword) => wordSequences.some((sequence) => isSimilar(sequence, keyword)))
   );
 }
 
-/** False for a label of only numbers, units and one-letter codes. */
+/** Returns false if `label` contains only numbers, units and a one-letter code. */
 export function containsName(label: string): boolean {
   return /..|\p{Script=Han}/u.test(getWords(label).join(''));
 }

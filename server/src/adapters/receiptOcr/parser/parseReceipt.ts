@@ -15,25 +15,28 @@ import { findItems } from './findItems';
 import { findTotal } from './findTotal';
 import { groupRows } from './groupRows';
 import { joinWrappedRows } from './joinWrappedRows';
-import { readRows } from './readRows';
+import { parseTextRows } from './parseTextRows';
 import { repairNumbers } from './repairNumbers';
 import type { AmountRow, TextRow } from './rows';
 import { splitSections } from './splitSections';
 
 type ParseResult = {
   receipt: RecognizedReceipt;
-  /** Arithmetic confirms both the items and the total. */
+  /** True if both `findTotal` and `findItems` returned `isConfirmed`. */
   isConfirmed: boolean;
-  /** Ranks results for the same receipt. */
+  /** Comparable only between results for the same receipt. Higher is better. */
   score: number;
 };
 
 const MIN_CONFIDENCE = 0.5;
 const CONFIRMED_ITEMS_SCORE = 3;
-/** On curled paper, the prices may lie this many box heights above or below their labels. */
+/** Vertical offsets of the prices from their labels, in box heights, as caused by curled paper. */
 const PRICE_OFFSETS = [0, -0.5, 0.5];
 
-/** Parses the boxes in each possible layout and number format, and keeps the result that adds up. */
+/**
+ * Parses `textBoxes` with each row layout and amount format, and returns the highest-scoring
+ * result.
+ */
 export function parseReceipt(textBoxes: readonly TextBox[], currency: Currency): RecognizedReceipt {
   const boxes = textBoxes
     .filter(({ confidence }) => confidence >= MIN_CONFIDENCE)
@@ -42,9 +45,9 @@ export function parseReceipt(textBoxes: readonly TextBox[], currency: Currency):
   const layouts = PRICE_OFFSETS.map((offset) => groupRows(boxes, offset));
 
   const results = getAmountFormats(texts, getMinorDigits(currency)).map((format) =>
-    selectBestResult(layouts.map((boxRows) => parseRows(readRows(boxRows, format), currency))),
+    selectBestResult(layouts.map((boxRows) => parseRows(parseTextRows(boxRows, format), currency))),
   );
-  // Only arithmetic can justify a format other than the most likely one.
+  // A format other than the most likely one (index 0) is a candidate only if `isConfirmed`.
   const candidates = results.filter((result, index) => index === 0 || result.isConfirmed);
   return selectBestResult(candidates).receipt;
 }
@@ -64,13 +67,13 @@ function parseRows(textRows: readonly TextRow[], currency: Currency): ParseResul
   return {
     receipt: createReceipt(items.rows, total.amountMinor, getMaxAmountMinor(currency)),
     isConfirmed: total.isConfirmed && items.isConfirmed,
-    score: total.score + itemScore - textRows.filter(isLonePrice).length,
+    score: total.score + itemScore - textRows.filter(isUnlabelledPrice).length,
   };
 }
 
-/** A price with nothing else in its row suggests that the rows are misaligned. */
-function isLonePrice({ label, amount }: TextRow): boolean {
-  return label === '' && amount !== null && !amount.isUncertain && !amount.hasOtherAmounts;
+/** A price with an empty `label` indicates misaligned rows, so each one lowers `score` by 1. */
+function isUnlabelledPrice({ label, amount }: TextRow): boolean {
+  return label === '' && amount !== null && !amount.isMalformed && !amount.hasOtherAmounts;
 }
 
 function createReceipt(

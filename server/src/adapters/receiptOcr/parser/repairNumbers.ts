@@ -7,20 +7,22 @@ const JOINED_AMOUNTS_PATTERN = /\d([.,])\d\d(?=\d{2,}\1\d\d\b)/g;
 /** The last character is never `l` or `I`, because `0,5l` is a volume. */
 const MISREAD_AMOUNT_PATTERN = /(?:\d|\b[OD])[\dOoDIlSB]*[.,][\dOoDIlSB][\dOoDSB]\b/g;
 
-/** Undoes the usual recognition errors in numbers: `7. 40` and `7.4O` become `7.40`. */
+/** Corrects common OCR errors in the numbers of `text`: `7. 40` and `7.4O` become `7.40`. */
 export function repairNumbers(text: string): string {
   return text
     .replace(SPACED_SEPARATOR_PATTERN, '$1')
     .replace(SPACED_FRACTION_PATTERN, '')
     .replace(JOINED_AMOUNTS_PATTERN, '$& ')
-    .replace(MISREAD_AMOUNT_PATTERN, (token) => (/\d/.test(token) ? replaceLetters(token) : token));
+    .replace(MISREAD_AMOUNT_PATTERN, (token) =>
+      /\d/.test(token) ? replaceMisreadLetters(token) : token,
+    );
 }
 
-function replaceLetters(token: string): string {
+function replaceMisreadLetters(token: string): string {
   return token.toUpperCase().replace(/[A-Z]/g, (letter) => DIGIT_BY_LETTER[letter] ?? letter);
 }
 
-/** Undoes a currency symbol that was read as a digit. */
+/** Removes the first digit of `amountMinor`, to correct a currency symbol misread as a digit. */
 export function removeFirstDigit(amountMinor: number): number {
   return Math.sign(amountMinor) * Number(String(Math.abs(amountMinor)).slice(1));
 }

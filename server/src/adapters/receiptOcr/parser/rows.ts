@@ -6,7 +6,7 @@ export type TextRow = { label: string; amount: RowAmount | null };
 type RowAmount = {
   amountMinor: number;
   /** The decimal separator was illegible, so the digits may not be an amount at all. */
-  isUncertain: boolean;
+  isMalformed: boolean;
   isInPriceColumn: boolean;
   hasOtherAmounts: boolean;
 };
@@ -34,9 +34,9 @@ export function isItemOrDiscount(row: AmountRow): boolean {
   return hasKind(row, 'item', 'discount');
 }
 
-/** An item or discount that needs no arithmetic to be believed. */
-export function isPlainItem(row: AmountRow): boolean {
-  return isItemOrDiscount(row) && row.isInPriceColumn && !row.isUncertain;
+/** Returns true for an item or discount with a well-formed amount in the price column. */
+export function isReliableItem(row: AmountRow): boolean {
+  return isItemOrDiscount(row) && row.isInPriceColumn && !row.isMalformed;
 }
 
 export function isCharge(row: AmountRow): boolean {
@@ -63,7 +63,10 @@ export function sumAmounts(rows: readonly AmountRow[]): number {
   return getSum(getAmounts(rows));
 }
 
-export function takeRowsUntil(rows: AmountRow[], isEnd: (row: AmountRow) => boolean): AmountRow[] {
+export function sliceRowsBefore(
+  rows: AmountRow[],
+  isEnd: (row: AmountRow) => boolean,
+): AmountRow[] {
   const endIndex = rows.findIndex(isEnd);
   return endIndex === -1 ? rows : rows.slice(0, endIndex);
 }

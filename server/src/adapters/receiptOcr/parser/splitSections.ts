@@ -1,17 +1,17 @@
-import { type AmountRow, isItemOrDiscount, isPlainItem, isSum } from './rows';
+import { type AmountRow, isItemOrDiscount, isReliableItem, isSum } from './rows';
 
 export type Sections = {
   itemRows: AmountRow[];
-  /** From the first subtotal, charge or total to the end, with the payments. */
+  /** All rows from the first subtotal, charge or total onwards, including payments. */
   summaryRows: AmountRow[];
 };
 
 export function splitSections(rows: readonly AmountRow[]): Sections {
-  const firstItemIndex = rows.findIndex(isPlainItem);
+  const firstItemIndex = rows.findIndex(isReliableItem);
 
-  // Above the first item, "Tax invoice 1042" is no tax.
+  // Before `firstItemIndex` only a sum starts the summary, so "Tax invoice 1042" does not.
   const summaryIndex = rows.findIndex((row, index) =>
-    index < firstItemIndex ? isSum(row) && !row.isUncertain : !isItemOrDiscount(row),
+    index < firstItemIndex ? isSum(row) && !row.isMalformed : !isItemOrDiscount(row),
   );
   const endIndex = summaryIndex === -1 ? rows.length : summaryIndex;
   return {

@@ -4,55 +4,57 @@ import {
   getAmounts,
   hasKind,
   isPayment,
-  isPlainItem,
+  isReliableItem,
   isSum,
   sumAmounts,
-  takeRowsUntil,
+  sliceRowsBefore,
 } from './rows';
 import type { Sections } from './splitSections';
 
-/** Rounding may take a total slightly below its only item. */
-const ROUNDING_TOLERANCE = 0.95;
+/** The minimum ratio of a total to an item's price. It is below 1 to allow for cash rounding. */
+const MIN_TOTAL_TO_ITEM_RATIO = 0.95;
 
-// Each exported function returns the amounts that one kind of evidence applies to.
+// Evidence functions for `findTotal`. Each returns the amounts that receive its weight.
 
 export function getLabelledTotals({ summaryRows }: Sections): number[] {
   return getAmounts(summaryRows.filter((row) => row.kind === 'total'));
 }
 
 export function getLastSumBeforePayment({ summaryRows }: Sections): number[] {
-  return getAmounts(takeRowsUntil(summaryRows, isPayment).filter(isSum).slice(-1));
+  return getAmounts(sliceRowsBefore(summaryRows, isPayment).filter(isSum).slice(-1));
 }
 
-/** Printed amounts that equal an earlier sum plus charges or discounts between the two. */
+/** Returns the amounts that equal an earlier sum plus adjustments between the two rows. */
 export function getDerivedAmounts({ summaryRows }: Sections): number[] {
   return getAmounts(summaryRows.filter(isSum).flatMap((sum) => findDerivedRows(summaryRows, sum)));
 }
 
-/** Sums from which a later amount is derived. */
+/** Returns the sums from which a later amount is derived. */
 export function getIntermediateSums({ summaryRows }: Sections): number[] {
   return getAmounts(
     summaryRows.filter((row) => isSum(row) && findDerivedRows(summaryRows, row).length > 0),
   );
 }
 
-/** Sums above a larger total. They are intermediate even if the charge between is illegible. */
-export function getSumsAboveLargerTotal({ summaryRows }: Sections): number[] {
-  const billRows = takeRowsUntil(summaryRows, isPayment);
+/** Returns the sums from 50% to below 100% of `lastTotalMinor`, which are presumably subtotals. */
+export function getSumsBeforeLargerTotal({ summaryRows }: Sections): number[] {
+  const billRows = sliceRowsBefore(summaryRows, isPayment);
   const lastTotalMinor =
-    billRows.findLast((row) => row.kind === 'total' && !row.isUncertain)?.amountMinor ?? 0;
+    billRows.findLast((row) => row.kind === 'total' && !row.isMalformed)?.amountMinor ?? 0;
   return getAmounts(billRows.filter(isSum)).filter(
     (amountMinor) => amountMinor < lastTotalMinor && 2 * amountMinor >= lastTotalMinor,
   );
 }
 
-/** Printed amounts that equal the items plus charges or discounts. */
+/** Returns the amounts that equal `itemSumMinor` plus a subset of the adjustments. */
 export function getAmountsMatchingItems({ itemRows, summaryRows }: Sections): number[] {
-  const itemSumMinor = sumAmounts(itemRows.filter(isPlainItem));
-  return itemSumMinor > 0 ? getAmounts(findReachableRows(itemSumMinor, summaryRows)) : [];
+  const itemSumMinor = sumAmounts(itemRows.filter(isReliableItem));
+  return itemSumMinor > 0
+    ? getAmounts(findRowsMatchingAdjustedBase(itemSumMinor, summaryRows))
+    : [];
 }
 
-/** Each payment minus the change. */
+/** Returns each payment minus `changeMinor`. */
 export function getNetPayments({ summaryRows }: Sections): number[] {
   const changeIndex = summaryRows.findIndex((row) => row.kind === 'change');
   const changeMinor = summaryRows[changeIndex]?.amountMinor ?? 0;
@@ -68,30 +70,33 @@ export function getRepeatedAmounts({ summaryRows }: Sections): number[] {
   return amounts.filter((amountMinor, index) => amounts.indexOf(amountMinor) !== index);
 }
 
-export function getUncertainAmounts({ summaryRows }: Sections): number[] {
-  return getAmounts(summaryRows.filter(({ isUncertain }) => isUncertain));
+export function getMalformedAmounts({ summaryRows }: Sections): number[] {
+  return getAmounts(summaryRows.filter(({ isMalformed }) => isMalformed));
 }
 
-/** Compares with the second largest item, because the largest may be misread. */
-export function getAmountsBelowAnItem({ itemRows, summaryRows }: Sections): number[] {
-  const prices = getAmounts(itemRows.filter(isPlainItem)).toSorted((left, right) => right - left);
+/** Returns the amounts below the second largest item price. The largest price may be misread. */
+export function getAmountsBelowItemPrice({ itemRows, summaryRows }: Sections): number[] {
+  const prices = getAmounts(itemRows.filter(isReliableItem)).toSorted(
+    (left, right) => right - left,
+  );
   const discounts = [...itemRows, ...summaryRows].filter(({ amountMinor }) => amountMinor < 0);
-  const minimumMinor = (prices[1] ?? prices[0] ?? 0) * ROUNDING_TOLERANCE + sumAmounts(discounts);
+  const minimumMinor =
+    (prices[1] ?? prices[0] ?? 0) * MIN_TOTAL_TO_ITEM_RATIO + sumAmounts(discounts);
   return getAmounts(summaryRows).filter((amountMinor) => amountMinor < minimumMinor);
 }
 
 function findDerivedRows(summaryRows: AmountRow[], sumRow: AmountRow): AmountRow[] {
   const rowsBelow = summaryRows.slice(summaryRows.indexOf(sumRow) + 1);
-  return findReachableRows(sumRow.amountMinor, rowsBelow).filter(
+  return findRowsMatchingAdjustedBase(sumRow.amountMinor, rowsBelow).filter(
     ({ amountMinor }) => amountMinor !== sumRow.amountMinor,
   );
 }
 
 /** Returns the rows that equal `baseMinor` plus some of the adjustments above them. */
-function findReachableRows(baseMinor: number, rows: AmountRow[]): AmountRow[] {
-  const paymentIndex = takeRowsUntil(rows, isPayment).length;
+function findRowsMatchingAdjustedBase(baseMinor: number, rows: AmountRow[]): AmountRow[] {
+  const paymentIndex = sliceRowsBefore(rows, isPayment).length;
 
-  // A row without a keyword may be a local tax. Only a tip can follow the payment.
+  // Before `paymentIndex`, any row except a sum may be a tax. After it, only a tip is added.
   function canBeAdjustment(row: AmountRow, index: number): boolean {
     return index < paymentIndex ? !isSum(row) : row.kind === 'tip';
   }
@@ -102,7 +107,10 @@ function findReachableRows(baseMinor: number, rows: AmountRow[]): AmountRow[] {
   });
 }
 
-/** Some receipts print the total under an order type, a card's name or "Rounding". */
+/**
+ * Includes other kinds than 'total', because a total may be labelled "Takeaway", "Visa" or
+ * "Rounding".
+ */
 function canBeTotal(row: AmountRow): boolean {
   return hasKind(row, 'total', 'subtotal', 'tendered', 'item', 'rounding');
 }

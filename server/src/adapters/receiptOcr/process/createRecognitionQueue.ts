@@ -4,9 +4,9 @@ import type { ReceiptOcr } from '../../../services';
 
 type QueueOptions = {
   workerUrl: URL;
-  /** Includes the time in the queue. */
+  /** The timeout of one request, including its time in the queue. */
   timeoutMs: number;
-  /** Includes the running request. */
+  /** The maximum number of queued requests, including the running one. */
   maxPendingCount: number;
   idleTimeoutMs: number;
 };
@@ -23,7 +23,7 @@ export function createRecognitionQueue(options: QueueOptions): ReceiptOcr {
   let pendingCount = 0;
   let isClosed = false;
 
-  // A waiting request needs no timer: every request ahead of it has an earlier deadline.
+  // A queued request needs no timer: every request before it has an earlier `deadlineMs`.
   async function runRequest(request: WorkerRequest, deadlineMs: number): Promise<WorkerResponse> {
     if (isClosed) {
       return { errorMessage: 'the queue is closed' };

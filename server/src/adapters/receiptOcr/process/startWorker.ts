@@ -4,7 +4,7 @@ import { TIMEOUT_MESSAGE, type WorkerRequest, type WorkerResponse } from './mess
 
 export type Worker = {
   isRunning(): boolean;
-  /** Takes one request at a time, and kills the process when `timeoutMs` elapses. */
+  /** Must not be called concurrently. Kills the process when `timeoutMs` elapses. */
   sendRequest(request: WorkerRequest, timeoutMs: number): Promise<WorkerResponse>;
   stop(): Promise<void>;
 };
@@ -15,7 +15,7 @@ export function startWorker(workerUrl: URL): Worker {
     execArgv: ['--import', 'tsx'],
     cwd: new URL('.', import.meta.url),
   });
-  const closed = new Promise((resolve) => child.once('close', resolve));
+  const closePromise = new Promise((resolve) => child.once('close', resolve));
   let isRunning = true;
   let resolveResponse: ((response: WorkerResponse) => void) | undefined;
 
@@ -27,7 +27,9 @@ export function startWorker(workerUrl: URL): Worker {
 
   child.on('message', (response: WorkerResponse) => resolveResponse?.(response));
   child.on('error', (error) => terminateProcess(`the worker failed with ${String(error)}`));
-  child.on('exit', (code, signal) => terminateProcess(`the worker exited with ${signal ?? code}`));
+  child.on('exit', (code, signal) =>
+    terminateProcess(`the worker exited with code ${code} and signal ${signal}`),
+  );
 
   return {
     isRunning: () => isRunning,
@@ -42,7 +44,7 @@ export function startWorker(workerUrl: URL): Worker {
 
     async stop() {
       terminateProcess('the worker was stopped');
-      await closed;
+      await closePromise;
     },
   };
 }

@@ -4,7 +4,7 @@ import type { WorkerRequest, WorkerResponse } from './messages';
 import { loadModels } from '../engine/loadModels';
 import { recognizeReceipt } from '../recognizeReceipt';
 
-// The channel also closes when the parent is killed, so this process never outlives it.
+// `disconnect` also fires when the parent is killed, so this process is never orphaned.
 process.on('disconnect', () => process.exit());
 
 const models = await loadModels();
@@ -17,7 +17,7 @@ async function handleRequest({ imageUri, currency }: WorkerRequest): Promise<Wor
   }
 }
 
-// Node holds messages that arrive before the first listener is added.
+// Node buffers IPC messages until the first `message` listener is added.
 process.on('message', (request: WorkerRequest) => {
   void handleRequest(request).then((response) => process.send?.(response));
 });

@@ -4,7 +4,7 @@ import { decodeText } from '../decodeText';
 
 const ALPHABET = ['', 'a', 'b', '1', '５', ' '];
 const BLANK = { '': 1 };
-const WEAK_SPACE = { '': 0.9, ' ': 0.1 };
+const LOW_PROBABILITY_SPACE = { '': 0.9, ' ': 0.1 };
 
 function decodeFrames(frames: Record<string, number>[]) {
   const probabilities = frames.flatMap((frame) =>
@@ -17,12 +17,12 @@ it('repeats a character only after a blank', () => {
   expect(decodeFrames([{ a: 1 }, { a: 1 }, BLANK, { a: 1 }]).text).toBe('aa');
 });
 
-it('restores a space that ranks below the blank', () => {
-  expect(decodeFrames([{ 1: 1 }, WEAK_SPACE, { a: 1 }]).text).toBe('1 a');
+it('inserts a space whose probability is below that of the blank', () => {
+  expect(decodeFrames([{ 1: 1 }, LOW_PROBABILITY_SPACE, { a: 1 }]).text).toBe('1 a');
 });
 
-it('ignores a weak space between lowercase letters', () => {
-  expect(decodeFrames([{ a: 1 }, WEAK_SPACE, { b: 1 }]).text).toBe('ab');
+it('ignores a low-probability space between lowercase letters', () => {
+  expect(decodeFrames([{ a: 1 }, LOW_PROBABILITY_SPACE, { b: 1 }]).text).toBe('ab');
 });
 
 it('converts a full-width digit to ASCII', () => {

@@ -4,7 +4,7 @@ const CHARACTER_WIDTH = 12;
 const LINE_HEIGHT = 24;
 const LINE_WIDTH = 44 * CHARACTER_WIDTH;
 
-/** Lays out `lines` as a printer does. The text after a `|` is aligned to the right. */
+/** Returns monospaced text boxes for `lines`. The text after a `|` is right-aligned. */
 export function createTextBoxes(lines: readonly string[]): TextBox[] {
   return lines.flatMap((line, lineIndex) =>
     line

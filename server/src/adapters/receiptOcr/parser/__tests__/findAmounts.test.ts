@@ -1,10 +1,10 @@
 import { expect, it } from 'vitest';
 
-import { findAmounts, findDamagedAmount } from '../findAmounts';
+import { findAmounts, findMalformedAmount } from '../findAmounts';
 import { repairNumbers } from '../repairNumbers';
 
-const DECIMAL_FORMAT = { minorDigits: 2, allowsWholeAmounts: false, allowsSpaceGrouping: false };
-const YEN_FORMAT = { minorDigits: 0, allowsWholeAmounts: true, allowsSpaceGrouping: false };
+const DECIMAL_FORMAT = { minorDigits: 2, allowsIntegerAmounts: false, allowsSpaceGrouping: false };
+const YEN_FORMAT = { minorDigits: 0, allowsIntegerAmounts: true, allowsSpaceGrouping: false };
 
 function readAmounts(text: string, format = DECIMAL_FORMAT) {
   return findAmounts(repairNumbers(text), format).map(({ amountMinor }) => amountMinor);
@@ -51,6 +51,6 @@ it.each([
   expect(readAmounts(text, YEN_FORMAT)).toEqual(expectedAmounts);
 });
 
-it.each(['41 30', '41-30', '41:30', '4130', '41.3019'])('reads the damaged amount %s', (text) => {
-  expect(findDamagedAmount(text, DECIMAL_FORMAT)).toMatchObject([{ amountMinor: 4130 }]);
+it.each(['41 30', '41-30', '41:30', '4130', '41.3019'])('reads the malformed amount %s', (text) => {
+  expect(findMalformedAmount(text, DECIMAL_FORMAT)).toMatchObject([{ amountMinor: 4130 }]);
 });

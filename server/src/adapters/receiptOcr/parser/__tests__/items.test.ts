@@ -11,12 +11,14 @@ function parseItems(lines: string[]) {
 }
 
 it.each([
-  ['tax and service charge', [...ITEMS, 'Service charge|2.00', 'Tax|1.60', 'Total|23.60']],
+  ['a tax', [...ITEMS, 'Tax|1.60', 'Total|21.60']],
+  ['a service charge', [...ITEMS, 'Service charge|2.00', 'Total|22.00']],
   ['a subtotal without a keyword', [...ITEMS, 'Kitchen|20.00', 'Tax|1.60', 'Total|21.60']],
   ['a tax without a keyword', [...ITEMS, 'Subtotal|20.00', 'County|1.60', 'Total|21.60']],
   ['a free extra', [...ITEMS, 'Water|0.00', 'Total|20.00']],
   ['a unit price in its own row', ['Pie|15.00', '2 x|7.50', 'Ale|5.00', 'Total|20.00']],
-  ['unit prices and tax codes', ['Pie 7,50|15,00 A', 'Ale 5,00|5,00 19', 'Summe|20,00']],
+  ['unit prices', ['Pie 7,50|15,00', 'Ale 5,00|5,00', 'Summe|20,00']],
+  ['tax codes', ['Pie|15,00 A', 'Ale|5,00 19', 'Summe|20,00']],
   [
     'the subtotals of seats',
     ['Pie|15.00', 'Subtotal|15.00', 'Ale|5.00', 'Subtotal|5.00', 'Total|20.00'],
@@ -29,7 +31,7 @@ it.each([
   ['above', ['Pie', '2 x 7.50|15.00', 'Ale', '1 x 5.00|5.00']],
   ['with a currency above', ['Pie', '2 x 7,50 TL|15,00', 'Ale', '1 x 5,00 TL|5,00']],
   ['below', ['Code Qty Price', '204518 7.50|15.00', 'Pie', '204777 5.00|5.00', 'Ale']],
-])('takes names from the rows %s the prices', (_, lines) => {
+])('reads names from the rows %s the prices', (_, lines) => {
   expect(parseItems([...lines, 'Total|20.00'])).toEqual(['Pie: 1500', 'Ale: 500']);
 });
 
@@ -44,14 +46,14 @@ it.each([
   'Brake Disc',
   'Full Service',
   '2 Pints',
-])('keeps the product %s', (name) => {
+])('classifies %s as an item', (name) => {
   expect(parseItems([`${name}|15.00`, 'Ale|5.00', 'Total|20.00'])).toEqual([
     `${name}: 1500`,
     'Ale: 500',
   ]);
 });
 
-it('makes a discount below the subtotal a negative item', () => {
+it('returns a discount below the subtotal as a negative item', () => {
   const lines = [...ITEMS, 'Subtotal|20.00', 'Coupon|2.00', 'Total|18.00'];
 
   expect(parseItems(lines)).toEqual(['Pie: 1500', 'Ale: 500', 'Coupon: -200']);
@@ -63,7 +65,7 @@ it('counts a discount once when the summary repeats it', () => {
   expect(parseItems(lines)).toEqual(['Pie: 1500', 'Offer: -200']);
 });
 
-it('includes an extra outside the price column when the total does', () => {
+it('includes an item outside the price column if the total includes it', () => {
   expect(parseItems(['Pie|15.00', 'Gravy 1.00', 'Total|16.00'])).toEqual([
     'Pie: 1500',
     'Gravy: 100',
@@ -77,11 +79,11 @@ it.each(['15 00', '515.00', '15.00-'])('corrects the misread price %s from the t
   ]);
 });
 
-it('keeps legible items that do not add up', () => {
+it('returns items whose sum differs from the total', () => {
   expect(parseItems([...ITEMS, 'Total|27.35'])).toEqual(['Pie: 1500', 'Ale: 500']);
 });
 
-it('numbers an item without a legible name', () => {
+it('labels an unnamed item with its position', () => {
   expect(parseItems(['Pie|15.00', '***|5.00', 'Total|20.00'])).toEqual(['Pie: 1500', '#2: 500']);
 });
 

@@ -14,7 +14,7 @@ const EXPECTED_BILL = {
   totalMinor: 2160,
 };
 
-it.each([0.07, -0.07])('follows rows with a slope of %d', (slope) => {
+it.each([0.07, -0.07])('groups rows with a slope of %d', (slope) => {
   const boxes = BILL_BOXES.map((box) => ({
     ...box,
     slope,
@@ -49,18 +49,21 @@ it.each([
   },
 );
 
-it('returns only named, non-zero items for any text', () => {
-  const label = fc.oneof(
-    fc.string(),
-    fc.constantFrom('Total', 'Subtotal', 'Tax', 'Coupon', 'Cash'),
-  );
-  const price = fc.stringMatching(/^-?\d{0,9}[., ]?\d{0,3}$/);
-  const lines = fc.array(fc.tuple(label, price).map((columns) => columns.join('|')));
+const labelArbitrary = fc.oneof(
+  fc.string(),
+  fc.constantFrom('Total', 'Subtotal', 'Tax', 'Coupon', 'Cash'),
+);
+const priceArbitrary = fc.stringMatching(/^-?\d{0,9}[., ]?\d{0,3}$/);
+const lineArbitrary = fc.tuple(labelArbitrary, priceArbitrary).map((columns) => columns.join('|'));
 
+it.each([
+  ['label', ''],
+  ['amountMinor', 0],
+] as const)('never returns an item whose %s is %j', (fieldName, invalidValue) => {
   fc.assert(
-    fc.property(lines, fc.constantFrom(...CURRENCIES), (receiptLines, currency) => {
-      const { items } = parseReceipt(createTextBoxes(receiptLines), currency);
-      expect(items.filter((item) => item.label === '' || item.amountMinor === 0)).toEqual([]);
+    fc.property(fc.array(lineArbitrary), fc.constantFrom(...CURRENCIES), (lines, currency) => {
+      const { items } = parseReceipt(createTextBoxes(lines), currency);
+      expect(items.map((item) => item[fieldName])).not.toContain(invalidValue);
     }),
     { seed: 1, numRuns: 300 },
   );

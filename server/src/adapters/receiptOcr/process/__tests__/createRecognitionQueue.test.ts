@@ -39,7 +39,7 @@ function isProcessRunning(processId: number) {
   }
 }
 
-it('gives each concurrent request its own result', async () => {
+it('resolves each concurrent request with its own result', async () => {
   expect(await recognizeAll(createQueue(), ['a', 'b', 'c'])).toEqual(['a', 'b', 'c']);
 });
 
@@ -55,7 +55,7 @@ it('rejects a request beyond maxPendingCount', async () => {
 
 it('fails only the request that crashes the worker', async () => {
   expect(await recognizeAll(createQueue(), ['crash', 'b'])).toEqual([
-    'Recognition of crash failed: the worker exited with 3',
+    'Recognition of crash failed: the worker exited with code 3 and signal null',
     'b',
   ]);
 });
@@ -69,14 +69,14 @@ it('counts the time in the queue towards the timeout', async () => {
   ]);
 });
 
-it('replaces a worker that hangs', async () => {
+it('replaces the worker after a timeout', async () => {
   const queue = createQueue({ timeoutMs: 4000 });
   await recognizeAll(queue, ['hang']);
 
   expect(await recognizeAll(queue, ['b'])).toEqual(['b']);
 });
 
-it('keeps the worker after an unreadable image', async () => {
+it('reuses the worker after an unreadable image', async () => {
   const queue = createQueue();
   const processId = await getWorkerProcessId(queue);
 
@@ -85,13 +85,13 @@ it('keeps the worker after an unreadable image', async () => {
   expect(await getWorkerProcessId(queue)).toBe(processId);
 });
 
-it('ends an idle worker', async () => {
+it('terminates the worker after idleTimeoutMs', async () => {
   const processId = await getWorkerProcessId(createQueue({ idleTimeoutMs: 10 }));
 
   await expect.poll(() => isProcessRunning(processId), { timeout: 10_000 }).toBe(false);
 });
 
-it('ends the worker on close', async () => {
+it('terminates the worker on close', async () => {
   const queue = createQueue();
   const processId = await getWorkerProcessId(queue);
 

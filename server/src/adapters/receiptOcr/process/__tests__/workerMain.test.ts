@@ -3,7 +3,7 @@ import { once } from 'node:events';
 
 import { expect, it, onTestFinished } from 'vitest';
 
-it('exits when the channel to its parent closes', async () => {
+it('exits when the IPC channel to its parent closes', async () => {
   const child = fork(new URL('../workerMain.ts', import.meta.url), {
     execArgv: ['--import', 'tsx'],
   });

@@ -1,30 +1,35 @@
 import { getMedian } from '../statistics';
-import { type AmountFormat, type AmountMatch, findAmounts, findDamagedAmount } from './findAmounts';
+import {
+  type AmountFormat,
+  type AmountMatch,
+  findAmounts,
+  findMalformedAmount,
+} from './findAmounts';
 import type { BoxRow } from './groupRows';
 import { KEYWORDS } from './keywords';
 import { containsName, matchesKeywords } from './matchKeywords';
 import type { TextRow } from './rows';
 
-/** Where the price column starts, as a fraction of the distance from the margin to its end. */
-const PRICE_COLUMN_START = 0.8;
+/** The start of the price column, as a fraction of the distance from `marginX` to `priceEndX`. */
+const PRICE_COLUMN_START_RATIO = 0.8;
 
 /** Splits each row into its label and its amount. */
-export function readRows(boxRows: readonly BoxRow[], format: AmountFormat): TextRow[] {
+export function parseTextRows(boxRows: readonly BoxRow[], format: AmountFormat): TextRow[] {
   const priceColumnX = findPriceColumnX(boxRows, format);
-  return boxRows.flatMap((boxRow) => readRow(boxRow, format, priceColumnX));
+  return boxRows.flatMap((boxRow) => parseTextRow(boxRow, format, priceColumnX));
 }
 
-function readRow(boxRow: BoxRow, format: AmountFormat, priceColumnX: number): TextRow[] {
+function parseTextRow(boxRow: BoxRow, format: AmountFormat, priceColumnX: number): TextRow[] {
   const text = getText(boxRow);
   const amounts = findAmounts(text, format);
-  const isUncertain = amounts.length === 0;
-  const matches = isUncertain ? findDamagedAmount(text, format) : amounts;
+  const isMalformed = amounts.length === 0;
+  const matches = isMalformed ? findMalformedAmount(text, format) : amounts;
 
   const fields = matches.map((match, index) => ({
     label: text.slice(matches[index - 1]?.endIndex, match.startIndex).trim(),
     amount: {
       amountMinor: match.amountMinor,
-      isUncertain,
+      isMalformed,
       isInPriceColumn: getEndX(boxRow, match) >= priceColumnX,
       hasOtherAmounts: matches.length > 1,
     },
@@ -32,13 +37,15 @@ function readRow(boxRow: BoxRow, format: AmountFormat, priceColumnX: number): Te
   const labels = fields.map(({ label }) => label);
   const amount = fields.at(-1)?.amount;
 
-  if (!amount || (isUncertain && !amount.isInPriceColumn)) {
+  if (!amount || (isMalformed && !amount.isInPriceColumn)) {
     return [{ label: text, amount: null }];
   }
   return areSummaryLabels(labels) ? fields : [{ label: labels.join(' ').trim(), amount }];
 }
 
-/** Whether a line holds several rows of the summary, as in `Tax 1.60 Total 21.60`. */
+/**
+ * Returns true if `labels` belong to several summary fields on one line: `Tax 1.60 Total 21.60`.
+ */
 function areSummaryLabels(labels: string[]): boolean {
   const [firstLabel = ''] = labels;
   return (
@@ -56,7 +63,7 @@ function findPriceColumnX(boxRows: readonly BoxRow[], format: AmountFormat): num
   });
   const marginX = getMedian(extents.map(({ startX }) => startX));
   const priceEndX = getMedian(extents.map(({ endX }) => endX));
-  return marginX + (priceEndX - marginX) * PRICE_COLUMN_START;
+  return marginX + (priceEndX - marginX) * PRICE_COLUMN_START_RATIO;
 }
 
 function getText(boxRow: BoxRow): string {
@@ -72,5 +79,7 @@ function getEndX(boxRow: BoxRow, match: AmountMatch): number {
     }
     characterCount -= text.length + 1;
   }
-  throw new RangeError(`endIndex ${match.endIndex} is beyond the text of boxRow`);
+  throw new RangeError(
+    `endIndex ${match.endIndex} exceeds the text length of boxRow, ${getText(boxRow).length}`,
+  );
 }
