@@ -61,6 +61,18 @@ it('reads a receipt in a zero-decimal currency', async () => {
   });
 });
 
+it('reads every item of a long, narrow receipt', async () => {
+  const itemLines = Array(60)
+    .fill(['Oat Milk', '1.25'])
+    .with(4, ['Colgate Total', '1.25'])
+    .with(30, ['Total Yogurt', '1.25']);
+  const image = await renderReceiptImage([...itemLines, ['Balance', '75.00']]);
+
+  const { items } = await receiptOcr.recognize(await saveImage(image), 'USD');
+
+  expect(items.map(({ amountMinor }) => amountMinor)).toEqual(Array(60).fill(125));
+});
+
 it('returns no items and a null total for a blank image', async () => {
   const imageUri = await saveImage(await renderReceiptImage([]));
 

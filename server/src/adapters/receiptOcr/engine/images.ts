@@ -1,7 +1,8 @@
 import { Image } from 'paddleocr';
 import sharp, { type Sharp } from 'sharp';
 
-const MAX_SIDE_LENGTH = 2400;
+/** Limits the area, because a limit on the long side would make a long receipt's text illegible. */
+const MAX_PIXEL_COUNT = 2400 * 1800;
 /**
  * The crop margin as a fraction of `sideLength`. It includes adjacent text that was not detected.
  */
@@ -10,10 +11,14 @@ const CROP_MARGIN_RATIO = 0.08;
 // Each image is decoded once, so sharp's cache would use memory without any hits.
 sharp.cache(false);
 
-export function loadImage(imagePath: string): Promise<Image> {
+export async function loadImage(imagePath: string): Promise<Image> {
+  const pipeline = sharp(imagePath, { autoOrient: true });
+  const { width, height } = await pipeline.metadata();
+  const scale = Math.sqrt(MAX_PIXEL_COUNT / (width * height));
+  const maxSideLength = Math.round(Math.max(width, height) * scale);
   return renderGrayscale(
-    sharp(imagePath, { autoOrient: true })
-      .resize(MAX_SIDE_LENGTH, MAX_SIDE_LENGTH, { fit: 'inside', withoutEnlargement: true })
+    pipeline
+      .resize(maxSideLength, maxSideLength, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: 'white' }),
   );
 }

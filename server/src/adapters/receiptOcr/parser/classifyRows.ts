@@ -12,20 +12,28 @@ import {
 /** The upper bound of a tax, tip or discount, as a fraction of `billMinor`. */
 const MAX_ADJUSTMENT_RATIO = 0.6;
 
-/** Assigns a `kind` to each row. Omits metadata, zero amounts, suggested tips and tax tables. */
+/**
+ * Assigns a `kind` to each row. Omits metadata, zero amounts, taxes that are included in the
+ * prices, suggested tips and tax tables.
+ */
 export function classifyRows(textRows: readonly TextRow[]): AmountRow[] {
   const rows: AmountRow[] = [];
+  let isBelowTotal = false;
   let isInFooter = false;
 
   for (const [index, textRow] of textRows.entries()) {
-    const { label, amount } = textRow;
-    isInFooter ||= hasTotal(rows) && startsFooter(textRow, textRows.slice(index + 1, index + 3));
+    const { label, amount, indent } = textRow;
+    isInFooter ||= isBelowTotal && startsFooter(textRow, textRows.slice(index + 1, index + 3));
+    isBelowTotal ||= rows.some(({ isMalformed }) => !isMalformed) && isBlankTotal(textRow);
     if (!amount || amount.amountMinor === 0 || matchesKeywords(label, KEYWORDS.metadata)) {
       continue;
     }
     const kind = findKind(label, amount.amountMinor, rows);
-    if (!isInFooter || canFollowFooter(label, kind)) {
-      rows.push({ ...amount, label, kind, amountMinor: normalizeSign(amount.amountMinor, kind) });
+    const isIncludedTax = kind === 'tax' && matchesKeywords(label, KEYWORDS.inclusionQualifier);
+    if (!isIncludedTax && (!isInFooter || canFollowFooter(label, kind))) {
+      const amountMinor = normalizeSign(amount.amountMinor, kind);
+      rows.push({ ...amount, amountMinor, label, indent, kind, rowIndex: index });
+      isBelowTotal ||= kind === 'total';
     }
   }
   return rows;
@@ -69,7 +77,12 @@ function findKind(label: string, amountMinor: number, rowsAbove: AmountRow[]): R
 }
 
 function findSumKind(label: string): RowKind | undefined {
-  const kind = findKeywordKind(label, ['subtotal', 'total']);
+  // In "Balance inc VAT", only the first word matches a keyword of `Keywords.labels`.
+  const [firstWord = ''] = matchesKeywords(label, KEYWORDS.inclusionQualifier)
+    ? getWords(label)
+    : [];
+  const kind =
+    findKeywordKind(label, ['subtotal', 'total']) ?? findKeywordKind(firstWord, ['total']);
   return kind && matchesKeywords(label, KEYWORDS.partialQualifier) ? 'subtotal' : kind;
 }
 
@@ -83,8 +96,8 @@ function isWithinAdjustmentRatio(amountMinor: number, rowsAbove: AmountRow[]): b
   return amountMinor < billMinor * MAX_ADJUSTMENT_RATIO;
 }
 
-function hasTotal(rows: AmountRow[]): boolean {
-  return rows.some(({ kind }) => kind === 'total');
+function isBlankTotal({ label, amount }: TextRow): boolean {
+  return amount === null && matchesKeywords(label, KEYWORDS.total);
 }
 
 /** Makes a discount negative and other kinds positive. A rounding keeps its printed sign. */

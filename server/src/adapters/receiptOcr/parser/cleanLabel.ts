@@ -1,5 +1,3 @@
-import { MAX_RECEIPT_LABEL_LENGTH } from '@dueleaf/domain';
-
 const ARTICLE_NUMBER_PATTERN = /\b[A-Z]?\d{6,}/g;
 /** Matches `(2 @`, the remainder of `(2 @ 3.50)` after its amount is removed. */
 const UNIT_PRICE_PATTERN = /\( ?(\d+) ?@[ )]*$/;
@@ -15,7 +13,6 @@ export function cleanLabel(label: string): string {
     .replace(EDGE_PUNCTUATION_PATTERN, '')
     .replace(QUANTITY_PATTERN, '$1 ')
     .replace(/^1 (?!\d)/, '')
-    .slice(0, MAX_RECEIPT_LABEL_LENGTH)
     .trim();
 }
 

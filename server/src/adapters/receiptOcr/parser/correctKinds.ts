@@ -1,8 +1,20 @@
+import { reclassifyRepeatedAmount } from './reclassifyRepeatedAmount';
+import { reclassifyRowsAmongItems } from './reclassifyRowsAmongItems';
 import { type AmountRow, isPayment, isReliableItem, isSum, type RowKind, sumAmounts } from './rows';
 
 /** Corrects each `kind` that was assigned by keyword and is inconsistent with the amounts. */
 export function correctKinds(rows: AmountRow[]): AmountRow[] {
-  return reclassifyItemAsSubtotal(reclassifyFirstSumAsItem(reclassifyPaymentsAsItems(rows)));
+  const corrections = [
+    reclassifyPaymentsAsItems,
+    reclassifyFirstSumAsItem,
+    reclassifyRepeatedAmount,
+    reclassifyItemAsSubtotal,
+    reclassifyRowsAmongItems,
+  ];
+  return corrections.reduce(
+    (correctedRows, applyCorrection) => applyCorrection(correctedRows),
+    rows,
+  );
 }
 
 /**

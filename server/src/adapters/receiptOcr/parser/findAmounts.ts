@@ -19,9 +19,12 @@ const SUFFIX_PATTERN = String.raw`(?<suffix>-(?!-)|\))?`;
 /** Rejects the start of a longer number, a date, a time, a percentage or a measure. */
 const END_LOOKAHEAD = String.raw`(?!\d|[.,/:-]\d| ?%| ?(?:kg|lb|oz|ltr)\b|l\b)`;
 
-/** Matches an amount with a missing or misread separator, or with a tax code after the fraction. */
+/**
+ * Matches an amount with a missing or misread separator (`41 30`), with a tax code after the
+ * fraction (`41.3019`), or without an integer part directly after a letter (`F.45`).
+ */
 const MALFORMED_AMOUNT_PATTERN =
-  String.raw`${PREFIX_PATTERN}(?<![\d#]|\d[.,/:-])(?<integerPart>\d{1,4})[ .,:;'-]?(?<fraction>\d\d)` +
+  String.raw`${PREFIX_PATTERN}(?<![\d#]|\d[.,/:-])(?<integerPart>\d{1,4}|(?<=[a-z])(?=\.))[ .,:;'-]?(?<fraction>\d\d)` +
   String.raw`(?:(?<=[.,]\d\d)\d\d?)?(?: [a-z]{1,2})?$`;
 
 /** Returns the formats in which `texts` may print amounts, the most likely first. */

@@ -1,5 +1,5 @@
-import { getSubsetSums } from './getSubsetSums';
 import { generateItemCandidates } from './generateItemCandidates';
+import { getSubsetSums } from './getSubsetSums';
 import {
   type AmountRow,
   isAdjustment,

@@ -67,6 +67,10 @@ export const KEYWORDS = {
     `ex, excl, excluding, excluded, exclusive, before, food, beverage, liquor, exkl, ohne,
      netto, ht`,
   ),
+  /** Marks a tax that is included in the prices, or a sum that includes tax. */
+  inclusionQualifier: defineKeywords(
+    'inc, incl, included, including, inclusive, inkl, enthalten, inclus, dont, incluido',
+  ),
   /** Marks the sum that is to be paid. */
   finalQualifier: defineKeywords('grand total, final total, due, to pay'),
   /** Labels of numbers that are not charged, such as item counts, savings and phone numbers. */
@@ -83,8 +87,17 @@ export const KEYWORDS = {
      analysis, breakdown, suggere, sugerida, suggerita`,
   ),
   columnHeading: defineKeywords(
-    `qty, quantity, description, price, amount, menge, preis, aantal, prijs, qte, prix,
+    `item, code, qty, quantity, description, price, amount, menge, preis, aantal, prijs, qte, prix,
      cantidad, precio, descrizione, prezzo`,
+  ),
+  /** The heading of the item names, which may be on a row of its own. */
+  nameHeading: defineKeywords('description, bezeichnung, omschrijving, designation, descrizione'),
+  /** Text that a card terminal prints. */
+  cardSlip: defineKeywords(
+    `terminal, merchant, tid, mid, aid, auth, authorization, approved, approval, cardholder,
+     customer copy, signature, contactless, card, credit, debit, visa, mastercard, maestro, amex,
+     girocard, kundenbeleg, kartenzahlung, akkoord, carte bancaire, tarjeta, autorizacion`,
+    'sale, purchase, tip',
   ),
 };
 

@@ -8,12 +8,13 @@ import {
 import type { RecognizedReceipt } from '../../../services';
 import type { TextBox } from '../textBox';
 import { classifyRows } from './classifyRows';
-import { cleanLabel } from './cleanLabel';
 import { correctKinds } from './correctKinds';
-import { getAmountFormats } from './findAmounts';
+import { type AmountFormat, getAmountFormats } from './findAmounts';
+import { findCardSlipTotal } from './findCardSlipTotal';
 import { findItems } from './findItems';
 import { findTotal } from './findTotal';
-import { groupRows } from './groupRows';
+import { type BoxRow, groupRows } from './groupRows';
+import { joinItemNames } from './joinItemNames';
 import { joinWrappedRows } from './joinWrappedRows';
 import { parseTextRows } from './parseTextRows';
 import { repairNumbers } from './repairNumbers';
@@ -45,7 +46,7 @@ export function parseReceipt(textBoxes: readonly TextBox[], currency: Currency):
   const layouts = PRICE_OFFSETS.map((offset) => groupRows(boxes, offset));
 
   const results = getAmountFormats(texts, getMinorDigits(currency)).map((format) =>
-    selectBestResult(layouts.map((boxRows) => parseRows(parseTextRows(boxRows, format), currency))),
+    selectBestResult(layouts.map((boxRows) => parseLayout(boxRows, format, currency))),
   );
   // A format other than the most likely one (index 0) is a candidate only if `isConfirmed`.
   const candidates = results.filter((result, index) => index === 0 || result.isConfirmed);
@@ -57,15 +58,32 @@ function selectBestResult(results: readonly ParseResult[]): ParseResult {
   return results.reduce((best, result) => (result.score > best.score ? result : best));
 }
 
-function parseRows(textRows: readonly TextRow[], currency: Currency): ParseResult {
-  const rows = correctKinds(classifyRows(joinWrappedRows(textRows)));
+function parseLayout(
+  boxRows: readonly BoxRow[],
+  format: AmountFormat,
+  currency: Currency,
+): ParseResult {
+  const textRows = parseTextRows(boxRows, format);
+  const joinedRows = joinWrappedRows(textRows);
+  const rows = correctKinds(classifyRows(joinedRows));
   const sections = splitSections(rows);
   const total = findTotal(sections);
   const items = findItems(sections, total.amountMinor);
 
+  // With `allowsIntegerAmounts`, a slip's only amount could be a reference number.
+  const slipTotalMinor =
+    total.amountMinor === null && !format.allowsIntegerAmounts
+      ? findCardSlipTotal(joinedRows, rows)
+      : null;
+  const itemRows = slipTotalMinor === null ? joinItemNames(items.rows, joinedRows) : [];
+
   const itemScore = items.isConfirmed ? CONFIRMED_ITEMS_SCORE : 0;
   return {
-    receipt: createReceipt(items.rows, total.amountMinor, getMaxAmountMinor(currency)),
+    receipt: createReceipt(
+      itemRows,
+      total.amountMinor ?? slipTotalMinor,
+      getMaxAmountMinor(currency),
+    ),
     isConfirmed: total.isConfirmed && items.isConfirmed,
     score: total.score + itemScore - textRows.filter(isUnlabelledPrice).length,
   };
@@ -86,7 +104,7 @@ function createReceipt(
       .filter(({ amountMinor }) => Math.abs(amountMinor) <= maxAmountMinor)
       .slice(0, MAX_RECEIPT_ITEM_COUNT)
       .map(({ label, amountMinor }, index) => ({
-        label: cleanLabel(label) || `#${index + 1}`,
+        label: label || `#${index + 1}`,
         amountMinor,
       })),
     totalMinor: totalMinor !== null && totalMinor <= maxAmountMinor ? totalMinor : null,

@@ -16,10 +16,20 @@ const PRICE_COLUMN_START_RATIO = 0.8;
 /** Splits each row into its label and its amount. */
 export function parseTextRows(boxRows: readonly BoxRow[], format: AmountFormat): TextRow[] {
   const priceColumnX = findPriceColumnX(boxRows, format);
-  return boxRows.flatMap((boxRow) => parseTextRow(boxRow, format, priceColumnX));
+  const boxHeight = getMedian(boxRows.flat().map(({ height }) => height));
+  return boxRows.flatMap((boxRow) =>
+    parseFields(boxRow, format, priceColumnX).map((field) => ({
+      ...field,
+      indent: getStartX(boxRow) / boxHeight,
+    })),
+  );
 }
 
-function parseTextRow(boxRow: BoxRow, format: AmountFormat, priceColumnX: number): TextRow[] {
+function parseFields(
+  boxRow: BoxRow,
+  format: AmountFormat,
+  priceColumnX: number,
+): Omit<TextRow, 'indent'>[] {
   const text = getText(boxRow);
   const amounts = findAmounts(text, format);
   const isMalformed = amounts.length === 0;
@@ -51,6 +61,7 @@ function areSummaryLabels(labels: string[]): boolean {
   return (
     labels.length > 1 &&
     labels.every(containsName) &&
+    !matchesKeywords(firstLabel, KEYWORDS.inclusionQualifier) &&
     [KEYWORDS.total, KEYWORDS.tax].some((keywords) => matchesKeywords(firstLabel, keywords))
   );
 }
@@ -58,8 +69,7 @@ function areSummaryLabels(labels: string[]): boolean {
 function findPriceColumnX(boxRows: readonly BoxRow[], format: AmountFormat): number {
   const extents = boxRows.flatMap((boxRow) => {
     const match = findAmounts(getText(boxRow), format).at(-1);
-    const startX = Math.min(...boxRow.map(({ centerX, width }) => centerX - width / 2));
-    return match ? [{ startX, endX: getEndX(boxRow, match) }] : [];
+    return match ? [{ startX: getStartX(boxRow), endX: getEndX(boxRow, match) }] : [];
   });
   const marginX = getMedian(extents.map(({ startX }) => startX));
   const priceEndX = getMedian(extents.map(({ endX }) => endX));
@@ -68,6 +78,10 @@ function findPriceColumnX(boxRows: readonly BoxRow[], format: AmountFormat): num
 
 function getText(boxRow: BoxRow): string {
   return boxRow.map(({ text }) => text).join(' ');
+}
+
+function getStartX(boxRow: BoxRow): number {
+  return Math.min(...boxRow.map(({ centerX, width }) => centerX - width / 2));
 }
 
 /** Estimates where `match` ends, assuming that the characters of a box are equally wide. */

@@ -1,6 +1,6 @@
 const DIGIT_BY_LETTER: Record<string, string> = { O: '0', D: '0', I: '1', L: '1', S: '5', B: '8' };
 
-const SPACED_SEPARATOR_PATTERN = /(?<=\d) ?([.,]) ?(?=\d{2,3}(?![.,]?\d))/g;
+const SPACED_SEPARATOR_PATTERN = /(?<=^|[\d$]) ?([.,]) ?(?=\d{2,3}(?![.,]?\d))/g;
 const SPACED_FRACTION_PATTERN = /(?<=\d[.,]\d) (?=\d$)/;
 /** A unit price and a line total without a space between them. */
 const JOINED_AMOUNTS_PATTERN = /\d([.,])\d\d(?=\d{2,}\1\d\d\b)/g;

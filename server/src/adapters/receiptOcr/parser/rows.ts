@@ -1,7 +1,12 @@
 import { getSum } from '../statistics';
 
 /** A printed line. Its amount is the rightmost one, which is the line total of an item. */
-export type TextRow = { label: string; amount: RowAmount | null };
+export type TextRow = {
+  label: string;
+  amount: RowAmount | null;
+  /** The x at which `label` starts, in median box heights. */
+  indent: number;
+};
 
 type RowAmount = {
   amountMinor: number;
@@ -24,7 +29,12 @@ export type RowKind =
   | 'tendered'
   | 'change';
 
-export type AmountRow = RowAmount & { label: string; kind: RowKind };
+export type AmountRow = RowAmount &
+  Omit<TextRow, 'amount'> & {
+    kind: RowKind;
+    /** The index of the `TextRow` from which this row was created. */
+    rowIndex: number;
+  };
 
 export function hasKind(row: AmountRow, ...kinds: RowKind[]): boolean {
   return kinds.includes(row.kind);

@@ -16,7 +16,3 @@ it.each([
 ])('cleans %j to %j', (label, expectedLabel) => {
   expect(cleanLabel(label)).toBe(expectedLabel);
 });
-
-it('truncates a label to 100 characters', () => {
-  expect(cleanLabel('a'.repeat(150))).toHaveLength(100);
-});

@@ -9,9 +9,11 @@ export function createTextBoxes(lines: readonly string[]): TextBox[] {
   return lines.flatMap((line, lineIndex) =>
     line
       .split('|')
-      .map((text, columnIndex) => {
+      .map((column, columnIndex) => {
+        const text = column.trimStart();
+        const indentWidth = (column.length - text.length) * CHARACTER_WIDTH;
         const width = text.length * CHARACTER_WIDTH;
-        const centerX = columnIndex === 0 ? width / 2 : LINE_WIDTH - width / 2;
+        const centerX = columnIndex === 0 ? indentWidth + width / 2 : LINE_WIDTH - width / 2;
         const centerY = lineIndex * LINE_HEIGHT;
         return { text, confidence: 1, centerX, centerY, width, height: LINE_HEIGHT, slope: 0 };
       })

@@ -1,15 +1,10 @@
 import { expect, it } from 'vitest';
 
-import { parseReceipt } from '../parseReceipt';
-import { createTextBoxes } from './createTextBoxes';
+import { parseTotal } from './parseLines';
 
 const ITEMS = ['Pie|15.00', 'Ale|5.00'];
 const TAXED_ITEMS = [...ITEMS, 'Subtotal|20.00', 'Tax|1.60'];
 const BILL = [...TAXED_ITEMS, 'Total|21.60'];
-
-function parseTotal(lines: string[]) {
-  return parseReceipt(createTextBoxes(lines), 'USD').totalMinor;
-}
 
 it.each([
   'Amount due',
