@@ -49,9 +49,13 @@ function applyEvent(debt: Debt, event: SeedEvent, context: RuleContext): Changes
     case 'promise':
       return applyPromise(debt, addDays(context.today, event.delayDays), context);
     case 'pay':
-      return applyPayment(debt, event, context);
+      return applyPayment({ debt, claimedDebts: [] }, event, context);
     default:
-      return applyStatusAction(debt, { action: event.action }, context);
+      return applyStatusAction(
+        { debt, claimedDebts: [], debtorPayments: [] },
+        { action: event.action },
+        context,
+      );
   }
 }
 

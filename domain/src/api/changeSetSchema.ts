@@ -6,6 +6,7 @@ import { debtorSchema } from '../debtors/debtorSchemas';
 import { debtSchema } from '../debts/debtSchemas';
 import { paymentSchema } from '../payments/paymentSchemas';
 import { seriesSchema } from '../recurrence/seriesSchemas';
+import { dailyMessageCountsSchema } from '../reminders/dailyLimits';
 import { idSchema } from '../text/textSchemas';
 
 /** The response of `GET /changes`: the current state of the records changed after a cursor. */
@@ -17,6 +18,7 @@ export const changeSetSchema = z.object({
   attachments: z.array(attachmentSchema),
   payments: z.array(paymentSchema),
   deletedIds: z.array(idSchema),
+  messageCounts: dailyMessageCountsSchema.optional().describe('Absent if no record has changed'),
   isReset: z
     .boolean()
     .describe('The request had no usable cursor: discard the local copy before applying this page'),

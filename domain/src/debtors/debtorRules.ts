@@ -1,17 +1,11 @@
-import type { CreateDebtorRequest, Debtor, UpdateDebtorRequest } from './debtorSchemas';
-import { ApiError, createFieldError } from '../api/ApiError';
+import type { CreateDebtorRequest, Debtor, DebtorActionRequest } from './debtorSchemas';
+import { ApiError, throwNotFound } from '../api/ApiError';
 import type { Debt } from '../debts/debtSchemas';
-import { updateDebt } from '../debts/debtState';
 import { isOpenStatus } from '../debts/debtStatus';
-import { resetRecipient } from '../debts/resetRecipient';
 import type { Series } from '../recurrence/seriesSchemas';
-import {
-  type Channel,
-  CHANNELS,
-  getChannelAddress,
-  removeChannels,
-} from '../reminders/reminderSettings';
+import { type Channel, CHANNELS } from '../reminders/reminderSettings';
 import type { Changes } from '../rules/changes';
+import { checkExpectedValues } from '../rules/expectedValues';
 import type { RuleContext } from '../rules/ruleContext';
 
 /** A debtor with all of their debts and series. */
@@ -19,6 +13,10 @@ export interface DebtorRecords {
   debtor: Debtor;
   debts: Debt[];
   series: Series[];
+}
+
+export function getDebtorById(debtors: Debtor[], debtorId: string): Debtor {
+  return debtors.find(({ id }) => id === debtorId) ?? throwNotFound('debtor', debtorId);
 }
 
 /** Returns the channels of the open debts and the active series. */
@@ -30,65 +28,37 @@ export function listChannelsInUse({ debts, series }: Omit<DebtorRecords, 'debtor
   return CHANNELS.filter((channel) => channels.includes(channel));
 }
 
-export function applyDebtorCreation(
+export function isDebtorInUse({ debts, series }: Omit<DebtorRecords, 'debtor'>): boolean {
+  return debts.some(({ status }) => isOpenStatus(status)) || series.some(({ active }) => active);
+}
+
+export function buildDebtor(
   request: CreateDebtorRequest & { id: string },
-  { ownerId, now }: RuleContext,
-): Changes {
-  const defaults = { email: null, phone: null, contactRef: null, language: null };
-  return {
-    newDebtors: [{ ...defaults, ...request, ownerId, optedOutChannels: [], createdAt: now }],
-  };
-}
-
-function checkRequiredAddresses(records: DebtorRecords): void {
-  for (const channel of listChannelsInUse(records)) {
-    if (getChannelAddress(records.debtor, channel) === null) {
-      const field = channel === 'email' ? 'email' : 'phone';
-      const message = `${field} is required while an open debt or active series uses ${channel}`;
-      throw createFieldError('address_in_use', field, message);
-    }
-  }
-}
-
-/** Replaces `viewToken`, because a replaced address may belong to someone else. */
-function replaceLink(debt: Debt, replacedChannels: Channel[], context: RuleContext): Debt {
-  const values = {
-    viewToken: context.createLinkToken(),
-    sentChannels: removeChannels(debt.sentChannels, replacedChannels),
-    failedChannels: removeChannels(debt.failedChannels, replacedChannels),
-  };
-  const usesReplacedAddress = replacedChannels.some((channel) => debt.channels.includes(channel));
-  return updateDebt(usesReplacedAddress ? resetRecipient(debt, context) : debt, values, context);
-}
-
-export function applyDebtorEdit(
-  records: DebtorRecords,
-  request: UpdateDebtorRequest,
   context: RuleContext,
-): Changes {
-  const debtor = { ...records.debtor, ...request };
-  const replacedChannels = CHANNELS.filter((channel) => {
-    const previousAddress = getChannelAddress(records.debtor, channel);
-    return previousAddress !== null && previousAddress !== getChannelAddress(debtor, channel);
-  });
-  if (replacedChannels.length === 0) {
-    return { updatedDebtors: [debtor] };
-  }
-  checkRequiredAddresses({ ...records, debtor });
-
-  const optedOutChannels = removeChannels(debtor.optedOutChannels, replacedChannels);
+): Debtor {
   return {
-    updatedDebtors: [{ ...debtor, optedOutChannels }],
-    updatedDebts: records.debts
-      .filter((debt) => isOpenStatus(debt.status))
-      .map((debt) => replaceLink(debt, replacedChannels, context)),
+    email: null,
+    phone: null,
+    contactRef: null,
+    language: null,
+    ...request,
+    ownerId: context.ownerId,
+    optedOutChannels: [],
+    statementToken: context.createLinkToken(),
+    statementSentChannels: [],
+    createdAt: context.now,
   };
 }
 
-export function applyDebtorDeletion(records: DebtorRecords): Changes {
-  const { id } = records.debtor;
-  if (listChannelsInUse(records).length > 0) {
-    throw new ApiError('debtor_in_use', `debtor ${id} has an open debt or an active series`);
+export function applyDebtorDeletion(
+  records: DebtorRecords,
+  { expected }: DebtorActionRequest,
+): Changes {
+  const { debtor, series } = records;
+
+  checkExpectedValues(debtor, expected);
+  if (isDebtorInUse(records)) {
+    throw new ApiError('debtor_in_use', `debtor ${debtor.id} has an open debt or an active series`);
   }
-  return { deletedDebtorIds: [id], deletedSeriesIds: records.series.map((series) => series.id) };
+  return { deletedDebtorIds: [debtor.id], deletedSeriesIds: series.map(({ id }) => id) };
 }

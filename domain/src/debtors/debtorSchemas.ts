@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { instantSchema } from '../dates/calendarDate';
 import { balanceSchema } from '../money/balances';
 import { channelSchema } from '../reminders/reminderSettings';
+import { createExpectedSchema } from '../rules/expectedValues';
 import { languageSchema } from '../text/languages';
 import { allowBlank, emailSchema, idSchema, singleLineTextSchema } from '../text/textSchemas';
 
@@ -29,16 +30,37 @@ export const createDebtorSchema = debtorFieldsSchema
   .extend({ id: idSchema.optional() });
 export type CreateDebtorRequest = z.infer<typeof createDebtorSchema>;
 
-export const updateDebtorSchema = debtorFieldsSchema.partial();
-export type UpdateDebtorRequest = z.infer<typeof updateDebtorSchema>;
-
 export const debtorSchema = debtorFieldsSchema.extend({
   id: idSchema,
   ownerId: idSchema,
   optedOutChannels: z.array(channelSchema),
+  statementToken: z.string(),
+  statementSentChannels: z
+    .array(channelSchema)
+    .describe('Channels on which statementToken was sent'),
   createdAt: instantSchema,
 });
 export type Debtor = z.infer<typeof debtorSchema>;
 
 export const debtorWithBalancesSchema = debtorSchema.extend({ balances: z.array(balanceSchema) });
 export type DebtorWithBalances = z.infer<typeof debtorWithBalancesSchema>;
+
+export const expectedDebtorSchema = createExpectedSchema(debtorSchema);
+
+export const debtorActionSchema = z.object({ expected: expectedDebtorSchema });
+export type DebtorActionRequest = z.infer<typeof debtorActionSchema>;
+
+export const updateDebtorSchema = debtorFieldsSchema.partial().extend({
+  wasAddressWrong: z
+    .boolean()
+    .optional()
+    .describe("A replaced address was someone else's, so the replies from it are cleared"),
+  expected: expectedDebtorSchema,
+});
+export type UpdateDebtorRequest = z.infer<typeof updateDebtorSchema>;
+
+export const mergeDebtorsSchema = debtorActionSchema.extend({
+  sourceDebtorId: idSchema,
+  sourceExpected: expectedDebtorSchema,
+});
+export type MergeDebtorsRequest = z.infer<typeof mergeDebtorsSchema>;

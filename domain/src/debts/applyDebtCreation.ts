@@ -1,29 +1,45 @@
 import { buildDebt } from './buildDebt';
-import type { CreateDebtRequest, Debt } from './debtSchemas';
+import type { CreateDebtRequest } from './debtRequestSchemas';
+import type { Debt } from './debtSchemas';
 import { validateDebt } from './validateDebt';
+import { createFieldError } from '../api/ApiError';
 import type { Debtor } from '../debtors/debtorSchemas';
 import { checkOpenDebtLimit } from '../plans/planChecks';
 import { buildSeries } from '../recurrence/seriesOfDebt';
-import { startFirstReminder } from '../reminders/reminderSchedule';
+import { startFirstReminder } from '../reminders/firstReminder';
 import type { Changes } from '../rules/changes';
 import type { RuleContext } from '../rules/ruleContext';
 
+export type DebtCreation = CreateDebtRequest &
+  Pick<Debt, 'id'> &
+  Partial<Pick<Debt, 'receiptId' | 'batchId' | 'groupTitle'>>;
+
 export function applyDebtCreation(
   { debtor, openDebtCount }: { debtor: Debtor; openDebtCount: number },
-  { submittedAt, ...values }: CreateDebtRequest & { id: string; receiptId?: string },
+  { submittedAt, ...request }: DebtCreation,
   context: RuleContext,
 ): Changes & { newDebts: [Debt] } {
-  validateDebt(values, { debtor, submittedAt }, context);
+  // With a plan, `buildDebt` replaces `dueDate` by the date of the last installment.
+  const dueDate = request.dueDate ?? request.installmentPlan?.firstDueDate;
+  if (!dueDate) {
+    throw createFieldError(
+      'invalid_input',
+      'dueDate',
+      'dueDate is required without installmentPlan',
+    );
+  }
+  validateDebt({ ...request, dueDate }, { debtor, submittedAt }, context);
   checkOpenDebtLimit(context.plan, openDebtCount + 1);
 
-  const { recurrence, startDate } = values;
-  const series = recurrence === 'none' ? null : buildSeries(values, recurrence, startDate, context);
-  const parentSeriesId = series?.id ?? null;
-  const debt = buildDebt({ ...values, debtorName: debtor.name, parentSeriesId }, context);
+  const debt = buildDebt({ ...request, dueDate, debtorName: debtor.name }, context);
+  const series =
+    debt.recurrence === 'none' ? null : buildSeries(debt, debt.recurrence, debt.startDate, context);
 
   return {
     newSeries: series ? [series] : [],
-    newDebts: [startFirstReminder(debt, submittedAt, context)],
+    newDebts: [
+      startFirstReminder({ ...debt, parentSeriesId: series?.id ?? null }, submittedAt, context),
+    ],
     events: [{ type: 'created', actor: 'lender', debt }],
   };
 }

@@ -1,21 +1,36 @@
-import type { Debt, DebtFields, UpdateDebtRequest } from './debtSchemas';
-import { getPaidMinor, updateDebt } from './debtState';
+import type { UpdateDebtRequest } from './debtRequestSchemas';
+import { type Debt, type DebtFields, getDebtFields } from './debtSchemas';
+import { updateDebt } from './debtState';
 import { isOpenStatus } from './debtStatus';
 import { editOpenDebt } from './editOpenDebt';
 import { validateDebt } from './validateDebt';
-import { createFieldError, throwNotFound } from '../api/ApiError';
+import { createFieldError } from '../api/ApiError';
+import type { Instant } from '../dates/calendarDate';
+import { getDebtorById } from '../debtors/debtorRules';
 import type { Debtor } from '../debtors/debtorSchemas';
+import type { Payment } from '../payments/paymentSchemas';
 import { applyDebtEditToSeries } from '../recurrence/seriesOfDebt';
 import type { Series } from '../recurrence/seriesSchemas';
-import type { Changes } from '../rules/changes';
-import { listChangedFields } from '../rules/listChangedFields';
+import type { Changes, NewAuditEvent } from '../rules/changes';
+import { checkExpectedValues } from '../rules/expectedValues';
+import { listChangedFields } from '../rules/recordFields';
 import type { RuleContext } from '../rules/ruleContext';
 
-interface EditedRecords {
+export interface DebtEditRecords {
   debt: Debt;
-  /** The debtor after the edit. Undefined if that debtor is deleted or does not exist. */
-  debtor: Debtor | undefined;
+  payments: Payment[];
   series: Series | undefined;
+  /** The debtors of the debt, of the series and of the request, except deleted ones. */
+  debtors: Debtor[];
+}
+
+/** The ids of the debtors that belong in `DebtEditRecords`. */
+export function listEditedDebtorIds(
+  debt: Debt,
+  series: Series | undefined,
+  request: UpdateDebtRequest,
+): string[] {
+  return [debt.debtorId, series?.debtorId, request.debtorId].filter((id) => id !== undefined);
 }
 
 function isFieldEditable({ status }: Debt, field: keyof DebtFields): boolean {
@@ -33,34 +48,57 @@ function checkFieldsEditable(debt: Debt, fields: (keyof DebtFields)[]): void {
   }
 }
 
+function editDebt(
+  { debt: previous, payments, debtors }: DebtEditRecords,
+  fields: Partial<DebtFields>,
+  submittedAt: Instant | undefined,
+  context: RuleContext,
+): Debt {
+  const changedFields = listChangedFields<DebtFields>(previous, fields);
+  checkFieldsEditable(previous, changedFields);
+  if (changedFields.length === 0 || !isOpenStatus(previous.status)) {
+    return updateDebt(previous, fields, context);
+  }
+
+  const debtor = getDebtorById(debtors, fields.debtorId ?? previous.debtorId);
+  validateDebt({ ...previous, ...fields }, { debtor, submittedAt, previous, payments }, context);
+  return {
+    ...editOpenDebt(previous, { ...fields, submittedAt }, context),
+    debtorName: debtor.name,
+  };
+}
+
+/** The trail shows a debtor by name. */
+function buildEditEvent(
+  previous: Debt,
+  debt: Debt,
+  changedFields: (keyof DebtFields)[],
+): NewAuditEvent {
+  const fieldChanges = changedFields
+    .map((field) => (field === 'debtorId' ? 'debtorName' : field))
+    .map((field) => ({ field, oldValue: previous[field], newValue: debt[field] }));
+  return { type: 'edited', actor: 'lender', debt, detail: changedFields.join(','), fieldChanges };
+}
+
 export function applyDebtEdit(
-  { debt: previous, debtor, series }: EditedRecords,
-  request: UpdateDebtRequest,
+  records: DebtEditRecords,
+  { expected, applyToSeries = false, submittedAt, ...fields }: UpdateDebtRequest,
   context: RuleContext,
 ): Changes {
-  const { submittedAt, ...fields } = request;
-  const changedFields = listChangedFields<DebtFields>(previous, fields);
+  const previous = records.debt;
+  checkExpectedValues(previous, expected);
+
+  const debt = editDebt(records, fields, submittedAt, context);
+  const seriesChanges = applyDebtEditToSeries(records, debt, applyToSeries ? fields : {}, context);
+  const changedFields = listChangedFields<DebtFields>(previous, getDebtFields(debt));
   if (changedFields.length === 0) {
-    return {};
-  }
-  checkFieldsEditable(previous, changedFields);
-
-  let debt = updateDebt(previous, fields, context);
-  if (isOpenStatus(previous.status)) {
-    const newDebtor = debtor ?? throwNotFound('debtor', debt.debtorId);
-    validateDebt(
-      debt,
-      { debtor: newDebtor, submittedAt, previous, paidMinor: getPaidMinor(previous) },
-      context,
-    );
-    debt = { ...editOpenDebt(previous, request, context), debtorName: newDebtor.name };
+    return seriesChanges;
   }
 
-  const seriesChanges = applyDebtEditToSeries(series, previous, debt, context);
   const parentSeriesId = seriesChanges.newSeries?.[0]?.id ?? debt.parentSeriesId;
   return {
     ...seriesChanges,
     updatedDebts: [{ ...debt, parentSeriesId }],
-    events: [{ type: 'edited', actor: 'lender', debt, detail: changedFields.join(',') }],
+    events: [buildEditEvent(previous, debt, changedFields)],
   };
 }

@@ -1,25 +1,46 @@
-import type { Debt, StatusActionRequest } from './debtSchemas';
+import type { StatusActionRequest } from './debtRequestSchemas';
+import type { Debt } from './debtSchemas';
 import { setDebtStatus } from './debtState';
 import { getNextStatus, type LenderStatusAction } from './debtStatus';
-import { ApiError, throwInvalidStatus } from '../api/ApiError';
-import { applyPayment } from '../payments/applyPayment';
-import { scheduleReminderAt } from '../reminders/reminderSchedule';
-import { getNextWindowStart } from '../reminders/sendWindow';
+import { throwInvalidStatus } from '../api/ApiError';
+import { sumAmounts } from '../money/balances';
+import { applyPayment, type PaymentRecords } from '../payments/applyPayment';
+import type { Payment } from '../payments/paymentSchemas';
+import { recordShares } from '../payments/recordShares';
+import { applyClaimRejection } from '../replies/applyClaimRejection';
+import { getConfirmedAmountMinor, listDebtsOfClaim, throwClaimAnswered } from '../replies/claims';
 import type { Changes } from '../rules/changes';
+import { checkExpectedValues } from '../rules/expectedValues';
 import type { RuleContext } from '../rules/ruleContext';
 
-/** The payment that `confirm` records. The lender may have lowered the amount since the claim. */
-export function getConfirmedAmountMinor({ claimedAmountMinor, outstandingMinor }: Debt): number {
-  return Math.min(claimedAmountMinor ?? outstandingMinor, outstandingMinor);
+export interface StatusActionRecords extends PaymentRecords {
+  /** The debtor's payments on any debt. */
+  debtorPayments: Payment[];
 }
 
-function rejectClaim(debt: Debt, context: RuleContext): Changes {
-  const resumeAt = getNextWindowStart(context.now, context.timeZone);
-  const amountMinor = debt.claimedAmountMinor;
-  return {
-    updatedDebts: [scheduleReminderAt(setDebtStatus(debt, 'active', context), resumeAt, context)],
-    events: [{ type: 'claim_rejected', actor: 'lender', debt, amountMinor }],
-  };
+function markPaid(
+  records: PaymentRecords,
+  { paidDate, notifyDebtor }: StatusActionRequest,
+  context: RuleContext,
+): Changes {
+  const amountMinor = records.debt.outstandingMinor;
+  return applyPayment(records, { amountMinor, paidDate, notifyDebtor }, context);
+}
+
+function confirmClaim(
+  { debt, claimedDebts }: PaymentRecords,
+  { paidDate, notifyDebtor, expectedTotalMinor }: StatusActionRequest,
+  context: RuleContext,
+): Changes {
+  const answeredDebts = listDebtsOfClaim(debt, claimedDebts);
+  const shares = answeredDebts.map((item) => ({
+    debt: item,
+    amountMinor: getConfirmedAmountMinor(item),
+  }));
+  if (expectedTotalMinor !== undefined) {
+    checkExpectedValues({ totalMinor: sumAmounts(shares) }, { totalMinor: expectedTotalMinor });
+  }
+  return recordShares({ shares, answeredDebts }, { paidDate, notifyDebtor }, context);
 }
 
 function cancelDebt(debt: Debt, context: RuleContext): Changes {
@@ -30,25 +51,28 @@ function cancelDebt(debt: Debt, context: RuleContext): Changes {
 }
 
 export function applyStatusAction(
-  debt: Debt,
-  { action, claimedAt }: StatusActionRequest & { action: LenderStatusAction },
+  records: StatusActionRecords,
+  request: StatusActionRequest & { action: LenderStatusAction },
   context: RuleContext,
 ): Changes {
+  const { debt } = records;
+  const { action, claimedAt, expected } = request;
+
+  checkExpectedValues(debt, expected);
   if (!getNextStatus(debt.status, action)) {
     throwInvalidStatus(action, debt.status);
   }
   if (claimedAt && claimedAt !== debt.claimedAt) {
-    const message = `The claim with claimedAt ${claimedAt} is already answered`;
-    throw new ApiError('invalid_status', message);
+    throwClaimAnswered(claimedAt);
   }
 
   switch (action) {
     case 'mark-paid':
-      return applyPayment(debt, { amountMinor: debt.outstandingMinor }, context);
+      return markPaid(records, request, context);
     case 'confirm':
-      return applyPayment(debt, { amountMinor: getConfirmedAmountMinor(debt) }, context);
+      return confirmClaim(records, request, context);
     case 'reject':
-      return rejectClaim(debt, context);
+      return applyClaimRejection(records, request, context);
     case 'cancel':
       return cancelDebt(debt, context);
   }

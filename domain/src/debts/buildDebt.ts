@@ -3,9 +3,9 @@ import { INITIAL_DEBT_STATE } from './debtState';
 import { resetSchedule } from '../reminders/reminderSchedule';
 import type { RuleContext } from '../rules/ruleContext';
 
-type NewDebtValues = DebtFields &
+type NewDebtValues = Omit<DebtFields, keyof typeof INITIAL_DEBT_STATE> &
   Pick<Debt, 'id' | 'debtorName'> &
-  Partial<Pick<Debt, 'parentSeriesId' | 'receiptId'>>;
+  Partial<Debt>;
 
 /** Returns a scheduled or active debt with no delivery. It does not validate `values`. */
 export function buildDebt(values: NewDebtValues, context: RuleContext): Debt {
@@ -14,6 +14,7 @@ export function buildDebt(values: NewDebtValues, context: RuleContext): Debt {
     ...values,
     ownerId: context.ownerId,
     outstandingMinor: values.amountMinor,
+    minDueAlertDate: context.today,
     viewToken: context.createLinkToken(),
     createdAt: context.now,
     updatedAt: context.now,

@@ -45,10 +45,3 @@ export function isOpenStatus(status: DebtStatus): boolean {
 export function isUnpaidStatus(status: DebtStatus): boolean {
   return UNPAID_STATUSES.includes(status);
 }
-
-export function isDebtOverdue(
-  debt: { status: DebtStatus; dueDate: CalendarDate },
-  today: CalendarDate,
-): boolean {
-  return debt.status === 'active' && debt.dueDate < today;
-}

@@ -1,31 +1,51 @@
-import type { Debt, DebtFields, UpdateDebtRequest } from './debtSchemas';
-import { getPaidMinor, NO_VIEWS } from './debtState';
-import { resetRecipient } from './resetRecipient';
+import type { Debt, DebtFields } from './debtSchemas';
+import { getPaidMinor } from './debtState';
 import type { Instant } from '../dates/calendarDate';
+import { holdFirstReminder, startFirstReminder } from '../reminders/firstReminder';
 import {
   recomputeNextReminder,
+  remindNewRecipient,
   resetSchedule,
-  startFirstReminder,
 } from '../reminders/reminderSchedule';
+import { clearReplies } from '../replies/clearReplies';
+import { listChangedFields } from '../rules/recordFields';
 import type { RuleContext } from '../rules/ruleContext';
 
-function setFields(debt: Debt, fields: Partial<DebtFields>, context: RuleContext): Debt {
-  const outstandingMinor = (fields.amountMinor ?? debt.amountMinor) - getPaidMinor(debt);
-  const isNewlyPaused = fields.remindersPaused && !debt.remindersPaused;
-  const deliveries = isNewlyPaused ? [] : debt.deliveries;
-  return recomputeNextReminder({ ...debt, ...fields, outstandingMinor, deliveries }, context);
+const ACKNOWLEDGED_FIELDS: (keyof DebtFields)[] = ['amountMinor', 'currency', 'installmentPlan'];
+const DUE_ALERT_FIELDS: (keyof DebtFields)[] = ['channels', 'dueDate', 'installmentPlan'];
+
+/** Sets `fields`, and the values that depend on those which have changed. */
+function setFields(previous: Debt, fields: Partial<DebtFields>, context: RuleContext): Debt {
+  const changedFields = listChangedFields<DebtFields>(previous, fields);
+  const paidMinor = getPaidMinor(previous);
+  const debt = { ...previous, ...fields };
+  debt.outstandingMinor = debt.amountMinor - paidMinor;
+
+  if (changedFields.includes('installmentPlan')) {
+    debt.planVersion += 1;
+    debt.paidBeforePlanMinor = paidMinor;
+  }
+  if (changedFields.includes('remindersPaused') && debt.remindersPaused) {
+    debt.deliveries = [];
+  }
+  if (changedFields.some((field) => ACKNOWLEDGED_FIELDS.includes(field))) {
+    debt.acknowledgedAt = null;
+  }
+  if (changedFields.some((field) => DUE_ALERT_FIELDS.includes(field))) {
+    debt.minDueAlertDate = context.today;
+  }
+  return recomputeNextReminder(debt, context);
 }
 
-/** The previous debtor loses access to the page, and the new one does not inherit their replies. */
+/** The previous debtor loses access to the page, and the new one inherits nothing from them. */
 function reassignDebt(debt: Debt, context: RuleContext): Debt {
   const reassignedDebt = {
-    ...resetRecipient(debt, context),
-    ...NO_VIEWS,
+    ...clearReplies(debt, context),
     viewToken: context.createLinkToken(),
     sentChannels: [],
     failedChannels: [],
   };
-  return debt.status === 'claimed' ? resetSchedule(reassignedDebt, context) : reassignedDebt;
+  return remindNewRecipient(reassignedDebt, context);
 }
 
 /** Sets the status and the schedule of a debt whose `startDate` has changed. */
@@ -43,16 +63,16 @@ function applyStartDate(debt: Debt, submittedAt: Instant | undefined, context: R
 /** Returns the state of `previous` after a valid edit. */
 export function editOpenDebt(
   previous: Debt,
-  { submittedAt, ...fields }: UpdateDebtRequest,
+  { submittedAt, ...fields }: Partial<DebtFields> & { submittedAt?: Instant },
   context: RuleContext,
 ): Debt {
   let debt = setFields(previous, fields, context);
 
   if (debt.debtorId !== previous.debtorId) {
-    debt = reassignDebt(debt, context);
+    debt = reassignDebt({ ...debt, reminderMessage: fields.reminderMessage ?? null }, context);
   }
   if (debt.startDate !== previous.startDate) {
     debt = applyStartDate(debt, submittedAt, context);
   }
-  return debt;
+  return holdFirstReminder(debt, context);
 }

@@ -1,20 +1,20 @@
-import { findDebtViolations } from './debtRules';
+import {
+  type CheckedFields,
+  type DebtRuleContext,
+  type DebtViolation,
+  findDebtViolations,
+} from './debtRules';
 import type { DebtFields } from './debtSchemas';
 import { ApiError, createFieldError } from '../api/ApiError';
 import type { CalendarDate, Instant } from '../dates/calendarDate';
 import { DAY_MS, isWithinDuration } from '../dates/instants';
 import { getLocalDate } from '../dates/localTime';
-import type { Debtor } from '../debtors/debtorSchemas';
 import { requireProPlan } from '../plans/planChecks';
 import { findAddedProFeature } from '../plans/planLimits';
 import type { RuleContext } from '../rules/ruleContext';
 
-interface ValidationOptions {
-  debtor: Debtor;
+interface ValidationOptions extends Omit<DebtRuleContext, 'submittedDate'> {
   submittedAt?: Instant;
-  /** The stored fields of an edited debt. A start date or PRO feature that they have stays valid. */
-  previous?: DebtFields;
-  paidMinor?: number;
 }
 
 /** Bounds how many past cycles a device with a wrong clock can create. */
@@ -29,24 +29,24 @@ function getSubmittedDate(
     : today;
 }
 
-/** Throws unless the lender may save a debt with `fields`. */
-export function validateDebt(
-  fields: DebtFields,
-  { debtor, submittedAt, previous, paidMinor = 0 }: ValidationOptions,
-  context: RuleContext,
-): void {
-  const violations = findDebtViolations(fields, {
-    debtor,
-    submittedDate: getSubmittedDate(submittedAt, context),
-    previousStartDate: previous?.startDate,
-    paid: previous && { amountMinor: paidMinor, currency: previous.currency },
-  });
+/** Throws an error with the code of the first of `violations`, and a field error for each. */
+export function throwViolations(violations: DebtViolation[]): void {
   if (violations[0]) {
     const fieldErrors = Object.fromEntries(
       violations.map(({ field, message }) => [field, message]),
     );
     throw new ApiError(violations[0].code, violations[0].message, { fieldErrors });
   }
+}
+
+/** Throws unless the lender may save a debt with `fields`. A PRO feature of `previous` stays valid. */
+export function validateDebt(
+  fields: CheckedFields & Pick<DebtFields, 'recurrence'>,
+  { debtor, submittedAt, previous, payments }: ValidationOptions,
+  context: RuleContext,
+): void {
+  const submittedDate = getSubmittedDate(submittedAt, context);
+  throwViolations(findDebtViolations(fields, { debtor, submittedDate, previous, payments }));
 
   const addsSms = fields.channels.includes('sms') && !previous?.channels.includes('sms');
   if (addsSms && !context.isSmsAvailable) {

@@ -13,3 +13,9 @@ export function getMessageTexts(locale: string): MessageTexts {
 export function fillTemplate(template: string, values: Record<string, string | number>): string {
   return template.replace(/\{\{(\w+)\}\}/g, (_placeholder, name: string) => String(values[name]));
 }
+
+/** States how late a payment is: `3 days late`. */
+export function formatDelay(dayCount: number, locale: string): string {
+  const { one, other } = getMessageTexts(locale).delay;
+  return fillTemplate(dayCount === 1 ? one : other, { dayCount });
+}

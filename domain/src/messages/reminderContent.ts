@@ -1,13 +1,17 @@
 import type { User } from '../accounts/userSchemas';
-import type { CalendarDate } from '../dates/calendarDate';
+import { type CalendarDate, countDaysBetween } from '../dates/calendarDate';
 import type { Debtor } from '../debtors/debtorSchemas';
 import type { Debt } from '../debts/debtSchemas';
-import { isDebtOverdue } from '../debts/debtStatus';
-import type { Channel } from '../reminders/reminderSettings';
+import { getAmountDueMinor, getNextDueDate, isDebtOverdue } from '../installments/installments';
+import type { PaymentMethod } from '../payments/paymentMethodSchemas';
+import { findDelivery } from '../reminders/deliveries';
+import type { Channel, ReminderTone } from '../reminders/reminderSettings';
+import type { Answer } from '../replies/replySchemas';
 import { getTextLocale } from '../text/languages';
+import { sortByKey } from '../text/sortByKey';
 
 export interface ReminderSubject {
-  lender: Pick<User, 'displayName' | 'locale' | 'email' | 'emailVerified'>;
+  lender: Pick<User, 'displayName' | 'locale' | 'email' | 'emailVerified' | 'paymentMethods'>;
   debtor: Debtor;
   channel: Channel;
   debts: Debt[];
@@ -17,9 +21,16 @@ export interface ReminderSubject {
 
 export interface DebtSummary extends Pick<
   Debt,
-  'title' | 'outstandingMinor' | 'currency' | 'dueDate'
+  'title' | 'currency' | 'outstandingMinor' | 'installmentPlan'
 > {
-  isOverdue: boolean;
+  /** The amount due. */
+  amountMinor: number;
+  /** The date of the next uncovered installment, if the debt has a plan. */
+  dueDate: CalendarDate;
+  lastDueDate: CalendarDate;
+  /** 0 unless the debt is overdue. */
+  overdueDayCount: number;
+  answers: Answer[];
   debtUrl: string;
 }
 
@@ -27,11 +38,15 @@ export interface DebtSummary extends Pick<
 export interface ReminderContent {
   /** `digest` lists several debts. Every other wording has exactly one. */
   wording: 'first' | 'upcoming' | 'overdue' | 'digest';
+  tone: ReminderTone;
   locale: string;
   replyTo?: string;
   lenderName: string;
   debtorName: string;
+  personalLines: string[];
   debts: DebtSummary[];
+  paymentMethods: PaymentMethod[];
+  statementUrl: string | null;
   unsubscribeUrl: string;
 }
 
@@ -45,23 +60,62 @@ function selectWording({ debts, channel, today }: ReminderSubject): ReminderCont
   return debts.some((debt) => isDebtOverdue(debt, today)) ? 'overdue' : 'upcoming';
 }
 
+/** Scheduled reminders link to the statement, except an SMS about one debt, which has no room. */
+export function linksToStatement({
+  debts,
+  channel,
+}: Pick<ReminderSubject, 'debts' | 'channel'>): boolean {
+  const isScheduled = debts.every((debt) => !findDelivery(debt, channel)?.isImmediate);
+  return debts.length > 1 || (channel === 'email' && isScheduled);
+}
+
+function summarizeDebt(
+  debt: Debt,
+  { lender, today }: ReminderSubject,
+  publicUrl: string,
+): DebtSummary {
+  const { title, currency, outstandingMinor, installmentPlan } = debt;
+  const dueDate = getNextDueDate(debt);
+
+  return {
+    title,
+    currency,
+    outstandingMinor,
+    installmentPlan,
+    amountMinor: getAmountDueMinor(debt, today),
+    dueDate,
+    lastDueDate: debt.dueDate,
+    overdueDayCount: dueDate < today ? countDaysBetween(dueDate, today) : 0,
+    answers: debt.unsentAnswers.map(({ type, message }) => ({
+      type,
+      message: lender.emailVerified ? message : null,
+    })),
+    debtUrl: `${publicUrl}/d/${debt.viewToken}`,
+  };
+}
+
+/** The lender's own text and reply address are included only once their email is verified. */
 export function buildReminderContent(subject: ReminderSubject, publicUrl: string): ReminderContent {
-  const { lender, debtor, debts, today, unsubscribeToken } = subject;
+  const { lender, debtor, unsubscribeToken } = subject;
+  const debts = sortByKey(
+    subject.debts,
+    (debt) => `${getNextDueDate(debt)} ${debt.createdAt} ${debt.id}`,
+  );
+  const personalLines = new Set(debts.flatMap(({ reminderMessage }) => reminderMessage ?? []));
 
   return {
     wording: selectWording(subject),
+    tone: debts.every(({ reminderTone }) => reminderTone === 'firm') ? 'firm' : 'friendly',
     locale: getTextLocale(lender.locale, debtor.language),
-    // An unverified address may belong to someone else.
     replyTo: lender.emailVerified && lender.email ? lender.email : undefined,
     lenderName: lender.displayName,
     debtorName: debtor.name,
-    debts: debts
-      .map((debt) => ({
-        ...debt,
-        isOverdue: isDebtOverdue(debt, today),
-        debtUrl: `${publicUrl}/d/${debt.viewToken}`,
-      }))
-      .sort((left, right) => left.dueDate.localeCompare(right.dueDate)),
+    personalLines: lender.emailVerified ? [...personalLines] : [],
+    debts: debts.map((debt) => summarizeDebt(debt, subject, publicUrl)),
+    paymentMethods: lender.paymentMethods.filter(
+      ({ type }) => type !== 'other' || lender.emailVerified,
+    ),
+    statementUrl: linksToStatement(subject) ? `${publicUrl}/s/${debtor.statementToken}` : null,
     unsubscribeUrl: `${publicUrl}/u/${unsubscribeToken}`,
   };
 }

@@ -1,6 +1,8 @@
-import { fillTemplate, getMessageTexts } from './messageTexts';
+import { fillTemplate, formatDelay, getMessageTexts } from './messageTexts';
 import type { DebtSummary, ReminderContent } from './reminderContent';
 import { formatDate } from '../dates/formatDate';
+import { sumByCurrency } from '../money/balances';
+import type { Currency } from '../money/currencies';
 import { formatAmount, formatDecimalAmount } from '../money/formatAmount';
 import { isolateText, truncateText } from '../text/displayText';
 import { convertToGsm, countSeptets, isGsmText } from '../text/gsmAlphabet';
@@ -13,36 +15,56 @@ const MIN_FIELD_LENGTH = 12;
 const UCS2_FIELD_LENGTH = 40;
 const DIGEST_FIELD_LENGTH = 24;
 
-/** A currency symbol or month name outside GSM-7 would more than double the segment count. */
-function formatGsmValues(
-  { outstandingMinor, currency, dueDate }: DebtSummary,
-  locale: string,
-): { amount: string; dueDate: string } {
+/** A currency symbol outside GSM-7 would more than double the segment count. */
+function formatGsmAmount(amountMinor: number, currency: Currency, locale: string): string {
+  return (
+    convertToGsm(formatAmount(amountMinor, currency, locale)) ??
+    `${currency} ${formatDecimalAmount(amountMinor, currency)}`
+  );
+}
+
+function formatGsmValues(debt: DebtSummary, locale: string): Record<string, string> {
+  const { currency, dueDate, amountMinor, outstandingMinor } = debt;
+  const amount = formatGsmAmount(amountMinor, currency, locale);
+  const outstanding = formatGsmAmount(outstandingMinor, currency, locale);
+
   return {
     amount:
-      convertToGsm(formatAmount(outstandingMinor, currency, locale)) ??
-      `${currency} ${formatDecimalAmount(outstandingMinor, currency)}`,
+      amountMinor < outstandingMinor
+        ? fillTemplate(getMessageTexts(locale).sms.partAmount, { amount, outstanding })
+        : amount,
     dueDate: convertToGsm(formatDate(dueDate, locale, 'medium')) ?? dueDate,
+    delay: formatDelay(debt.overdueDayCount, locale),
   };
 }
 
 function composeText(content: ReminderContent, fieldLength: number): string {
-  const { wording, locale, debts, unsubscribeUrl } = content;
+  const { wording, tone, locale, debts, statementUrl, unsubscribeUrl } = content;
   const texts = getMessageTexts(locale).sms;
   const lenderName = isolateText(truncateText(content.lenderName, fieldLength));
-  const debtLines = debts.map((debt) =>
-    fillTemplate(texts[wording], {
+
+  function composeDebtLine(debt: DebtSummary): string {
+    const digestLine = debt.overdueDayCount > 0 ? texts.overdueLine : texts.upcomingLine;
+    return fillTemplate(wording === 'digest' ? digestLine : texts[tone][wording], {
       ...formatGsmValues(debt, locale),
       lenderName,
       title: isolateText(truncateText(debt.title, fieldLength)),
       debtUrl: debt.debtUrl,
-    }),
-  );
-  const headingLines =
-    wording === 'digest' ? [fillTemplate(texts.digestHeading, { lenderName })] : [];
-  const text = [...headingLines, ...debtLines, fillTemplate(texts.optOut, { unsubscribeUrl })].join(
-    '\n',
-  );
+    });
+  }
+
+  const total = sumByCurrency(debts)
+    .map(({ amountMinor, currency }) => formatGsmAmount(amountMinor, currency, locale))
+    .join(' + ');
+  const text = [
+    wording === 'digest' && fillTemplate(texts[tone].digest, { lenderName, total }),
+    ...debts.map(composeDebtLine),
+    statementUrl && fillTemplate(texts.statement, { statementUrl }),
+    fillTemplate(texts.optOut, { unsubscribeUrl }),
+  ]
+    .filter(Boolean)
+    .join('\n');
+
   return convertToGsm(text) ?? text;
 }
 

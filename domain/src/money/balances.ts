@@ -15,3 +15,8 @@ export function sumByCurrency(amounts: readonly Balance[]): Balance[] {
     .filter((balance) => balance.amountMinor !== 0)
     .sort((left, right) => (left.currency < right.currency ? -1 : 1));
 }
+
+/** `items` must share a currency. */
+export function sumAmounts(items: readonly { amountMinor: number }[]): number {
+  return items.reduce((sumMinor, { amountMinor }) => sumMinor + amountMinor, 0);
+}

@@ -10,6 +10,10 @@ export const NOTIFICATION_TYPES = [
   'promised',
   'disputed',
   'reminder_failed',
+  'promise_missed',
+  'opted_out',
+  'debt_due',
+  'series_paused',
 ] as const;
 export const notificationTypeSchema = z.enum(NOTIFICATION_TYPES);
 export type NotificationType = z.infer<typeof notificationTypeSchema>;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { createDebtSchema, debtSchema } from '../debts/debtSchemas';
+import { createDebtBatchSchema, createDebtSchema } from '../debts/debtRequestSchemas';
+import { debtSchema } from '../debts/debtSchemas';
 import { currencySchema } from '../money/currencies';
 import { idSchema, singleLineTextSchema } from '../text/textSchemas';
 
@@ -32,6 +33,8 @@ export type Receipt = z.infer<typeof receiptSchema>;
 
 export const splitReceiptSchema = receiptContentSchema.extend({
   debts: z.array(createDebtSchema).min(1).max(MAX_RECEIPT_DEBT_COUNT),
+  debtors: createDebtBatchSchema.shape.debtors,
+  groupTitle: createDebtBatchSchema.shape.groupTitle,
 });
 export type SplitReceiptRequest = z.infer<typeof splitReceiptSchema>;
 

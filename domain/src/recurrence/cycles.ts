@@ -7,6 +7,9 @@ import type { DebtFields } from '../debts/debtSchemas';
 import type { Changes } from '../rules/changes';
 import { deriveRecordId, type RuleContext } from '../rules/ruleContext';
 
+/** Cycle 0 is the debt that starts on `anchorDate`. */
+export const FIRST_GENERATED_CYCLE_INDEX = 1;
+
 /** Turns `series` on. Its next cycle is the first from `nextCycleIndex` that is not before `minDate`. */
 export function activateSeries(series: Series, minDate: CalendarDate): Series {
   const { anchorDate, cadence } = series;
@@ -17,12 +20,32 @@ export function activateSeries(series: Series, minDate: CalendarDate): Series {
   }
 
   const nextCycleDate = getCycleDate(anchorDate, cadence, nextCycleIndex);
-  return { ...series, active: true, nextCycleIndex, nextCycleDate };
+  return { ...series, active: true, isPausedByDowngrade: false, nextCycleIndex, nextCycleDate };
 }
 
 /** Keeps `nextCycleIndex`, so that `activateSeries` cannot repeat a cycle. */
 export function deactivateSeries(series: Series): Series {
-  return { ...series, active: false, nextCycleDate: null };
+  return { ...series, active: false, isPausedByDowngrade: false, nextCycleDate: null };
+}
+
+/** Counts the cycles from a latest one on `anchorDate`, and skips those before `minDate`. */
+export function anchorSeries(
+  series: Series,
+  anchorDate: CalendarDate,
+  minDate: CalendarDate,
+): Series {
+  const anchor = {
+    anchorDate,
+    latestCycleDate: anchorDate,
+    nextCycleIndex: FIRST_GENERATED_CYCLE_INDEX,
+  };
+  const { nextCycleIndex, nextCycleDate } = activateSeries({ ...series, ...anchor }, minDate);
+  return {
+    ...series,
+    ...anchor,
+    nextCycleIndex,
+    nextCycleDate: series.active ? nextCycleDate : null,
+  };
 }
 
 export function getNextCycleFields(series: Series): DebtFields {
@@ -32,10 +55,10 @@ export function getNextCycleFields(series: Series): DebtFields {
     debtorId: series.debtorId,
     loanDate: null,
     startDate,
-    // `dueOffsetDays` is negative if the first debt was an older loan that was already overdue.
-    dueDate: addDays(startDate, Math.max(series.dueOffsetDays, 0)),
+    dueDate: addDays(startDate, series.dueOffsetDays),
     recurrence: series.cadence,
     notes: null,
+    installmentPlan: null,
   };
 }
 
@@ -48,11 +71,15 @@ export function applyNextCycle(series: Series, debtor: Debtor, context: RuleCont
     parentSeriesId: series.id,
   };
   const debt = buildDebt(values, context);
-  const nextCycleIndex = series.nextCycleIndex + 1;
+  const advancedSeries = {
+    ...series,
+    latestCycleDate: debt.startDate,
+    nextCycleIndex: series.nextCycleIndex + 1,
+  };
 
   return {
     newDebts: [debt],
-    updatedSeries: [activateSeries({ ...series, nextCycleIndex }, debt.startDate)],
+    updatedSeries: [activateSeries(advancedSeries, debt.startDate)],
     events: [{ type: 'created', actor: 'system', debt }],
   };
 }

@@ -1,36 +1,21 @@
+import { applySeriesEdit } from './applySeriesEdit';
 import type { Cadence } from './cycleDates';
-import { activateSeries, deactivateSeries } from './cycles';
-import type { Series, SeriesTemplate } from './seriesSchemas';
-import { addDays, type CalendarDate, countDaysBetween } from '../dates/calendarDate';
+import { activateSeries, anchorSeries, FIRST_GENERATED_CYCLE_INDEX } from './cycles';
+import { getSeriesTemplate, type Series, type UpdateSeriesRequest } from './seriesSchemas';
+import { type CalendarDate, countDaysBetween } from '../dates/calendarDate';
+import type { DebtEditRecords } from '../debts/applyDebtEdit';
 import type { Debt, DebtFields } from '../debts/debtSchemas';
 import type { Changes } from '../rules/changes';
-import { listChangedFields } from '../rules/listChangedFields';
 import { deriveRecordId, type RuleContext } from '../rules/ruleContext';
 
-/** Cycle 0 is the debt from which the series was created. */
-const FIRST_GENERATED_CYCLE_INDEX = 1;
-
-function getTemplate(debt: DebtFields): SeriesTemplate {
-  const { title, amountMinor, currency, channels, reminderIntervalDays, remindersPaused } = debt;
-  return { title, amountMinor, currency, channels, reminderIntervalDays, remindersPaused };
-}
-
-/** Counts the cycles of `series` from `anchorDate`, and skips those before `minCycleDate`. */
-function anchorSeries(
-  series: Series,
-  anchorDate: CalendarDate,
-  minCycleDate: CalendarDate,
-): Series {
-  const anchoredSeries = activateSeries(
-    { ...series, anchorDate, nextCycleIndex: FIRST_GENERATED_CYCLE_INDEX },
-    minCycleDate,
-  );
-  return series.active ? anchoredSeries : deactivateSeries(anchoredSeries);
+/** An older loan can be due before its start date. A cycle cannot. */
+function getDueOffsetDays({ startDate, dueDate }: Debt): number {
+  return Math.max(countDaysBetween(startDate, dueDate), 0);
 }
 
 /** Returns an active series whose cycle 0 is `debt`, and that skips cycles before `minCycleDate`. */
 export function buildSeries(
-  debt: DebtFields & { id: string },
+  debt: Debt,
   cadence: Cadence,
   minCycleDate: CalendarDate,
   context: RuleContext,
@@ -39,11 +24,13 @@ export function buildSeries(
     id: deriveRecordId(`series/${debt.id}`, context),
     ownerId: context.ownerId,
     debtorId: debt.debtorId,
-    template: getTemplate(debt),
+    template: getSeriesTemplate(debt),
     cadence,
     anchorDate: debt.startDate,
-    dueOffsetDays: countDaysBetween(debt.startDate, debt.dueDate),
+    latestCycleDate: debt.startDate,
+    dueOffsetDays: getDueOffsetDays(debt),
     active: false,
+    isPausedByDowngrade: false,
     nextCycleIndex: FIRST_GENERATED_CYCLE_INDEX,
     nextCycleDate: null,
     createdAt: context.now,
@@ -51,71 +38,54 @@ export function buildSeries(
   return activateSeries(series, minCycleDate);
 }
 
-export function isOnlyCycle(series: Series, debt: Debt): boolean {
-  return (
-    series.nextCycleIndex === FIRST_GENERATED_CYCLE_INDEX && series.anchorDate === debt.startDate
-  );
-}
-
-/** Copies the fields that differ between `previous` and `edited`, except `remindersPaused`. */
-function copyEditToSeries(series: Series, previous: Debt, edited: Debt): Series {
-  const { remindersPaused, ...copiedFields } = getTemplate(edited);
-  const changedEntries = listChangedFields<SeriesTemplate>(previous, copiedFields).map(
-    (field) => [field, edited[field]] as const,
-  );
-  // A new debtor is known to have an address only for the channels of `edited`.
-  const { channels } = edited.debtorId === series.debtorId ? series.template : edited;
+/** Converts the edited `fields` of a debt to those that its series passes on to later cycles. */
+function getInheritedFields(edited: Debt, fields: Partial<DebtFields>): UpdateSeriesRequest {
+  const { loanDate, startDate, dueDate, recurrence, notes, installmentPlan, ...inheritedFields } =
+    fields;
+  const { channels, remindersPaused, reminderMessage } = edited;
 
   return {
-    ...anchorSeries(series, edited.startDate, edited.startDate),
-    debtorId: edited.debtorId,
-    template: { ...series.template, channels, ...Object.fromEntries(changedEntries) },
-    dueOffsetDays: countDaysBetween(edited.startDate, edited.dueDate),
+    // A new debtor is known to have an address only for the channels of `edited`.
+    ...(fields.debtorId && { channels, remindersPaused, reminderMessage }),
+    ...((startDate ?? dueDate) && { dueOffsetDays: getDueOffsetDays(edited) }),
+    ...inheritedFields,
   };
 }
 
-function applyRecurrence(
-  series: Series,
-  previous: Debt,
-  edited: Debt,
-  today: CalendarDate,
-): Series {
-  const { recurrence, startDate } = edited;
+function getRecurrenceFields(previous: Debt, { recurrence }: Debt): UpdateSeriesRequest {
   if (recurrence === previous.recurrence) {
-    return series;
+    return {};
   }
-  if (recurrence === 'none') {
-    return deactivateSeries(series);
-  }
-
-  // The previous cadence may have created a debt today.
-  const tomorrow = addDays(today, 1);
-  const rescheduledSeries =
-    recurrence === series.cadence
-      ? series
-      : anchorSeries({ ...series, cadence: recurrence }, startDate, tomorrow);
-  return previous.recurrence === 'none' && !series.active
-    ? activateSeries(rescheduledSeries, today)
-    : rescheduledSeries;
+  return recurrence === 'none' ? { active: false } : { active: true, cadence: recurrence };
 }
 
-/** Creates, updates or turns off the series of an edited debt. */
+/**
+ * Creates or changes the series of an edited debt. A change of `recurrence` always applies to the
+ * series. `seriesFields` holds the other edited fields that do.
+ */
 export function applyDebtEditToSeries(
-  series: Series | undefined,
-  previous: Debt,
+  { debt: previous, series, debtors }: DebtEditRecords,
   edited: Debt,
+  seriesFields: Partial<DebtFields>,
   context: RuleContext,
 ): Changes {
-  const { recurrence } = edited;
+  const request = {
+    ...getInheritedFields(edited, seriesFields),
+    ...getRecurrenceFields(previous, edited),
+  };
   if (!series) {
-    const startsSeries = recurrence !== previous.recurrence && recurrence !== 'none';
-    return startsSeries
-      ? { newSeries: [buildSeries(edited, recurrence, context.today, context)] }
+    return request.cadence
+      ? { newSeries: [buildSeries(edited, request.cadence, context.today, context)] }
       : {};
   }
+  if (Object.keys(request).length === 0) {
+    return {};
+  }
 
-  const editedSeries = isOnlyCycle(series, previous)
-    ? copyEditToSeries(series, previous, edited)
-    : series;
-  return { updatedSeries: [applyRecurrence(editedSeries, previous, edited, context.today)] };
+  // Later cycles count from a new start date only if it is that of the latest cycle.
+  const { startDate = previous.startDate } = seriesFields;
+  const movesAnchor =
+    startDate !== previous.startDate && previous.startDate >= series.latestCycleDate;
+  const anchoredSeries = movesAnchor ? anchorSeries(series, startDate, context.today) : series;
+  return applySeriesEdit({ series: anchoredSeries, debtors }, request, context);
 }

@@ -1,3 +1,4 @@
+import { getNextAlertTime, raiseDueAlerts } from './lenderAlerts';
 import { queueReminder, resetSchedule } from './reminderSchedule';
 import { getNextWindowStart, isInSendWindow } from './sendWindow';
 import type { Instant } from '../dates/calendarDate';
@@ -5,6 +6,8 @@ import { findEarliestInstant, isDue } from '../dates/instants';
 import { getLocalDate, getStartOfDay, type TimeZone } from '../dates/localTime';
 import type { Debt } from '../debts/debtSchemas';
 import { updateDebt } from '../debts/debtState';
+import { isHeldByDispute } from '../replies/applyDispute';
+import { hasCurrentPromise } from '../replies/applyPromise';
 import type { Changes } from '../rules/changes';
 import type { RuleContext } from '../rules/ruleContext';
 
@@ -13,7 +16,7 @@ export function getAdvanceTime(debt: Debt, timeZone: TimeZone): Instant | null {
   if (debt.status === 'scheduled') {
     return getStartOfDay(debt.startDate, timeZone);
   }
-  return findEarliestInstant([debt.nextReminderAt, debt.claimAlertAt]);
+  return findEarliestInstant([debt.nextReminderAt, getNextAlertTime(debt, timeZone)]);
 }
 
 export function activateIfStarted(debt: Debt, context: RuleContext): Debt {
@@ -22,48 +25,68 @@ export function activateIfStarted(debt: Debt, context: RuleContext): Debt {
 }
 
 /** False while `intervalStartAt` is null, so a first reminder is not sent before `nextReminderAt`. */
-function isIntervalEndingToday(debt: Debt, { today, timeZone }: RuleContext): boolean {
+function isIntervalEndingToday(debt: Debt, { now, today, timeZone }: RuleContext): boolean {
   return (
     debt.intervalStartAt !== null &&
     debt.nextReminderAt !== null &&
-    getLocalDate(debt.nextReminderAt, timeZone) === today
+    getLocalDate(debt.nextReminderAt, timeZone) === today &&
+    !isHeldByDispute(debt, now)
   );
 }
 
-function advanceDebt(debt: Debt, isDebtorDue: boolean, context: RuleContext): Debt {
-  const { now, timeZone } = context;
-  const isReminderDue = isDue(debt.nextReminderAt, now);
+/** Whether `debt` may be reminded before its own interval ends, to share another debt's message. */
+function canRemindEarly(debt: Debt, { now, today }: RuleContext): boolean {
+  return (
+    debt.nextReminderAt !== null &&
+    debt.sentChannels.length > 0 &&
+    debt.installmentPlan === null &&
+    !hasCurrentPromise(debt, today) &&
+    !isHeldByDispute(debt, now)
+  );
+}
 
-  if (isDue(debt.claimAlertAt, now)) {
-    return updateDebt(debt, { claimAlertAt: null }, context);
-  }
+/** Debts with equal keys share their reminders. */
+function buildScheduleKey({ debtorId, reminderIntervalDays, channels }: Debt): string {
+  return [debtorId, reminderIntervalDays, ...channels].join(' ');
+}
+
+function queueDueReminders(debts: Debt[], context: RuleContext): Debt[] {
+  const { now, timeZone } = context;
+  const isReminderDue = (debt: Debt): boolean => isDue(debt.nextReminderAt, now);
+
   if (!isInSendWindow(now, timeZone)) {
     const nextReminderAt = getNextWindowStart(now, timeZone);
-    return isReminderDue ? updateDebt(debt, { nextReminderAt }, context) : debt;
+    return debts.map((debt) =>
+      isReminderDue(debt) ? updateDebt(debt, { nextReminderAt }, context) : debt,
+    );
   }
 
-  const joinsDigest = isDebtorDue && isIntervalEndingToday(debt, context);
-  return isReminderDue || joinsDigest ? queueReminder(debt, [], context) : debt;
+  const dueDebtorIds = new Set(debts.filter(isReminderDue).map((debt) => debt.debtorId));
+  const isDueToday = (debt: Debt): boolean =>
+    isReminderDue(debt) ||
+    (dueDebtorIds.has(debt.debtorId) && isIntervalEndingToday(debt, context));
+  const dueScheduleKeys = new Set(debts.filter(isDueToday).map(buildScheduleKey));
+
+  return debts.map((debt) => {
+    const sharesSchedule =
+      dueScheduleKeys.has(buildScheduleKey(debt)) && canRemindEarly(debt, context);
+    return isDueToday(debt) || sharesSchedule ? queueReminder(debt, [], context) : debt;
+  });
 }
 
 /**
- * Applies what is due at `context.now`: starts scheduled debts, reports unanswered claims and queues
- * reminders. A due reminder also queues the same debtor's later reminders of the day in `debts`.
+ * Applies what is due at `context.now`: starts scheduled debts, raises alerts and queues reminders.
+ * `debts` must hold all open debts of their debtors, because one reminder can cover several.
  */
 export function advanceDebts(debts: Debt[], context: RuleContext): Changes {
-  const { now } = context;
-  const startedDebts = debts.map((debt) => activateIfStarted(debt, context));
-  const dueDebtorIds = new Set(
-    startedDebts.filter((debt) => isDue(debt.nextReminderAt, now)).map((debt) => debt.debtorId),
-  );
-  const advancedDebts = startedDebts.map((debt) =>
-    advanceDebt(debt, dueDebtorIds.has(debt.debtorId), context),
+  const results = debts.map((debt) => raiseDueAlerts(activateIfStarted(debt, context), context));
+  const advancedDebts = queueDueReminders(
+    results.map(({ debt }) => debt),
+    context,
   );
 
   return {
     updatedDebts: advancedDebts.filter((debt, index) => debt !== debts[index]),
-    alerts: debts
-      .filter((debt) => isDue(debt.claimAlertAt, now))
-      .map((debt) => ({ type: 'claim_unanswered', debt })),
+    alerts: results.flatMap(({ alerts }) => alerts),
   };
 }

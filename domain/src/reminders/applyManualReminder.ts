@@ -4,8 +4,10 @@ import { ApiError, throwInvalidStatus } from '../api/ApiError';
 import type { Instant } from '../dates/calendarDate';
 import { addMilliseconds, DAY_MS, getElapsedMs } from '../dates/instants';
 import type { Debtor } from '../debtors/debtorSchemas';
+import type { DebtActionRequest } from '../debts/debtRequestSchemas';
 import type { Debt } from '../debts/debtSchemas';
 import type { Changes } from '../rules/changes';
+import { checkExpectedValues } from '../rules/expectedValues';
 import type { RuleContext } from '../rules/ruleContext';
 
 const MANUAL_REMINDER_COOLDOWN_MS = DAY_MS;
@@ -33,7 +35,12 @@ function checkCooldown(debt: Debt, { now }: RuleContext): void {
 }
 
 /** The lender's "Send now". It replaces the debt's queued deliveries. */
-export function applyManualReminder(debt: Debt, debtor: Debtor, context: RuleContext): Changes {
+export function applyManualReminder(
+  { debt, debtor }: { debt: Debt; debtor: Debtor },
+  { expected }: DebtActionRequest,
+  context: RuleContext,
+): Changes {
+  checkExpectedValues(debt, expected);
   if (debt.status !== 'active') {
     throwInvalidStatus('remind', debt.status);
   }

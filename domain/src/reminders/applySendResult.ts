@@ -1,3 +1,5 @@
+import isEqual from 'lodash.isequal';
+
 import { buildDeliveries, findDelivery, removeDelivery, rescheduleDelivery } from './deliveries';
 import type { Delivery } from './deliverySchema';
 import { restartInterval } from './reminderSchedule';
@@ -5,7 +7,8 @@ import { addChannel, type Channel, removeChannels } from './reminderSettings';
 import { moveIntoSendWindow } from './sendWindow';
 import { addMilliseconds, HOUR_MS, isDue } from '../dates/instants';
 import type { Debt } from '../debts/debtSchemas';
-import { type Changes, mergeChanges } from '../rules/changes';
+import { updateDebt } from '../debts/debtState';
+import { type Changes, groupEvents, mergeChanges, type NewAuditEvent } from '../rules/changes';
 import type { RuleContext } from '../rules/ruleContext';
 
 interface SendAttempt {
@@ -20,7 +23,7 @@ const RETRY_DELAY_MS = HOUR_MS;
 function applySuccess(debt: Debt, { channel }: Delivery, context: RuleContext): Changes {
   const sentDebt = {
     ...debt,
-    sentChannels: addChannel(debt.sentChannels, channel),
+    lastReminderDate: context.today,
     failedChannels: removeChannels(debt.failedChannels, [channel]),
     // `restartInterval` replaces a due `nextReminderAt`, so the other channels are queued first.
     deliveries: isDue(debt.nextReminderAt, context.now)
@@ -46,24 +49,39 @@ function applyFailure(debt: Debt, { channel, isRetry }: Delivery, context: RuleC
   return { updatedDebts: [rescheduleDelivery(failedDebt, channel, retry, context)] };
 }
 
-/** If a write removed or replaced the delivery during the send, the attempt is only audited. */
+/** Records that the debtor now has the link, and the answers with which an email opened. */
+function markSent(debt: Debt, composedDebt: Debt, channel: Channel, context: RuleContext): Debt {
+  const wereAnswersSent =
+    (channel === 'email' || !debt.channels.includes('email')) &&
+    isEqual(debt.unsentAnswers, composedDebt.unsentAnswers);
+  const values = {
+    sentChannels: addChannel(debt.sentChannels, channel),
+    disclosedAt: debt.disclosedAt ?? context.now,
+    unsentAnswers: wereAnswersSent ? [] : debt.unsentAnswers,
+  };
+  return updateDebt(debt, values, context);
+}
+
 function applyResultToDebt(
   debt: Debt,
   composedDebt: Debt,
   { channel, result }: SendAttempt,
   context: RuleContext,
 ): Changes {
-  const events: Changes['events'] = [
-    { type: `reminder_${result}`, actor: 'system', debt: composedDebt, detail: channel },
-  ];
-
-  const delivery = findDelivery(debt, channel);
-  if (!delivery || delivery.queuedAt !== findDelivery(composedDebt, channel)?.queuedAt) {
-    return { events };
+  // The recipient was replaced during the send.
+  if (debt.viewToken !== composedDebt.viewToken) {
+    return {};
   }
 
-  const applyResult = result === 'sent' ? applySuccess : applyFailure;
-  return { ...applyResult(debt, delivery, context), events };
+  // A write that removed or replaced the delivery during the send has set its own schedule.
+  const delivery = findDelivery(debt, channel);
+  const isQueued = delivery && delivery.queuedAt === findDelivery(composedDebt, channel)?.queuedAt;
+  if (result === 'failed') {
+    return isQueued ? applyFailure(debt, delivery, context) : {};
+  }
+
+  const sentDebt = markSent(debt, composedDebt, channel, context);
+  return isQueued ? applySuccess(sentDebt, delivery, context) : { updatedDebts: [sentDebt] };
 }
 
 /** `debts` is the current state of those `attempt.composedDebts` that still exist. */
@@ -72,10 +90,21 @@ export function applySendResult(
   attempt: SendAttempt,
   context: RuleContext,
 ): Changes {
-  return mergeChanges(
-    attempt.composedDebts.map((composedDebt) => {
-      const debt = debts.find(({ id }) => id === composedDebt.id);
-      return debt ? applyResultToDebt(debt, composedDebt, attempt, context) : {};
-    }),
-  );
+  const { composedDebts, channel, result } = attempt;
+  const debtChanges: Changes[] = [];
+  const events: NewAuditEvent[] = [];
+
+  for (const composedDebt of composedDebts) {
+    const debt = debts.find(({ id }) => id === composedDebt.id);
+    if (debt) {
+      debtChanges.push(applyResultToDebt(debt, composedDebt, attempt, context));
+      events.push({
+        type: `reminder_${result}`,
+        actor: 'system',
+        debt: composedDebt,
+        detail: channel,
+      });
+    }
+  }
+  return { ...mergeChanges(debtChanges), events: groupEvents(events, context) };
 }

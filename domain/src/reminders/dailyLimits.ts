@@ -1,5 +1,9 @@
 import { z } from 'zod';
 
+import { channelSchema } from './reminderSettings';
+import { calendarDateSchema } from '../dates/calendarDate';
+import { idSchema } from '../text/textSchemas';
+
 export const dailyLimitSchema = z.enum(['address_limit', 'lender_limit', 'unverified_limit']);
 export type DailyLimit = z.infer<typeof dailyLimitSchema>;
 
@@ -8,6 +12,16 @@ export interface MessageCounts {
   addressMessageCount: number;
   lenderMessageCount: number;
 }
+
+/** The messages of one local date, as `GET /changes` reports them. */
+export const dailyMessageCountsSchema = z.object({
+  date: calendarDateSchema,
+  lenderMessageCount: z.int(),
+  addresses: z.array(
+    z.object({ debtorId: idSchema, channel: channelSchema, messageCount: z.int() }),
+  ),
+});
+export type DailyMessageCounts = z.infer<typeof dailyMessageCountsSchema>;
 
 const ADDRESS_DAILY_LIMIT = 10;
 const LENDER_DAILY_LIMIT = 500;

@@ -1,6 +1,6 @@
 import { advanceDebts, getAdvanceTime } from './advanceDebts';
 import { applySendResult } from './applySendResult';
-import type { MessageCounts } from './dailyLimits';
+import type { DailyMessageCounts, MessageCounts } from './dailyLimits';
 import { findDelivery, getNextDeliveryTime } from './deliveries';
 import { findChannelRestriction } from './findChannelRestriction';
 import { planReminder } from './planReminder';
@@ -15,9 +15,10 @@ import type { RuleContext } from '../rules/ruleContext';
 
 export interface ForecastInput {
   debt: Debt;
-  debtor: Pick<Debtor, 'optedOutChannels'>;
+  debtor: Pick<Debtor, 'id' | 'optedOutChannels'>;
   /** The debtor's other debts, whose reminders can include `debt`. */
   otherDebts: Debt[];
+  messageCounts?: DailyMessageCounts;
 }
 
 export interface ExpectedReminder {
@@ -31,8 +32,6 @@ interface SchedulerRun {
   debts: Debt[];
   reminders: ExpectedReminder[];
 }
-
-const NO_MESSAGES: MessageCounts = { addressMessageCount: 0, lenderMessageCount: 0 };
 
 /** Bounds the work for a debt whose next reminder is far ahead. Later runs omit `otherDebts`. */
 const MAX_RUNS_WITH_OTHER_DEBTS = 60;
@@ -48,10 +47,25 @@ function getNextRunTime(debts: Debt[], timeZone: TimeZone): Instant | null {
   );
 }
 
+function getMessageCounts(
+  { debtor, messageCounts }: ForecastInput,
+  channel: Channel,
+  date: CalendarDate,
+): MessageCounts {
+  const counts = messageCounts?.date === date ? messageCounts : undefined;
+  const address = counts?.addresses.find(
+    (item) => item.debtorId === debtor.id && item.channel === channel,
+  );
+  return {
+    addressMessageCount: address?.messageCount ?? 0,
+    lenderMessageCount: counts?.lenderMessageCount ?? 0,
+  };
+}
+
 /** Takes the steps of the server's jobs at `context.now`, and assumes that every send succeeds. */
 function simulateRun(
   initialDebts: Debt[],
-  { debtor }: ForecastInput,
+  input: ForecastInput,
   context: RuleContext,
 ): SchedulerRun {
   const { now } = context;
@@ -60,7 +74,8 @@ function simulateRun(
 
   for (const channel of CHANNELS) {
     const dueDebts = debts.filter((debt) => isDue(findDelivery(debt, channel)?.sendAt, now));
-    const plan = planReminder({ debtor, channel, dueDebts, messageCounts: NO_MESSAGES }, context);
+    const messageCounts = getMessageCounts(input, channel, context.today);
+    const plan = planReminder({ debtor: input.debtor, channel, dueDebts, messageCounts }, context);
 
     if (plan.canSend) {
       const composedDebts = plan.coveredDebts;

@@ -1,23 +1,18 @@
 import { buildDeliveries } from './deliveries';
 import type { Channel } from './reminderSettings';
-import { isInSendWindow, moveIntoSendWindow } from './sendWindow';
+import { getNextWindowStart, moveIntoSendWindow } from './sendWindow';
 import type { Instant } from '../dates/calendarDate';
-import { addMilliseconds, getElapsedMs, getLatestInstant, MINUTE_MS } from '../dates/instants';
-import { addLocalDays, getStartOfDay } from '../dates/localTime';
+import { getLatestInstant } from '../dates/instants';
+import { addLocalDays, getLocalDate, getStartOfDay } from '../dates/localTime';
 import type { Debt } from '../debts/debtSchemas';
 import { setDebtStatus, updateDebt } from '../debts/debtState';
 import { getInitialStatus } from '../debts/debtStatus';
+import { getInstallmentReminderTime } from '../installments/installmentReminders';
 import type { RuleContext } from '../rules/ruleContext';
-
-/** A write that arrives later than this after its `submittedAt` was queued offline. */
-const OFFLINE_THRESHOLD_MS = 5 * MINUTE_MS;
-
-/** Lets the rest of an offline queue, such as a correction or a payment, arrive first. */
-const OFFLINE_REMINDER_DELAY_MS = 5 * MINUTE_MS;
 
 /** Returns the first time from `dueAt` at which `debt` may be reminded, or null if there is none. */
 function getNextReminderTime(
-  { status, remindersPaused, firstPromisedDate }: Debt,
+  { status, remindersPaused, firstPromisedDate, disputeHoldUntil, syncHoldUntil }: Debt,
   dueAt: Instant,
   { now, timeZone }: RuleContext,
 ): Instant | null {
@@ -25,7 +20,8 @@ function getNextReminderTime(
     return null;
   }
   const promisedAt = firstPromisedDate ? getStartOfDay(firstPromisedDate, timeZone) : now;
-  return moveIntoSendWindow(getLatestInstant(now, dueAt, promisedAt), timeZone);
+  const holdEnd = getLatestInstant(promisedAt, disputeHoldUntil ?? now, syncHoldUntil ?? now);
+  return moveIntoSendWindow(getLatestInstant(now, dueAt, holdEnd), timeZone);
 }
 
 /** Ends the current interval, and schedules the next reminder for `dueAt` at the earliest. */
@@ -34,11 +30,23 @@ export function scheduleReminderAt(debt: Debt, dueAt: Instant, context: RuleCont
   return updateDebt(debt, { intervalStartAt: null, nextReminderAt }, context);
 }
 
+function getReminderDueTime(debt: Debt, { now, timeZone }: RuleContext): Instant {
+  const { intervalStartAt, reminderIntervalDays, installmentPlan } = debt;
+  if (!intervalStartAt) {
+    return debt.nextReminderAt ?? now;
+  }
+
+  const intervalEnd = addLocalDays(intervalStartAt, reminderIntervalDays, timeZone);
+  if (!installmentPlan) {
+    return intervalEnd;
+  }
+  const lastReminderDate = debt.lastReminderDate ?? getLocalDate(intervalStartAt, timeZone);
+  return getInstallmentReminderTime(debt, lastReminderDate, intervalEnd, timeZone);
+}
+
 /** Recomputes `nextReminderAt` from the debt's current fields and the lender's time zone. */
 export function recomputeNextReminder(debt: Debt, context: RuleContext): Debt {
-  const dueAt = debt.intervalStartAt
-    ? addLocalDays(debt.intervalStartAt, debt.reminderIntervalDays, context.timeZone)
-    : (debt.nextReminderAt ?? context.now);
+  const dueAt = getReminderDueTime(debt, context);
   return updateDebt(debt, { nextReminderAt: getNextReminderTime(debt, dueAt, context) }, context);
 }
 
@@ -60,24 +68,22 @@ export function queueReminder(
   context: RuleContext,
 ): Debt {
   const deliveries = buildDeliveries(debt, immediateChannels, context);
-  return restartInterval({ ...debt, deliveries }, context);
+  return restartInterval({ ...debt, deliveries, lastReminderDate: context.today }, context);
 }
 
-/** Queues or schedules the first reminder of a debt that the lender saved at `submittedAt`. */
-export function startFirstReminder(
-  debt: Debt,
-  submittedAt: Instant | undefined,
-  context: RuleContext,
-): Debt {
-  const { now, timeZone } = context;
-  if (debt.nextReminderAt === null) {
-    return debt;
-  }
+/** Returns a claimed debt to active, with its next reminder at the next 09:00. */
+export function resumeAtNextWindow(debt: Debt, context: RuleContext): Debt {
+  const dueAt = getNextWindowStart(context.now, context.timeZone);
+  return scheduleReminderAt(setDebtStatus(debt, 'active', context), dueAt, context);
+}
 
-  if (submittedAt && getElapsedMs(submittedAt, now) > OFFLINE_THRESHOLD_MS) {
-    return scheduleReminderAt(debt, addMilliseconds(now, OFFLINE_REMINDER_DELAY_MS), context);
-  }
+/** Returns a claimed debt to active, with its next reminder after one interval. */
+export function resumeAfterInterval(debt: Debt, context: RuleContext): Debt {
+  return restartInterval(setDebtStatus(debt, 'active', context), context);
+}
 
-  const canSendNow = debt.channels.includes('email') || isInSendWindow(now, timeZone);
-  return canSendNow ? queueReminder(debt, ['email'], context) : debt;
+/** Drops the deliveries and the interval of the previous recipient. Any other wait remains. */
+export function remindNewRecipient(debt: Debt, context: RuleContext): Debt {
+  const dueAt = debt.intervalStartAt ? context.now : (debt.nextReminderAt ?? context.now);
+  return scheduleReminderAt({ ...debt, deliveries: [] }, dueAt, context);
 }

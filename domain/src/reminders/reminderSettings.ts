@@ -4,14 +4,16 @@ export const CHANNELS = ['email', 'sms'] as const;
 export const channelSchema = z.enum(CHANNELS);
 export type Channel = z.infer<typeof channelSchema>;
 
-/** At least one channel, without duplicates, in the order of `CHANNELS`. */
+/** Without duplicates, in the order of `CHANNELS`. */
 export const channelsSchema = z
   .array(channelSchema)
-  .min(1)
   .overwrite((channels) => CHANNELS.filter((channel) => channels.includes(channel)));
 
 export const REMINDER_INTERVALS_DAYS = [1, 3, 7, 14] as const;
 export const reminderIntervalSchema = z.literal(REMINDER_INTERVALS_DAYS);
+
+export const REMINDER_TONES = ['friendly', 'firm'] as const;
+export type ReminderTone = (typeof REMINDER_TONES)[number];
 
 export interface ChannelAddresses {
   email: string | null;

@@ -1,6 +1,10 @@
+import { countAction } from './replyLimits';
+import { throwInvalidStatus } from '../api/ApiError';
 import { addDays, type CalendarDate } from '../dates/calendarDate';
+import { getInstantAtHour } from '../dates/localTime';
 import type { Debt } from '../debts/debtSchemas';
 import { recomputeNextReminder } from '../reminders/reminderSchedule';
+import { SEND_WINDOW_START_HOUR } from '../reminders/sendWindow';
 import type { Changes } from '../rules/changes';
 import type { RuleContext } from '../rules/ruleContext';
 
@@ -10,20 +14,38 @@ export function getMaxPromisedDate(today: CalendarDate): CalendarDate {
   return addDays(today, MAX_PROMISE_DAYS);
 }
 
+export function hasCurrentPromise({ promisedDate }: Debt, today: CalendarDate): boolean {
+  return promisedDate !== null && promisedDate >= today;
+}
+
+export function isPromiseMissed({ status, promisedDate }: Debt, today: CalendarDate): boolean {
+  return status === 'active' && promisedDate !== null && promisedDate < today;
+}
+
 /** Only the first promise postpones reminders, so that a debtor cannot postpone them forever. */
 export function applyPromise(
-  activeDebt: Debt,
+  previous: Debt,
   promisedDate: CalendarDate,
   context: RuleContext,
 ): Changes {
-  if (promisedDate === activeDebt.promisedDate) {
+  if (previous.status !== 'active') {
+    throwInvalidStatus('promise', previous.status);
+  }
+  if (promisedDate === previous.promisedDate) {
     return {};
   }
 
-  const values = activeDebt.firstPromisedDate
-    ? { promisedDate }
-    : { promisedDate, firstPromisedDate: promisedDate, deliveries: [] };
-  const debt = recomputeNextReminder({ ...activeDebt, ...values }, context);
+  const promisedDebt = {
+    ...countAction(previous, 'promise', context),
+    ...(previous.firstPromisedDate ? {} : { firstPromisedDate: promisedDate, deliveries: [] }),
+    promisedDate,
+    promiseAlertAt: getInstantAtHour(
+      addDays(promisedDate, 1),
+      SEND_WINDOW_START_HOUR,
+      context.timeZone,
+    ),
+  };
+  const debt = recomputeNextReminder(promisedDebt, context);
   return {
     updatedDebts: [debt],
     events: [{ type: 'promised', actor: 'debtor', debt, detail: promisedDate }],

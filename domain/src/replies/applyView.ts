@@ -1,3 +1,4 @@
+import { countAction, isActionLimitReached } from './replyLimits';
 import { HOUR_MS, isWithinDuration } from '../dates/instants';
 import type { Debt } from '../debts/debtSchemas';
 import { updateDebt } from '../debts/debtState';
@@ -13,9 +14,12 @@ export function applyView(debt: Debt, context: RuleContext): Changes {
     debt.lastViewPushAt && isWithinDuration(debt.lastViewPushAt, VIEW_ALERT_COOLDOWN_MS, now);
   const lastViewPushAt = isInCooldown ? debt.lastViewPushAt : now;
 
+  const isAudited = !isActionLimitReached(debt, 'view', context.today);
+  const countedDebt = isAudited ? countAction(debt, 'view', context) : debt;
+
   return {
-    updatedDebts: [updateDebt(debt, { lastViewedAt: now, lastViewPushAt }, context)],
-    events: [{ type: 'viewed', actor: 'debtor', debt }],
+    updatedDebts: [updateDebt(countedDebt, { lastViewedAt: now, lastViewPushAt }, context)],
+    events: isAudited ? [{ type: 'viewed', actor: 'debtor', debt }] : [],
     alerts: isInCooldown ? [] : [{ type: 'viewed', debt }],
   };
 }

@@ -1,3 +1,4 @@
+import { deriveRecordId, type RuleContext } from './ruleContext';
 import type { AuditEvent } from '../activity/auditEventSchemas';
 import type { Debtor } from '../debtors/debtorSchemas';
 import type { Debt } from '../debts/debtSchemas';
@@ -6,9 +7,11 @@ import type { Payment } from '../payments/paymentSchemas';
 import type { Series } from '../recurrence/seriesSchemas';
 import type { Channel } from '../reminders/reminderSettings';
 
-export interface NewAuditEvent extends Pick<AuditEvent, 'type' | 'actor'> {
+export interface NewAuditEvent
+  extends
+    Pick<AuditEvent, 'type' | 'actor'>,
+    Partial<Pick<AuditEvent, 'detail' | 'reason' | 'paymentKind' | 'fieldChanges' | 'groupId'>> {
   debt: Debt;
-  detail?: string | null;
   /** The default is `debt.outstandingMinor`. */
   amountMinor?: number | null;
 }
@@ -31,6 +34,7 @@ export interface Changes {
   updatedDebts?: Debt[];
   deletedDebtIds?: string[];
   newPayments?: Payment[];
+  updatedPayments?: Payment[];
   deletedPaymentIds?: string[];
   events?: NewAuditEvent[];
   alerts?: LenderAlert[];
@@ -42,4 +46,10 @@ export function mergeChanges(changesList: Changes[]): Changes {
   return Object.fromEntries(
     Array.from(keys, (key) => [key, changesList.flatMap<unknown>((changes) => changes[key] ?? [])]),
   );
+}
+
+/** Gives `events` one `groupId`, if they record a single action on several debts. */
+export function groupEvents(events: NewAuditEvent[], context: RuleContext): NewAuditEvent[] {
+  const groupId = events.length > 1 ? deriveRecordId('events', context) : null;
+  return events.map((event) => ({ ...event, groupId }));
 }

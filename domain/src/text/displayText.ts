@@ -36,3 +36,16 @@ export function isolateText(text: string): string {
     ? `${FIRST_STRONG_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}`
     : text;
 }
+
+function countUtf8Bytes(text: string): number {
+  return encodeURIComponent(text).replace(/%../g, '.').length;
+}
+
+/** Returns the leading graphemes of `text` that fit in `maxByteCount` bytes of UTF-8. */
+export function truncateToBytes(text: string, maxByteCount: number): string {
+  const graphemes = splitGraphemes(text);
+  while (countUtf8Bytes(graphemes.join('')) > maxByteCount) {
+    graphemes.pop();
+  }
+  return graphemes.join('');
+}

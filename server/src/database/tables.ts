@@ -1,13 +1,12 @@
 import type {
   Attachment,
   AuditEvent,
-  AuditEventType,
   Balance,
   CalendarDate,
   Channel,
   Currency,
   Debt,
-  DebtorFields,
+  Debtor,
   Instant,
   Language,
   NotificationType,
@@ -72,10 +71,8 @@ interface IdempotencyRecordsTable extends OwnedRow {
   recordId: string | null;
 }
 
-interface DebtorsTable extends OwnedRow, DebtorFields {
-  id: Generated<string>;
+interface DebtorsTable extends Omit<Debtor, 'optedOutChannels'> {
   searchName: string;
-  createdAt: Instant;
   deletedAt: Instant | null;
 }
 
@@ -83,20 +80,21 @@ interface SeriesTable extends Series {
   nextCycleAt: Instant | null;
 }
 
-interface DebtsTable extends Omit<Debt, 'debtorName' | 'deliveries'> {
+interface DebtsTable extends Omit<Debt, 'debtorName' | 'deliveries' | 'unsentAnswers'> {
+  unsentAnswers: JSONColumnType<Debt['unsentAnswers']>;
   deliveries: JSONColumnType<Debt['deliveries']>;
   advanceAt: Instant | null;
   nextDeliveryAt: Instant | null;
 }
 
-interface AuditEventsTable extends OwnedRow, Balance {
+interface AuditEventsTable extends Omit<
+  AuditEvent,
+  'id' | 'fieldChanges' | 'debtTitle' | 'debtorName'
+> {
   id: GeneratedAlways<number>;
-  debtId: string;
   debtorId: string;
-  type: AuditEventType;
-  actor: AuditEvent['actor'];
-  at: Instant;
-  detail: string | null;
+  fieldChanges: JSONColumnType<AuditEvent['fieldChanges'], string | null>;
+  recipientVersion: number | null;
 }
 
 interface NotificationsTable extends OwnedRow {

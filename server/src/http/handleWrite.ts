@@ -21,6 +21,10 @@ declare module 'fastify' {
 
 export const writeHeadersSchema = z.looseObject({
   'idempotency-key': z.string().min(1).max(255).optional(),
+  'queued-changes': z
+    .literal('true')
+    .optional()
+    .describe('Holds first reminders until they are released'),
 });
 
 type ResponseRecord = { id: string } | undefined | void;
@@ -73,11 +77,13 @@ export async function handleWrite(
   write: Write,
 ): Promise<void> {
   const { request } = reply;
+  const hasQueuedChanges = 'queued-changes' in request.headers;
+
   const result = await runLenderTransaction(
     context,
     request.scope.ownerId,
     async (transaction) => ({
-      record: await executeOnce(transaction, request, write),
+      record: await executeOnce({ ...transaction, hasQueuedChanges }, request, write),
     }),
   );
   if (!result) {

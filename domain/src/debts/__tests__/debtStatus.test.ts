@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import { DEBT_STATUSES, getNextStatus, isDebtOverdue } from '../debtStatus';
+import { isDebtOverdue } from '../../installments/installments';
+import { DEBT_STATUSES, getNextStatus } from '../debtStatus';
 
 describe('getNextStatus', () => {
   // Columns: scheduled, active, claimed, paid, cancelled.

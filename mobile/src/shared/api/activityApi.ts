@@ -4,7 +4,7 @@ import { baseApi } from './baseApi';
 
 export interface ActivityFilter {
   debtId?: string;
-  type?: AuditEventType;
+  types?: AuditEventType[];
 }
 
 export const activityApi = baseApi.injectEndpoints({
@@ -12,7 +12,7 @@ export const activityApi = baseApi.injectEndpoints({
     getActivity: build.infiniteQuery<Page<AuditEvent>, ActivityFilter, string | null>({
       query: ({ queryArg, pageParam }) => ({
         url: '/activity',
-        params: { ...queryArg, cursor: pageParam },
+        params: { debtId: queryArg.debtId, type: queryArg.types?.join(','), cursor: pageParam },
       }),
       infiniteQueryOptions: {
         initialPageParam: null,

@@ -1,9 +1,9 @@
-import { updateUserSchema, userSchema } from '@dueleaf/domain';
+import { paymentMethodChangeSchema, updateUserSchema, userSchema } from '@dueleaf/domain';
 
 import { deleteAccount } from './deleteAccount';
 import { getBearerToken } from './requireSession';
 import { revokeSession } from './sessions';
-import { updateProfile } from './updateProfile';
+import { changePaymentMethod, updateProfile } from './updateProfile';
 import { getUser, serializeUser } from './userResponse';
 import { runLenderTransaction } from '../../database/lenderTransaction';
 import type { HttpApp } from '../../http/createHttpApp';
@@ -31,6 +31,20 @@ export function registerAccountRoutes(app: HttpApp, context: ServerContext): voi
       handleWrite(context, reply, {
         statusCode: 200,
         execute: (transaction) => updateProfile(transaction, body),
+        findRecord: getUser,
+      }),
+  });
+
+  app.patch('/me/payment-methods', {
+    schema: {
+      summary: 'Add, replace or remove one payment method',
+      body: paymentMethodChangeSchema,
+      response: { 200: userSchema },
+    },
+    handler: ({ body }, reply) =>
+      handleWrite(context, reply, {
+        statusCode: 200,
+        execute: (transaction) => changePaymentMethod(transaction, body),
         findRecord: getUser,
       }),
   });

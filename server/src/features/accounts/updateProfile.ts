@@ -1,6 +1,8 @@
 import {
+  applyPaymentMethodChange,
   applyUserEdit,
   NOTIFICATION_TYPES,
+  type PaymentMethodChange,
   type UpdateUserRequest,
   type User,
 } from '@dueleaf/domain';
@@ -37,4 +39,12 @@ export async function updateProfile(
     await rescheduleForTimeZone(transaction, getTimeZone(timeZone));
   }
   return getUser(transaction);
+}
+
+export function changePaymentMethod(
+  transaction: LenderTransaction,
+  change: PaymentMethodChange,
+): Promise<User> {
+  const paymentMethods = applyPaymentMethodChange(transaction.lender.paymentMethods, change);
+  return updateProfile(transaction, { paymentMethods });
 }

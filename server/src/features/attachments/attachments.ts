@@ -44,5 +44,10 @@ export async function addAttachment(
 
 export async function deleteAttachment(transaction: LenderTransaction, id: string): Promise<void> {
   const attachment = await getAttachment(transaction, id);
-  await deleteRows(transaction, 'attachments', [attachment.id]);
+  const debt = await getDebt(transaction, attachment.debtId);
+
+  await deleteRows(transaction, 'attachments', [id]);
+  await insertAuditEvents(transaction, [
+    { type: 'attachment_removed', actor: 'lender', debt, detail: attachment.fileName },
+  ]);
 }

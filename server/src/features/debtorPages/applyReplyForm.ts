@@ -3,11 +3,11 @@ import {
   applyDispute,
   applyPromise,
   calendarDateSchema,
-  canDispute,
   type Changes,
   type Debt,
   getMaxPromisedDate,
   getNextStatus,
+  isOpenStatus,
   parseAmount,
   type RuleContext,
 } from '@dueleaf/domain';
@@ -42,7 +42,7 @@ export function applyClaimForm(debt: Debt, reply: Reply, context: RuleContext): 
   }
 
   const claim = { amountMinor: parseClaimedAmount(debt, reply), message: parseMessage(reply.form) };
-  return applyClaim(debt, claim, context);
+  return applyClaim([debt], claim, context);
 }
 
 export function applyPromiseForm(debt: Debt, { form }: Reply, context: RuleContext): Changes {
@@ -58,7 +58,7 @@ export function applyPromiseForm(debt: Debt, { form }: Reply, context: RuleConte
 }
 
 export function applyDisputeForm(debt: Debt, { form }: Reply, context: RuleContext): Changes {
-  if (!canDispute(debt, context.now)) {
+  if (!isOpenStatus(debt.status)) {
     return {};
   }
 

@@ -1,21 +1,23 @@
 import {
   type CalendarDate,
-  canDispute,
   formatAmount,
   formatDate,
   getLocalDate,
   getMaxPromisedDate,
   getPaidMinor,
+  getPayableMinor,
   type Instant,
+  isActionLimitReached,
   isDebtOverdue,
   isolateText,
   isOpenStatus,
+  listPaymentOptions,
+  type PaymentOption,
 } from '@dueleaf/domain';
 import type { FastifyReply } from 'fastify';
 import QRCode from 'qrcode';
 
 import type { LinkedDebt } from './debtLinkRepository';
-import { listPaymentOptions, type PaymentOption } from './paymentOptions';
 import { type FormError, MAX_MESSAGE_LENGTH, type ReplyForm } from './replyForm';
 import { sendPage } from '../../http/pages';
 import { getTimeZone } from '../../time/timeZones';
@@ -63,14 +65,19 @@ export async function sendDebtPage(
   const { debt, lender, locale } = link;
   const today = getLocalDate(now, getTimeZone(lender.timeZone));
   const { displayName: lenderName, paymentMethods } = lender;
-  const paymentOptions = listPaymentOptions({ ...debt, lenderName, paymentMethods });
+  const paymentOptions = listPaymentOptions({
+    ...debt,
+    amountMinor: getPayableMinor(debt, today),
+    lenderName,
+    paymentMethods,
+  });
   await sendPage(reply, 'debt', locale, {
     debt,
     submission,
     values: formatValues(link, today),
     statusLabel: isDebtOverdue(debt, today) ? 'overdue' : debt.status,
     isOpen: isOpenStatus(debt.status),
-    canDispute: canDispute(debt, now),
+    canDispute: !isActionLimitReached(debt, 'dispute', today),
     promiseRange: { min: today, max: getMaxPromisedDate(today) },
     paymentOptions: await Promise.all(paymentOptions.map(addQrCode)),
   });

@@ -1,6 +1,8 @@
+import { applyOptOut } from '@dueleaf/domain';
+
 import type { LenderTransaction } from '../../database/lenderTransaction';
-import { insertAuditEvents } from '../debts/repositories/activityRepository';
 import { listOpenDebts } from '../debts/repositories/debtRepository';
+import { saveChanges } from '../debts/saveChanges';
 import {
   listDebtorIdsOfRecipient,
   type Recipient,
@@ -18,12 +20,9 @@ export async function setOptOut(
     return;
   }
 
-  const type = isOptedOut ? 'opted_out' : 'opted_in';
   for (const debtorId of await listDebtorIdsOfRecipient(transaction, recipient)) {
     const debts = await listOpenDebts(transaction, debtorId);
-    await insertAuditEvents(
-      transaction,
-      debts.map((debt) => ({ type, actor: 'debtor', debt, detail: recipient.channel })),
-    );
+    const { channel } = recipient;
+    await saveChanges(transaction, applyOptOut(debts, { channel, isOptedOut }, transaction));
   }
 }

@@ -1,37 +1,69 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  applyDebtBatch,
   applyDebtCreation,
   applyDebtDeletion,
   applyDebtEdit,
-  applyDisputeDismissal,
-  applyManualReminder,
-  applyStatusAction,
+  type CreateDebtBatchRequest,
   type CreateDebtRequest,
   type Debt,
+  type DebtBatch,
+  type DeleteDebtRequest,
   FREE_OPEN_DEBT_LIMIT,
-  type LenderStatusAction,
-  type StatusActionRequest,
+  getBatchId,
+  listEditedDebtorIds,
   type UpdateDebtRequest,
 } from '@dueleaf/domain';
 
-import { findDebtor, getDebtor } from './repositories/debtorRepository';
-import { countOpenDebts, getDebt } from './repositories/debtRepository';
+import { getDebtor, listDebtorsById } from './repositories/debtorRepository';
+import { countOpenDebts, getDebt, listDebtsOfBatch } from './repositories/debtRepository';
+import { listPaymentsOfDebt } from './repositories/paymentRepository';
 import { findSeries } from './repositories/seriesRepository';
 import { saveChanges, saveDebtChanges } from './saveChanges';
+import type { OwnerScope } from '../../database/connection';
 import type { LenderTransaction } from '../../database/lenderTransaction';
+
+/** Only the free plan has a limit, so other plans need no count. */
+async function countLimitedDebts(transaction: LenderTransaction): Promise<number> {
+  return transaction.plan === 'free' ? countOpenDebts(transaction, FREE_OPEN_DEBT_LIMIT) : 0;
+}
 
 export async function createDebt(
   transaction: LenderTransaction,
-  { id = randomUUID(), ...request }: CreateDebtRequest & { receiptId?: string },
+  { id = randomUUID(), ...request }: CreateDebtRequest,
 ): Promise<Debt> {
   const debtor = await getDebtor(transaction, request.debtorId);
-  const openDebtCount =
-    transaction.plan === 'free' ? await countOpenDebts(transaction, FREE_OPEN_DEBT_LIMIT) : 0;
+  const openDebtCount = await countLimitedDebts(transaction);
 
   const changes = applyDebtCreation({ debtor, openDebtCount }, { ...request, id }, transaction);
   await saveChanges(transaction, changes);
   return changes.newDebts[0];
+}
+
+export async function createDebtBatch(
+  transaction: LenderTransaction,
+  request: CreateDebtBatchRequest & { receiptId?: string },
+): Promise<DebtBatch> {
+  const debtors = await listDebtorsById(
+    transaction,
+    request.debts.map((debt) => debt.debtorId),
+  );
+  const openDebtCount = await countLimitedDebts(transaction);
+
+  const changes = applyDebtBatch({ debtors, openDebtCount }, request, transaction);
+  await saveChanges(transaction, changes);
+
+  const { newDebtors = [], newDebts = [] } = changes;
+  return { id: getBatchId(transaction), debtors: [...newDebtors, ...debtors], debts: newDebts };
+}
+
+export async function findDebtBatch(scope: OwnerScope, id: string): Promise<DebtBatch | undefined> {
+  const debts = await listDebtsOfBatch(scope, id);
+  const debtorIds = debts.map((debt) => debt.debtorId);
+  return debts.length > 0
+    ? { id, debtors: await listDebtorsById(scope, debtorIds), debts }
+    : undefined;
 }
 
 export async function editDebt(
@@ -40,39 +72,21 @@ export async function editDebt(
   request: UpdateDebtRequest,
 ): Promise<Debt> {
   const debt = await getDebt(transaction, id);
-  const debtor = await findDebtor(transaction, request.debtorId ?? debt.debtorId);
+  const payments = await listPaymentsOfDebt(transaction, id);
   const series = await findSeries(transaction, debt.parentSeriesId);
+  const debtors = await listDebtorsById(transaction, listEditedDebtorIds(debt, series, request));
 
-  const changes = applyDebtEdit({ debt, debtor, series }, request, transaction);
+  const changes = applyDebtEdit({ debt, payments, series, debtors }, request, transaction);
   return saveDebtChanges(transaction, debt, changes);
 }
 
 /** The rows that belong to the debt cascade. */
-export async function deleteDebt(transaction: LenderTransaction, id: string): Promise<void> {
+export async function deleteDebt(
+  transaction: LenderTransaction,
+  id: string,
+  request: DeleteDebtRequest,
+): Promise<void> {
   const debt = await getDebt(transaction, id);
   const series = await findSeries(transaction, debt.parentSeriesId);
-  await saveChanges(transaction, applyDebtDeletion(debt, series));
-}
-
-export async function changeDebtStatus(
-  transaction: LenderTransaction,
-  id: string,
-  request: StatusActionRequest & { action: LenderStatusAction },
-): Promise<Debt> {
-  const debt = await getDebt(transaction, id);
-  return saveDebtChanges(transaction, debt, applyStatusAction(debt, request, transaction));
-}
-
-export async function dismissDispute(transaction: LenderTransaction, id: string): Promise<Debt> {
-  const debt = await getDebt(transaction, id);
-  return saveDebtChanges(transaction, debt, applyDisputeDismissal(debt, transaction));
-}
-
-export async function requestManualReminder(
-  transaction: LenderTransaction,
-  id: string,
-): Promise<Debt> {
-  const debt = await getDebt(transaction, id);
-  const debtor = await getDebtor(transaction, debt.debtorId);
-  return saveDebtChanges(transaction, debt, applyManualReminder(debt, debtor, transaction));
+  await saveChanges(transaction, applyDebtDeletion({ debt, series }, request));
 }

@@ -1,15 +1,19 @@
 import { randomUUID } from 'node:crypto';
 
 import {
-  applyDebtorCreation,
   applyDebtorDeletion,
   applyDebtorEdit,
+  applyDebtorMerge,
+  buildDebtor,
   type CreateDebtorRequest,
+  type DebtorActionRequest,
   type DebtorRecords,
   type DebtorWithBalances,
+  type MergeDebtorsRequest,
   type UpdateDebtorRequest,
 } from '@dueleaf/domain';
 
+import { moveAuditEvents } from './repositories/activityRepository';
 import { getDebtor, getDebtorWithBalances } from './repositories/debtorRepository';
 import { listDebtsOfDebtor } from './repositories/debtRepository';
 import { listSeriesOfDebtor } from './repositories/seriesRepository';
@@ -29,7 +33,7 @@ export async function createDebtor(
   transaction: LenderTransaction,
   { id = randomUUID(), ...fields }: CreateDebtorRequest,
 ): Promise<DebtorWithBalances> {
-  await saveChanges(transaction, applyDebtorCreation({ ...fields, id }, transaction));
+  await saveChanges(transaction, { newDebtors: [buildDebtor({ ...fields, id }, transaction)] });
   return getDebtorWithBalances(transaction, id);
 }
 
@@ -43,7 +47,24 @@ export async function editDebtor(
   return getDebtorWithBalances(transaction, id);
 }
 
-export async function deleteDebtor(transaction: LenderTransaction, id: string): Promise<void> {
+export async function deleteDebtor(
+  transaction: LenderTransaction,
+  id: string,
+  request: DebtorActionRequest,
+): Promise<void> {
   const records = await loadDebtorRecords(transaction, id);
-  await saveChanges(transaction, applyDebtorDeletion(records));
+  await saveChanges(transaction, applyDebtorDeletion(records, request));
+}
+
+export async function mergeDebtors(
+  transaction: LenderTransaction,
+  id: string,
+  request: MergeDebtorsRequest,
+): Promise<DebtorWithBalances> {
+  const debtor = await getDebtor(transaction, id);
+  const source = await loadDebtorRecords(transaction, request.sourceDebtorId);
+
+  await saveChanges(transaction, applyDebtorMerge({ debtor, source }, request, transaction));
+  await moveAuditEvents(transaction, request.sourceDebtorId, id);
+  return getDebtorWithBalances(transaction, id);
 }

@@ -1,13 +1,25 @@
 import {
+  applyLumpSum,
   applyPayment,
   applyPaymentDeletion,
+  createFieldError,
+  type CreateLumpSumRequest,
   type CreatePaymentRequest,
+  groupPayments,
+  type LumpSum,
   type Payment,
+  type PaymentWithDebt,
   throwNotFound,
 } from '@dueleaf/domain';
 
-import { getDebt } from './repositories/debtRepository';
-import { findPayment } from './repositories/paymentRepository';
+import { getDebtor } from './repositories/debtorRepository';
+import {
+  getDebt,
+  listClaimedDebts,
+  listDebtsById,
+  listOpenDebts,
+} from './repositories/debtRepository';
+import { findLumpSum, findPayment } from './repositories/paymentRepository';
 import { saveChanges } from './saveChanges';
 import type { LenderTransaction } from '../../database/lenderTransaction';
 
@@ -15,16 +27,46 @@ export async function recordPayment(
   transaction: LenderTransaction,
   debtId: string,
   request: CreatePaymentRequest,
-): Promise<Payment> {
+): Promise<Payment | undefined> {
   const debt = await getDebt(transaction, debtId);
+  const claimedDebts = request.claimedAt ? await listClaimedDebts(transaction, debt.debtorId) : [];
 
-  const changes = applyPayment(debt, request, transaction);
+  const changes = applyPayment({ debt, claimedDebts }, request, transaction);
   await saveChanges(transaction, changes);
-  return changes.newPayments[0];
+  return changes.newPayments?.[0];
+}
+
+export async function recordLumpSum(
+  transaction: LenderTransaction,
+  debtorId: string,
+  request: CreateLumpSumRequest,
+): Promise<LumpSum | undefined> {
+  const { id, allocations } = request;
+  const debtor = await getDebtor(transaction, debtorId);
+  const openDebts = await listOpenDebts(transaction, debtorId);
+  const allocatedDebts = allocations
+    ? await listDebtsById(
+        transaction,
+        allocations.map(({ debtId }) => debtId),
+      )
+    : [];
+  if (id && (await findLumpSum(transaction, id))) {
+    throw createFieldError('id_taken', 'id', `id ${id} is already in use`);
+  }
+
+  const debtsById = new Map([...openDebts, ...allocatedDebts].map((debt) => [debt.id, debt]));
+  const changes = applyLumpSum({ debtor, debts: [...debtsById.values()] }, request, transaction);
+  await saveChanges(transaction, changes);
+  return groupPayments(changes.newPayments ?? [])[0];
 }
 
 export async function deletePayment(transaction: LenderTransaction, id: string): Promise<void> {
-  const payment = (await findPayment(transaction, id)) ?? throwNotFound('payment', id);
-  const debt = await getDebt(transaction, payment.debtId);
-  await saveChanges(transaction, applyPaymentDeletion(debt, payment, transaction));
+  const { lumpSumId } = (await findPayment(transaction, id)) ?? throwNotFound('payment', id);
+  const lumpSum = await findLumpSum(transaction, lumpSumId ?? id);
+
+  const shares: PaymentWithDebt[] = [];
+  for (const payment of lumpSum?.payments ?? []) {
+    shares.push({ payment, debt: await getDebt(transaction, payment.debtId) });
+  }
+  await saveChanges(transaction, applyPaymentDeletion(shares, id, transaction));
 }

@@ -1,4 +1,4 @@
-import type { Changes, Debt } from '@dueleaf/domain';
+import type { Changes, Debt, Payment } from '@dueleaf/domain';
 
 import { enqueueReminderJobs } from './enqueueReminderJobs';
 import { insertAuditEvents } from './repositories/activityRepository';
@@ -6,6 +6,7 @@ import { buildDebtorRow, markDebtorDeleted } from './repositories/debtorReposito
 import { buildDebtRows } from './repositories/debtRepository';
 import { buildSeriesRows } from './repositories/seriesRepository';
 import type { LenderTransaction } from '../../database/lenderTransaction';
+import type { Tables } from '../../database/tables';
 import { deleteRows, insertRows, updateRows } from '../../database/writeRows';
 import { notifyLender } from '../notifications/notifyLender';
 
@@ -15,7 +16,9 @@ export async function saveChanges(transaction: LenderTransaction, changes: Chang
   const { newDebtors = [], updatedDebtors = [], deletedDebtorIds = [] } = changes;
   const { newSeries = [], updatedSeries = [], deletedSeriesIds = [] } = changes;
   const { newDebts = [], updatedDebts = [], deletedDebtIds = [] } = changes;
-  const { newPayments = [], deletedPaymentIds = [], events = [], alerts = [] } = changes;
+  const { newPayments = [], updatedPayments = [], deletedPaymentIds = [] } = changes;
+  const { events = [], alerts = [] } = changes;
+  const buildPaymentRow = (payment: Payment): Tables['payments'] => ({ ...payment, ownerId });
 
   await insertRows(transaction, 'debtors', newDebtors.map(buildDebtorRow));
   await updateRows(transaction, 'debtors', updatedDebtors.map(buildDebtorRow));
@@ -23,11 +26,8 @@ export async function saveChanges(transaction: LenderTransaction, changes: Chang
   await updateRows(transaction, 'series', buildSeriesRows(updatedSeries, timeZone));
   await insertRows(transaction, 'debts', buildDebtRows(newDebts, timeZone));
   await updateRows(transaction, 'debts', buildDebtRows(updatedDebts, timeZone));
-  await insertRows(
-    transaction,
-    'payments',
-    newPayments.map((payment) => ({ ...payment, ownerId })),
-  );
+  await insertRows(transaction, 'payments', newPayments.map(buildPaymentRow));
+  await updateRows(transaction, 'payments', updatedPayments.map(buildPaymentRow));
   await insertAuditEvents(transaction, events);
 
   await deleteRows(transaction, 'payments', deletedPaymentIds);
@@ -44,12 +44,12 @@ export async function saveChanges(transaction: LenderTransaction, changes: Chang
   await enqueueReminderJobs(transaction, deliveries);
 }
 
-/** Stores the result of a rule that changes `debt` alone, and returns the debt's new state. */
+/** Stores the result of a rule, and returns the new state of `debt`. */
 export async function saveDebtChanges(
   transaction: LenderTransaction,
   debt: Debt,
   changes: Changes,
 ): Promise<Debt> {
   await saveChanges(transaction, changes);
-  return changes.updatedDebts?.[0] ?? debt;
+  return changes.updatedDebts?.find(({ id }) => id === debt.id) ?? debt;
 }

@@ -1,13 +1,14 @@
 import {
+  applyDowngrade,
   applyNextCycle,
   applySeriesEdit,
-  deactivateSeries,
   type Series,
   throwNotFound,
   type UpdateSeriesRequest,
 } from '@dueleaf/domain';
 
 import { getDebtor } from './repositories/debtorRepository';
+import { listLatestDebtsOfActiveSeries } from './repositories/debtRepository';
 import { findSeries, listActiveSeries } from './repositories/seriesRepository';
 import { saveChanges } from './saveChanges';
 import type { LenderTransaction } from '../../database/lenderTransaction';
@@ -18,9 +19,9 @@ export async function editSeries(
   request: UpdateSeriesRequest,
 ): Promise<Series> {
   const series = (await findSeries(transaction, id)) ?? throwNotFound('series', id);
-  const debtor = await getDebtor(transaction, series.debtorId);
+  const debtor = await getDebtor(transaction, request.debtorId ?? series.debtorId);
 
-  const changes = applySeriesEdit({ series, debtor }, request, transaction);
+  const changes = applySeriesEdit({ series, debtors: [debtor] }, request, transaction);
   await saveChanges(transaction, changes);
   return changes.updatedSeries[0];
 }
@@ -35,5 +36,6 @@ export async function createNextCycle(
 
 export async function deactivateAllSeries(transaction: LenderTransaction): Promise<void> {
   const activeSeries = await listActiveSeries(transaction);
-  await saveChanges(transaction, { updatedSeries: activeSeries.map(deactivateSeries) });
+  const latestDebts = await listLatestDebtsOfActiveSeries(transaction);
+  await saveChanges(transaction, applyDowngrade(activeSeries, latestDebts));
 }

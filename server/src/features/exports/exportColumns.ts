@@ -1,7 +1,7 @@
 import { type Debt, formatDecimalAmount } from '@dueleaf/domain';
 
 import type { CsvColumns } from './csvStream';
-import type { PaymentWithDebt } from '../debts/repositories/paymentRepository';
+import type { ExportedPayment } from '../debts/repositories/paymentRepository';
 
 export const DEBT_COLUMNS: CsvColumns<Debt> = {
   debtor: (debt) => debt.debtorName,
@@ -19,7 +19,7 @@ export const DEBT_COLUMNS: CsvColumns<Debt> = {
   debt_id: (debt) => debt.id,
 };
 
-export const PAYMENT_COLUMNS: CsvColumns<PaymentWithDebt> = {
+export const PAYMENT_COLUMNS: CsvColumns<ExportedPayment> = {
   debtor: (payment) => payment.debtorName,
   title: (payment) => payment.debtTitle,
   amount: (payment) => formatDecimalAmount(payment.amountMinor, payment.currency),

@@ -6,7 +6,7 @@ import type { OwnerScope } from '../../database/connection';
 import { formatContentDisposition } from '../../http/contentDisposition';
 import type { HttpApp } from '../../http/createHttpApp';
 import { listDebts } from '../debts/repositories/debtRepository';
-import { listPaymentsWithDebts } from '../debts/repositories/paymentRepository';
+import { listExportedPayments } from '../debts/repositories/paymentRepository';
 
 function registerExport<Item>(
   app: HttpApp,
@@ -26,5 +26,5 @@ function registerExport<Item>(
 
 export function registerExportRoutes(app: HttpApp): void {
   registerExport(app, 'debts', DEBT_COLUMNS, listDebts);
-  registerExport(app, 'payments', PAYMENT_COLUMNS, listPaymentsWithDebts);
+  registerExport(app, 'payments', PAYMENT_COLUMNS, listExportedPayments);
 }

@@ -1,13 +1,29 @@
 import {
+  type CalendarDate,
+  type Debt,
   formatAmount,
   formatDate,
+  getAmountDueMinor,
+  getClaimedMinor,
   getTextLocale,
   isolateText,
   type LenderAlert,
+  type NotificationType,
 } from '@dueleaf/domain';
 
 import type { LenderTransaction } from '../../database/lenderTransaction';
 import { getTranslator } from '../../i18n/translator';
+
+function isClaimAlert(type: NotificationType): boolean {
+  return type === 'claimed_paid' || type === 'claim_unanswered';
+}
+
+function getAlertAmountMinor(type: NotificationType, debt: Debt, today: CalendarDate): number {
+  if (isClaimAlert(type)) {
+    return getClaimedMinor(debt);
+  }
+  return debt.status === 'paid' ? debt.amountMinor : getAmountDueMinor(debt, today);
+}
 
 export async function notifyLender(
   transaction: LenderTransaction,
@@ -23,11 +39,7 @@ export async function notifyLender(
   const values = {
     debtorName: isolateText(debt.debtorName),
     title: isolateText(debt.title),
-    amount: formatAmount(
-      debt.claimedAmountMinor ?? (debt.outstandingMinor || debt.amountMinor),
-      debt.currency,
-      locale,
-    ),
+    amount: formatAmount(getAlertAmountMinor(type, debt, transaction.today), debt.currency, locale),
     promisedDate: debt.promisedDate ? formatDate(debt.promisedDate, locale, 'medium') : '',
     addressType: channel ? t(`addressTypes.${channel}`) : '',
   };
@@ -35,6 +47,9 @@ export async function notifyLender(
     debtId: debt.id,
     type,
     title: t(`push.${type}.title`, values),
-    body: t(`push.${type}.body`, values),
+    body: t(
+      isClaimAlert(type) && debt.claimTotalMinor ? 'push.statementClaimBody' : `push.${type}.body`,
+      values,
+    ),
   });
 }

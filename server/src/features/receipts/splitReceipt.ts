@@ -9,7 +9,7 @@ import { findReceipt, findReceiptRow, markReceiptUsed } from './receiptRepositor
 import type { OwnerScope } from '../../database/connection';
 import type { LenderTransaction } from '../../database/lenderTransaction';
 import { addAttachment } from '../attachments/attachments';
-import { createDebt } from '../debts/debtWrites';
+import { createDebtBatch } from '../debts/debtWrites';
 import { getDebtor } from '../debts/repositories/debtorRepository';
 import { listDebtsOfReceipt } from '../debts/repositories/debtRepository';
 
@@ -17,20 +17,21 @@ import { listDebtsOfReceipt } from '../debts/repositories/debtRepository';
 export async function splitReceipt(
   transaction: LenderTransaction,
   id: string,
-  { debts, ...content }: SplitReceiptRequest,
+  { debts, debtors, groupTitle, ...content }: SplitReceiptRequest,
 ): Promise<ReceiptWithDebts | undefined> {
   const receipt = (await findReceiptRow(transaction, id)) ?? throwNotFound('receipt', id);
-  for (const debtorId of new Set(content.items.flatMap((item) => item.debtorIds))) {
-    await getDebtor(transaction, debtorId);
-  }
   if (receipt.expiresAt === null) {
     throw new ApiError('invalid_status', `receipt ${id} has already been split into debts`);
   }
   await markReceiptUsed(transaction, id, content);
 
   const { fileName, mimeType, sizeBytes, storageKey } = receipt;
-  for (const request of debts) {
-    const debt = await createDebt(transaction, { ...request, receiptId: id });
+  const batch = await createDebtBatch(transaction, { debtors, debts, groupTitle, receiptId: id });
+  for (const debtorId of new Set(content.items.flatMap((item) => item.debtorIds))) {
+    await getDebtor(transaction, debtorId);
+  }
+
+  for (const debt of batch.debts) {
     await addAttachment(transaction, debt.id, { fileName, mimeType, sizeBytes, storageKey });
   }
   return findReceiptWithDebts(transaction, id);

@@ -20,7 +20,7 @@ export function renderReminderEmail(to: string, content: ReminderContent): Email
   const { wording, locale, replyTo, unsubscribeUrl } = content;
   const email = composeReminderEmail(content);
   const templateName = wording === 'digest' ? 'emails/digest' : 'emails/reminder';
-  const html = renderTemplate(templateName, locale, { ...email, unsubscribeUrl });
+  const html = renderTemplate(templateName, locale, email);
 
   return { to, replyTo, unsubscribeUrl, subject: email.subject, text: email.text, html };
 }

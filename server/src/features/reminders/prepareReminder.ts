@@ -1,6 +1,8 @@
 import {
+  addChannel,
   type Channel,
   getChannelAddress,
+  linksToStatement,
   planReminder,
   type ReminderSubject,
   throwNotFound,
@@ -46,6 +48,14 @@ export async function prepareReminder(
 
   // Counting before the send keeps the jobs of both channels together within the lender's limit.
   await addToMessageCount(transaction, recipient.id, today, 1);
+
+  if (
+    linksToStatement({ debts: plan.coveredDebts, channel }) &&
+    !debtor.statementSentChannels.includes(channel)
+  ) {
+    const statementSentChannels = addChannel(debtor.statementSentChannels, channel);
+    await saveChanges(transaction, { updatedDebtors: [{ ...debtor, statementSentChannels }] });
+  }
 
   return {
     lender: serializeUser(transaction.lender, now),

@@ -1,4 +1,4 @@
-import { addMilliseconds, DAY_MS, type Debt, type Instant } from '@dueleaf/domain';
+import type { Debt, Instant } from '@dueleaf/domain';
 
 import type { Database, OwnerScope } from '../../database/connection';
 import { selectDebts } from '../debts/repositories/debtRepository';
@@ -18,10 +18,7 @@ export function listOwnersWithDueWork(
     .execute();
 }
 
-/**
- * Lists `limit` debts whose `advanceAt` is due, together with the debts of the same debtors whose
- * `advanceAt` is within a day, because those may join the same message.
- */
+/** Lists `limit` debts whose `advanceAt` is due, and the same debtors' debts with a later one. */
 export function listDebtsToAdvance(scope: OwnerScope, limit: number): Promise<Debt[]> {
   const { database, ownerId, now } = scope;
   const dueDebtorIds = database
@@ -33,6 +30,6 @@ export function listDebtsToAdvance(scope: OwnerScope, limit: number): Promise<De
 
   return selectDebts(scope)
     .where('debtorId', 'in', dueDebtorIds)
-    .where('advanceAt', '<', addMilliseconds(now, DAY_MS))
+    .where('advanceAt', 'is not', null)
     .execute();
 }

@@ -33,6 +33,24 @@ export const messages = {
       title: '{{debtorName}} meldet ein Problem',
       body: 'Lies die Nachricht zu „{{title}}“.',
     },
+    promise_missed: {
+      title: '{{debtorName}} hat den zugesagten Termin verpasst',
+      body: '{{amount}} für „{{title}}“ waren bis zum {{promisedDate}} zugesagt.',
+    },
+    opted_out: {
+      title: '{{debtorName}} hat Erinnerungen abbestellt',
+      body: 'An diese {{addressType}} gehen keine Erinnerungen mehr von dir.',
+    },
+    debt_due: {
+      title: 'Die Zahlung von {{debtorName}} ist fällig',
+      body: '{{amount}} für „{{title}}“. Du wolltest selbst daran erinnern.',
+    },
+    series_paused: {
+      title: 'Eine wiederkehrende Forderung ist pausiert',
+      body: '„{{title}}“ für {{debtorName}} wiederholt sich im kostenlosen Tarif nicht.',
+    },
+    statementClaimBody:
+      'Prüfe, ob du {{amount}} für mehrere Forderungen erhalten hast, und bestätige es dann.',
     reminder_failed: {
       title: 'Eine Erinnerung an {{debtorName}} ist fehlgeschlagen',
       body: 'Wir haben zweimal versucht, die Erinnerung an „{{title}}“ zu senden. Prüfe die {{addressType}}.',

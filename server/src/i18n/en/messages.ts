@@ -34,6 +34,23 @@ export const messages = {
       title: '{{debtorName}} says something is wrong',
       body: 'Read their message about “{{title}}”.',
     },
+    promise_missed: {
+      title: '{{debtorName}} missed the date they promised',
+      body: '{{amount}} for “{{title}}” was promised by {{promisedDate}}.',
+    },
+    opted_out: {
+      title: '{{debtorName}} turned reminders off',
+      body: 'Their {{addressType}} gets no more reminders from you.',
+    },
+    debt_due: {
+      title: '{{debtorName}}’s payment is due',
+      body: '{{amount}} for “{{title}}”. You chose to remind them yourself.',
+    },
+    series_paused: {
+      title: 'A recurring debt is paused',
+      body: '“{{title}}” for {{debtorName}} won’t repeat on the free plan.',
+    },
+    statementClaimBody: 'Check that {{amount}} for several debts has arrived, then confirm it.',
     reminder_failed: {
       title: 'A reminder to {{debtorName}} failed',
       body: 'We tried twice to send the reminder for “{{title}}”. Check their {{addressType}}.',

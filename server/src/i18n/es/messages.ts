@@ -30,6 +30,23 @@ export const messages = {
       title: '{{debtorName}} dice que algo no está bien',
       body: 'Lee su mensaje sobre «{{title}}».',
     },
+    promise_missed: {
+      title: '{{debtorName}} no pagó en la fecha prometida',
+      body: 'Prometió {{amount}} por «{{title}}» para el {{promisedDate}}.',
+    },
+    opted_out: {
+      title: '{{debtorName}} desactivó los recordatorios',
+      body: 'Su {{addressType}} ya no recibirá tus recordatorios.',
+    },
+    debt_due: {
+      title: 'Vence el pago de {{debtorName}}',
+      body: '{{amount}} por «{{title}}». Elegiste recordárselo tú.',
+    },
+    series_paused: {
+      title: 'Una deuda recurrente está en pausa',
+      body: '«{{title}}» de {{debtorName}} no se repetirá con el plan gratuito.',
+    },
+    statementClaimBody: 'Comprueba que recibiste {{amount}} por varias deudas y confírmalo.',
     reminder_failed: {
       title: 'No se pudo enviar un recordatorio a {{debtorName}}',
       body: 'Intentamos enviar dos veces el recordatorio de «{{title}}». Revisa su {{addressType}}.',

@@ -34,7 +34,7 @@ export function ActivityList({ feed, header, emptyContent }: ActivityListProps):
       )}
       renderItem={({ item, index, section }) => (
         <CardSegment index={index} rowCount={section.data.length}>
-          <EventRow event={item.event} repeatCount={item.repeatCount} isUnderDayHeading />
+          <EventRow event={item.event} eventCount={item.eventCount} isUnderDayHeading />
         </CardSegment>
       )}
       ListHeaderComponent={header}

@@ -8,7 +8,7 @@ import { SkeletonRows } from '../../../shared/ui/feedback/SkeletonRows';
 import { Panel } from '../../../shared/ui/lists/Panel';
 import { SectionTitle } from '../../../shared/ui/SectionTitle';
 import { useActivity } from '../hooks/useActivity';
-import { mergeRepeatedViews } from '../model/activityEntries';
+import { mergeRelatedEvents } from '../model/activityEntries';
 
 /** The audit trail of one debt. */
 export function DebtHistory({ debtId }: { debtId: string }): ReactNode {
@@ -20,7 +20,7 @@ export function DebtHistory({ debtId }: { debtId: string }): ReactNode {
       <SectionTitle icon="time-outline" title={t('activity.history')} />
       {events.length > 0 && (
         <Panel>
-          {mergeRepeatedViews(events).map(({ id, ...entry }) => (
+          {mergeRelatedEvents(events).map(({ id, ...entry }) => (
             <EventRow key={id} {...entry} isInHistory />
           ))}
         </Panel>

@@ -1,4 +1,4 @@
-import type { AuditEvent } from '@dueleaf/domain';
+import type { AuditEvent, AuditEventType } from '@dueleaf/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,23 +14,30 @@ import { EVENT_APPEARANCE } from '../model/eventAppearance';
 
 interface EventRowProps {
   event: AuditEvent;
-  repeatCount: number;
+  eventCount: number;
   /** If true, the row omits `event.debtTitle` and does not navigate to the debt. */
   isInHistory?: boolean;
   isUnderDayHeading?: boolean;
 }
 
+const MESSAGE_EVENT_TYPES: AuditEventType[] = [
+  'claimed_paid',
+  'claim_rejected',
+  'disputed',
+  'dispute_answered',
+];
+
 export const EventRow = memo(function EventRow({
   event,
-  repeatCount,
+  eventCount,
   isInHistory = false,
   isUnderDayHeading = false,
 }: EventRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney, formatDay, formatTime, formatInstant } = useFormatters();
-  const debtorMessage =
-    (event.type === 'claimed_paid' || event.type === 'disputed') && event.detail;
+  const quotedMessage = MESSAGE_EVENT_TYPES.includes(event.type) && event.detail;
+  const isGroup = eventCount > 1 && event.type !== 'viewed';
 
   function openDebt(): void {
     navigation.navigate('DebtDetail', { debtId: event.debtId });
@@ -46,16 +53,17 @@ export const EventRow = memo(function EventRow({
         {event.type === 'promised' && event.detail && (
           <AppText variant="label">{formatDay(event.detail)}</AppText>
         )}
-        {debtorMessage && (
+        {quotedMessage && (
           <AppText variant="subtitle" numberOfLines={isInHistory ? undefined : 2}>
-            {t('common.quotation', { text: debtorMessage })}
+            {t('common.quotation', { text: quotedMessage })}
           </AppText>
         )}
         <AppText variant="subtitle" color="secondaryText" numberOfLines={1}>
           {joinDetails([
             isUnderDayHeading ? formatTime(event.at) : formatInstant(event.at),
-            repeatCount > 1 && t('activity.repeatCount', { count: repeatCount }),
-            !isInHistory && event.debtTitle,
+            eventCount > 1 && !isGroup && t('activity.repeatCount', { count: eventCount }),
+            !isInHistory &&
+              (isGroup ? t('activity.debtCount', { count: eventCount }) : event.debtTitle),
           ])}
         </AppText>
       </Column>

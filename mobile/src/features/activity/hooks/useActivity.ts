@@ -15,8 +15,8 @@ export interface ActivityFeed {
   loadMore: () => void;
 }
 
-export function useActivity({ debtId, type }: ActivityFilter): ActivityFeed {
-  const query = activityApi.useGetActivityInfiniteQuery({ debtId, type });
+export function useActivity({ debtId, types }: ActivityFilter): ActivityFeed {
+  const query = activityApi.useGetActivityInfiniteQuery({ debtId, types });
   const storedEvents = useAppSelector((state) => state.cache.recentEvents);
   const isOffline = useAppSelector(selectIsOffline);
   const pages = query.currentData?.pages;
@@ -24,9 +24,11 @@ export function useActivity({ debtId, type }: ActivityFilter): ActivityFeed {
   const events = useMemo(
     () =>
       (pages?.flatMap((page) => page.items) ?? storedEvents)
-        .filter((event) => (!debtId || event.debtId === debtId) && (!type || event.type === type))
+        .filter(
+          (event) => (!debtId || event.debtId === debtId) && (!types || types.includes(event.type)),
+        )
         .filter(isKnownEvent),
-    [pages, storedEvents, debtId, type],
+    [pages, storedEvents, debtId, types],
   );
   const statusWithoutPages = query.isError || isOffline ? 'unavailable' : 'loading';
 

@@ -1,10 +1,11 @@
 import type { AuditEvent, CalendarDate, Instant } from '@dueleaf/domain';
 
-/** One feed row. `repeatCount` is the number of consecutive `viewed` events merged into it. */
-interface ActivityEntry {
+/** One feed row, which stands for one or more consecutive events. */
+export interface ActivityEntry {
   id: string;
+  /** For one action on several debts, `amountMinor` is the sum. */
   event: AuditEvent;
-  repeatCount: number;
+  eventCount: number;
 }
 
 interface ActivityDay {
@@ -12,20 +13,28 @@ interface ActivityDay {
   data: ActivityEntry[];
 }
 
-/** Merges consecutive `viewed` events with the same `debtId` into one entry. */
-export function mergeRepeatedViews(events: readonly AuditEvent[]): ActivityEntry[] {
-  const entries: ActivityEntry[] = [];
-  for (const event of events) {
-    const previousEntry = entries.at(-1);
-    const isRepeatedView =
-      event.type === 'viewed' &&
-      previousEntry?.event.type === 'viewed' &&
-      previousEntry.event.debtId === event.debtId;
+function isRepeatedView(event: AuditEvent, previous: AuditEvent): boolean {
+  return (
+    event.type === 'viewed' &&
+    previous.type === 'viewed' &&
+    event.debtId === previous.debtId &&
+    event.debtorName === previous.debtorName
+  );
+}
 
-    if (isRepeatedView) {
-      previousEntry.repeatCount += 1;
+/** Merges the events that share a `groupId`, and one debtor's consecutive views of a debt. */
+export function mergeRelatedEvents(events: readonly AuditEvent[]): ActivityEntry[] {
+  const entries: ActivityEntry[] = [];
+
+  for (const event of events) {
+    const entry = entries.at(-1);
+    if (entry && event.groupId && event.groupId === entry.event.groupId) {
+      entry.event = { ...entry.event, amountMinor: entry.event.amountMinor + event.amountMinor };
+      entry.eventCount += 1;
+    } else if (entry && isRepeatedView(event, entry.event)) {
+      entry.eventCount += 1;
     } else {
-      entries.push({ id: event.id, event, repeatCount: 1 });
+      entries.push({ id: event.id, event, eventCount: 1 });
     }
   }
   return entries;
@@ -41,6 +50,6 @@ export function groupEventsByDay(
   }
   return Object.entries(eventsByDate).map(([date, dayEvents]) => ({
     key: date,
-    data: mergeRepeatedViews(dayEvents),
+    data: mergeRelatedEvents(dayEvents),
   }));
 }

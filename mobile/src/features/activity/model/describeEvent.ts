@@ -11,6 +11,11 @@ function formatChangedFields(detail: string | null, t: TFunction): string {
 export function describeEvent(event: AuditEvent, amount: string, t: TFunction): string {
   const values = { name: event.debtorName, amount };
 
+  if (event.paymentKind && event.paymentKind !== 'money') {
+    const action = event.type === 'payment_deleted' ? 'deleted' : 'recorded';
+    return t(`activity.events.${event.paymentKind}.${action}`, values);
+  }
+
   switch (event.type) {
     case 'created':
       return t(`activity.events.${event.actor === 'system' ? 'cycle_created' : 'created'}`, values);
@@ -25,7 +30,13 @@ export function describeEvent(event: AuditEvent, amount: string, t: TFunction): 
     case 'opted_in':
       return t(`activity.events.${event.type}.${event.detail as Channel}`, values);
     case 'attachment_added':
-      return t('activity.events.attachment_added', { ...values, fileName: event.detail });
+    case 'attachment_removed':
+      return t(`activity.events.${event.type}`, { ...values, fileName: event.detail });
+    case 'claim_rejected':
+      return t(
+        `activity.events.${event.reason === 'already_recorded' ? 'claim_already_recorded' : 'claim_rejected'}`,
+        values,
+      );
     default:
       return t(`activity.events.${event.type}`, values);
   }

@@ -20,6 +20,13 @@ export const EVENT_APPEARANCE: Record<AuditEventType, { icon: IconName; tone: To
   disputed: { icon: 'flag-outline', tone: 'warning' },
   opted_out: { icon: 'notifications-off-outline', tone: 'warning' },
   opted_in: { icon: 'notifications-outline', tone: 'info' },
+  claim_withdrawn: { icon: 'arrow-undo-outline', tone: 'neutral' },
+  dispute_answered: { icon: 'chatbubble-outline', tone: 'info' },
+  acknowledged: { icon: 'thumbs-up-outline', tone: 'success' },
+  shared: { icon: 'share-outline', tone: 'info' },
+  attachment_removed: { icon: 'trash-outline', tone: 'neutral' },
+  notice_sent: { icon: 'mail-outline', tone: 'info' },
+  notice_failed: { icon: 'alert-circle-outline', tone: 'error' },
 };
 
 /** A newer server may report an event type that this version cannot describe. */

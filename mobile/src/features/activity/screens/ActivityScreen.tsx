@@ -1,4 +1,3 @@
-import { type AuditEventType, auditEventTypeSchema } from '@dueleaf/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,13 +10,12 @@ import { Column } from '../../../shared/ui/Stack';
 import { NotificationPermissionNotice } from '../../notifications/components/NotificationPermissionNotice';
 import { ActivityList } from '../components/ActivityList';
 import { useActivity } from '../hooks/useActivity';
-
-const TYPE_FILTERS = ['all', ...auditEventTypeSchema.options] as const;
+import { EVENT_FILTERS, EVENT_TYPES_BY_FILTER, type EventFilter } from '../model/activityFilters';
 
 export function ActivityScreen(): ReactNode {
   const { t } = useTranslation();
-  const [filter, setFilter] = useState<AuditEventType | 'all'>('all');
-  const feed = useActivity({ type: filter === 'all' ? undefined : filter });
+  const [filter, setFilter] = useState<EventFilter>('all');
+  const feed = useActivity({ types: EVENT_TYPES_BY_FILTER[filter] });
 
   return (
     <Screen header={<Header isTab title={t('common.tabs.Activity')} />}>
@@ -28,7 +26,7 @@ export function ActivityScreen(): ReactNode {
             <NotificationPermissionNotice />
             <FilterChips
               label={t('activity.filterLabel')}
-              options={TYPE_FILTERS.map((value) => ({
+              options={EVENT_FILTERS.map((value) => ({
                 value,
                 label: t(`activity.filters.${value}`),
               }))}

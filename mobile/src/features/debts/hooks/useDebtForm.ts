@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useInputLocale } from '../../../shared/i18n/useInputLocale';
 import { selectAccount } from '../../../shared/offline/account/accountSelectors';
+import { selectPaymentsOfDebt } from '../../../shared/offline/account/debtChildSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { useLocalTime } from '../../../shared/time/useLocalTime';
-import { getPaidAmount } from '../model/debtAmounts';
 import { createDebtFormValues, type DebtFormValues } from '../model/debtFormValues';
 import { validateDebtForm } from '../model/validateDebtForm';
 
@@ -19,6 +19,7 @@ export function useDebtForm(initialFields: DebtFields, storedDebt?: Debt): DebtF
   const { today } = useLocalTime();
   const debtors = useAppSelector((state) => selectAccount(state).debtors);
 
+  const payments = useAppSelector((state) => selectPaymentsOfDebt(state, storedDebt?.id));
   const form = useForm<DebtFormValues, unknown, DebtFields>({
     defaultValues: createDebtFormValues(initialFields, locale),
     resolver: (values) =>
@@ -27,8 +28,8 @@ export function useDebtForm(initialFields: DebtFields, storedDebt?: Debt): DebtF
         locale,
         t,
         submittedDate: today,
-        previousStartDate: storedDebt?.startDate,
-        paid: storedDebt && getPaidAmount(storedDebt),
+        previous: storedDebt,
+        payments,
       }),
   });
 

@@ -23,6 +23,9 @@ export function getDefaultDebtFields(today: CalendarDate, currency: Currency): D
     remindersPaused: false,
     loanDate: null,
     notes: null,
+    reminderTone: 'friendly',
+    reminderMessage: null,
+    installmentPlan: null,
   };
 }
 

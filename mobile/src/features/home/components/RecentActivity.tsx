@@ -8,7 +8,7 @@ import { SectionTitle } from '../../../shared/ui/SectionTitle';
 import { EventRow } from '../../activity/components/EventRow';
 import { FeedPlaceholder } from '../../activity/components/FeedPlaceholder';
 import { useActivity } from '../../activity/hooks/useActivity';
-import { mergeRepeatedViews } from '../../activity/model/activityEntries';
+import { mergeRelatedEvents } from '../../activity/model/activityEntries';
 
 const RECENT_ENTRY_COUNT = 10;
 
@@ -16,7 +16,7 @@ export function RecentActivity(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { events, status } = useActivity({});
-  const entries = mergeRepeatedViews(events).slice(0, RECENT_ENTRY_COUNT);
+  const entries = mergeRelatedEvents(events).slice(0, RECENT_ENTRY_COUNT);
 
   return (
     <>

@@ -16,6 +16,10 @@ const TYPE_ICONS: Record<NotificationType, IconName> = {
   disputed: 'flag-outline',
   claim_unanswered: 'hourglass-outline',
   reminder_failed: 'alert-circle-outline',
+  promise_missed: 'time-outline',
+  opted_out: 'notifications-off-outline',
+  debt_due: 'alarm-outline',
+  series_paused: 'repeat-outline',
 };
 
 export function NotificationPanel(): ReactNode {

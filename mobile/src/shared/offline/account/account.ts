@@ -3,7 +3,9 @@ import {
   type Changes,
   type Debt,
   type DebtorRecords,
+  type PaymentWithDebt,
   type Series,
+  type StatusActionRecords,
   throwNotFound,
   type User,
 } from '@dueleaf/domain';
@@ -37,4 +39,31 @@ export function getDebtorRecords(account: Account, debtorId: string): DebtorReco
 
 export function findSeriesOfDebt(account: Account, { parentSeriesId }: Debt): Series | undefined {
   return parentSeriesId ? account.series[parentSeriesId] : undefined;
+}
+
+/** Returns the records that the rules for a payment or status action on `debtId` read. */
+export function getStatusActionRecords(account: Account, debtId: string): StatusActionRecords {
+  const debt = getRecord(account.debts, debtId);
+  const { debtorId } = debt;
+
+  return {
+    debt,
+    claimedDebts: Object.values(account.debts).filter(
+      (item) => item.status === 'claimed' && item.debtorId === debtorId,
+    ),
+    debtorPayments: Object.values(account.payments).filter(
+      (payment) => account.debts[payment.debtId]?.debtorId === debtorId,
+    ),
+  };
+}
+
+/** Lists the payment `paymentId` and the other shares of its lump sum. */
+export function listLumpSumShares(
+  { debts, payments }: Account,
+  paymentId: string,
+): PaymentWithDebt[] {
+  const { lumpSumId } = getRecord(payments, paymentId);
+  return Object.values(payments)
+    .filter((payment) => payment.id === paymentId || (lumpSumId && payment.lumpSumId === lumpSumId))
+    .map((payment) => ({ payment, debt: getRecord(debts, payment.debtId) }));
 }

@@ -10,8 +10,8 @@ import { signedOut } from '../../session/sessionSlice';
 const recentEventsReducer = createReducer<AuditEvent[]>([], (builder) => {
   builder.addCase(signedOut, () => []);
   builder.addMatcher(activityApi.endpoints.getActivity.matchFulfilled, (events, action) => {
-    const { debtId, type } = action.meta.arg.originalArgs;
-    return debtId || type ? events : action.payload.pages[0]?.items;
+    const { debtId, types } = action.meta.arg.originalArgs;
+    return debtId || types ? events : action.payload.pages[0]?.items;
   });
 });
 

@@ -3,11 +3,12 @@ import {
   applyDebtEdit,
   applyDisputeDismissal,
   applyStatusAction,
+  listEditedDebtorIds,
 } from '@dueleaf/domain';
 
 import { getDebtSubject } from './getDebtSubject';
 import type { WriteType } from './WriteType';
-import { findSeriesOfDebt, getRecord } from '../account/account';
+import { findSeriesOfDebt, getRecord, getStatusActionRecords } from '../account/account';
 
 export const DEBT_EDIT: WriteType<'updateDebt'> = {
   kind: 'edit',
@@ -22,9 +23,12 @@ export const DEBT_EDIT: WriteType<'updateDebt'> = {
   }),
   applyRule({ recordId, fields, submittedAt }, account, context) {
     const debt = getRecord(account.debts, recordId);
-    const debtor = account.debtors[fields.debtorId ?? debt.debtorId];
     const series = findSeriesOfDebt(account, debt);
-    return applyDebtEdit({ debt, debtor, series }, { ...fields, submittedAt }, context);
+    const debtors = listEditedDebtorIds(debt, series, fields).flatMap(
+      (id) => account.debtors[id] ?? [],
+    );
+    const payments = Object.values(account.payments).filter(({ debtId }) => debtId === recordId);
+    return applyDebtEdit({ debt, payments, series, debtors }, { ...fields, submittedAt }, context);
   },
   getSubject: ({ recordId, fields }, account) =>
     getDebtSubject(account, { ...account.debts[recordId], ...fields }),
@@ -39,7 +43,7 @@ export const STATUS_ACTION: WriteType<'changeDebtStatus'> = {
     data: { claimedAt },
   }),
   applyRule: (write, account, context) =>
-    applyStatusAction(getRecord(account.debts, write.recordId), write, context),
+    applyStatusAction(getStatusActionRecords(account, write.recordId), write, context),
   getSubject: ({ recordId }, account) => getDebtSubject(account, account.debts[recordId]),
 };
 
@@ -52,7 +56,7 @@ export const DISPUTE_DISMISSAL: WriteType<'dismissDispute'> = {
     data: {},
   }),
   applyRule: ({ recordId }, account, context) =>
-    applyDisputeDismissal(getRecord(account.debts, recordId), context),
+    applyDisputeDismissal(getRecord(account.debts, recordId), {}, context),
   getSubject: ({ recordId }, account) => getDebtSubject(account, account.debts[recordId]),
 };
 
@@ -62,7 +66,7 @@ export const DEBT_DELETION: WriteType<'deleteDebt'> = {
   getRequest: ({ recordId }) => ({ method: 'DELETE', url: `/debts/${recordId}` }),
   applyRule({ recordId }, account) {
     const debt = getRecord(account.debts, recordId);
-    return applyDebtDeletion(debt, findSeriesOfDebt(account, debt));
+    return applyDebtDeletion({ debt, series: findSeriesOfDebt(account, debt) }, {});
   },
   getSubject: ({ recordId }, account) => getDebtSubject(account, account.debts[recordId]),
 };

@@ -1,4 +1,4 @@
-import { applyDebtorCreation, applyDebtorDeletion, applyDebtorEdit } from '@dueleaf/domain';
+import { applyDebtorDeletion, applyDebtorEdit, buildDebtor } from '@dueleaf/domain';
 
 import type { WriteType } from './WriteType';
 import { type Account, getDebtorRecords } from '../account/account';
@@ -15,8 +15,9 @@ export const DEBTOR_CREATION: WriteType<'createDebtor'> = {
     url: '/debtors',
     data: { ...fields, id },
   }),
-  applyRule: ({ recordId: id, fields }, _account, context) =>
-    applyDebtorCreation({ ...fields, id }, context),
+  applyRule: ({ recordId: id, fields }, _account, context) => ({
+    newDebtors: [buildDebtor({ ...fields, id }, context)],
+  }),
   getSubject: ({ fields }) => ({ name: fields.name }),
 };
 
@@ -39,6 +40,7 @@ export const DEBTOR_DELETION: WriteType<'deleteDebtor'> = {
   kind: 'delete',
   getIds: ({ recordId }) => ({ changed: [recordId] }),
   getRequest: ({ recordId }) => ({ method: 'DELETE', url: `/debtors/${recordId}` }),
-  applyRule: ({ recordId }, account) => applyDebtorDeletion(getDebtorRecords(account, recordId)),
+  applyRule: ({ recordId }, account) =>
+    applyDebtorDeletion(getDebtorRecords(account, recordId), {}),
   getSubject: ({ recordId }, account) => ({ name: getDebtorName(account, recordId) }),
 };

@@ -2,7 +2,7 @@ import { applyPayment, applyPaymentDeletion } from '@dueleaf/domain';
 
 import { getDebtSubject } from './getDebtSubject';
 import type { WriteType } from './WriteType';
-import { getRecord } from '../account/account';
+import { getStatusActionRecords, listLumpSumShares } from '../account/account';
 
 export const PAYMENT_CREATION: WriteType<'createPayment'> = {
   kind: 'create',
@@ -13,7 +13,7 @@ export const PAYMENT_CREATION: WriteType<'createPayment'> = {
     data: { ...fields, id },
   }),
   applyRule: ({ recordId: id, debtId, fields }, account, context) =>
-    applyPayment(getRecord(account.debts, debtId), { ...fields, id }, context),
+    applyPayment(getStatusActionRecords(account, debtId), { ...fields, id }, context),
   getSubject: ({ debtId, fields }, account) =>
     getDebtSubject(account, { ...account.debts[debtId], ...fields }),
 };
@@ -22,8 +22,8 @@ export const PAYMENT_DELETION: WriteType<'deletePayment'> = {
   kind: 'delete',
   getIds: ({ recordId, debtId }) => ({ changed: [recordId, debtId] }),
   getRequest: ({ recordId }) => ({ method: 'DELETE', url: `/payments/${recordId}` }),
-  applyRule: ({ recordId, debtId }, { debts, payments }, context) =>
-    applyPaymentDeletion(getRecord(debts, debtId), getRecord(payments, recordId), context),
+  applyRule: ({ recordId }, account, context) =>
+    applyPaymentDeletion(listLumpSumShares(account, recordId), recordId, context),
   getSubject: ({ recordId, debtId }, account) =>
     getDebtSubject(account, { ...account.debts[debtId], ...account.payments[recordId] }),
 };

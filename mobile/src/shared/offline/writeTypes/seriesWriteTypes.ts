@@ -14,8 +14,8 @@ export const SERIES_EDIT: WriteType<'updateSeries'> = {
   }),
   applyRule({ recordId, fields }, account, context) {
     const series = getRecord(account.series, recordId);
-    const debtor = getRecord(account.debtors, series.debtorId);
-    return applySeriesEdit({ series, debtor }, fields, context);
+    const debtor = getRecord(account.debtors, fields.debtorId ?? series.debtorId);
+    return applySeriesEdit({ series, debtors: [debtor] }, fields, context);
   },
   getSubject({ recordId, fields }, account) {
     const series = account.series[recordId];

@@ -1,6 +1,5 @@
+import { listPaymentOptions } from '@dueleaf/domain';
 import { expect, it } from 'vitest';
-
-import { listPaymentOptions } from '../paymentOptions';
 
 const BANK_TRANSFER = {
   type: 'bank_transfer',

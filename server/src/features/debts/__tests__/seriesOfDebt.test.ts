@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
 
-import { setUpSeries } from './seriesFixture';
 import { createDebtor } from '../../../../test/factories';
 import { fetchFieldValues, fetchSeries } from '../../../../test/queries';
+import { setUpSeries } from '../../../../test/seriesFixture';
 
 it('starts a series without past cycles when an edit adds recurrence', async () => {
   const { server, lender, debt } = await setUpSeries({ recurrence: 'none' });

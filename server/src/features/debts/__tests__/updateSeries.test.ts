@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
-import { setUpSeries } from './seriesFixture';
 import { fetchFieldValues } from '../../../../test/queries';
+import { setUpSeries } from '../../../../test/seriesFixture';
 
 it('applies a new template to future cycles only', async () => {
   const { server, lender, seriesUrl } = await setUpSeries({ amountMinor: 5000 });

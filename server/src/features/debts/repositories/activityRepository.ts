@@ -28,20 +28,35 @@ export async function insertAuditEvents(
   { database, ownerId, now }: OwnerScope,
   events: NewAuditEvent[],
 ): Promise<void> {
-  const rows = events.map(({ debt, type, actor, detail = null, amountMinor }) => ({
+  const rows = events.map(({ debt, amountMinor, fieldChanges, ...event }) => ({
+    ...event,
     ownerId,
     debtId: debt.id,
     debtorId: debt.debtorId,
-    type,
-    actor,
+    recipientVersion: debt.recipientVersion,
     at: now,
-    detail,
     amountMinor: amountMinor ?? debt.outstandingMinor,
     currency: debt.currency,
+    fieldChanges: fieldChanges ? JSON.stringify(fieldChanges) : null,
   }));
   for (const chunk of splitIntoChunks(rows)) {
     await database.insertInto('auditEvents').values(chunk).execute();
   }
+}
+
+export async function moveAuditEvents(
+  { database, ownerId }: OwnerScope,
+  sourceDebtorId: string,
+  debtorId: string,
+): Promise<void> {
+  const debtIds = database.selectFrom('debts').select('id').where('debtorId', '=', debtorId);
+  await database
+    .updateTable('auditEvents')
+    .set({ debtorId })
+    .where('ownerId', '=', ownerId)
+    .where('debtId', 'in', debtIds)
+    .where('debtorId', '=', sourceDebtorId)
+    .execute();
 }
 
 export function listAuditEvents(
@@ -60,6 +75,10 @@ export function listAuditEvents(
       'auditEvents.actor',
       'auditEvents.at',
       'auditEvents.detail',
+      'reason',
+      'paymentKind',
+      'fieldChanges',
+      'groupId',
       'auditEvents.amountMinor',
       'auditEvents.currency',
       'debts.title as debtTitle',

@@ -26,10 +26,11 @@ const NEWEST_FIRST = createNewestFirstOrder('debts');
 
 export function buildDebtRows(debts: Debt[], timeZone: TimeZone): Insertable<Tables['debts']>[] {
   return debts.map((debt) => {
-    const { debtorName, deliveries, ...columns } = debt;
+    const { debtorName, deliveries, unsentAnswers, ...columns } = debt;
     return {
       ...columns,
       deliveries: JSON.stringify(deliveries),
+      unsentAnswers: JSON.stringify(unsentAnswers),
       advanceAt: getAdvanceTime(debt, timeZone),
       nextDeliveryAt: getNextDeliveryTime(debt),
     };
@@ -72,6 +73,33 @@ export function listDebtsOfReceipt(scope: OwnerScope, receiptId: string): Promis
 export function listOpenDebts(scope: OwnerScope, debtorId?: string): Promise<Debt[]> {
   const query = selectDebts(scope).where('status', 'in', OPEN_STATUSES);
   return (debtorId ? query.where('debtorId', '=', debtorId) : query).execute();
+}
+
+export function listClaimedDebts(scope: OwnerScope, debtorId: string): Promise<Debt[]> {
+  return selectDebts(scope)
+    .where('debtorId', '=', debtorId)
+    .where('status', '=', 'claimed')
+    .execute();
+}
+
+export function listDebtsOfBatch(scope: OwnerScope, batchId: string): Promise<Debt[]> {
+  return selectDebts(scope).where('batchId', '=', batchId).execute();
+}
+
+export function listLatestDebtsOfActiveSeries(scope: OwnerScope): Promise<Debt[]> {
+  const { database, ownerId } = scope;
+  const seriesIds = database
+    .selectFrom('series')
+    .select('id')
+    .where('ownerId', '=', ownerId)
+    .where('active', '=', true);
+
+  return selectDebts(scope)
+    .distinctOn('parentSeriesId')
+    .where('parentSeriesId', 'in', seriesIds)
+    .orderBy('parentSeriesId')
+    .orderBy('startDate', 'desc')
+    .execute();
 }
 
 export function listDebtsWithDeliveries(scope: OwnerScope): Promise<Debt[]> {

@@ -51,6 +51,7 @@ function selectDebtors({ database, ownerId }: OwnerScope): DebtorQuery<Debtor> {
   return database
     .selectFrom('debtors')
     .select(['id', 'ownerId', 'name', 'email', 'phone', 'contactRef', 'language', 'createdAt'])
+    .select(['statementToken', 'statementSentChannels'])
     .select(OPTED_OUT_CHANNELS.as('optedOutChannels'))
     .where('ownerId', '=', ownerId)
     .where('deletedAt', 'is', null);

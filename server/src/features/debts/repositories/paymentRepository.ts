@@ -1,16 +1,33 @@
-import type { Page, PageQuery, Payment } from '@dueleaf/domain';
+import {
+  calendarDateSchema,
+  groupPayments,
+  idSchema,
+  instantSchema,
+  type LumpSum,
+  type Page,
+  type PageQuery,
+  type Payment,
+} from '@dueleaf/domain';
 import type { SelectQueryBuilder } from 'kysely';
+import { z } from 'zod';
 
 import type { OwnerScope } from '../../../database/connection';
-import { createNewestFirstOrder, fetchPage } from '../../../database/pagination';
+import { createNewestFirstOrder, fetchPage, type SortOrder } from '../../../database/pagination';
 import type { Tables } from '../../../database/tables';
 
-export interface PaymentWithDebt extends Payment {
+export interface ExportedPayment extends Payment {
   debtTitle: string;
   debtorName: string;
 }
 
 const NEWEST_FIRST = createNewestFirstOrder('payments');
+
+const LATEST_DATE_FIRST: SortOrder<Payment> = {
+  columns: ['paidDate', 'createdAt', 'id'],
+  direction: 'desc',
+  keySchema: z.tuple([calendarDateSchema, instantSchema, idSchema]),
+  getKey: (payment) => [payment.paidDate, payment.createdAt, payment.id],
+};
 
 function selectPayments({
   database,
@@ -26,22 +43,43 @@ export function findPayment(scope: OwnerScope, id: string): Promise<Payment | un
   return selectPayments(scope).where('id', '=', id).executeTakeFirst();
 }
 
+/** `id` is a `lumpSumId`, or the id of a single payment. */
+export async function findLumpSum(scope: OwnerScope, id: string): Promise<LumpSum | undefined> {
+  const payments = await selectPayments(scope)
+    .where((builder) => builder.or({ id, lumpSumId: id }))
+    .execute();
+  return groupPayments(payments)[0];
+}
+
 export function listPaymentsById(scope: OwnerScope, ids: string[]): Promise<Payment[]> {
   return selectPayments(scope).where('id', 'in', ids).execute();
 }
 
-export function listPaymentsOfDebt(
+export function listPaymentsOfDebt(scope: OwnerScope, debtId: string): Promise<Payment[]> {
+  return selectPayments(scope).where('debtId', '=', debtId).execute();
+}
+
+export function getPaymentPage(
   scope: OwnerScope,
   debtId: string,
   pageQuery: PageQuery,
 ): Promise<Page<Payment>> {
-  return fetchPage(selectPayments(scope).where('debtId', '=', debtId), NEWEST_FIRST, pageQuery);
+  return fetchPage(
+    selectPayments(scope).where('debtId', '=', debtId),
+    LATEST_DATE_FIRST,
+    pageQuery,
+  );
 }
 
-export function listPaymentsWithDebts(
+export function listPaymentsOfDebtor(scope: OwnerScope, debtorId: string): Promise<Payment[]> {
+  const debtIds = scope.database.selectFrom('debts').select('id').where('debtorId', '=', debtorId);
+  return selectPayments(scope).where('debtId', 'in', debtIds).execute();
+}
+
+export function listExportedPayments(
   scope: OwnerScope,
   pageQuery: PageQuery,
-): Promise<Page<PaymentWithDebt>> {
+): Promise<Page<ExportedPayment>> {
   const query = selectPayments(scope)
     .innerJoin('debts', 'debts.id', 'payments.debtId')
     .innerJoin('debtors', 'debtors.id', 'debts.debtorId')

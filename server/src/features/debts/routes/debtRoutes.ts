@@ -1,8 +1,11 @@
 import {
+  createDebtBatchSchema,
   createDebtSchema,
   createPageSchema,
+  debtBatchSchema,
   debtSchema,
   debtStatusSchema,
+  deleteDebtSchema,
   idSchema,
   pageQuerySchema,
   singleLineTextSchema,
@@ -17,8 +20,10 @@ import {
   noContentSchema,
 } from '../../../http/routeSchemas';
 import type { ServerContext } from '../../../services';
-import { createDebt, deleteDebt, editDebt } from '../debtWrites';
+import { createDebt, createDebtBatch, deleteDebt, editDebt, findDebtBatch } from '../debtWrites';
 import { findDebt, getDebt, listDebts } from '../repositories/debtRepository';
+
+const MAX_BATCH_BODY_BYTES = 8 * 1024 * 1024;
 
 const debtListQuerySchema = pageQuerySchema.extend({
   status: createListFilterSchema(debtStatusSchema).optional(),
@@ -51,6 +56,21 @@ export function registerDebtRoutes(app: HttpApp, context: ServerContext): void {
       }),
   });
 
+  app.post('/debts/batch', {
+    bodyLimit: MAX_BATCH_BODY_BYTES,
+    schema: {
+      summary: 'Create several debtors and debts, all or none',
+      body: createDebtBatchSchema,
+      response: { 201: debtBatchSchema },
+    },
+    handler: ({ body }, reply) =>
+      handleWrite(context, reply, {
+        statusCode: 201,
+        execute: (transaction) => createDebtBatch(transaction, body),
+        findRecord: findDebtBatch,
+      }),
+  });
+
   app.patch('/debts/:id', {
     schema: {
       summary: 'Edit a debt',
@@ -70,12 +90,13 @@ export function registerDebtRoutes(app: HttpApp, context: ServerContext): void {
     schema: {
       summary: 'Delete a debt',
       params: idParamsSchema,
+      body: deleteDebtSchema.nullish(),
       response: { 204: noContentSchema },
     },
-    handler: ({ params }, reply) =>
+    handler: ({ params, body }, reply) =>
       handleWrite(context, reply, {
         statusCode: 204,
-        execute: (transaction) => deleteDebt(transaction, params.id),
+        execute: (transaction) => deleteDebt(transaction, params.id, body ?? {}),
       }),
   });
 }

@@ -1,7 +1,9 @@
 import {
   createDebtorSchema,
   createPageSchema,
+  debtorActionSchema,
   debtorWithBalancesSchema,
+  mergeDebtorsSchema,
   pageQuerySchema,
   updateDebtorSchema,
 } from '@dueleaf/domain';
@@ -10,7 +12,7 @@ import type { HttpApp } from '../../../http/createHttpApp';
 import { handleWrite } from '../../../http/handleWrite';
 import { idParamsSchema, noContentSchema } from '../../../http/routeSchemas';
 import type { ServerContext } from '../../../services';
-import { createDebtor, deleteDebtor, editDebtor } from '../debtorWrites';
+import { createDebtor, deleteDebtor, editDebtor, mergeDebtors } from '../debtorWrites';
 import {
   findDebtorWithBalances,
   getDebtorWithBalances,
@@ -65,16 +67,32 @@ export function registerDebtorRoutes(app: HttpApp, context: ServerContext): void
       }),
   });
 
+  app.post('/debtors/:id/merge', {
+    schema: {
+      summary: "Move another debtor's debts and series to this one, and delete the other",
+      params: idParamsSchema,
+      body: mergeDebtorsSchema,
+      response: { 200: debtorWithBalancesSchema },
+    },
+    handler: ({ params, body }, reply) =>
+      handleWrite(context, reply, {
+        statusCode: 200,
+        execute: (transaction) => mergeDebtors(transaction, params.id, body),
+        findRecord: findDebtorWithBalances,
+      }),
+  });
+
   app.delete('/debtors/:id', {
     schema: {
       summary: 'Delete a debtor who has no open debt or active series',
       params: idParamsSchema,
+      body: debtorActionSchema.nullish(),
       response: { 204: noContentSchema },
     },
-    handler: ({ params }, reply) =>
+    handler: ({ params, body }, reply) =>
       handleWrite(context, reply, {
         statusCode: 204,
-        execute: (transaction) => deleteDebtor(transaction, params.id),
+        execute: (transaction) => deleteDebtor(transaction, params.id, body ?? {}),
       }),
   });
 }

@@ -1,6 +1,8 @@
 import {
+  createLumpSumSchema,
   createPageSchema,
   createPaymentSchema,
+  lumpSumSchema,
   pageQuerySchema,
   paymentSchema,
 } from '@dueleaf/domain';
@@ -9,21 +11,21 @@ import type { HttpApp } from '../../../http/createHttpApp';
 import { handleWrite } from '../../../http/handleWrite';
 import { idParamsSchema, noContentSchema } from '../../../http/routeSchemas';
 import type { ServerContext } from '../../../services';
-import { deletePayment, recordPayment } from '../paymentWrites';
+import { deletePayment, recordLumpSum, recordPayment } from '../paymentWrites';
 import { getDebt } from '../repositories/debtRepository';
-import { findPayment, listPaymentsOfDebt } from '../repositories/paymentRepository';
+import { findLumpSum, findPayment, getPaymentPage } from '../repositories/paymentRepository';
 
 export function registerPaymentRoutes(app: HttpApp, context: ServerContext): void {
   app.get('/debts/:id/payments', {
     schema: {
-      summary: "List a debt's payments, newest first",
+      summary: "List a debt's payments by date, latest first",
       params: idParamsSchema,
       querystring: pageQuerySchema,
       response: { 200: createPageSchema(paymentSchema) },
     },
     handler: async ({ scope, params, query }) => {
       const debt = await getDebt(scope, params.id);
-      return listPaymentsOfDebt(scope, debt.id, query);
+      return getPaymentPage(scope, debt.id, query);
     },
   });
 
@@ -39,6 +41,21 @@ export function registerPaymentRoutes(app: HttpApp, context: ServerContext): voi
         statusCode: 201,
         execute: (transaction) => recordPayment(transaction, params.id, body),
         findRecord: findPayment,
+      }),
+  });
+
+  app.post('/debtors/:id/payments', {
+    schema: {
+      summary: "Allocate one amount over a debtor's unpaid debts",
+      params: idParamsSchema,
+      body: createLumpSumSchema,
+      response: { 201: lumpSumSchema },
+    },
+    handler: ({ params, body }, reply) =>
+      handleWrite(context, reply, {
+        statusCode: 201,
+        execute: (transaction) => recordLumpSum(transaction, params.id, body),
+        findRecord: findLumpSum,
       }),
   });
 

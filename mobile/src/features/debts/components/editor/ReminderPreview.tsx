@@ -48,7 +48,7 @@ export function ReminderPreview({ form: { control }, debt }: ReminderPreviewProp
   const savedDebt = debt
     ? editOpenDebt(debt, fields, context)
     : startFirstReminder(buildDebt(newDebt, context), undefined, context);
-  const input = { debt: savedDebt, debtor: { optedOutChannels: [] }, otherDebts: [] };
+  const input = { debt: savedDebt, debtor: { id: '', optedOutChannels: [] }, otherDebts: [] };
   const reminders = forecastReminders(input, 3, context);
   const dates = [...new Set(reminders.map(({ sendAt }) => getLocalDate(sendAt, context.timeZone)))];
 

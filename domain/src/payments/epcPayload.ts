@@ -1,6 +1,5 @@
-import type { PaymentMethod } from '@dueleaf/domain';
-
-import { truncateToBytes } from './truncateToBytes';
+import type { PaymentMethod } from './paymentMethodSchemas';
+import { truncateToBytes } from '../text/displayText';
 
 const MAX_PAYLOAD_BYTES = 331;
 

@@ -1,24 +1,23 @@
-import { stringify as formatQuery } from 'node:querystring';
-
+import { createEpcPayload } from './epcPayload';
+import { formatIban, isSepaIban } from './iban';
 import {
-  type Debt,
-  formatDecimalAmount,
-  formatIban,
-  isSepaIban,
   type PaymentMethod,
   type PaymentMethodType,
   supportsCurrency,
-} from '@dueleaf/domain';
+} from './paymentMethodSchemas';
+import type { Balance } from '../money/balances';
+import { formatDecimalAmount } from '../money/formatAmount';
+import { truncateToBytes } from '../text/displayText';
 
-import { createEpcPayload } from './epcPayload';
-import { truncateToBytes } from './truncateToBytes';
-
-interface PayableDebt extends Pick<Debt, 'outstandingMinor' | 'currency' | 'title'> {
+/** What the debtor is asked to pay. */
+export interface PaymentRequest extends Balance {
+  /** The reference of the transfer. */
+  title: string;
   lenderName: string;
   paymentMethods: PaymentMethod[];
 }
 
-/** A payment method with the debt's amount and title filled in. */
+/** A payment method with the request's amount and title filled in. */
 export interface PaymentOption {
   type: PaymentMethodType;
   /** Shown as text too, because a link or QR code may not work in the debtor's app. */
@@ -30,12 +29,18 @@ export interface PaymentOption {
 /** Keeps the QR code of a UPI link small enough to scan. */
 const MAX_UPI_TEXT_BYTES = 50;
 
+function formatQuery(parameters: Record<string, string>): string {
+  return Object.entries(parameters)
+    .map(([name, value]) => `${name}=${encodeURIComponent(value)}`)
+    .join('&');
+}
+
 function createPaymentOption(
   method: PaymentMethod,
-  debt: PayableDebt,
+  request: PaymentRequest,
 ): Omit<PaymentOption, 'type'> {
-  const { outstandingMinor, currency, title, lenderName } = debt;
-  const amount = formatDecimalAmount(outstandingMinor, currency);
+  const { amountMinor, currency, title, lenderName } = request;
+  const amount = formatDecimalAmount(amountMinor, currency);
 
   switch (method.type) {
     case 'bank_transfer':
@@ -69,7 +74,7 @@ function createPaymentOption(
     case 'revolut':
       return {
         details: { handle: `@${method.handle}` },
-        url: `https://revolut.me/${method.handle}?amount=${outstandingMinor}&currency=${currency}`,
+        url: `https://revolut.me/${method.handle}?amount=${amountMinor}&currency=${currency}`,
       };
     case 'upi': {
       const query = {
@@ -86,9 +91,9 @@ function createPaymentOption(
   }
 }
 
-/** Lists the lender's payment methods that support the debt's currency. */
-export function listPaymentOptions(debt: PayableDebt): PaymentOption[] {
-  return debt.paymentMethods
-    .filter((method) => supportsCurrency(method.type, debt.currency))
-    .map((method) => ({ type: method.type, ...createPaymentOption(method, debt) }));
+/** Lists the lender's payment methods that support the request's currency. */
+export function listPaymentOptions(request: PaymentRequest): PaymentOption[] {
+  return request.paymentMethods
+    .filter((method) => supportsCurrency(method.type, request.currency))
+    .map((method) => ({ type: method.type, ...createPaymentOption(method, request) }));
 }

@@ -1,0 +1,127 @@
+import type { DebtShare } from './allocateAmount';
+import { allowsPaymentNotice } from './paymentNotices';
+import type { Payment, PaymentFields } from './paymentSchemas';
+import { validatePayment, validateReceivedAmount } from './validatePayment';
+import type { Instant } from '../dates/calendarDate';
+import { addMilliseconds, MINUTE_MS } from '../dates/instants';
+import type { Debt } from '../debts/debtSchemas';
+import { NO_PROMISE, setDebtStatus } from '../debts/debtState';
+import { getNextDueDate } from '../installments/installments';
+import { splitAmountProportionally } from '../money/splitAmount';
+import { recomputeNextReminder, resumeAfterInterval } from '../reminders/reminderSchedule';
+import { moveIntoSendWindow } from '../reminders/sendWindow';
+import { removeClaimAnswer } from '../replies/claims';
+import { type Changes, groupEvents, type NewAuditEvent } from '../rules/changes';
+import { deriveRecordId, type RuleContext } from '../rules/ruleContext';
+
+interface Allocation {
+  shares: DebtShare[];
+  /** The claimed debts whose claim the payment answers. They need not have a share. */
+  answeredDebts: Debt[];
+}
+
+/** Gives the lender time to delete a mistaken payment before its notice is sent. */
+const PAYMENT_NOTICE_DELAY_MS = 10 * MINUTE_MS;
+
+export function getPaymentNoticeTime({ now, timeZone }: RuleContext): Instant {
+  return moveIntoSendWindow(addMilliseconds(now, PAYMENT_NOTICE_DELAY_MS), timeZone);
+}
+
+/** One share is stored under `fields.id`. Several are stored as a lump sum with that id. */
+function buildPayments(
+  { shares, answeredDebts }: Allocation,
+  fields: Partial<PaymentFields>,
+  context: RuleContext,
+): { debt: Debt; payment: Payment }[] {
+  const { id = deriveRecordId('payment', context), receivedAmountMinor, notifyDebtor } = fields;
+  const isLumpSum = shares.length > 1;
+  const receivedAmounts = receivedAmountMinor
+    ? splitAmountProportionally(
+        receivedAmountMinor,
+        shares.map((share) => share.amountMinor),
+      )
+    : [];
+
+  return shares.map(({ debt, amountMinor }, index) => ({
+    debt,
+    payment: {
+      id: isLumpSum ? deriveRecordId(`payment/${debt.id}`, context) : id,
+      lumpSumId: isLumpSum ? id : null,
+      debtId: debt.id,
+      amountMinor,
+      currency: debt.currency,
+      kind: fields.kind ?? 'money',
+      receivedAmountMinor: receivedAmounts[index] ?? null,
+      receivedCurrency: fields.receivedCurrency ?? null,
+      paidDate: fields.paidDate ?? context.today,
+      note: fields.note ?? null,
+      // A payment that closes a claimed debt ends its claim too.
+      claimedAt:
+        answeredDebts[0]?.claimedAt ??
+        (amountMinor === debt.outstandingMinor ? debt.claimedAt : null),
+      planVersion: debt.planVersion,
+      noticeAt: notifyDebtor && allowsPaymentNotice(debt) ? getPaymentNoticeTime(context) : null,
+      createdAt: context.now,
+    },
+  }));
+}
+
+/** A promise on an installment plan is kept once the installments up to its date are covered. */
+function clearKeptPromise(debt: Debt): Debt {
+  const isKept =
+    debt.installmentPlan && debt.promisedDate && getNextDueDate(debt) > debt.promisedDate;
+  return isKept ? { ...debt, ...NO_PROMISE } : debt;
+}
+
+function subtractPayment(
+  previous: Debt,
+  amountMinor: number,
+  answersClaim: boolean,
+  context: RuleContext,
+): Debt {
+  const debt = clearKeptPromise({
+    ...previous,
+    outstandingMinor: previous.outstandingMinor - amountMinor,
+    unsentAnswers: removeClaimAnswer(previous.unsentAnswers),
+  });
+
+  if (debt.outstandingMinor === 0) {
+    return setDebtStatus(debt, 'paid', context);
+  }
+  return answersClaim ? resumeAfterInterval(debt, context) : recomputeNextReminder(debt, context);
+}
+
+/** Records one payment per share. Every rule that records a payment ends here. */
+export function recordShares(
+  allocation: Allocation,
+  fields: Partial<PaymentFields>,
+  context: RuleContext,
+): Changes {
+  const items = buildPayments(allocation, fields, context);
+  validateReceivedAmount(fields);
+  items.forEach(({ debt, payment }) => validatePayment(debt, payment, context));
+
+  const answeredIds = new Set(allocation.answeredDebts.map((debt) => debt.id));
+  const updatedDebts = new Map(
+    allocation.answeredDebts.map((debt) => [debt.id, resumeAfterInterval(debt, context)]),
+  );
+  for (const { debt, payment } of items) {
+    updatedDebts.set(
+      debt.id,
+      subtractPayment(debt, payment.amountMinor, answeredIds.has(debt.id), context),
+    );
+  }
+
+  const events = items.map(({ debt, payment }): NewAuditEvent => ({
+    type: payment.amountMinor === debt.outstandingMinor ? 'paid' : 'payment_recorded',
+    actor: 'lender',
+    debt,
+    amountMinor: payment.amountMinor,
+    paymentKind: payment.kind,
+  }));
+  return {
+    newPayments: items.map(({ payment }) => payment),
+    updatedDebts: [...updatedDebts.values()],
+    events: groupEvents(events, context),
+  };
+}

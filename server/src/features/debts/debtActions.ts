@@ -1,0 +1,84 @@
+import {
+  applyDisputeDismissal,
+  applyFailureDismissal,
+  applyManualReminder,
+  applyReminderRelease,
+  applyShare,
+  applyStatusAction,
+  type Debt,
+  type DebtActionRequest,
+  type DismissDisputeRequest,
+  type LenderStatusAction,
+  type ReleaseRemindersRequest,
+  type StatusActionRequest,
+} from '@dueleaf/domain';
+
+import { getDebtor } from './repositories/debtorRepository';
+import { getDebt, listClaimedDebts, listDebtsById } from './repositories/debtRepository';
+import { listPaymentsOfDebtor } from './repositories/paymentRepository';
+import { saveChanges, saveDebtChanges } from './saveChanges';
+import type { LenderTransaction } from '../../database/lenderTransaction';
+
+export async function changeDebtStatus(
+  transaction: LenderTransaction,
+  id: string,
+  request: StatusActionRequest & { action: LenderStatusAction },
+): Promise<Debt> {
+  const debt = await getDebt(transaction, id);
+  const claimedDebts = debt.claimedAt ? await listClaimedDebts(transaction, debt.debtorId) : [];
+  const debtorPayments = debt.claimedAt
+    ? await listPaymentsOfDebtor(transaction, debt.debtorId)
+    : [];
+
+  const changes = applyStatusAction({ debt, claimedDebts, debtorPayments }, request, transaction);
+  return saveDebtChanges(transaction, debt, changes);
+}
+
+export async function dismissDispute(
+  transaction: LenderTransaction,
+  id: string,
+  request: DismissDisputeRequest,
+): Promise<Debt> {
+  const debt = await getDebt(transaction, id);
+  return saveDebtChanges(transaction, debt, applyDisputeDismissal(debt, request, transaction));
+}
+
+export async function dismissFailure(
+  transaction: LenderTransaction,
+  id: string,
+  request: DebtActionRequest,
+): Promise<Debt> {
+  const debt = await getDebt(transaction, id);
+  return saveDebtChanges(transaction, debt, applyFailureDismissal(debt, request, transaction));
+}
+
+export async function recordShare(
+  transaction: LenderTransaction,
+  id: string,
+  request: DebtActionRequest,
+): Promise<Debt> {
+  const debt = await getDebt(transaction, id);
+  return saveDebtChanges(transaction, debt, applyShare(debt, request, transaction));
+}
+
+export async function requestManualReminder(
+  transaction: LenderTransaction,
+  id: string,
+  request: DebtActionRequest,
+): Promise<Debt> {
+  const debt = await getDebt(transaction, id);
+  const debtor = await getDebtor(transaction, debt.debtorId);
+  return saveDebtChanges(
+    transaction,
+    debt,
+    applyManualReminder({ debt, debtor }, request, transaction),
+  );
+}
+
+export async function releaseReminders(
+  transaction: LenderTransaction,
+  { debtIds, submittedAt }: ReleaseRemindersRequest,
+): Promise<void> {
+  const debts = await listDebtsById(transaction, debtIds);
+  await saveChanges(transaction, applyReminderRelease(debts, submittedAt, transaction));
+}
