@@ -12,7 +12,7 @@ const UNDEFINED_DATABASE_CODE = '3D000';
 /** `URL` cannot parse a PostgreSQL URL that has a user but no host. */
 const DATABASE_PATH_PATTERN = /^(\w+:\/\/[^/?]*)\/?([^?]*)/;
 
-/** Reaches the local server as psql does: by its Unix socket if possible, as the OS user. */
+/** Uses the defaults of psql: the Unix socket if it exists, and the OS user. */
 function getDefaultDatabaseUrl(): string {
   const hasSocket = existsSync(`${SOCKET_DIRECTORY}/.s.PGSQL.${process.env.PGPORT ?? 5432}`);
   const host = process.env.PGHOST ?? (hasSocket ? SOCKET_DIRECTORY : 'localhost');

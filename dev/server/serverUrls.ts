@@ -14,7 +14,7 @@ export function getLocalUrl(boundAddress: AddressInfo): string {
   return formatUrl(boundAddress, LOOPBACK_ADDRESS);
 }
 
-/** The URL for links. For a server that listens on every interface, a phone can open it. */
+/** The base URL of links. A wildcard `boundAddress` is replaced with the LAN address. */
 export function getNetworkUrl(boundAddress: AddressInfo, interfaces = networkInterfaces()): string {
   const lanInterface = Object.values(interfaces)
     .flat()

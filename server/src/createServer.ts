@@ -40,7 +40,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   const context = { ...services, database: createDatabase(requestPool), logger };
   registerRoutes(app, context, ipRateLimits);
 
-  // Jobs have their own pool, so that hanging sends cannot take the connections of requests.
+  // Jobs have their own pool, so that hanging sends cannot exhaust `requestPool`.
   const jobRunner = createJobRunner({ databaseUrl, services, concurrency: jobConcurrency, logger });
 
   async function close(): Promise<void> {

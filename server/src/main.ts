@@ -14,7 +14,10 @@ import { checkDatabaseConnection, CommandError, runCommand } from './startup/com
 import { closeOnSignal, startListening } from './startup/serverLifecycle';
 import { productionSettingsSchema, readSettings } from './startup/settings';
 
-function configureFacebook(appId?: string, appSecret?: string): FacebookVerifier | null {
+function createConfiguredFacebookVerifier(
+  appId?: string,
+  appSecret?: string,
+): FacebookVerifier | null {
   if (appId && appSecret) {
     return createFacebookVerifier(appId, appSecret);
   }
@@ -44,7 +47,10 @@ await runCommand(async () => {
       googleVerifier: settings.GOOGLE_CLIENT_IDS
         ? createGoogleVerifier(settings.GOOGLE_CLIENT_IDS)
         : null,
-      facebookVerifier: configureFacebook(settings.FACEBOOK_APP_ID, settings.FACEBOOK_APP_SECRET),
+      facebookVerifier: createConfiguredFacebookVerifier(
+        settings.FACEBOOK_APP_ID,
+        settings.FACEBOOK_APP_SECRET,
+      ),
       rateSource: createFileRateSource(settings.RATES_FILE),
       fileStorage: createDiskFileStorage(settings.STORAGE_DIRECTORY),
       receiptOcr: createLocalReceiptOcr(),

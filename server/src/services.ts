@@ -22,7 +22,7 @@ export interface EmailMessage {
 }
 
 export interface EmailSender {
-  /** The number of messages that it can send at once. */
+  /** The maximum number of concurrent sends. */
   connectionCount: number;
   /** Rejects, within a bounded time, unless the provider accepts `message`. */
   sendEmail: (message: EmailMessage) => Promise<SendAcknowledgement>;
@@ -47,7 +47,7 @@ export interface PushMessage {
 }
 
 export interface PushSender {
-  /** Runs inside the transaction that caused `message`, so it must not wait for a network. */
+  /** Runs inside the transaction that caused `message`, so it must do no network I/O. */
   sendPush: (scope: OwnerScope, message: PushMessage) => Promise<void>;
 }
 
@@ -98,7 +98,7 @@ export interface RateSource {
   loadRates: () => Promise<Omit<ExchangeRates, 'fetchedAt'>>;
 }
 
-/** What an entry point hands to `createServer`. */
+/** The adapters that an entry point passes to `createServer`. */
 export interface Services {
   clock: Clock;
   emailSender: EmailSender;

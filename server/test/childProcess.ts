@@ -10,7 +10,7 @@ const SETTING_NAMES = Object.keys(productionSettingsSchema.shape);
 
 /** Runs the entry point `scriptPath`, relative to the repository root, until the test ends. */
 export function startProcess(scriptPath: string, settings: object, scriptArguments: string[] = []) {
-  // An empty variable hides the developer's .env value, and counts as unset.
+  // An empty variable overrides the developer's .env value, and counts as unset.
   const emptySettings = Object.fromEntries(SETTING_NAMES.map((name) => [name, '']));
   const child = spawn(process.execPath, ['--import', 'tsx', scriptPath, ...scriptArguments], {
     cwd: fileURLToPath(new URL('../..', import.meta.url)),

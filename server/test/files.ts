@@ -17,7 +17,7 @@ export function createPng(width = 40, height = 30) {
     .toBuffer();
 }
 
-/** Builds a multipart body. The file's name and declared type say nothing about its content. */
+/** Builds a multipart body. `fileName` and the declared MIME type do not depend on `content`. */
 export function buildUpload(
   content: Buffer | string,
   { fileName = 'photo.jpg', ...fields }: Record<string, string> = {},

@@ -53,6 +53,6 @@ export async function receiveCode(server: TestServer) {
   return /\d{6}/.exec(server.emails.at(-1)!.text)![0];
 }
 
-export function getOtherCode(code: string) {
+export function getIncorrectCode(code: string) {
   return code === '000000' ? '000001' : '000000';
 }

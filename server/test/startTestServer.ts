@@ -18,7 +18,7 @@ export interface TestServerOptions extends Partial<Omit<ServerDependencies, 'ser
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
-/** Builds the production server on the dev fakes. Its clock and jobs move only when told to. */
+/** Builds the production server on the dev fakes. The test sets its clock and runs its jobs. */
 export async function startTestServer(
   databaseUrl: string,
   {

@@ -104,7 +104,7 @@ describe('the dev routes', () => {
     expect((await requestJson('/me', { token })).plan).toBe('pro');
   });
 
-  it('answers a clock change after the due jobs have finished, in the past too', async () => {
+  it('runs the due jobs before it responds to a clock change', async () => {
     await requestJson('/dev/clock', { body: { now: '2020-03-01T10:00:00Z' } });
     const { token } = await requestJson('/auth/email/signup', { body: buildSignUpRequest() });
     const debtor = await requestJson('/debtors', {

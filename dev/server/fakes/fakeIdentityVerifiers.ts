@@ -25,7 +25,7 @@ export const fakeGoogleVerifier: GoogleVerifier = {
   },
 };
 
-/** Its identities have no email. */
+/** Returns identities without an `email`. */
 export const fakeFacebookVerifier: FacebookVerifier = {
   verifyIdentity(credentials) {
     const token = 'accessToken' in credentials ? credentials.accessToken : credentials.idToken;

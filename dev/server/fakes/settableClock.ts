@@ -6,7 +6,7 @@ export interface SettableClock extends Clock {
   setTime: (instant: Instant) => void;
 }
 
-/** Starts at the system time, and runs on from each time that is set. */
+/** Returns the system time plus an offset, which `setTime` changes. */
 export function createSettableClock(): SettableClock {
   let offsetMs = 0;
   return {

@@ -39,7 +39,7 @@ async function findNextDueTime({ database }: ServerContext): Promise<Instant | u
   return row?.dueAt ?? undefined;
 }
 
-/** Stops the clock at each reminder and cycle on the way to `endTime`. */
+/** Runs the due jobs at each `nextReminderAt` and `nextCycleAt` before `endTime`. */
 async function runSchedulerUntil(
   { server, clock, runDueJobs }: DevTools,
   endTime: Instant,

@@ -93,7 +93,7 @@ export function listSeedSteps(account: SeedAccount, ownerId: string, now: Instan
 
   return account.debts.flatMap((debt, debtIndex) => {
     const id = randomUUID();
-    // Varied minutes keep the activity feed from looking generated.
+    // `minute` differs per debt, so that the activity feed shows distinct times.
     const minute = 4 + 13 * debtIndex;
     const creationStep: SeedStep = {
       at: getTime(debt.days.created, CREATION_HOUR, minute),

@@ -13,7 +13,7 @@ export function getElapsedMs(start: Instant, end: Instant): number {
   return Date.parse(end) - Date.parse(start);
 }
 
-/** Whether `instant` is in the `durationMs` that begin at `start`, excluding their end. */
+/** Whether `start` <= `instant` < `start` + `durationMs`. */
 export function isWithinDuration(start: Instant, durationMs: number, instant: Instant): boolean {
   const elapsedMs = getElapsedMs(start, instant);
   return elapsedMs >= 0 && elapsedMs < durationMs;
@@ -23,7 +23,7 @@ export function getLatestInstant(...instants: [Instant, ...Instant[]]): Instant 
   return instants.reduce((latest, instant) => (instant > latest ? instant : latest));
 }
 
-/** Ignores null items. Returns null if there are no others. */
+/** Returns null if `instants` has no non-null item. */
 export function findEarliestInstant(instants: (Instant | null)[]): Instant | null {
   return instants.filter((instant) => instant !== null).sort()[0] ?? null;
 }

@@ -29,8 +29,8 @@ const CURRENCY_MARKER = [
 ].join('|');
 const CURRENCY_MARKER_PATTERN = new RegExp(`^(?:${CURRENCY_MARKER})|(?:${CURRENCY_MARKER})$`, 'gi');
 
-/** `50,-` and `50.–` mean a whole amount. */
-const WHOLE_AMOUNT_SUFFIX_PATTERN = /[.,][-–]+$/;
+/** Matches the suffix of `50,-` and `50.–`, which both mean 50.00. */
+const ZERO_FRACTION_SUFFIX_PATTERN = /[.,][-–]+$/;
 const UNGROUPED_INTEGER_PATTERN = /^\d*$/;
 /** Groups of three digits, or the Indian groups of two before the last group. */
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([.,'’ ])(?:(?:\d{3}\1)*|(?:\d{2}\1)+)\d{3}$/;
@@ -116,5 +116,5 @@ export function parseAmount(text: string, currency: Currency, locale: string): P
   if (/^[-−–]/.test(numberText)) {
     return { ok: false, reason: 'not_positive' };
   }
-  return parseNumber(numberText.replace(WHOLE_AMOUNT_SUFFIX_PATTERN, ''), currency, locale);
+  return parseNumber(numberText.replace(ZERO_FRACTION_SUFFIX_PATTERN, ''), currency, locale);
 }

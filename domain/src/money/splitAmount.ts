@@ -33,7 +33,10 @@ export function splitAmountProportionally(
     };
   });
 
-  const unassignedMinor = shares.reduce((rest, share) => rest - share.amountMinor, totalMinor);
+  const unassignedMinor = shares.reduce(
+    (remainingMinor, share) => remainingMinor - share.amountMinor,
+    totalMinor,
+  );
   const sharesByRemainder = [...shares].sort((left, right) => right.remainder - left.remainder);
   for (const share of sharesByRemainder.slice(0, unassignedMinor)) {
     share.amountMinor += 1;

@@ -56,9 +56,11 @@ const NON_PROFILE_PATTERN = /^(p|r|my|app|qr|pay|account|code|\w+\.(me|com|app))
 function createHandleSchema(...urlPrefixes: string[]): z.ZodString {
   return pastedTextSchema
     .overwrite((text) => {
-      const address = text.replace(/^(https?:\/\/)?(www\.)?/i, '');
-      const prefix = urlPrefixes.find((candidate) => address.toLowerCase().startsWith(candidate));
-      const handle = prefix ? address.slice(prefix.length).replace(/[/?#].*/, '') : text;
+      const urlWithoutScheme = text.replace(/^(https?:\/\/)?(www\.)?/i, '');
+      const prefix = urlPrefixes.find((candidate) =>
+        urlWithoutScheme.toLowerCase().startsWith(candidate),
+      );
+      const handle = prefix ? urlWithoutScheme.slice(prefix.length).replace(/[/?#].*/, '') : text;
       return handle.replace(/^([@$]|%24|%40)/, '');
     })
     .refine(

@@ -10,7 +10,7 @@ const GRAPHEME_PATTERN =
 
 const ELLIPSIS = '...';
 
-export function splitGraphemes(text: string): string[] {
+function splitGraphemes(text: string): string[] {
   return text.match(GRAPHEME_PATTERN) ?? [];
 }
 

@@ -15,8 +15,8 @@ export function getLanguageOfLocale(locale: string): Language {
 }
 
 /**
- * Returns the locale of a text, so that its dates and amounts match its language. It combines
- * `debtorLanguage`, or else the lender's, with the lender's region.
+ * Returns the locale for the dates and amounts of a text: `debtorLanguage` with the region of
+ * `lenderLocale`. A null `debtorLanguage` defaults to the language of `lenderLocale`.
  */
 export function getTextLocale(
   lenderLocale: string,

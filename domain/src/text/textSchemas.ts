@@ -26,7 +26,7 @@ export const multilineTextSchema = storableTextSchema
 /** Unlike zod's default, it accepts "&" and a Punycode top-level domain. */
 const EMAIL_PATTERN = /^[\w'+&-]+(\.[\w'+&-]+)*@([a-z\d][a-z\d-]*\.)+([a-z]{2,}|xn--[a-z\d-]+)$/;
 
-/** Takes the address out of pasted text such as `Ana <ana@example.com>` or a `mailto:` link. */
+/** Extracts the address from pasted text such as `Ana <ana@example.com>` or a `mailto:` link. */
 function extractEmailAddress(text: string): string {
   const visibleText = text.replace(/\p{Cf}/gu, '').trim();
   const address = /^[^<>]*<([^<>]*)>$/.exec(visibleText)?.[1] ?? visibleText;

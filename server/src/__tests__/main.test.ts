@@ -52,7 +52,7 @@ it('names each missing or invalid setting', async () => {
   });
 });
 
-it('says what to set when the database is unreachable', async () => {
+it('names DATABASE_URL when the database is unreachable', async () => {
   const server = await startProductionServer({
     DATABASE_URL: `postgres://user@${await startClosingServer()}/dueleaf`,
   });
@@ -65,7 +65,7 @@ it('says what to set when the database is unreachable', async () => {
   });
 });
 
-it('says what to set when the port is in use', async () => {
+it('names HOST and PORT when the port is in use', async () => {
   const [, port] = (await startClosingServer()).split(':');
   const server = await startProductionServer({ PORT: port });
 

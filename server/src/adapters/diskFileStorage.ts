@@ -7,7 +7,7 @@ import type { FileStorage } from '../services';
 
 const OWNER_ONLY_MODE = 0o700;
 
-/** An error of an upload's own stream has no `syscall`, and is passed on unchanged. */
+/** Converts a file system `error`, which has a `syscall`, to an `ApiError`. Rethrows any other. */
 function throwStorageError(error: unknown): never {
   throw error instanceof Error && 'syscall' in error
     ? new ApiError('service_unavailable', 'The file storage is unavailable', { cause: error })

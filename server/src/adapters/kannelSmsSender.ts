@@ -25,7 +25,7 @@ export function createKannelSmsSender(
       const response = await fetch(url, { signal: AbortSignal.timeout(timeoutMs) });
       const responseText = await response.text();
       if (response.status !== ACCEPTED_STATUS) {
-        throw new Error(`The SMS gateway answered ${response.status}: ${responseText}`);
+        throw new Error(`The SMS gateway returned status ${response.status}: ${responseText}`);
       }
       return { providerMessageId: null };
     },

@@ -23,7 +23,7 @@ export function createSmtpEmailSender(
     url: smtpUrl,
     pool: true,
     maxConnections,
-    // The scheduler owns retries. A resend by the pool could deliver a message twice.
+    // Only the scheduler retries. A requeue by the pool could deliver a message twice.
     maxRequeues: 0,
     connectionTimeout: timeoutMs,
     greetingTimeout: timeoutMs,

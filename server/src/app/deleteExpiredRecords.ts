@@ -7,7 +7,7 @@ import { deleteExpiredCounters } from '../security/rateLimitRepository';
 import type { ServerContext } from '../services';
 import { getTimeZone } from '../time/timeZones';
 
-/** The hourly job that removes rows which already have no effect. */
+/** The hourly job. Readers check expiry themselves, so it only frees storage. */
 export async function deleteExpiredRecords({ database, clock }: ServerContext): Promise<void> {
   const now = clock.getTime();
   await deleteExpiredCounters(database, now);

@@ -5,7 +5,7 @@ import { listDueFileCleanups } from '../files/fileCleanupRepository';
 import { enqueueJobs } from '../jobs/jobQueue';
 import type { ServerContext } from '../services';
 
-/** Enqueues the jobs for everything that is due. Returns their number. */
+/** Enqueues a job per due lender, email code and file cleanup, and returns the job count. */
 export async function enqueueDueWork({ database, clock }: ServerContext): Promise<number> {
   const now = clock.getTime();
   const owners = await listOwnersWithDueWork(database, now);

@@ -6,11 +6,11 @@ import { createTaskList } from './taskList';
 import { createDatabase } from '../database/connection';
 import { createPool } from '../database/pool';
 import { JOB_PRIORITIES } from '../jobs/jobQueue';
-import { superviseRunner } from '../jobs/superviseRunner';
+import { runWithRestarts } from '../jobs/runWithRestarts';
 import type { Services } from '../services';
 
 export interface JobRunner {
-  /** Runs jobs as they are enqueued, and looks for due work every minute. */
+  /** Runs jobs as they are enqueued, and `enqueueDueWork` every minute. */
   start: () => void;
   /** Waits for the running jobs, then closes their database connections. */
   stop: () => Promise<void>;
@@ -28,7 +28,7 @@ const CRON_ITEMS = parseCrontab(`
 20 * * * * deleteExpiredRecords
 `);
 
-/** Longer than a request's, because a message whose result is not recorded is sent again. */
+/** Longer than the request timeout, because a timeout in `recordSendResult` repeats the message. */
 const JOB_STATEMENT_TIMEOUT_MS = 120_000;
 
 /** Each of the three runners listens on a connection, and the cron schedule uses another. */
@@ -85,7 +85,7 @@ export function createJobRunner({
       const onError = (error: unknown): void => logger.error(error, 'A job runner failed');
       runnersStopped = Promise.all(
         startFunctions.map((startRunner) =>
-          superviseRunner(startRunner, stopController.signal, onError),
+          runWithRestarts(startRunner, stopController.signal, onError),
         ),
       );
     },
@@ -93,7 +93,7 @@ export function createJobRunner({
     async stop() {
       stopController.abort();
       await runnersStopped;
-      // A send holds a connection, so this also waits for the sends of a replaced runner.
+      // Also waits for the sends of a runner that was restarted, because each holds a connection.
       await pool.end();
     },
   };

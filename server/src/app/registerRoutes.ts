@@ -33,7 +33,7 @@ import type { HttpApp } from '../http/createHttpApp';
 import { configurePages } from '../http/pages';
 import type { ServerContext } from '../services';
 
-/** Each process counts separately. */
+/** The counters are in memory, so each limit applies per process. */
 export interface IpRateLimits {
   signUpsPerHour: number;
   authRequestsPerMinute: number;

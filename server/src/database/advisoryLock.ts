@@ -13,7 +13,7 @@ async function releaseLock(connection: Database, lockName: string): Promise<void
 
 /**
  * Runs `operation` on one connection that holds the advisory lock `lockName`, waiting for the lock
- * if necessary. No transaction stays open, and PostgreSQL releases the lock if the process dies.
+ * if necessary. No transaction stays open, and PostgreSQL releases the lock if the process crashes.
  */
 export function runWithAdvisoryLock<Result>(
   database: Database,

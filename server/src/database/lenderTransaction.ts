@@ -50,8 +50,8 @@ function createRuleContext({ clock, smsSender }: TransactionContext, lender: Use
 
 /**
  * Runs `operation` in a transaction that first locks the lender's row. Every write of a lender's
- * data takes that lock, so what `operation` reads stays true until it commits, and writes cannot
- * deadlock. Returns undefined, without running `operation`, when the account does not exist.
+ * data takes that lock, so no row that `operation` reads changes before the commit, and writes
+ * cannot deadlock. Returns undefined, without running `operation`, if no user has `ownerId`.
  */
 export function runLenderTransaction<Result>(
   context: TransactionContext,

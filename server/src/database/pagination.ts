@@ -57,7 +57,11 @@ export async function fetchPage<Schema, TableName extends keyof Schema, Item>(
   if (cursor) {
     const key = decodeCursor(cursor, keySchema);
     if (!key) {
-      throw createFieldError('invalid_input', 'cursor', 'cursor is not a nextCursor of this list');
+      throw createFieldError(
+        'invalid_input',
+        'cursor',
+        `cursor ${cursor} is not a nextCursor of this list`,
+      );
     }
     const operator = direction === 'asc' ? sql`>` : sql`<`;
     pageQuery = pageQuery.where(

@@ -21,7 +21,7 @@ export function splitIntoChunks<Row>(rows: Row[]): Row[][] {
 export async function insertRows<Table extends RecordTable>(
   { database }: OwnerScope,
   table: Table,
-  rows: Insertable<Tables[Table]>[],
+  rows: (Insertable<Tables[Table]> & { id?: string })[],
 ): Promise<void> {
   for (const chunk of splitIntoChunks(rows)) {
     const { numInsertedOrUpdatedRows } = await database
@@ -31,7 +31,8 @@ export async function insertRows<Table extends RecordTable>(
       .executeTakeFirstOrThrow();
 
     if (Number(numInsertedOrUpdatedRows) < chunk.length) {
-      throw createFieldError('id_taken', 'id', `id is already in use in ${table}`);
+      const ids = chunk.map((row) => row.id).join(' or ');
+      throw createFieldError('id_taken', 'id', `id ${ids} is already in use in ${table}`);
     }
   }
 }

@@ -3,13 +3,13 @@ import type { Instant } from '@dueleaf/domain';
 import type { Database } from '../database/connection';
 import type { JobPayloads } from '../jobs/jobQueue';
 
-type CleanupKey = JobPayloads['cleanUpFile'];
+type CleanupPayload = JobPayloads['cleanUpFile'];
 
 export function insertFileCleanup(
   database: Database,
   storageKey: string,
   runAt: Instant,
-): Promise<CleanupKey> {
+): Promise<CleanupPayload> {
   return database
     .insertInto('fileCleanups')
     .values({ storageKey, runAt })
@@ -17,7 +17,7 @@ export function insertFileCleanup(
     .executeTakeFirstOrThrow();
 }
 
-export function listDueFileCleanups(database: Database, now: Instant): Promise<CleanupKey[]> {
+export function listDueFileCleanups(database: Database, now: Instant): Promise<CleanupPayload[]> {
   return database
     .selectFrom('fileCleanups')
     .select('id as cleanupId')
@@ -26,7 +26,7 @@ export function listDueFileCleanups(database: Database, now: Instant): Promise<C
 }
 
 /** Returns undefined when a row refers to the cleanup's file, or the cleanup is already done. */
-export async function findUnreferencedKey(
+export async function findUnreferencedStorageKey(
   database: Database,
   cleanupId: number,
 ): Promise<string | undefined> {

@@ -5,15 +5,15 @@ import sharp, { type Metadata } from 'sharp';
 const MAX_PIXEL_COUNT = 50_000_000;
 const THUMBNAIL_SIZE_PIXELS = 320;
 
-/** The limits for a thumbnail's source. A format that is not decoded by row is held in memory whole. */
+/** The limits for a thumbnail's source. A fully decoded image has all of its pixels in memory. */
 const MAX_ROW_DECODED_PIXEL_COUNT = 65_000_000;
 const MAX_FULLY_DECODED_PIXEL_COUNT = 13_000_000;
 
-// The cache would keep decoded images in memory, and erased files open.
+// The cache would keep decoded images in memory, and deleted files open.
 sharp.cache(false);
 
-/** Bounds the memory of decoding, and leaves Node's other threads to passwords and files. */
-const runOneAtATime = pLimit(1);
+/** Bounds the memory of decoding, and uses only one thread of libuv's thread pool. */
+const runSerially = pLimit(1);
 
 function throwUndecodableImage(): never {
   throw createFieldError('unsupported_media_type', 'file', 'file is not a readable image');
@@ -25,7 +25,7 @@ function readHeader(filePath: string): Promise<Metadata> {
 
 function checkPixelCount({ width, height }: Metadata, maxPixelCount: number): void {
   if (width * height > maxPixelCount) {
-    const message = `file has ${width}x${height} pixels, more than ${maxPixelCount} in all`;
+    const message = `file has ${width}x${height} pixels, which exceeds maxPixelCount ${maxPixelCount}`;
     throw createFieldError('image_too_large', 'file', message);
   }
 }
@@ -35,7 +35,7 @@ export async function validateImage(filePath: string): Promise<void> {
   checkPixelCount(await readHeader(filePath), MAX_PIXEL_COUNT);
 }
 
-/** Returns an upright, square JPEG. */
+/** Returns a square JPEG with the EXIF orientation applied. */
 export async function createThumbnail(filePath: string): Promise<Buffer> {
   const header = await readHeader(filePath);
   const isDecodedByRow = ['jpeg', 'png'].includes(header.format) && !header.isProgressive;
@@ -48,5 +48,5 @@ export async function createThumbnail(filePath: string): Promise<Buffer> {
     .resize(THUMBNAIL_SIZE_PIXELS, THUMBNAIL_SIZE_PIXELS)
     .flatten({ background: 'white' })
     .jpeg();
-  return runOneAtATime(() => thumbnail.toBuffer()).catch(throwUndecodableImage);
+  return runSerially(() => thumbnail.toBuffer()).catch(throwUndecodableImage);
 }

@@ -16,10 +16,10 @@ export interface StoredContent {
   sha256: string;
 }
 
-/** Longer than any request, so that only the file of a process that died is erased this way. */
+/** Exceeds the request timeout, so that a cleanup cannot delete the file of a running upload. */
 const ORPHAN_CLEANUP_DELAY_MS = HOUR_MS;
 
-/** Returns the key for a new file, and the cleanup that erases it unless a row refers to it. */
+/** Returns the key for a new file, and the cleanup that deletes it unless a row refers to it. */
 export async function reserveStorage({
   database,
   clock,

@@ -46,7 +46,7 @@ function decodeFileName(rawName: string): string {
   }
 }
 
-/** A long name keeps its end, which has the extension. */
+/** Keeps the last `MAX_FILE_NAME_LENGTH` characters, which include the extension. */
 function normalizeFileName(rawName = ''): string {
   const baseName = path.win32.basename(decodeFileName(rawName));
   const name = baseName
@@ -89,9 +89,9 @@ async function readParts(
 }
 
 /**
- * Gives the routes of the encapsulated `app` a multipart request's fields and stored file as its
- * body. The file is erased again unless the route commits a row that refers to it, so a refused or
- * replayed request leaves nothing behind.
+ * For the routes of the encapsulated `app`, sets `request.body` to the multipart fields and the
+ * `UploadedFile`. The file is deleted unless the route commits a row with its `storageKey`, so a
+ * refused or replayed request leaves no orphaned file.
  */
 export function configureUploads(app: HttpApp, context: ServerContext): void {
   const reservations = new WeakMap<FastifyRequest, StorageReservation>();
@@ -103,13 +103,13 @@ export function configureUploads(app: HttpApp, context: ServerContext): void {
     reservations.set(request, reservation);
     request.body = await readParts(context, request, reservation.storageKey)
       .catch(throwMultipartError)
-      // After a failure, a client can finish sending, and read the response, only if the rest is read.
+      // Drains the request after a failure, so that the client can finish and read the response.
       .finally(() => request.raw.unpipe().resume());
   });
 
   app.addHook('onSend', async (request, reply) => {
     const reservation = reservations.get(request);
-    // After a 500, a commit may still be under way, so the reservation's own cleanup decides later.
+    // After a 500 the transaction may still commit, so the file is left to the `cleanUpFile` job.
     if (reservation && reply.statusCode !== 500) {
       await cleanUpFile(context, reservation).catch((error) =>
         request.log.warn(error, 'A file cleanup failed and will be repeated'),

@@ -30,7 +30,7 @@ export type HttpApp = FastifyInstance<
   ZodTypeProvider
 >;
 
-export interface HttpOptions {
+interface HttpOptions {
   logging: LoggingOptions;
   /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header is trusted. */
   trustedProxies?: string;

@@ -56,13 +56,15 @@ async function executeOnce(
   }
 
   const requestHash = hashRequest(request);
-  const previous = await findIdempotencyRecord(transaction, key);
-  if (previous && !previous.requestHash.equals(requestHash)) {
+  const idempotencyRecord = await findIdempotencyRecord(transaction, key);
+  if (idempotencyRecord && !idempotencyRecord.requestHash.equals(requestHash)) {
     const message = `Idempotency-Key ${key} was used for a different request`;
     throw new ApiError('idempotency_key_reused', message);
   }
-  if (previous) {
-    return previous.recordId ? findRecord?.(transaction, previous.recordId) : undefined;
+  if (idempotencyRecord) {
+    return idempotencyRecord.recordId
+      ? findRecord?.(transaction, idempotencyRecord.recordId)
+      : undefined;
   }
 
   const record = await execute({ ...transaction, writeKey: key });

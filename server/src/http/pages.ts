@@ -46,12 +46,12 @@ function sendErrorPage(reply: FastifyReply, reason: string): FastifyReply {
   return sendPage(reply, 'error', language, { reason });
 }
 
-/** Every unknown token gets this page, so that nothing has to be kept of a deleted record. */
+/** The response to every unknown token, so that a deleted record needs no tombstone. */
 export function sendGonePage(reply: FastifyReply): FastifyReply {
   return sendErrorPage(reply.status(410), 'gone');
 }
 
-/** Makes the encapsulated `app` accept form posts and answer errors with a page. */
+/** Makes the encapsulated `app` accept form posts and render errors as a page. */
 export function configurePages(app: HttpApp): void {
   app.register(formbody);
   app.setNotFoundHandler((_request, reply) => sendGonePage(reply));

@@ -23,7 +23,7 @@ export type RateLimitScope = Pick<OwnerScope, 'database' | 'now'>;
 
 type LimitName = keyof typeof RATE_LIMITS;
 
-function getKeyHash(limitName: LimitName, key: string): Buffer {
+function hashCounterKey(limitName: LimitName, key: string): Buffer {
   return computeSha256(`${limitName}:${key}`);
 }
 
@@ -34,7 +34,7 @@ export async function consumeRateLimit(
   key: string,
 ): Promise<void> {
   const { maxCount, windowMs } = RATE_LIMITS[limitName];
-  const keyHash = getKeyHash(limitName, key);
+  const keyHash = hashCounterKey(limitName, key);
   const counter = await incrementCounter(database, keyHash, now, addMilliseconds(now, windowMs));
   if (counter.requestCount > maxCount) {
     throw new ApiError('rate_limited', `${limitName} exceeds the limit of ${maxCount}`, {
@@ -48,5 +48,5 @@ export function resetRateLimit(
   limitName: LimitName,
   key: string,
 ): Promise<void> {
-  return deleteCounter(database, getKeyHash(limitName, key));
+  return deleteCounter(database, hashCounterKey(limitName, key));
 }

@@ -1,8 +1,8 @@
 import { hash, verify } from '@node-rs/argon2';
 import pLimit from 'p-limit';
 
-/** Each running hash holds 19 MiB and a core. */
-const runOneAtATime = pLimit(1);
+/** Each concurrent hash would use 19 MiB and one CPU core. */
+const runSerially = pLimit(1);
 
 /** Keyboards differ in how they compose accented characters. */
 function normalizePassword(password: string): string {
@@ -11,7 +11,7 @@ function normalizePassword(password: string): string {
 
 /** The library's defaults are Argon2id with 19 MiB and two iterations. */
 export function hashPassword(password: string): Promise<string> {
-  return runOneAtATime(() => hash(normalizePassword(password)));
+  return runSerially(() => hash(normalizePassword(password)));
 }
 
 /** Takes as long for a null `passwordHash`, so that timing does not reveal which accounts exist. */
@@ -23,5 +23,5 @@ export async function verifyPassword(
     await hashPassword(password);
     return false;
   }
-  return runOneAtATime(() => verify(passwordHash, normalizePassword(password)));
+  return runSerially(() => verify(passwordHash, normalizePassword(password)));
 }

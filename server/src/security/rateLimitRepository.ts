@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 import type { Tables } from '../database/tables';
 
-/** A counter that has expired at `now` starts again, and then lasts until `newExpiresAt`. */
+/** If `expiresAt` <= `now`, resets `requestCount` to 1 and `expiresAt` to `newExpiresAt`. */
 export function incrementCounter(
   database: Database,
   keyHash: Buffer,

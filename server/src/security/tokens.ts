@@ -1,6 +1,6 @@
 import { createHash, randomBytes, randomInt } from 'node:crypto';
 
-/** No punctuation, because messaging apps cut a trailing "-" or "_" from a link. */
+/** No punctuation, because messaging apps strip a trailing "-" or "_" from a link. */
 const LINK_TOKEN_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789';
 const LINK_TOKEN_LENGTH = 32;
 const LINK_TOKEN_PATTERN = new RegExp(`^[${LINK_TOKEN_ALPHABET}]{${LINK_TOKEN_LENGTH}}$`);

@@ -29,7 +29,7 @@ async function holdLocks(statement: string) {
 }
 
 /** Suspends a write before its first change. Suspended writes resume in order of arrival. */
-export function lockLenders() {
+export function lockAllLenders() {
   return holdLocks('SELECT FROM users FOR UPDATE');
 }
 

@@ -5,7 +5,7 @@ import { setUpProduction, WAIT_OPTIONS } from './processFixtures';
 import { buildDebtRequest, createDebt, createDebtor, createLender } from '../factories';
 import { fetchBalances } from '../queries';
 
-it('answers 503 until the database is reachable again', async () => {
+it('returns 503 until the database is reachable again', async () => {
   const { production, createDebtFor } = await setUpProduction();
   const { viewToken } = await createDebtFor('sam@example.com');
   async function fetchStatuses() {

@@ -24,7 +24,7 @@ it('cancels a statement that exceeds the timeout', async () => {
   await expect(sql`SELECT pg_sleep(60)`.execute(database)).rejects.toThrow('statement timeout');
 });
 
-it('discards a connection on which the database does not answer', async () => {
+it('discards a connection on which the database does not respond', async () => {
   const proxy = await startDatabaseProxy();
   const pool = createShortTimeoutPool(proxy.url);
   const executeQuery = () => sql`SELECT 1`.execute(createDatabase(pool));
@@ -36,11 +36,11 @@ it('discards a connection on which the database does not answer', async () => {
   await expect.poll(() => pool.totalCount).toBe(0);
 });
 
-it("releases a lender's lock that a frozen process holds", async () => {
+it("releases a lender's lock that a suspended process holds", async () => {
   const { lender } = await setUpLender();
-  const frozenClient = await createShortTimeoutPool(testDatabaseUrl).connect();
-  onTestFinished(() => frozenClient.release());
-  await frozenClient.query('BEGIN; SELECT FROM users FOR UPDATE');
+  const suspendedClient = await createShortTimeoutPool(testDatabaseUrl).connect();
+  onTestFinished(() => suspendedClient.release());
+  await suspendedClient.query('BEGIN; SELECT FROM users FOR UPDATE');
 
   const response = await lender.post('/debtors', { name: 'Sam Carter' });
 

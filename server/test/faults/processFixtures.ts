@@ -37,7 +37,7 @@ export async function setUpProduction(options?: Parameters<typeof startProductio
 
   const production = await startProductionProcess(lender.token, options);
 
-  /** Leaves the first reminder of a new debt accepted by the SMTP server, but unacknowledged. */
+  /** Creates a debt whose first email the SMTP server receives but does not acknowledge. */
   async function startHangingSend(email: string) {
     const [, debt] = await Promise.all([
       production.smtp.hangAfterNextEmail(),

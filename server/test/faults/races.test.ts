@@ -1,13 +1,13 @@
 import { expect, it } from 'vitest';
 
-import { lockLenders } from './databaseLocks';
+import { lockAllLenders } from './databaseLocks';
 import { setUpProduction } from './processFixtures';
 import { setUpDebt } from '../fixtures';
 import { fetchBalances, fetchEventTypes, reloadDebt } from '../queries';
 
 /** Both operations read the same state, and then write in the order of the parameters. */
 async function runRace<First, Second>(first: () => Promise<First>, second: () => Promise<Second>) {
-  const lock = await lockLenders();
+  const lock = await lockAllLenders();
   const firstResult = first();
   await lock.waitForBlockedQueries(1);
   const secondResult = second();
@@ -22,7 +22,7 @@ it.each([
   ['confirm', 'reject', 'claimed', [200, 409], 'paid', ['claimed_paid', 'paid']],
   ['reject', 'confirm', 'claimed', [200, 409], 'active', ['claimed_paid', 'claim_rejected']],
 ] as const)(
-  'has one valid outcome when %s wins against %s',
+  'has one valid outcome when %s commits before a concurrent %s',
   async (firstAction, secondAction, initialStatus, statusCodes, status, eventTypes) => {
     const { server, lender, debt } = await setUpDebt({ debt: { status: initialStatus } });
     const sendAction = (action: string) =>
@@ -43,7 +43,7 @@ it.each([
   },
 );
 
-it('sends nothing when a delete wins against the send job', async () => {
+it('sends nothing when a delete commits before a concurrent send job', async () => {
   const { server, lender, debt } = await setUpDebt();
 
   const [response] = await runRace(() => lender.delete(`/debts/${debt.id}`), server.runDueJobs);

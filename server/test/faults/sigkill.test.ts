@@ -10,7 +10,7 @@ import { fetchAllItems } from '../queries';
 
 const RECOVERY_TIMEOUT_MS = 120_000;
 
-/** Leaves scheduled reminders due at the system time, for a lender whose send window is open. */
+/** Creates `reminderCount` reminders due at the system time, within the lender's send window. */
 async function setUpBacklog(reminderCount: number) {
   const now = new Date().toISOString();
   const timeZone = listTimeZones(now).find(

@@ -1,6 +1,6 @@
 import { expect, it, vi } from 'vitest';
 
-import { lockLenders } from './databaseLocks';
+import { lockAllLenders } from './databaseLocks';
 import { setUpProduction, WAIT_OPTIONS } from './processFixtures';
 import { fetchEventTypes } from '../queries';
 
@@ -15,9 +15,9 @@ function waitUntilNotReady(url: string) {
   );
 }
 
-it('answers the request in flight on a keep-alive connection, then exits', async () => {
+it('responds to the request in flight on a keep-alive connection, then exits', async () => {
   const { production } = await setUpProduction();
-  const lock = await lockLenders();
+  const lock = await lockAllLenders();
   const response = production.sendRequest('POST', '/debtors', { name: 'Sam Carter' });
   await lock.waitForBlockedQueries(1);
 

@@ -6,7 +6,7 @@ import { setUpProduction } from './processFixtures';
 import { buildUpload, createPdf, createPng, listStoredKeys } from '../files';
 import { fetchFieldValues } from '../queries';
 
-/** Puts a file in place of `directory`. Unlike a missing permission, that also stops root. */
+/** Replaces `directory` with a file. Unlike a permission change, that also fails for root. */
 async function runWithoutDirectory<Result>(directory: string, operation: () => Promise<Result>) {
   await rename(directory, `${directory}.original`);
   await writeFile(directory, '');
@@ -25,7 +25,7 @@ async function setUpAttachmentUpload() {
   return { production, lender, url, uploadAttachment };
 }
 
-it('answers 503 only on the routes that need the storage', async () => {
+it('returns 503 only on the routes that need the storage', async () => {
   const { production, url, uploadAttachment } = await setUpAttachmentUpload();
   const attachment = (await uploadAttachment()).body;
   const receipt = buildUpload(await createPng(), { currency: 'EUR' });

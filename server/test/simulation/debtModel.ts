@@ -48,10 +48,10 @@ export function createDebtModel(debt: Debt, wallTime: number): DebtModel {
 }
 
 export function setStatus(model: DebtModel, status: DebtModel['status'], wallTime: number) {
-  const todayAtNine = Date.parse(`${getWallDate(wallTime)}T09:00Z`);
+  const windowStartTime = Date.parse(`${getWallDate(wallTime)}T09:00Z`);
   model.status = status;
   model.lastReminderTime = null;
-  model.resumeTime = wallTime < todayAtNine ? todayAtNine : todayAtNine + DAY_MS;
+  model.resumeTime = wallTime < windowStartTime ? windowStartTime : windowStartTime + DAY_MS;
   model.pendingSends.clear();
 }
 

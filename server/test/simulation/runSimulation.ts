@@ -22,7 +22,7 @@ function createProviders() {
     attempts: [] as { channel: Channel; text: string }[],
   };
 
-  async function send(channel: Channel, { text }: { text: string }) {
+  async function sendMessage(channel: Channel, { text }: { text: string }) {
     state.attempts.push({ channel, text });
     if (state.failingChannels.includes(channel)) {
       throw new Error(`Simulated ${channel} failure`);
@@ -31,8 +31,12 @@ function createProviders() {
   }
 
   const services = {
-    emailSender: { connectionCount: 1, sendEmail: (message) => send('email', message), close() {} },
-    smsSender: { sendSms: (message) => send('sms', message) },
+    emailSender: {
+      connectionCount: 1,
+      sendEmail: (message) => sendMessage('email', message),
+      close() {},
+    },
+    smsSender: { sendSms: (message) => sendMessage('sms', message) },
   };
   return { state, services };
 }

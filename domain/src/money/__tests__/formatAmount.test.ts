@@ -8,7 +8,7 @@ describe('formatAmount', () => {
     [234075, 'EUR', 'de-DE', '2.340,75\u00A0€'],
     [25000, 'JPY', 'en-US', '¥25,000'],
     [1050, 'HUF', 'en-US', 'HUF\u00A010.50'],
-  ])('prints %i %s in %s as %s', (amountMinor, currency, locale, expected) => {
+  ])('formats %i %s in %s as %s', (amountMinor, currency, locale, expected) => {
     expect(formatAmount(amountMinor, currency, locale)).toBe(expected);
   });
 });
@@ -18,7 +18,7 @@ describe('formatDecimalAmount', () => {
     [5, 'EUR', '0.05'],
     [125000, 'EUR', '1250.00'],
     [1250, 'JPY', '1250'],
-  ])('prints %i %s as %s', (amountMinor, currency, expected) => {
+  ])('formats %i %s as %s', (amountMinor, currency, expected) => {
     expect(formatDecimalAmount(amountMinor, currency)).toBe(expected);
   });
 });

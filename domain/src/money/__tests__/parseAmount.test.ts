@@ -26,7 +26,7 @@ describe('parseAmount', () => {
     ['1250.00', 'JPY', 'en-US', 1250],
     ['١٢٫٥', 'EUR', 'ar-EG', 1250],
     ['10,000,000.00', 'EUR', 'en-US', 1000000000],
-  ])('reads %j in %s and %s as %i', (text, currency, locale, amountMinor) => {
+  ])('parses %j in %s and %s as %i', (text, currency, locale, amountMinor) => {
     expect(parseAmount(text, currency, locale)).toEqual({ ok: true, amountMinor });
   });
 
@@ -53,7 +53,7 @@ describe('parseAmount', () => {
     expect(parseAmount(text, currency, locale)).toEqual({ ok: false, reason });
   });
 
-  it('reads back every amount that formatAmount prints', () => {
+  it('parses every amount that formatAmount returns', () => {
     const amountArbitrary = fc
       .constantFrom(...CURRENCIES)
       .chain((currency) =>

@@ -22,7 +22,7 @@ describe('splitAmountProportionally', () => {
     expect(splitAmountProportionally(7700, [3000, 1000, 2000])).toEqual([3850, 1283, 2567]);
   });
 
-  it('gives nothing to a zero weight', () => {
+  it('returns a share of 0 for a weight of 0', () => {
     expect(splitAmountProportionally(101, [0, 1, 1])).toEqual([0, 51, 50]);
   });
 

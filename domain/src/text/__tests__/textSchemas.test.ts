@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { emailSchema, singleLineTextSchema } from '../textSchemas';
 
 it.each(['Ana Ruiz <Ana@example.com>', 'mailto:ana@example.com', '\u202Aana@example.com\u202C '])(
-  'takes the address out of %j',
+  'extracts the address from %j',
   (text) => {
     expect(emailSchema.parse(text)).toBe('ana@example.com');
   },

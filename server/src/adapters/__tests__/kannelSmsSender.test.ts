@@ -49,11 +49,11 @@ it("rejects with the gateway's refusal", async () => {
   );
 
   await expect(createKannelSmsSender(gateway.url).sendSms(MESSAGE)).rejects.toThrow(
-    'The SMS gateway answered 403: Authorization failed for sendsms',
+    'The SMS gateway returned status 403: Authorization failed for sendsms',
   );
 });
 
-it('times out when the gateway does not answer', async () => {
+it('times out when the gateway does not respond', async () => {
   const gateway = await startGatewayStub(() => {});
 
   await expect(createKannelSmsSender(gateway.url, 50).sendSms(MESSAGE)).rejects.toMatchObject({

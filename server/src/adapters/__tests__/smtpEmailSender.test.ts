@@ -20,7 +20,7 @@ it('times out when the server greets and then hangs', async () => {
   await expect(send).rejects.toMatchObject({ code: 'ETIMEDOUT' });
 });
 
-it('does not resend by itself after a lost connection', async () => {
+it('does not retry after a lost connection', async () => {
   const closeConnection = vi.fn((socket: Socket) => socket.end());
 
   await expect(sendToStub(closeConnection)).rejects.toThrow();

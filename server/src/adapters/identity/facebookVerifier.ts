@@ -40,7 +40,7 @@ export function createFacebookVerifier(
     const response = await fetch(url, { signal: AbortSignal.timeout(TIMEOUT_MS) });
     // The Graph API refuses a token with status 400 and a body that lacks the requested fields.
     if (!response.ok && response.status !== 400) {
-      throw new Error(`The Graph API answered ${response.status} for ${path}`);
+      throw new Error(`The Graph API returned status ${response.status} for ${path}`);
     }
     return graphResponseSchema.parse(await response.json());
   }

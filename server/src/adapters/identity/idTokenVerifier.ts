@@ -1,6 +1,6 @@
 import { createRemoteJWKSet, errors, type JWTPayload, jwtVerify } from 'jose';
 
-interface IdTokenRules {
+interface IdTokenOptions {
   jwksUrl: string;
   issuer: string[];
   /** Required here, because jose accepts any audience when it is undefined. */
@@ -25,7 +25,7 @@ export function createIdTokenVerifier({
   jwksUrl,
   issuer,
   audience,
-}: IdTokenRules): (idToken: string) => Promise<JWTPayload | null> {
+}: IdTokenOptions): (idToken: string) => Promise<JWTPayload | null> {
   const keySet = createRemoteJWKSet(new URL(jwksUrl));
   const options = { issuer, audience, algorithms: ['RS256'], requiredClaims: ['sub', 'exp'] };
 

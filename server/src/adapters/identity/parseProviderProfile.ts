@@ -2,7 +2,7 @@ import { emailSchema, profileSchema } from '@dueleaf/domain';
 
 import type { ProviderIdentity } from '../../services';
 
-/** A name or email that is missing, or that we could not store, does not prevent the sign-in. */
+/** A missing or invalid `fields.name` or `fields.email` is returned as undefined. */
 export function parseProviderProfile(
   fields: Record<string, unknown>,
 ): Pick<ProviderIdentity, 'displayName' | 'email'> {

@@ -9,7 +9,7 @@ function runSetPlan(...commandArguments: string[]) {
   return startProcess('server/src/commands/setPlan.ts', settings, commandArguments).waitForExit();
 }
 
-it('upgrades the account, whatever the case of the arguments', async () => {
+it('upgrades the account regardless of the case of the arguments', async () => {
   const { lender } = await setUpLender({ lender: { email: 'lena@example.com' } });
 
   const result = await runSetPlan('Lena@Example.com', 'PRO');

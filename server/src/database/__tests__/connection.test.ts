@@ -16,7 +16,7 @@ it.each([
   ['2027-03-01 09:00:00.5Z', '2027-03-01T09:00:00.500Z'],
   ['2027-03-01 09:00:00.123456Z', '2027-03-01T09:00:00.123Z'],
   ['2027-03-01 00:30+05:30', '2027-02-28T19:00:00.000Z'],
-])("reads the timestamp %s as %s, whatever the server's defaults", async (text, expected) => {
+])("reads the timestamp %s as %s regardless of the server's defaults", async (text, expected) => {
   const options = encodeURIComponent('-c TimeZone=Asia/Kolkata -c DateStyle=German');
   const separator = testDatabaseUrl.includes('?') ? '&' : '?';
   const { database } = await createTestServer({

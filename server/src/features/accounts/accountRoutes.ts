@@ -54,7 +54,7 @@ export function registerAccountRoutes(app: HttpApp, context: ServerContext): voi
       summary: 'Erase the account and all of its data',
       response: { 204: noContentSchema },
     },
-    // Not through handleWrite, because no idempotency record can outlive the account.
+    // Does not use `handleWrite`, whose idempotency record references the deleted user.
     handler: async ({ scope }, reply) => {
       await runLenderTransaction(context, scope.ownerId, deleteAccount);
       return reply.status(204).send();

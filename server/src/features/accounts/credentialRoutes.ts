@@ -65,7 +65,7 @@ export function registerCredentialRoutes(app: HttpApp, context: ServerContext): 
       body: changePasswordSchema,
       response: { 204: noContentSchema },
     },
-    // Not through handleWrite, whose idempotency record would be a fast hash of the passwords.
+    // Does not use `handleWrite`, whose `requestHash` would be a SHA-256 of the passwords.
     handler: async (request, reply) => {
       await changePassword(context, request.scope, getBearerToken(request), request.body);
       return reply.status(204).send();

@@ -21,7 +21,7 @@ async function checkEmailAvailable(
   }
 }
 
-/** Over the limit, no code is sent, because verification must not block a sign-up. */
+/** Ignores `rate_limited` and sends no code in that case, so that the sign-up still succeeds. */
 export async function queueSignUpCode(scope: LenderScope, email: string): Promise<void> {
   try {
     await limitCodeRequests(scope, 'verify_email', email);
@@ -33,7 +33,7 @@ export async function queueSignUpCode(scope: LenderScope, email: string): Promis
   }
 }
 
-/** Has a code sent to `email`, which becomes the account's email only once it is verified. */
+/** Queues a code for `email`, which becomes the account's email only once it is verified. */
 export async function requestEmailVerification(
   transaction: LenderTransaction,
   email = transaction.lender.email,

@@ -16,7 +16,7 @@ import {
   throwInvalidCode,
 } from '../emailCodes/emailCodes';
 
-/** Succeeds and fails in the same way whether or not `email` has an account. */
+/** The result does not depend on whether `email` has an account. */
 export async function requestPasswordReset(context: ServerContext, email: string): Promise<void> {
   const { database, clock } = context;
   await limitCodeRequests({ database, now: clock.getTime() }, 'reset_password', email);
@@ -37,11 +37,12 @@ export async function confirmPasswordReset(
   await recordCodeAttempt(context, user.id, 'reset_password');
 
   await runLenderTransaction(context, user.id, async (transaction) => {
-    // A code that went to the account's previous email is no longer valid.
+    // A code that was sent to the account's previous email is no longer valid.
     if ((await redeemEmailCode(transaction, 'reset_password', code)) !== email) {
       throwInvalidCode();
     }
-    // The code proves ownership of the email. Whoever registered it before loses all access.
+    // `code` proves ownership of `email`. Someone else may have signed up with it, so existing
+    // sessions and codes are revoked.
     await updateUserRow(transaction, { passwordHash });
     await markEmailVerified(transaction, email);
     await deleteSessions(transaction);

@@ -12,7 +12,8 @@ import type { IdentityVerifier, ProviderIdentity, ServerContext } from '../../se
 type Provider = IdentityKey['provider'];
 
 function throwAccountExists(): never {
-  const message = 'The email has an account, and only an email verified on both sides can join it';
+  const message =
+    'email has an account, and linking requires that both the account and the provider verified it';
   throw new ApiError('account_exists', message);
 }
 
@@ -33,7 +34,7 @@ async function verifyCredentials<Credentials>(
   return identity;
 }
 
-/** Returns the existing or new account that an identity joins at its first sign-in. */
+/** Returns the existing or new account to which an identity is linked at its first sign-in. */
 async function resolveAccount(
   database: Database,
   now: Instant,
@@ -70,7 +71,7 @@ export async function signInWithProvider<Credentials>(
     return createSession({ database, ownerId: lender.id, lender, now });
   }
 
-  // Concurrent first sign-ins have no lender to lock yet.
+  // An advisory lock serializes concurrent first sign-ins, which have no `users` row to lock.
   return runWithAdvisoryLock(
     context.database,
     `identity:${provider}:${key.subject}`,

@@ -10,7 +10,7 @@ export function getBearerToken(request: FastifyRequest): string {
   return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 }
 
-/** Makes every route of the encapsulated `app` answer 401 without a valid session token. */
+/** Makes every route of the encapsulated `app` return 401 without a valid session token. */
 export function requireSession(app: HttpApp, context: ServerContext): void {
   app.decorateRequest('scope');
 

@@ -19,7 +19,7 @@ export async function getAttachment(scope: OwnerScope, id: string): Promise<Atta
   return (await findAttachment(scope, id)) ?? throwNotFound('attachment', id);
 }
 
-/** It is allowed in every status, because a queued upload can arrive after a queued payment. */
+/** Allowed in every debt status, because a queued upload can arrive after a queued payment. */
 export async function addAttachment(
   transaction: LenderTransaction,
   debtId: string,

@@ -4,7 +4,7 @@ import { renderTemplate } from '../../templates/renderTemplate';
 import type { CodePurpose } from '../emailCodes/emailCodeRepository';
 import { CODE_LIFETIME_MINUTES } from '../emailCodes/emailCodes';
 
-/** It holds no text from the requester, who may not own the address. */
+/** Has no user-supplied text, because the requester may not own the address `to`. */
 export interface CodeEmailContent {
   purpose: CodePurpose;
   code: string;

@@ -30,7 +30,7 @@ export async function limitCodeRequests(
   await consumeRateLimit(scope, 'dailyCodeRequests', `${purpose}:${key}`);
 }
 
-/** Has a new code sent to `email`, and invalidates the previous code of `purpose`. */
+/** Queues a new code for `email`, and invalidates the previous code of `purpose`. */
 export async function queueEmailCode(
   scope: OwnerScope,
   purpose: CodePurpose,
@@ -48,7 +48,7 @@ export async function queueEmailCode(
   await enqueueJobs(database, 'sendEmailCode', [{ ownerId, purpose }], 'high');
 }
 
-/** Must precede `redeemEmailCode`. It commits on its own, so a refusal does not roll it back. */
+/** Must precede `redeemEmailCode`. It has its own transaction, which `invalid_code` cannot undo. */
 export async function recordCodeAttempt(
   context: ServerContext,
   ownerId: string,

@@ -15,7 +15,7 @@ import { enqueueJobs, type JobPayloads } from '../../jobs/jobQueue';
 import { computeSha256 } from '../../security/tokens';
 import type { ServerContext } from '../../services';
 
-/** A failed send is repeated, with a new code, until the request expires. */
+/** A failed send is retried, with a new code, until `expiresAt`. */
 const RETRY_DELAY_MS = MINUTE_MS;
 
 async function generateDueCode(
@@ -37,20 +37,23 @@ async function generateDueCode(
   return { purpose, code, to: emailCode.email, locale: lender.locale };
 }
 
-async function recordResult(
+async function recordCodeSendResult(
   transaction: LenderTransaction,
   { purpose, code }: CodeEmailContent,
   isSent: boolean,
 ): Promise<void> {
   const emailCode = await findEmailCode(transaction, purpose);
-  // A request that replaced the code during the send has yet to be sent.
+  // If a new request reset `codeHash` during the send, its `sendAt` must stay due.
   if (emailCode?.codeHash?.equals(computeSha256(code))) {
     const sendAt = isSent ? null : addMilliseconds(transaction.now, RETRY_DELAY_MS);
     await upsertEmailCode(transaction, { ...emailCode, sendAt });
   }
 }
 
-async function attemptSend(context: ServerContext, content: CodeEmailContent): Promise<boolean> {
+async function attemptCodeSend(
+  context: ServerContext,
+  content: CodeEmailContent,
+): Promise<boolean> {
   try {
     await context.emailSender.sendEmail(composeCodeEmail(content));
     return true;
@@ -72,14 +75,14 @@ export async function sendEmailCode(
       generateDueCode(transaction, purpose),
     );
     if (content) {
-      const isSent = await attemptSend(context, content);
+      const isSent = await attemptCodeSend(context, content);
       await runLenderTransaction(lockedContext, ownerId, (transaction) =>
-        recordResult(transaction, content, isSent),
+        recordCodeSendResult(transaction, content, isSent),
       );
     }
   });
 
-  // The job of a request that arrived during the send was skipped, because this one held the lock.
+  // Enqueues again any job that was skipped while this one held `lockName`.
   const { database, clock } = context;
   const now = clock.getTime();
   const emailCode = await findEmailCode({ database, ownerId, now }, purpose);

@@ -8,7 +8,7 @@ export type CsvColumns<Item> = Record<string, (item: Item) => string | null>;
 
 const PAGE_SIZE = 500;
 
-/** Loads a page only when the client has read the previous one, and holds no connection between. */
+/** Calls `listItems` as the client reads. No database connection is held between pages. */
 export function createCsvStream<Item>(
   columns: CsvColumns<Item>,
   listItems: (pageQuery: PageQuery) => Promise<Page<Item>>,

@@ -15,7 +15,7 @@ export function registerPlanRoutes(app: HttpApp, context: ServerContext): void {
       response: { 200: userSchema },
     },
     handler: async ({ body, scope }, reply) => {
-      // A verifier can wait for a network, so it runs before the lender is locked.
+      // `verifyPurchase` may make a network request, so it runs before the lender is locked.
       const { purchaseVerifier } = context;
       const isVerified = await purchaseVerifier?.verifyPurchase(body.purchaseToken, scope.ownerId);
       await handleWrite(context, reply, {

@@ -27,7 +27,7 @@ const UNUSED_RECEIPT_LIFETIME_MS = 30 * DAY_MS;
 
 const EMPTY_RESULT: RecognizedReceipt = { items: [], totalMinor: null };
 
-/** A failure gives an empty result, so that the lender can enter the items and keep the image. */
+/** Returns `EMPTY_RESULT` on failure, so that the lender can enter the items and keep the image. */
 async function recognizeImage(
   { receiptOcr, logger }: ServerContext,
   imagePath: string,
@@ -41,8 +41,8 @@ async function recognizeImage(
   }
 }
 
-/** Proposes the content of the image at `storageKey`. It takes seconds, so it must hold no lock. */
-async function proposeContent(
+/** Recognition takes seconds, so the caller must hold no lock. */
+async function extractReceiptContent(
   context: ServerContext,
   { currency, recognize }: ScanRequest,
   storageKey: string,
@@ -55,7 +55,7 @@ async function proposeContent(
   return { currency, totalMinor: result.totalMinor, items };
 }
 
-/** Validates the uploaded image and proposes its content. It stores no receipt. */
+/** Validates the uploaded image and extracts its content. It stores no receipt. */
 export async function scanReceipt(
   context: ServerContext,
   scope: OwnerScope,
@@ -63,7 +63,7 @@ export async function scanReceipt(
 ): Promise<StoredFile & ReceiptContent> {
   await consumeRateLimit(scope, 'receiptUploads', scope.ownerId);
   const image = await validateUpload(context, request.file, IMAGE_MIME_TYPES);
-  return { ...image, ...(await proposeContent(context, request, image.storageKey)) };
+  return { ...image, ...(await extractReceiptContent(context, request, image.storageKey)) };
 }
 
 export async function createReceipt(

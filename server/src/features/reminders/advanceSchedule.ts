@@ -16,7 +16,7 @@ const RECORDS_PER_TRANSACTION = 200;
 
 /** Returns whether more records may be due. */
 async function advanceDueRecords(transaction: LenderTransaction): Promise<boolean> {
-  // Cycles come first, so that their debts join the day's reminders.
+  // Due cycles are created before `advanceDebts` runs, so that a digest includes their debts.
   const dueSeries = await listDueSeries(transaction, RECORDS_PER_TRANSACTION);
   for (const series of dueSeries) {
     await createNextCycle(transaction, series);
@@ -36,7 +36,7 @@ async function advanceDueRecords(transaction: LenderTransaction): Promise<boolea
   return false;
 }
 
-/** The job that applies what is due for one lender, and enqueues their reminder jobs. */
+/** The job that advances one lender's due series and debts, and enqueues their reminder jobs. */
 export async function advanceSchedule(
   context: ServerContext,
   { ownerId }: JobPayloads['advanceSchedule'],

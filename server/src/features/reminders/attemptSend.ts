@@ -40,7 +40,7 @@ function sendMessage(
   return context.smsSender.sendSms({ to: reminder.address, text: composeReminderSms(content) });
 }
 
-/** Never rejects: a failure is part of the result. */
+/** Never rejects. An error is returned as `result: 'failed'`. */
 export async function attemptSend(
   context: ServerContext,
   reminder: PreparedReminder,

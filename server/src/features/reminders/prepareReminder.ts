@@ -16,7 +16,7 @@ import { serializeUser } from '../accounts/userResponse';
 import { getDebtor } from '../debts/repositories/debtorRepository';
 import { saveChanges } from '../debts/saveChanges';
 
-/** Everything that is needed to compose one message and to record its result. */
+/** One message: the input of `attemptSend` and `recordSendResult`. */
 export interface PreparedReminder extends ReminderSubject {
   address: string;
   recipientId: string;
@@ -46,7 +46,7 @@ export async function prepareReminder(
     return null;
   }
 
-  // Counting before the send keeps the jobs of both channels together within the lender's limit.
+  // Counted before the send, so that concurrent email and SMS jobs cannot exceed a daily limit.
   await addToMessageCount(transaction, recipient.id, today, 1);
 
   if (

@@ -10,7 +10,7 @@ import { runLenderTransaction } from '../../database/lenderTransaction';
 import type { ServerContext } from '../../services';
 import { enqueueReminderJobs } from '../debts/enqueueReminderJobs';
 
-/** After this many, the job is enqueued again behind the jobs of other lenders. */
+/** Further debtors are left to a new job, so that one lender cannot starve the others. */
 export const MAX_DEBTORS_PER_JOB = 10;
 
 /**
@@ -57,7 +57,7 @@ export async function sendReminders(
     }
   });
 
-  // This also covers the deliveries of any job that was skipped because this one held the lock.
+  // Covers the debtors over `MAX_DEBTORS_PER_JOB`, and jobs skipped while this one held `lockName`.
   if (hasRun) {
     const scope = createScope(context.database);
     await enqueueReminderJobs(scope, await listDueChannels(scope));

@@ -13,7 +13,7 @@ async function setUpCommittedCreate() {
   return { server, lender, debt, replayRequest: sendRequest };
 }
 
-it('answers a replayed create with the same record', async () => {
+it('responds to a replayed create with the same record', async () => {
   const { debt, replayRequest } = await setUpCommittedCreate();
 
   expect(await replayRequest()).toMatchObject({ status: 201, body: debt });
@@ -36,7 +36,7 @@ it('accepts a replay after its start date has passed', async () => {
   expect((await replayRequest()).status).toBe(201);
 });
 
-it('answers 204 to a replay whose record has been deleted', async () => {
+it('returns 204 for a replay whose record has been deleted', async () => {
   const { lender, debt, replayRequest } = await setUpCommittedCreate();
   await lender.delete(`/debts/${debt.id}`);
 
@@ -66,15 +66,18 @@ it.each([
   ['POST', '/mark-paid', 200],
   ['POST', '/remind', 202],
   ['DELETE', '', 204],
-] as const)('answers a replayed %s /debts/:id%s with %i', async (method, path, expectedStatus) => {
-  const { lender, debt } = await setUpDebt();
-  const url = `/debts/${debt.id}${path}`;
-  await lender.request(method, url, undefined, KEY_HEADER);
+] as const)(
+  'responds to a replayed %s /debts/:id%s with %i',
+  async (method, path, expectedStatus) => {
+    const { lender, debt } = await setUpDebt();
+    const url = `/debts/${debt.id}${path}`;
+    await lender.request(method, url, undefined, KEY_HEADER);
 
-  const response = await lender.request(method, url, undefined, KEY_HEADER);
+    const response = await lender.request(method, url, undefined, KEY_HEADER);
 
-  expect(response.status).toBe(expectedStatus);
-});
+    expect(response.status).toBe(expectedStatus);
+  },
+);
 
 it('refuses a key that was used for a different request', async () => {
   const { lender } = await setUpLender();
@@ -98,7 +101,7 @@ it('ignores the order of JSON properties', async () => {
   expect(response.status).toBe(201);
 });
 
-it('does not use up the key of a refused request', async () => {
+it('does not store the key of a refused request', async () => {
   const { lender, debtor } = await setUpDebtor();
   await lender.post('/debts', buildDebtRequest(debtor.id, { recurrence: 'monthly' }), KEY_HEADER);
 
@@ -107,7 +110,7 @@ it('does not use up the key of a refused request', async () => {
   expect(response.status).toBe(201);
 });
 
-it('keeps the keys of different lenders apart', async () => {
+it('scopes keys by lender', async () => {
   const { server } = await setUpCommittedCreate();
   const otherLender = await createLender(server);
 

@@ -32,7 +32,7 @@ describe('requests', () => {
   it.each([
     ['/unknown', 404, 'not_found'],
     ['/debts/%zz', 400, 'invalid_input'],
-  ])('answers GET %s with %i', async (url, status, code) => {
+  ])('responds to GET %s with %i', async (url, status, code) => {
     const server = await createTestServer();
 
     expect(await server.get(url)).toMatchObject({ status, body: { code } });
@@ -40,7 +40,7 @@ describe('requests', () => {
 });
 
 describe('responses', () => {
-  it.each(['/changes', '/balance', '/activity'])('answers 304 to an unchanged %s', async (url) => {
+  it.each(['/changes', '/balance', '/activity'])('returns 304 for an unchanged %s', async (url) => {
     const { lender } = await setUpDebt();
     const { headers } = await lender.get(url);
 
@@ -111,7 +111,7 @@ describe('logs', () => {
     expect(server.logLines.join('')).toContain('"route":"/d/:viewToken"');
   });
 
-  it('holds no token or password', async () => {
+  it('contains no token or password', async () => {
     const { server, lender, debt } = await setUpRemindedDebt({
       lender: { password: 'secret-password' },
     });

@@ -74,23 +74,23 @@ function sendRequest(
   return caller.lender.request(method, path, body);
 }
 
-async function listRoutesNotAnswering(
+async function listRoutesWithOtherStatus(
   status: number,
   routes: Route[],
-  send: (route: Route) => Promise<{ status: number }>,
+  sendRouteRequest: (route: Route) => Promise<{ status: number }>,
 ) {
   expect(routes).not.toEqual([]);
-  const responses = await Promise.all(routes.map(send));
+  const responses = await Promise.all(routes.map(sendRouteRequest));
   return routes
     .filter((_route, index) => responses[index].status !== status)
     .map(({ method, url }) => `${method} ${url}`)
     .sort();
 }
 
-it('answers 401 without a token on all but the public routes', async () => {
+it('returns 401 without a token on all but the public routes', async () => {
   const { server, routes } = await setUpRouteList();
 
-  const openRoutes = await listRoutesNotAnswering(401, routes, ({ method, url }) =>
+  const openRoutes = await listRoutesWithOtherStatus(401, routes, ({ method, url }) =>
     server.request(method, url),
   );
 
@@ -104,12 +104,12 @@ it.each([
       route.url.includes(':') && !PUBLIC_ROUTES.includes(`${route.method} ${route.url}`),
   ],
   ['body', hasIdInBody],
-])("answers 404 on every route for another lender's id in the %s", async (location, takesId) => {
+])("returns 404 on every route for another lender's id in the %s", async (location, takesId) => {
   const { server, routes } = await setUpRouteList();
   const caller = await createPopulatedAccount(server);
   const idOwners = { path: caller, body: caller, [location]: await createPopulatedAccount(server) };
 
-  const exposedRoutes = await listRoutesNotAnswering(404, routes.filter(takesId), (route) =>
+  const exposedRoutes = await listRoutesWithOtherStatus(404, routes.filter(takesId), (route) =>
     sendRequest(route, caller, idOwners),
   );
 

@@ -43,7 +43,7 @@ describe('sign-in', () => {
     expect((await server.post('/auth/email/signin', CREDENTIALS)).status).toBe(200);
   });
 
-  it('starts counting again after a success', async () => {
+  it('resets the counter after a success', async () => {
     const server = await setUpFailedAttempts(9);
     await server.post('/auth/email/signin', CREDENTIALS);
 

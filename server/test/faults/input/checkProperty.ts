@@ -4,7 +4,7 @@ const SEED = Number(process.env.SEED ?? 2027);
 const RUN_FACTOR = Number(process.env.RUN_FACTOR ?? 1);
 
 interface PropertyInputs<Input> {
-  /** Checked first, whatever the seed. */
+  /** Checked before the random inputs, for any `SEED`. */
   examples: Input[];
   arbitrary: fc.Arbitrary<Input>;
   randomRunCount: number;
@@ -19,7 +19,7 @@ export function checkProperty<Input>(
     examples: examples.map((example): [Input] => [example]),
     numRuns: examples.length + randomRunCount * RUN_FACTOR,
     unbiased: true,
-    // Shrinking would repeat requests against the records that the failed one has left.
+    // Shrinking would repeat requests on records that the failed request has changed.
     endOnFailure: true,
   });
 }

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
 const NESTING_DEPTH = 30_000;
 
-/** Every field receives each of these, whatever the seed. */
+/** Every field receives each of these values, for any `SEED`. */
 export const MANDATORY_VALUES = [
   'a\0b',
   'a\ud800b',

@@ -33,7 +33,7 @@ function forgeCursors(cursor: string) {
   );
 }
 
-it.each(listUrls)('never answers a forged cursor of %s with 5xx', async (urlPattern) => {
+it.each(listUrls)('never responds to a forged cursor of %s with 5xx', async (urlPattern) => {
   const { lender, debtId } = await setUpLists();
   const url = `${urlPattern.replace(':id', debtId)}?limit=1`;
   const { body } = await lender.get(url);

@@ -46,7 +46,7 @@ async function setUpMutationCheck(route: Route) {
     const response = await sendRequestParts(server, route, applyMutation(request.parts, mutation));
     expectNoServerError(response);
 
-    // A used-up state or rate limit would refuse later mutations before they reach the handler.
+    // After a successful write or a 429, later mutations need a new account to reach the handler.
     if (route.method !== 'GET' && (response.status < 400 || response.status === 429)) {
       await checkStoredData(request);
       request = await createValidRequest(server, route);
@@ -66,7 +66,7 @@ describe.each(await listRoutes())('$method $url', (route) => {
     expect(status, body.message).toBeLessThan(400);
   });
 
-  it('never answers a mutated request with 5xx', async () => {
+  it('never responds to a mutated request with 5xx', async () => {
     const { fieldPaths, checkMutation } = await setUpMutationCheck(route);
     const mandatoryMutations: Mutation[] = [
       ...fieldPaths.flatMap((path) => MANDATORY_VALUES.map((value) => ({ path, value }))),

@@ -8,7 +8,7 @@ export interface RequestParts {
   pathParameter?: unknown;
   query?: unknown;
   body?: unknown;
-  /** Sent as it is, in place of `body`. */
+  /** Sent without encoding, instead of `body`. */
   rawBody?: { contentType: string; content: string | Buffer };
 }
 

@@ -49,7 +49,7 @@ async function createPathParameter({ server, lender, debt }: Account, { url }: R
 }
 
 /** Puts the account in the state that the route requires. Returns the fields that depend on it. */
-async function meetPreconditions({ server, lender, debt }: Account, { method, url }: Route) {
+async function setUpPreconditions({ server, lender, debt }: Account, { method, url }: Route) {
   switch (`${method} ${url}`) {
     case 'POST /debts/:id/confirm':
     case 'POST /debts/:id/reject':
@@ -70,7 +70,7 @@ async function meetPreconditions({ server, lender, debt }: Account, { method, ur
   }
 }
 
-/** An optional field without a value here is mutated too. */
+/** A schema field that is missing here is sent as undefined, and is still mutated. */
 function buildFieldValues({ debtorId }: Debt) {
   const debtFields = buildDebtRequest(debtorId, { notes: 'Row 12', loanDate: '2027-02-01' });
   return {
@@ -117,7 +117,7 @@ export async function createValidRequest(server: TestServer, route: Route) {
   const pathParameter = await createPathParameter(account, route);
   const values: Record<string, unknown> = {
     ...buildFieldValues(debt),
-    ...(await meetPreconditions(account, route)),
+    ...(await setUpPreconditions(account, route)),
   };
   const selectValues = (names: string[]) =>
     Object.fromEntries(names.map((name) => [name, values[name]]));

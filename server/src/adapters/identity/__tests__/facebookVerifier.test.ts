@@ -72,7 +72,7 @@ describe('a classic access token', () => {
     const { verifier } = await setUpVerifier({ status: 500 });
 
     await expect(verifier.verifyIdentity(credentials)).rejects.toThrow(
-      'The Graph API answered 500 for /debug_token',
+      'The Graph API returned status 500 for /debug_token',
     );
   });
 });

@@ -121,7 +121,7 @@ describe('sign-in', () => {
   it.each([
     ['a wrong password', { password: 'wrong password' }],
     ['an unknown email', { email: 'unknown@example.com' }],
-  ])('gives the generic refusal for %s', async (_description, overrides) => {
+  ])('returns invalid_credentials for %s', async (_description, overrides) => {
     const { server } = await setUpLender({ lender: CREDENTIALS });
 
     const response = await server.post('/auth/email/signin', { ...CREDENTIALS, ...overrides });

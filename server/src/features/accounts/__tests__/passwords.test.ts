@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { signIn } from '../../../../test/factories';
 import { setUpLender } from '../../../../test/fixtures';
-import { getOtherCode, receiveCode } from '../../../../test/queries';
+import { getIncorrectCode, receiveCode } from '../../../../test/queries';
 
 const email = 'lena@example.com';
 const OLD_CREDENTIALS = { email, password: 'old password' };
@@ -18,7 +18,7 @@ describe('a password reset', () => {
     return { server, lender, code, confirmReset };
   }
 
-  it('answers 202 for an unknown email, and sends nothing', async () => {
+  it('returns 202 for an unknown email, and sends nothing', async () => {
     const { server } = await setUpLender();
 
     const response = await server.post('/auth/email/reset', { email: 'unknown@example.com' });
@@ -54,11 +54,11 @@ describe('a password reset', () => {
     expect(responses.map((response) => response.status).sort()).toEqual([204, 400]);
   });
 
-  it('answers alike for a wrong code and an unknown email', async () => {
+  it('returns the same error for an incorrect code and an unknown email', async () => {
     const { code, confirmReset } = await setUpResetCode();
 
     const responses = [
-      await confirmReset({ code: getOtherCode(code) }),
+      await confirmReset({ code: getIncorrectCode(code) }),
       await confirmReset({ email: 'unknown@example.com' }),
     ];
 
@@ -68,7 +68,7 @@ describe('a password reset', () => {
     ]);
   });
 
-  it("refuses a code that went to the account's previous email", async () => {
+  it("refuses a code that was sent to the account's previous email", async () => {
     const { server, lender, confirmReset } = await setUpResetCode();
     await lender.post('/me/email', { email: 'corrected@example.com' });
     await lender.post('/auth/email/verify', { code: await receiveCode(server) });

@@ -45,7 +45,7 @@ it('gives concurrent first sign-ins one account', async () => {
   expect(new Set(lenders.map((lender) => lender.id)).size).toBe(1);
 });
 
-it('keeps equal subjects of two providers apart', async () => {
+it('creates separate accounts for the same subject at two providers', async () => {
   const server = await createTestServer();
   const googleLender = await signIn(server, '/auth/google', GOOGLE_REQUEST);
 
@@ -57,7 +57,7 @@ it('keeps equal subjects of two providers apart', async () => {
   expect(facebookLender.id).not.toBe(googleLender.id);
 });
 
-it('joins an account whose email is verified on both sides', async () => {
+it('links an account whose email both it and the provider have verified', async () => {
   const { server, lender } = await setUpLender({
     lender: { email: 'lena@example.com', isEmailVerified: true },
   });
@@ -71,7 +71,7 @@ it.each([
   ['the account', false, true],
   ['the provider', true, false],
 ])(
-  'refuses to join when %s has not verified the email',
+  'refuses to link when %s has not verified the email',
   async (_side, isEmailVerified, isVerifiedByProvider) => {
     const { server } = await setUpLender({
       services: { googleVerifier: createVerifier(isVerifiedByProvider) },

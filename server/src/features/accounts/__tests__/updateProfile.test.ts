@@ -59,7 +59,7 @@ it('creates a cycle at midnight of a new time zone', async () => {
   ]);
 });
 
-it('holds a pending retry for the send window of a new time zone', async () => {
+it('postpones a pending retry to the send window of a new time zone', async () => {
   const { server, lender } = await setUpRemindedDebt({ debtor: { email: 'sam@example.invalid' } });
   await lender.patch('/me', { timeZone: 'America/Los_Angeles' });
 

@@ -29,7 +29,7 @@ it('serves the content as a download', async () => {
   });
 });
 
-it('answers HEAD with the size', async () => {
+it('returns Content-Length for HEAD', async () => {
   const { lender, attachment } = await setUpAttachment(createPdf(1234));
 
   const { headers } = await lender.request('HEAD', `/attachments/${attachment.id}`);
@@ -37,7 +37,7 @@ it('answers HEAD with the size', async () => {
   expect(headers['content-length']).toBe('1234');
 });
 
-it('answers 304 to a client that has the content', async () => {
+it('returns 304 for a client that has the content', async () => {
   const { lender, attachment } = await setUpAttachment();
   const url = `/attachments/${attachment.id}`;
   const { headers } = await lender.get(url);
@@ -51,7 +51,7 @@ it.each([
   [false, 200],
   [true, 413],
 ])(
-  'answers for the thumbnail of a 16 megapixel JPEG with progressive %s: %i',
+  'for the thumbnail of a 16 megapixel JPEG with progressive %s, returns %i',
   async (progressive, expectedStatus) => {
     const content = await sharp(await createPng(4000, 4000))
       .jpeg({ progressive })
@@ -79,7 +79,7 @@ it('has no thumbnail of a PDF', async () => {
 });
 
 it.each(['/attachments/:id', '/debts/:debtId', '/me'])(
-  'erases the file after DELETE %s',
+  'deletes the file after DELETE %s',
   async (route) => {
     const { server, lender, attachment } = await setUpAttachment();
     await lender.delete(route.replace(/:(\w+)/, (_match, field) => attachment[field]));
@@ -90,7 +90,7 @@ it.each(['/attachments/:id', '/debts/:debtId', '/me'])(
   },
 );
 
-it('erases only the file of an upload that never finished', async () => {
+it('deletes only the file of an upload that never finished', async () => {
   const { server, attachment } = await setUpAttachment();
   const orphanKey = randomUUID();
   await server.context.fileStorage.writeFile(orphanKey, Readable.from(createPdf()));

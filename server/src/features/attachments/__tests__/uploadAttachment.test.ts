@@ -144,7 +144,7 @@ it('refuses an oversized file before its upload has ended', async () => {
   expect(response.statusCode).toBe(413);
 });
 
-it('erases the partial file of an upload whose connection is lost', async () => {
+it('deletes the partial file of an upload whose connection is lost', async () => {
   const { server, upload } = await startUnfinishedUpload();
   await vi.waitUntil(async () => (await listStoredKeys(server)).length > 0, WAIT_OPTIONS);
 
@@ -162,7 +162,7 @@ it('refuses an idempotency key that was used for other content', async () => {
   expect(response.status).toBe(422);
 });
 
-it('answers 503 and stores no row when the storage is not writable', async () => {
+it('returns 503 and stores no row when the storage is not writable', async () => {
   // No directory can be created below a regular file.
   const fileStorage = createDiskFileStorage(import.meta.filename);
   const { lender, url } = await setUpUploadUrl({ services: { fileStorage } });

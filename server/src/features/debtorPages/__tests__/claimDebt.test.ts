@@ -74,7 +74,7 @@ it('shows a message over 500 characters again in the form', async () => {
   });
 });
 
-it('answers an oversized form with a page', async () => {
+it('responds to an oversized form with a page', async () => {
   const { server, debt } = await setUpDebt();
 
   const response = await server.submitForm(`/d/${debt.viewToken}/claim`, {

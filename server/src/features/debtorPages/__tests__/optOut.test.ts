@@ -45,7 +45,7 @@ describe('the opt-out link', () => {
     expect(await fetchFieldValues(lender, '/debtors', 'optedOutChannels')).toEqual([['email']]);
   });
 
-  it('outlives the debt and the debtor', async () => {
+  it('stays valid after the debt and the debtor are deleted', async () => {
     const { server, lender, debt, unsubscribePath } = await setUpUnsubscribeLink();
     await lender.delete(`/debts/${debt.id}`);
     await lender.delete(`/debtors/${debt.debtorId}`);
@@ -91,7 +91,7 @@ describe('an opt-out', () => {
     expect(response).toMatchObject({ status: 409, body: { code: 'debtor_opted_out' } });
   });
 
-  it('leaves "Send now" the other channel', async () => {
+  it('lets "Send now" use the other channel', async () => {
     const { server, lender, debt } = await setUpOptOut({
       lender: { plan: 'pro' },
       debt: { channels: ['email', 'sms'] },

@@ -18,7 +18,7 @@ it.each([
   ['30', 3000],
   ['30,50 €', 3050],
   [' ', 8000],
-])('reads the amount %j as %i', async (amount, claimedAmountMinor) => {
+])('parses the amount %j as %i', async (amount, claimedAmountMinor) => {
   const { lender, debt } = await setUpClaim(amount);
 
   expect(await reloadDebt(lender, debt)).toMatchObject({
@@ -32,7 +32,7 @@ it.each([
   ['80.01', 'That’s more than the €80.00 that you owe.'],
   ['0', 'Enter an amount above zero.'],
   ['thirty', 'Enter the amount as a number.'],
-])('says why the amount %j is refused', async (amount, expectedText) => {
+])('shows the validation error for the amount %j', async (amount, expectedText) => {
   const { response } = await setUpClaim(amount);
 
   expect(response).toMatchObject({ status: 400, body: expect.stringContaining(expectedText) });
@@ -44,7 +44,7 @@ it('names the claimed amount in the push', async () => {
   expect(server.pushes[0].body).toContain('€30.00');
 });
 
-it('resumes reminders for the rest one interval after the confirmation', async () => {
+it('resumes reminders for the outstanding amount one interval after the confirmation', async () => {
   const { server, lender, debt } = await setUpClaim('30');
   server.setTime('2027-03-02T15:00:00Z');
 

@@ -45,7 +45,7 @@ it('offers a bank transfer without a QR code in other currencies', () => {
   ]);
 });
 
-it('cuts the reference between characters to keep the SEPA payload within 331 bytes', () => {
+it('truncates the reference at a grapheme boundary to keep the SEPA payload within 331 bytes', () => {
   const [{ qrPayload }] = listOptions(BANK_TRANSFER, { title: '借'.repeat(100) });
 
   expect(Buffer.byteLength(qrPayload!)).toBe(329);

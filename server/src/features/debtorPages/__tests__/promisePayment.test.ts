@@ -32,7 +32,7 @@ it('drops a pending retry', async () => {
   expect(await fetchEventTypes(lender)).toEqual(['created', 'reminder_failed', 'promised']);
 });
 
-it('still holds after "Send now"', async () => {
+it('keeps the promised date after "Send now"', async () => {
   const { server, lender, debt } = await setUpPromise('2027-03-20');
   await lender.post(`/debts/${debt.id}/remind`);
 
@@ -72,7 +72,7 @@ it.each([
   ['2027-03-31', 303],
   ['2027-04-01', 400],
   ['soon', 400],
-])('answers the date %s with %i', async (date, expectedStatus) => {
+])('responds to the date %s with %i', async (date, expectedStatus) => {
   const { response } = await setUpPromise(date);
 
   expect(response.status).toBe(expectedStatus);

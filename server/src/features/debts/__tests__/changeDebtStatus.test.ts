@@ -83,7 +83,7 @@ it('accepts only one of a concurrent confirm and reject', async () => {
 it.each([
   ['2027-03-01T10:00:00Z', 200],
   ['2027-02-20T10:00:00Z', 409],
-])('answers a confirmation of the claim of %s with %i', async (claimedAt, expectedStatus) => {
+])('responds to a confirmation of the claim of %s with %i', async (claimedAt, expectedStatus) => {
   const { lender, debt } = await setUpDebt({
     now: '2027-03-01T10:00:00Z',
     debt: { status: 'claimed' },

@@ -158,7 +158,7 @@ describe('deleting a debtor', () => {
     expect(await fetchSeries(lender)).toEqual([]);
   });
 
-  it('makes the debtor unknown', async () => {
+  it('returns 404 for the debtor afterwards', async () => {
     const { lender, debtor } = await setUpDebtor();
 
     await lender.delete(`/debtors/${debtor.id}`);
@@ -174,7 +174,7 @@ describe('deleting a debtor', () => {
     expect((await reloadDebt(lender, debt)).debtorName).toBe('Sam Carter');
   });
 
-  it('erases the addresses', async () => {
+  it('deletes the addresses', async () => {
     const { server, lender, debtor } = await setUpDebt({ debt: { status: 'paid' } });
 
     await lender.delete(`/debtors/${debtor.id}`);

@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 
 import { setUpDebt, setUpRemindedDebt } from '../../../../test/fixtures';
 
-it('makes the debt unknown', async () => {
+it('returns 404 for the debt afterwards', async () => {
   const { lender, debt } = await setUpDebt();
 
   await lender.delete(`/debts/${debt.id}`);

@@ -51,7 +51,7 @@ describe('a part payment', () => {
     });
   });
 
-  it('answers a claim', async () => {
+  it('clears a claim', async () => {
     const { lender, debt } = await setUpPartPayment({ status: 'claimed' });
 
     expect(await reloadDebt(lender, debt)).toMatchObject({
@@ -81,7 +81,7 @@ describe('a part payment', () => {
   });
 });
 
-describe('the rest of a debt', () => {
+describe('the outstanding amount', () => {
   it('sets the status to paid', async () => {
     const { lender, debt, paymentsUrl } = await setUpPartPayment();
 

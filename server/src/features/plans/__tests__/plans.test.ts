@@ -12,14 +12,17 @@ describe('the free plan', () => {
     ['claimed', 403],
     ['paid', 201],
     ['cancelled', 201],
-  ] as const)('answers a sixth debt after five %s ones with %i', async (status, expectedStatus) => {
-    const { lender, debtor } = await setUpDebtor();
-    await createDebts(lender, 5, { status });
+  ] as const)(
+    'responds to a sixth debt after five %s ones with %i',
+    async (status, expectedStatus) => {
+      const { lender, debtor } = await setUpDebtor();
+      await createDebts(lender, 5, { status });
 
-    const response = await lender.post('/debts', buildDebtRequest(debtor.id));
+      const response = await lender.post('/debts', buildDebtRequest(debtor.id));
 
-    expect(response.status).toBe(expectedStatus);
-  });
+      expect(response.status).toBe(expectedStatus);
+    },
+  );
 
   it('refuses 15 of 20 concurrent creates', async () => {
     const { lender, debtor } = await setUpDebtor();

@@ -60,7 +60,7 @@ it("ignores unsupported currencies in the operator's file", async () => {
   expect((await server.get('/rates')).body.rates).toEqual({ USD: '1.1' });
 });
 
-it.each([{ USD: '0' }, { USD: '1,10' }, {}])('answers 503 for the rates %j', async (rates) => {
+it.each([{ USD: '0' }, { USD: '1,10' }, {}])('returns 503 for the rates %j', async (rates) => {
   const { server } = await setUpRatesFile(rates);
 
   expect(await server.get('/rates')).toMatchObject({

@@ -55,7 +55,7 @@ it('refuses a second split', async () => {
   expect(await submitSplit()).toMatchObject({ status: 409, body: { code: 'invalid_status' } });
 });
 
-it('answers a replay with success', async () => {
+it('responds to a replay with success', async () => {
   const { submitSplit } = await setUpReceipt();
   await submitSplit({ 'idempotency-key': 'key-1' });
 
@@ -64,7 +64,7 @@ it('answers a replay with success', async () => {
 
 it.each([
   ['keeps the image beyond 30 days while one debt remains', 1, 1],
-  ['erases the image with the last debt', 2, 0],
+  ['deletes the image with the last debt', 2, 0],
 ])('%s', async (_description, deletedCount, expectedFileCount) => {
   const { server, lender, submitSplit } = await setUpReceipt();
   await submitSplit();

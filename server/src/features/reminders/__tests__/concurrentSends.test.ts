@@ -42,7 +42,7 @@ it('sends one due reminder once in 100 scheduler runs on two workers', async () 
   expect(await fetchEventTypes(lender)).toEqual(['created', 'reminder_sent']);
 });
 
-it("sends the lender's own reminder ahead of the scheduler's", async () => {
+it('sends an immediate reminder before scheduled ones', async () => {
   const { server, lender } = await setUpLender();
   await createDebts(lender, 3, { startDate: '2027-03-04' });
   server.setTime('2027-03-04T09:00:00Z');
@@ -55,7 +55,7 @@ it("sends the lender's own reminder ahead of the scheduler's", async () => {
   expect(server.emails[0].to).toBe('maya@example.com');
 });
 
-it("answers the lender's writes while ten sends hang", async () => {
+it("responds to the lender's writes while ten sends hang", async () => {
   const { lender, debt } = await setUpHangingSends(10);
 
   const response = await lender.patch(`/debts/${debt.id}`, { title: 'Opera' });

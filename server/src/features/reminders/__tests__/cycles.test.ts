@@ -31,7 +31,7 @@ it('creates a bi-weekly cycle every 14 days, and none early', async () => {
   expect(await fetchStartDates()).toEqual(['2027-03-01', '2027-03-15']);
 });
 
-it("builds a cycle from the template and the first debt's time to pay", async () => {
+it("builds a cycle from the template and the first debt's dueOffsetDays", async () => {
   const { server, lender, debt } = await setUpSeries({ title: 'Rent', dueDate: '2027-03-11' });
 
   await server.runJobsAt('2027-04-01T00:00:00Z');

@@ -13,7 +13,7 @@ describe('the limit per address', () => {
     return { server, lender, debts };
   }
 
-  it('holds concurrent jobs to 10 messages a day', async () => {
+  it('limits concurrent jobs to 10 messages a day', async () => {
     const { server } = await setUpDebtsToOneAddress(13);
 
     expect(server.emails).toHaveLength(10);

@@ -64,7 +64,7 @@ it('alerts the lender only when the retry fails', async () => {
   ]);
 });
 
-it('holds the retry for the send window', async () => {
+it('postpones the retry to the send window', async () => {
   const { server } = await setUpFailedSms('2027-03-01T19:30:00Z');
 
   await server.runJobsAt('2027-03-01T20:30:00Z');

@@ -4,7 +4,7 @@ import { createDebt } from '../../../../test/factories';
 import { setUpDebt, setUpLender, setUpRemindedDebt } from '../../../../test/fixtures';
 import { fetchEventTypes, fetchLatestEvent } from '../../../../test/queries';
 
-const NIGHT = '2027-03-01T22:00:00Z';
+const TIME_OUTSIDE_WINDOW = '2027-03-01T22:00:00Z';
 
 describe('a debt saved as active', () => {
   it('is emailed by a running worker without waiting for the scheduler', async () => {
@@ -42,7 +42,7 @@ describe('a debt saved as active', () => {
 
   it('is emailed at night, while its SMS waits for the send window', async () => {
     const { server } = await setUpRemindedDebt({
-      now: NIGHT,
+      now: TIME_OUTSIDE_WINDOW,
       lender: { plan: 'pro' },
       debt: { channels: ['email', 'sms'] },
     });
@@ -55,7 +55,7 @@ describe('a debt saved as active', () => {
 
   it('shows the next 09:00 as its next reminder when it has only SMS at night', async () => {
     const { debt } = await setUpDebt({
-      now: NIGHT,
+      now: TIME_OUTSIDE_WINDOW,
       lender: { plan: 'pro' },
       debt: { channels: ['sms'] },
     });
@@ -85,7 +85,7 @@ describe('a debt that was queued offline', () => {
   });
 
   it('waits for the send window', async () => {
-    const { debt } = await setUpDebt({ now: NIGHT, debt: debtOptions });
+    const { debt } = await setUpDebt({ now: TIME_OUTSIDE_WINDOW, debt: debtOptions });
 
     expect(debt.nextReminderAt).toBe('2027-03-02T09:00:00.000Z');
   });

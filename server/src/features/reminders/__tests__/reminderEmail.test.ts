@@ -21,7 +21,7 @@ it.each(['text', 'html'] as const)('states the debt and its link in the %s part'
   expect(email[part]).toContain(`https://dueleaf.example/d/${email.viewToken}`);
 });
 
-it('words the first notice, a reminder and an overdue reminder differently', async () => {
+it('uses different subjects for the first, upcoming and overdue wordings', async () => {
   const { server } = await setUpRemindedDebt({ debt: { title: 'Taxi', dueDate: '2027-03-04' } });
 
   await server.runJobsAt('2027-03-04T10:00:00Z');

@@ -82,7 +82,7 @@ it('reminds at once for a debt that is activated within the send window', async 
   await expect.poll(() => server.emails, WAIT_OPTIONS).toHaveLength(1);
 });
 
-it('reaches every debtor in turn when the daily limit is exceeded every day', async () => {
+it('starves no debtor when the daily limit is exceeded every day', async () => {
   const { server, lender } = await setUpLender({ lender: { plan: 'pro' } });
   await scheduleDebts(lender, generateAddresses(80), { reminderIntervalDays: 1 });
 
@@ -105,11 +105,11 @@ it("sends a deferred reminder before the lender's new ones", async () => {
   expect(server.emails[10].text).toContain(deferredDebt.viewToken);
 });
 
-it("answers a lender's writes while a job waits for another lender", async () => {
+it("responds to a lender's writes while a job waits for another lender", async () => {
   const server = await createTestServer();
   const lenders = [await createLender(server), await createLender(server)];
   const [lender, lockedLender] = lenders.sort((left, right) => left.id.localeCompare(right.id));
-  await Promise.all(lenders.map((each) => scheduleDebts(each, ['sam@example.com'])));
+  await Promise.all(lenders.map((owner) => scheduleDebts(owner, ['sam@example.com'])));
   await makeRemindersDue(server);
   const lock = await lockLender(lockedLender.id);
   server.jobRunner.start();
@@ -144,7 +144,7 @@ it('applies the send window of each lender', async () => {
   expect(server.emails.map((email) => email.to)).toEqual(['sam@example.com']);
 });
 
-it('holds the messages of one job to the daily limit of their address', async () => {
+it('applies the daily limit per address to scheduled reminders', async () => {
   const { server, lender } = await setUpLender({ lender: { plan: 'pro' } });
   await scheduleDebts(lender, Array(12).fill('sam@example.com'));
 
@@ -153,7 +153,7 @@ it('holds the messages of one job to the daily limit of their address', async ()
   expect(server.emails).toHaveLength(10);
 });
 
-it('holds the messages of one job to the daily limit of their lender', async () => {
+it('applies the daily limit per lender to scheduled reminders', async () => {
   const { server, lender } = await setUpLender({ lender: { plan: 'pro' } });
   await scheduleDebts(lender, generateAddresses(30));
   server.setTime(DUE_TIME);
@@ -199,10 +199,10 @@ it('records a sent message while the next one hangs', async () => {
 });
 
 it('reminds the debtors of other lenders when the data of one lender causes an error', async () => {
-  const { server, lender: brokenLender } = await setUpLender();
-  await scheduleDebts(brokenLender, ['sam@example.com']);
+  const { server, lender: failingLender } = await setUpLender();
+  await scheduleDebts(failingLender, ['sam@example.com']);
   await scheduleDebts(await createLender(server), ['maya@example.com']);
-  await rejectDeliveriesOf(server.database, brokenLender.id);
+  await rejectDeliveriesOf(server.database, failingLender.id);
 
   await expect(sendDueReminders(server)).rejects.toThrow('rejected_owner');
 

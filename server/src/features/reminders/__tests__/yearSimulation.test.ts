@@ -12,7 +12,7 @@ beforeAll(async () => {
   result = await runSimulation(testDatabaseUrl, SEED);
 }, SIMULATION_TIMEOUT_MS);
 
-it.each(['scheduled', 'immediate', 'retry'])('exercises more than 50 %s sends', (kind) => {
+it.each(['scheduled', 'immediate', 'retry'])('includes more than 50 %s sends', (kind) => {
   const sends = result.observations.filter(({ expectedKind }) => expectedKind === kind);
 
   expect(sends.length).toBeGreaterThan(50);
@@ -31,11 +31,11 @@ it('loses no reminder', () => {
 });
 
 it('starts no scheduled send outside the window', () => {
-  const nightSends = result.observations.filter(
+  const sendsOutsideWindow = result.observations.filter(
     ({ isInWindow, expectedKind }) => !isInWindow && expectedKind !== 'immediate',
   );
 
-  expect(nightSends).toEqual([]);
+  expect(sendsOutsideWindow).toEqual([]);
 });
 
 it('sends nothing for a debt that is not active', () => {

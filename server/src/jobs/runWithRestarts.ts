@@ -5,10 +5,10 @@ import type { Runner } from 'graphile-worker';
 const RESTART_DELAY_MS = 1000;
 
 /**
- * Keeps one runner going until `signal` aborts, and resolves when the last one has stopped. A runner
- * is replaced when it cannot mark a job as done, as during a database outage.
+ * Calls `startRunner` again whenever its runner stops or has a fatal error, as during a database
+ * outage. Resolves when `signal` has aborted and the last runner has stopped.
  */
-export async function superviseRunner(
+export async function runWithRestarts(
   startRunner: () => Promise<Runner>,
   signal: AbortSignal,
   onError: (error: unknown) => void,

@@ -51,7 +51,7 @@ it("takes today from the lender's time zone", async () => {
   expect(debt.status).toBe('active');
 });
 
-it('judges the start date by submittedAt', async () => {
+it('validates startDate against submittedAt', async () => {
   const { lender } = await setUpLender({ now: '2027-03-03T10:00:00Z' });
 
   const debt = await createDebt(lender, {
@@ -150,13 +150,16 @@ it('refuses SMS on a server without a gateway', async () => {
 it.each([
   ['2026-06-01', 201],
   ['2026-05-31', 400],
-])('answers a loan of 2026-06-01 that was due on %s with %i', async (dueDate, expectedStatus) => {
-  const { lender, debtor } = await setUpDebtor();
+])(
+  'responds to a loan of 2026-06-01 that was due on %s with %i',
+  async (dueDate, expectedStatus) => {
+    const { lender, debtor } = await setUpDebtor();
 
-  const response = await lender.post(
-    '/debts',
-    buildDebtRequest(debtor.id, { loanDate: '2026-06-01', dueDate }),
-  );
+    const response = await lender.post(
+      '/debts',
+      buildDebtRequest(debtor.id, { loanDate: '2026-06-01', dueDate }),
+    );
 
-  expect(response.status).toBe(expectedStatus);
-});
+    expect(response.status).toBe(expectedStatus);
+  },
+);

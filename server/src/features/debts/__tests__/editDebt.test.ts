@@ -167,7 +167,7 @@ describe('a new debtor', () => {
     ]);
   });
 
-  it('does not shorten the wait of a debt that was queued offline', async () => {
+  it('keeps the reminder delay of a debt that was queued offline', async () => {
     const { debt } = await setUpReassignedDebt({ submittedAt: '2027-03-01T08:00:00Z' });
 
     expect(debt.nextReminderAt).toBe('2027-03-01T10:05:00.000Z');
