@@ -12,10 +12,17 @@ function runSetPlan(...commandArguments: string[]) {
 it('upgrades the account regardless of the case of the arguments', async () => {
   const { lender } = await setUpLender({ lender: { email: 'lena@example.com' } });
 
+  await runSetPlan('Lena@Example.com', 'PRO');
+
+  expect((await lender.get('/me')).body.plan).toBe('pro');
+});
+
+it('prints the new plan', async () => {
+  await setUpLender({ lender: { email: 'lena@example.com' } });
+
   const result = await runSetPlan('Lena@Example.com', 'PRO');
 
   expect(result).toEqual({ exitCode: 0, output: 'lena@example.com is now on the pro plan.\n' });
-  expect((await lender.get('/me')).body.plan).toBe('pro');
 });
 
 it('fails for an unknown account', async () => {

@@ -19,7 +19,6 @@ describe('sign-up', () => {
     const response = await server.post('/auth/email/signup', {
       ...CREDENTIALS,
       ...profile,
-      plan: 'pro',
     });
 
     expect(response.status).toBe(201);
@@ -43,6 +42,17 @@ describe('sign-up', () => {
         createdAt: '2027-03-01T10:00:00.000Z',
       },
     });
+  });
+
+  it('ignores a plan in the request', async () => {
+    const server = await createTestServer();
+
+    const response = await server.post('/auth/email/signup', {
+      ...buildSignUpRequest(),
+      plan: 'pro',
+    });
+
+    expect(response.body.user.plan).toBe('free');
   });
 
   it('accepts the time zone alias of a device', async () => {

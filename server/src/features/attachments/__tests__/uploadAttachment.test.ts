@@ -76,16 +76,26 @@ it('reports the attachment in the change feed', async () => {
   expect((await lender.get('/changes')).body.attachments).toEqual([attachment]);
 });
 
-it.each([
+describe.each([
   ['an SVG', () => '<svg xmlns="http://www.w3.org/2000/svg"/>', 415],
   ['an empty file', () => '', 415],
   ['a file over 10 MB', () => createPdf(TEN_MEGABYTES + 1), 413],
-])('refuses %s and stores nothing', async (_description, createContent, expectedStatus) => {
-  const { server, lender, url } = await setUpUploadUrl();
+])('%s', (_description, createContent, expectedStatus) => {
+  it('is refused', async () => {
+    const { lender, url } = await setUpUploadUrl();
 
-  const response = await lender.post(url, buildUpload(createContent()));
+    const response = await lender.post(url, buildUpload(createContent()));
 
-  expect([response.status, await listStoredKeys(server)]).toEqual([expectedStatus, []]);
+    expect(response.status).toBe(expectedStatus);
+  });
+
+  it('is not stored', async () => {
+    const { server, lender, url } = await setUpUploadUrl();
+
+    await lender.post(url, buildUpload(createContent()));
+
+    expect(await listStoredKeys(server)).toEqual([]);
+  });
 });
 
 it.each([
@@ -101,24 +111,39 @@ it.each([
   expect(response.status).toBe(expectedStatus);
 });
 
-it('keeps five of eight concurrent uploads', async () => {
-  const { server, lender, url } = await setUpUploadUrl();
+it('refuses three of eight concurrent uploads', async () => {
+  const { lender, url } = await setUpUploadUrl();
 
   const responses = await Promise.all(
     Array.from({ length: 8 }, () => lender.post(url, buildUpload(createPdf()))),
   );
 
   expect(responses.filter(({ body }) => body.code === 'attachment_limit_reached')).toHaveLength(3);
+});
+
+it('stores five files for eight concurrent uploads', async () => {
+  const { server, lender, url } = await setUpUploadUrl();
+
+  await Promise.all(Array.from({ length: 8 }, () => lender.post(url, buildUpload(createPdf()))));
+
   expect(await listStoredKeys(server)).toHaveLength(5);
 });
 
-it('stores a replayed upload once', async () => {
-  const { server, lender, url } = await setUpUploadUrl();
+it('stores one row for a replayed upload', async () => {
+  const { lender, url } = await setUpUploadUrl();
   const { body: attachment } = await lender.post(url, buildUpload(createPdf()), KEY_HEADER);
 
   await lender.post(url, buildUpload(createPdf()), KEY_HEADER);
 
   expect(await fetchAllItems(lender, url)).toEqual([attachment]);
+});
+
+it('stores one file for a replayed upload', async () => {
+  const { server, lender, url } = await setUpUploadUrl();
+  const { body: attachment } = await lender.post(url, buildUpload(createPdf()), KEY_HEADER);
+
+  await lender.post(url, buildUpload(createPdf()), KEY_HEADER);
+
   expect(await listStoredKeys(server)).toEqual([attachment.storageKey]);
 });
 
@@ -162,14 +187,23 @@ it('refuses an idempotency key that was used for other content', async () => {
   expect(response.status).toBe(422);
 });
 
-it('returns 503 and stores no row when the storage is not writable', async () => {
+it('returns 503 when the storage is not writable', async () => {
   // No directory can be created below a regular file.
   const fileStorage = createDiskFileStorage(import.meta.filename);
   const { lender, url } = await setUpUploadUrl({ services: { fileStorage } });
 
   const response = await lender.post(url, buildUpload(createPdf()));
 
-  expect([response.status, await fetchAllItems(lender, url)]).toEqual([503, []]);
+  expect(response.status).toBe(503);
+});
+
+it('stores no row when the storage is not writable', async () => {
+  const fileStorage = createDiskFileStorage(import.meta.filename);
+  const { lender, url } = await setUpUploadUrl({ services: { fileStorage } });
+
+  await lender.post(url, buildUpload(createPdf()));
+
+  expect(await fetchAllItems(lender, url)).toEqual([]);
 });
 
 it('accepts a PDF with a leading line break', async () => {

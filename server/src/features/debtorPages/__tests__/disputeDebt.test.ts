@@ -33,9 +33,8 @@ it('requires a message', async () => {
   expect(response.status).toBe(400);
 });
 
-it('is accepted once per 24 hours, also after a dismissal', async () => {
-  const { server, lender, debt, submitDispute } = await setUpDispute('First');
-  await lender.post(`/debts/${debt.id}/dismiss-dispute`);
+it('is accepted once per 24 hours', async () => {
+  const { server, lender, submitDispute } = await setUpDispute('First');
 
   for (const time of ['09:59', '10:00']) {
     server.setTime(`2027-03-02T${time}:00Z`);
@@ -46,6 +45,15 @@ it('is accepted once per 24 hours, also after a dismissal', async () => {
     'At 10:00',
     'First',
   ]);
+});
+
+it('keeps its cooldown after a dismissal', async () => {
+  const { server, lender, debt, submitDispute } = await setUpDispute('First');
+  await lender.post(`/debts/${debt.id}/dismiss-dispute`);
+
+  await submitDispute('Second');
+
+  expect(await fetchFieldValues(lender, '/activity?type=disputed', 'detail')).toEqual(['First']);
 });
 
 it.each(['dismiss-dispute', 'cancel'])('is cleared by %s', async (action) => {

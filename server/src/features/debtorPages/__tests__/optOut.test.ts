@@ -39,10 +39,17 @@ describe('the opt-out link', () => {
   ])('accepts a one-click POST as %s', async (contentType, body) => {
     const { server, lender, unsubscribePath } = await setUpUnsubscribeLink();
 
-    const response = await server.post(unsubscribePath, body, { 'content-type': contentType });
+    await server.post(unsubscribePath, body, { 'content-type': contentType });
+
+    expect(await fetchFieldValues(lender, '/debtors', 'optedOutChannels')).toEqual([['email']]);
+  });
+
+  it('responds to a POST without a redirect', async () => {
+    const { server, unsubscribePath } = await setUpUnsubscribeLink();
+
+    const response = await server.submitForm(unsubscribePath);
 
     expect(response.status).toBe(200);
-    expect(await fetchFieldValues(lender, '/debtors', 'optedOutChannels')).toEqual([['email']]);
   });
 
   it('stays valid after the debt and the debtor are deleted', async () => {

@@ -11,6 +11,11 @@ import { setUpLender } from '../../../../test/fixtures';
 import { renderReceiptImage } from '../../../adapters/receiptOcr/__tests__/renderReceiptImage';
 import { createLocalReceiptOcr } from '../../../adapters/receiptOcr/createLocalReceiptOcr';
 
+const failingReceiptOcr = {
+  recognize: () => Promise.reject(new Error('timeout')),
+  close: async () => {},
+};
+
 it('reads a receipt with the real engine', async () => {
   const { lender } = await setUpLender({ services: { receiptOcr: createLocalReceiptOcr() } });
   const image = await renderReceiptImage([
@@ -35,16 +40,19 @@ it('reads a receipt with the real engine', async () => {
   });
 });
 
-it('keeps the image when recognition fails', async () => {
-  const receiptOcr = {
-    recognize: () => Promise.reject(new Error('timeout')),
-    close: async () => {},
-  };
-  const { server, lender } = await setUpLender({ services: { receiptOcr } });
+it('returns no items when recognition fails', async () => {
+  const { lender } = await setUpLender({ services: { receiptOcr: failingReceiptOcr } });
 
   const response = await uploadReceipt(lender);
 
   expect(response).toMatchObject({ status: 201, body: { items: [], totalMinor: null } });
+});
+
+it('keeps the image when recognition fails', async () => {
+  const { server, lender } = await setUpLender({ services: { receiptOcr: failingReceiptOcr } });
+
+  const response = await uploadReceipt(lender);
+
   expect(await listStoredKeys(server)).toEqual([response.body.imageKey]);
 });
 
@@ -56,7 +64,7 @@ it('skips recognition on request', async () => {
   expect(response.body).toMatchObject({ items: [], totalMinor: null });
 });
 
-it.each([
+describe.each([
   ['a PDF', async () => createPdf(), 'unsupported_media_type'],
   [
     'a corrupt image',
@@ -64,15 +72,25 @@ it.each([
     'unsupported_media_type',
   ],
   ['an image over 50 megapixels', () => createPng(10_000, 5001), 'image_too_large'],
-])('refuses %s and stores nothing', async (_description, createContent, expectedCode) => {
-  const { server, lender } = await setUpLender();
+])('%s', (_description, createContent, expectedCode) => {
+  it('is refused', async () => {
+    const { lender } = await setUpLender();
 
-  const response = await lender.post(
-    '/receipts',
-    buildUpload(await createContent(), { currency: 'EUR' }),
-  );
+    const response = await lender.post(
+      '/receipts',
+      buildUpload(await createContent(), { currency: 'EUR' }),
+    );
 
-  expect([response.body.code, await listStoredKeys(server)]).toEqual([expectedCode, []]);
+    expect(response.body.code).toBe(expectedCode);
+  });
+
+  it('is not stored', async () => {
+    const { server, lender } = await setUpLender();
+
+    await lender.post('/receipts', buildUpload(await createContent(), { currency: 'EUR' }));
+
+    expect(await listStoredKeys(server)).toEqual([]);
+  });
 });
 
 it('accepts 100 uploads an hour', async () => {

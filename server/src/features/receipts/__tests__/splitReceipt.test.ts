@@ -38,13 +38,21 @@ it('attaches the image to each debt', async () => {
   ]);
 });
 
-it('creates no debt when the last one exceeds the free limit', async () => {
+it('is refused when the last debt exceeds the free limit', async () => {
   const { lender, submitSplit } = await setUpReceipt();
   await createDebts(lender, 4);
 
   const response = await submitSplit();
 
   expect(response.body.code).toBe('plan_limit_reached');
+});
+
+it('creates no debt when the last one exceeds the free limit', async () => {
+  const { lender, submitSplit } = await setUpReceipt();
+  await createDebts(lender, 4);
+
+  await submitSplit();
+
   expect(await fetchAllItems(lender, '/debts')).toHaveLength(4);
 });
 

@@ -40,7 +40,17 @@ describe('a debt saved as active', () => {
     ]);
   });
 
-  it('is emailed at night, while its SMS waits for the send window', async () => {
+  it('is emailed outside the send window', async () => {
+    const { server } = await setUpRemindedDebt({
+      now: TIME_OUTSIDE_WINDOW,
+      lender: { plan: 'pro' },
+      debt: { channels: ['email', 'sms'] },
+    });
+
+    expect(server.emails).toMatchObject([{ sentAt: '2027-03-01T22:00:00.000Z' }]);
+  });
+
+  it('postpones its SMS to the send window', async () => {
     const { server } = await setUpRemindedDebt({
       now: TIME_OUTSIDE_WINDOW,
       lender: { plan: 'pro' },
@@ -49,7 +59,6 @@ describe('a debt saved as active', () => {
 
     await server.runJobsAt('2027-03-02T09:00:00Z');
 
-    expect(server.emails).toMatchObject([{ sentAt: '2027-03-01T22:00:00.000Z' }]);
     expect(server.sms).toMatchObject([{ sentAt: '2027-03-02T09:00:00.000Z' }]);
   });
 

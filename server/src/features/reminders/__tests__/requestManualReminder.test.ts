@@ -15,16 +15,21 @@ it('sends on every channel outside the send window', async () => {
   expect([server.emails.length, server.sms.length]).toEqual([2, 2]);
 });
 
+it('returns 202', async () => {
+  const { lender, debt } = await setUpRemindedDebt();
+
+  const response = await lender.post(`/debts/${debt.id}/remind`);
+
+  expect(response.status).toBe(202);
+});
+
 it('restarts the interval', async () => {
   const { server, lender, debt } = await setUpRemindedDebt({ debt: { reminderIntervalDays: 3 } });
   server.setTime('2027-03-02T15:00:00Z');
 
   const response = await lender.post(`/debts/${debt.id}/remind`);
 
-  expect(response).toMatchObject({
-    status: 202,
-    body: { nextReminderAt: '2027-03-05T15:00:00.000Z' },
-  });
+  expect(response.body.nextReminderAt).toBe('2027-03-05T15:00:00.000Z');
 });
 
 it.each([
