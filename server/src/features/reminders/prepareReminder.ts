@@ -5,7 +5,7 @@ import {
   linksToStatement,
   planReminder,
   type ReminderSubject,
-  throwNotFound,
+  removeDelivery,
 } from '@dueleaf/domain';
 
 import { listDueDebts } from './deliveryRepository';
@@ -35,8 +35,13 @@ export async function prepareReminder(
   }
 
   const debtor = await getDebtor(transaction, debtorId);
-  const address =
-    getChannelAddress(debtor, channel) ?? throwNotFound(`${channel} address of debtor`, debtorId);
+  const address = getChannelAddress(debtor, channel);
+  if (!address) {
+    const updatedDebts = dueDebts.map((debt) => removeDelivery(debt, channel, transaction));
+    await saveChanges(transaction, { updatedDebts });
+    return null;
+  }
+
   const recipient = await upsertRecipient(transaction, channel, address, debtor.language);
   const messageCounts = await getMessageCounts(transaction, recipient.id, today);
 

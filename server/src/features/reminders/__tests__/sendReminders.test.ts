@@ -230,3 +230,14 @@ it("merges a retry into the day's digest", async () => {
 
   expect(server.emails).toHaveLength(1);
 });
+
+it('reminds the other debtors when one has no address for the channel', async () => {
+  const { server, lender } = await setUpLender();
+  await scheduleDebts(lender, ['removed@example.com']);
+  await server.database.updateTable('debtors').set({ email: null }).execute();
+  await scheduleDebts(lender, ['maya@example.com']);
+
+  await sendDueReminders(server);
+
+  expect(server.emails.map((email) => email.to)).toEqual(['maya@example.com']);
+});
