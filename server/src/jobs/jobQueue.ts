@@ -15,7 +15,7 @@ export interface JobPayloads {
 /** A lower number runs first. `high` is for a job whose result a user is waiting for. */
 export const JOB_PRIORITIES = { high: -1, normal: 0 };
 
-/** Deduplicates waiting jobs by `job_key`. If `database` is a transaction, the jobs commit with it. */
+/** Deduplicates waiting jobs by `job_key`. The jobs commit with the transaction of `database`. */
 export async function enqueueJobs<TaskName extends keyof JobPayloads>(
   database: Database,
   taskName: TaskName,

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
 
-import { expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { buildUpload, createPdf, listStoredKeys } from '../../../../test/files';
 import { type FixtureOptions, setUpDebt } from '../../../../test/fixtures';

@@ -48,7 +48,7 @@ it('is accepted once per 24 hours', async () => {
 });
 
 it('keeps its cooldown after a dismissal', async () => {
-  const { server, lender, debt, submitDispute } = await setUpDispute('First');
+  const { lender, debt, submitDispute } = await setUpDispute('First');
   await lender.post(`/debts/${debt.id}/dismiss-dispute`);
 
   await submitDispute('Second');
