@@ -91,7 +91,7 @@ describe('importing from Debtors', () => {
   it('does not offer a contact who is already a debtor', async () => {
     await launchWithContacts({
       contacts: [BEN],
-      debtor: { name: 'Benny', email: null, phone: '+12025550111' },
+      debtor: { name: 'Benny', email: 'ben@example.com', phone: '+12025550111' },
     });
 
     await openImportFromDebtors();
@@ -106,7 +106,7 @@ describe('importing from Debtors', () => {
     await toggleCheckbox('Ben Okafor');
     await toggleCheckbox('Ben (work)');
 
-    await pressButton('Add 2 debtors');
+    await pressButton('Import 2 contacts');
 
     await expectText('1 debtor added');
   });
@@ -139,6 +139,110 @@ describe('importing from Debtors', () => {
 
     await expectText('Ben Okafor');
   });
+});
+
+describe('a contact that may be a duplicate', () => {
+  it('adds its addresses to a typed debtor of the same name', async () => {
+    const { lender } = await launchWithContacts({
+      contacts: [BEN],
+      debtor: { name: 'ben okafor', email: null },
+    });
+    await openImportFromDebtors();
+    await toggleCheckbox('Ben Okafor');
+
+    await pressButton('Import 1 contact');
+
+    await expectDebtors(lender, [{ email: 'ben@example.com', phone: '+12025550111' }]);
+  });
+
+  it('adds its number to a debtor with the same email', async () => {
+    const { lender } = await launchWithContacts({
+      contacts: [BEN],
+      debtor: { name: 'Benny', email: 'ben@example.com' },
+    });
+    await openImportFromDebtors();
+    await toggleCheckbox('Ben Okafor');
+
+    await pressButton('Import 1 contact');
+
+    await expectDebtors(lender, [{ email: 'ben@example.com', phone: '+12025550111' }]);
+  });
+
+  it('becomes a second debtor when the lender says it is someone else', async () => {
+    const { lender } = await launchWithContacts({
+      contacts: [BEN],
+      debtor: { name: 'Ben Okafor', email: null },
+    });
+    await openImportFromDebtors();
+    await toggleCheckbox('Ben Okafor');
+    await selectOption('Someone else');
+
+    await pressButton('Add 1 debtor');
+
+    await expectDebtors(lender, [{ name: 'Ben Okafor' }, { name: 'Ben Okafor' }]);
+  });
+
+  it('becomes a second debtor by default when its email differs', async () => {
+    const { lender } = await launchWithContacts({
+      contacts: [BEN],
+      debtor: { name: 'Ben Okafor', email: 'other@example.com' },
+    });
+    await openImportFromDebtors();
+    await toggleCheckbox('Ben Okafor');
+
+    await pressButton('Add 1 debtor');
+
+    await expectDebtors(lender, [{ name: 'Ben Okafor' }, { name: 'Ben Okafor' }]);
+  });
+
+  it('is combined with another chosen contact of the same name', async () => {
+    const { lender } = await launchWithContacts({
+      contacts: [{ emails: BEN.emails }, { name: 'BEN OKAFOR', phones: BEN.phones }],
+    });
+    await openImportFromDebtors();
+    await toggleCheckbox('Ben Okafor');
+    await toggleCheckbox('BEN OKAFOR');
+
+    await pressButton('Import 2 contacts');
+
+    await expectDebtors(lender, [{ email: 'ben@example.com', phone: '+12025550111' }]);
+  });
+
+  it('is not added again after its import on another phone', async () => {
+    const { lender } = await launchWithContacts({
+      contacts: [{ name: 'Ben Okafor' }],
+      debtor: { name: 'Ben Okafor', email: null, contactRef: '99' },
+    });
+    await openImportFromDebtors();
+    await toggleCheckbox('Ben Okafor');
+
+    await pressButton('Import 1 contact');
+
+    await expectText('Already in your list');
+    await expectDebtors(lender, [{ contactRef: '99' }]);
+  });
+
+  it('is imported when it shares only a landline with a debtor', async () => {
+    const { lender } = await launchWithContacts({
+      contacts: [{ phones: ['+442079460123'] }],
+      debtor: { email: null, phone: '+442079460123' },
+    });
+    await openImportFromDebtors();
+    await toggleCheckbox('Ben Okafor');
+
+    await pressButton('Add 1 debtor');
+
+    await expectDebtors(lender, [{ phone: '+442079460123' }, { phone: '+442079460123' }]);
+  });
+});
+
+it('warns about a chosen contact whose number is one digit short', async () => {
+  await launchWithContacts({ contacts: [{ phones: ['+44740012345'] }] });
+  await openImportFromDebtors();
+
+  await toggleCheckbox('Ben Okafor');
+
+  await expectText(/may have a missing or wrong digit/);
 });
 
 describe('an address book of 5,000 contacts', () => {

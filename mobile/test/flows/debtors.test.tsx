@@ -43,6 +43,26 @@ describe('Debtors', () => {
     await expectText('+2 more');
   });
 
+  it('warns about a mobile number that is one digit short', async () => {
+    await launchApp(await createLender(), BRITISH_DEVICE);
+
+    await saveDebtorWithPhone('07400 12345');
+
+    await expectText('Is this number right?');
+  });
+
+  it('saves an invalid number that the lender keeps', async () => {
+    const lender = await createLender();
+    await launchApp(lender, BRITISH_DEVICE);
+    await saveDebtorWithPhone('07400 12345');
+
+    await pressButton('Keep it');
+
+    await waitFor(async () =>
+      expect(await lender.listItems('/debtors')).toMatchObject([{ phone: '+44740012345' }]),
+    );
+  });
+
   it('saves a national phone number as E.164', async () => {
     const lender = await createLender();
     await launchApp(lender, BRITISH_DEVICE);

@@ -4,7 +4,7 @@ import {
   formatPhoneNumber,
   normalizePhoneNumber,
 } from '@dueleaf/domain';
-import { formatIncompletePhoneNumber, isSupportedCountry } from 'libphonenumber-js';
+import { formatIncompletePhoneNumber, isSupportedCountry } from 'libphonenumber-js/max';
 import type { MaskArray } from 'react-native-mask-input';
 import { z } from 'zod';
 
@@ -37,9 +37,16 @@ export function createDebtorFormValues(fields: Partial<DebtorFormFields>): Debto
   };
 }
 
-/** Returns a mask that groups the digits of `text`. Text with other characters stays as it is. */
-export function createPhoneMask(text: string, regionCode: string | null): MaskArray {
-  if (!/^\+?[\d ]*$/.test(text)) {
+/**
+ * Returns a mask that groups the digits of `text`. It leaves `text` unchanged if it has other
+ * characters or does not extend `previousText`, because regrouping moves the caret to the end.
+ */
+export function createPhoneMask(
+  text: string,
+  previousText: string,
+  regionCode: string | null,
+): MaskArray {
+  if (!text.startsWith(previousText) || !/^\+?[\d ]*$/.test(text)) {
     return text.split('').map(() => /./);
   }
   const region = regionCode && isSupportedCountry(regionCode) ? regionCode : undefined;

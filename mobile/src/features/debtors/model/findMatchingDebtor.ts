@@ -1,29 +1,30 @@
-import type { Debtor } from '@dueleaf/domain';
+import { type DebtorFields, normalizeSearchText } from '@dueleaf/domain';
 
 import type { AddressBookEntry } from '../../../shared/services/AddressBook';
 
-function isSamePerson(
-  { name, email, phone, contactRef }: Debtor,
-  contact: AddressBookEntry,
-): boolean {
-  const hasSameName = name === contact.name;
-  const hasSameEmail = email !== null && contact.emails.includes(email);
-  const hasOtherEmail = email !== null && contact.emails.length > 0 && !hasSameEmail;
-  const hasSamePhone = phone !== null && contact.phones.includes(phone);
-
-  return (
-    hasSameEmail ||
-    // Several people can share a phone number, so it is no match if both name and email differ.
-    (hasSamePhone && (hasSameName || !hasOtherEmail)) ||
-    // Android contact ids are sequential per device, so `contactRef` alone is not unique.
-    (contactRef === contact.id && hasSameName)
-  );
+function getNameKey(name: string): string {
+  return normalizeSearchText(name).replace(/\s+/g, ' ');
 }
 
-/** Returns the debtor who is the same person as the normalized `contact`. */
-export function findMatchingDebtor(
-  debtors: readonly Debtor[],
+/** Ignores case, accents and repeated spaces. */
+export function hasSameName(debtor: DebtorFields, contact: AddressBookEntry): boolean {
+  return getNameKey(debtor.name) === getNameKey(contact.name);
+}
+
+function isSamePerson(debtor: DebtorFields, contact: AddressBookEntry): boolean {
+  const hasSameEmail = debtor.email !== null && contact.emails.includes(debtor.email);
+  const hasSamePhone = debtor.phone !== null && contact.phones.includes(debtor.phone);
+  const hasSameId = debtor.contactRef === contact.id;
+
+  // Several people can share a `phone`, and Android contact ids are sequential per device, so
+  // neither identifies a person without `name`.
+  return hasSameEmail || ((hasSamePhone || hasSameId) && hasSameName(debtor, contact));
+}
+
+/** Returns the debtor who is certainly the same person as the normalized `contact`. */
+export function findMatchingDebtor<Candidate extends DebtorFields>(
+  debtors: readonly Candidate[],
   contact: AddressBookEntry,
-): Debtor | undefined {
+): Candidate | undefined {
   return debtors.find((debtor) => isSamePerson(debtor, contact));
 }

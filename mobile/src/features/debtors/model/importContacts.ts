@@ -1,42 +1,39 @@
-import type { DebtorFields } from '@dueleaf/domain';
-
-import { findMatchingDebtor } from './findMatchingDebtor';
+import { type ContactChoice, getMissingAddresses, matchChoice } from './contactChoice';
 import { selectDebtors } from '../../../shared/offline/account/accountSelectors';
 import { enqueueWrite } from '../../../shared/offline/queue/enqueueWrite';
-import type { AddressBookEntry } from '../../../shared/services/AddressBook';
+import type { Write } from '../../../shared/offline/queue/writes';
 import type { AppThunk } from '../../../shared/store/rootState';
-
-export interface ContactChoice {
-  contact: AddressBookEntry;
-  fields: DebtorFields;
-}
 
 interface ImportResult {
   /** One id per imported choice. Shorter than `choices` if the write queue became full. */
   debtorIds: string[];
   createdCount: number;
+  updatedCount: number;
 }
 
 /**
- * Queues a `createDebtor` write for each choice that matches no debtor. Debtors queued for earlier
- * `choices` count as matches.
+ * Queues a `createDebtor` write for each choice that matches no debtor, and an `updateDebtor` write
+ * for each that adds a missing address. Debtors queued for earlier `choices` count as matches.
  */
 export function importContacts(choices: readonly ContactChoice[]): AppThunk<ImportResult> {
   return (dispatch, getState, { services }) => {
-    const result: ImportResult = { debtorIds: [], createdCount: 0 };
+    const result: ImportResult = { debtorIds: [], createdCount: 0, updatedCount: 0 };
 
-    for (const { contact, fields } of choices) {
-      const debtor = findMatchingDebtor(selectDebtors(getState()), contact);
-      if (debtor) {
-        result.debtorIds.push(debtor.id);
-        continue;
-      }
-      const recordId = services.generateUuid();
-      if (!dispatch(enqueueWrite({ type: 'createDebtor', recordId, fields }))) {
-        break;
+    for (const choice of choices) {
+      const match = matchChoice(selectDebtors(getState()), choice);
+      const debtor = match?.isSamePerson ? match.debtor : undefined;
+      const recordId = debtor?.id ?? services.generateUuid();
+      const write: Write & { fields: object } = debtor
+        ? { type: 'updateDebtor', recordId, fields: getMissingAddresses(debtor, choice.fields) }
+        : { type: 'createDebtor', recordId, fields: choice.fields };
+
+      if (Object.keys(write.fields).length > 0) {
+        if (!dispatch(enqueueWrite(write))) {
+          break;
+        }
+        result[debtor ? 'updatedCount' : 'createdCount'] += 1;
       }
       result.debtorIds.push(recordId);
-      result.createdCount += 1;
     }
     return result;
   };

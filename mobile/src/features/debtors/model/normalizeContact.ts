@@ -2,6 +2,7 @@ import {
   type DebtorFields,
   debtorFieldsSchema,
   emailSchema,
+  isMobilePhoneNumber,
   normalizePhoneNumber,
 } from '@dueleaf/domain';
 
@@ -13,6 +14,10 @@ function normalizeName(text: string): string | undefined {
   const truncatedText = text.trim().slice(0, nameSchema.maxLength ?? undefined);
   // Truncation can leave half of a surrogate pair.
   return nameSchema.safeParse(truncatedText.replace(/[\uD800-\uDBFF]$/, '')).data;
+}
+
+function sortMobileFirst(phones: string[]): string[] {
+  return listDistinct([...phones.filter(isMobilePhoneNumber), ...phones]);
 }
 
 function listDistinct(addresses: (string | null | undefined)[]): string[] {
@@ -28,7 +33,9 @@ export function normalizeContact(
   regionCode: string | null,
 ): AddressBookEntry {
   const emails = listDistinct(entry.emails.map((text) => emailSchema.safeParse(text).data));
-  const phones = listDistinct(entry.phones.map((text) => normalizePhoneNumber(text, regionCode)));
+  const phones = sortMobileFirst(
+    listDistinct(entry.phones.map((text) => normalizePhoneNumber(text, regionCode))),
+  );
   const name = normalizeName(entry.name) ?? normalizeName(emails[0] ?? phones[0] ?? '') ?? '';
   return { id: entry.id, name, emails, phones };
 }

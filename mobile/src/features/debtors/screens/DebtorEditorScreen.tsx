@@ -1,4 +1,4 @@
-import { getChannelAddress } from '@dueleaf/domain';
+import { formatPhoneNumber, getChannelAddress, isValidPhoneNumber } from '@dueleaf/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -15,6 +15,7 @@ import { useRefusedWrite } from '../../../shared/offline/queue/useRefusedWrite';
 import { useServices } from '../../../shared/services/useServices';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { Card } from '../../../shared/ui/Card';
+import { useConfirmation } from '../../../shared/ui/overlays/useConfirmation';
 import { LanguageField } from '../components/LanguageField';
 import {
   createDebtorFormSchema,
@@ -42,7 +43,23 @@ export function DebtorEditorScreen({ navigation, route }: ScreenProps<'DebtorEdi
       ...(isRefusedForm && refusedWrite.fields),
     }),
   });
+  const requestConfirmation = useConfirmation();
   const saveWrite = useQueuedSave(form.formState.isDirty, refusedKey);
+
+  function submitDebtor(fields: DebtorFormFields): void {
+    const { phone } = fields;
+    if (phone === null || phone === originalDebtor?.phone || isValidPhoneNumber(phone)) {
+      saveDebtor(fields);
+      return;
+    }
+    requestConfirmation({
+      title: t('debtors.phoneWarning.title'),
+      message: t('debtors.phoneWarning.message', { phone: formatPhoneNumber(phone) }),
+      cancelLabel: t('debtors.phoneWarning.correct'),
+      confirmLabel: t('debtors.phoneWarning.keep'),
+      onConfirm: () => saveDebtor(fields),
+    });
+  }
 
   function saveDebtor(fields: DebtorFormFields): void {
     const missingChannel = channelsInUse.find((channel) => !getChannelAddress(fields, channel));
@@ -69,7 +86,7 @@ export function DebtorEditorScreen({ navigation, route }: ScreenProps<'DebtorEdi
       title={t(originalDebtor ? 'debtors.edit' : 'debtors.new')}
       form={form}
       refusedWrite={refusedWrite}
-      onSave={saveDebtor}
+      onSave={submitDebtor}
     >
       <Card>
         <TextField
@@ -97,7 +114,9 @@ export function DebtorEditorScreen({ navigation, route }: ScreenProps<'DebtorEdi
           invalidMessage={t('debtors.invalidPhone')}
           inputMode="tel"
           autoComplete="off"
-          mask={(text = '') => createPhoneMask(text, deviceRegion.regionCode)}
+          mask={(text = '') =>
+            createPhoneMask(text, form.getValues('phone'), deviceRegion.regionCode)
+          }
         />
         <LanguageField control={form.control} />
       </Card>

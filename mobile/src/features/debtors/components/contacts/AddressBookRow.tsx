@@ -1,7 +1,7 @@
 import { memo, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AddressChoices } from './AddressChoices';
+import { ChoiceDetails } from './ChoiceDetails';
 import { selectDebtors } from '../../../../shared/offline/account/accountSelectors';
 import type { AddressBookEntry } from '../../../../shared/services/AddressBook';
 import { useServices } from '../../../../shared/services/useServices';
@@ -10,14 +10,19 @@ import { Avatar } from '../../../../shared/ui/Avatar';
 import { CheckboxIcon } from '../../../../shared/ui/controls/CheckboxIcon';
 import { ListRow } from '../../../../shared/ui/lists/ListRow';
 import { RowText } from '../../../../shared/ui/lists/RowText';
+import {
+  type ChoiceMatch,
+  type ContactChoice,
+  getMissingAddresses,
+} from '../../model/contactChoice';
 import { findMatchingDebtor } from '../../model/findMatchingDebtor';
 import { formatMainAddress } from '../../model/formatMainAddress';
-import type { ContactChoice } from '../../model/importContacts';
 import { getDefaultDebtorFields, normalizeContact } from '../../model/normalizeContact';
 
 interface AddressBookRowProps {
   entry: AddressBookEntry;
   choice: ContactChoice | undefined;
+  match: ChoiceMatch | undefined;
   canChooseDebtor: boolean;
   onChange: (entryId: string, choice: ContactChoice | undefined) => void;
 }
@@ -25,6 +30,7 @@ interface AddressBookRowProps {
 export const AddressBookRow = memo(function AddressBookRow({
   entry,
   choice,
+  match,
   canChooseDebtor,
   onChange,
 }: AddressBookRowProps): ReactNode {
@@ -49,7 +55,9 @@ export const AddressBookRow = memo(function AddressBookRow({
     </>
   );
 
-  if (debtor && !canChooseDebtor) {
+  const hasNothingToImport =
+    debtor && Object.keys(getMissingAddresses(debtor, fields)).length === 0;
+  if (hasNothingToImport && !canChooseDebtor && !choice) {
     return <ListRow>{summary}</ListRow>;
   }
   return (
@@ -62,10 +70,11 @@ export const AddressBookRow = memo(function AddressBookRow({
         {summary}
         <CheckboxIcon isChecked={choice !== undefined} />
       </ListRow>
-      {choice && !debtor && (
-        <AddressChoices
-          {...choice}
-          onChange={(newFields) => onChange(entry.id, { contact, fields: newFields })}
+      {choice && (
+        <ChoiceDetails
+          choice={choice}
+          match={match}
+          onChange={(newChoice) => onChange(entry.id, newChoice)}
         />
       )}
     </>

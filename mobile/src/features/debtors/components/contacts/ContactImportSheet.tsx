@@ -6,10 +6,11 @@ import { useAppDispatch } from '../../../../shared/store/storeHooks';
 import { showToast } from '../../../../shared/ui/feedback/showToast';
 import { BottomSheet } from '../../../../shared/ui/overlays/BottomSheet';
 import type { OverlayState } from '../../../../shared/ui/overlays/Overlay';
-import { type ContactChoice, importContacts } from '../../model/importContacts';
+import type { ContactChoice } from '../../model/contactChoice';
+import { importContacts } from '../../model/importContacts';
 
 interface ContactImportSheetProps extends OverlayState {
-  /** Receives the new or existing debtor when exactly one contact was chosen. */
+  /** Receives the new or existing debtor when all chosen contacts are one person. */
   onChoose?: (debtorId: string) => void;
 }
 
@@ -18,17 +19,22 @@ export function ContactImportSheet({ onChoose, ...sheet }: ContactImportSheetPro
   const dispatch = useAppDispatch();
 
   function submitChoices(choices: ContactChoice[]): void {
-    const { debtorIds, createdCount } = dispatch(importContacts(choices));
+    const { debtorIds, createdCount, updatedCount } = dispatch(importContacts(choices));
     if (debtorIds.length < choices.length) {
       showToast({ tone: 'error', message: t('sync.queueFull') });
       return;
     }
 
     sheet.onClose();
-    if (onChoose && debtorIds[0] && debtorIds.length === 1) {
+    if (onChoose && debtorIds[0] && new Set(debtorIds).size === 1) {
       onChoose(debtorIds[0]);
     } else if (createdCount > 0) {
       showToast({ tone: 'success', message: t('contacts.added', { count: createdCount }) });
+    } else {
+      showToast({
+        tone: 'success',
+        message: t(updatedCount > 0 ? 'contacts.updated' : 'contacts.unchanged'),
+      });
     }
   }
 

@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -14,8 +14,7 @@ import { Button } from '../../../../shared/ui/controls/Button';
 import { SearchableList } from '../../../../shared/ui/lists/SearchableList';
 import { Column } from '../../../../shared/ui/Stack';
 import { useAddressBookEntries } from '../../hooks/useAddressBookEntries';
-import { findMatchingDebtor } from '../../model/findMatchingDebtor';
-import type { ContactChoice } from '../../model/importContacts';
+import { type ContactChoice, matchChoices } from '../../model/contactChoice';
 
 interface ContactPickerProps {
   /** If true, a contact that matches an existing debtor is selectable too. */
@@ -32,16 +31,34 @@ export function ContactPicker({ isChoosingDebtor, onSubmit }: ContactPickerProps
   const { t } = useTranslation();
   const borderColor = useTheme().palette.hairline;
   const [entries, reloadEntries] = useAddressBookEntries();
-  const [choicesById, setChoicesById] = useState<Record<string, ContactChoice | undefined>>({});
-  const choices = Object.values(choicesById).filter((choice) => choice !== undefined);
-  const singleChoice = isChoosingDebtor && choices.length === 1 ? choices[0] : undefined;
-  const matchingDebtor = useAppSelector(
-    (state) => singleChoice && findMatchingDebtor(selectDebtors(state), singleChoice.contact),
+  const debtors = useAppSelector(selectDebtors);
+  // A `Map` keeps the order of selection, so each choice is matched against the earlier ones.
+  const [choicesById, setChoicesById] = useState(new Map<string, ContactChoice>());
+  const choices = [...choicesById.values()];
+  const matchesById = useMemo(
+    () => matchChoices(debtors, [...choicesById.values()]),
+    [debtors, choicesById],
   );
 
   const setChoice = useCallback((entryId: string, choice: ContactChoice | undefined) => {
-    setChoicesById((current) => ({ ...current, [entryId]: choice }));
+    setChoicesById((currentChoices) => {
+      const nextChoices = new Map(currentChoices);
+      if (choice) {
+        nextChoices.set(entryId, choice);
+      } else {
+        nextChoices.delete(entryId);
+      }
+      return nextChoices;
+    });
   }, []);
+
+  function getSubmitLabel(): string {
+    const match = [...matchesById.values()].find(({ isSamePerson }) => isSamePerson);
+    if (isChoosingDebtor && choices[0] && choices.length === 1) {
+      return t('contacts.choose', { name: (match?.debtor ?? choices[0].fields).name });
+    }
+    return t(match ? 'contacts.importChosen' : 'contacts.add', { count: choices.length });
+  }
 
   if (typeof entries === 'string' || entries.length === 0) {
     return (
@@ -62,7 +79,8 @@ export function ContactPicker({ isChoosingDebtor, onSubmit }: ContactPickerProps
         renderRow={(entry) => (
           <AddressBookRow
             entry={entry}
-            choice={choicesById[entry.id]}
+            choice={choicesById.get(entry.id)}
+            match={matchesById.get(entry.id)}
             canChooseDebtor={isChoosingDebtor}
             onChange={setChoice}
           />
@@ -73,11 +91,7 @@ export function ContactPicker({ isChoosingDebtor, onSubmit }: ContactPickerProps
           {t('contacts.privacy')}
         </AppText>
         <Button
-          label={
-            singleChoice
-              ? t('contacts.choose', { name: (matchingDebtor ?? singleChoice.fields).name })
-              : t('contacts.add', { count: choices.length })
-          }
+          label={getSubmitLabel()}
           isDisabled={choices.length === 0}
           onPress={() => onSubmit(choices)}
         />

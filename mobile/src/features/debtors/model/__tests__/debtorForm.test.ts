@@ -11,6 +11,17 @@ describe('createPhoneMask', () => {
     ['+44 (0)20 7946 0123', 'US', '+44 (0)20 7946 0123'],
     ['+', null, '+'],
   ])('formats %j in region %s as %j', (text, regionCode, expected) => {
-    expect(formatWithMask({ text, mask: createPhoneMask(text, regionCode) }).masked).toBe(expected);
+    expect(formatWithMask({ text, mask: createPhoneMask(text, '', regionCode) }).masked).toBe(
+      expected,
+    );
   });
+
+  it.each(['020 746 0123', '020 79946 0123', '0207946 0123'])(
+    'does not regroup %j after an edit in the middle',
+    (text) => {
+      const mask = createPhoneMask(text, '020 7946 0123', 'GB');
+
+      expect(formatWithMask({ text, mask }).masked).toBe(text);
+    },
+  );
 });

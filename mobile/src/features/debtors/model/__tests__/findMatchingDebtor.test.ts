@@ -10,7 +10,7 @@ const DEBTOR = {
 
 it.each([
   ['a second email address', { emails: ['work@example.com', 'ana@example.com'] }],
-  ['a number', { phones: ['+12025550111'] }],
+  ['the number and the name', { name: 'ana  RUÍZ', phones: ['+12025550111'] }],
   ['the id and the name', { id: '7', name: 'Ana Ruiz' }],
 ])('recognizes a debtor by %s', (_description, fields) => {
   expect(findMatchingDebtor([DEBTOR], buildEntry(fields))).toBe(DEBTOR);
@@ -19,6 +19,7 @@ it.each([
 it.each([
   ['name', { name: 'Ana Ruiz' }],
   ['id', { id: '7' }],
+  ['number', { phones: ['+12025550111'] }],
 ])('does not recognize a debtor by the %s alone', (_description, fields) => {
   expect(findMatchingDebtor([DEBTOR], buildEntry(fields))).toBeUndefined();
 });

@@ -28,3 +28,9 @@ it('truncates a long name without splitting a surrogate pair', () => {
 
   expect(normalizeContact(entry, 'GB').name).toBe('a'.repeat(79));
 });
+
+it('lists a mobile number before a landline', () => {
+  const entry = buildEntry({ phones: ['020 7946 0123', '07400 123456'] });
+
+  expect(normalizeContact(entry, 'GB').phones).toEqual(['+447400123456', '+442079460123']);
+});
