@@ -3,10 +3,13 @@ import moment from 'moment';
 
 import { useClockValue } from './useClockValue';
 import { selectTimeZone } from '../offline/account/accountSelectors';
+import { useServices } from '../services/useServices';
 import { useAppSelector } from '../store/storeHooks';
 
 interface LocalTime {
   today: CalendarDate;
+  /** Reads the clock, for event handlers: `today` is the date of the last render. */
+  getToday: () => CalendarDate;
   getLocalDate: (instant: Instant) => CalendarDate;
   /** Returns ISO 8601 without an offset. */
   getLocalDateTime: (instant: Instant) => string;
@@ -14,10 +17,12 @@ interface LocalTime {
 
 /** Converts instants to the lender's time zone. */
 export function useLocalTime(): LocalTime {
+  const { clock } = useServices();
   const timeZone = useAppSelector(selectTimeZone);
 
   return {
     today: useClockValue((now) => getLocalDate(now, timeZone)),
+    getToday: () => getLocalDate(clock.getNow().toISOString(), timeZone),
     getLocalDate: (instant) => getLocalDate(instant, timeZone),
     getLocalDateTime: (instant) =>
       moment

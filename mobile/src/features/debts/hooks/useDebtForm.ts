@@ -8,7 +8,7 @@ import { selectAccount } from '../../../shared/offline/account/accountSelectors'
 import { selectPaymentsOfDebt } from '../../../shared/offline/account/debtChildSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { useLocalTime } from '../../../shared/time/useLocalTime';
-import { createDebtFormValues, type DebtFormValues } from '../model/debtFormValues';
+import { advanceDates, createDebtFormValues, type DebtFormValues } from '../model/debtFormValues';
 import { validateDebtForm } from '../model/validateDebtForm';
 
 export type DebtForm = UseFormReturn<DebtFormValues, unknown, DebtFields>;
@@ -16,22 +16,41 @@ export type DebtForm = UseFormReturn<DebtFormValues, unknown, DebtFields>;
 export function useDebtForm(initialFields: DebtFields, storedDebt?: Debt): DebtForm {
   const { t } = useTranslation();
   const locale = useInputLocale();
-  const { today } = useLocalTime();
+  const { today, getToday } = useLocalTime();
+  const previousStartDate = storedDebt?.startDate;
   const debtors = useAppSelector((state) => selectAccount(state).debtors);
 
   const payments = useAppSelector((state) => selectPaymentsOfDebt(state, storedDebt?.id));
   const form = useForm<DebtFormValues, unknown, DebtFields>({
     defaultValues: createDebtFormValues(initialFields, locale),
-    resolver: (values) =>
-      validateDebtForm(values, {
+    resolver: (values) => {
+      const submittedDate = getToday();
+      const isStoredDate = values.startDate === previousStartDate;
+      return validateDebtForm(isStoredDate ? values : advanceDates(values, submittedDate), {
         debtors,
         locale,
         t,
-        submittedDate: today,
+        submittedDate,
         previous: storedDebt,
         payments,
-      }),
+      });
+    },
   });
+
+  // Displays the advanced dates when `today` changes. `resetField` keeps the form from becoming dirty.
+  const { getValues, resetField } = form;
+  useEffect(() => {
+    const values = getValues();
+    if (values.startDate === previousStartDate) {
+      return;
+    }
+    const advancedValues = advanceDates(values, today);
+    for (const name of ['startDate', 'dueDate'] as const) {
+      if (advancedValues[name] !== values[name]) {
+        resetField(name, { defaultValue: advancedValues[name] });
+      }
+    }
+  }, [today, previousStartDate, getValues, resetField]);
 
   // Revalidate `channels` when `debtors` changes, because a missing address is added on another
   // screen.

@@ -29,6 +29,26 @@ export function getDefaultDebtFields(today: CalendarDate, currency: Currency): D
   };
 }
 
+/**
+ * Moves an unsaved `startDate` that has passed to `today`. A default `dueDate` keeps its term, and
+ * any other `dueDate` moves only if it has passed since `startDate`.
+ */
+export function advanceDates<Fields extends Pick<DebtFields, 'startDate' | 'dueDate'>>(
+  fields: Fields,
+  today: CalendarDate,
+): Fields {
+  const { startDate, dueDate } = fields;
+  if (startDate >= today) {
+    return fields;
+  }
+  if (dueDate === addDays(startDate, DEFAULT_TERM_DAYS)) {
+    return { ...fields, startDate: today, dueDate: addDays(today, DEFAULT_TERM_DAYS) };
+  }
+
+  const hasDueDatePassed = dueDate >= startDate && dueDate < today;
+  return { ...fields, startDate: today, dueDate: hasDueDatePassed ? today : dueDate };
+}
+
 export function createDebtFormValues(
   { amountMinor, notes, ...fields }: DebtFields,
   locale: string,

@@ -10,7 +10,7 @@ import type { QueuedWrite } from '../../../shared/offline/queue/writes';
 import type { LocalFile } from '../../../shared/services/files';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { useLocalTime } from '../../../shared/time/useLocalTime';
-import { getDefaultDebtFields } from '../../debts/model/debtFormValues';
+import { advanceDates, getDefaultDebtFields } from '../../debts/model/debtFormValues';
 import { createDrafts, type DraftDebt, restoreSplit } from '../model/draftDebts';
 import { createEmptySplit, type ReceiptSplit } from '../model/receiptSplit';
 
@@ -83,5 +83,10 @@ export function useReceiptFlow(refusedWrite: QueuedWrite | undefined): ReceiptFl
     updateState({ step: 'review', drafts: createDrafts(state.split, state.drafts, defaultFields) });
   }
 
-  return { ...state, updateState, finishCapture, startReview };
+  const drafts = state.drafts.map((draft) => ({
+    ...draft,
+    fields: advanceDates(draft.fields, today),
+  }));
+
+  return { ...state, drafts, updateState, finishCapture, startReview };
 }

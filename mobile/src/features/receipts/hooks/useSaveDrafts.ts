@@ -10,6 +10,7 @@ import { useServices } from '../../../shared/services/useServices';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { useLocalTime } from '../../../shared/time/useLocalTime';
 import { showToast } from '../../../shared/ui/feedback/showToast';
+import { advanceDates } from '../../debts/model/debtFormValues';
 import { usePlanCheck } from '../../plans/hooks/usePlanCheck';
 import { getReceiptContent } from '../model/draftDebts';
 
@@ -23,7 +24,7 @@ export function useSaveDrafts(
 ): { isSaving: boolean; saveDrafts: () => Promise<void> } {
   const { t } = useTranslation();
   const { generateUuid } = useServices();
-  const { today } = useLocalTime();
+  const { today, getToday } = useLocalTime();
   const { debtors } = useAppSelector(selectAccount);
   const { checkNewDebts } = usePlanCheck();
   const { progress, uploadReceipt } = useReceiptUpload();
@@ -67,7 +68,10 @@ export function useSaveDrafts(
     if (recordId) {
       // `fields` restored from a refused write has an `id`, which overrides the generated one
       // because later writes may refer to it.
-      const debts = drafts.map(({ fields }) => ({ id: generateUuid(), ...fields }));
+      const debts = drafts.map(({ fields }) => ({
+        id: generateUuid(),
+        ...advanceDates(fields, getToday()),
+      }));
       onReady({ type: 'createReceiptDebts', recordId, receipt: getReceiptContent(split), debts });
     }
   }

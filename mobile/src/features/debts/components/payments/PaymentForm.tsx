@@ -20,7 +20,8 @@ import { useActionConfirmation } from '../../hooks/useActionConfirmation';
 
 const formSchema = z.object({
   amountText: z.string(),
-  paidDate: z.string(),
+  /** Null means the date on which Save is pressed. */
+  paidDate: z.string().nullable(),
   note: createPaymentSchema.shape.note.unwrap(),
 });
 
@@ -33,7 +34,7 @@ interface PaymentFormProps {
 export function PaymentForm({ debt, refusedWrite, onClose }: PaymentFormProps): ReactNode {
   const { t } = useTranslation();
   const { generateUuid } = useServices();
-  const { today } = useLocalTime();
+  const { today, getToday } = useLocalTime();
   const { formatMoney } = useFormatters();
   const { getInitialText, readAmount } = useAmountInput();
   const submitWrite = useSubmitWrite();
@@ -43,7 +44,7 @@ export function PaymentForm({ debt, refusedWrite, onClose }: PaymentFormProps): 
     resolver: zodResolver(formSchema),
     defaultValues: {
       amountText: getInitialText(refusedWrite?.fields.amountMinor ?? 0, debt.currency),
-      paidDate: refusedWrite?.fields.paidDate ?? today,
+      paidDate: refusedWrite?.fields.paidDate ?? null,
       note: refusedWrite?.fields.note ?? '',
     },
   });
@@ -75,8 +76,9 @@ export function PaymentForm({ debt, refusedWrite, onClose }: PaymentFormProps): 
       return;
     }
     const recordId = refusedWrite?.recordId ?? generateUuid();
+    const fields = { amountMinor, paidDate: paidDate ?? getToday(), note };
     isSavedRef.current = submitWrite(
-      { type: 'createPayment', recordId, debtId: debt.id, fields: { amountMinor, paidDate, note } },
+      { type: 'createPayment', recordId, debtId: debt.id, fields },
       refusedWrite?.idempotencyKey,
     );
     if (isSavedRef.current) {
@@ -101,7 +103,7 @@ export function PaymentForm({ debt, refusedWrite, onClose }: PaymentFormProps): 
       />
       <CalendarField
         label={t('payments.paidDate')}
-        value={paidDate}
+        value={paidDate ?? today}
         maximumDate={today}
         onSelect={setPaidDate}
       />
