@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Startup } from './components/Startup';
 import { createI18n } from '../shared/i18n/createI18n';
 import type { AppServices } from '../shared/services/AppServices';
+import { DoubleTapGuard } from '../shared/ui/controls/DoubleTapGuard';
 
 /** Returns the root component. Production, development and tests differ only in `services`. */
 export function createApp(services: AppServices): ComponentType {
@@ -17,7 +18,9 @@ export function createApp(services: AppServices): ComponentType {
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <I18nextProvider i18n={i18n}>
-            <Startup services={services} i18n={i18n} />
+            <DoubleTapGuard>
+              <Startup services={services} i18n={i18n} />
+            </DoubleTapGuard>
           </I18nextProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -45,6 +45,7 @@ export function Calculator({ initialExpression, currency, onInsert }: Calculator
     return key === 'backspace' ? (
       <Tappable
         key={key}
+        isRepeatable
         aria-label={t('money.calculator.backspace')}
         onPress={() => setExpression((text) => text.slice(0, -1))}
         onLongPress={() => setExpression('')}
@@ -55,6 +56,7 @@ export function Calculator({ initialExpression, currency, onInsert }: Calculator
     ) : (
       <Tappable
         key={key}
+        isRepeatable
         onPress={() => setExpression((text) => appendKey(text, key))}
         style={style}
       >

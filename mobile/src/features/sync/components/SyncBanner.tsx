@@ -7,6 +7,7 @@ import { SPACING, SYNC_BANNER_HEIGHT } from '../../../shared/theme/metrics';
 import { getToneColor } from '../../../shared/theme/palette';
 import { useTheme } from '../../../shared/theme/theme';
 import { AppText } from '../../../shared/ui/AppText';
+import { useSinglePress } from '../../../shared/ui/controls/DoubleTapGuard';
 import { Icon } from '../../../shared/ui/Icon';
 import { Row } from '../../../shared/ui/Stack';
 import type { SyncBannerContent } from '../hooks/useSyncBanner';
@@ -19,13 +20,14 @@ export function SyncBanner({ tone, icon, message }: SyncBannerContent): ReactNod
   const backgroundColor = useTheme().palette[`${tone}Container`];
   const paddingTop = useSafeAreaInsets().top;
   const color = getToneColor(tone);
+  const handlePress = useSinglePress(() => navigation.navigate('UnsentChanges'));
 
   return (
     <Pressable
       role="button"
       aria-live="polite"
       hitSlop={{ bottom: SPACING.sm }}
-      onPress={() => navigation.navigate('UnsentChanges')}
+      onPress={handlePress}
       style={({ pressed }) => [
         styles.banner,
         { backgroundColor, paddingTop },

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { FAB } from 'react-native-paper';
 
+import { useSinglePress } from './DoubleTapGuard';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 
@@ -14,12 +15,13 @@ interface AddButtonProps {
 
 export function AddButton({ label, onPress }: AddButtonProps): ReactNode {
   const { palette } = useTheme();
+  const handlePress = useSinglePress(onPress);
 
   return (
     <FAB
       icon="add"
       accessibilityLabel={label}
-      onPress={onPress}
+      onPress={handlePress}
       customSize={ADD_BUTTON_SIZE}
       color={palette.onAccent}
       style={[styles.button, { backgroundColor: palette.accent }]}

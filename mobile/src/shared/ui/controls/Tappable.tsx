@@ -7,21 +7,33 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useSinglePress } from './DoubleTapGuard';
 import { useTheme } from '../../theme/theme';
 
-interface TappableProps extends Omit<PressableProps, 'style'> {
+interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress: () => void;
+  /** Calls `onPress` for both taps of a double tap, as a keypad requires. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A `Pressable` with the app's pressed and disabled appearance. */
-export function Tappable({ style, disabled, ...pressableProps }: TappableProps): ReactNode {
+export function Tappable({
+  style,
+  disabled,
+  onPress,
+  isRepeatable,
+  ...pressableProps
+}: TappableProps): ReactNode {
   const { isMotionReduced } = useTheme();
+  const handleSinglePress = useSinglePress(onPress);
 
   return (
     <Pressable
       role="button"
       {...pressableProps}
       disabled={disabled}
+      onPress={isRepeatable ? onPress : handleSinglePress}
       style={({ pressed }) => [
         style,
         disabled && styles.disabled,

@@ -4,6 +4,7 @@ import { TouchableRipple } from 'react-native-paper';
 
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
+import { useSinglePress } from '../controls/DoubleTapGuard';
 import { Column, Row } from '../Stack';
 
 interface ListRowProps extends PropsWithChildren, AccessibilityProps {
@@ -19,6 +20,7 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactNode {
   const { palette } = useTheme();
+  const handlePress = useSinglePress(onPress);
   const content = (
     <Row gap="md" isWrapping style={styles.content}>
       {children}
@@ -28,7 +30,7 @@ export function ListRow({
     <TouchableRipple
       role="button"
       {...accessibilityProps}
-      onPress={onPress}
+      onPress={handlePress}
       rippleColor={palette.pressed}
       underlayColor={palette.pressed}
     >

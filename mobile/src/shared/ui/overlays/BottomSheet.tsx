@@ -13,28 +13,35 @@ interface BottomSheetProps extends OverlayState, PropsWithChildren {
   hasFixedHeight?: boolean;
 }
 
-export function BottomSheet({
+export function BottomSheet({ isVisible, ...surfaceProps }: BottomSheetProps): ReactNode {
+  return (
+    <Overlay isVisible={isVisible} onClose={surfaceProps.onClose} placement="bottom">
+      <SheetSurface {...surfaceProps} />
+    </Overlay>
+  );
+}
+
+/** Reads the insets inside the portal, because `insets.bottom` is 0 above a tab bar or a footer. */
+function SheetSurface({
   title,
   hasFixedHeight,
+  onClose,
   children,
-  ...overlay
-}: BottomSheetProps): ReactNode {
+}: Omit<BottomSheetProps, 'isVisible'>): ReactNode {
   const backgroundColor = useTheme().palette.surface;
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.sm;
 
   return (
-    <Overlay {...overlay} placement="bottom">
-      <View
-        role="dialog"
-        aria-label={title}
-        style={[styles.sheet, hasFixedHeight && styles.tall, { backgroundColor, paddingBottom }]}
-      >
-        <View style={styles.header}>
-          <OverlayHeader title={title} onClose={overlay.onClose} />
-        </View>
-        {children}
+    <View
+      role="dialog"
+      aria-label={title}
+      style={[styles.sheet, hasFixedHeight && styles.tall, { backgroundColor, paddingBottom }]}
+    >
+      <View style={styles.header}>
+        <OverlayHeader title={title} onClose={onClose} />
       </View>
-    </Overlay>
+      {children}
+    </View>
   );
 }
 

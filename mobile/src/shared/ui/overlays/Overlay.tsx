@@ -6,6 +6,7 @@ import { Portal } from 'react-native-paper';
 import { OverlayContext } from './OverlayHost';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
+import { useSinglePress } from '../controls/DoubleTapGuard';
 
 export interface OverlayState {
   isVisible: boolean;
@@ -25,6 +26,10 @@ export function Overlay({ isVisible, onClose, placement, children }: OverlayProp
   const [isOnScreen, setIsOnScreen] = useState(false);
   // The animation library reads a duration of 0 as its default of one second.
   const durationMs = useTheme().isMotionReduced ? 1 : 220;
+  // The iOS number pad has no dismiss key, so a backdrop press dismisses the keyboard first.
+  const handleBackdropPress = useSinglePress(() =>
+    Keyboard.isVisible() ? Keyboard.dismiss() : onClose(),
+  );
 
   useEffect(() => {
     if (isVisible) {
@@ -42,8 +47,7 @@ export function Overlay({ isVisible, onClose, placement, children }: OverlayProp
       <ReactNativeModal
         isVisible={isVisible}
         coverScreen={false}
-        // The iOS number pad has no dismiss key, so a backdrop press dismisses the keyboard first.
-        onBackdropPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
+        onBackdropPress={handleBackdropPress}
         onBackButtonPress={onClose}
         onAccessibilityEscape={onClose}
         onModalWillShow={() => setIsOnScreen(true)}
