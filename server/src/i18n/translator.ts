@@ -1,4 +1,4 @@
-import { getLanguageOfLocale, type Language } from '@dueleaf/domain';
+import { getLanguageOfLocale } from '@dueleaf/domain';
 import { createInstance, type TFunction } from 'i18next';
 
 import { de } from './de';
@@ -11,23 +11,15 @@ declare module 'i18next' {
   }
 }
 
-function createTranslator(language: Language): Promise<TFunction> {
-  return createInstance().init({
-    lng: language,
-    resources: { en: { translation: en }, es: { translation: es }, de: { translation: de } },
-    fallbackLng: 'en',
-    // Translations are plain text. The HTML templates escape them.
-    interpolation: { escapeValue: false },
-  });
-}
+const translator = createInstance();
 
-/** An instance per language translates three times as fast as `getFixedT` of a shared one. */
-const TRANSLATORS: Record<Language, TFunction> = {
-  en: await createTranslator('en'),
-  es: await createTranslator('es'),
-  de: await createTranslator('de'),
-};
+await translator.init({
+  resources: { en: { translation: en }, es: { translation: es }, de: { translation: de } },
+  fallbackLng: 'en',
+  // Translations are plain text. The HTML templates escape them.
+  interpolation: { escapeValue: false },
+});
 
 export function getTranslator(locale: string): TFunction {
-  return TRANSLATORS[getLanguageOfLocale(locale)];
+  return translator.getFixedT(getLanguageOfLocale(locale));
 }

@@ -47,7 +47,7 @@ FROM (
 WHERE id = queued.debt_id;
 
 DROP TABLE deliveries;
-DROP FUNCTION mark_deferred_debts_changed;
+DROP FUNCTION mark_deferred_debts_changed, format_instant;
 
 ALTER TABLE debts
   DROP activates_at,

@@ -1,4 +1,4 @@
-import type { CalendarDate, MessageCounts } from '@dueleaf/domain';
+import type { CalendarDate, DailyMessageCounts, MessageCounts } from '@dueleaf/domain';
 import { sql } from 'kysely';
 
 import type { Database, OwnerScope } from '../../database/connection';
@@ -19,6 +19,30 @@ export function getMessageCounts(
     .where('ownerId', '=', ownerId)
     .where('localDate', '=', localDate)
     .executeTakeFirstOrThrow();
+}
+
+/** Returns the counts of `date`, with those of each address under the debtors who have it. */
+export async function getDailyMessageCounts(
+  { database, ownerId }: OwnerScope,
+  date: CalendarDate,
+): Promise<DailyMessageCounts> {
+  const debtorIds = sql<string[]>`ARRAY(
+    SELECT id::text FROM debtors
+    WHERE owner_id = ${ownerId} AND address_hash IN (hash_address(email), hash_address(phone))
+  )`;
+  const rows = await database
+    .selectFrom('dailyMessageCounts')
+    .innerJoin('recipients', 'recipients.id', 'recipientId')
+    .select(['channel', 'messageCount', debtorIds.as('debtorIds')])
+    .where('dailyMessageCounts.ownerId', '=', ownerId)
+    .where('localDate', '=', date)
+    .execute();
+
+  return {
+    date,
+    lenderMessageCount: rows.reduce((sum, row) => sum + row.messageCount, 0),
+    addresses: rows.flatMap((row) => row.debtorIds.map((debtorId) => ({ ...row, debtorId }))),
+  };
 }
 
 export async function addToMessageCount(

@@ -1,4 +1,4 @@
-import { type ChangeSet, idSchema } from '@dueleaf/domain';
+import { type ChangeSet, getLocalDate, idSchema } from '@dueleaf/domain';
 import { z } from 'zod';
 
 import { type ChangePosition, listChangesAfter, type RecordChange } from './changeRepository';
@@ -6,12 +6,14 @@ import type { OwnerScope } from '../../database/connection';
 import type { LenderScope } from '../../database/lenderTransaction';
 import { decodeCursor, encodeCursor } from '../../database/pagination';
 import type { UserRow } from '../../database/tables';
+import { getTimeZone } from '../../time/timeZones';
 import { serializeUser } from '../accounts/userResponse';
 import { listAttachmentsById } from '../attachments/attachmentRepository';
 import { listDebtorsById } from '../debts/repositories/debtorRepository';
 import { listDebtsById } from '../debts/repositories/debtRepository';
 import { listPaymentsById } from '../debts/repositories/paymentRepository';
 import { listSeriesById } from '../debts/repositories/seriesRepository';
+import { getDailyMessageCounts } from '../reminders/messageCountRepository';
 
 const PAGE_SIZE = 500;
 
@@ -31,6 +33,7 @@ function parsePosition(cursor: string, lender: UserRow): ChangePosition | null {
 
 export async function getChangeSet(scope: LenderScope, cursor?: string): Promise<ChangeSet> {
   const { lender, now } = scope;
+  const today = getLocalDate(now, getTimeZone(lender.timeZone));
   const position = cursor ? parsePosition(cursor, lender) : null;
   const rows = await listChangesAfter(scope, position ?? START_POSITION, PAGE_SIZE + 1);
   const changes = rows.slice(0, PAGE_SIZE);
@@ -58,6 +61,7 @@ export async function getChangeSet(scope: LenderScope, cursor?: string): Promise
     user: serializeUser(lender, now),
     ...records,
     deletedIds: changes.map((change) => change.recordId).filter((id) => !existingIds.has(id)),
+    messageCounts: changes.length > 0 ? await getDailyMessageCounts(scope, today) : undefined,
     isReset: position === null,
     hasMore: rows.length > PAGE_SIZE,
     cursor: encodeCursor({ epoch: lender.revisionEpoch, revision, recordId }),
