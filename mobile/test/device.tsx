@@ -12,6 +12,7 @@ import {
   createFakeHomeWidget,
 } from './fakes/system';
 import { startFaultProxy } from './network';
+import { createTestRecordStore } from './recordStore';
 import { serverClock } from './server';
 import { createBufferedEmitter } from '../../dev/mobile/fakes/createBufferedEmitter';
 import { createFakeBilling } from '../../dev/mobile/fakes/createFakeBilling';
@@ -56,6 +57,7 @@ export async function createDevice(lender?, { deviceRegion, ...serviceOverrides 
     },
     sessionStorage: createPlainSessionStorage(createMemoryStorage()),
     stateStorage,
+    recordStore: createTestRecordStore(),
     networkMonitor: network.monitor,
     DatePicker: TextDatePicker,
     identityProviders: createFakeIdentityProviders(randomUUID()),

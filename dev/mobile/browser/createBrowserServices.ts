@@ -5,6 +5,7 @@ import { browserCamera } from './browserCamera';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFilePicker } from './browserFilePicker';
 import { browserFileStore } from './browserFileStore';
+import { browserRecordStore } from './browserRecordStore';
 import { browserSharing } from './browserSharing';
 import { silenceWebOnlyWarnings } from './silenceWebOnlyWarnings';
 import { subscribeToHashLinks } from './subscribeToHashLinks';
@@ -41,6 +42,7 @@ export function createBrowserServices(apiUrl: string): PlatformServices {
     deviceRegion: readDeviceRegion(),
     sessionStorage: createPlainSessionStorage(AsyncStorage),
     stateStorage: AsyncStorage,
+    recordStore: browserRecordStore,
     networkMonitor,
     DatePicker: BrowserDatePicker,
     filePicker: browserFilePicker,

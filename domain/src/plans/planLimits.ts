@@ -15,8 +15,12 @@ interface PlanDependentSettings {
   channels: readonly Channel[];
 }
 
+export function hasOpenDebtLimit(plan: Plan): boolean {
+  return plan === 'free';
+}
+
 export function exceedsOpenDebtLimit(plan: Plan, openDebtCount: number): boolean {
-  return plan === 'free' && openDebtCount > FREE_OPEN_DEBT_LIMIT;
+  return hasOpenDebtLimit(plan) && openDebtCount > FREE_OPEN_DEBT_LIMIT;
 }
 
 /**

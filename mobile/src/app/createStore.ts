@@ -8,7 +8,7 @@ import {
 import { type Persistor, persistStore } from 'redux-persist';
 
 import { createRetryingStorage } from './createRetryingStorage';
-import { persistSlice, readStoredState } from './storedState';
+import { eraseStoredRecords, persistSlice, readStoredState } from './storedState';
 import { baseApi } from '../shared/api/baseApi';
 import type { SendRequest } from '../shared/api/requestResult';
 import { cacheReducer } from '../shared/offline/cache/cacheReducer';
@@ -25,7 +25,8 @@ export type StartListening = TypedStartListening<RootState, AppDispatch>;
 
 interface PersistedStore {
   store: AppStore;
-  persistor: Persistor;
+  /** Writes the current state, and prevents all later writes of the state and the records. */
+  stopStorage: () => Promise<unknown>;
   startListening: StartListening;
 }
 
@@ -38,10 +39,11 @@ export async function createStore(
 ): Promise<PersistedStore> {
   const { stateStorage, sessionStorage } = services;
   const storedState = await readStoredState(services);
+  let isStorageStopped = false;
 
-  async function reportSessionWrite(sessionWrite: Promise<void>): Promise<void> {
-    const [{ status }] = await Promise.allSettled([sessionWrite]);
-    store.dispatch(storageWriteSettled({ key: 'session', hasFailed: status === 'rejected' }));
+  async function reportStorageWrite(key: string, storageWrite: Promise<void>): Promise<void> {
+    const [{ status }] = await Promise.allSettled([storageWrite]);
+    store.dispatch(storageWriteSettled({ key, hasFailed: status === 'rejected' }));
   }
 
   const storage = createRetryingStorage(stateStorage, (result) =>
@@ -51,6 +53,7 @@ export async function createStore(
     services,
     sendRequest,
     flushStorage: () => persistor.flush().then(() => storage.retryFailedWrites()),
+    isStorageStopped: () => isStorageStopped,
   };
   const { middleware, startListening } = createListenerMiddleware<RootState, AppDispatch>();
 
@@ -77,18 +80,29 @@ export async function createStore(
 
   startListening({
     actionCreator: signedIn,
-    effect: (action) => reportSessionWrite(sessionStorage.writeSession(action.payload)),
+    effect: (action) => reportStorageWrite('session', sessionStorage.writeSession(action.payload)),
   });
   startListening({
     actionCreator: signedOut,
-    effect: () => {
+    effect: async () => {
       store.dispatch(baseApi.util.resetApiState());
-      return reportSessionWrite(sessionStorage.deleteSession());
+      await Promise.all([
+        reportStorageWrite('session', sessionStorage.deleteSession()),
+        reportStorageWrite('records', eraseStoredRecords(services)),
+      ]);
     },
   });
 
   const persistor = await new Promise<Persistor>((resolve) => {
     const createdPersistor = persistStore(store, null, () => resolve(createdPersistor));
   });
-  return { store, persistor, startListening };
+
+  function stopStorage(): Promise<unknown> {
+    const flush = persistor.flush();
+    persistor.pause();
+    isStorageStopped = true;
+    return flush;
+  }
+
+  return { store, stopStorage, startListening };
 }

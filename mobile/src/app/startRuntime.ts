@@ -24,7 +24,7 @@ export interface Runtime {
 
 /** Creates the store, the sync engine and their listeners, and starts the first synchronization. */
 export async function startRuntime(services: AppServices, translator: i18n): Promise<Runtime> {
-  const { store, persistor, startListening } = await createStore(
+  const { store, stopStorage, startListening } = await createStore(
     services,
     createHttpClient(services.apiUrl),
   );
@@ -56,10 +56,8 @@ export async function startRuntime(services: AppServices, translator: i18n): Pro
     services: runtimeServices,
     async stop() {
       // Android can mount the app again in the same process, with a new runtime on the same
-      // storage. Pausing `persistor` keeps late responses from overwriting that runtime's state.
-      const flush = persistor.flush();
-      persistor.pause();
-      await Promise.all([flush, syncEngine.stop()]);
+      // storage. `stopStorage` keeps late responses from overwriting that runtime's state.
+      await Promise.all([stopStorage(), syncEngine.stop()]);
       store.dispatch(baseApi.util.resetApiState());
     },
   };

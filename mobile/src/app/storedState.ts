@@ -1,71 +1,71 @@
 import type { Session } from '@dueleaf/domain';
 import type { Reducer } from '@reduxjs/toolkit';
-import {
-  createTransform,
-  getStoredState,
-  type PersistedState,
-  persistReducer,
-} from 'redux-persist';
+import { getStoredState, type PersistedState, persistReducer } from 'redux-persist';
 
 import type { CacheState } from '../shared/offline/cache/cacheReducer';
-import type { RecordsState } from '../shared/offline/cache/recordsSlice';
-import { MAX_STORED_VALUE_BYTES } from '../shared/offline/cache/storedSize';
-import { truncateRecords } from '../shared/offline/cache/truncateRecords';
-import { upgradeRecords } from '../shared/offline/cache/upgradeRecords';
+import { deleteLegacyCache, readLegacyCache } from '../shared/offline/cache/legacyCache';
+import { readAllRecords } from '../shared/offline/cache/storedRecords';
 import { DEFAULT_PREFERENCES, type Preferences } from '../shared/preferences/preferencesSlice';
 import type { AppServices, StateStorage } from '../shared/services/AppServices';
-
-/** Reserves 250 kB of the stored cache for `records.user`, `recentEvents` and `serverConfig`. */
-const MAX_RECORDS_BYTES = MAX_STORED_VALUE_BYTES - 250_000;
 
 const SLICE_CONFIGS = {
   preferences: { key: 'preferences', version: 1 },
   writeQueue: { key: 'writeQueue', version: 1 },
-  cache: {
-    key: 'cache',
-    version: 2,
-    transforms: [
-      createTransform<RecordsState, RecordsState>(
-        (records: RecordsState) => truncateRecords(records, MAX_RECORDS_BYTES),
-        null,
-        {
-          whitelist: ['records'],
-        },
-      ),
-    ],
-  },
+  // `storePull` writes `records` to the `RecordStore`.
+  cache: { key: 'responses', version: 1, blacklist: ['records'] },
 };
 
 type SliceName = keyof typeof SLICE_CONFIGS;
 
-interface StoredState extends Record<SliceName, PersistedState> {
+interface StoredState extends Record<SliceName, object | undefined> {
   session: Session | null;
 }
 
-function readSlice(name: SliceName, storage: StateStorage): Promise<PersistedState> {
-  return getStoredState({ key: SLICE_CONFIGS[name].key, storage }) as Promise<PersistedState>;
+function readSlice(name: SliceName, storage: StateStorage): Promise<object | undefined> {
+  return getStoredState({ key: SLICE_CONFIGS[name].key, storage });
 }
 
 export async function readPreferences(storage: StateStorage): Promise<Preferences> {
   return { ...DEFAULT_PREFERENCES, ...(await readSlice('preferences', storage)) };
 }
 
+export async function eraseStoredRecords(services: AppServices): Promise<void> {
+  await Promise.all([
+    services.recordStore.eraseRecords(),
+    deleteLegacyCache(services.stateStorage),
+  ]);
+}
+
 /**
- * Returns undefined if the stored cache is unreadable, has another version or belongs to a user
- * other than `session.user`. The next pull rebuilds it.
+ * Returns undefined if no records of `session.user` can be read; the next pull fetches them. Erases
+ * the records of any other user, which an interrupted sign-out leaves behind.
  */
-async function readCache(storage: StateStorage, session: Session | null): Promise<PersistedState> {
-  const cache = (await readSlice('cache', storage).catch(() => undefined)) as
-    (PersistedState & CacheState) | undefined;
-  if (!cache || !session || cache.records.user?.id !== session.user.id) {
+async function restoreCache(
+  services: AppServices,
+  session: Session | null,
+): Promise<Partial<CacheState> | undefined> {
+  const { recordStore, stateStorage } = services;
+  const [storedRecords, legacyCache, responses] = await Promise.all([
+    readAllRecords(recordStore).catch(() => undefined),
+    readLegacyCache(stateStorage).catch(() => undefined),
+    readSlice('cache', stateStorage).catch(() => undefined),
+  ]);
+
+  const records = storedRecords ?? legacyCache?.records;
+  if (!records) {
     return undefined;
   }
 
-  const { version } = cache._persist;
-  if (version === 1) {
-    return { ...cache, records: upgradeRecords(cache.records) } as PersistedState;
+  // A deletion that fails here is repeated at the next start.
+  if (!session || records.user?.id !== session.user.id) {
+    await eraseStoredRecords(services).catch(() => undefined);
+    return undefined;
   }
-  return version === SLICE_CONFIGS.cache.version ? cache : undefined;
+  if (storedRecords) {
+    await deleteLegacyCache(stateStorage).catch(() => undefined);
+    return { ...responses, records };
+  }
+  return { ...legacyCache, ...responses };
 }
 
 /**
@@ -79,12 +79,7 @@ export async function readStoredState(services: AppServices): Promise<StoredStat
     readSlice('writeQueue', services.stateStorage),
     readSlice('preferences', services.stateStorage),
   ]);
-  return {
-    session,
-    writeQueue,
-    preferences,
-    cache: await readCache(services.stateStorage, session),
-  };
+  return { session, writeQueue, preferences, cache: await restoreCache(services, session) };
 }
 
 /** Makes `reducer` start from `storedState` and write its changes to `storage`. */
@@ -98,7 +93,7 @@ export function persistSlice<State>(
       ...SLICE_CONFIGS[name],
       storage,
       timeout: 0,
-      getStoredState: () => Promise.resolve(storedState[name]),
+      getStoredState: () => Promise.resolve(storedState[name] as PersistedState),
     },
     reducer,
   );

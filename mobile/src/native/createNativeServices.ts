@@ -1,11 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { hide } from 'expo-splash-screen';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { Appearance } from 'react-native';
 
 import { addressBook } from './addressBook';
 import { backgroundTask } from './backgroundTask';
 import { createServerBilling } from './createServerBilling';
+import { createSqliteRecordStore } from './createSqliteRecordStore';
 import { deviceLock } from './deviceLock';
 import { camera } from './files/camera';
 import { filePicker } from './files/filePicker';
@@ -31,6 +33,7 @@ export function createNativeServices(apiUrl: string): AppServices {
     deviceRegion: readDeviceRegion(),
     sessionStorage: secureSessionStorage,
     stateStorage: AsyncStorage,
+    recordStore: createSqliteRecordStore({ openDatabaseAsync, deleteDatabaseAsync }),
     networkMonitor,
     DatePicker: SystemDatePicker,
     identityProviders: createIdentityProviders(),

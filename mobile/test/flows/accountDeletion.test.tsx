@@ -33,6 +33,7 @@ describe('deleting the account', () => {
       expect([...services.stateStorage.values.values()].join()).not.toContain('Ana Ruiz'),
     );
     expect(await services.sessionStorage.readSession()).toBeNull();
+    expect(await services.recordStore.readRecords()).toBeNull();
   });
 
   it('succeeds on retry when the response was lost', async () => {

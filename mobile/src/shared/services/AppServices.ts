@@ -9,6 +9,7 @@ import type { Camera, FilePicker, FileStore } from './files';
 import type { HomeWidget } from './HomeWidget';
 import type { IdentityProviders } from './IdentityProvider';
 import type { PushService } from './PushService';
+import type { RecordStore } from './RecordStore';
 import type { Sharing } from './Sharing';
 import type { SendRequest } from '../api/requestResult';
 import type { ThemeMode } from '../theme/palette';
@@ -24,7 +25,7 @@ export interface SessionStorage {
   deleteSession(): Promise<void>;
 }
 
-/** Key-value storage for cached records and queued writes. */
+/** Key-value storage for queued writes, preferences and other small values. */
 export interface StateStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
@@ -59,6 +60,7 @@ export interface AppServices {
   deviceRegion: DeviceRegion;
   sessionStorage: SessionStorage;
   stateStorage: StateStorage;
+  recordStore: RecordStore;
   networkMonitor: NetworkMonitor;
   DatePicker: DatePicker;
   identityProviders: IdentityProviders;

@@ -9,6 +9,8 @@ export interface ThunkDependencies {
   sendRequest: SendRequest;
   /** Resolves after the current state has been written to storage, or the write has failed. */
   flushStorage: () => Promise<unknown>;
+  /** True after the runtime has stopped, when another runtime may be using the same storage. */
+  isStorageStopped: () => boolean;
 }
 
 export type Dispatch<State> = ThunkDispatch<State, ThunkDependencies, UnknownAction>;

@@ -1,24 +1,28 @@
-import { normalizeSearchText } from '@dueleaf/domain';
+import { normalizeCharacters } from '@dueleaf/domain';
 
-const searchTextCache = new WeakMap<object, string>();
+const searchTextCache = new WeakMap<readonly object[], string[]>();
+
+/** Normalizes all `texts` as one string, which is several times faster than a call for each. */
+function normalizeTexts(texts: string[]): string[] {
+  const lines = texts.map((text) => text.replaceAll('\n', ' '));
+  return normalizeCharacters(lines.join('\n')).split('\n');
+}
 
 /**
- * Returns the items whose text contains every word of `query`. Each item's text is cached, so the
- * items must be immutable and each must always be searched with the same `getSearchText`.
+ * Returns the items whose text contains every word of `query`. The texts are cached per `items`
+ * array, so it must be immutable and always be searched with the same `getSearchText`.
  */
 export function filterBySearch<Item extends object>(
   items: readonly Item[],
   query: string,
   getSearchText: (item: Item) => string,
 ): readonly Item[] {
-  const words = normalizeSearchText(query).split(/\s+/).filter(Boolean);
+  const words = normalizeCharacters(query).split(/\s+/).filter(Boolean);
   if (words.length === 0) {
     return items;
   }
 
-  return items.filter((item) => {
-    const text = searchTextCache.get(item) ?? normalizeSearchText(getSearchText(item));
-    searchTextCache.set(item, text);
-    return words.every((word) => text.includes(word));
-  });
+  const texts = searchTextCache.get(items) ?? normalizeTexts(items.map(getSearchText));
+  searchTextCache.set(items, texts);
+  return items.filter((_item, index) => words.every((word) => texts[index]?.includes(word)));
 }

@@ -1,15 +1,9 @@
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { ContactImportSheet } from './contacts/ContactImportSheet';
-import {
-  selectAreRecordsTruncated,
-  selectDebtors,
-} from '../../../shared/offline/account/accountSelectors';
+import { selectDebtors } from '../../../shared/offline/account/accountSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
-import { SPACING } from '../../../shared/theme/metrics';
-import { Notice } from '../../../shared/ui/feedback/Notice';
 import { IconTile } from '../../../shared/ui/IconTile';
 import { ListRow } from '../../../shared/ui/lists/ListRow';
 import { RowText } from '../../../shared/ui/lists/RowText';
@@ -31,7 +25,6 @@ export function DebtorPickerSheet({
 }: DebtorPickerSheetProps): ReactNode {
   const { t } = useTranslation();
   const debtors = useAppSelector(selectDebtors);
-  const areRecordsTruncated = useAppSelector(selectAreRecordsTruncated);
   const contactImport = useContactImport();
   const options = useMemo(
     () =>
@@ -55,11 +48,6 @@ export function DebtorPickerSheet({
         selectedId={selectedId}
         header={(searchText) => (
           <>
-            {areRecordsTruncated && (
-              <View style={styles.notice}>
-                <Notice tone="warning" message={t('debtors.incompleteList')} />
-              </View>
-            )}
             <ListRow
               onPress={() => {
                 sheetProps.onClose();
@@ -88,7 +76,3 @@ export function DebtorPickerSheet({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
-});

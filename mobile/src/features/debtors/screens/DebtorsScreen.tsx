@@ -3,7 +3,6 @@ import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { selectDebtors } from '../../../shared/offline/account/accountSelectors';
-import { OmittedRecordsGate } from '../../../shared/offline/components/OmittedRecordsGate';
 import { RecordList } from '../../../shared/offline/components/RecordList';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { filterBySearch } from '../../../shared/text/search';
@@ -55,18 +54,16 @@ export function DebtorsScreen(): ReactNode {
           </Column>
         }
         emptyContent={
-          <OmittedRecordsGate>
-            {debtors.length === 0 ? (
-              <Placeholder
-                icon="people-outline"
-                title={t('debtors.empty.title')}
-                message={t('debtors.empty.message')}
-                action={{ icon: 'add', label: t('debtors.add'), onPress: addDebtor }}
-              />
-            ) : (
-              <NoResults onShowAll={() => setSearchText('')} />
-            )}
-          </OmittedRecordsGate>
+          debtors.length === 0 ? (
+            <Placeholder
+              icon="people-outline"
+              title={t('debtors.empty.title')}
+              message={t('debtors.empty.message')}
+              action={{ icon: 'add', label: t('debtors.add'), onPress: addDebtor }}
+            />
+          ) : (
+            <NoResults onShowAll={() => setSearchText('')} />
+          )
         }
       />
       {debtors.length > 0 && <AddButton label={t('debtors.add')} onPress={addDebtor} />}

@@ -15,10 +15,12 @@ export const DEBT_FILTERS: readonly DebtFilter[] = [
   'cancelled',
 ];
 
-function matchesFilter(debt: Debt, filter: DebtFilter, today: CalendarDate): boolean {
+function matchesFilter(
+  debt: Debt,
+  filter: Exclude<DebtFilter, 'all'>,
+  today: CalendarDate,
+): boolean {
   switch (filter) {
-    case 'all':
-      return true;
     case 'attention':
       return findAttentionReason(debt, today) !== null;
     case 'overdue':
@@ -33,9 +35,9 @@ export function filterDebts(
   debts: readonly Debt[],
   { filter, query, today }: { filter: DebtFilter; query: string; today: CalendarDate },
 ): readonly Debt[] {
-  return filterBySearch(
-    debts.filter((debt) => matchesFilter(debt, filter, today)),
-    query,
-    (debt) => `${debt.debtorName} ${debt.title}`,
-  );
+  // Searching first lets every `filter` share the search texts that are cached for `debts`.
+  const matchingDebts = filterBySearch(debts, query, (debt) => `${debt.debtorName} ${debt.title}`);
+  return filter === 'all'
+    ? matchingDebts
+    : matchingDebts.filter((debt) => matchesFilter(debt, filter, today));
 }

@@ -7,7 +7,6 @@ import {
   selectDebtsOfDebtor,
 } from '../../../shared/offline/account/accountSelectors';
 import { MissingRecordScreen } from '../../../shared/offline/components/MissingRecordScreen';
-import { OmittedRecordsGate } from '../../../shared/offline/components/OmittedRecordsGate';
 import { RecordList } from '../../../shared/offline/components/RecordList';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { Button } from '../../../shared/ui/controls/Button';
@@ -44,11 +43,7 @@ export function DebtorDetailScreen({ route }: ScreenProps<'DebtorDetail'>): Reac
             <SectionTitle icon="list-outline" title={t('common.tabs.Debts')} />
           </Column>
         }
-        emptyContent={
-          <OmittedRecordsGate>
-            <NoDebts debtorId={debtorId} />
-          </OmittedRecordsGate>
-        }
+        emptyContent={<NoDebts debtorId={debtorId} />}
       />
     </Screen>
   );

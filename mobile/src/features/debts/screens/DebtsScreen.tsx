@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import type { DebtFilter, TabParams } from '../../../shared/navigation/routeParams';
 import { useReturnedParam } from '../../../shared/navigation/useReturnedParam';
 import { selectDebts } from '../../../shared/offline/account/accountSelectors';
-import { OmittedRecordsGate } from '../../../shared/offline/components/OmittedRecordsGate';
 import { RecordList } from '../../../shared/offline/components/RecordList';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { useLocalTime } from '../../../shared/time/useLocalTime';
@@ -73,9 +72,7 @@ export function DebtsScreen({ route }: { route: RouteProp<TabParams, 'Debts'> })
           </Column>
         }
         emptyContent={
-          <OmittedRecordsGate>
-            {debts.length === 0 ? <NoDebts /> : <NoResults onShowAll={() => applyFilter('all')} />}
-          </OmittedRecordsGate>
+          debts.length === 0 ? <NoDebts /> : <NoResults onShowAll={() => applyFilter('all')} />
         }
       />
       {debts.length > 0 && <AddButton label={t('debts.add')} onPress={addDebt} />}

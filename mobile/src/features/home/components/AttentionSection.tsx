@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AttentionRow } from './AttentionRow';
-import { selectAreRecordsTruncated } from '../../../shared/offline/account/accountSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { Button } from '../../../shared/ui/controls/Button';
 import { Panel } from '../../../shared/ui/lists/Panel';
@@ -17,7 +16,6 @@ export function AttentionSection(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const items = useAppSelector(selectAttentionItems);
-  const areRecordsTruncated = useAppSelector(selectAreRecordsTruncated);
   const visibleItems = items.slice(0, MAX_ITEM_COUNT);
   const rows = visibleItems.flatMap(({ debt, reason }) =>
     reason === 'claimed' ? [] : [<AttentionRow key={debt.id} debt={debt} reason={reason} />],
@@ -37,11 +35,7 @@ export function AttentionSection(): ReactNode {
       {items.length > MAX_ITEM_COUNT && (
         <Button
           variant="neutral"
-          label={
-            areRecordsTruncated
-              ? t('home.attention.showAllWithoutCount')
-              : t('home.attention.showAll', { total: items.length })
-          }
+          label={t('home.attention.showAll', { total: items.length })}
           onPress={() =>
             navigation.navigate('Tabs', { screen: 'Debts', params: { filter: 'attention' } })
           }

@@ -6,10 +6,7 @@ import { MonthBars, CHART_SERIES_COLORS, CHART_SERIES_NAMES } from './MonthBars'
 import { formatDateTime } from '../../../shared/i18n/formatDateTime';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
 import { useLocale } from '../../../shared/i18n/useLocale';
-import {
-  selectAccount,
-  selectAreRecordsTruncated,
-} from '../../../shared/offline/account/accountSelectors';
+import { selectAccount } from '../../../shared/offline/account/accountSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { useLocalTime } from '../../../shared/time/useLocalTime';
 import { AppText } from '../../../shared/ui/AppText';
@@ -19,23 +16,19 @@ import { Column, Row } from '../../../shared/ui/Stack';
 import { useCurrencyConversion } from '../hooks/useCurrencyConversion';
 import { sumByMonth } from '../model/monthlyTotals';
 
-/**
- * Charts the lent and repaid amounts per month. Renders nothing if an exchange rate is unavailable
- * or the records are truncated.
- */
+/** Charts the lent and repaid amounts per month. Renders nothing without an exchange rate. */
 export function RepaymentChart(): ReactNode {
   const { t } = useTranslation();
   const locale = useLocale();
   const { today } = useLocalTime();
   const { formatMoney } = useFormatters();
   const account = useAppSelector(selectAccount);
-  const areRecordsTruncated = useAppSelector(selectAreRecordsTruncated);
   const totals = useMemo(() => sumByMonth(account, today), [account, today]);
   const conversion = useCurrencyConversion(
     totals.flatMap(({ lent, repaid }) => [...lent, ...repaid]),
   );
 
-  if (conversion.status !== 'available' || areRecordsTruncated) {
+  if (conversion.status !== 'available') {
     return null;
   }
   const months = totals.map(({ firstDay, lent, repaid }) => ({

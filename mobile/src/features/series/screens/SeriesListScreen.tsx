@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { selectSeriesList } from '../../../shared/offline/account/accountSelectors';
-import { OmittedRecordsGate } from '../../../shared/offline/components/OmittedRecordsGate';
 import { RecordList } from '../../../shared/offline/components/RecordList';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { Placeholder } from '../../../shared/ui/feedback/Placeholder';
@@ -22,14 +21,12 @@ export function SeriesListScreen(): ReactNode {
         items={seriesList}
         renderRow={(series) => <SeriesRow series={series} />}
         emptyContent={
-          <OmittedRecordsGate>
-            <Placeholder
-              icon="repeat-outline"
-              title={t('series.empty.title')}
-              message={t('series.empty.message')}
-              action={{ icon: 'add', label: t('debts.add'), onPress: addDebt }}
-            />
-          </OmittedRecordsGate>
+          <Placeholder
+            icon="repeat-outline"
+            title={t('series.empty.title')}
+            message={t('series.empty.message')}
+            action={{ icon: 'add', label: t('debts.add'), onPress: addDebt }}
+          />
         }
       />
     </Screen>

@@ -1,10 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  selectAreRecordsLoaded,
-  selectAreRecordsTruncated,
-} from '../../../shared/offline/account/accountSelectors';
+import { selectAreRecordsLoaded } from '../../../shared/offline/account/accountSelectors';
 import {
   selectRefusedWrites,
   selectUnsentWrites,
@@ -48,11 +45,9 @@ export function useSyncBanner(): SyncBannerContent | null {
   const isOffline = useAppSelector(selectIsOffline);
   const hasStorageFailed = useAppSelector(selectHasStorageFailed);
   const areRecordsLoaded = useAppSelector(selectAreRecordsLoaded);
-  const isTruncated = useAppSelector(selectAreRecordsTruncated);
   const unsentCount = useAppSelector((state) => selectUnsentWrites(state).length);
   const refusedCount = useAppSelector((state) => selectRefusedWrites(state).length);
   const isSendingSlowly = useDelayedFlag(unsentCount > 0);
-  const isLoadingSlowly = useDelayedFlag(isTruncated);
   const offlineLabel = isOffline && t('sync.banner.offline');
 
   if (hasStorageFailed || refusedCount > 0) {
@@ -69,17 +64,13 @@ export function useSyncBanner(): SyncBannerContent | null {
     const message = joinDetails([
       offlineLabel,
       unsentCount > 0 && t('sync.banner.waiting', { count: unsentCount }),
-      isTruncated && t('sync.banner.truncated'),
-      areRecordsLoaded && unsentCount === 0 && !isTruncated && t('sync.banner.storedData'),
+      areRecordsLoaded && unsentCount === 0 && t('sync.banner.storedData'),
     ]);
     return { tone: 'warning', icon: 'cloud-offline-outline', message };
   }
   if (isSendingSlowly) {
     const message = t('sync.banner.sending', { count: unsentCount });
     return { tone: 'accent', icon: 'cloud-upload-outline', message };
-  }
-  if (isLoadingSlowly) {
-    return { tone: 'accent', icon: 'cloud-download-outline', message: t('sync.banner.loading') };
   }
   return null;
 }

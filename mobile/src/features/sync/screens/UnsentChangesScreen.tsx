@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { selectAreRecordsTruncated } from '../../../shared/offline/account/accountSelectors';
 import { RecordList } from '../../../shared/offline/components/RecordList';
 import {
   selectPendingWrites,
@@ -28,7 +27,6 @@ export function UnsentChangesScreen(): ReactNode {
   const isOffline = useAppSelector(selectIsOffline);
   const hasPendingWrite = useAppSelector((state) => selectPendingWrites(state).length > 0);
   const hasStorageFailed = useAppSelector(selectHasStorageFailed);
-  const areRecordsTruncated = useAppSelector(selectAreRecordsTruncated);
   const [isRetrying, setIsRetrying] = useState(false);
 
   function retrySynchronization(): void {
@@ -57,7 +55,6 @@ export function UnsentChangesScreen(): ReactNode {
           <Column gap="sm">
             {hasStorageFailed && <Notice tone="error" message={t('sync.storageFailed')} />}
             {isOffline && !hasStorageFailed && <Notice tone="info" message={t('sync.offline')} />}
-            {areRecordsTruncated && <Notice tone="warning" message={t('sync.truncated')} />}
           </Column>
         }
         emptyContent={

@@ -29,7 +29,7 @@ describe('an expired session', () => {
 
     await runtime.stop();
 
-    expect(services.stateStorage.values.get('persist:cache')).not.toContain('Private loan');
+    expect(await services.recordStore.readRecords()).toBeNull();
   });
 
   it('sends its queued write after the same account signs in again', async () => {

@@ -1,6 +1,5 @@
 import {
   activateIfStarted,
-  type Balance,
   type CalendarDate,
   createUserTimeZone,
   type Debt,
@@ -10,7 +9,6 @@ import {
   normalizeSearchText,
   type RuleContext,
   type Series,
-  sumByCurrency,
   type User,
 } from '@dueleaf/domain';
 import { createSelector } from '@reduxjs/toolkit';
@@ -19,7 +17,7 @@ import { applyWrites } from './applyWrites';
 import { sortByNewest } from './sortRecords';
 import { groupDebtsByDebtor, sumUnpaidDebts } from './unpaidBalances';
 import type { RootState } from '../../store/rootState';
-import type { OmittedBalances } from '../cache/recordsSlice';
+import { getUpdatedTable } from '../cache/recordsSlice';
 import { selectEffectiveWrites } from '../queue/queueSelectors';
 
 const NO_DEBTS: Debt[] = [];
@@ -62,12 +60,12 @@ export const selectRuleContext = createSelector(
 /** A scheduled debt becomes active on its `startDate` even while the app is offline. */
 const selectStartedDebts = createSelector(
   [(state: RootState) => state.cache.records.debts, selectRuleContext],
-  (storedDebts, context) => {
-    const debts = { ...storedDebts };
-    for (const debt of Object.values(storedDebts)) {
-      debts[debt.id] = activateIfStarted(debt, context);
-    }
-    return debts;
+  (debts, context) => {
+    const startedDebts = Object.values(debts)
+      .filter((debt) => debt.status === 'scheduled')
+      .map((debt) => activateIfStarted(debt, context))
+      .filter((debt) => debt.status !== 'scheduled');
+    return getUpdatedTable(debts, startedDebts);
   },
 );
 
@@ -86,15 +84,6 @@ export const selectAccount = createSelector(
 
 export function selectAreRecordsLoaded(state: RootState): boolean {
   return state.cache.records.user !== null;
-}
-
-function selectOmittedBalances(state: RootState): OmittedBalances | null {
-  return state.cache.records.omittedBalances;
-}
-
-/** True from a start with a truncated copy until the next pull succeeds. */
-export function selectAreRecordsTruncated(state: RootState): boolean {
-  return selectOmittedBalances(state) !== null;
 }
 
 export function selectUser(state: RootState): User {
@@ -138,10 +127,7 @@ export const selectOpenDebtCount = createSelector(
   (debts) => debts.filter((debt) => isOpenStatus(debt.status)).length,
 );
 
-export const selectBalances = createSelector(
-  [selectDebts, selectOmittedBalances],
-  (debts, omitted) => sumByCurrency([...sumUnpaidDebts(debts), ...(omitted?.total ?? [])]),
-);
+export const selectBalances = createSelector([selectDebts], sumUnpaidDebts);
 
 const selectDebtsByDebtor = createSelector([selectDebts], groupDebtsByDebtor);
 
@@ -149,10 +135,4 @@ export function selectDebtsOfDebtor(state: RootState, debtorId: string): Debt[] 
   return selectDebtsByDebtor(state)[debtorId] ?? NO_DEBTS;
 }
 
-export const selectDebtorBalances = createSelector(
-  [
-    selectDebtsOfDebtor,
-    (state: RootState, debtorId: string) => selectOmittedBalances(state)?.byDebtorId[debtorId],
-  ],
-  (debts, omitted = []): Balance[] => sumByCurrency([...sumUnpaidDebts(debts), ...omitted]),
-);
+export const selectDebtorBalances = createSelector([selectDebtsOfDebtor], sumUnpaidDebts);

@@ -1,41 +1,46 @@
-import { ApiError, type Debtor, type RuleContext } from '@dueleaf/domain';
+import { ApiError, type Debt, type Debtor, type RuleContext } from '@dueleaf/domain';
 
 import type { Account, AccountChanges } from './account';
-import { updateTable } from '../cache/recordsSlice';
+import { type TableName, updateTable } from '../cache/recordsSlice';
 import type { QueuedWrite, SubmittedWrite } from '../queue/writes';
 import { getCreatedIds, getWriteType } from '../writeTypes/writeTypes';
 
-function copyAccount(account: Account): Account {
-  return {
-    user: account.user,
-    debtors: { ...account.debtors },
-    debts: { ...account.debts },
-    series: { ...account.series },
-    payments: { ...account.payments },
-    attachments: { ...account.attachments },
-  };
-}
-
 /** The server reads `debtorName` from the debtor's row, so no rule updates it. */
-function copyDebtorName(account: Account, debtor: Debtor): void {
-  for (const debt of Object.values(account.debts)) {
-    if (debt.debtorId === debtor.id && debt.debtorName !== debtor.name) {
-      account.debts[debt.id] = { ...debt, debtorName: debtor.name };
-    }
-  }
+function listRenamedDebts(account: Account, debtor: Debtor): Debt[] {
+  return Object.values(account.debts)
+    .filter((debt) => debt.debtorId === debtor.id)
+    .map((debt) => ({ ...debt, debtorName: debtor.name }));
 }
 
-/** The app's counterpart of the server's `saveChanges`. It mutates `account`. */
-function storeChanges(account: Account, changes: AccountChanges): void {
+/**
+ * The app's counterpart of the server's `saveChanges`. It mutates `account`, and copies a table
+ * that is still shared with `baseAccount` before its first change.
+ */
+function storeChanges(account: Account, baseAccount: Account, changes: AccountChanges): void {
+  function storeRecords<Name extends TableName>(
+    tableName: Name,
+    changedItems: Account[Name][string][] = [],
+    deletedIds: string[] = [],
+  ): void {
+    const hasChanges = changedItems.length > 0 || deletedIds.length > 0;
+    if (hasChanges && account[tableName] === baseAccount[tableName]) {
+      account[tableName] = { ...baseAccount[tableName] };
+    }
+    updateTable<{ id: string }>(account[tableName], changedItems, deletedIds);
+  }
+
   const { newDebtors = [], updatedDebtors = [], newSeries = [], updatedSeries = [] } = changes;
   const { newDebts = [], updatedDebts = [] } = changes;
+  const renamedDebtors = updatedDebtors.filter(
+    ({ id, name }) => account.debtors[id]?.name !== name,
+  );
 
-  updateTable(account.debtors, [...newDebtors, ...updatedDebtors], changes.deletedDebtorIds);
-  updateTable(account.series, [...newSeries, ...updatedSeries], changes.deletedSeriesIds);
-  updateTable(account.debts, [...newDebts, ...updatedDebts], changes.deletedDebtIds);
-  updateTable(account.payments, changes.newPayments, changes.deletedPaymentIds);
-  updateTable(account.attachments, changes.newAttachments, changes.deletedAttachmentIds);
-  updatedDebtors.forEach((debtor) => copyDebtorName(account, debtor));
+  storeRecords('debtors', [...newDebtors, ...updatedDebtors], changes.deletedDebtorIds);
+  storeRecords('series', [...newSeries, ...updatedSeries], changes.deletedSeriesIds);
+  storeRecords('debts', [...newDebts, ...updatedDebts], changes.deletedDebtIds);
+  storeRecords('payments', changes.newPayments, changes.deletedPaymentIds);
+  storeRecords('attachments', changes.newAttachments, changes.deletedAttachmentIds);
+  renamedDebtors.forEach((debtor) => storeRecords('debts', listRenamedDebts(account, debtor)));
   account.user = changes.user ?? account.user;
 }
 
@@ -66,7 +71,7 @@ export function predictChanges(
   }
 }
 
-/** Predicts the account after `writes`. Records that no write changes keep their identity. */
+/** Predicts the account after `writes`. Unchanged tables and records keep their identity. */
 export function applyWrites(
   account: Account,
   writes: readonly QueuedWrite[],
@@ -76,10 +81,10 @@ export function applyWrites(
     return account;
   }
 
-  const predictedAccount = copyAccount(account);
+  const predictedAccount = { ...account };
   for (const write of writes) {
     const writeContext = { ...context, now: write.submittedAt, writeKey: write.idempotencyKey };
-    storeChanges(predictedAccount, predictChanges(predictedAccount, write, writeContext));
+    storeChanges(predictedAccount, account, predictChanges(predictedAccount, write, writeContext));
   }
   return predictedAccount;
 }

@@ -1,7 +1,7 @@
 import type { AuditEvent, ServerConfig } from '@dueleaf/domain';
 import { combineReducers, createReducer } from '@reduxjs/toolkit';
 
-import { recordsSlice } from './recordsSlice';
+import { recordsReducer } from './recordsSlice';
 import { activityApi } from '../../api/activityApi';
 import { serverConfigApi } from '../../api/serverConfigApi';
 import { signedOut } from '../../session/sessionSlice';
@@ -24,7 +24,7 @@ const serverConfigReducer = createReducer<ServerConfig | null>(null, (builder) =
 
 /** Server data that is persisted for offline use. All of it can be fetched again. */
 export const cacheReducer = combineReducers({
-  records: recordsSlice.reducer,
+  records: recordsReducer,
   recentEvents: recentEventsReducer,
   serverConfig: serverConfigReducer,
 });

@@ -1,14 +1,5 @@
-import type {
-  Attachment,
-  Balance,
-  ChangeSet,
-  Debt,
-  Debtor,
-  Payment,
-  Series,
-  User,
-} from '@dueleaf/domain';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Attachment, ChangeSet, Debt, Debtor, Payment, Series, User } from '@dueleaf/domain';
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import isEqual from 'lodash.isequal';
 
 import { signedOut } from '../../session/sessionSlice';
@@ -21,24 +12,21 @@ export interface RecordTables {
   attachments: Record<string, Attachment>;
 }
 
-/** The sums of the unpaid debts that did not fit in storage. */
-export interface OmittedBalances {
-  total: Balance[];
-  byDebtorId: Record<string, Balance[]>;
+export type TableName = keyof RecordTables;
+
+/** The fields of a `ChangeSet` that describe the whole account. Null until the first pull. */
+interface PulledMetadata {
+  user: User | null;
+  cursor: string | null;
 }
 
 /** The signed-in account's records as the server last reported them, without queued writes. */
-export interface RecordsState extends RecordTables {
-  /** Null until the first pull. */
-  user: User | null;
-  cursor: string | null;
-  /** Null unless the records were restored from a truncated copy. */
-  omittedBalances: OmittedBalances | null;
-  /** The ids that queued writes refer to, which `truncateRecords` keeps first. Not persisted. */
-  pinnedIds?: string[];
+export interface RecordsState extends RecordTables, PulledMetadata {
+  /** The idempotency keys of the queued writes whose effects these records already include. */
+  includedWriteKeys: string[];
 }
 
-interface Pull {
+export interface Pull {
   changeSets: ChangeSet[];
   /**
    * The idempotency keys of the writes accepted before the pull began. `changeSets` includes their
@@ -47,18 +35,19 @@ interface Pull {
   acceptedKeys: string[];
 }
 
-function createEmptyRecords(): RecordsState {
-  return {
-    user: null,
-    debtors: {},
-    debts: {},
-    series: {},
-    payments: {},
-    attachments: {},
-    cursor: null,
-    omittedBalances: null,
-  };
-}
+export const EMPTY_RECORDS: RecordsState = {
+  debtors: {},
+  debts: {},
+  series: {},
+  payments: {},
+  attachments: {},
+  user: null,
+  cursor: null,
+  includedWriteKeys: [],
+};
+
+export const changesPulled = createAction<Pull>('records/changesPulled');
+export const pullStored = createAction<Pull>('records/pullStored');
 
 export function updateTable<Item extends { id: string }>(
   table: Record<string, Item>,
@@ -73,41 +62,53 @@ export function updateTable<Item extends { id: string }>(
   }
 }
 
-function applyChangeSet(records: RecordsState, changeSet: ChangeSet): void {
-  if (changeSet.isReset) {
-    Object.assign(records, createEmptyRecords());
+/** Returns `table` itself if nothing in it changes, and otherwise an updated copy. */
+export function getUpdatedTable<Item extends { id: string }>(
+  table: Record<string, Item>,
+  changedItems: Item[],
+  deletedIds: string[] = [],
+): Record<string, Item> {
+  if (changedItems.length === 0 && !deletedIds.some((id) => id in table)) {
+    return table;
   }
-  updateTable(records.debtors, changeSet.debtors, changeSet.deletedIds);
-  updateTable(records.debts, changeSet.debts, changeSet.deletedIds);
-  updateTable(records.series, changeSet.series, changeSet.deletedIds);
-  updateTable(records.payments, changeSet.payments, changeSet.deletedIds);
-  updateTable(records.attachments, changeSet.attachments, changeSet.deletedIds);
-  records.cursor = changeSet.cursor;
 
-  // Every `changeSet` includes `user`. Skipping an equal value avoids a render and a storage write.
-  if (!isEqual(records.user, changeSet.user)) {
-    records.user = changeSet.user;
-  }
+  const updatedTable = { ...table };
+  updateTable(updatedTable, changedItems, deletedIds);
+  return updatedTable;
 }
 
-export const recordsSlice = createSlice({
-  name: 'records',
-  initialState: createEmptyRecords,
-  reducers: {
-    changesPulled(records, action: PayloadAction<Pull>) {
-      action.payload.changeSets.forEach((changeSet) => applyChangeSet(records, changeSet));
-    },
+function applyChangeSet(previousRecords: RecordsState, changeSet: ChangeSet): RecordsState {
+  const { isReset, hasMore, deletedIds, ...content } = changeSet;
+  const records = isReset ? EMPTY_RECORDS : previousRecords;
 
-    recordsPinned(records, { payload: pinnedIds }: PayloadAction<string[]>) {
-      // Skipping an equal `pinnedIds` avoids a storage write.
-      if (!isEqual(records.pinnedIds ?? [], pinnedIds)) {
-        records.pinnedIds = pinnedIds;
-      }
-    },
-  },
-  extraReducers: (builder) => {
-    builder.addCase(signedOut, createEmptyRecords);
-  },
-});
+  return {
+    ...records,
+    ...content,
+    debtors: getUpdatedTable(records.debtors, content.debtors, deletedIds),
+    debts: getUpdatedTable(records.debts, content.debts, deletedIds),
+    series: getUpdatedTable(records.series, content.series, deletedIds),
+    payments: getUpdatedTable(records.payments, content.payments, deletedIds),
+    attachments: getUpdatedTable(records.attachments, content.attachments, deletedIds),
+    // Every `changeSet` includes `user`. Keeping an equal value keeps its selectors memoized.
+    user: isEqual(records.user, content.user) ? records.user : content.user,
+  };
+}
 
-export const { changesPulled, recordsPinned } = recordsSlice.actions;
+/** A plain reducer, because `createSlice` would traverse and freeze every record. */
+export function recordsReducer(records = EMPTY_RECORDS, action: UnknownAction): RecordsState {
+  if (signedOut.match(action)) {
+    return EMPTY_RECORDS;
+  }
+  if (!changesPulled.match(action)) {
+    return records;
+  }
+
+  const { changeSets, acceptedKeys } = action.payload;
+  const pulledRecords = {
+    ...changeSets.reduce(applyChangeSet, records),
+    includedWriteKeys: acceptedKeys,
+  };
+  // Returning `records` after a poll without changes avoids a render and a storage write.
+  const isUnchanged = pulledRecords.cursor === records.cursor && isEqual(pulledRecords, records);
+  return isUnchanged ? records : pulledRecords;
+}

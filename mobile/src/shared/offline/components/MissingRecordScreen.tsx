@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OmittedRecordsGate } from './OmittedRecordsGate';
 import { RecordsGate } from './RecordsGate';
 import { getFailureMessage } from '../../api/failureMessages';
 import { useAppSelector } from '../../store/storeHooks';
@@ -36,13 +35,11 @@ export function MissingRecordScreen({ recordId }: { recordId?: string }): ReactN
               }}
             />
           ) : (
-            <OmittedRecordsGate>
-              <Placeholder
-                icon="help-outline"
-                title={t('common.missingRecord.title')}
-                message={t('common.missingRecord.deleted')}
-              />
-            </OmittedRecordsGate>
+            <Placeholder
+              icon="help-outline"
+              title={t('common.missingRecord.title')}
+              message={t('common.missingRecord.deleted')}
+            />
           )}
         </RecordsGate>
       </ScrollContent>

@@ -5,9 +5,20 @@ import { isUpload, type QueuedJsonWrite, type QueuedUpload, type QueuedWrite } f
 import type { RootState } from '../../store/rootState';
 import { getChangedIds, getCreatedIds } from '../writeTypes/writeTypes';
 
+const selectIncludedKeys = createSelector(
+  [(state: RootState) => state.cache.records.includedWriteKeys],
+  (keys) => new Set(keys),
+);
+
+/** The signed-in account's writes, except those whose effects the records already include. */
 const selectOwnWrites = createSelector(
-  [(state: RootState) => state.writeQueue.writes, (state: RootState) => state.session?.user.id],
-  (writes, userId) => writes.filter((write) => write.ownerId === userId),
+  [
+    (state: RootState) => state.writeQueue.writes,
+    (state: RootState) => state.session?.user.id,
+    selectIncludedKeys,
+  ],
+  (writes, userId, includedKeys) =>
+    writes.filter((write) => write.ownerId === userId && !includedKeys.has(write.idempotencyKey)),
 );
 
 export const selectUnsentWrites = createSelector([selectOwnWrites], (writes) =>

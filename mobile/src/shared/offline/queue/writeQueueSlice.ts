@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { findDependentWrites, findOrphanedWrites } from './writeDependencies';
 import type { QueuedWrite } from './writes';
 import type { FailureCode } from '../../api/requestResult';
-import { changesPulled } from '../cache/recordsSlice';
+import { pullStored } from '../cache/recordsSlice';
 
 export interface WriteQueueState {
   /** Oldest first. Writes of a signed-out account wait here for its next sign-in. */
@@ -62,7 +62,7 @@ export const writeQueueSlice = createSlice({
     },
   },
   extraReducers: (builder) => {
-    builder.addCase(changesPulled, (queue, action) => {
+    builder.addCase(pullStored, (queue, action) => {
       const acceptedKeys = new Set(action.payload.acceptedKeys);
       if (acceptedKeys.size > 0) {
         queue.writes = queue.writes.filter((write) => !acceptedKeys.has(write.idempotencyKey));

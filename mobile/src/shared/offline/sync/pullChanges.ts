@@ -1,6 +1,7 @@
 import type { ChangeSet } from '@dueleaf/domain';
 import { QueryStatus } from '@reduxjs/toolkit/query/react';
 
+import { storePull } from './storePull';
 import { selectIsOffline } from './syncStatusSlice';
 import { baseApi } from '../../api/baseApi';
 import type { RequestFailure, RequestResult } from '../../api/requestResult';
@@ -8,15 +9,18 @@ import { sendApiRequest } from '../../api/sendApiRequest';
 import type { AppThunk } from '../../store/rootState';
 import { changesPulled } from '../cache/recordsSlice';
 
-/** Fetches every page of changes after the stored cursor, and applies all of them or none. */
+/** Fetches every page of changes after the cursor, then applies and stores all of them or none. */
 export function pullChanges(): AppThunk<Promise<RequestFailure | null>> {
   return async (dispatch, getState) => {
-    const storedCursor = getState().cache.records.cursor;
+    const previousRecords = getState().cache.records;
+    const includedKeys = new Set(previousRecords.includedWriteKeys);
     const acceptedKeys = getState()
-      .writeQueue.writes.filter((write) => write.status === 'accepted')
+      .writeQueue.writes.filter(
+        (write) => write.status === 'accepted' || includedKeys.has(write.idempotencyKey),
+      )
       .map((write) => write.idempotencyKey);
     const changeSets: ChangeSet[] = [];
-    let position = { cursor: storedCursor, hasMore: true };
+    let position = { cursor: previousRecords.cursor, hasMore: true };
 
     while (position.hasMore) {
       const { data, error }: RequestResult<ChangeSet> = await dispatch(
@@ -30,14 +34,17 @@ export function pullChanges(): AppThunk<Promise<RequestFailure | null>> {
     }
 
     const wasOffline = selectIsOffline(getState());
-    dispatch(changesPulled({ changeSets, acceptedKeys }));
+    const pull = { changeSets, acceptedKeys };
+    dispatch(changesPulled(pull));
 
     const queries = Object.values(getState().api.queries);
     if (wasOffline || queries.some((query) => query?.status === QueryStatus.rejected)) {
       dispatch(baseApi.util.invalidateTags(['AccountData', 'ServerData']));
-    } else if (position.cursor !== storedCursor) {
+    } else if (position.cursor !== previousRecords.cursor) {
       dispatch(baseApi.util.invalidateTags(['AccountData']));
     }
+
+    await dispatch(storePull(pull, previousRecords));
     return null;
   };
 }

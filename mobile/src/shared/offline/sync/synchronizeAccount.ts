@@ -5,9 +5,6 @@ import { sendQueuedWrites } from './sendQueuedWrites';
 import { connectionLost, localDateObserved } from './syncStatusSlice';
 import type { AppThunk } from '../../store/rootState';
 import { selectTimeZone } from '../account/accountSelectors';
-import { recordsPinned } from '../cache/recordsSlice';
-import { selectEffectiveWrites } from '../queue/queueSelectors';
-import { getReferencedIds } from '../writeTypes/writeTypes';
 
 /** Sends the queued writes, then pulls the server's changes. Resolves with whether both succeeded. */
 export function synchronizeAccount(): AppThunk<Promise<boolean>> {
@@ -23,9 +20,6 @@ export function synchronizeAccount(): AppThunk<Promise<boolean>> {
     // After a write without any response, a pull would only wait for a second timeout.
     const isUnanswered = sendFailure !== null && sendFailure.status === undefined;
     const connectionFailure = isUnanswered ? sendFailure : await dispatch(pullChanges());
-
-    // Pinning here, and not on enqueue, adds no storage write for a write that is sent at once.
-    dispatch(recordsPinned(selectEffectiveWrites(getState()).flatMap(getReferencedIds)));
 
     if (connectionFailure && connectionFailure.code !== 'not_signed_in') {
       dispatch(connectionLost(connectionFailure.code));

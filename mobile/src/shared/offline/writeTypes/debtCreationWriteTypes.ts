@@ -2,6 +2,7 @@ import {
   applyDebtCreation,
   type Changes,
   type CreateDebtRequest,
+  hasOpenDebtLimit,
   isOpenStatus,
   mergeChanges,
   type RuleContext,
@@ -18,9 +19,10 @@ function applyCreation(
   context: RuleContext,
 ): Changes {
   const debtor = getRecord(account.debtors, request.debtorId);
-  const openDebtCount = Object.values(account.debts).filter(({ status }) =>
-    isOpenStatus(status),
-  ).length;
+  // Counting reads every debt, so it is skipped on a plan that ignores `openDebtCount`.
+  const openDebtCount = hasOpenDebtLimit(context.plan)
+    ? Object.values(account.debts).filter(({ status }) => isOpenStatus(status)).length
+    : 0;
   return applyDebtCreation({ debtor, openDebtCount }, request, context);
 }
 
