@@ -1,7 +1,7 @@
 import { ApiError, type Debt, type Debtor, type RuleContext } from '@dueleaf/domain';
 
 import type { Account, AccountChanges } from './account';
-import { type TableName, updateTable } from '../cache/recordsSlice';
+import { copyTable, type TableName, updateTable } from '../cache/recordsSlice';
 import type { QueuedWrite, SubmittedWrite } from '../queue/writes';
 import { getCreatedIds, getWriteType } from '../writeTypes/writeTypes';
 
@@ -24,7 +24,7 @@ function storeChanges(account: Account, baseAccount: Account, changes: AccountCh
   ): void {
     const hasChanges = changedItems.length > 0 || deletedIds.length > 0;
     if (hasChanges && account[tableName] === baseAccount[tableName]) {
-      account[tableName] = { ...baseAccount[tableName] };
+      account[tableName] = copyTable(baseAccount[tableName]);
     }
     updateTable<{ id: string }>(account[tableName], changedItems, deletedIds);
   }

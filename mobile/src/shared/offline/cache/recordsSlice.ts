@@ -49,6 +49,11 @@ export const EMPTY_RECORDS: RecordsState = {
 export const changesPulled = createAction<Pull>('records/changesPulled');
 export const pullStored = createAction<Pull>('records/pullStored');
 
+/** Without a prototype, V8 stores the copy as a hash table, which is faster for many keys. */
+export function copyTable<Table extends object>(table: Table): Table {
+  return Object.assign(Object.create(null) as object, table);
+}
+
 export function updateTable<Item extends { id: string }>(
   table: Record<string, Item>,
   changedItems: Item[] = [],
@@ -72,7 +77,7 @@ export function getUpdatedTable<Item extends { id: string }>(
     return table;
   }
 
-  const updatedTable = { ...table };
+  const updatedTable = copyTable(table);
   updateTable(updatedTable, changedItems, deletedIds);
   return updatedTable;
 }

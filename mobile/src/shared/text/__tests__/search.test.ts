@@ -1,0 +1,14 @@
+import { filterBySearch } from '../search';
+
+const ITEMS = [{ text: 'Ana\nRuiz' }, { text: 'José Díaz' }, { text: 'Ben O’Neil' }];
+
+it.each([
+  ['ignores case and accents', ' JOSE ', ['José Díaz']],
+  ['ignores the form of an apostrophe', "o'neil", ['Ben O’Neil']],
+  ['matches words in any order, across a line break', 'ruiz ana', ['Ana\nRuiz']],
+  ['requires every word in the same item', 'ruiz jose', []],
+])('%s', (_title, query, expectedTexts) => {
+  const matches = filterBySearch(ITEMS, query, (item) => item.text);
+
+  expect(matches.map((item) => item.text)).toEqual(expectedTexts);
+});
