@@ -4,8 +4,9 @@ const searchTextCache = new WeakMap<readonly object[], string[]>();
 
 /** Normalizes all `texts` as one string, which is several times faster than a call for each. */
 function normalizeTexts(texts: string[]): string[] {
-  const lines = texts.map((text) => text.replaceAll('\n', ' '));
-  return normalizeCharacters(lines.join('\n')).split('\n');
+  const lines = normalizeCharacters(texts.join('\n')).split('\n');
+  // The lengths differ only if a text contains a line break itself.
+  return lines.length === texts.length ? lines : texts.map(normalizeCharacters);
 }
 
 /**

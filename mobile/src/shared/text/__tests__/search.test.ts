@@ -12,3 +12,9 @@ it.each([
 
   expect(matches.map((item) => item.text)).toEqual(expectedTexts);
 });
+
+it('searches a list in which no text has a line break', () => {
+  expect(filterBySearch(ITEMS.slice(1), 'diaz', (item) => item.text)).toEqual([
+    { text: 'José Díaz' },
+  ]);
+});
