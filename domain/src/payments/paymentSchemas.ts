@@ -90,14 +90,3 @@ export const lumpSumSchema = paymentSchema
   })
   .extend({ payments: z.array(paymentSchema) });
 export type LumpSum = z.infer<typeof lumpSumSchema>;
-
-/** The values of a payment that an earlier version stored without these fields. */
-export const DEFAULT_PAYMENT_VALUES = {
-  lumpSumId: null,
-  kind: 'money',
-  receivedAmountMinor: null,
-  receivedCurrency: null,
-  claimedAt: null,
-  planVersion: 0,
-  noticeAt: null,
-} satisfies Partial<Payment>;

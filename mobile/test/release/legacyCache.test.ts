@@ -17,15 +17,15 @@ beforeEach(async () => {
 });
 
 describe('the cache of the release', () => {
-  it('shows its records if it holds only part of the account', async () => {
+  it('adds the sums of the debts that it omits to the balance', async () => {
     const cache = JSON.parse(storedValues.get('persist:cache'));
-    const omittedBalances = { total: [], byDebtorId: {} };
+    const omittedBalances = { total: [{ currency: 'EUR', amountMinor: 100 }], byDebtorId: {} };
     const records = JSON.stringify({ ...JSON.parse(cache.records), cursor: null, omittedBalances });
     storedValues.set('persist:cache', JSON.stringify({ ...cache, records }));
 
     const runtime = await startTestRuntime(device);
 
-    expect(runtime.select(selectBalances)).toEqual([{ currency: 'EUR', amountMinor: 20_200 }]);
+    expect(runtime.select(selectBalances)).toEqual([{ currency: 'EUR', amountMinor: 20_300 }]);
   });
 
   it('is deleted at sign-out', async () => {

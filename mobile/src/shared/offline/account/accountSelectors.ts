@@ -9,6 +9,7 @@ import {
   normalizeSearchText,
   type RuleContext,
   type Series,
+  sumByCurrency,
   type User,
 } from '@dueleaf/domain';
 import { createSelector } from '@reduxjs/toolkit';
@@ -127,7 +128,10 @@ export const selectOpenDebtCount = createSelector(
   (debts) => debts.filter((debt) => isOpenStatus(debt.status)).length,
 );
 
-export const selectBalances = createSelector([selectDebts], sumUnpaidDebts);
+export const selectBalances = createSelector(
+  [selectDebts, (state: RootState) => state.cache.records.omittedBalances?.total],
+  (debts, omitted = []) => sumByCurrency([...sumUnpaidDebts(debts), ...omitted]),
+);
 
 const selectDebtsByDebtor = createSelector([selectDebts], groupDebtsByDebtor);
 
@@ -135,4 +139,11 @@ export function selectDebtsOfDebtor(state: RootState, debtorId: string): Debt[] 
   return selectDebtsByDebtor(state)[debtorId] ?? NO_DEBTS;
 }
 
-export const selectDebtorBalances = createSelector([selectDebtsOfDebtor], sumUnpaidDebts);
+export const selectDebtorBalances = createSelector(
+  [
+    selectDebtsOfDebtor,
+    (state: RootState, debtorId: string) =>
+      state.cache.records.omittedBalances?.byDebtorId[debtorId],
+  ],
+  (debts, omitted = []) => sumByCurrency([...sumUnpaidDebts(debts), ...omitted]),
+);

@@ -1,4 +1,14 @@
-import type { Attachment, ChangeSet, Debt, Debtor, Payment, Series, User } from '@dueleaf/domain';
+import type {
+  Attachment,
+  Balance,
+  ChangeSet,
+  DailyMessageCounts,
+  Debt,
+  Debtor,
+  Payment,
+  Series,
+  User,
+} from '@dueleaf/domain';
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import isEqual from 'lodash.isequal';
 
@@ -18,12 +28,15 @@ export type TableName = keyof RecordTables;
 interface PulledMetadata {
   user: User | null;
   cursor: string | null;
+  messageCounts?: DailyMessageCounts;
 }
 
 /** The signed-in account's records as the server last reported them, without queued writes. */
 export interface RecordsState extends RecordTables, PulledMetadata {
   /** The idempotency keys of the queued writes whose effects these records already include. */
   includedWriteKeys: string[];
+  /** The sums of the debts that stored state version 1 had no room for, until the next pull. */
+  omittedBalances?: { total: Balance[]; byDebtorId: Record<string, Balance[]> } | null;
 }
 
 export interface Pull {

@@ -1,11 +1,34 @@
-import { activateSeries, INITIAL_DEBT_STATE, type Series } from '@dueleaf/domain';
+import {
+  activateSeries,
+  type Debtor,
+  getSeriesTemplate,
+  INITIAL_DEBT_STATE,
+  type Payment,
+  type Series,
+} from '@dueleaf/domain';
 
 import { EMPTY_RECORDS, type RecordsState } from './recordsSlice';
 
 /** Increment this when a release adds a field to a record, and give the field a default below. */
 export const RECORDS_VERSION = 2;
 
-const SERIES_DEFAULTS = { dueOffsetDays: 0, nextCycleIndex: 1 };
+const DEBTOR_DEFAULTS = { statementToken: '', statementSentChannels: [] } satisfies Partial<Debtor>;
+
+const SERIES_DEFAULTS = {
+  dueOffsetDays: 0,
+  nextCycleIndex: 1,
+  isPausedByDowngrade: false,
+} satisfies Partial<Series>;
+
+const PAYMENT_DEFAULTS = {
+  lumpSumId: null,
+  kind: 'money',
+  receivedAmountMinor: null,
+  receivedCurrency: null,
+  claimedAt: null,
+  planVersion: 0,
+  noticeAt: null,
+} satisfies Partial<Payment>;
 
 function mapTable<Item>(
   table: Record<string, Item>,
@@ -15,7 +38,9 @@ function mapTable<Item>(
 }
 
 function upgradeSeries(storedSeries: Series): Series {
-  const series = { ...SERIES_DEFAULTS, ...storedSeries };
+  const defaults = { ...SERIES_DEFAULTS, latestCycleDate: storedSeries.anchorDate };
+  const template = getSeriesTemplate({ ...INITIAL_DEBT_STATE, ...storedSeries.template });
+  const series = { ...defaults, ...storedSeries, template };
   return series.nextCycleDate ? activateSeries(series, series.nextCycleDate) : series;
 }
 
@@ -28,6 +53,8 @@ export function upgradeRecords(records: RecordsState): RecordsState {
     ...EMPTY_RECORDS,
     ...records,
     debts: mapTable(records.debts, (debt) => ({ ...INITIAL_DEBT_STATE, ...debt })),
+    debtors: mapTable(records.debtors, (debtor) => ({ ...DEBTOR_DEFAULTS, ...debtor })),
+    payments: mapTable(records.payments, (payment) => ({ ...PAYMENT_DEFAULTS, ...payment })),
     series: mapTable(records.series, upgradeSeries),
     cursor: null,
   };
