@@ -1,11 +1,18 @@
 import type {
   Balance,
+  CreatePaymentRequest,
+  DebtActionRequest,
   DebtFields,
+  DebtorActionRequest,
   DebtorFields,
+  DeleteDebtRequest,
+  DismissDisputeRequest,
   Instant,
   LenderStatusAction,
   Payment,
+  PaymentFields,
   ReceiptContent,
+  StatusActionRequest,
   UpdateSeriesRequest,
   UpdateUserRequest,
 } from '@dueleaf/domain';
@@ -13,26 +20,41 @@ import type {
 import type { FailureCode } from '../../api/requestResult';
 import type { LocalFile } from '../../services/files';
 
-/** A change to one record. It is persisted, so changing its shape needs a storage migration. */
+/**
+ * A change to one record. `expected` holds the values that the screen showed. A write is persisted,
+ * so a new property must be optional and must be absent from the request unless it is set.
+ */
 export type Write = { recordId: string } & (
   | { type: 'createDebtor'; fields: DebtorFields }
-  | { type: 'updateDebtor'; fields: Partial<DebtorFields> }
-  | { type: 'deleteDebtor' }
+  | ({
+      type: 'updateDebtor';
+      fields: Partial<DebtorFields>;
+      wasAddressWrong?: boolean;
+    } & DebtorActionRequest)
+  | ({ type: 'deleteDebtor' } & DebtorActionRequest)
   | { type: 'createDebt'; fields: DebtFields }
-  | { type: 'updateDebt'; fields: Partial<DebtFields> }
-  | { type: 'changeDebtStatus'; action: LenderStatusAction; claimedAt?: Instant }
-  | { type: 'dismissDispute' }
-  | { type: 'deleteDebt' }
-  | {
+  | ({
+      type: 'updateDebt';
+      fields: Partial<DebtFields>;
+      applyToSeries?: boolean;
+    } & DebtActionRequest)
+  | ({ type: 'changeDebtStatus'; action: LenderStatusAction } & StatusActionRequest)
+  | ({ type: 'dismissDispute' } & DismissDisputeRequest)
+  | ({ type: 'deleteDebt' } & DeleteDebtRequest)
+  | ({
       type: 'createPayment';
       debtId: string;
-      fields: Pick<Payment, 'amountMinor' | 'paidDate' | 'note'>;
-    }
+      fields: Omit<PaymentFields, 'id'> & Pick<Payment, 'paidDate' | 'note'>;
+    } & Pick<CreatePaymentRequest, 'claimedAt' | 'expected'>)
   | { type: 'deletePayment'; debtId: string }
   | { type: 'createReceiptDebts'; receipt: ReceiptContent; debts: (DebtFields & { id: string })[] }
   | { type: 'createAttachment'; debtId: string; file: Omit<LocalFile, 'uri'> }
   | { type: 'deleteAttachment'; debtId: string }
-  | { type: 'updateSeries'; fields: UpdateSeriesRequest }
+  | {
+      type: 'updateSeries';
+      fields: Omit<UpdateSeriesRequest, 'expected'>;
+      expected?: UpdateSeriesRequest['expected'];
+    }
   | { type: 'updateUser'; fields: UpdateUserRequest }
 );
 

@@ -4,6 +4,8 @@ import {
   applyDisputeDismissal,
   applyStatusAction,
   listEditedDebtorIds,
+  pickFields,
+  statusActionSchema,
 } from '@dueleaf/domain';
 
 import { getDebtSubject } from './getDebtSubject';
@@ -16,19 +18,20 @@ export const DEBT_EDIT: WriteType<'updateDebt'> = {
     changed: [recordId],
     required: fields.debtorId ? [fields.debtorId] : [],
   }),
-  getRequest: ({ recordId, fields, submittedAt }) => ({
+  getRequest: ({ recordId, fields, submittedAt, expected, applyToSeries }) => ({
     method: 'PATCH',
     url: `/debts/${recordId}`,
-    data: { ...fields, submittedAt },
+    data: { ...fields, submittedAt, expected, applyToSeries },
   }),
-  applyRule({ recordId, fields, submittedAt }, account, context) {
+  applyRule({ recordId, fields, submittedAt, expected, applyToSeries }, account, context) {
     const debt = getRecord(account.debts, recordId);
     const series = findSeriesOfDebt(account, debt);
     const debtors = listEditedDebtorIds(debt, series, fields).flatMap(
       (id) => account.debtors[id] ?? [],
     );
     const payments = Object.values(account.payments).filter(({ debtId }) => debtId === recordId);
-    return applyDebtEdit({ debt, payments, series, debtors }, { ...fields, submittedAt }, context);
+    const request = { ...fields, submittedAt, expected, applyToSeries };
+    return applyDebtEdit({ debt, payments, series, debtors }, request, context);
   },
   getSubject: ({ recordId, fields }, account) =>
     getDebtSubject(account, { ...account.debts[recordId], ...fields }),
@@ -37,10 +40,10 @@ export const DEBT_EDIT: WriteType<'updateDebt'> = {
 export const STATUS_ACTION: WriteType<'changeDebtStatus'> = {
   kind: 'action',
   getIds: ({ recordId }) => ({ changed: [recordId] }),
-  getRequest: ({ recordId, action, claimedAt }) => ({
+  getRequest: (write) => ({
     method: 'POST',
-    url: `/debts/${recordId}/${action}`,
-    data: { claimedAt },
+    url: `/debts/${write.recordId}/${write.action}`,
+    data: pickFields(write, statusActionSchema.keyof().options),
   }),
   applyRule: (write, account, context) =>
     applyStatusAction(getStatusActionRecords(account, write.recordId), write, context),
@@ -50,23 +53,27 @@ export const STATUS_ACTION: WriteType<'changeDebtStatus'> = {
 export const DISPUTE_DISMISSAL: WriteType<'dismissDispute'> = {
   kind: 'action',
   getIds: ({ recordId }) => ({ changed: [recordId] }),
-  getRequest: ({ recordId }) => ({
+  getRequest: ({ recordId, expected, message }) => ({
     method: 'POST',
     url: `/debts/${recordId}/dismiss-dispute`,
-    data: {},
+    data: { expected, message },
   }),
-  applyRule: ({ recordId }, account, context) =>
-    applyDisputeDismissal(getRecord(account.debts, recordId), {}, context),
+  applyRule: (write, account, context) =>
+    applyDisputeDismissal(getRecord(account.debts, write.recordId), write, context),
   getSubject: ({ recordId }, account) => getDebtSubject(account, account.debts[recordId]),
 };
 
 export const DEBT_DELETION: WriteType<'deleteDebt'> = {
   kind: 'delete',
   getIds: ({ recordId }) => ({ changed: [recordId] }),
-  getRequest: ({ recordId }) => ({ method: 'DELETE', url: `/debts/${recordId}` }),
-  applyRule({ recordId }, account) {
-    const debt = getRecord(account.debts, recordId);
-    return applyDebtDeletion({ debt, series: findSeriesOfDebt(account, debt) }, {});
+  getRequest: ({ recordId, expected, applyToSeries }) => ({
+    method: 'DELETE',
+    url: `/debts/${recordId}`,
+    data: expected || applyToSeries ? { expected, applyToSeries } : undefined,
+  }),
+  applyRule(write, account) {
+    const debt = getRecord(account.debts, write.recordId);
+    return applyDebtDeletion({ debt, series: findSeriesOfDebt(account, debt) }, write);
   },
   getSubject: ({ recordId }, account) => getDebtSubject(account, account.debts[recordId]),
 };

@@ -24,13 +24,15 @@ export const DEBTOR_CREATION: WriteType<'createDebtor'> = {
 export const DEBTOR_EDIT: WriteType<'updateDebtor'> = {
   kind: 'edit',
   getIds: ({ recordId }) => ({ changed: [recordId] }),
-  getRequest: ({ recordId, fields }) => ({
+  getRequest: ({ recordId, fields, expected, wasAddressWrong }) => ({
     method: 'PATCH',
     url: `/debtors/${recordId}`,
-    data: fields,
+    data: { ...fields, expected, wasAddressWrong },
   }),
-  applyRule: ({ recordId, fields }, account, context) =>
-    applyDebtorEdit(getDebtorRecords(account, recordId), fields, context),
+  applyRule({ recordId, fields, expected, wasAddressWrong }, account, context) {
+    const request = { ...fields, expected, wasAddressWrong };
+    return applyDebtorEdit(getDebtorRecords(account, recordId), request, context);
+  },
   getSubject: ({ recordId, fields }, account) => ({
     name: fields.name ?? getDebtorName(account, recordId),
   }),
@@ -39,8 +41,12 @@ export const DEBTOR_EDIT: WriteType<'updateDebtor'> = {
 export const DEBTOR_DELETION: WriteType<'deleteDebtor'> = {
   kind: 'delete',
   getIds: ({ recordId }) => ({ changed: [recordId] }),
-  getRequest: ({ recordId }) => ({ method: 'DELETE', url: `/debtors/${recordId}` }),
-  applyRule: ({ recordId }, account) =>
-    applyDebtorDeletion(getDebtorRecords(account, recordId), {}),
+  getRequest: ({ recordId, expected }) => ({
+    method: 'DELETE',
+    url: `/debtors/${recordId}`,
+    data: expected && { expected },
+  }),
+  applyRule: (write, account) =>
+    applyDebtorDeletion(getDebtorRecords(account, write.recordId), write),
   getSubject: ({ recordId }, account) => ({ name: getDebtorName(account, recordId) }),
 };

@@ -7,13 +7,15 @@ import { getStatusActionRecords, listLumpSumShares } from '../account/account';
 export const PAYMENT_CREATION: WriteType<'createPayment'> = {
   kind: 'create',
   getIds: ({ recordId, debtId }) => ({ created: [recordId], changed: [debtId] }),
-  getRequest: ({ recordId: id, debtId, fields }) => ({
+  getRequest: ({ recordId: id, debtId, fields, expected, claimedAt }) => ({
     method: 'POST',
     url: `/debts/${debtId}/payments`,
-    data: { ...fields, id },
+    data: { ...fields, id, expected, claimedAt },
   }),
-  applyRule: ({ recordId: id, debtId, fields }, account, context) =>
-    applyPayment(getStatusActionRecords(account, debtId), { ...fields, id }, context),
+  applyRule({ recordId: id, debtId, fields, expected, claimedAt }, account, context) {
+    const request = { ...fields, id, expected, claimedAt };
+    return applyPayment(getStatusActionRecords(account, debtId), request, context);
+  },
   getSubject: ({ debtId, fields }, account) =>
     getDebtSubject(account, { ...account.debts[debtId], ...fields }),
 };

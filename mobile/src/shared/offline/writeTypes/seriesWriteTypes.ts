@@ -7,15 +7,15 @@ import { getRecord } from '../account/account';
 export const SERIES_EDIT: WriteType<'updateSeries'> = {
   kind: 'edit',
   getIds: ({ recordId }) => ({ changed: [recordId] }),
-  getRequest: ({ recordId, fields }) => ({
+  getRequest: ({ recordId, fields, expected }) => ({
     method: 'PATCH',
     url: `/series/${recordId}`,
-    data: fields,
+    data: { ...fields, expected },
   }),
-  applyRule({ recordId, fields }, account, context) {
+  applyRule({ recordId, fields, expected }, account, context) {
     const series = getRecord(account.series, recordId);
     const debtor = getRecord(account.debtors, fields.debtorId ?? series.debtorId);
-    return applySeriesEdit({ series, debtors: [debtor] }, fields, context);
+    return applySeriesEdit({ series, debtors: [debtor] }, { ...fields, expected }, context);
   },
   getSubject({ recordId, fields }, account) {
     const series = account.series[recordId];
