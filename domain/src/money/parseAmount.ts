@@ -1,10 +1,5 @@
-import {
-  CURRENCIES,
-  type Currency,
-  getMaxAmountMinor,
-  getMinorDigits,
-  isCurrency,
-} from './currencies';
+import { type Currency, getMaxAmountMinor, getMinorDigits } from './currencies';
+import { matchCurrencyMarker } from './currencyMarkers';
 import { getDecimalSeparator } from './formatAmount';
 
 export type AmountErrorReason =
@@ -16,21 +11,22 @@ export type AmountErrorReason =
   | 'currency_mismatch'
   | 'too_large';
 
-type ParsedAmount = { ok: true; amountMinor: number } | { ok: false; reason: AmountErrorReason };
+export type AmountError =
+  | { ok: false; reason: Exclude<AmountErrorReason, 'currency_mismatch'> }
+  | { ok: false; reason: 'currency_mismatch'; typedCurrency: string };
+
+type ParsedAmount = { ok: true; amountMinor: number } | AmountError;
 
 const MAX_TEXT_LENGTH = 64;
 
-/** A symbol (`€`, `US$`), an ISO 4217 code, or a customary abbreviation (`kr.`, `zł`). */
-const CURRENCY_MARKER = [
-  '[a-z]{0,3}[$€£¥₹₩₪₱฿₺円元원]',
-  'euros?|dollars?|pesos?',
-  ...CURRENCIES,
-  '(?:kr|fr|rs)\\.?|zł|kč|lei|ft|tl|rm|r',
-].join('|');
-const CURRENCY_MARKER_PATTERN = new RegExp(`^(?:${CURRENCY_MARKER})|(?:${CURRENCY_MARKER})$`, 'gi');
+/** The text before and after the number: `US$`, `Rs.`, `S/`, `Euro`. */
+const CURRENCY_MARKER_PATTERN = /^[^\d.,/=+−–-][^\d,−–-]*|[^\d\s.,/=−–-]\D*$/g;
+/** The point in `$.50` is a decimal separator, unlike the one in `Rs.50`. */
+const SYMBOL_BEFORE_FRACTION_PATTERN = /^(\D*[\p{Sc} ]|[A-Z]{3})(\.\d)/u;
 
 /** Matches the suffix of `50,-` and `50.–`, which both mean 50.00. */
 const ZERO_FRACTION_SUFFIX_PATTERN = /[.,][-–]+$/;
+const MINUS_SIGN_PATTERN = /^[-−–] ?/;
 const UNGROUPED_INTEGER_PATTERN = /^\d*$/;
 /** Groups of three digits, or the Indian groups of two before the last group. */
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([.,'’ ])(?:(?:\d{3}\1)*|(?:\d{2}\1)+)\d{3}$/;
@@ -107,13 +103,21 @@ export function parseAmount(text: string, currency: Currency, locale: string): P
     return { ok: false, reason: 'not_a_number' };
   }
 
-  const code = /(?:^|[^A-Z])([A-Z]{3})(?![A-Z])/.exec(normalizedText.toUpperCase())?.[1];
-  if (isCurrency(code) && code !== currency) {
-    return { ok: false, reason: 'currency_mismatch' };
+  const unsignedText = normalizedText
+    .replace(MINUS_SIGN_PATTERN, '')
+    .replace(SYMBOL_BEFORE_FRACTION_PATTERN, '$1 0$2');
+  for (const marker of unsignedText.match(CURRENCY_MARKER_PATTERN) ?? []) {
+    const result = matchCurrencyMarker(marker, currency);
+    if (result === 'mismatch') {
+      return { ok: false, reason: 'currency_mismatch', typedCurrency: marker.trim() };
+    }
+    if (result === 'unknown') {
+      return { ok: false, reason: 'not_a_number' };
+    }
   }
 
-  const numberText = normalizedText.replace(CURRENCY_MARKER_PATTERN, '').trim();
-  if (/^[-−–]/.test(numberText)) {
+  const numberText = unsignedText.replace(CURRENCY_MARKER_PATTERN, '').trim();
+  if (MINUS_SIGN_PATTERN.test(normalizedText) || MINUS_SIGN_PATTERN.test(numberText)) {
     return { ok: false, reason: 'not_positive' };
   }
   return parseNumber(numberText.replace(ZERO_FRACTION_SUFFIX_PATTERN, ''), currency, locale);

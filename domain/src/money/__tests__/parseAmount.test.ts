@@ -46,7 +46,7 @@ describe('parseAmount', () => {
     ['1,250', 'EUR', 'de-DE', 'ambiguous_separator'],
     ['0,125', 'EUR', 'en-US', 'too_many_decimals'],
     ['12.5', 'JPY', 'en-US', 'too_many_decimals'],
-    ['50 USD', 'EUR', 'en-US', 'currency_mismatch'],
+
     ['10000000.01', 'EUR', 'en-US', 'too_large'],
     ['10000001', 'JPY', 'en-US', 'too_large'],
   ])('refuses %j in %s and %s as %s', (text, currency, locale, reason) => {
@@ -78,4 +78,38 @@ it.each([
   ['1,250', 'EUR', 'en-DE'],
 ] as const)('refuses %s %s in %s as ambiguous', (text, currency, locale) => {
   expect(parseAmount(text, currency, locale)).toEqual({ ok: false, reason: 'ambiguous_separator' });
+});
+
+describe('currency markers', () => {
+  it.each([
+    ['£120', 'EUR', '£'],
+    ['$50', 'EUR', '$'],
+    ['50 usd', 'EUR', 'usd'],
+    ['50 Dollars', 'EUR', 'Dollars'],
+    ['US$ 50', 'CAD', 'US$'],
+    ['R$50', 'USD', 'R$'],
+    ['$50 CAD', 'USD', 'CAD'],
+    ['50 kr.', 'EUR', 'kr.'],
+    ['₿1', 'EUR', '₿'],
+  ] as const)('refuses %j in %s and returns the marker %j', (text, currency, typedCurrency) => {
+    expect(parseAmount(text, currency, 'en-US')).toEqual({
+      ok: false,
+      reason: 'currency_mismatch',
+      typedCurrency,
+    });
+  });
+
+  it.each([
+    ['$50', 'USD', 5000],
+    ['$50', 'CAD', 5000],
+    ['$50', 'MXN', 5000],
+    ['USD $50', 'USD', 5000],
+    ['50 $ CA', 'CAD', 5000],
+    ['50 dólares', 'USD', 5000],
+    ['$.50', 'USD', 50],
+    ['Rs.50', 'INR', 5000],
+    ['SFr. 40', 'CHF', 4000],
+  ] as const)('parses %j in %s as %i', (text, currency, amountMinor) => {
+    expect(parseAmount(text, currency, 'en-US')).toEqual({ ok: true, amountMinor });
+  });
 });

@@ -1,4 +1,10 @@
-import { type Currency, formatDecimalAmount, getDecimalSeparator } from '@dueleaf/domain';
+import {
+  type AmountError,
+  type Currency,
+  formatDecimalAmount,
+  getDecimalSeparator,
+} from '@dueleaf/domain';
+import type { TFunction } from 'i18next';
 import { formatWithMask, type MaskArray } from 'react-native-mask-input';
 
 /** A thin space, which cannot be mistaken for a decimal separator in any locale. */
@@ -33,4 +39,10 @@ export function formatInitialAmountText(
   locale: string,
 ): string {
   return amountMinor > 0 ? formatAmountText(amountMinor, currency, locale) : '';
+}
+
+export function formatAmountError(error: AmountError, currency: Currency, t: TFunction): string {
+  return error.reason === 'currency_mismatch'
+    ? t('money.amountErrors.currency_mismatch', { typedCurrency: error.typedCurrency, currency })
+    : t(`money.amountErrors.${error.reason}`);
 }

@@ -2,7 +2,7 @@ import { type Currency, parseAmount } from '@dueleaf/domain';
 import type { ErrorOption } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { formatInitialAmountText } from './amountText';
+import { formatAmountError, formatInitialAmountText } from './amountText';
 import { TRANSLATED_ERROR_TYPE } from './TextField';
 import { useInputLocale } from '../i18n/useInputLocale';
 
@@ -31,7 +31,7 @@ export function useAmountInput(): AmountInput {
       }
       form.setError('amountText', {
         type: TRANSLATED_ERROR_TYPE,
-        message: t(`money.amountErrors.${amount.reason}`),
+        message: formatAmountError(amount, currency, t),
       });
       return null;
     },

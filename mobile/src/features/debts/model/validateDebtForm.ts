@@ -10,6 +10,7 @@ import type { TFunction } from 'i18next';
 import type { FieldErrors, ResolverResult } from 'react-hook-form';
 
 import type { DebtFormValues } from './debtFormValues';
+import { formatAmountError } from '../../../shared/forms/amountText';
 import { TRANSLATED_ERROR_TYPE } from '../../../shared/forms/TextField';
 
 interface DebtFormContext extends Omit<DebtRuleContext, 'debtor'> {
@@ -31,7 +32,7 @@ export function validateDebtForm(
 
   const amount = parseAmount(values.amountText, values.currency, locale);
   if (!amount.ok) {
-    addError('amountText', t(`money.amountErrors.${amount.reason}`));
+    addError('amountText', formatAmountError(amount, values.currency, t));
   }
   const fields = { ...values, amountMinor: amount.ok ? amount.amountMinor : 0 };
 

@@ -10,6 +10,8 @@ describe('createAmountMask', () => {
     ['12,45', '12,45'],
     ['2.340,75 €', '2.340,75 €'],
     ['-5k', '-5k'],
+    ['£120', '£120'],
+    ['50 USD', '50 USD'],
   ])('formats %j as %j', (text, expected) => {
     expect(formatWithMask({ text, mask: createAmountMask }).masked).toBe(expected);
   });
