@@ -35,6 +35,9 @@ export function convertAmount(
   targetCurrency: Currency,
   rateTable: RateTable,
 ): number | null {
+  if (balance.currency === targetCurrency) {
+    return balance.amountMinor;
+  }
   const sourceRate = getScaledRate(balance.currency, rateTable);
   const targetRate = getScaledRate(targetCurrency, rateTable);
   if (!sourceRate || !targetRate) {
@@ -43,19 +46,29 @@ export function convertAmount(
   return Number((2n * BigInt(balance.amountMinor) * targetRate + sourceRate) / (2n * sourceRate));
 }
 
-/** Converts each of `balances` once and adds the results. Null when any rate is missing. */
+export interface ConvertedTotal {
+  totalMinor: number;
+  /** The balances that `totalMinor` excludes, because a rate is missing. */
+  excludedBalances: Balance[];
+  /** Whether `totalMinor` depends on a rate. */
+  isApproximate: boolean;
+}
+
+/** Converts each of `balances` once and adds the results. */
 export function convertBalances(
   balances: readonly Balance[],
   targetCurrency: Currency,
-  rateTable: RateTable,
-): number | null {
-  let totalMinor = 0;
+  rateTable: RateTable = { base: targetCurrency, rates: {} },
+): ConvertedTotal {
+  const total: ConvertedTotal = { totalMinor: 0, excludedBalances: [], isApproximate: false };
   for (const balance of balances) {
     const convertedMinor = convertAmount(balance, targetCurrency, rateTable);
     if (convertedMinor === null) {
-      return null;
+      total.excludedBalances.push(balance);
+    } else {
+      total.totalMinor += convertedMinor;
+      total.isApproximate ||= balance.currency !== targetCurrency;
     }
-    totalMinor += convertedMinor;
   }
-  return totalMinor;
+  return total;
 }

@@ -1,41 +1,26 @@
-import { type Currency, isCurrency } from './currencies';
+import { CURRENCIES, type Currency, isCurrency } from './currencies';
+import { formatAmount } from './formatAmount';
 import { normalizeSearchText } from '../text/searchText';
 
 // prettier-ignore
-const DOLLARS: string[] = [
+const DOLLARS: Currency[] = [
   'AUD', 'BBD', 'BMD', 'BND', 'BSD', 'BZD', 'CAD', 'FJD', 'GYD', 'HKD', 'JMD',
   'KYD', 'LRD', 'NAD', 'NZD', 'SBD', 'SGD', 'SRD', 'TTD', 'TWD', 'USD', 'XCD',
 ];
-const PESOS: string[] = ['ARS', 'CLP', 'COP', 'CUP', 'DOP', 'MXN', 'UYU'];
+const PESOS: Currency[] = ['ARS', 'CLP', 'COP', 'CUP', 'DOP', 'MXN', 'UYU'];
 
 /** Space-separated symbols, abbreviations and names, with the currencies that they can denote. */
-const MARKER_GROUPS: Record<string, string[]> = {
+// prettier-ignore
+const MARKER_GROUPS: Record<string, Currency[]> = {
   $: [...DOLLARS, ...PESOS, 'BRL', 'CVE', 'MOP', 'NIO', 'TOP', 'WST'],
   'dollar dollars dólar dólares': DOLLARS,
   'peso pesos': [...PESOS, 'PHP'],
   '€ euro euros': ['EUR'],
   '£ pound pounds libra libras pfund': [
-    'EGP',
-    'FKP',
-    'GBP',
-    'GIP',
-    'LBP',
-    'SDG',
-    'SHP',
-    'SSP',
-    'SYP',
+    'EGP', 'FKP', 'GBP', 'GIP', 'LBP', 'SDG', 'SHP', 'SSP', 'SYP',
   ],
   'fr franc francs franco francos franken': [
-    'BIF',
-    'CDF',
-    'CHF',
-    'DJF',
-    'GNF',
-    'KMF',
-    'RWF',
-    'XAF',
-    'XOF',
-    'XPF',
+    'BIF', 'CDF', 'CHF', 'DJF', 'GNF', 'KMF', 'RWF', 'XAF', 'XOF', 'XPF',
   ],
   'kr krona kronor krone kroner kronen corona coronas': ['CZK', 'DKK', 'ISK', 'NOK', 'SEK'],
   'rs rupee rupees rupia rupias rupie rupien': ['INR', 'LKR', 'MUR', 'NPR', 'PKR', 'SCR'],
@@ -55,7 +40,7 @@ const MARKER_GROUPS: Record<string, string[]> = {
 
 /** Space-separated markers that denote one currency only. */
 // prettier-ignore
-const EXCLUSIVE_MARKERS: Partial<Record<string, string>> = {
+const EXCLUSIVE_MARKERS: Partial<Record<Currency, string>> = {
   AED: 'د.إ', AFN: '؋', AMD: '֏', AUD: 'a$', AZN: '₼', BDT: '৳ tk taka', BHD: 'bd د.ب',
   BRL: 'r$ real reais', CHF: 'sfr', CNY: 'rmb yuan', CRC: '₡', CZK: 'kč', DOP: 'rd$',
   EGP: 'e£ le ج.م', GEL: '₾ lari', GHS: '₵ cedi cedis', GTQ: 'q', HUF: 'ft forint',
@@ -71,14 +56,14 @@ function normalizeMarker(marker: string): string {
   return normalizeSearchText(marker.normalize('NFKC')).replace(/[. ]/g, '');
 }
 
-const CURRENCIES_BY_MARKER = new Map<string, string[]>();
+const CURRENCIES_BY_MARKER = new Map<string, Currency[]>();
 for (const [markers, currencies] of Object.entries(MARKER_GROUPS)) {
   for (const marker of markers.split(' ')) {
     CURRENCIES_BY_MARKER.set(normalizeMarker(marker), currencies);
   }
 }
-for (const [currency, markers = ''] of Object.entries(EXCLUSIVE_MARKERS)) {
-  for (const marker of markers.split(' ')) {
+for (const currency of CURRENCIES) {
+  for (const marker of EXCLUSIVE_MARKERS[currency]?.split(' ') ?? []) {
     CURRENCIES_BY_MARKER.set(normalizeMarker(marker), [currency]);
   }
 }
@@ -87,8 +72,14 @@ for (const [currency, markers = ''] of Object.entries(EXCLUSIVE_MARKERS)) {
 export function matchCurrencyMarker(
   marker: string,
   currency: Currency,
+  locale: string,
 ): 'match' | 'mismatch' | 'unknown' {
   const key = normalizeMarker(marker);
+  const localeSymbol = formatAmount(0, currency, locale).replace(/[0,]/g, '');
+  if (key === normalizeMarker(localeSymbol)) {
+    return 'match';
+  }
+
   const code = key.toUpperCase();
   const currencies = isCurrency(code) ? [code] : CURRENCIES_BY_MARKER.get(key);
   if (currencies) {

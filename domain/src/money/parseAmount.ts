@@ -44,12 +44,20 @@ function normalizeCharacters(text: string): string {
     .trim();
 }
 
+function isInteger(text: string): boolean {
+  return UNGROUPED_INTEGER_PATTERN.test(text) || GROUPED_INTEGER_PATTERN.test(text);
+}
+
 /** Returns the digits on each side of the decimal separator, or null for a malformed number. */
-function splitDigits(numberText: string): { integer: string; fraction: string } | null {
+function splitDigits(
+  numberText: string,
+  minorDigits: number,
+): { integer: string; fraction: string } | null {
   if (!/\d/.test(numberText)) {
     return null;
   }
-  if (isInteger(numberText)) {
+  const hasThreeDecimals = minorDigits === 3 && SINGLE_SEPARATOR_PATTERN.test(numberText);
+  if (isInteger(numberText) && !hasThreeDecimals) {
     return { integer: numberText.replace(/\D/g, ''), fraction: '' };
   }
   const [, integerText = '', separator, fraction = ''] = DECIMAL_PATTERN.exec(numberText) ?? [];
@@ -59,21 +67,25 @@ function splitDigits(numberText: string): { integer: string; fraction: string } 
   return { integer: integerText.replace(/\D/g, ''), fraction };
 }
 
-function isInteger(text: string): boolean {
-  return UNGROUPED_INTEGER_PATTERN.test(text) || GROUPED_INTEGER_PATTERN.test(text);
+function hasAmbiguousSeparator(numberText: string, minorDigits: number, locale: string): boolean {
+  const separator = SINGLE_SEPARATOR_PATTERN.exec(numberText)?.[1];
+  if (!separator) {
+    return false;
+  }
+  const isGrouping = isInteger(numberText) && separator !== getDecimalSeparator(locale);
+  return minorDigits === 3 ? isGrouping : !isGrouping;
 }
 
 function parseNumber(numberText: string, currency: Currency, locale: string): ParsedAmount {
-  const separator = SINGLE_SEPARATOR_PATTERN.exec(numberText)?.[1];
-  if (separator && (!isInteger(numberText) || separator === getDecimalSeparator(locale))) {
+  const minorDigits = getMinorDigits(currency);
+  if (hasAmbiguousSeparator(numberText, minorDigits, locale)) {
     return { ok: false, reason: 'ambiguous_separator' };
   }
-  const digits = splitDigits(numberText);
+  const digits = splitDigits(numberText, minorDigits);
   if (!digits) {
     return { ok: false, reason: 'not_a_number' };
   }
 
-  const minorDigits = getMinorDigits(currency);
   const fraction = digits.fraction.replace(/0+$/, '');
   if (fraction.length > minorDigits) {
     return { ok: false, reason: 'too_many_decimals' };
@@ -93,6 +105,7 @@ function parseNumber(numberText: string, currency: Currency, locale: string): Pa
  * Parses typed or pasted `text` into minor units of `currency`. A comma or a point may be the
  * decimal separator. A single separator before exactly three digits is grouping, unless it is the
  * decimal separator of `locale` or follows more than three digits: then the input is ambiguous.
+ * In a three-decimal currency that input is a decimal, and the grouping is ambiguous instead.
  */
 export function parseAmount(text: string, currency: Currency, locale: string): ParsedAmount {
   const normalizedText = normalizeCharacters(text);
@@ -107,7 +120,7 @@ export function parseAmount(text: string, currency: Currency, locale: string): P
     .replace(MINUS_SIGN_PATTERN, '')
     .replace(SYMBOL_BEFORE_FRACTION_PATTERN, '$1 0$2');
   for (const marker of unsignedText.match(CURRENCY_MARKER_PATTERN) ?? []) {
-    const result = matchCurrencyMarker(marker, currency);
+    const result = matchCurrencyMarker(marker, currency, locale);
     if (result === 'mismatch') {
       return { ok: false, reason: 'currency_mismatch', typedCurrency: marker.trim() };
     }

@@ -36,6 +36,25 @@ describe('Home', () => {
     await expectBalance('Converted at the rates of Dec 31, 2026');
   });
 
+  it('names the currency that the converted total excludes', async () => {
+    const lender = await createLenderWithTwoCurrencies();
+    await lender.createDebt({ currency: 'AED' });
+
+    await launchApp(lender);
+
+    await expectBalance('€150.00');
+    await expectBalance('Leaves out AED: no exchange rate');
+  });
+
+  it('shows no total when no balance has a rate', async () => {
+    const lender = await createLender();
+    await lender.createDebt({ currency: 'AED' });
+
+    await launchApp(lender);
+
+    await expectBalance('No exchange rate for a total in EUR');
+  });
+
   it('shows only the per-currency sums when the rates fail to load', async () => {
     await launchWithFailingRates();
 

@@ -66,6 +66,14 @@ describe.each([
     await expectSnapshot(device, { total: expect.stringMatching(/^≈ €9\d\.\d\d$/) });
   });
 
+  it('appends a currency without a rate to the converted total', async () => {
+    const device = await createDevice(await createLenderWithDebts('EUR', 'USD', 'KWD'));
+
+    await updateWidget(device);
+
+    await expectSnapshot(device, { total: '≈ €97.24 + KWD\u00A05.000' });
+  });
+
   it('lists the sums when the rates are unavailable', async () => {
     const device = await createDevice(await createLenderWithDebts('EUR', 'USD'));
     device.network.injectFaults(({ url }) => (url === '/rates' ? 'serverError' : 'none'));

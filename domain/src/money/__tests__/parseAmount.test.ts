@@ -24,6 +24,10 @@ describe('parseAmount', () => {
     ['20 eur', 'EUR', 'en-US', 2000],
     ['１，２５０円', 'JPY', 'ja-JP', 1250],
     ['1250.00', 'JPY', 'en-US', 1250],
+    ['1.250', 'KWD', 'en-US', 1250],
+    ['1,250', 'TND', 'de-DE', 1250],
+    ['1,250.5', 'BHD', 'en-US', 1250500],
+    ['1\u2009250.500', 'KWD', 'de-DE', 1250500],
     ['١٢٫٥', 'EUR', 'ar-EG', 1250],
     ['10,000,000.00', 'EUR', 'en-US', 1000000000],
   ])('parses %j in %s and %s as %i', (text, currency, locale, amountMinor) => {
@@ -44,6 +48,8 @@ describe('parseAmount', () => {
     ['-€5', 'EUR', 'en-US', 'not_positive'],
     ['1.250', 'USD', 'en-US', 'ambiguous_separator'],
     ['1,250', 'EUR', 'de-DE', 'ambiguous_separator'],
+    ['1,250', 'KWD', 'en-US', 'ambiguous_separator'],
+    ['1.2505', 'KWD', 'en-US', 'too_many_decimals'],
     ['0,125', 'EUR', 'en-US', 'too_many_decimals'],
     ['12.5', 'JPY', 'en-US', 'too_many_decimals'],
 

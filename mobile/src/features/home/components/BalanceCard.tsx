@@ -39,12 +39,19 @@ export function BalanceCard(): ReactNode {
           />
         ) : (
           <AppText color="onAccent" style={styles.note}>
-            {t(`home.conversion.${conversion.status}`)}
+            {t(`home.conversion.${conversion.status}`, { homeCurrency })}
           </AppText>
         )}
         {conversion.status === 'available' && conversion.rateDate && (
           <AppText variant="subtitle" color="onAccent">
             {t('home.conversion.rateDate', { date: formatDay(conversion.rateDate) })}
+          </AppText>
+        )}
+        {conversion.status === 'available' && conversion.excludedCurrencies.length > 0 && (
+          <AppText variant="subtitle" color="onAccent">
+            {t('home.conversion.excluded', {
+              currencies: conversion.excludedCurrencies.join(', '),
+            })}
           </AppText>
         )}
       </Column>

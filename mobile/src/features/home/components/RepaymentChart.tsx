@@ -67,6 +67,13 @@ export function RepaymentChart(): ReactNode {
             <MonthBars key={month.name} month={month} currency={homeCurrency} maxMinor={maxMinor} />
           ))}
         </Row>
+        {conversion.excludedCurrencies.length > 0 && (
+          <AppText variant="subtitle" color="secondaryText">
+            {t('home.conversion.excluded', {
+              currencies: conversion.excludedCurrencies.join(', '),
+            })}
+          </AppText>
+        )}
       </Card>
     </>
   );

@@ -1,4 +1,10 @@
-import { type Balance, type CalendarDate, convertBalances } from '@dueleaf/domain';
+import {
+  type Balance,
+  type CalendarDate,
+  convertBalances,
+  type Currency,
+  type ExchangeRates,
+} from '@dueleaf/domain';
 
 import { selectUser } from '../../../shared/offline/account/accountSelectors';
 import { selectIsOffline } from '../../../shared/offline/sync/syncStatusSlice';
@@ -8,11 +14,14 @@ import { useGetRatesQuery } from '../api/ratesApi';
 const RATES_POLL_INTERVAL_MS = 60 * 60 * 1000;
 
 type CurrencyConversion =
-  | { status: 'loading' | 'unavailable' }
+  | { status: 'loading' | 'unavailable' | 'noRate' }
   | {
       status: 'available';
-      /** Null when no conversion is needed. */
+      rates: ExchangeRates | undefined;
+      /** Null when no rate is used. */
       rateDate: CalendarDate | null;
+      /** The currencies without a rate, which `convertToHomeMinor` ignores. */
+      excludedCurrencies: Currency[];
       convertToHomeMinor: (balances: Balance[]) => number;
     };
 
@@ -21,24 +30,27 @@ export function useCurrencyConversion(balances: Balance[]): CurrencyConversion {
   const isOffline = useAppSelector(selectIsOffline);
   const homeCurrency = useAppSelector((state) => selectUser(state).homeCurrency);
   const needsRates = balances.some((balance) => balance.currency !== homeCurrency);
-  const { data, isError } = useGetRatesQuery(undefined, {
+  const { data: rates, isError } = useGetRatesQuery(undefined, {
     skip: !needsRates,
     pollingInterval: RATES_POLL_INTERVAL_MS,
   });
-  const rates = needsRates ? data : { base: homeCurrency, rates: {}, rateDate: null };
 
   if (needsRates && (isOffline || isError)) {
     return { status: 'unavailable' };
   }
-  if (!rates) {
+  if (needsRates && !rates) {
     return { status: 'loading' };
   }
-  if (convertBalances(balances, homeCurrency, rates) === null) {
-    return { status: 'unavailable' };
+
+  const { excludedBalances, isApproximate } = convertBalances(balances, homeCurrency, rates);
+  if (needsRates && excludedBalances.length === balances.length) {
+    return { status: 'noRate' };
   }
   return {
     status: 'available',
-    rateDate: rates.rateDate,
-    convertToHomeMinor: (amounts) => convertBalances(amounts, homeCurrency, rates) ?? 0,
+    rates,
+    rateDate: rates && isApproximate ? rates.rateDate : null,
+    excludedCurrencies: [...new Set(excludedBalances.map(({ currency }) => currency))],
+    convertToHomeMinor: (amounts) => convertBalances(amounts, homeCurrency, rates).totalMinor,
   };
 }

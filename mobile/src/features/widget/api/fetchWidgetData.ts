@@ -20,12 +20,10 @@ export async function fetchWidgetData(
     sendRequest<ExchangeRates>({ url: '/rates' }),
   ]);
   const { balances } = unwrapResult(balanceResult);
-  const rateTable = ratesResult.data ?? { base: homeCurrency, rates: {} };
-  const amountMinor = convertBalances(balances, homeCurrency, rateTable);
 
   return {
-    balances,
-    total: amountMinor === null ? null : { amountMinor, currency: homeCurrency },
+    homeCurrency,
+    total: convertBalances(balances, homeCurrency, ratesResult.data),
     events: unwrapResult(activityResult).items,
   };
 }

@@ -1,3 +1,4 @@
+import { convertBalances } from '@dueleaf/domain';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,10 +19,9 @@ export function useWidgetUpdates(): void {
   const locale = useLocale();
   const { homeWidget, clock } = useServices();
   const balances = useAppSelector(selectBalances);
-  const currency = useAppSelector(selectUser).homeCurrency;
+  const { homeCurrency } = useAppSelector(selectUser);
   const conversion = useCurrencyConversion(balances);
-  const amountMinor =
-    conversion.status === 'available' ? conversion.convertToHomeMinor(balances) : null;
+  const rates = conversion.status === 'available' ? conversion.rates : undefined;
   const { events } = useActivity({});
   const isLockEnabled = useAppSelector((state) => state.preferences.isLockEnabled);
 
@@ -35,10 +35,10 @@ export function useWidgetUpdates(): void {
     if (isLockEnabled) {
       void homeWidget.showSnapshot(createLockedSnapshot(t));
     } else if (updatedAt) {
-      const total = amountMinor === null ? null : { amountMinor, currency };
+      const total = convertBalances(balances, homeCurrency, rates);
       void homeWidget.showSnapshot(
-        createWidgetSnapshot({ balances, total, events }, { updatedAt, t, locale }),
+        createWidgetSnapshot({ homeCurrency, total, events }, { updatedAt, t, locale }),
       );
     }
-  }, [homeWidget, isLockEnabled, balances, amountMinor, currency, events, updatedAt, t, locale]);
+  }, [homeWidget, isLockEnabled, balances, rates, homeCurrency, events, updatedAt, t, locale]);
 }

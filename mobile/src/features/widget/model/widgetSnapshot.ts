@@ -1,4 +1,10 @@
-import { type AuditEvent, type Balance, formatAmount } from '@dueleaf/domain';
+import {
+  type AuditEvent,
+  type Balance,
+  type ConvertedTotal,
+  type Currency,
+  formatAmount,
+} from '@dueleaf/domain';
 import type { TFunction } from 'i18next';
 import moment from 'moment';
 
@@ -10,9 +16,8 @@ import { EVENT_APPEARANCE, isKnownEvent } from '../../activity/model/eventAppear
 export const WIDGET_EVENT_COUNT = 3;
 
 export interface WidgetData {
-  balances: Balance[];
-  /** The sum in the home currency. Null if that needs exchange rates that are unavailable. */
-  total: Balance | null;
+  homeCurrency: Currency;
+  total: ConvertedTotal;
   /** Newest first. */
   events: AuditEvent[];
 }
@@ -24,20 +29,23 @@ interface SnapshotOptions {
 }
 
 export function createWidgetSnapshot(
-  { balances, total, events }: WidgetData,
+  { homeCurrency, total, events }: WidgetData,
   { updatedAt, t, locale }: SnapshotOptions,
 ): WidgetSnapshot {
   function formatMoney({ amountMinor, currency }: Balance): string {
     return formatAmount(amountMinor, currency, locale);
   }
 
+  /** Appends the balances without a rate in their own currencies: `≈ €97.24 + AED 50.00`. */
   function formatTotal(): string {
-    if (!total) {
-      return balances.map(formatMoney).join(' + ');
+    const { totalMinor, excludedBalances, isApproximate } = total;
+    const excludedAmounts = excludedBalances.map(formatMoney);
+    if (totalMinor === 0 && excludedAmounts.length > 0) {
+      return excludedAmounts.join(' + ');
     }
-    const amount = formatMoney(total);
-    const isConverted = balances.some(({ currency }) => currency !== total.currency);
-    return isConverted ? t('widget.approximateTotal', { amount }) : amount;
+    const amount = formatMoney({ amountMinor: totalMinor, currency: homeCurrency });
+    const totalText = isApproximate ? t('widget.approximateTotal', { amount }) : amount;
+    return [totalText, ...excludedAmounts].join(' + ');
   }
 
   /**

@@ -31,3 +31,7 @@ describe('evaluateExpression', () => {
     expect(evaluateExpression(expression, 'EUR')).toBeNull();
   });
 });
+
+it('rounds to three decimals in KWD', () => {
+  expect(evaluateExpression('1.250÷3', 'KWD')).toBe(417);
+});

@@ -12,6 +12,8 @@ interface PickerOption<Id extends string = string> {
   id: Id;
   title: string;
   subtitle?: string | null;
+  /** Searched, but not shown. */
+  keywords?: string;
 }
 
 interface PickerSheetProps<Id extends string> extends OverlayState {
@@ -25,7 +27,7 @@ interface PickerSheetProps<Id extends string> extends OverlayState {
 }
 
 function getOptionText(option: PickerOption): string {
-  return `${option.title} ${option.subtitle ?? ''}`;
+  return [option.title, option.subtitle, option.keywords].join(' ');
 }
 
 /** A searchable sheet for choosing one of many options. */

@@ -1,7 +1,11 @@
-import { CURRENCIES } from '@dueleaf/domain';
+import { type Currency, getMinorDigits } from '@dueleaf/domain';
+
+import { UNAMBIGUOUS_CODES } from './currencyCodes';
 
 export type AmountFormat = {
   minorDigits: number;
+  /** Whether `1.250` has a fraction, and not a thousands separator. */
+  allowsThreeDecimals: boolean;
   /** Whether `350` is an amount. */
   allowsIntegerAmounts: boolean;
   /** Whether `1 200` is one amount, and not a quantity and a price. */
@@ -10,7 +14,7 @@ export type AmountFormat = {
 
 export type AmountMatch = { amountMinor: number; startIndex: number; endIndex: number };
 
-const SYMBOL_PATTERN = String.raw`(?:[$¥£]|\b(?:RM|${CURRENCIES.join('|')}))`;
+const SYMBOL_PATTERN = String.raw`(?:[$¥£]|\b(?:RM|${UNAMBIGUOUS_CODES.join('|')}))`;
 /**
  * Matches a minus sign (not a hyphen after a word), an opening parenthesis or a currency symbol.
  */
@@ -28,11 +32,15 @@ const MALFORMED_AMOUNT_PATTERN =
   String.raw`(?:(?<=[.,]\d\d)\d\d?)?(?: [a-z]{1,2})?$`;
 
 /** Returns the formats in which `texts` may print amounts, the most likely first. */
-export function getAmountFormats(texts: readonly string[], minorDigits: number): AmountFormat[] {
+export function getAmountFormats(texts: readonly string[], currency: Currency): AmountFormat[] {
+  const minorDigits = getMinorDigits(currency);
+  // IQD has three minor digits in ISO 4217, but prices are in whole dinars.
+  const allowsThreeDecimals = minorDigits === 3 && currency !== 'IQD';
   const hasSpaceGrouping = texts.some((text) => /^\d{1,2} \d{3},\d\d/.test(text));
   const formats = [false, true].flatMap((allowsIntegerAmounts) =>
     [hasSpaceGrouping, !hasSpaceGrouping].map((allowsSpaceGrouping) => ({
       minorDigits,
+      allowsThreeDecimals,
       allowsIntegerAmounts,
       allowsSpaceGrouping,
     })),
@@ -54,13 +62,16 @@ export function findAmounts(text: string, format: AmountFormat): AmountMatch[] {
 
 /** Returns at most one match: digits at the end of `text` such as `41 30` or `41-30`. */
 export function findMalformedAmount(text: string, format: AmountFormat): AmountMatch[] {
-  return format.allowsIntegerAmounts ? [] : matchAmounts(text, MALFORMED_AMOUNT_PATTERN, format);
+  return format.allowsIntegerAmounts || format.allowsThreeDecimals
+    ? []
+    : matchAmounts(text, MALFORMED_AMOUNT_PATTERN, format);
 }
 
 /** The pattern also matches `.50`, unless a letter or another point precedes it. */
 function getDecimalAmountPattern(format: AmountFormat): string {
   const integerPart = String.raw`(?<integerPart>${getGroupedDigitsPattern(format)}|(?<![a-z.]))`;
-  return String.raw`${PREFIX_PATTERN}(?<!\d[.,/]?)${integerPart}[.,](?<fraction>\d\d)${END_LOOKAHEAD}${SUFFIX_PATTERN}`;
+  const fraction = String.raw`(?<fraction>\d{2,${format.allowsThreeDecimals ? 3 : 2}})`;
+  return String.raw`${PREFIX_PATTERN}(?<!\d[.,/]?)${integerPart}[.,]${fraction}${END_LOOKAHEAD}${SUFFIX_PATTERN}`;
 }
 
 /**
@@ -85,7 +96,7 @@ function matchAmounts(text: string, pattern: string, format: AmountFormat): Amou
     const integerPartMinor = Number(integerPart.replace(/\D/g, '')) * 10 ** format.minorDigits;
     const sign = /-|\(.*\)/.test(prefix + suffix) ? -1 : 1;
     return {
-      amountMinor: sign * (integerPartMinor + Number(fraction)),
+      amountMinor: sign * (integerPartMinor + Number(fraction.padEnd(format.minorDigits, '0'))),
       startIndex: match.index,
       endIndex: match.index + match[0].length,
     };

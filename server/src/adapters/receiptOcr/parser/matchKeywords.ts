@@ -1,6 +1,7 @@
-import { isCurrency, normalizeSearchText } from '@dueleaf/domain';
+import { normalizeSearchText } from '@dueleaf/domain';
 import getEditDistance from 'leven';
 
+import { UNAMBIGUOUS_CODES } from './currencyCodes';
 import { type Keywords, UNIT_WORDS } from './keywords';
 
 const MAX_PHRASE_WORD_COUNT = 3;
@@ -30,7 +31,9 @@ export function getWords(label: string): string[] {
     .replace(/(?<=[a-z])1(?=[a-z])/g, 'l')
     .replace(/tota[l1]|[合小总][計计]|税/g, ' $& ');
   const words = text.match(/\p{L}+/gu) ?? [];
-  return words.filter((word) => !UNIT_WORDS.includes(word) && !isCurrency(word.toUpperCase()));
+  return words.filter(
+    (word) => !UNIT_WORDS.includes(word) && !UNAMBIGUOUS_CODES.includes(word.toUpperCase()),
+  );
 }
 
 function getWordSequences(words: readonly string[]): string[] {

@@ -1,14 +1,8 @@
-import {
-  type Currency,
-  getMaxAmountMinor,
-  getMinorDigits,
-  MAX_RECEIPT_ITEM_COUNT,
-} from '@dueleaf/domain';
+import { type Currency, getMaxAmountMinor, MAX_RECEIPT_ITEM_COUNT } from '@dueleaf/domain';
 
-import type { RecognizedReceipt } from '../../../services';
-import type { TextBox } from '../textBox';
 import { classifyRows } from './classifyRows';
 import { correctKinds } from './correctKinds';
+import { removeAmbiguousCode } from './currencyCodes';
 import { type AmountFormat, getAmountFormats } from './findAmounts';
 import { findCardSlipTotal } from './findCardSlipTotal';
 import { findItems } from './findItems';
@@ -20,6 +14,8 @@ import { parseTextRows } from './parseTextRows';
 import { repairNumbers } from './repairNumbers';
 import type { AmountRow, TextRow } from './rows';
 import { splitSections } from './splitSections';
+import type { RecognizedReceipt } from '../../../services';
+import type { TextBox } from '../textBox';
 
 type ParseResult = {
   receipt: RecognizedReceipt;
@@ -41,11 +37,11 @@ const PRICE_OFFSETS = [0, -0.5, 0.5];
 export function parseReceipt(textBoxes: readonly TextBox[], currency: Currency): RecognizedReceipt {
   const boxes = textBoxes
     .filter(({ confidence }) => confidence >= MIN_CONFIDENCE)
-    .map((box) => ({ ...box, text: repairNumbers(box.text) }));
+    .map((box) => ({ ...box, text: repairNumbers(removeAmbiguousCode(box.text, currency)) }));
   const texts = boxes.map(({ text }) => text);
   const layouts = PRICE_OFFSETS.map((offset) => groupRows(boxes, offset));
 
-  const results = getAmountFormats(texts, getMinorDigits(currency)).map((format) =>
+  const results = getAmountFormats(texts, currency).map((format) =>
     selectBestResult(layouts.map((boxRows) => parseLayout(boxRows, format, currency))),
   );
   // A format other than the most likely one (index 0) is a candidate only if `isConfirmed`.

@@ -104,7 +104,7 @@ it.each([
   ['amountMinor', 0, 'invalid_input'],
   ['amountMinor', 12.5, 'invalid_input'],
   ['amountMinor', 1_000_000_001, 'amount_too_large'],
-  ['currency', 'IDR', 'invalid_input'],
+  ['currency', 'XAU', 'invalid_input'],
   ['title', 'a\0b', 'invalid_input'],
   ['loanDate', '2027-03-02', 'loan_date_in_future'],
   ['startDate', '2027-02-28', 'start_date_in_past'],
