@@ -18,7 +18,13 @@ export async function encodeJpeg(source: ImageBitmapSource): Promise<LocalFile> 
   const bitmap = await createImageBitmap(source);
   const scale = getPhotoScale(bitmap);
   const canvas = new OffscreenCanvas(bitmap.width * scale, bitmap.height * scale);
-  canvas.getContext('2d')?.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
+  const context = canvas.getContext('2d');
+  if (context) {
+    // The JPEG encoder turns transparent pixels black.
+    context.fillStyle = 'white';
+    context.fillRect(0, 0, canvas.width, canvas.height);
+    context.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
+  }
 
   const blob = await canvas.convertToBlob({ type: PHOTO_FILE.mimeType, quality: JPEG_QUALITY });
   return { ...PHOTO_FILE, uri: URL.createObjectURL(blob), sizeBytes: blob.size };

@@ -1,5 +1,6 @@
 import { type DebtorRecords, listChannelsInUse } from './debtorRules';
 import type { Debtor, UpdateDebtorRequest } from './debtorSchemas';
+import { removeTrunkPrefix } from './phoneNumber';
 import { listReplacedChannels, replaceAddresses, wasLinkSent } from './replaceAddresses';
 import { createFieldError } from '../api/ApiError';
 import { remindNewRecipient } from '../reminders/reminderSchedule';
@@ -38,7 +39,11 @@ export function applyDebtorEdit(
   context: RuleContext,
 ): Changes {
   checkExpectedValues(records.debtor, expected);
-  const debtor = { ...records.debtor, ...fields };
+  const debtor = {
+    ...records.debtor,
+    ...fields,
+    ...(fields.phone ? { phone: removeTrunkPrefix(fields.phone) } : {}),
+  };
   checkRequiredAddresses({ ...records, debtor });
 
   const channels = listReplacedChannels(records.debtor, debtor);

@@ -1,4 +1,5 @@
 import type { CreateDebtorRequest, Debtor, DebtorActionRequest } from './debtorSchemas';
+import { removeTrunkPrefix } from './phoneNumber';
 import { ApiError, throwNotFound } from '../api/ApiError';
 import type { Debt } from '../debts/debtSchemas';
 import { isOpenStatus } from '../debts/debtStatus';
@@ -38,10 +39,10 @@ export function buildDebtor(
 ): Debtor {
   return {
     email: null,
-    phone: null,
     contactRef: null,
     language: null,
     ...request,
+    phone: request.phone ? removeTrunkPrefix(request.phone) : null,
     ownerId: context.ownerId,
     optedOutChannels: [],
     statementToken: context.createLinkToken(),

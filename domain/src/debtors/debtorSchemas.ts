@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { E164_PATTERN, removePhoneFormatting } from './phoneNumber';
 import { instantSchema } from '../dates/calendarDate';
 import { balanceSchema } from '../money/balances';
 import { channelSchema } from '../reminders/reminderSettings';
@@ -7,13 +8,11 @@ import { createExpectedSchema } from '../rules/expectedValues';
 import { languageSchema } from '../text/languages';
 import { allowBlank, emailSchema, idSchema, singleLineTextSchema } from '../text/textSchemas';
 
-/** Grouping characters, and the optional trunk prefix in `+44 (0)20 7946 0123`. */
-const PHONE_FORMATTING_PATTERN = /\(0\)|[\s().\p{Pd}\p{Cf}]/gu;
-
+/** The rules remove a trunk prefix. Removing it here would change idempotency hashes. */
 const phoneSchema = z
   .string()
-  .overwrite((text) => text.replace(PHONE_FORMATTING_PATTERN, ''))
-  .regex(/^\+[1-9]\d{6,14}$/, 'must be an E.164 number, such as +442079460123');
+  .overwrite(removePhoneFormatting)
+  .regex(E164_PATTERN, 'must be an E.164 number, such as +442079460123');
 
 /** The fields that the lender sets. */
 export const debtorFieldsSchema = z.object({

@@ -23,7 +23,7 @@ const MARKER_GROUPS: Record<string, Currency[]> = {
     'BIF', 'CDF', 'CHF', 'DJF', 'GNF', 'KMF', 'RWF', 'XAF', 'XOF', 'XPF',
   ],
   'kr krona kronor krone kroner kronen corona coronas': ['CZK', 'DKK', 'ISK', 'NOK', 'SEK'],
-  'rs rupee rupees rupia rupias rupie rupien': ['INR', 'LKR', 'MUR', 'NPR', 'PKR', 'SCR'],
+  'rs रु रू रुपये rupee rupees rupia rupias rupie rupien': ['INR', 'LKR', 'MUR', 'NPR', 'PKR', 'SCR'],
   'din dinar dinars dinares': ['BHD', 'DZD', 'IQD', 'JOD', 'KWD', 'LYD', 'RSD', 'TND'],
   'dh dhs dirham dirhams': ['AED', 'MAD'],
   '﷼ rial rials riyal riyals': ['IRR', 'OMR', 'QAR', 'SAR', 'YER'],

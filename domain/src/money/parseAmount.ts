@@ -1,6 +1,7 @@
 import { type Currency, getMaxAmountMinor, getMinorDigits } from './currencies';
 import { matchCurrencyMarker } from './currencyMarkers';
 import { getDecimalSeparator } from './formatAmount';
+import { normalizeDigits } from '../text/normalizeDigits';
 
 export type AmountErrorReason =
   | 'empty'
@@ -24,8 +25,8 @@ const CURRENCY_MARKER_PATTERN = /^[^\d.,/=+−–-][^\d,−–-]*|[^\d\s.,/=−�
 /** The point in `$.50` is a decimal separator, unlike the one in `Rs.50`. */
 const SYMBOL_BEFORE_FRACTION_PATTERN = /^(\D*[\p{Sc} ]|[A-Z]{3})(\.\d)/u;
 
-/** Matches the suffix of `50,-` and `50.–`, which both mean 50.00. */
-const ZERO_FRACTION_SUFFIX_PATTERN = /[.,][-–]+$/;
+/** Matches the suffix of `50,-`, `50.–`, `50/-` and `50/=`, which all mean 50.00. */
+const ZERO_FRACTION_SUFFIX_PATTERN = /(?:[.,]| ?\/)[-–=]+$/;
 const MINUS_SIGN_PATTERN = /^[-−–] ?/;
 const UNGROUPED_INTEGER_PATTERN = /^\d*$/;
 /** Groups of three digits, or the Indian groups of two before the last group. */
@@ -33,11 +34,9 @@ const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([.,'’ ])(?:(?:\d{3}\1)*|(?:\d{2
 const SINGLE_SEPARATOR_PATTERN = /^[1-9]\d*([.,])\d{3}$/;
 const DECIMAL_PATTERN = /^(.*)([.,])(\d*)$/;
 
-/** Converts full-width forms, no-break spaces and Arabic-Indic numerals to ASCII. */
+/** Converts full-width forms, no-break spaces and other scripts' numerals to ASCII. */
 function normalizeCharacters(text: string): string {
-  return text
-    .normalize('NFKC')
-    .replace(/[\u0660-\u0669\u06F0-\u06F9]/g, (digit) => String(digit.charCodeAt(0) % 16))
+  return normalizeDigits(text.normalize('NFKC'))
     .replace(/\u066B/g, '.')
     .replace(/\u066C/g, ' ')
     .replace(/\p{Cf}/gu, '')

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { MAX_EMAIL_LENGTH, normalizeEmailAddress } from './emailAddress';
+
 /** PostgreSQL cannot store NUL, and UTF-8 cannot encode an unpaired surrogate. */
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\uD800-\uDFFF]/u;
 
@@ -26,18 +28,10 @@ export const multilineTextSchema = storableTextSchema
 /** Unlike zod's default, it accepts "&" and a Punycode top-level domain. */
 const EMAIL_PATTERN = /^[\w'+&-]+(\.[\w'+&-]+)*@([a-z\d][a-z\d-]*\.)+([a-z]{2,}|xn--[a-z\d-]+)$/;
 
-/** Extracts the address from pasted text such as `Ana <ana@example.com>` or a `mailto:` link. */
-function extractEmailAddress(text: string): string {
-  const visibleText = text.replace(/\p{Cf}/gu, '').trim();
-  const address = /^[^<>]*<([^<>]*)>$/.exec(visibleText)?.[1] ?? visibleText;
-  return address.trim().replace(/^mailto:/i, '');
-}
-
 export const emailSchema = z
   .string()
-  .overwrite(extractEmailAddress)
-  .toLowerCase()
-  .max(254)
+  .overwrite(normalizeEmailAddress)
+  .max(MAX_EMAIL_LENGTH)
   .pipe(z.email({ pattern: EMAIL_PATTERN }));
 
 /** Lowercase, as PostgreSQL returns it, so that ids can be compared as strings. */

@@ -7,6 +7,7 @@ import type pg from 'pg';
 
 import { runWithAdvisoryLock } from './advisoryLock';
 import { createDatabase } from './connection';
+import { normalizeDebtors } from './migrations/0023_normalize_debtors';
 import { createMaintenancePool } from './pool';
 
 const MIGRATION_DIRECTORY = path.join(import.meta.dirname, 'migrations');
@@ -22,7 +23,10 @@ function createMigration(fileName: string): Migration {
 
 async function getMigrations(): Promise<Record<string, Migration>> {
   const fileNames = (await readdir(MIGRATION_DIRECTORY)).filter((name) => name.endsWith('.sql'));
-  return Object.fromEntries(fileNames.map((fileName) => [fileName, createMigration(fileName)]));
+  return {
+    ...Object.fromEntries(fileNames.map((fileName) => [fileName, createMigration(fileName)])),
+    '0023_normalize_debtors': { up: normalizeDebtors },
+  };
 }
 
 async function applyMigrations(pool: pg.Pool): Promise<void> {

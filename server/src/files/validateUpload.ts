@@ -11,8 +11,8 @@ export type StoredFile = Pick<Attachment, 'fileName' | 'mimeType' | 'sizeBytes' 
 
 /** The name and the declared type are ignored, because the client chooses them. */
 async function detectMimeType(filePath: string): Promise<string> {
-  // Some generators write whitespace before the PDF header, which viewers accept.
-  const isPaddedPdf = /^\s+%PDF-/.test(await text(createReadStream(filePath, { end: 1023 })));
+  // PDF viewers accept the header anywhere in the first 1024 bytes.
+  const isPaddedPdf = /%PDF-\d\.\d/.test(await text(createReadStream(filePath, { end: 1023 })));
   return (await fileTypeFromFile(filePath))?.mime ?? (isPaddedPdf ? 'application/pdf' : 'unknown');
 }
 

@@ -26,12 +26,13 @@ afterAll(() => dropDatabase(templateDatabaseUrl));
 
 /**
  * Starts the current server on the release's database and files, at the time of their recording.
- * `lender` uses the session token that the release issued.
+ * `lender` uses the session token that the release issued. `setupStatements` run before the upgrade.
  */
-export async function startUpgradedServer() {
+export async function startUpgradedServer(setupStatements = '') {
   const databaseUrl = generateTestDatabaseUrl();
   await createLocalDatabase(databaseUrl, templateDatabaseUrl);
   onTestFinished(() => dropDatabase(databaseUrl));
+  await executeStatement(databaseUrl, setupStatements);
 
   const server = await startTestServer(databaseUrl, { now: account.recordedAt });
   onTestFinished(server.close);

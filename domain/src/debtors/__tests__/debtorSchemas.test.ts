@@ -8,6 +8,7 @@ describe('updateDebtorSchema', () => {
     [{ email: ' Ana@Example.com ' }, { email: 'ana@example.com' }],
     [{ email: ' ' }, { email: null }],
     [{ phone: '+44 (0)20 7946-0123' }, { phone: '+442079460123' }],
+    [{ phone: '+81 090-5555-0142' }, { phone: '+8109055550142' }],
     [{}, {}],
   ])('parses %j as %j', (input, expected) => {
     expect(updateDebtorSchema.parse(input)).toStrictEqual(expected);

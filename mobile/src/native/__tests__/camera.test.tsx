@@ -4,8 +4,8 @@ import { createRef } from 'react';
 
 import { camera } from '../files/camera';
 
-jest.mock('../files/convertToJpeg', () => ({
-  convertToJpeg: async (uri) => ({ uri: `${uri}.jpg` }),
+jest.mock('../files/encodePhoto', () => ({
+  encodePhoto: async (uri) => ({ uri: `${uri}.jpg` }),
 }));
 
 function renderViewfinder() {

@@ -6,8 +6,8 @@ import { filePicker } from '../files/filePicker';
 jest.mock('expo-document-picker');
 jest.mock('expo-image-picker');
 jest.mock('expo-file-system', () => ({ File: jest.fn(() => ({ size: 1234 })) }));
-jest.mock('../files/convertToJpeg', () => ({
-  convertToJpeg: async (uri) => ({ uri: `${uri}.jpg` }),
+jest.mock('../files/encodePhoto', () => ({
+  encodePhoto: async (uri) => ({ uri: `${uri}.jpg` }),
 }));
 
 const PHOTO_METHODS = [

@@ -2,7 +2,7 @@ import { CameraView, Camera as ExpoCamera } from 'expo-camera';
 import { type ReactNode, useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { convertToJpeg } from './convertToJpeg';
+import { encodePhoto } from './encodePhoto';
 import type { Camera, ViewfinderProps } from '../../shared/services/files';
 import { createPermission } from '../createPermission';
 
@@ -15,7 +15,7 @@ function Viewfinder({ ref, isTorchOn, onReady, onError }: ViewfinderProps): Reac
         throw new Error('capturePhoto was called after Viewfinder unmounted');
       }
       const { uri } = await cameraViewRef.current.takePictureAsync();
-      return convertToJpeg(uri);
+      return encodePhoto(uri);
     },
   }));
 

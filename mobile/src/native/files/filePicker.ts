@@ -6,13 +6,13 @@ import {
   launchImageLibraryAsync,
 } from 'expo-image-picker';
 
-import { convertToJpeg } from './convertToJpeg';
+import { encodePhoto } from './encodePhoto';
 import type { FilePicker, LocalFile } from '../../shared/services/files';
 
 const PDF_MIME_TYPE = 'application/pdf';
 
 async function convertPickedPhoto({ assets }: ImagePickerResult): Promise<LocalFile | null> {
-  return assets?.[0] ? convertToJpeg(assets[0].uri) : null;
+  return assets?.[0] ? encodePhoto(assets[0].uri) : null;
 }
 
 export const filePicker: FilePicker = {

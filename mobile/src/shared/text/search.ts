@@ -1,4 +1,9 @@
-import { normalizeCharacters } from '@dueleaf/domain';
+import { normalizeCharacters, normalizeDigits, removePhoneFormatting } from '@dueleaf/domain';
+
+/** Returns the digits of a phone number `query` without its leading `+` or zeros. */
+function findPhoneDigits(query: string): string | undefined {
+  return /^(?=.{3})\+?0*(\d+)$/.exec(removePhoneFormatting(normalizeDigits(query)))?.[1];
+}
 
 const searchTextCache = new WeakMap<readonly object[], string[]>();
 
@@ -10,8 +15,9 @@ function normalizeTexts(texts: string[]): string[] {
 }
 
 /**
- * Returns the items whose text contains every word of `query`. The texts are cached per `items`
- * array, so it must be immutable and always be searched with the same `getSearchText`.
+ * Returns the items whose text contains every word of `query`, or its phone number in any notation.
+ * The texts are cached per `items` array, so it must be immutable and always be searched with the
+ * same `getSearchText`.
  */
 export function filterBySearch<Item extends object>(
   items: readonly Item[],
@@ -25,5 +31,11 @@ export function filterBySearch<Item extends object>(
 
   const texts = searchTextCache.get(items) ?? normalizeTexts(items.map(getSearchText));
   searchTextCache.set(items, texts);
-  return items.filter((_item, index) => words.every((word) => texts[index]?.includes(word)));
+  const phoneDigits = findPhoneDigits(query);
+  return items.filter((_item, index) => {
+    const text = texts[index] ?? '';
+    const hasPhoneNumber =
+      phoneDigits !== undefined && removePhoneFormatting(text).includes(phoneDigits);
+    return hasPhoneNumber || words.every((word) => text.includes(word));
+  });
 }

@@ -64,3 +64,6 @@ export type Tone = 'accent' | 'success' | 'error' | 'info' | 'warning' | 'neutra
 export function getToneColor(tone: Tone): PaletteColor {
   return tone === 'accent' ? 'accentText' : tone;
 }
+
+/** Shown through an image's transparent pixels, in both color schemes. */
+export const IMAGE_BACKGROUND_COLOR = '#FFFFFF';

@@ -1,6 +1,8 @@
 import { type ReactNode, useState } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { ContainedImage } from './ContainedImage';
 
 const MAX_SCALE = 6;
 const INITIAL_TRANSFORM = { scale: 1, x: 0, y: 0 };
@@ -37,10 +39,10 @@ export function ZoomableImage({ uri, label }: ZoomableImageProps): ReactNode {
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
       <View style={styles.viewport}>
-        <Image
+        <ContainedImage
           source={{ uri }}
           alt={label}
-          resizeMode="contain"
+
           resizeMethod="none"
           style={[styles.image, { transform: [{ scale }, { translateX: x }, { translateY: y }] }]}
         />

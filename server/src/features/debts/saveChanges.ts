@@ -6,6 +6,7 @@ import { buildDebtorRow, markDebtorDeleted } from './repositories/debtorReposito
 import { buildDebtRows } from './repositories/debtRepository';
 import { buildSeriesRows } from './repositories/seriesRepository';
 import type { LenderTransaction } from '../../database/lenderTransaction';
+import { rehashRecipientsOfDebtors } from '../../database/rehashRecipients';
 import type { Tables } from '../../database/tables';
 import { deleteRows, insertRows, updateRows } from '../../database/writeRows';
 import { notifyLender } from '../notifications/notifyLender';
@@ -22,6 +23,7 @@ export async function saveChanges(transaction: LenderTransaction, changes: Chang
 
   await insertRows(transaction, 'debtors', newDebtors.map(buildDebtorRow));
   await updateRows(transaction, 'debtors', updatedDebtors.map(buildDebtorRow));
+  await rehashRecipientsOfDebtors(transaction, [...newDebtors, ...updatedDebtors]);
   await insertRows(transaction, 'series', buildSeriesRows(newSeries, timeZone));
   await updateRows(transaction, 'series', buildSeriesRows(updatedSeries, timeZone));
   await insertRows(transaction, 'debts', buildDebtRows(newDebts, timeZone));

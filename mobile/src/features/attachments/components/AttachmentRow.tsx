@@ -8,6 +8,7 @@ import { selectIsRecordPending } from '../../../shared/offline/queue/queueSelect
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { joinDetails } from '../../../shared/text/joinDetails';
 import { RADIUS } from '../../../shared/theme/metrics';
+import { IMAGE_BACKGROUND_COLOR } from '../../../shared/theme/palette';
 import { SquareButton } from '../../../shared/ui/controls/SquareButton';
 import { ProgressBar } from '../../../shared/ui/feedback/ProgressBar';
 import { IconTile } from '../../../shared/ui/IconTile';
@@ -83,5 +84,10 @@ export function AttachmentRow({ file, onRemove }: AttachmentRowProps): ReactNode
 }
 
 const styles = StyleSheet.create({
-  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: RADIUS.control },
+  thumbnail: {
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    borderRadius: RADIUS.control,
+    backgroundColor: IMAGE_BACKGROUND_COLOR,
+  },
 });

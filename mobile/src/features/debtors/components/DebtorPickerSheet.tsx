@@ -11,6 +11,7 @@ import type { OverlayState } from '../../../shared/ui/overlays/Overlay';
 import { PickerSheet } from '../../../shared/ui/overlays/PickerSheet';
 import { useContactImport } from '../hooks/useContactImport';
 import { formatMainAddress } from '../model/formatMainAddress';
+import { getDebtorSearchText } from '../model/getDebtorSearchText';
 
 interface DebtorPickerSheetProps extends OverlayState {
   selectedId?: string;
@@ -32,6 +33,7 @@ export function DebtorPickerSheet({
         id: debtor.id,
         title: debtor.name,
         subtitle: formatMainAddress(debtor),
+        keywords: getDebtorSearchText(debtor),
       })),
     [debtors],
   );

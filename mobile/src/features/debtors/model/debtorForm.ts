@@ -1,6 +1,7 @@
 import {
   type DebtorFields,
   debtorFieldsSchema,
+  formatEmailAddress,
   formatPhoneNumber,
   normalizePhoneNumber,
 } from '@dueleaf/domain';
@@ -31,7 +32,7 @@ export function createDebtorFormSchema(
 export function createDebtorFormValues(fields: Partial<DebtorFormFields>): DebtorFormValues {
   return {
     name: fields.name ?? '',
-    email: fields.email ?? '',
+    email: formatEmailAddress(fields.email ?? ''),
     phone: fields.phone ? formatPhoneNumber(fields.phone) : '',
     language: fields.language ?? null,
   };

@@ -17,6 +17,7 @@ import { Column } from '../../../shared/ui/Stack';
 import { ContactImportSheet } from '../components/contacts/ContactImportSheet';
 import { DebtorRow } from '../components/DebtorRow';
 import { useContactImport } from '../hooks/useContactImport';
+import { getDebtorSearchText } from '../model/getDebtorSearchText';
 
 export function DebtorsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -26,8 +27,7 @@ export function DebtorsScreen(): ReactNode {
   const [searchText, setSearchText] = useState('');
   const query = useDeferredValue(searchText);
   const matchingDebtors = useMemo(
-    () =>
-      filterBySearch(debtors, query, ({ name, email, phone }) => [name, email, phone].join(' ')),
+    () => filterBySearch(debtors, query, getDebtorSearchText),
     [debtors, query],
   );
 

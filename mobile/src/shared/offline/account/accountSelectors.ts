@@ -4,11 +4,13 @@ import {
   createUserTimeZone,
   type Debt,
   type Debtor,
+  getLanguageOfLocale,
+  getNameSortKey,
   getStartOfDay,
   isOpenStatus,
-  normalizeSearchText,
   type RuleContext,
   type Series,
+  sortByKey,
   sumByCurrency,
   type User,
 } from '@dueleaf/domain';
@@ -113,14 +115,14 @@ export const selectSeriesList = createSelector(
   (series) => sortByNewest(series),
 );
 
-/** Sorted by name. `localeCompare` is avoided because each call crosses into native code in Hermes. */
+/** Sorted by name, in the alphabetical order of the lender's language. */
 export const selectDebtors = createSelector(
-  [(state: RootState) => selectAccount(state).debtors],
-  (debtors) =>
-    Object.values(debtors)
-      .map((debtor) => ({ debtor, sortKey: `${normalizeSearchText(debtor.name)}\t${debtor.id}` }))
-      .sort((left, right) => (left.sortKey < right.sortKey ? -1 : 1))
-      .map(({ debtor }) => debtor),
+  [
+    (state: RootState) => selectAccount(state).debtors,
+    (state: RootState) => getLanguageOfLocale(selectUser(state).locale),
+  ],
+  (debtors, language) =>
+    sortByKey(Object.values(debtors), ({ id, name }) => `${getNameSortKey(name, language)}\t${id}`),
 );
 
 export const selectOpenDebtCount = createSelector(

@@ -18,3 +18,13 @@ it('searches a list in which no text has a line break', () => {
     { text: 'José Díaz' },
   ]);
 });
+
+it.each([
+  ['(202) 555-0123', '+12025550123'],
+  ['020 7946 0123', '+44 20 7946 0123'],
+  ['00442079460123', '+44 20 7946 0123'],
+])('finds the phone number typed as %s', (query, phone) => {
+  const items = [{ phone: '+12025550123' }, { phone: '+44 20 7946 0123' }];
+
+  expect(filterBySearch(items, query, (item) => item.phone)).toEqual([{ phone }]);
+});

@@ -206,10 +206,13 @@ it('stores no row when the storage is not writable', async () => {
   expect(await fetchAllItems(lender, url)).toEqual([]);
 });
 
-it('accepts a PDF with a leading line break', async () => {
-  const { lender, url } = await setUpUploadUrl();
+it.each(['\r\n', '\uFEFF', 'abcd\u0001\u0002\u0003\u0004'])(
+  'accepts a PDF with %j before its header',
+  async (prefix) => {
+    const { lender, url } = await setUpUploadUrl();
 
-  const response = await lender.post(url, buildUpload('\r\n%PDF-1.4\n'));
+    const response = await lender.post(url, buildUpload(`${prefix}%PDF-1.4\n`));
 
-  expect(response.body.mimeType).toBe('application/pdf');
-});
+    expect(response.body.mimeType).toBe('application/pdf');
+  },
+);

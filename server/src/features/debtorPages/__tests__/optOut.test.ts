@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { createDebt, createLender } from '../../../../test/factories';
+import { createDebt, createDebtor, createLender } from '../../../../test/factories';
 import { type FixtureOptions, setUpRemindedDebt } from '../../../../test/fixtures';
 import {
   fetchEventTypes,
@@ -136,4 +136,12 @@ describe('an opt-out', () => {
 
     expect((await fetchEventTypes(lender)).slice(-2)).toEqual(['opted_in', 'reminder_sent']);
   });
+});
+
+it('applies an opt-out to both spellings of an international domain', async () => {
+  const { lender } = await setUpOptOut({ debtor: { email: 'lena@bücher.example' } });
+
+  const debtor = await createDebtor(lender, { email: 'lena@xn--bcher-kva.example' });
+
+  expect(debtor.optedOutChannels).toEqual(['email']);
 });

@@ -2,6 +2,7 @@ import { memo, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceDetails } from './ChoiceDetails';
+import { UnusablePhones } from './UnusablePhones';
 import { selectDebtors } from '../../../../shared/offline/account/accountSelectors';
 import type { AddressBookEntry } from '../../../../shared/services/AddressBook';
 import { useServices } from '../../../../shared/services/useServices';
@@ -70,6 +71,7 @@ export const AddressBookRow = memo(function AddressBookRow({
         {summary}
         <CheckboxIcon isChecked={choice !== undefined} />
       </ListRow>
+      <UnusablePhones phones={entry.phones} />
       {choice && (
         <ChoiceDetails
           choice={choice}

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { PhotoSource } from './PhotoSource';
 import { selectIsOffline } from '../../../../shared/offline/sync/syncStatusSlice';
@@ -8,6 +8,7 @@ import type { LocalFile } from '../../../../shared/services/files';
 import { useAppSelector } from '../../../../shared/store/storeHooks';
 import { SPACING } from '../../../../shared/theme/metrics';
 import { AppText } from '../../../../shared/ui/AppText';
+import { ContainedImage } from '../../../../shared/ui/ContainedImage';
 import { Button } from '../../../../shared/ui/controls/Button';
 import { Placeholder } from '../../../../shared/ui/feedback/Placeholder';
 import { ProgressBar } from '../../../../shared/ui/feedback/ProgressBar';
@@ -50,7 +51,7 @@ export function CaptureStep({ flow }: { flow: ReceiptFlow }): ReactNode {
           </>
         }
       >
-        <Image source={{ uri: previewUri }} resizeMode="contain" style={styles.preview} />
+        <ContainedImage source={{ uri: previewUri }} style={styles.preview} />
       </StepScreen>
     );
   }

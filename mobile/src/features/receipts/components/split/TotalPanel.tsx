@@ -7,6 +7,7 @@ import { TotalForm } from './TotalForm';
 import { FormDialog } from '../../../../shared/forms/FormDialog';
 import { useFormatters } from '../../../../shared/i18n/useFormatters';
 import { RADIUS } from '../../../../shared/theme/metrics';
+import { IMAGE_BACKGROUND_COLOR } from '../../../../shared/theme/palette';
 import { AppText } from '../../../../shared/ui/AppText';
 import { Tappable } from '../../../../shared/ui/controls/Tappable';
 import { TextButton } from '../../../../shared/ui/controls/TextButton';
@@ -65,5 +66,10 @@ export function TotalPanel({
 }
 
 const styles = StyleSheet.create({
-  thumbnail: { width: 56, height: 56, borderRadius: RADIUS.control },
+  thumbnail: {
+    width: 56,
+    height: 56,
+    borderRadius: RADIUS.control,
+    backgroundColor: IMAGE_BACKGROUND_COLOR,
+  },
 });

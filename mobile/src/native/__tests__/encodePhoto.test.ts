@@ -1,11 +1,11 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 
-import { convertToJpeg } from '../files/convertToJpeg';
+import { encodePhoto } from '../files/encodePhoto';
 
 jest.mock('expo-file-system', () => ({ File: jest.fn(() => ({ size: 1234 })) }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
 
 function mockSourceImage(width, height) {
@@ -27,7 +27,7 @@ function mockSourceImage(width, height) {
 it('returns the saved JPEG with its size', async () => {
   mockSourceImage(800, 600);
 
-  expect(await convertToJpeg('file:///photo.heic')).toEqual({
+  expect(await encodePhoto('file:///photo.heic')).toEqual({
     uri: 'file:///saved.jpeg',
     fileName: 'photo.jpg',
     mimeType: 'image/jpeg',
@@ -42,7 +42,16 @@ it.each([
 ])('%s', async (_title, width, height, expectedWidth) => {
   const context = mockSourceImage(width, height);
 
-  await convertToJpeg('file:///photo.heic');
+  await encodePhoto('file:///photo.heic');
 
   expect(context.resize).toHaveBeenCalledWith({ width: expectedWidth });
+});
+
+it.each(['png', 'webp', 'GIF'])('keeps the transparency of a %s file', async (extension) => {
+  mockSourceImage(800, 600);
+
+  expect(await encodePhoto(`file:///photo.${extension}`)).toMatchObject({
+    uri: 'file:///saved.png',
+    mimeType: 'image/png',
+  });
 });
