@@ -36,10 +36,8 @@ export function composeTotals({
       lenderName,
       paymentMethods,
     }).map(({ type, url, details }) => {
-      // Mail clients do not open the links of apps, such as upi://.
-      const webUrl = url?.startsWith('https:') ? url : undefined;
-      const text = webUrl ?? isolateText(Object.values(details).filter(Boolean).join(', '));
-      return { label: texts.paymentMethods[type], text, isUrl: webUrl !== undefined };
+      const text = url ?? isolateText(Object.values(details).filter(Boolean).join(', '));
+      return { label: texts.paymentMethods[type], text, isUrl: url !== undefined };
     }),
   }));
 }

@@ -5,6 +5,7 @@ import {
   type PaymentMethod,
   paymentMethodSchema,
 } from './paymentMethodSchemas';
+import { checkNewPaymentMethods } from './validatePaymentMethods';
 import { createFieldError } from '../api/ApiError';
 import { checkExpectedValues, expectedValueSchema } from '../rules/expectedValues';
 
@@ -38,6 +39,8 @@ export function applyPaymentMethodChange(
       `method has type ${method.type}, expected ${type}`,
     );
   }
+  checkNewPaymentMethods([method], methods);
+
   return storedMethod
     ? methods.map((candidate) => (candidate === storedMethod ? method : candidate))
     : [...methods, method];

@@ -25,3 +25,13 @@ const SEPA_COUNTRY_CODES = [
 export function isSepaIban(iban: string): boolean {
   return SEPA_COUNTRY_CODES.includes(iban.slice(0, 2));
 }
+
+// prettier-ignore
+const NON_EEA_COUNTRY_CODES = [
+  'AD', 'AL', 'CH', 'GB', 'GI', 'MC', 'MD', 'ME', 'MK', 'RS', 'SM', 'VA',
+];
+
+/** A SEPA transfer to a country outside the European Economic Area requires a BIC. */
+export function requiresBic(iban: string): boolean {
+  return NON_EEA_COUNTRY_CODES.includes(iban.slice(0, 2));
+}

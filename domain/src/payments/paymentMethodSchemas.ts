@@ -20,7 +20,7 @@ export type PaymentMethodType = (typeof PAYMENT_METHOD_TYPES)[number];
 const SUPPORTED_CURRENCIES: Partial<Record<PaymentMethodType, readonly Currency[]>> = {
   paypal: [
     'AUD', 'BRL', 'CAD', 'CHF', 'CNY', 'CZK', 'DKK', 'EUR', 'GBP', 'HKD', 'HUF', 'ILS',
-    'JPY', 'MXN', 'MYR', 'NOK', 'NZD', 'PHP', 'PLN', 'SEK', 'SGD', 'THB', 'USD',
+    'JPY', 'MXN', 'MYR', 'NOK', 'NZD', 'PHP', 'PLN', 'SEK', 'SGD', 'THB', 'TWD', 'USD',
   ],
   venmo: ['USD'],
   cash_app: ['USD'],

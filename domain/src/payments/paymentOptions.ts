@@ -5,7 +5,10 @@ import {
   type PaymentMethodType,
   supportsCurrency,
 } from './paymentMethodSchemas';
+import { formatSepaReference } from './sepaReference';
+import { lacksRequiredBic } from './validatePaymentMethods';
 import type { Balance } from '../money/balances';
+import type { Currency } from '../money/currencies';
 import { formatDecimalAmount } from '../money/formatAmount';
 import { truncateToBytes } from '../text/displayText';
 
@@ -35,6 +38,19 @@ function formatQuery(parameters: Record<string, string>): string {
     .join('&');
 }
 
+/** PayPal refuses decimals in these currencies. */
+const PAYPAL_INTEGER_CURRENCIES: readonly Currency[] = ['HUF', 'JPY', 'TWD'];
+
+/** Omits an `amount` that PayPal would refuse, because rounding would change what is requested. */
+function createPayPalUrl(handle: string, amount: string, currency: Currency): string {
+  const profileUrl = `https://paypal.me/${handle}`;
+  if (!PAYPAL_INTEGER_CURRENCIES.includes(currency)) {
+    return `${profileUrl}/${amount}${currency}`;
+  }
+  const amountMajor = Number(amount);
+  return Number.isInteger(amountMajor) ? `${profileUrl}/${amountMajor}${currency}` : profileUrl;
+}
+
 function createPaymentOption(
   method: PaymentMethod,
   request: PaymentRequest,
@@ -43,23 +59,26 @@ function createPaymentOption(
   const amount = formatDecimalAmount(amountMinor, currency);
 
   switch (method.type) {
-    case 'bank_transfer':
+    case 'bank_transfer': {
+      const isSepa = isSepaIban(method.iban);
+      const reference = isSepa ? formatSepaReference(title) : title;
       return {
         details: {
           accountHolder: method.accountHolder,
           iban: formatIban(method.iban),
           bic: method.bic,
-          reference: title,
+          reference,
         },
         qrPayload:
-          currency === 'EUR' && isSepaIban(method.iban)
-            ? createEpcPayload(method, amount, title)
+          currency === 'EUR' && isSepa && !lacksRequiredBic(method)
+            ? createEpcPayload(method, amount, reference)
             : undefined,
       };
+    }
     case 'paypal':
       return {
         details: { handle: `paypal.me/${method.handle}` },
-        url: `https://paypal.me/${method.handle}/${amount}${currency}`,
+        url: createPayPalUrl(method.handle, amount, currency),
       };
     case 'venmo':
       return {
@@ -83,8 +102,9 @@ function createPaymentOption(
         cu: currency,
         tn: truncateToBytes(title, MAX_UPI_TEXT_BYTES),
       };
-      const url = `upi://pay?pa=${method.handle}&${formatQuery(query)}`;
-      return { details: { upiId: method.handle }, url, qrPayload: url };
+      // UPI apps decline a link to a personal ID, but accept its QR code.
+      const qrPayload = `upi://pay?pa=${method.handle}&${formatQuery(query)}`;
+      return { details: { upiId: method.handle }, qrPayload };
     }
     case 'other':
       return { details: { instructions: method.text } };

@@ -11,7 +11,9 @@ export interface PaymentMethodFormValues extends Record<
 
 export const paymentMethodFormSchema = z.preprocess(
   (values: PaymentMethodFormValues) => values,
-  paymentMethodSchema,
+  paymentMethodSchema
+    .refine((method) => !lacksRequiredBic(method), { path: ['bic'] })
+    .refine((method) => !hasInvalidPayPalHandle(method), { path: ['handle'] }),
 );
 
 export function createPaymentMethodFormValues(
