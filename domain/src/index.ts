@@ -59,6 +59,7 @@ export * from './payments/paymentOptions';
 export * from './payments/paymentSchemas';
 export * from './payments/recordShares';
 export * from './payments/validatePayment';
+export * from './payments/validatePaymentMethods';
 export * from './plans/planChecks';
 export * from './plans/planLimits';
 export * from './receipts/receiptSchemas';

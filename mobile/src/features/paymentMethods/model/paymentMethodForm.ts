@@ -1,4 +1,10 @@
-import { formatIban, type PaymentMethod, paymentMethodSchema } from '@dueleaf/domain';
+import {
+  formatIban,
+  hasInvalidPayPalHandle,
+  lacksRequiredBic,
+  type PaymentMethod,
+  paymentMethodSchema,
+} from '@dueleaf/domain';
 import { z } from 'zod';
 
 /** The fields of every type. The server's schema keeps those of `type` and normalizes them. */
