@@ -83,3 +83,8 @@ export async function expectBalance(text) {
     expect(within(screen.getByTestId('balance')).getAllByText(text)[0]).toBeOnTheScreen(),
   );
 }
+
+/** Waits until the server's list at `url` matches `expectedItems`. */
+export async function expectItems(lender, url, expectedItems) {
+  await waitFor(async () => expect(await lender.listItems(url)).toMatchObject(expectedItems));
+}

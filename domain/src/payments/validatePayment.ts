@@ -12,6 +12,15 @@ export function getMinPaidDate(debt: Debt, timeZone: TimeZone): CalendarDate {
   return debt.loanDate ?? (debt.startDate < creationDate ? debt.startDate : creationDate);
 }
 
+/** `today` is always valid, although a change of time zone can put it before the loan's date. */
+export function isPaidBeforeLoan(
+  debt: Debt,
+  paidDate: CalendarDate,
+  { today, timeZone }: Pick<RuleContext, 'today' | 'timeZone'>,
+): boolean {
+  return paidDate < getMinPaidDate(debt, timeZone) && paidDate !== today;
+}
+
 export function validatePayment(
   debt: Debt,
   { amountMinor, paidDate }: Payment,
@@ -29,9 +38,8 @@ export function validatePayment(
     throw createFieldError('paid_date_in_future', 'paidDate', message);
   }
 
-  // `today` is always valid, although a change of time zone can put it before the loan's date.
-  const minPaidDate = getMinPaidDate(debt, timeZone);
-  if (paidDate < minPaidDate && paidDate !== today) {
+  if (isPaidBeforeLoan(debt, paidDate, { today, timeZone })) {
+    const minPaidDate = getMinPaidDate(debt, timeZone);
     const message = `paidDate ${paidDate} is before the loan's date ${minPaidDate}: set an earlier loanDate`;
     throw createFieldError('paid_date_before_loan', 'paidDate', message);
   }

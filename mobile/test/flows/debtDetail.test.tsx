@@ -37,8 +37,8 @@ describe('Debt detail', () => {
     await claimPaid(await lender.createDebt());
     await launchOnDebt(lender);
 
-    await pressButton('Reject');
-    await pressButton('Reject claim');
+    await pressButton('Not received');
+    await pressButton('Send answer');
 
     await expectText('You rejected Ana Ruiz’s payment claim');
     await expectText('Active');

@@ -41,6 +41,7 @@ describe('a debtor’s reply', () => {
     await launchWithDisputedDebt();
     await pressButton('Says something is wrong');
 
+    await pressButton('Answer');
     await pressButton('Mark as resolved');
     await pressButton('Back');
 

@@ -10,12 +10,19 @@ import { ScrollContent } from '../ui/layout/ScrollContent';
 
 interface DialogFormProps extends PropsWithChildren {
   isDirty: boolean;
+  saveLabel?: string;
   onCancel: () => void;
   onSave: () => void;
 }
 
 /** The content of a `FormDialog`: scrolling fields, with the buttons fixed above the keyboard. */
-export function DialogForm({ isDirty, onCancel, onSave, children }: DialogFormProps): ReactNode {
+export function DialogForm({
+  isDirty,
+  saveLabel,
+  onCancel,
+  onSave,
+  children,
+}: DialogFormProps): ReactNode {
   const { t } = useTranslation();
   const reportDirtyState = use(DirtyStateContext);
 
@@ -28,7 +35,7 @@ export function DialogForm({ isDirty, onCancel, onSave, children }: DialogFormPr
       </ScrollContent>
       <ButtonRow>
         <Button variant="outline" label={t('common.cancel')} onPress={onCancel} />
-        <Button label={t('common.save')} onPress={onSave} />
+        <Button label={saveLabel ?? t('common.save')} onPress={onSave} />
       </ButtonRow>
     </>
   );

@@ -1,3 +1,4 @@
+import { pickFields } from '@dueleaf/domain';
 import isEqual from 'lodash.isequal';
 
 /** Returns the entries of `fields` that differ from `previousFields`. */
@@ -9,4 +10,12 @@ export function getChangedFields<Fields extends object>(
     ([name, value]) => !isEqual(value, previousFields[name as keyof Fields]),
   );
   return Object.fromEntries(changedEntries) as Partial<Fields>;
+}
+
+/** Returns the values that `record` has for the keys of `changedFields`. */
+export function getPreviousValues<Item extends object>(
+  changedFields: Partial<NoInfer<Item>>,
+  record: Item,
+): Partial<Item> {
+  return pickFields(record, Object.keys(changedFields) as (keyof Item)[]);
 }

@@ -37,13 +37,13 @@ export type StackParams = {
     debtorId?: string;
     refusedKey?: string;
     /** The screen that receives the id of a new debtor as its `debtorId`. */
-    returnScreen?: 'DebtEditor' | 'Receipt';
+    returnScreen?: 'DebtEditor' | 'SeriesEditor' | 'Receipt';
     initialName?: string;
   };
   Receipt: { refusedKey?: string; debtorId?: string; editedDraft?: DebtFields };
   DraftEditor: DebtFields;
   SeriesList: undefined;
-  SeriesEditor: { seriesId: string; refusedKey?: string };
+  SeriesEditor: { seriesId?: string; debtorId?: string; refusedKey?: string };
   /** After a purchase, the paywall goes back, or on to the editor if `nextEditorParams` is set. */
   Paywall: { reason: PaywallReason; nextEditorParams?: { debtorId?: string } };
   UnsentChanges: undefined;

@@ -1,4 +1,4 @@
-import type { Debtor } from '@dueleaf/domain';
+import { type Debtor, pickFields } from '@dueleaf/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -28,7 +28,8 @@ export function useDeleteDebtor(debtor: Debtor): () => void {
       confirmLabel: t('common.delete'),
       isDestructive: true,
       onConfirm: () => {
-        if (submitWrite({ type: 'deleteDebtor', recordId: debtor.id })) {
+        const expected = pickFields(debtor, ['name', 'email', 'phone']);
+        if (submitWrite({ type: 'deleteDebtor', recordId: debtor.id, expected })) {
           navigation.goBack();
         }
       },

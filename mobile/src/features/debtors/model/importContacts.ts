@@ -1,7 +1,10 @@
+import type { Debtor } from '@dueleaf/domain';
+
 import { type ContactChoice, getMissingAddresses, matchChoice } from './contactChoice';
+import { getPreviousValues } from '../../../shared/forms/getChangedFields';
 import { selectDebtors } from '../../../shared/offline/account/accountSelectors';
 import { enqueueWrite } from '../../../shared/offline/queue/enqueueWrite';
-import type { Write } from '../../../shared/offline/queue/writes';
+import type { Write, WriteOfType } from '../../../shared/offline/queue/writes';
 import type { AppThunk } from '../../../shared/store/rootState';
 
 interface ImportResult {
@@ -9,6 +12,16 @@ interface ImportResult {
   debtorIds: string[];
   createdCount: number;
   updatedCount: number;
+}
+
+function buildAddressEdit(debtor: Debtor, choice: ContactChoice): WriteOfType<'updateDebtor'> {
+  const fields = getMissingAddresses(debtor, choice.fields);
+  return {
+    type: 'updateDebtor',
+    recordId: debtor.id,
+    fields,
+    expected: getPreviousValues(fields, debtor),
+  };
 }
 
 /**
@@ -24,7 +37,7 @@ export function importContacts(choices: readonly ContactChoice[]): AppThunk<Impo
       const debtor = match?.isSamePerson ? match.debtor : undefined;
       const recordId = debtor?.id ?? services.generateUuid();
       const write: Write & { fields: object } = debtor
-        ? { type: 'updateDebtor', recordId, fields: getMissingAddresses(debtor, choice.fields) }
+        ? buildAddressEdit(debtor, choice)
         : { type: 'createDebtor', recordId, fields: choice.fields };
 
       if (Object.keys(write.fields).length > 0) {

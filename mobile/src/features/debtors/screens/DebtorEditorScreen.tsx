@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EditorScreen } from '../../../shared/forms/EditorScreen';
 import { EmailField } from '../../../shared/forms/EmailField';
-import { getChangedFields } from '../../../shared/forms/getChangedFields';
+import { getChangedFields, getPreviousValues } from '../../../shared/forms/getChangedFields';
 import { TextField, TRANSLATED_ERROR_TYPE } from '../../../shared/forms/TextField';
 import { useQueuedSave } from '../../../shared/forms/useQueuedSave';
 import type { ScreenProps } from '../../../shared/navigation/routeParams';
@@ -17,6 +17,8 @@ import { useAppSelector } from '../../../shared/store/storeHooks';
 import { Card } from '../../../shared/ui/Card';
 import { useConfirmation } from '../../../shared/ui/overlays/useConfirmation';
 import { LanguageField } from '../components/LanguageField';
+import { ReplacedLinksNotice } from '../components/ReplacedLinksNotice';
+import { useAddressQuestion } from '../hooks/useAddressQuestion';
 import {
   createDebtorFormSchema,
   createDebtorFormValues,
@@ -44,6 +46,7 @@ export function DebtorEditorScreen({ navigation, route }: ScreenProps<'DebtorEdi
     }),
   });
   const requestConfirmation = useConfirmation();
+  const askAboutOldAddress = useAddressQuestion(originalDebtor);
   const saveWrite = useQueuedSave(form.formState.isDirty, refusedKey);
 
   function submitDebtor(fields: DebtorFormFields): void {
@@ -70,7 +73,11 @@ export function DebtorEditorScreen({ navigation, route }: ScreenProps<'DebtorEdi
     }
     if (originalDebtor) {
       const changedFields = getChangedFields(fields, originalDebtor);
-      saveWrite({ type: 'updateDebtor', recordId: originalDebtor.id, fields: changedFields });
+      const expected = getPreviousValues(changedFields, originalDebtor);
+      const edit = { recordId: originalDebtor.id, fields: changedFields, expected };
+      askAboutOldAddress(fields, (wasAddressWrong) =>
+        saveWrite({ type: 'updateDebtor', ...edit, wasAddressWrong }),
+      );
       return;
     }
     const recordId = refusedWrite?.type === 'createDebtor' ? refusedWrite.recordId : generateUuid();
@@ -118,6 +125,7 @@ export function DebtorEditorScreen({ navigation, route }: ScreenProps<'DebtorEdi
             createPhoneMask(text, form.getValues('phone'), deviceRegion.regionCode)
           }
         />
+        {originalDebtor && <ReplacedLinksNotice control={form.control} debtor={originalDebtor} />}
         <LanguageField control={form.control} />
       </Card>
     </EditorScreen>

@@ -15,6 +15,7 @@ import { useIsNarrowScreen } from '../../../shared/ui/layout/useIsNarrowScreen';
 import { ListRow } from '../../../shared/ui/lists/ListRow';
 import { RowText } from '../../../shared/ui/lists/RowText';
 import { Column } from '../../../shared/ui/Stack';
+import { useCancellationText } from '../hooks/useCancellationText';
 import { getDisplayedAmountMinor } from '../model/debtAmounts';
 
 interface DebtRowProps {
@@ -28,6 +29,7 @@ export const DebtRow = memo(function DebtRow({ debt, isDebtorHidden }: DebtRowPr
   const navigation = useNavigation();
   const { formatMoney, formatDay } = useFormatters();
   const isPending = useAppSelector((state) => selectIsRecordPending(state, debt.id));
+  const cancellationText = useCancellationText(debt);
   const hasAvatar = !useIsNarrowScreen() && !isDebtorHidden;
 
   return (
@@ -36,7 +38,7 @@ export const DebtRow = memo(function DebtRow({ debt, isDebtorHidden }: DebtRowPr
       <RowText
         title={isDebtorHidden ? debt.title : debt.debtorName}
         subtitle={isDebtorHidden ? null : debt.title}
-        caption={t('debts.dueOn', { date: formatDay(debt.dueDate) })}
+        caption={cancellationText ?? t('debts.dueOn', { date: formatDay(debt.dueDate) })}
       />
       <Column gap="xs" style={styles.trailing}>
         <AppText

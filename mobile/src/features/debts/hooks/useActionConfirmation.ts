@@ -1,4 +1,4 @@
-import { type Debt, getConfirmedAmountMinor, type LenderStatusAction } from '@dueleaf/domain';
+import type { Debt } from '@dueleaf/domain';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../../shared/i18n/useFormatters';
@@ -6,35 +6,44 @@ import { selectSeries } from '../../../shared/offline/account/accountSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { useConfirmation } from '../../../shared/ui/overlays/useConfirmation';
 
-/** Returns a function that explains what an action does to `debt`, and asks for confirmation. */
-export function useActionConfirmation(
-  debt: Debt,
-): (action: LenderStatusAction | 'delete', onConfirm: () => void) => void {
+type RequestActionConfirmation = (
+  action: 'mark-paid' | 'cancel' | 'delete',
+  onConfirm: (scope: { applyToSeries: boolean }) => void,
+) => void;
+
+/**
+ * Returns a function that explains what an action does to `debt`, and asks for confirmation. Before
+ * a cycle of an active series is cancelled or deleted, it also asks whether the series ends.
+ */
+export function useActionConfirmation(debt: Debt): RequestActionConfirmation {
   const { t } = useTranslation();
   const { formatMoney, formatDay } = useFormatters();
   const requestConfirmation = useConfirmation();
   const series = useAppSelector((state) => selectSeries(state, debt.parentSeriesId));
 
   return (action, onConfirm) => {
-    const amountMinor =
-      action === 'confirm' ? getConfirmedAmountMinor(debt) : debt.outstandingMinor;
-    const isPartial = amountMinor < debt.outstandingMinor;
-    const values = { name: debt.debtorName, amount: formatMoney(amountMinor, debt.currency) };
-    const nextCycleDate = (action === 'cancel' || action === 'delete') && series?.nextCycleDate;
+    const values = {
+      name: debt.debtorName,
+      amount: formatMoney(debt.outstandingMinor, debt.currency),
+    };
+    const isDestructive = action !== 'mark-paid';
+    const nextCycleDate = isDestructive ? series?.nextCycleDate : null;
 
     requestConfirmation({
       title: t(`debts.dialogs.${action}.title`, values),
-      message: t(
-        isPartial ? 'debts.dialogs.confirmPart' : `debts.dialogs.${action}.message`,
-        values,
-      ),
-      warning: nextCycleDate
-        ? t('debts.dialogs.seriesContinues', { date: formatDay(nextCycleDate) })
-        : undefined,
+      message: t(`debts.dialogs.${action}.message`, values),
       confirmLabel: t(`debts.dialogs.${action}.confirm`),
       cancelLabel: t('debts.dialogs.goBack'),
-      isDestructive: action !== 'mark-paid' && action !== 'confirm',
-      onConfirm,
+      isDestructive,
+      onConfirm: () => onConfirm({ applyToSeries: false }),
+      ...(nextCycleDate && {
+        warning: t('series.scope.endWarning', { date: formatDay(nextCycleDate) }),
+        confirmLabel: t('series.scope.thisDebt'),
+        alternative: {
+          label: t('series.scope.futureDebts'),
+          onConfirm: () => onConfirm({ applyToSeries: true }),
+        },
+      }),
     });
   };
 }

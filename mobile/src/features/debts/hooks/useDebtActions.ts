@@ -1,46 +1,76 @@
-import type { Debt, LenderStatusAction } from '@dueleaf/domain';
+import type { Debt } from '@dueleaf/domain';
 import { useNavigation } from '@react-navigation/native';
 
 import { useActionConfirmation } from './useActionConfirmation';
+import { useEditScope } from './useEditScope';
 import { useSubmitWrite } from '../../../shared/offline/queue/useSubmitWrite';
+import { useLocalTime } from '../../../shared/time/useLocalTime';
+import { getErasedValues, getShownBalance, getShownReplies } from '../model/shownValues';
 
 interface DebtActions {
   editDebt: () => void;
   togglePause: () => void;
-  /** Asks for confirmation first, as does `deleteDebt`. */
-  changeStatus: (action: LenderStatusAction) => void;
+  markPaid: () => void;
+  cancelDebt: () => void;
   deleteDebt: () => void;
 }
 
+/** Each write carries the values of the `debt` that its dialog showed, even after a later poll. */
 export function useDebtActions(debt: Debt): DebtActions {
   const navigation = useNavigation();
+  const { getToday } = useLocalTime();
   const requestActionConfirmation = useActionConfirmation(debt);
+  const requestEditScope = useEditScope();
   const submitWrite = useSubmitWrite();
   const recordId = debt.id;
 
-  function submitStatusAction(action: LenderStatusAction): void {
-    // `claimedAt` identifies the claim, so that a queued confirm or reject cannot apply to a later
-    // one.
-    const answersClaim = action === 'confirm' || action === 'reject';
-    const claimedAt = answersClaim && debt.claimedAt ? debt.claimedAt : undefined;
-    submitWrite({ type: 'changeDebtStatus', recordId, action, claimedAt });
+  function togglePause(): void {
+    // `expected` omits `remindersPaused`, because its only other value is the requested one.
+    const expected = { debtorId: debt.debtorId };
+    const fields = { remindersPaused: !debt.remindersPaused };
+    requestEditScope({ type: 'updateDebt', recordId, fields, expected }, submitWrite);
   }
 
-  function submitDeletion(): void {
-    if (submitWrite({ type: 'deleteDebt', recordId })) {
+  function submitPayment(): void {
+    submitWrite({
+      type: 'changeDebtStatus',
+      recordId,
+      action: 'mark-paid',
+      paidDate: getToday(),
+      expected: getShownBalance(debt),
+    });
+  }
+
+  function submitCancellation({ applyToSeries }: { applyToSeries: boolean }): void {
+    const expected = { ...getShownBalance(debt), ...getShownReplies(debt) };
+    const isQueued = submitWrite({
+      type: 'changeDebtStatus',
+      recordId,
+      action: 'cancel',
+      expected,
+    });
+
+    if (isQueued && applyToSeries && debt.parentSeriesId) {
+      submitWrite({
+        type: 'updateSeries',
+        recordId: debt.parentSeriesId,
+        fields: { active: false },
+      });
+    }
+  }
+
+  function submitDeletion({ applyToSeries }: { applyToSeries: boolean }): void {
+    const expected = getErasedValues(debt);
+    if (submitWrite({ type: 'deleteDebt', recordId, applyToSeries, expected })) {
       navigation.goBack();
     }
   }
 
   return {
     editDebt: () => navigation.navigate('DebtEditor', { debtId: debt.id }),
-    togglePause: () =>
-      submitWrite({
-        type: 'updateDebt',
-        recordId,
-        fields: { remindersPaused: !debt.remindersPaused },
-      }),
-    changeStatus: (action) => requestActionConfirmation(action, () => submitStatusAction(action)),
+    togglePause,
+    markPaid: () => requestActionConfirmation('mark-paid', submitPayment),
+    cancelDebt: () => requestActionConfirmation('cancel', submitCancellation),
     deleteDebt: () => requestActionConfirmation('delete', submitDeletion),
   };
 }

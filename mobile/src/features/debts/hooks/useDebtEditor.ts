@@ -2,6 +2,7 @@ import type { Debt, DebtFields } from '@dueleaf/domain';
 import { type Dispatch, type SetStateAction, useState } from 'react';
 
 import { type DebtForm, useDebtForm } from './useDebtForm';
+import { useEditScope } from './useEditScope';
 import { getChangedFields } from '../../../shared/forms/getChangedFields';
 import { useQueuedSave } from '../../../shared/forms/useQueuedSave';
 import type { ScreenProps } from '../../../shared/navigation/routeParams';
@@ -15,6 +16,7 @@ import { useAttachFile } from '../../attachments/hooks/useAttachFile';
 import type { AttachedFile } from '../../attachments/model/attachedFile';
 import { usePlanCheck } from '../../plans/hooks/usePlanCheck';
 import { getDefaultDebtFields } from '../model/debtFormValues';
+import { getEditedValues } from '../model/shownValues';
 
 interface DebtEditor {
   form: DebtForm;
@@ -49,6 +51,7 @@ export function useDebtEditor({ navigation, route }: ScreenProps<'DebtEditor'>):
   const [draftFiles, setDraftFiles] = useState<AttachedFile[]>([]);
   const attachFile = useAttachFile();
   const { checkNewDebts, checkEdit } = usePlanCheck();
+  const requestEditScope = useEditScope();
   const saveWrite = useQueuedSave(form.formState.isDirty || draftFiles.length > 0, refusedKey);
 
   function finishSaving(savedId: string): void {
@@ -60,19 +63,29 @@ export function useDebtEditor({ navigation, route }: ScreenProps<'DebtEditor'>):
     }
   }
 
+  function saveAndFinish(write: Write): void {
+    saveWrite(write, () => finishSaving(write.recordId));
+  }
+
   function saveDebt(fields: DebtFields): void {
     const isAllowed = originalDebt ? checkEdit(fields, originalDebt) : checkNewDebts([fields]);
     if (!isAllowed) {
       return;
     }
-    const write: Write = originalDebt
-      ? {
-          type: 'updateDebt',
-          recordId: originalDebt.id,
-          fields: getChangedFields(fields, originalDebt),
-        }
-      : { type: 'createDebt', recordId: refusedWrite?.recordId ?? generateUuid(), fields };
-    saveWrite(write, () => finishSaving(write.recordId));
+    if (originalDebt) {
+      const changedFields = getChangedFields(fields, originalDebt);
+      const expected = getEditedValues(changedFields, originalDebt);
+      requestEditScope(
+        { type: 'updateDebt', recordId: originalDebt.id, fields: changedFields, expected },
+        saveAndFinish,
+      );
+    } else {
+      saveAndFinish({
+        type: 'createDebt',
+        recordId: refusedWrite?.recordId ?? generateUuid(),
+        fields,
+      });
+    }
   }
 
   return { form, originalDebt, refusedWrite, draftFiles, setDraftFiles, saveDebt };

@@ -1,4 +1,4 @@
-import { type Debt, getCooldownEnd, isInSendWindow } from '@dueleaf/domain';
+import { type Debt, getCooldownEnd, getLocalDate, isInSendWindow } from '@dueleaf/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,15 +6,21 @@ import { useChannelProblems } from './useChannelProblems';
 import { showFailureToast } from '../../../shared/api/failureMessages';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
 import { selectTimeZone } from '../../../shared/offline/account/accountSelectors';
+import { useRuleContext } from '../../../shared/offline/account/useRuleContext';
 import { selectUnsentWrites } from '../../../shared/offline/queue/queueSelectors';
 import { selectIsOffline } from '../../../shared/offline/sync/syncStatusSlice';
 import { getReferencedIds } from '../../../shared/offline/writeTypes/writeTypes';
+import {
+  forecastSendTimes,
+  selectForecastRecords,
+} from '../../../shared/reminders/forecastSendTimes';
 import { useServices } from '../../../shared/services/useServices';
 import { useAppSelector, useAppStore } from '../../../shared/store/storeHooks';
 import { useClockValue } from '../../../shared/time/useClockValue';
 import { showToast } from '../../../shared/ui/feedback/showToast';
 import { useConfirmation } from '../../../shared/ui/overlays/useConfirmation';
 import { useSendReminderMutation } from '../api/remindersApi';
+import { getShownBalance } from '../model/shownValues';
 
 interface SendNowAction {
   /** The translated reason why the action is disabled, or null if it is enabled. */
@@ -45,7 +51,8 @@ function useDisabledReason(debt: Debt): string | null {
 export function useSendNow(debt: Debt): SendNowAction {
   const { t } = useTranslation();
   const { clock, generateUuid, syncEngine } = useServices();
-  const { formatTime } = useFormatters();
+  const { formatTime, formatInstant } = useFormatters();
+  const getRuleContext = useRuleContext();
   const timeZone = useAppSelector(selectTimeZone);
   const requestConfirmation = useConfirmation();
   const store = useAppStore();
@@ -58,6 +65,20 @@ export function useSendNow(debt: Debt): SendNowAction {
     );
   }
 
+  function describeQueuedReminder(remindedDebt: Debt): string {
+    const context = getRuleContext();
+    const [sendAt] = forecastSendTimes(
+      selectForecastRecords(store.getState()),
+      remindedDebt,
+      context,
+    );
+
+    // A daily limit defers to a later date. Comparing dates tolerates a device clock that is behind.
+    return sendAt && getLocalDate(sendAt, timeZone) > context.today
+      ? t('reminders.sendNow.deferred', { time: formatInstant(sendAt) })
+      : t('reminders.sendNow.accepted');
+  }
+
   async function sendReminder(idempotencyKey: string): Promise<void> {
     setIsSending(true);
     // Send queued writes first, so that the reminder uses the displayed amount and address.
@@ -68,11 +89,12 @@ export function useSendNow(debt: Debt): SendNowAction {
       return;
     }
 
-    const { error } = await postReminder({ debtId: debt.id, idempotencyKey });
+    const expected = getShownBalance(debt);
+    const { data, error } = await postReminder({ debtId: debt.id, idempotencyKey, expected });
     if (error) {
       showFailureToast(error, t, () => void sendReminder(idempotencyKey));
     } else {
-      showToast({ tone: 'success', message: t('reminders.sendNow.accepted') });
+      showToast({ tone: 'success', message: describeQueuedReminder(data) });
     }
     await syncEngine.synchronize({ needsFollowUp: true });
     setIsSending(false);

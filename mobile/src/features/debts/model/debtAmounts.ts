@@ -1,4 +1,4 @@
-import { type Balance, type Debt, isOpenStatus } from '@dueleaf/domain';
+import type { Balance, Debt } from '@dueleaf/domain';
 
 /** Returns the sum of the debt's payments, or undefined if it has none. */
 export function getPaidAmount({
@@ -11,6 +11,7 @@ export function getPaidAmount({
     : undefined;
 }
 
+/** Returns the amount that the debt's status refers to: what is owed, was cancelled or was paid. */
 export function getDisplayedAmountMinor(debt: Debt): number {
-  return isOpenStatus(debt.status) ? debt.outstandingMinor : debt.amountMinor;
+  return debt.status === 'paid' ? debt.amountMinor : debt.outstandingMinor;
 }

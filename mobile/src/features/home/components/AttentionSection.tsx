@@ -7,7 +7,7 @@ import { useAppSelector } from '../../../shared/store/storeHooks';
 import { Button } from '../../../shared/ui/controls/Button';
 import { Panel } from '../../../shared/ui/lists/Panel';
 import { SectionTitle } from '../../../shared/ui/SectionTitle';
-import { ClaimCard } from '../../debts/components/ClaimCard';
+import { ClaimCard } from '../../debts/components/replies/ClaimCard';
 import { selectAttentionItems } from '../model/selectAttentionItems';
 
 const MAX_ITEM_COUNT = 4;

@@ -13,6 +13,7 @@ import { Screen } from '../../../shared/ui/layout/Screen';
 import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
 import { NoDebts } from '../../debts/components/NoDebts';
 import { useAddDebt } from '../../debts/hooks/useAddDebt';
+import { PausedSeriesNotice } from '../../plans/components/PausedSeriesNotice';
 import { AttentionSection } from '../components/AttentionSection';
 import { BalanceCard } from '../components/BalanceCard';
 import { RecentActivity } from '../components/RecentActivity';
@@ -40,6 +41,7 @@ export function HomeScreen(): ReactNode {
               onPress={() => navigation.navigate('Receipt', {})}
             />
           </ButtonRow>
+          <PausedSeriesNotice />
           <AttentionSection />
           {hasDebts && <RecentActivity />}
           {hasDebts && <RepaymentChart />}

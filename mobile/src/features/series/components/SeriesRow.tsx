@@ -14,6 +14,7 @@ import { Toggle } from '../../../shared/ui/controls/Toggle';
 import { ListRow } from '../../../shared/ui/lists/ListRow';
 import { RowText } from '../../../shared/ui/lists/RowText';
 import { useProGate } from '../../plans/hooks/useProGate';
+import { buildSeriesToggle } from '../../plans/model/buildSeriesToggle';
 
 export function SeriesRow({ series }: { series: Series }): ReactNode {
   const { t } = useTranslation();
@@ -26,7 +27,7 @@ export function SeriesRow({ series }: { series: Series }): ReactNode {
   const { title, amountMinor, currency } = series.template;
 
   function setActive(active: boolean): void {
-    submitWrite({ type: 'updateSeries', recordId: series.id, fields: { active } });
+    submitWrite(buildSeriesToggle(series, active));
   }
 
   return (

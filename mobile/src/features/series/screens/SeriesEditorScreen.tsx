@@ -7,11 +7,11 @@ import { useAppSelector } from '../../../shared/store/storeHooks';
 import { SeriesEditor } from '../components/SeriesEditor';
 
 export function SeriesEditorScreen({ route }: ScreenProps<'SeriesEditor'>): ReactNode {
-  const { seriesId, refusedKey } = route.params;
+  const { seriesId = null, debtorId, refusedKey } = route.params;
   const [series] = useState(useAppSelector((state) => selectSeries(state, seriesId)));
 
   return series ? (
-    <SeriesEditor series={series} refusedKey={refusedKey} />
+    <SeriesEditor series={series} refusedKey={refusedKey} routeDebtorId={debtorId} />
   ) : (
     <MissingRecordScreen />
   );

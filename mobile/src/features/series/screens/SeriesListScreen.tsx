@@ -8,6 +8,7 @@ import { Placeholder } from '../../../shared/ui/feedback/Placeholder';
 import { Header } from '../../../shared/ui/layout/Header';
 import { Screen } from '../../../shared/ui/layout/Screen';
 import { useAddDebt } from '../../debts/hooks/useAddDebt';
+import { PausedSeriesNotice } from '../../plans/components/PausedSeriesNotice';
 import { SeriesRow } from '../components/SeriesRow';
 
 export function SeriesListScreen(): ReactNode {
@@ -20,6 +21,11 @@ export function SeriesListScreen(): ReactNode {
       <RecordList
         items={seriesList}
         renderRow={(series) => <SeriesRow series={series} />}
+        header={
+          seriesList.some((series) => series.isPausedByDowngrade) ? (
+            <PausedSeriesNotice />
+          ) : undefined
+        }
         emptyContent={
           <Placeholder
             icon="repeat-outline"

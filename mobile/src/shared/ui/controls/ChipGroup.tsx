@@ -25,7 +25,7 @@ export function ChipGroup<Value extends string | number>({
     <Row isWrapping role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => (
         <Chip
-          key={option.label}
+          key={option.value}
           role="radio"
           label={option.label}
           accessibilityLabel={option.accessibilityLabel}

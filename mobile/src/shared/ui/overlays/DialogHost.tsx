@@ -1,6 +1,6 @@
 import { type PropsWithChildren, type ReactNode, useCallback, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { ConfirmationButtons } from './ConfirmationButtons';
 import { Dialog } from './Dialog';
 import { OverlayHost } from './OverlayHost';
 import {
@@ -9,13 +9,10 @@ import {
   type RequestConfirmation,
 } from './useConfirmation';
 import { AppText } from '../AppText';
-import { Button } from '../controls/Button';
-import { ButtonRow } from '../controls/ButtonRow';
 import { Notice } from '../feedback/Notice';
 
 /** An `OverlayHost` with the confirmation dialog, which screens and other overlays can open. */
 export function DialogHost({ children }: PropsWithChildren): ReactNode {
-  const { t } = useTranslation();
   // `confirmation` stays set when `isVisible` is false, so the text remains during the fade-out.
   const [confirmation, setConfirmation] = useState<Confirmation>();
   const [isVisible, setIsVisible] = useState(false);
@@ -32,11 +29,11 @@ export function DialogHost({ children }: PropsWithChildren): ReactNode {
     setIsVisible(false);
   }
 
-  function handleConfirm(): void {
+  function handleAnswer(answer: Pick<Confirmation, 'onConfirm'>): void {
     // The second tap of a double tap can arrive before the dialog has rendered as closed.
     if (!isAnsweredRef.current) {
       closeDialog();
-      confirmation?.onConfirm();
+      answer.onConfirm();
     }
   }
 
@@ -50,18 +47,11 @@ export function DialogHost({ children }: PropsWithChildren): ReactNode {
             isVisible={isVisible}
             onClose={closeDialog}
             footer={
-              <ButtonRow>
-                <Button
-                  variant="outline"
-                  label={confirmation.cancelLabel ?? t('common.cancel')}
-                  onPress={closeDialog}
-                />
-                <Button
-                  variant={confirmation.isDestructive ? 'destructive' : 'filled'}
-                  label={confirmation.confirmLabel}
-                  onPress={handleConfirm}
-                />
-              </ButtonRow>
+              <ConfirmationButtons
+                confirmation={confirmation}
+                onAnswer={handleAnswer}
+                onCancel={closeDialog}
+              />
             }
           >
             <AppText color="secondaryText">{confirmation.message}</AppText>

@@ -8,6 +8,8 @@ export interface Confirmation {
   cancelLabel?: string;
   isDestructive?: boolean;
   onConfirm: () => void;
+  /** A second answer, for a question that has two besides going back. */
+  alternative?: { label: string; onConfirm: () => void };
 }
 
 export type RequestConfirmation = (confirmation: Confirmation) => void;

@@ -10,7 +10,7 @@ import { useSendNow } from '../../hooks/useSendNow';
 
 export function ActiveDebtButtons({ debt }: { debt: Debt }): ReactNode {
   const { t } = useTranslation();
-  const { changeStatus } = useDebtActions(debt);
+  const { markPaid } = useDebtActions(debt);
   const { disabledReason, isSending, requestSend } = useSendNow(debt);
 
   return (
@@ -29,11 +29,7 @@ export function ActiveDebtButtons({ debt }: { debt: Debt }): ReactNode {
           isDisabled={disabledReason !== null}
           isLoading={isSending}
         />
-        <Button
-          icon="checkmark"
-          label={t('debts.markPaid')}
-          onPress={() => changeStatus('mark-paid')}
-        />
+        <Button icon="checkmark" label={t('debts.markPaid')} onPress={markPaid} />
       </ButtonRow>
     </>
   );

@@ -10,7 +10,7 @@ import { useDebtActions } from '../../hooks/useDebtActions';
 
 export function DebtHeader({ debt }: { debt: Debt }): ReactNode {
   const { t } = useTranslation();
-  const { editDebt, togglePause, changeStatus, deleteDebt } = useDebtActions(debt);
+  const { editDebt, togglePause, markPaid, cancelDebt, deleteDebt } = useDebtActions(debt);
   const [menu, openMenu] = useOverlay();
   const isOpen = isOpenStatus(debt.status);
 
@@ -29,7 +29,7 @@ export function DebtHeader({ debt }: { debt: Debt }): ReactNode {
           debt.status === 'claimed' && {
             icon: 'checkmark-circle-outline',
             label: t('debts.markPaid'),
-            onPress: () => changeStatus('mark-paid'),
+            onPress: markPaid,
           },
           isOpen && {
             icon: debt.remindersPaused ? 'play-circle-outline' : 'pause-circle-outline',
@@ -39,7 +39,7 @@ export function DebtHeader({ debt }: { debt: Debt }): ReactNode {
           isOpen && {
             icon: 'close-circle-outline',
             label: t('debts.cancel'),
-            onPress: () => changeStatus('cancel'),
+            onPress: cancelDebt,
           },
           {
             icon: 'trash-outline',

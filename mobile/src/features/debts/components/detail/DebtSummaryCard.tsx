@@ -1,4 +1,4 @@
-import { isOpenStatus, type Debt } from '@dueleaf/domain';
+import { type Debt, isOpenStatus } from '@dueleaf/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,6 +19,7 @@ import { Panel } from '../../../../shared/ui/lists/Panel';
 import { RowText } from '../../../../shared/ui/lists/RowText';
 import { Column, Row } from '../../../../shared/ui/Stack';
 import { formatMainAddress } from '../../../debtors/model/formatMainAddress';
+import { useCancellationText } from '../../hooks/useCancellationText';
 import { getDisplayedAmountMinor } from '../../model/debtAmounts';
 import { RepaymentProgress } from '../payments/RepaymentProgress';
 import { StatusBadge } from '../StatusBadge';
@@ -28,6 +29,7 @@ export function DebtSummaryCard({ debt }: { debt: Debt }): ReactNode {
   const navigation = useNavigation();
   const { formatMoney, formatDay } = useFormatters();
   const debtor = useAppSelector((state) => selectDebtor(state, debt.debtorId));
+  const cancellationText = useCancellationText(debt);
   const isPending = useAppSelector((state) => selectIsRecordPending(state, debt.id));
 
   return (
@@ -45,6 +47,11 @@ export function DebtSummaryCard({ debt }: { debt: Debt }): ReactNode {
           <LargeAmount text={formatMoney(getDisplayedAmountMinor(debt), debt.currency)} />
         </Column>
         <RepaymentProgress debt={debt} hasCaption />
+        {cancellationText && (
+          <AppText variant="subtitle" color="secondaryText">
+            {cancellationText}
+          </AppText>
+        )}
         <Row isWrapping>
           <StatusBadge debt={debt} />
           {isPending && <PendingBadge />}

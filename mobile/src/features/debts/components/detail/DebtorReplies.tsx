@@ -3,29 +3,33 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../../../shared/i18n/useFormatters';
-import { useSubmitWrite } from '../../../../shared/offline/queue/useSubmitWrite';
 import { Notice } from '../../../../shared/ui/feedback/Notice';
+import { useOverlay } from '../../../../shared/ui/overlays/useOverlay';
 import { isDisputed } from '../../model/attention';
-import { ClaimCard } from '../ClaimCard';
+import { AnswerDialog } from '../replies/AnswerDialog';
+import { ClaimCard } from '../replies/ClaimCard';
 
 /** The debtor's open claim, dispute and promise. */
 export function DebtorReplies({ debt }: { debt: Debt }): ReactNode {
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
-  const submitWrite = useSubmitWrite();
+  const [answerDialog, openAnswerDialog] = useOverlay();
+  const isClaimed = debt.status === 'claimed';
   const name = debt.debtorName;
 
   return (
     <>
-      {debt.status === 'claimed' && <ClaimCard debt={debt} />}
+      {isClaimed && <ClaimCard debt={debt} />}
       {isDisputed(debt) && (
         <Notice
           tone="warning"
-          message={t('debts.dispute.message', { name, text: debt.disputeMessage })}
-          action={{
-            label: t('debts.dispute.dismiss'),
-            onPress: () => submitWrite({ type: 'dismissDispute', recordId: debt.id }),
-          }}
+          // `ClaimCard` already quotes `disputeMessage`.
+          message={
+            isClaimed
+              ? t('debts.dispute.unanswered', { name })
+              : t('debts.dispute.message', { name, text: debt.disputeMessage })
+          }
+          action={{ label: t('debts.dispute.answer'), onPress: openAnswerDialog }}
         />
       )}
       {debt.status === 'active' && debt.promisedDate && (
@@ -34,6 +38,7 @@ export function DebtorReplies({ debt }: { debt: Debt }): ReactNode {
           message={t('debts.promise', { name, date: formatDay(debt.promisedDate) })}
         />
       )}
+      <AnswerDialog {...answerDialog} debt={debt} answerType="dispute" />
     </>
   );
 }

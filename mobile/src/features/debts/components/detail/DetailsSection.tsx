@@ -41,13 +41,11 @@ export function DetailsSection({ debt }: { debt: Debt }): ReactNode {
             value={formatDay(debt.loanDate)}
           />
         )}
-        {debt.recurrence !== 'none' && (
+        {series && (
           <LinkRow
             icon="repeat-outline"
             label={t('series.repeat')}
-            value={t(
-              series?.active === false ? 'series.off' : `series.recurrences.${debt.recurrence}`,
-            )}
+            value={t(series.active ? `series.recurrences.${series.cadence}` : 'series.off')}
             onPress={() => navigation.navigate('SeriesList')}
           />
         )}

@@ -1,34 +1,21 @@
-import { isOpenStatus, type Debt } from '@dueleaf/domain';
+import { type Debt, isOpenStatus } from '@dueleaf/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../../../shared/i18n/useFormatters';
+import { useReminderForecast } from '../../../../shared/reminders/useReminderForecast';
 import { joinDetails } from '../../../../shared/text/joinDetails';
 import { ActionRow } from '../../../../shared/ui/lists/ActionRow';
 import { LabeledRow } from '../../../../shared/ui/lists/LabeledRow';
 import { Panel } from '../../../../shared/ui/lists/Panel';
 import { SectionTitle } from '../../../../shared/ui/SectionTitle';
-import { useChannelProblems } from '../../hooks/useChannelProblems';
 import { useShareActions } from '../../hooks/useShareActions';
 
 export function ReminderSection({ debt }: { debt: Debt }): ReactNode {
   const { t } = useTranslation();
-  const { formatDay, formatInstant } = useFormatters();
-  const { hasUsableChannel } = useChannelProblems(debt);
+  const { formatInstant } = useFormatters();
+  const { describeNextReminder } = useReminderForecast();
   const shareActions = useShareActions(debt);
-
-  function describeNextReminder(): string {
-    if (debt.remindersPaused && isOpenStatus(debt.status)) {
-      return t('reminders.next.paused');
-    }
-    if (debt.status !== 'active') {
-      return t(`reminders.next.${debt.status}`, { date: formatDay(debt.startDate) });
-    }
-    if (!hasUsableChannel) {
-      return t('reminders.next.stopped');
-    }
-    return debt.nextReminderAt ? formatInstant(debt.nextReminderAt) : t('reminders.next.unsent');
-  }
 
   return (
     <>
@@ -37,7 +24,7 @@ export function ReminderSection({ debt }: { debt: Debt }): ReactNode {
         <LabeledRow
           icon="alarm-outline"
           label={t('reminders.next.label')}
-          value={describeNextReminder()}
+          value={describeNextReminder(debt)}
         />
         {isOpenStatus(debt.status) && (
           <LabeledRow

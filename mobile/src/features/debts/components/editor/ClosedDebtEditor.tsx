@@ -36,7 +36,12 @@ export function ClosedDebtEditor({ debt, refusedKey }: ClosedDebtEditorProps): R
       form={form}
       refusedWrite={refusedWrite}
       onSave={(fields) =>
-        saveWrite({ type: 'updateDebt', recordId: debt.id, fields: getChangedFields(fields, debt) })
+        saveWrite({
+          type: 'updateDebt',
+          recordId: debt.id,
+          fields: getChangedFields(fields, debt),
+          expected: { notes: debt.notes },
+        })
       }
     >
       <Notice tone="info" message={t('debts.editor.closed')} />

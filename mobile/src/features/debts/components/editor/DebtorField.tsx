@@ -17,6 +17,8 @@ import type { DebtForm } from '../../hooks/useDebtForm';
 
 interface DebtorFieldProps {
   form: DebtForm;
+  /** The screen that contains this field. */
+  screenName: 'DebtEditor' | 'SeriesEditor';
   /**
    * The `debtorId` route parameter, through which DebtorEditor returns a new debtor. Each new value
    * is selected.
@@ -24,7 +26,7 @@ interface DebtorFieldProps {
   routeDebtorId: string | undefined;
 }
 
-export function DebtorField({ form, routeDebtorId }: DebtorFieldProps): ReactNode {
+export function DebtorField({ form, screenName, routeDebtorId }: DebtorFieldProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { debtors, user } = useAppSelector(selectAccount);
@@ -82,7 +84,7 @@ export function DebtorField({ form, routeDebtorId }: DebtorFieldProps): ReactNod
         selectedId={debtor?.id}
         onSelect={handleDebtorSelect}
         onCreate={(initialName) =>
-          navigation.navigate('DebtorEditor', { returnScreen: 'DebtEditor', initialName })
+          navigation.navigate('DebtorEditor', { returnScreen: screenName, initialName })
         }
       />
     </>

@@ -4,13 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { AmountFields } from './AmountFields';
 import { DateFields } from './DateFields';
 import { DebtorField } from './DebtorField';
+import { FixedDebtorField } from './FixedDebtorField';
 import { LoanDateField } from './LoanDateField';
 import { NotesField } from './NotesField';
 import { RecurrenceField } from './RecurrenceField';
 import { ReminderCard } from './ReminderCard';
+import { SeriesLinkField } from './SeriesLinkField';
 import { TitleField } from './TitleField';
 import { EditorScreen } from '../../../../shared/forms/EditorScreen';
 import type { ScreenProps } from '../../../../shared/navigation/routeParams';
+import { selectSeries } from '../../../../shared/offline/account/accountSelectors';
+import { useAppSelector } from '../../../../shared/store/storeHooks';
 import { Card } from '../../../../shared/ui/Card';
 import { SectionTitle } from '../../../../shared/ui/SectionTitle';
 import { AttachmentsPanel } from '../../../attachments/components/AttachmentsPanel';
@@ -22,6 +26,9 @@ export function OpenDebtEditor(props: ScreenProps<'DebtEditor'>): ReactNode {
   const { t } = useTranslation();
   const { form, originalDebt, refusedWrite, draftFiles, setDraftFiles, saveDebt } =
     useDebtEditor(props);
+  const series = useAppSelector((state) =>
+    selectSeries(state, originalDebt?.parentSeriesId ?? null),
+  );
   const isClaimed = originalDebt?.status === 'claimed';
   const hasPayments = originalDebt && getPaidAmount(originalDebt) !== undefined;
 
@@ -38,15 +45,27 @@ export function OpenDebtEditor(props: ScreenProps<'DebtEditor'>): ReactNode {
           autoFocus={!originalDebt && !refusedWrite}
           isCurrencyFixed={isClaimed || hasPayments}
         />
-        <DebtorField form={form} routeDebtorId={props.route.params.debtorId} />
+        {hasPayments ? (
+          <FixedDebtorField name={originalDebt.debtorName} />
+        ) : (
+          <DebtorField
+            form={form}
+            screenName="DebtEditor"
+            routeDebtorId={props.route.params.debtorId}
+          />
+        )}
 
         <TitleField form={form} />
       </Card>
       <SectionTitle icon="calendar-outline" title={t('debts.editor.dates')} />
       <Card>
-        <DateFields form={form} canChangeStartDate={!isClaimed} />
+        <DateFields form={form} canChangeStartDate={!isClaimed && !hasPayments} />
         <LoanDateField form={form} />
-        <RecurrenceField form={form} isNewDebt={!originalDebt} />
+        {series ? (
+          <SeriesLinkField series={series} />
+        ) : (
+          <RecurrenceField form={form} isNewDebt={!originalDebt} />
+        )}
       </Card>
       <ReminderCard form={form} debt={originalDebt} />
       <SectionTitle icon="document-text-outline" title={t('debts.editor.notesAndFiles')} />

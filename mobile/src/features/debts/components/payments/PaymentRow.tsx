@@ -1,10 +1,18 @@
-import { type Debt, isUnpaidStatus, type Payment } from '@dueleaf/domain';
+import {
+  type Debt,
+  isUnpaidStatus,
+  listDeletedShares,
+  type Payment,
+  sumAmounts,
+} from '@dueleaf/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../../../shared/i18n/useFormatters';
+import { listLumpSumShares } from '../../../../shared/offline/account/account';
+import { selectAccount } from '../../../../shared/offline/account/accountSelectors';
 import { useSubmitWrite } from '../../../../shared/offline/queue/useSubmitWrite';
-import { useAppSelector } from '../../../../shared/store/storeHooks';
+import { useAppSelector, useAppStore } from '../../../../shared/store/storeHooks';
 import { joinDetails } from '../../../../shared/text/joinDetails';
 import { AppText } from '../../../../shared/ui/AppText';
 import { SquareButton } from '../../../../shared/ui/controls/SquareButton';
@@ -18,13 +26,24 @@ export function PaymentRow({ payment, debt }: { payment: Payment; debt: Debt }):
   const { formatMoney, formatRelativeDay } = useFormatters();
   const requestConfirmation = useConfirmation();
   const submitWrite = useSubmitWrite();
+  const store = useAppStore();
   const isPending = useAppSelector((state) => !(payment.id in state.cache.records.payments));
   const amount = formatMoney(payment.amountMinor, payment.currency);
 
   function confirmDeletion(): void {
+    const shares = listLumpSumShares(selectAccount(store.getState()), payment.id);
+    const deletedPayments = listDeletedShares(shares, payment.id).map((share) => share.payment);
+    const values = {
+      name: debt.debtorName,
+      amount: formatMoney(sumAmounts(deletedPayments), payment.currency),
+    };
+
     requestConfirmation({
       title: t('payments.deleteDialog.title'),
-      message: t('payments.deleteDialog.message', { name: debt.debtorName, amount }),
+      message: t(
+        `payments.deleteDialog.${deletedPayments.length > 1 ? 'severalDebts' : 'message'}`,
+        values,
+      ),
       confirmLabel: t('common.delete'),
       isDestructive: true,
       onConfirm: () =>

@@ -1,4 +1,4 @@
-import { isUnpaidStatus, type Debt } from '@dueleaf/domain';
+import { type Debt, isUnpaidStatus, sortPaymentsByDate } from '@dueleaf/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -23,7 +23,7 @@ export function PaymentsPanel({ debt }: { debt: Debt }): ReactNode {
       {payments.length > 0 && <SectionTitle icon="cash-outline" title={t('payments.title')} />}
       {(isEditable || payments.length > 0) && (
         <Panel>
-          {payments.map((payment) => (
+          {sortPaymentsByDate(payments).map((payment) => (
             <PaymentRow key={payment.id} payment={payment} debt={debt} />
           ))}
           {isEditable && <ActionRow label={t('payments.record')} onPress={openDialog} />}

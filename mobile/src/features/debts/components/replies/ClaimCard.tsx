@@ -1,20 +1,25 @@
-import { type Debt, getConfirmedAmountMinor } from '@dueleaf/domain';
+import type { Debt } from '@dueleaf/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useFormatters } from '../../../shared/i18n/useFormatters';
-import { MIN_TOUCH_SIZE, SPACING } from '../../../shared/theme/metrics';
-import { useTheme } from '../../../shared/theme/theme';
-import { AppText } from '../../../shared/ui/AppText';
-import { Card } from '../../../shared/ui/Card';
-import { Button } from '../../../shared/ui/controls/Button';
-import { ButtonRow } from '../../../shared/ui/controls/ButtonRow';
-import { Tappable } from '../../../shared/ui/controls/Tappable';
-import { Icon } from '../../../shared/ui/Icon';
-import { Column } from '../../../shared/ui/Stack';
-import { useDebtActions } from '../hooks/useDebtActions';
+import { ClaimAnswers } from './ClaimAnswers';
+import { ClaimDetails } from './ClaimDetails';
+import { useFormatters } from '../../../../shared/i18n/useFormatters';
+import { getStatusActionRecords } from '../../../../shared/offline/account/account';
+import { selectAccount } from '../../../../shared/offline/account/accountSelectors';
+import { useAppSelector } from '../../../../shared/store/storeHooks';
+import { joinDetails } from '../../../../shared/text/joinDetails';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../../shared/theme/metrics';
+import { useTheme } from '../../../../shared/theme/theme';
+import { useLocalTime } from '../../../../shared/time/useLocalTime';
+import { AppText } from '../../../../shared/ui/AppText';
+import { Card } from '../../../../shared/ui/Card';
+import { Tappable } from '../../../../shared/ui/controls/Tappable';
+import { Icon } from '../../../../shared/ui/Icon';
+import { Column } from '../../../../shared/ui/Stack';
+import { summarizeClaim } from '../../model/claimSummary';
 
 interface ClaimCardProps {
   debt: Debt;
@@ -26,8 +31,10 @@ export function ClaimCard({ debt, hasDebtLink }: ClaimCardProps): ReactNode {
   const navigation = useNavigation();
   const backgroundColor = useTheme().palette.warningContainer;
   const { formatMoney } = useFormatters();
-  const { changeStatus } = useDebtActions(debt);
-  const amount = formatMoney(getConfirmedAmountMinor(debt), debt.currency);
+  const { today } = useLocalTime();
+  const account = useAppSelector(selectAccount);
+  const claim = summarizeClaim(getStatusActionRecords(account, debt.id), today);
+  const amount = formatMoney(claim.claimedMinor, debt.currency);
 
   return (
     <Card style={{ backgroundColor }}>
@@ -38,7 +45,7 @@ export function ClaimCard({ debt, hasDebtLink }: ClaimCardProps): ReactNode {
             style={styles.link}
           >
             <AppText variant="label" numberOfLines={1} style={styles.linkLabel}>
-              {debt.title}
+              {joinDetails(claim.shares.map((share) => share.debt.title))}
             </AppText>
             <Icon name="chevron-forward" size={16} color="text" />
           </Tappable>
@@ -52,14 +59,8 @@ export function ClaimCard({ debt, hasDebtLink }: ClaimCardProps): ReactNode {
             : t('debts.claim.message')}
         </AppText>
       </Column>
-      <ButtonRow>
-        <Button
-          variant="destructive"
-          label={t('debts.claim.reject')}
-          onPress={() => changeStatus('reject')}
-        />
-        <Button label={t('debts.claim.confirm')} onPress={() => changeStatus('confirm')} />
-      </ButtonRow>
+      <ClaimDetails debt={debt} claim={claim} />
+      <ClaimAnswers debt={debt} claim={claim} />
     </Card>
   );
 }

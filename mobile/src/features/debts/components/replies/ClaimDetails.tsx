@@ -1,0 +1,59 @@
+import type { Debt } from '@dueleaf/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AmountList } from './AmountList';
+import { useFormatters } from '../../../../shared/i18n/useFormatters';
+import { selectAccount } from '../../../../shared/offline/account/accountSelectors';
+import { useAppSelector } from '../../../../shared/store/storeHooks';
+import { joinDetails } from '../../../../shared/text/joinDetails';
+import { AppText } from '../../../../shared/ui/AppText';
+import { useClaimWarnings } from '../../hooks/useClaimWarnings';
+import type { ClaimSummary } from '../../model/claimSummary';
+
+/** What the lender needs to know before answering `claim`. */
+export function ClaimDetails({ debt, claim }: { debt: Debt; claim: ClaimSummary }): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney, formatDay, formatRelativeDay } = useFormatters();
+  const debts = useAppSelector((state) => selectAccount(state).debts);
+  const warnings = useClaimWarnings(debt, claim);
+  const { shares, recentPayments, matchingPayment } = claim;
+
+  const shareRows = shares.map(({ debt: { id, title, outstandingMinor }, amountMinor }) => ({
+    id,
+    label:
+      amountMinor === outstandingMinor
+        ? t('debts.claim.paidOff', { title })
+        : t('debts.claim.remainder', {
+            title,
+            amount: formatMoney(outstandingMinor - amountMinor, debt.currency),
+          }),
+    amount: formatMoney(amountMinor, debt.currency),
+  }));
+  const paymentRows = recentPayments.map(({ id, paidDate, payments, amountMinor, currency }) => ({
+    id,
+    label: joinDetails([
+      formatRelativeDay(paidDate),
+      payments.map(({ debtId }) => debts[debtId]?.title).join(', '),
+    ]),
+    amount: formatMoney(amountMinor, currency),
+  }));
+
+  return (
+    <>
+      {warnings && <AppText variant="strongSmall">{warnings}</AppText>}
+      {matchingPayment && (
+        <AppText variant="strongSmall">
+          {t('debts.claim.matchingPayment', {
+            amount: formatMoney(matchingPayment.amountMinor, matchingPayment.currency),
+            date: formatDay(matchingPayment.paidDate),
+          })}
+        </AppText>
+      )}
+      {shareRows.length > 1 && <AmountList title={t('debts.claim.covers')} rows={shareRows} />}
+      {paymentRows.length > 0 && (
+        <AmountList title={t('debts.claim.recentPayments')} rows={paymentRows} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import {
+  type CalendarDate,
+  type Debt,
+  type DebtShare,
+  findPaymentMatchingClaim,
+  getClaimedMinor,
+  getConfirmedAmountMinor,
+  listDebtsOfClaim,
+  listRecentPayments,
+  type LumpSum,
+  type StatusActionRecords,
+  sumAmounts,
+} from '@dueleaf/domain';
+
+import { isDisputed } from './attention';
+
+export interface ClaimSummary {
+  /** The amount as the debtor gave it. */
+  claimedMinor: number;
+  /** What Confirm records on each debt of the claim. */
+  shares: DebtShare[];
+  confirmedMinor: number;
+  /** The part of `claimedMinor` that is no longer owed. */
+  excessMinor: number;
+  disputedDebts: Debt[];
+  recentPayments: LumpSum[];
+  /** A recent payment that may be the claimed one. */
+  matchingPayment: LumpSum | undefined;
+}
+
+export function summarizeClaim(
+  { debt, claimedDebts, debtorPayments }: StatusActionRecords,
+  today: CalendarDate,
+): ClaimSummary {
+  const debts = listDebtsOfClaim(debt, claimedDebts);
+  const shares = debts.map((item) => ({ debt: item, amountMinor: getConfirmedAmountMinor(item) }));
+  const claimedMinor = getClaimedMinor(debt);
+  const confirmedMinor = sumAmounts(shares);
+
+  return {
+    claimedMinor,
+    shares,
+    confirmedMinor,
+    excessMinor: claimedMinor - confirmedMinor,
+    disputedDebts: debts.filter(isDisputed),
+    recentPayments: listRecentPayments(debtorPayments, today),
+    matchingPayment: findPaymentMatchingClaim(debt, debtorPayments, today),
+  };
+}
+
+/** Returns one debt per waiting claim, because a claim that covers several is answered once. */
+export function listWaitingClaims(debts: readonly Debt[]): Debt[] {
+  const claimedDebts = debts.filter(({ status }) => status === 'claimed');
+
+  return claimedDebts.filter((debt, index) => {
+    const earlierDebts = claimedDebts
+      .slice(0, index)
+      .filter(({ debtorId }) => debtorId === debt.debtorId);
+    return listDebtsOfClaim(debt, earlierDebts).length === 1;
+  });
+}
