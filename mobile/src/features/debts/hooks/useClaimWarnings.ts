@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
 import type { ClaimSummary } from '../model/claimSummary';
 
-/** Returns one paragraph for the excess and for each dispute of `claim`, or undefined for none. */
+/** Returns one sentence for each dispute of `claim`, and one for its excess. */
 export function useClaimWarnings(
   { debtorName, currency }: Debt,
   { confirmedMinor, excessMinor, disputedDebts }: ClaimSummary,
-): string | undefined {
+): string[] {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
 
@@ -22,5 +22,5 @@ export function useClaimWarnings(
     );
   }
 
-  return warnings.length > 0 ? warnings.join('\n\n') : undefined;
+  return warnings;
 }

@@ -20,7 +20,7 @@ export function useConfirmClaim(
   const { getToday } = useLocalTime();
   const requestConfirmation = useConfirmation();
   const submitWrite = useSubmitWrite();
-  const warning = useClaimWarnings(debt, claim);
+  const warnings = useClaimWarnings(debt, claim);
   const { shares, confirmedMinor, matchingPayment } = claim;
   const name = debt.debtorName;
   const amount = formatMoney(confirmedMinor, debt.currency);
@@ -54,7 +54,7 @@ export function useConfirmClaim(
     requestConfirmation({
       title: t('debts.dialogs.confirm.title'),
       message: describeResult(),
-      warning,
+      warning: warnings.length > 0 ? warnings.join('\n\n') : undefined,
       confirmLabel: t('debts.dialogs.confirm.confirm'),
       cancelLabel: t('debts.dialogs.goBack'),
       onConfirm: submitConfirmation,

@@ -30,7 +30,7 @@ function storeChanges(account: Account, baseAccount: Account, changes: AccountCh
   }
 
   const { newDebtors = [], updatedDebtors = [], newSeries = [], updatedSeries = [] } = changes;
-  const { newDebts = [], updatedDebts = [] } = changes;
+  const { newDebts = [], updatedDebts = [], newPayments = [], updatedPayments = [] } = changes;
   const renamedDebtors = updatedDebtors.filter(
     ({ id, name }) => account.debtors[id]?.name !== name,
   );
@@ -38,7 +38,7 @@ function storeChanges(account: Account, baseAccount: Account, changes: AccountCh
   storeRecords('debtors', [...newDebtors, ...updatedDebtors], changes.deletedDebtorIds);
   storeRecords('series', [...newSeries, ...updatedSeries], changes.deletedSeriesIds);
   storeRecords('debts', [...newDebts, ...updatedDebts], changes.deletedDebtIds);
-  storeRecords('payments', changes.newPayments, changes.deletedPaymentIds);
+  storeRecords('payments', [...newPayments, ...updatedPayments], changes.deletedPaymentIds);
   storeRecords('attachments', changes.newAttachments, changes.deletedAttachmentIds);
   renamedDebtors.forEach((debtor) => storeRecords('debts', listRenamedDebts(account, debtor)));
   account.user = changes.user ?? account.user;

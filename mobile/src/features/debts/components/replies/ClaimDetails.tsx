@@ -1,6 +1,7 @@
 import type { Debt } from '@dueleaf/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AmountList } from './AmountList';
 import { useFormatters } from '../../../../shared/i18n/useFormatters';
@@ -8,6 +9,8 @@ import { selectAccount } from '../../../../shared/offline/account/accountSelecto
 import { useAppSelector } from '../../../../shared/store/storeHooks';
 import { joinDetails } from '../../../../shared/text/joinDetails';
 import { AppText } from '../../../../shared/ui/AppText';
+import { Icon } from '../../../../shared/ui/Icon';
+import { Column, Row } from '../../../../shared/ui/Stack';
 import { useClaimWarnings } from '../../hooks/useClaimWarnings';
 import type { ClaimSummary } from '../../model/claimSummary';
 
@@ -19,6 +22,14 @@ export function ClaimDetails({ debt, claim }: { debt: Debt; claim: ClaimSummary 
   const warnings = useClaimWarnings(debt, claim);
   const { shares, recentPayments, matchingPayment } = claim;
 
+  const matchWarnings = matchingPayment
+    ? [
+        t('debts.claim.matchingPayment', {
+          amount: formatMoney(matchingPayment.amountMinor, matchingPayment.currency),
+          date: formatDay(matchingPayment.paidDate),
+        }),
+      ]
+    : [];
   const shareRows = shares.map(({ debt: { id, title, outstandingMinor }, amountMinor }) => ({
     id,
     label:
@@ -41,15 +52,14 @@ export function ClaimDetails({ debt, claim }: { debt: Debt; claim: ClaimSummary 
 
   return (
     <>
-      {warnings && <AppText variant="strongSmall">{warnings}</AppText>}
-      {matchingPayment && (
-        <AppText variant="strongSmall">
-          {t('debts.claim.matchingPayment', {
-            amount: formatMoney(matchingPayment.amountMinor, matchingPayment.currency),
-            date: formatDay(matchingPayment.paidDate),
-          })}
-        </AppText>
-      )}
+      {[...warnings, ...matchWarnings].map((warning) => (
+        <Row key={warning} style={styles.warning}>
+          <Icon name="warning-outline" size={18} color="warning" />
+          <Column isFlexible>
+            <AppText variant="small">{warning}</AppText>
+          </Column>
+        </Row>
+      ))}
       {shareRows.length > 1 && <AmountList title={t('debts.claim.covers')} rows={shareRows} />}
       {paymentRows.length > 0 && (
         <AmountList title={t('debts.claim.recentPayments')} rows={paymentRows} />
@@ -57,3 +67,7 @@ export function ClaimDetails({ debt, claim }: { debt: Debt; claim: ClaimSummary 
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  warning: { alignItems: 'flex-start' },
+});
