@@ -70,7 +70,9 @@ export const debtSchema = debtFieldsSchema.extend({
   intervalStartAt: instantSchema
     .nullable()
     .describe('The time from which nextReminderAt counts one interval, if it does'),
-  lastReminderDate: calendarDateSchema.nullable(),
+  lastReminderDate: calendarDateSchema
+    .nullable()
+    .describe('No installment reminder is due for this or an earlier date'),
   syncHoldUntil: instantSchema
     .nullable()
     .describe("Holds the first reminder for a device's queued changes"),

@@ -58,6 +58,21 @@ function getShares(
   return shares;
 }
 
+/** Two claims can have the same `claimedAt`, so an allocation's own debt is searched first. */
+function listAnsweredDebts(debts: Debt[], request: CreateLumpSumRequest): Debt[] {
+  const answeredDebts = new Set(
+    request.claimedAt ? getDebtsClaimedAt(debts, request.claimedAt) : [],
+  );
+
+  for (const { debtId, claimedAt } of request.allocations ?? []) {
+    if (claimedAt) {
+      const candidates = [...debts.filter(({ id }) => id === debtId), ...debts];
+      getDebtsClaimedAt(candidates, claimedAt).forEach((debt) => answeredDebts.add(debt));
+    }
+  }
+  return [...answeredDebts];
+}
+
 /** Records one amount from a debtor on several of their debts. */
 export function applyLumpSum(
   records: LumpSumRecords,
@@ -67,11 +82,6 @@ export function applyLumpSum(
   checkExpectedValues(records.debtor, request.expected);
 
   const shares = getShares(records, request);
-  const claimTimes = new Set(
-    [request, ...(request.allocations ?? [])].map(({ claimedAt }) => claimedAt),
-  );
-  const answeredDebts = [...claimTimes].flatMap((claimedAt) =>
-    claimedAt ? getDebtsClaimedAt(records.debts, claimedAt) : [],
-  );
+  const answeredDebts = listAnsweredDebts(records.debts, request);
   return recordShares({ shares, answeredDebts }, request, context);
 }

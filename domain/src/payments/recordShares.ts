@@ -27,6 +27,18 @@ export function getPaymentNoticeTime({ now, timeZone }: RuleContext): Instant {
   return moveIntoSendWindow(addMilliseconds(now, PAYMENT_NOTICE_DELAY_MS), timeZone);
 }
 
+/** A share that closes a claimed debt ends its claim, even if `answeredDebts` is empty. */
+function findAnsweredClaimTime(
+  { debt, amountMinor }: DebtShare,
+  answeredDebts: Debt[],
+): Instant | null {
+  const answeredDebt = answeredDebts.find(({ id }) => id === debt.id) ?? answeredDebts[0];
+  if (answeredDebt) {
+    return answeredDebt.claimedAt;
+  }
+  return amountMinor === debt.outstandingMinor ? debt.claimedAt : null;
+}
+
 /** One share is stored under `fields.id`. Several are stored as a lump sum with that id. */
 function buildPayments(
   { shares, answeredDebts }: Allocation,
@@ -55,10 +67,7 @@ function buildPayments(
       receivedCurrency: fields.receivedCurrency ?? null,
       paidDate: fields.paidDate ?? context.today,
       note: fields.note ?? null,
-      // A payment that closes a claimed debt ends its claim too.
-      claimedAt:
-        answeredDebts[0]?.claimedAt ??
-        (amountMinor === debt.outstandingMinor ? debt.claimedAt : null),
+      claimedAt: findAnsweredClaimTime({ debt, amountMinor }, answeredDebts),
       planVersion: debt.planVersion,
       noticeAt: notifyDebtor && allowsPaymentNotice(debt) ? getPaymentNoticeTime(context) : null,
       createdAt: context.now,
@@ -88,7 +97,13 @@ function subtractPayment(
   if (debt.outstandingMinor === 0) {
     return setDebtStatus(debt, 'paid', context);
   }
-  return answersClaim ? resumeAfterInterval(debt, context) : recomputeNextReminder(debt, context);
+
+  // The reminder that a rejection has scheduled would ask for the next installment early.
+  const outdatesRejection =
+    debt.installmentPlan !== null && debt.unsentAnswers.length < previous.unsentAnswers.length;
+  return answersClaim || outdatesRejection
+    ? resumeAfterInterval(debt, context)
+    : recomputeNextReminder(debt, context);
 }
 
 /** Records one payment per share. Every rule that records a payment ends here. */

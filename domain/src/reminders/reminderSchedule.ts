@@ -8,6 +8,7 @@ import type { Debt } from '../debts/debtSchemas';
 import { setDebtStatus, updateDebt } from '../debts/debtState';
 import { getInitialStatus } from '../debts/debtStatus';
 import { getInstallmentReminderTime } from '../installments/installmentReminders';
+import { isDebtOverdue } from '../installments/installments';
 import type { RuleContext } from '../rules/ruleContext';
 
 /** Returns the first time from `dueAt` at which `debt` may be reminded, or null if there is none. */
@@ -77,9 +78,16 @@ export function resumeAtNextWindow(debt: Debt, context: RuleContext): Debt {
   return scheduleReminderAt(setDebtStatus(debt, 'active', context), dueAt, context);
 }
 
-/** Returns a claimed debt to active, with its next reminder after one interval. */
-export function resumeAfterInterval(debt: Debt, context: RuleContext): Debt {
-  return restartInterval(setDebtStatus(debt, 'active', context), context);
+/**
+ * Returns a claimed debt to active, with its next reminder after one interval. An installment plan
+ * without arrears continues on its own schedule.
+ */
+export function resumeAfterInterval(claimedDebt: Debt, context: RuleContext): Debt {
+  const debt = setDebtStatus(claimedDebt, 'active', context);
+  const lastReminderDate = isDebtOverdue(debt, context.today)
+    ? context.today
+    : debt.lastReminderDate;
+  return restartInterval({ ...debt, lastReminderDate }, context);
 }
 
 /** Drops the deliveries and the interval of the previous recipient. Any other wait remains. */

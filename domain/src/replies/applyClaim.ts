@@ -5,6 +5,7 @@ import { addMilliseconds, DAY_MS } from '../dates/instants';
 import type { Debt } from '../debts/debtSchemas';
 import { setDebtStatus } from '../debts/debtState';
 import { getNextStatus } from '../debts/debtStatus';
+import { getArrearsMinor } from '../installments/installments';
 import { allocateAmount } from '../payments/allocateAmount';
 import { resumeAfterInterval, resumeAtNextWindow } from '../reminders/reminderSchedule';
 import { type Changes, groupEvents, type NewAuditEvent } from '../rules/changes';
@@ -69,7 +70,7 @@ export function applyClaimWithdrawal(
   }));
   return {
     updatedDebts: debts.map((claimedDebt) =>
-      claimedDebt.installmentPlan
+      claimedDebt.installmentPlan && getArrearsMinor(claimedDebt, context.today) === 0
         ? resumeAfterInterval(claimedDebt, context)
         : resumeAtNextWindow(claimedDebt, context),
     ),
