@@ -8,7 +8,7 @@ import { applyPayment, type PaymentRecords } from '../payments/applyPayment';
 import type { Payment } from '../payments/paymentSchemas';
 import { recordShares } from '../payments/recordShares';
 import { applyClaimRejection } from '../replies/applyClaimRejection';
-import { getConfirmedAmountMinor, listDebtsOfClaim, throwClaimAnswered } from '../replies/claims';
+import { listConfirmedShares, listDebtsOfClaim, throwClaimAnswered } from '../replies/claims';
 import type { Changes } from '../rules/changes';
 import { checkExpectedValues } from '../rules/expectedValues';
 import type { RuleContext } from '../rules/ruleContext';
@@ -33,10 +33,7 @@ function confirmClaim(
   context: RuleContext,
 ): Changes {
   const answeredDebts = listDebtsOfClaim(debt, claimedDebts);
-  const shares = answeredDebts.map((item) => ({
-    debt: item,
-    amountMinor: getConfirmedAmountMinor(item),
-  }));
+  const shares = listConfirmedShares(answeredDebts);
   if (expectedTotalMinor !== undefined) {
     checkExpectedValues({ totalMinor: sumAmounts(shares) }, { totalMinor: expectedTotalMinor });
   }

@@ -2,6 +2,7 @@ import type { Answer } from './replySchemas';
 import { ApiError } from '../api/ApiError';
 import { addDays, type CalendarDate, type Instant } from '../dates/calendarDate';
 import type { Debt } from '../debts/debtSchemas';
+import { allocateAmount, type DebtShare } from '../payments/allocateAmount';
 import { groupPayments } from '../payments/groupPayments';
 import type { LumpSum, Payment } from '../payments/paymentSchemas';
 
@@ -35,9 +36,22 @@ export function getDebtsClaimedAt(debts: readonly Debt[], claimedAt: Instant): D
   return listDebtsOfClaim(debt ?? throwClaimAnswered(claimedAt), debts);
 }
 
-/** What `confirm` records on `debt`. The claim can exceed what is still outstanding. */
+/** What `confirm` records for a claim on `debt` alone, which can exceed what is outstanding. */
 export function getConfirmedAmountMinor({ claimedAmountMinor, outstandingMinor }: Debt): number {
   return Math.min(claimedAmountMinor ?? outstandingMinor, outstandingMinor);
+}
+
+/**
+ * What `confirm` records on the `debts` of one claim. The claim is allocated again, because a
+ * payment or an edit may have left one of them with less than its share.
+ */
+export function listConfirmedShares(debts: readonly Debt[]): DebtShare[] {
+  const claimedMinor = debts.reduce(
+    (sum, debt) => sum + (debt.claimedAmountMinor ?? debt.outstandingMinor),
+    0,
+  );
+  const outstandingMinor = debts.reduce((sum, debt) => sum + debt.outstandingMinor, 0);
+  return allocateAmount(debts, Math.min(claimedMinor, outstandingMinor));
 }
 
 export function getRecentPaymentsStartDate(today: CalendarDate): CalendarDate {
