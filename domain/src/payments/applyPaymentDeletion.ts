@@ -16,11 +16,14 @@ export interface PaymentWithDebt {
 
 /**
  * Returns what deleting the payment `paymentId` deletes: all `shares` of its lump sum if all of their
- * debts are open, and otherwise that payment alone.
+ * debts are open or `paymentId` is their `lumpSumId`, and otherwise that payment alone.
  */
 export function listDeletedShares(shares: PaymentWithDebt[], paymentId: string): PaymentWithDebt[] {
   const areAllOpen = shares.every(({ debt }) => isOpenStatus(debt.status));
-  return areAllOpen ? shares : shares.filter(({ payment }) => payment.id === paymentId);
+  const isLumpSumId = shares.some(({ payment }) => payment.lumpSumId === paymentId);
+  return areAllOpen || isLumpSumId
+    ? shares
+    : shares.filter(({ payment }) => payment.id === paymentId);
 }
 
 function restoreAmount({ payment, debt }: PaymentWithDebt, context: RuleContext): Debt {

@@ -60,12 +60,13 @@ export async function recordLumpSum(
   return groupPayments(changes.newPayments ?? [])[0];
 }
 
+/** `id` is that of a payment or of a lump sum. */
 export async function deletePayment(transaction: LenderTransaction, id: string): Promise<void> {
-  const { lumpSumId } = (await findPayment(transaction, id)) ?? throwNotFound('payment', id);
-  const lumpSum = await findLumpSum(transaction, lumpSumId ?? id);
+  const lumpSumId = (await findPayment(transaction, id))?.lumpSumId ?? id;
+  const lumpSum = (await findLumpSum(transaction, lumpSumId)) ?? throwNotFound('payment', id);
 
   const shares: PaymentWithDebt[] = [];
-  for (const payment of lumpSum?.payments ?? []) {
+  for (const payment of lumpSum.payments) {
     shares.push({ payment, debt: await getDebt(transaction, payment.debtId) });
   }
   await saveChanges(transaction, applyPaymentDeletion(shares, id, transaction));
