@@ -54,10 +54,15 @@ function selectWording({ debts, channel, today }: ReminderSubject): ReminderCont
   if (debts.length > 1) {
     return 'digest';
   }
-  if (debts.some((debt) => !debt.sentChannels.includes(channel))) {
-    return 'first';
+
+  const isFirst = debts.some((debt) => !debt.sentChannels.includes(channel));
+  if (!debts.some((debt) => isDebtOverdue(debt, today))) {
+    return isFirst ? 'first' : 'upcoming';
   }
-  return debts.some((debt) => isDebtOverdue(debt, today)) ? 'overdue' : 'upcoming';
+
+  // Every other `first` text asks for payment by the due date, and does not state the delay.
+  const isFriendlyEmail = channel === 'email' && debts[0]?.reminderTone === 'friendly';
+  return isFirst && isFriendlyEmail ? 'first' : 'overdue';
 }
 
 /** Scheduled reminders link to the statement, except an SMS about one debt, which has no room. */

@@ -4,6 +4,7 @@ import type { DebtSummary, ReminderContent } from './reminderContent';
 import type { CalendarDate } from '../dates/calendarDate';
 import { formatDate } from '../dates/formatDate';
 import { formatAmount } from '../money/formatAmount';
+import type { Answer } from '../replies/replySchemas';
 import { isolateText } from '../text/displayText';
 
 interface EmailDebt {
@@ -69,12 +70,24 @@ function quoteLender(message: string, { lenderName, locale }: ReminderContent): 
   return fillTemplate(getMessageTexts(locale).email.quote, values);
 }
 
-function composeAnswers({ title, answers }: DebtSummary, content: ReminderContent): string[] {
+/** The answer to a claim over several debts is stated once, with all of their titles. */
+function composeAnswers(content: ReminderContent): string[] {
   const texts = getMessageTexts(content.locale).email.answers;
-  const values = { lenderName: isolateText(content.lenderName), title: isolateText(title) };
+  const lenderName = isolateText(content.lenderName);
 
-  return answers.flatMap(({ type, message }) => [
-    fillTemplate(texts[type], values),
+  const groups = new Map<string, Answer & { titles: string[] }>();
+  for (const { title, answers } of content.debts) {
+    for (const answer of answers) {
+      const key = JSON.stringify([answer.type, answer.message]);
+      groups.set(key, {
+        ...answer,
+        titles: [...(groups.get(key)?.titles ?? []), isolateText(title)],
+      });
+    }
+  }
+
+  return [...groups.values()].flatMap(({ type, message, titles }) => [
+    fillTemplate(texts[type], { lenderName, title: titles.join(', ') }),
     ...(message ? [quoteLender(message, content)] : []),
   ]);
 }
@@ -115,7 +128,7 @@ export function composeReminderEmail(content: ReminderContent): ReminderEmail {
   const parts = {
     subject: fillTemplate(texts[tone][wording].subject, values),
     greeting: fillTemplate(texts.greeting, values),
-    answers: content.debts.flatMap((debt) => composeAnswers(debt, content)),
+    answers: composeAnswers(content),
     introduction: fillTemplate(texts[tone][wording].introduction, values),
     personalLines: content.personalLines.map((line) => quoteLender(line, content)),
     totals: wording === 'digest' ? composeTotals(content) : [],
