@@ -70,7 +70,7 @@ function findPaymentViolations(
   debt: CheckedFields,
   { previous, payments = [], submittedDate }: DebtRuleContext,
 ): DebtViolation[] {
-  const { debtorId, amountMinor, currency, loanDate, startDate } = debt;
+  const { debtorId, amountMinor, currency, loanDate = null, startDate } = debt;
   const [firstPayment] = sortPaymentsByDate(payments);
   if (!previous || !firstPayment) {
     return [];
@@ -100,12 +100,11 @@ function findPaymentViolations(
         field: 'startDate',
         message: `startDate ${startDate} is in the future, but the debt has payments`,
       },
-    loanDate &&
-      loanDate !== previous.loanDate &&
-      loanDate > firstPayment.paidDate && {
+    loanDate !== previous.loanDate &&
+      (loanDate ?? startDate) > firstPayment.paidDate && {
         code: 'loan_date_after_payment',
         field: 'loanDate',
-        message: `loanDate ${loanDate} is after the first payment's paidDate ${firstPayment.paidDate}`,
+        message: `The loan's date ${loanDate ?? startDate} is after the first payment's paidDate ${firstPayment.paidDate}`,
       },
   );
 }

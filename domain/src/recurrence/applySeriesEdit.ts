@@ -21,7 +21,9 @@ export function editSeriesFields(
     cadence = previous.cadence,
     dueOffsetDays = previous.dueOffsetDays,
   } = request;
-  const template = getSeriesTemplate({ ...previous.template, ...request });
+  // The personal line was written for `previous.debtorId`.
+  const reminderMessage = debtorId === previous.debtorId ? previous.template.reminderMessage : null;
+  const template = getSeriesTemplate({ ...previous.template, reminderMessage, ...request });
   let series = { ...previous, debtorId, cadence, dueOffsetDays, template };
 
   if (cadence !== previous.cadence) {
