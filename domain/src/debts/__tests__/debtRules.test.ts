@@ -26,7 +26,7 @@ describe('findDebtViolations', () => {
   });
 
   it('accepts an unchanged start date that has passed', () => {
-    const context = { ...CONTEXT, submittedDate: '2027-04-01', previousStartDate: '2027-03-01' };
+    const context = { ...CONTEXT, submittedDate: '2027-04-01', previous: VALID_DEBT };
 
     expect(findDebtViolations(VALID_DEBT, context)).toEqual([]);
   });

@@ -10,10 +10,14 @@ const UNSUBSCRIBE_URL = `https://dueleaf.example.com/u/${'u'.repeat(32)}`;
 function composeText(overrides: Partial<ReminderContent & DebtSummary> = {}) {
   const debt: DebtSummary = {
     title: 'Taxi',
+    amountMinor: 125_000,
     outstandingMinor: 125_000,
+    installmentPlan: null,
     currency: 'EUR',
     dueDate: '2027-06-01',
-    isOverdue: false,
+    lastDueDate: '2027-06-01',
+    overdueDayCount: 0,
+    answers: [],
     debtUrl: DEBT_URL,
     ...overrides,
   };
@@ -22,7 +26,11 @@ function composeText(overrides: Partial<ReminderContent & DebtSummary> = {}) {
     locale: 'en-US',
     lenderName: 'Lena Fischer',
     debtorName: 'Sam Carter',
+    tone: 'friendly',
+    personalLines: [],
     debts: [debt],
+    paymentMethods: [],
+    statementUrl: null,
     unsubscribeUrl: UNSUBSCRIBE_URL,
     ...overrides,
   });
@@ -36,22 +44,30 @@ it('states the debt and both links', () => {
 });
 
 describe.each(['en-US', 'es-ES', 'de-DE'])('in %s', (locale) => {
-  it.each(['first', 'upcoming', 'overdue'] as const)(
-    'fits the longest %s text in two segments',
-    (wording) => {
-      const text = composeText({
-        wording,
-        locale,
-        lenderName: 'n'.repeat(80),
-        title: '[t]'.repeat(33),
-        outstandingMinor: 1_000_000_000,
-        currency: 'CHF',
-      });
+  it.each([
+    ['friendly', 'first'],
+    ['friendly', 'upcoming'],
+    ['friendly', 'overdue'],
+    ['firm', 'first'],
+    ['firm', 'upcoming'],
+    ['firm', 'overdue'],
+  ] as const)('fits the longest %s %s text in two segments', (tone, wording) => {
+    const text = composeText({
+      tone,
+      wording,
+      locale,
+      lenderName: 'n'.repeat(80),
+      title: '[t]'.repeat(33),
+      amountMinor: 999_999_999,
+      outstandingMinor: 1_000_000_000,
+      dueDate: '2027-09-30',
+      overdueDayCount: 1000,
+      currency: 'CHF',
+    });
 
-      expect(isGsmText(text)).toBe(true);
-      expect(countSeptets(text)).toBeLessThanOrEqual(306);
-    },
-  );
+    expect(isGsmText(text)).toBe(true);
+    expect(countSeptets(text)).toBeLessThanOrEqual(306);
+  });
 });
 
 it.each([
