@@ -18,6 +18,10 @@ export function getCooldownEnd({ lastManualReminderAt }: Debt): Instant | null {
 }
 
 function checkUsableChannel({ channels }: Debt, debtor: Debtor, context: RuleContext): void {
+  if (channels.length === 0) {
+    throw new ApiError('invalid_status', 'remind is not allowed while channels is empty');
+  }
+
   const restrictions = channels.map((channel) => findChannelRestriction(debtor, channel, context));
   if (restrictions[0] && !restrictions.includes(null)) {
     const message = `channels ${channels.join(', ')} cannot be used: ${restrictions.join(', ')}`;
