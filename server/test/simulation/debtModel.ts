@@ -1,5 +1,7 @@
 import type { Channel, Debt } from '@dueleaf/domain';
 
+import { getLoanReminderTime, type LoanModel } from './loanModel';
+
 // A reference model of the reminder rules. It shares no code with the scheduler: it works on local
 // wall-clock times from Intl, as milliseconds, and never computes when a send window opens.
 
@@ -26,6 +28,9 @@ export interface DebtModel extends Pick<
   lastReminderTime: number | null;
   resumeTime: number;
   pendingSends: Map<Channel, PendingSend>;
+  hasFirstNotice: boolean;
+  /** Set for a debt with an installment plan. */
+  loan?: LoanModel;
 }
 
 export function getWallTime(instant: string, timeZone: string) {
@@ -44,7 +49,14 @@ export function isInWindow(wallTime: number) {
 
 export function createDebtModel(debt: Debt, wallTime: number): DebtModel {
   const status = debt.startDate > getWallDate(wallTime) ? 'scheduled' : 'active';
-  return { ...debt, status, lastReminderTime: null, resumeTime: 0, pendingSends: new Map() };
+  return {
+    ...debt,
+    status,
+    lastReminderTime: null,
+    resumeTime: 0,
+    pendingSends: new Map(),
+    hasFirstNotice: false,
+  };
 }
 
 export function setStatus(model: DebtModel, status: DebtModel['status'], wallTime: number) {
@@ -68,10 +80,29 @@ function getDueTime(model: DebtModel) {
   if (status !== 'active' || remindersPaused) {
     return Infinity;
   }
-  return lastReminderTime ? lastReminderTime + reminderIntervalDays * DAY_MS : resumeTime;
+  if (!lastReminderTime) {
+    return resumeTime;
+  }
+
+  const intervalEndTime = lastReminderTime + reminderIntervalDays * DAY_MS;
+  return model.loan
+    ? getLoanReminderTime(model.loan, lastReminderTime, intervalEndTime)
+    : intervalEndTime;
 }
 
-/** Applies one scheduler run to a lender's debts. A digest includes the debtor's other debts of the day. */
+/** Whether the reminder of `dueModel` also covers `model`, which is not due yet. */
+function sharesReminder(model: DebtModel, dueModel: DebtModel) {
+  return (
+    getDueTime(model) < Infinity &&
+    model.hasFirstNotice &&
+    !model.loan &&
+    model.debtorId === dueModel.debtorId &&
+    model.reminderIntervalDays === dueModel.reminderIntervalDays &&
+    model.channels.join() === dueModel.channels.join()
+  );
+}
+
+/** Applies one scheduler run to a lender's debts. */
 export function startDueReminders(models: DebtModel[], wallTime: number) {
   const today = getWallDate(wallTime);
   for (const model of models.filter(
@@ -82,11 +113,13 @@ export function startDueReminders(models: DebtModel[], wallTime: number) {
 
   const dueModels = models.filter((model) => getDueTime(model) <= wallTime && isInWindow(wallTime));
   const windowEnd = Date.parse(`${today}T20:00Z`);
-  for (const model of models) {
-    if (
+  const modelsOfDay = models.filter(
+    (model) =>
       getDueTime(model) < windowEnd &&
-      dueModels.some(({ debtorId }) => debtorId === model.debtorId)
-    ) {
+      dueModels.some(({ debtorId }) => debtorId === model.debtorId),
+  );
+  for (const model of models) {
+    if (modelsOfDay.some((dueModel) => dueModel === model || sharesReminder(model, dueModel))) {
       startReminder(model, wallTime, []);
     }
   }
@@ -109,6 +142,7 @@ export function predictAttempts(
     model.pendingSends.delete(channel);
     if (!failingChannels.includes(channel)) {
       model.lastReminderTime = wallTime;
+      model.hasFirstNotice = true;
     } else if (kind !== 'retry') {
       model.pendingSends.set(channel, { earliestTime: wallTime + HOUR_MS, kind: 'retry' });
     }

@@ -1,18 +1,18 @@
 import type { Channel } from '@dueleaf/domain';
 
 import { isInWindow, predictAttempts, startDueReminders } from './debtModel';
-import { createSimulatedLender, type SimulatedLender } from './simulatedLender';
+import { createSimulatedLender, type LenderProfile, type SimulatedLender } from './simulatedLender';
 import { generateSteps, type SimulationStep } from './simulationSteps';
 import { startTestServer } from '../startTestServer';
 
 const START_TIME = '2027-01-01T00:00:00.000Z';
 const END_TIME = '2028-01-05T00:00:00.000Z';
-const TIME_ZONES = [
-  'Europe/Berlin',
-  'America/Los_Angeles',
-  'Asia/Kolkata',
-  'America/Santiago',
-  'Pacific/Auckland',
+const LENDER_PROFILES: LenderProfile[] = [
+  { timeZone: 'Europe/Berlin', paymentPattern: 'onTime' },
+  { timeZone: 'America/Los_Angeles', paymentPattern: 'late' },
+  { timeZone: 'Asia/Kolkata', paymentPattern: 'early' },
+  { timeZone: 'America/Santiago', paymentPattern: 'inPart' },
+  { timeZone: 'Pacific/Auckland', paymentPattern: 'late' },
 ];
 
 /** In-memory senders that record every attempt and refuse those on `failingChannels`. */
@@ -58,6 +58,8 @@ function compareWithModel(
       debtId: model.id,
       channel,
       status: model.status,
+      paymentPattern: model.loan?.paymentPattern,
+      paymentCount: model.loan?.paymentCount,
       isInWindow: isInWindow(wallTime),
       hasFailed: step.failingChannels.includes(channel),
       expectedKind: expected.find((attempt) => attempt.channel === channel)?.kind,
@@ -77,7 +79,7 @@ export async function runSimulation(databaseUrl: string, seed: number) {
 
   try {
     const lenders = await Promise.all(
-      TIME_ZONES.map((timeZone) => createSimulatedLender(workers[0], timeZone)),
+      LENDER_PROFILES.map((profile) => createSimulatedLender(workers[0], profile)),
     );
     const observations = [];
     for (const step of generateSteps(seed, START_TIME, END_TIME)) {
@@ -85,6 +87,7 @@ export async function runSimulation(databaseUrl: string, seed: number) {
       state.failingChannels = step.failingChannels;
       workers.forEach((worker) => worker.setTime(step.at));
 
+      await Promise.all(lenders.map((lender) => lender.recordDueLoanPayment()));
       await lenders[step.lenderIndex % lenders.length].applyAction(step);
       await Promise.all(workers.map((worker) => worker.runDueJobs()));
 

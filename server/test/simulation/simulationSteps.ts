@@ -23,6 +23,7 @@ const stepArbitrary = fc.record({
   ),
   lenderIndex: fc.nat(),
   debtIndex: fc.nat(),
+  answersClaim: fc.boolean(),
   startDelayDays: fc.constantFrom(0, 0, 1, 5),
   settings: fc.record({
     channels: channelsArbitrary,

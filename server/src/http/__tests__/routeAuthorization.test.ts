@@ -50,7 +50,12 @@ async function setUpRouteList() {
   return { server, routes: routes.filter((route) => route.method !== 'HEAD') };
 }
 
-function hasIdInBody({ schema }: Route) {
+function hasIdInBody({ url, schema }: Route) {
+  // This route ignores an unknown id, because a queued change may have deleted the debt.
+  if (url === '/debts/release-reminders') {
+    return false;
+  }
+
   const jsonSchema =
     schema?.body && z.toJSONSchema(schema.body, { io: 'input', unrepresentable: 'any' });
   return /\wIds?":/.test(JSON.stringify(jsonSchema));
@@ -69,8 +74,13 @@ function sendRequest(
   if (url.endsWith('/attachments')) {
     return caller.lender.request(method, path, buildUpload(createPdf()));
   }
-  const debtorId = idOwners.body.idsByResource.debtors;
-  const body = { ...buildDebtRequest(debtorId), ...buildSplitRequest([debtorId]) };
+  const { debtors: debtorId, debts: debtId } = idOwners.body.idsByResource;
+  const body = {
+    ...buildDebtRequest(debtorId),
+    ...buildSplitRequest([debtorId]),
+    sourceDebtorId: debtorId,
+    allocations: [{ debtId, amountMinor: 5000 }],
+  };
   return caller.lender.request(method, path, body);
 }
 

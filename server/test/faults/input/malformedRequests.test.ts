@@ -14,6 +14,7 @@ const RANDOM_RUNS_PER_FIELD = 2;
 const HEADER_NAMES = [
   'authorization',
   'idempotency-key',
+  'queued-changes',
   'content-type',
   'if-none-match',
   'accept-language',

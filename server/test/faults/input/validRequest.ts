@@ -7,6 +7,7 @@ import type { RequestParts } from './sendRequestParts';
 import {
   buildDebtRequest,
   createDebt,
+  createDebtor,
   createLender,
   signIn,
   type TestLender,
@@ -55,6 +56,23 @@ async function setUpPreconditions({ server, lender, debt }: Account, { method, u
     case 'POST /debts/:id/reject':
       await server.submitForm(`/d/${debt.viewToken}/claim`);
       return {};
+    case 'POST /debts/:id/dismiss-dispute':
+      await server.submitForm(`/d/${debt.viewToken}/dispute`, { message: 'Too much' });
+      return {};
+    case 'POST /debts':
+      return {
+        installmentPlan: { amountMinor: 1000, cadence: 'monthly', firstDueDate: '2027-04-01' },
+      };
+    case 'POST /debts/:id/payments':
+      return { expected: { currency: 'EUR' } };
+    case 'POST /debtors/:id/merge':
+      return { sourceDebtorId: (await createDebtor(lender)).id };
+    case 'PATCH /me/payment-methods':
+      return {
+        type: 'paypal',
+        method: { type: 'paypal', handle: 'lena' },
+        expected: { method: null },
+      };
     case 'DELETE /debtors/:id':
       await lender.delete(`/debts/${debt.id}`);
       return {};
@@ -71,11 +89,17 @@ async function setUpPreconditions({ server, lender, debt }: Account, { method, u
 }
 
 /** A schema field that is missing here is sent as undefined, and is still mutated. */
-function buildFieldValues({ debtorId }: Debt) {
+function buildFieldValues({ id: debtId, debtorId }: Debt) {
   const debtFields = buildDebtRequest(debtorId, { notes: 'Row 12', loanDate: '2027-02-01' });
   return {
     ...debtFields,
     debts: [debtFields],
+    debtors: [{ name: 'Ana Ruiz' }],
+    debtIds: [debtId],
+    allocations: [{ debtId, amountMinor: 5000 }],
+    receivedAmountMinor: 5500,
+    receivedCurrency: 'USD',
+    reminderMessage: 'No hurry',
     items: [{ label: 'Lunch', amountMinor: 5000, debtorIds: [debtorId] }],
     totalMinor: 5000,
     name: 'Sam Carter',

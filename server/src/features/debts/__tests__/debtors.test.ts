@@ -87,12 +87,15 @@ describe('editing a debtor', () => {
     expect(server.emails.map((email) => email.to)).toEqual(['typo@example.com', 'sam@example.com']);
   });
 
-  it('discards the replies that came from a replaced address', async () => {
+  it('discards the replies that came from a wrong address', async () => {
     const { server, lender, debtor, debt } = await setUpRemindedDebt();
     await server.submitForm(`/d/${debt.viewToken}/dispute`, { message: 'Wrong person' });
     await server.submitForm(`/d/${debt.viewToken}/promise`, { promisedDate: '2027-03-31' });
 
-    await lender.patch(`/debtors/${debtor.id}`, { email: 'other@example.com' });
+    await lender.patch(`/debtors/${debtor.id}`, {
+      email: 'other@example.com',
+      wasAddressWrong: true,
+    });
 
     expect(await reloadDebt(lender, debt)).toMatchObject({
       disputeMessage: null,

@@ -81,3 +81,18 @@ it('splits more debts than one email holds, and loses none', async () => {
 
   expect(server.emails.map((email) => listViewTokens(email).length)).toEqual([100, 100, 1]);
 });
+
+it('sends one email a week for weekly debts from different days', async () => {
+  const { server, lender, debtor } = await setUpDebtor();
+  for (const startDate of ['2027-03-01', '2027-03-03', '2027-03-05']) {
+    await createDebt(lender, { debtorId: debtor.id, startDate, reminderIntervalDays: 7 });
+    await server.runJobsAt(`${startDate}T10:00:00Z`);
+  }
+  server.emails.length = 0;
+
+  for (const day of ['08', '10', '12', '15', '17', '19']) {
+    await server.runJobsAt(`2027-03-${day}T10:00:00Z`);
+  }
+
+  expect(server.emails.map((email) => listViewTokens(email).length)).toEqual([3, 3]);
+});

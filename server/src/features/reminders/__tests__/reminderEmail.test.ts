@@ -55,9 +55,9 @@ it.each([
 it('escapes markup in the HTML part', async () => {
   const markup = '<i>text</i>';
   const email = await receiveFirstEmail({
-    lender: { displayName: markup },
+    lender: { displayName: markup, isEmailVerified: true },
     debtor: { name: markup },
-    debt: { title: markup },
+    debt: { title: markup, reminderMessage: markup },
   });
 
   expect(email.html).not.toContain(markup);
@@ -71,3 +71,16 @@ it.each(['{{title}}', '$t(email.greeting)', "$& $' $1"])(
     expect(email.subject).toBe(`${displayName} sent you a payment request for “Taxi”`);
   },
 );
+
+it('has the escaped answer to a claim in the next email only', async () => {
+  const { server, lender, debt } = await setUpRemindedDebt({
+    lender: { isEmailVerified: true },
+    debt: { status: 'claimed' },
+  });
+  await lender.post(`/debts/${debt.id}/reject`, { message: '<b>Not yet' });
+
+  await server.runJobsAt('2027-03-02T09:00:00Z');
+  await server.runJobsAt('2027-03-05T09:00:00Z');
+
+  expect(server.emails.map(({ html }) => html.includes('&lt;b&gt;Not yet'))).toEqual([true, false]);
+});

@@ -1,4 +1,4 @@
-import { beforeAll, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 
 import { testDatabaseUrl } from '../../../../test/createTestServer';
 import { runSimulation } from '../../../../test/simulation/runSimulation';
@@ -54,4 +54,30 @@ it('alerts the lender once per failed retry', () => {
 
 it('creates twelve debts of each monthly series', () => {
   expect(result.cyclesPerLender.map((cycles) => cycles.length)).toEqual([12, 12, 12, 12, 12]);
+});
+
+describe('a loan in 12 installments', () => {
+  /** Lists the reminders after the first notice, without their retries. */
+  function listReminders(pattern: string) {
+    return result.observations.filter(
+      ({ paymentPattern, expectedKind }) =>
+        paymentPattern === pattern && expectedKind !== 'immediate' && expectedKind !== 'retry',
+    );
+  }
+
+  it('gets one reminder per installment if it is paid on time', () => {
+    const installmentIndexes = listReminders('onTime').map(({ paymentCount }) => paymentCount);
+
+    expect(installmentIndexes).toEqual([...new Set(installmentIndexes)]);
+    // Downtime can last from a reminder's date until the payment.
+    expect(installmentIndexes.length).toBeGreaterThanOrEqual(9);
+  });
+
+  it('gets no reminder if it is paid early', () => {
+    expect(listReminders('early')).toEqual([]);
+  });
+
+  it.each(['late', 'inPart'])('gets reminders for its arrears with the pattern %s', (pattern) => {
+    expect(listReminders(pattern).length).toBeGreaterThan(24);
+  });
 });

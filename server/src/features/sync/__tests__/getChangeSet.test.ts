@@ -172,3 +172,21 @@ describe('after a cursor', () => {
     expect([secondPage.debtors.length, secondPage.hasMore]).toEqual([1, false]);
   });
 });
+
+describe('messageCounts', () => {
+  it("counts today's messages per debtor and channel", async () => {
+    const { lender, debtor } = await setUpRemindedDebt();
+
+    expect((await fetchChanges(lender)).messageCounts).toEqual({
+      date: '2027-03-01',
+      lenderMessageCount: 1,
+      addresses: [{ debtorId: debtor.id, channel: 'email', messageCount: 1 }],
+    });
+  });
+
+  it('is absent if nothing has changed', async () => {
+    const { lender, cursor } = await setUpSyncedDebt();
+
+    expect((await fetchChanges(lender, cursor)).messageCounts).toBeUndefined();
+  });
+});
