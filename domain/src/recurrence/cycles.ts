@@ -63,7 +63,11 @@ export function getNextCycleFields(series: Series): DebtFields {
 }
 
 /** Creates the debt of cycle `nextCycleIndex`, and advances `series` to the following cycle. */
-export function applyNextCycle(series: Series, debtor: Debtor, context: RuleContext): Changes {
+export function applyNextCycle(
+  series: Series,
+  debtor: Pick<Debtor, 'name'>,
+  context: RuleContext,
+): Changes {
   const values = {
     ...getNextCycleFields(series),
     id: deriveRecordId(`cycle/${series.id}`, context),

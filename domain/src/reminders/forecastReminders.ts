@@ -7,9 +7,11 @@ import { planReminder } from './planReminder';
 import { type Channel, CHANNELS } from './reminderSettings';
 import type { CalendarDate, Instant } from '../dates/calendarDate';
 import { findEarliestInstant, getLatestInstant, isDue } from '../dates/instants';
-import { getLocalDate, type TimeZone } from '../dates/localTime';
+import { getLocalDate, getStartOfDay, type TimeZone } from '../dates/localTime';
 import type { Debtor } from '../debtors/debtorSchemas';
 import type { Debt } from '../debts/debtSchemas';
+import { applyNextCycle } from '../recurrence/cycles';
+import type { Series } from '../recurrence/seriesSchemas';
 import type { Changes } from '../rules/changes';
 import type { RuleContext } from '../rules/ruleContext';
 
@@ -18,6 +20,8 @@ export interface ForecastInput {
   debtor: Pick<Debtor, 'id' | 'optedOutChannels'>;
   /** The debtor's other debts, whose reminders can include `debt`. */
   otherDebts: Debt[];
+  /** The debtor's series. The first reminder of a future cycle can include `debt` too. */
+  series?: Series[];
   messageCounts?: DailyMessageCounts;
 }
 
@@ -33,8 +37,11 @@ interface SchedulerRun {
   reminders: ExpectedReminder[];
 }
 
-/** Bounds the work for a debt whose next reminder is far ahead. Later runs omit `otherDebts`. */
+/** Bounds the work for a debt whose next reminder is far ahead. Later runs have only `debt`. */
 const MAX_RUNS_WITH_OTHER_DEBTS = 60;
+
+/** Spans three reminders at the longest interval, with the shortest cadence. */
+const FUTURE_CYCLE_COUNT = 3;
 
 function replaceDebts(debts: Debt[], { updatedDebts = [] }: Changes): Debt[] {
   const updatedDebtsById = new Map(updatedDebts.map((debt) => [debt.id, debt]));
@@ -45,6 +52,19 @@ function getNextRunTime(debts: Debt[], timeZone: TimeZone): Instant | null {
   return findEarliestInstant(
     debts.flatMap((debt) => [getAdvanceTime(debt, timeZone), getNextDeliveryTime(debt)]),
   );
+}
+
+/** Returns the next cycles of `series` as scheduled debts, which start when a cycle would be created. */
+function listFutureCycles(series: Series, debtorName: string, context: RuleContext): Debt[] {
+  const debts: Debt[] = [];
+  let currentSeries: Series | undefined = series;
+  while (currentSeries?.active && debts.length < FUTURE_CYCLE_COUNT) {
+    const cycleContext = { ...context, writeKey: `forecast/${debts.length}` };
+    const changes = applyNextCycle(currentSeries, { name: debtorName }, cycleContext);
+    debts.push(...(changes.newDebts ?? []));
+    currentSeries = changes.updatedSeries?.[0];
+  }
+  return debts;
 }
 
 function getMessageCounts(
@@ -100,7 +120,7 @@ export function forecastReminders(
   dayCount: number,
   context: RuleContext,
 ): ExpectedReminder[] {
-  const { debt, debtor, otherDebts } = input;
+  const { debt, debtor, otherDebts, series = [] } = input;
   const { timeZone } = context;
   if (debt.channels.every((channel) => findChannelRestriction(debtor, channel, context))) {
     return [];
@@ -108,8 +128,9 @@ export function forecastReminders(
 
   const reminders: ExpectedReminder[] = [];
   const reminderDates = new Set<CalendarDate>();
+  const futureCycles = series.flatMap((item) => listFutureCycles(item, debt.debtorName, context));
   // `debts[0]` is always the simulated state of `debt`.
-  let debts = [debt, ...otherDebts];
+  let debts = [debt, ...otherDebts, ...futureCycles];
 
   for (
     let runIndex = 0;
