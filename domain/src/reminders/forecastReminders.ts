@@ -7,7 +7,7 @@ import { planReminder } from './planReminder';
 import { type Channel, CHANNELS } from './reminderSettings';
 import type { CalendarDate, Instant } from '../dates/calendarDate';
 import { findEarliestInstant, getLatestInstant, isDue } from '../dates/instants';
-import { getLocalDate, getStartOfDay, type TimeZone } from '../dates/localTime';
+import { getLocalDate, type TimeZone } from '../dates/localTime';
 import type { Debtor } from '../debtors/debtorSchemas';
 import type { Debt } from '../debts/debtSchemas';
 import { applyNextCycle } from '../recurrence/cycles';

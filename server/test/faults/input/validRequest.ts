@@ -74,7 +74,7 @@ async function setUpPreconditions({ server, lender, debt }: Account, { method, u
         expected: { method: null },
       };
     case 'DELETE /debtors/:id':
-      await lender.delete(`/debts/${debt.id}`);
+      await lender.request('DELETE', `/debts/${debt.id}`, { applyToSeries: true });
       return {};
     case 'POST /auth/email/signin':
       return { email: lender.email };
