@@ -10,7 +10,6 @@ import {
   type Debt,
   type DebtEditRecords,
   type Debtor,
-  DEFAULT_PAYMENT_VALUES,
   type LenderStatusAction,
   type Payment,
   restartInterval,
@@ -95,13 +94,19 @@ export function createSentDebt(overrides: Partial<Debt> = {}): Debt {
 
 export function createTestPayment(overrides: Partial<Payment> = {}): Payment {
   return {
-    ...DEFAULT_PAYMENT_VALUES,
     id: 'payment',
     debtId: 'taxi',
     amountMinor: 6000,
     currency: 'EUR',
     paidDate: '2027-03-01',
     note: null,
+    kind: 'money',
+    lumpSumId: null,
+    receivedAmountMinor: null,
+    receivedCurrency: null,
+    claimedAt: null,
+    planVersion: 0,
+    noticeAt: null,
     createdAt: START_TIME,
     ...overrides,
   };
