@@ -9,6 +9,7 @@ import {
 import { createSelector } from '@reduxjs/toolkit';
 
 import { selectAccount } from '../offline/account/accountSelectors';
+import { getUpdatedTable } from '../offline/cache/recordsSlice';
 import type { RootState } from '../store/rootState';
 
 export interface ForecastOptions {
@@ -20,12 +21,12 @@ export interface ForecastOptions {
 
 export const selectForecastRecords = createSelector(
   [selectAccount, (state: RootState) => state.cache.records.messageCounts],
-  ({ debts, debtors }, messageCounts) => ({ debts, debtors, messageCounts }),
+  ({ debts, debtors, series }, messageCounts) => ({ debts, debtors, series, messageCounts }),
 );
 
 /** Returns the times of the next messages about `storedDebt`, earliest first. */
 export function forecastSendTimes(
-  { debts, debtors, messageCounts }: ReturnType<typeof selectForecastRecords>,
+  { debts, debtors, series, messageCounts }: ReturnType<typeof selectForecastRecords>,
   storedDebt: Debt,
   context: RuleContext,
   { changes = {}, dayCount = 1 }: ForecastOptions = {},
@@ -40,7 +41,12 @@ export function forecastSendTimes(
     )
     .map((otherDebt) => getUpdatedDebt(otherDebt, changes));
 
-  const input = { debt, debtor, otherDebts, messageCounts };
+  const changedSeries = [...(changes.newSeries ?? []), ...(changes.updatedSeries ?? [])];
+  const debtorSeries = Object.values(getUpdatedTable(series, changedSeries)).filter(
+    ({ debtorId }) => debtorId === debtor.id,
+  );
+
+  const input = { debt, debtor, otherDebts, series: debtorSeries, messageCounts };
   return forecastReminders(input, dayCount, context).map(({ sendAt }) => sendAt);
 }
 

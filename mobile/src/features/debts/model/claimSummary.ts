@@ -4,7 +4,7 @@ import {
   type DebtShare,
   findPaymentMatchingClaim,
   getClaimedMinor,
-  getConfirmedAmountMinor,
+  listConfirmedShares,
   listDebtsOfClaim,
   listRecentPayments,
   type LumpSum,
@@ -33,7 +33,7 @@ export function summarizeClaim(
   today: CalendarDate,
 ): ClaimSummary {
   const debts = listDebtsOfClaim(debt, claimedDebts);
-  const shares = debts.map((item) => ({ debt: item, amountMinor: getConfirmedAmountMinor(item) }));
+  const shares = listConfirmedShares(debts);
   const claimedMinor = getClaimedMinor(debt);
   const confirmedMinor = sumAmounts(shares);
 
