@@ -62,6 +62,7 @@ export * from './payments/validatePayment';
 export * from './payments/validatePaymentMethods';
 export * from './plans/planChecks';
 export * from './plans/planLimits';
+export * from './plans/storageQuota';
 export * from './receipts/receiptSchemas';
 export * from './recurrence/applyDowngrade';
 export * from './recurrence/applySeriesEdit';

@@ -1,6 +1,7 @@
 import { createJobRunner, type JobRunner } from './app/jobRunner';
 import { type IpRateLimits, registerRoutes } from './app/registerRoutes';
 import { createDatabase } from './database/connection';
+import { createLenderLockQueue } from './database/lenderLockQueue';
 import { migrateDatabase } from './database/migrateDatabase';
 import { createPool } from './database/pool';
 import type { HttpApp } from './http/createHttpApp';
@@ -37,7 +38,12 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     statementTimeoutMs: REQUEST_STATEMENT_TIMEOUT_MS,
     onError: (error) => logger.error(error, 'Database connection failed'),
   });
-  const context = { ...services, database: createDatabase(requestPool), logger };
+  const context = {
+    ...services,
+    database: createDatabase(requestPool),
+    lenderLockQueue: createLenderLockQueue(),
+    logger,
+  };
   registerRoutes(app, context, ipRateLimits);
 
   // Jobs have their own pool, so that hanging sends cannot exhaust `requestPool`.

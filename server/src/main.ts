@@ -31,9 +31,13 @@ await runCommand(async () => {
   const settings = readSettings(productionSettingsSchema);
   await checkDatabaseConnection(settings.DATABASE_URL);
 
+  const shutdownTimeoutMs = settings.SHUTDOWN_TIMEOUT_SECONDS * 1000;
+  const reserveBytes = settings.STORAGE_RESERVE_MB && settings.STORAGE_RESERVE_MB * 1024 ** 2;
+
   const app = await createHttpApp({
     logging: { level: settings.LOG_LEVEL },
     trustedProxies: settings.TRUSTED_PROXIES,
+    drainTimeoutMs: shutdownTimeoutMs / 2,
   });
   const server = await createServer({
     app,
@@ -52,7 +56,7 @@ await runCommand(async () => {
         settings.FACEBOOK_APP_SECRET,
       ),
       rateSource: createFileRateSource(settings.RATES_FILE),
-      fileStorage: createDiskFileStorage(settings.STORAGE_DIRECTORY),
+      fileStorage: createDiskFileStorage(settings.STORAGE_DIRECTORY, reserveBytes),
       receiptOcr: createLocalReceiptOcr(),
       getPublicUrl: () => settings.PUBLIC_URL,
     },
@@ -61,6 +65,6 @@ await runCommand(async () => {
   });
 
   await startListening(server, settings.HOST, settings.PORT);
-  closeOnSignal(server.close);
+  closeOnSignal(server.close, shutdownTimeoutMs);
   server.jobRunner.start();
 });

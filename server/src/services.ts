@@ -2,6 +2,7 @@ import type { Currency, ExchangeRates, Instant, NotificationType } from '@duelea
 import type { FastifyBaseLogger } from 'fastify';
 
 import type { Database, OwnerScope } from './database/connection';
+import type { LenderLockQueue } from './database/lenderLockQueue';
 
 export interface Clock {
   getTime: () => Instant;
@@ -119,5 +120,7 @@ export interface Services {
 
 export interface ServerContext extends Services {
   database: Database;
+  /** Undefined in jobs, whose pool has a connection for each of them. */
+  lenderLockQueue?: LenderLockQueue;
   logger: FastifyBaseLogger;
 }

@@ -28,6 +28,7 @@ const errorCodeSchema = z.enum([
   'address_in_use',
   'debtor_opted_out',
   'attachment_limit_reached',
+  'storage_quota_exceeded',
   'payload_too_large',
   'image_too_large',
   'unsupported_media_type',

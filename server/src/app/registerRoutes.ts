@@ -30,6 +30,7 @@ import { registerArticleRoutes } from '../features/system/articleRoutes';
 import { registerSystemRoutes } from '../features/system/systemRoutes';
 import { configureUploads } from '../files/uploads';
 import type { HttpApp } from '../http/createHttpApp';
+import { limitConcurrentReads } from '../http/limitConcurrentReads';
 import { configurePages } from '../http/pages';
 import type { ServerContext } from '../services';
 
@@ -90,6 +91,7 @@ export function registerRoutes(app: HttpApp, context: ServerContext, limits: IpR
 
   registerGroup(app, '', (lenderGroup) => {
     requireSession(lenderGroup, context);
+    limitConcurrentReads(lenderGroup);
     registerAccountRoutes(lenderGroup, context);
     registerCredentialRoutes(lenderGroup, context);
     registerPlanRoutes(lenderGroup, context);

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { getLocalDate, type RuleContext } from '@dueleaf/domain';
 
 import type { Database, OwnerScope } from './connection';
+import type { Requester } from './lenderLockQueue';
 import type { UserRow } from './tables';
 import { createLinkToken } from '../security/tokens';
 import type { PushSender, ServerContext } from '../services';
@@ -19,8 +20,8 @@ export interface LenderTransaction extends LenderScope, RuleContext {
 
 export type TransactionContext = Pick<
   ServerContext,
-  'database' | 'clock' | 'pushSender' | 'smsSender'
->;
+  'database' | 'clock' | 'lenderLockQueue' | 'pushSender' | 'smsSender'
+> & { requester?: Requester };
 
 function lockUser(database: Database, id: string): Promise<UserRow | undefined> {
   return database
@@ -58,12 +59,16 @@ export function runLenderTransaction<Result>(
   ownerId: string,
   operation: (transaction: LenderTransaction) => Promise<Result>,
 ): Promise<Result | undefined> {
-  const { pushSender } = context;
+  const { pushSender, lenderLockQueue, requester = 'anonymous' } = context;
 
-  return context.database.transaction().execute(async (database) => {
-    const lender = await lockUser(database, ownerId);
-    return (
-      lender && operation({ ...createRuleContext(context, lender), database, lender, pushSender })
-    );
-  });
+  function runTransaction(): Promise<Result | undefined> {
+    return context.database.transaction().execute(async (database) => {
+      const lender = await lockUser(database, ownerId);
+      return (
+        lender && operation({ ...createRuleContext(context, lender), database, lender, pushSender })
+      );
+    });
+  }
+
+  return lenderLockQueue ? lenderLockQueue(ownerId, requester, runTransaction) : runTransaction();
 }

@@ -35,6 +35,7 @@ interface UsersTable extends Profile {
   disabledNotificationTypes: Generated<NotificationType[]>;
   revision: GeneratedAlways<number>;
   revisionEpoch: Generated<string>;
+  storedBytes: Generated<number>;
   createdAt: Instant;
 }
 

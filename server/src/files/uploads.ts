@@ -13,10 +13,14 @@ import {
   storeUpload,
 } from './storeUpload';
 import type { HttpApp } from '../http/createHttpApp';
+import { createKeyedQueue } from '../security/keyedQueue';
 import type { ServerContext } from '../services';
 
 const MAX_FILE_NAME_LENGTH = 120;
 const MULTIPART_LIMITS = { fileSize: MAX_FILE_BYTES, files: 1, fields: 10, fieldSize: 1000 };
+
+/** Bounds the disk space of one lender's unfinished uploads, which the quota does not count. */
+const UPLOAD_CONCURRENCY = 10;
 
 export class UploadedFile {
   readonly fileName: string;
@@ -73,6 +77,11 @@ async function readParts(
   request: FastifyRequest,
   storageKey: string,
 ): Promise<object> {
+  // `request.parts` never ends for a request that was aborted before the call.
+  if (request.raw.destroyed) {
+    throw new ApiError('invalid_input', 'The client aborted the request');
+  }
+
   const entries: [string, unknown][] = [];
   for await (const part of request.parts()) {
     if (part.type === 'file') {
@@ -95,14 +104,18 @@ async function readParts(
  */
 export function configureUploads(app: HttpApp, context: ServerContext): void {
   const reservations = new WeakMap<FastifyRequest, StorageReservation>();
+  const enqueueUpload = createKeyedQueue({ concurrency: UPLOAD_CONCURRENCY });
   app.removeAllContentTypeParsers();
   app.register(multipart, { limits: MULTIPART_LIMITS });
 
-  app.addHook('preValidation', async (request) => {
+  async function receiveUpload(request: FastifyRequest): Promise<object> {
     const reservation = await reserveStorage(context);
     reservations.set(request, reservation);
-    request.body = await readParts(context, request, reservation.storageKey)
-      .catch(throwMultipartError)
+    return readParts(context, request, reservation.storageKey).catch(throwMultipartError);
+  }
+
+  app.addHook('preValidation', async (request) => {
+    request.body = await enqueueUpload(request.scope.ownerId, () => receiveUpload(request))
       // Drains the request after a failure, so that the client can finish and read the response.
       .finally(() => request.raw.unpipe().resume());
   });

@@ -34,8 +34,11 @@ interface HttpOptions {
   logging: LoggingOptions;
   /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header is trusted. */
   trustedProxies?: string;
+  /** How long `app.close` waits for running requests before it closes their connections. */
+  drainTimeoutMs?: number;
 }
 
+const DEFAULT_DRAIN_TIMEOUT_MS = 20_000;
 const MAX_BODY_BYTES = 256 * 1024;
 const REQUEST_TIMEOUT_MS = 5 * 60 * 1000;
 
@@ -68,16 +71,21 @@ function handleMalformedUrl(
   }
 }
 
-/** A connection that is busy at shutdown would otherwise delay it by its keep-alive timeout. */
-function disableKeepAliveOnClose(app: HttpApp): void {
+function closeConnectionsOnClose(app: HttpApp, drainTimeoutMs: number): void {
   app.addHook('preClose', (done) => {
+    // A connection that is busy now would otherwise stay open for its keep-alive timeout.
     app.server.keepAliveTimeout = 1;
+    setTimeout(() => app.server.closeAllConnections(), drainTimeoutMs).unref();
     done();
   });
 }
 
 /** Creates a Fastify instance with the behaviour that all routes share. */
-export async function createHttpApp({ logging, trustedProxies }: HttpOptions): Promise<HttpApp> {
+export async function createHttpApp({
+  logging,
+  trustedProxies = 'loopback',
+  drainTimeoutMs = DEFAULT_DRAIN_TIMEOUT_MS,
+}: HttpOptions): Promise<HttpApp> {
   const app = fastify({
     logger: createLoggerOptions(logging),
     logController: new LogController({ disableRequestLogging: true }),
@@ -95,7 +103,7 @@ export async function createHttpApp({ logging, trustedProxies }: HttpOptions): P
   app.setNotFoundHandler((request) => throwNotFound('route', `${request.method} ${request.url}`));
   app.addHook('onResponse', logResponse);
   acceptEmptyJsonBody(app);
-  disableKeepAliveOnClose(app);
+  closeConnectionsOnClose(app, drainTimeoutMs);
 
   await app.register(helmet);
   await app.register(etag);

@@ -82,7 +82,7 @@ export async function handleWrite(
   const hasQueuedChanges = 'queued-changes' in request.headers;
 
   const result = await runLenderTransaction(
-    context,
+    { ...context, requester: 'lender' },
     request.scope.ownerId,
     async (transaction) => ({
       record: await executeOnce({ ...transaction, hasQueuedChanges }, request, write),

@@ -1,14 +1,37 @@
 import type { FastifyReply, FastifyRequest, FastifyServerOptions, LogLevel } from 'fastify';
 
+interface LogStream {
+  write: (line: string) => void;
+}
+
 export interface LoggingOptions {
   level: LogLevel;
   /** Receives one JSON line per entry. The default is standard output. */
-  stream?: { write: (line: string) => void };
+  stream?: LogStream;
 }
 
-export function createLoggerOptions(options: LoggingOptions): FastifyServerOptions['logger'] {
+const MAX_BUFFERED_LOG_BYTES = 1024 * 1024;
+
+/** Drops the lines that it cannot write. After a write error, pino's own stream blocks the process. */
+function createStandardOutputStream(): LogStream {
+  process.stdout.on('error', () => {});
+
   return {
-    ...options,
+    write(line) {
+      if (process.stdout.writableLength < MAX_BUFFERED_LOG_BYTES) {
+        process.stdout.write(line);
+      }
+    },
+  };
+}
+
+export function createLoggerOptions({
+  level,
+  stream = createStandardOutputStream(),
+}: LoggingOptions): FastifyServerOptions['logger'] {
+  return {
+    level,
+    stream,
     serializers: {
       // The route pattern replaces the URL, which can hold a link token or a searched name.
       req: ({ method, routeOptions, ip }) => ({

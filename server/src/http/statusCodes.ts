@@ -28,6 +28,7 @@ export const STATUS_CODES: Record<ErrorCode, number> = {
   plan_limit_reached: 403,
   pro_required: 403,
   purchase_rejected: 403,
+  storage_quota_exceeded: 403,
   not_found: 404,
   email_taken: 409,
   account_exists: 409,

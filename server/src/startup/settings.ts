@@ -5,6 +5,9 @@ import { CommandError } from './command';
 
 export const DEFAULT_JOB_CONCURRENCY = 4;
 
+/** Exceeds the 30 s timeout of a provider's answer, so that a send in flight is recorded. */
+export const DEFAULT_SHUTDOWN_TIMEOUT_SECONDS = 40;
+
 const HTTP_PROTOCOL_PATTERN = /^https?$/;
 
 /** Each error message completes the sentence "Set NAME to". */
@@ -26,6 +29,7 @@ export const productionSettingsSchema = z.object({
   }),
   EMAIL_FROM: z.string('the sender, such as "Dueleaf <reminders@example.com>"').includes('@'),
   STORAGE_DIRECTORY: z.string('the directory for uploaded files, such as /var/lib/dueleaf'),
+  STORAGE_RESERVE_MB: z.coerce.number('a whole number of megabytes').int().min(0).optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('a port number from 0 to 65535').int().min(0).max(65_535).default(3000),
   SMS_GATEWAY_URL: z
@@ -45,6 +49,12 @@ export const productionSettingsSchema = z.object({
     .min(1)
     .max(100)
     .default(DEFAULT_JOB_CONCURRENCY),
+  SHUTDOWN_TIMEOUT_SECONDS: z.coerce
+    .number('an integer from 1 to 3600')
+    .int()
+    .min(1)
+    .max(3600)
+    .default(DEFAULT_SHUTDOWN_TIMEOUT_SECONDS),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'], 'debug, info, warn, error or silent')
     .default('info'),

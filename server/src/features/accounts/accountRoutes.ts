@@ -56,7 +56,7 @@ export function registerAccountRoutes(app: HttpApp, context: ServerContext): voi
     },
     // Does not use `handleWrite`, whose idempotency record references the deleted user.
     handler: async ({ scope }, reply) => {
-      await runLenderTransaction(context, scope.ownerId, deleteAccount);
+      await runLenderTransaction({ ...context, requester: 'lender' }, scope.ownerId, deleteAccount);
       return reply.status(204).send();
     },
   });

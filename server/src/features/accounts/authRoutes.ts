@@ -7,6 +7,7 @@ import {
   signInSchema,
   signUpSchema,
 } from '@dueleaf/domain';
+import { normalizeIP } from '@fastify/rate-limit';
 
 import { signInWithEmail, signUpWithEmail } from './emailAuthentication';
 import { confirmPasswordReset, requestPasswordReset } from './passwordReset';
@@ -26,7 +27,7 @@ export function registerSignUpRoute(app: HttpApp, context: ServerContext): void 
 export function registerAuthRoutes(app: HttpApp, context: ServerContext): void {
   app.post('/auth/email/signin', {
     schema: { summary: 'Sign in', body: signInSchema, response: { 200: sessionSchema } },
-    handler: ({ body }) => signInWithEmail(context, body),
+    handler: ({ body, ip }) => signInWithEmail(context, body, normalizeIP(ip)),
   });
 
   app.post('/auth/google', {
@@ -53,8 +54,8 @@ export function registerAuthRoutes(app: HttpApp, context: ServerContext): void {
       body: emailRequestSchema,
       response: { 202: noContentSchema },
     },
-    handler: async ({ body }, reply) => {
-      await requestPasswordReset(context, body.email);
+    handler: async ({ body, ip }, reply) => {
+      await requestPasswordReset(context, body.email, normalizeIP(ip));
       return reply.status(202).send();
     },
   });
@@ -65,8 +66,8 @@ export function registerAuthRoutes(app: HttpApp, context: ServerContext): void {
       body: confirmResetSchema,
       response: { 204: noContentSchema },
     },
-    handler: async ({ body }, reply) => {
-      await confirmPasswordReset(context, body);
+    handler: async ({ body, ip }, reply) => {
+      await confirmPasswordReset(context, body, normalizeIP(ip));
       return reply.status(204).send();
     },
   });

@@ -20,7 +20,7 @@ export async function changePassword(
   const isCorrect = await verifyPassword(currentPassword, lender.passwordHash);
   const passwordHash = await hashPassword(newPassword);
 
-  await runLenderTransaction(context, ownerId, async (transaction) => {
+  await runLenderTransaction({ ...context, requester: 'lender' }, ownerId, async (transaction) => {
     // A reset may have replaced the password while it was being verified.
     if (!isCorrect || transaction.lender.passwordHash !== lender.passwordHash) {
       throw createFieldError('wrong_password', 'currentPassword', 'currentPassword is incorrect');

@@ -23,7 +23,7 @@ export function registerCredentialRoutes(app: HttpApp, context: ServerContext): 
       response: { 200: userSchema },
     },
     handler: async ({ scope, body }, reply) => {
-      await recordCodeAttempt(context, scope.ownerId, 'verify_email');
+      await recordCodeAttempt({ ...context, requester: 'lender' }, scope.ownerId, 'verify_email');
       await handleWrite(context, reply, {
         statusCode: 200,
         execute: (transaction) => verifyEmail(transaction, body.code),

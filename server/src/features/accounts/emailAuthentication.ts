@@ -1,11 +1,11 @@
 import { ApiError, type Session, type SignInRequest, type SignUpRequest } from '@dueleaf/domain';
 
 import { createUser } from './createUser';
+import { clearSignInAttempts, limitSignInAttempts } from './credentialLimits';
 import { queueSignUpCode, throwEmailTaken } from './emailVerification';
 import { createSession } from './sessions';
 import { findUserByEmail } from './userRepository';
 import { runLenderTransaction } from '../../database/lenderTransaction';
-import { consumeRateLimit, resetRateLimit } from '../../security/accountRateLimits';
 import { hashPassword, verifyPassword } from '../../security/passwords';
 import type { ServerContext } from '../../services';
 
@@ -32,22 +32,27 @@ export async function signUpWithEmail(
 export async function signInWithEmail(
   context: ServerContext,
   { email, password }: SignInRequest,
+  clientAddress: string,
 ): Promise<Session> {
   const { database, clock } = context;
-  await consumeRateLimit({ database, now: clock.getTime() }, 'passwordAttempts', email);
+  await limitSignInAttempts({ database, now: clock.getTime() }, { email, clientAddress });
   const user = await findUserByEmail(database, email);
   const isPasswordCorrect = await verifyPassword(password, user?.passwordHash ?? null);
   if (!user || !isPasswordCorrect) {
     throwInvalidCredentials();
   }
 
-  const session = await runLenderTransaction(context, user.id, async (transaction) => {
-    // A reset may have replaced the password while it was being verified.
-    if (transaction.lender.passwordHash !== user.passwordHash) {
-      throwInvalidCredentials();
-    }
-    await resetRateLimit(transaction, 'passwordAttempts', email);
-    return createSession(transaction);
-  });
+  const session = await runLenderTransaction(
+    { ...context, requester: 'lender' },
+    user.id,
+    async (transaction) => {
+      // A reset may have replaced the password while it was being verified.
+      if (transaction.lender.passwordHash !== user.passwordHash) {
+        throwInvalidCredentials();
+      }
+      await clearSignInAttempts(transaction, { email, clientAddress });
+      return createSession(transaction);
+    },
+  );
   return session ?? throwInvalidCredentials();
 }

@@ -1,15 +1,14 @@
 import type { ConfirmResetRequest } from '@dueleaf/domain';
 
+import { clearSignInAttempts, limitResetAttempts, limitResetRequests } from './credentialLimits';
 import { markEmailVerified } from './emailVerification';
 import { deleteSessions } from './sessionRepository';
 import { findUserByEmail, updateUserRow } from './userRepository';
-import { runLenderTransaction } from '../../database/lenderTransaction';
-import { resetRateLimit } from '../../security/accountRateLimits';
+import { runLenderTransaction, type TransactionContext } from '../../database/lenderTransaction';
 import { hashPassword } from '../../security/passwords';
 import type { ServerContext } from '../../services';
 import { deleteEmailCode } from '../emailCodes/emailCodeRepository';
 import {
-  limitCodeRequests,
   queueEmailCode,
   recordCodeAttempt,
   redeemEmailCode,
@@ -17,12 +16,16 @@ import {
 } from '../emailCodes/emailCodes';
 
 /** The result does not depend on whether `email` has an account. */
-export async function requestPasswordReset(context: ServerContext, email: string): Promise<void> {
+export async function requestPasswordReset(
+  context: ServerContext,
+  email: string,
+  clientAddress: string,
+): Promise<void> {
   const { database, clock } = context;
-  await limitCodeRequests({ database, now: clock.getTime() }, 'reset_password', email);
+  await limitResetRequests({ database, now: clock.getTime() }, { email, clientAddress });
   const user = await findUserByEmail(database, email);
   if (user) {
-    await runLenderTransaction(context, user.id, (transaction) =>
+    await runLenderTransaction({ ...context, requester: 'passwordReset' }, user.id, (transaction) =>
       queueEmailCode(transaction, 'reset_password', email),
     );
   }
@@ -31,12 +34,17 @@ export async function requestPasswordReset(context: ServerContext, email: string
 export async function confirmPasswordReset(
   context: ServerContext,
   { email, code, password }: ConfirmResetRequest,
+  clientAddress: string,
 ): Promise<void> {
-  const passwordHash = await hashPassword(password);
-  const user = (await findUserByEmail(context.database, email)) ?? throwInvalidCode();
-  await recordCodeAttempt(context, user.id, 'reset_password');
+  const { database, clock } = context;
+  await limitResetAttempts({ database, now: clock.getTime() }, { email, clientAddress });
 
-  await runLenderTransaction(context, user.id, async (transaction) => {
+  const passwordHash = await hashPassword(password);
+  const user = (await findUserByEmail(database, email)) ?? throwInvalidCode();
+  const resetContext: TransactionContext = { ...context, requester: 'passwordReset' };
+  await recordCodeAttempt(resetContext, user.id, 'reset_password');
+
+  await runLenderTransaction(resetContext, user.id, async (transaction) => {
     // A code that was sent to the account's previous email is no longer valid.
     if ((await redeemEmailCode(transaction, 'reset_password', code)) !== email) {
       throwInvalidCode();
@@ -47,6 +55,6 @@ export async function confirmPasswordReset(
     await markEmailVerified(transaction, email);
     await deleteSessions(transaction);
     await deleteEmailCode(transaction, 'verify_email');
-    await resetRateLimit(transaction, 'passwordAttempts', email);
+    await clearSignInAttempts(transaction, { email, clientAddress });
   });
 }

@@ -10,7 +10,7 @@ import {
 import { z } from 'zod';
 
 import { findAttachment, listAttachmentsOfDebt } from './attachmentRepository';
-import { addAttachment, deleteAttachment, getAttachment } from './attachments';
+import { addUploadedAttachment, deleteAttachment, getAttachment } from './attachments';
 import { createThumbnail } from '../../files/images';
 import { uploadedFileSchema } from '../../files/uploads';
 import { validateUpload } from '../../files/validateUpload';
@@ -39,7 +39,8 @@ export function registerAttachmentUploadRoute(app: HttpApp, context: ServerConte
       const file = await validateUpload(context, body.file, ATTACHMENT_MIME_TYPES);
       await handleWrite(context, reply, {
         statusCode: 201,
-        execute: (transaction) => addAttachment(transaction, params.id, { ...file, id: body.id }),
+        execute: (transaction) =>
+          addUploadedAttachment(transaction, params.id, { ...file, id: body.id }),
         findRecord: findAttachment,
       });
     },
@@ -80,6 +81,7 @@ export function registerAttachmentRoutes(app: HttpApp, context: ServerContext): 
       const { storageKey } = await getAttachment(scope, params.id);
       const thumbnail = await createThumbnail(
         await context.fileStorage.getReadablePath(storageKey),
+        scope.ownerId,
       );
       return reply.type('image/jpeg').send(thumbnail);
     },

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import {
   ApiError,
   type Attachment,
+  checkStorageQuota,
   MAX_ATTACHMENTS_PER_DEBT,
   throwNotFound,
 } from '@dueleaf/domain';
@@ -40,6 +41,16 @@ export async function addAttachment(
     { type: 'attachment_added', actor: 'lender', debt, detail: file.fileName },
   ]);
   return attachment;
+}
+
+/** Like `addAttachment`, for a `file` that `storedBytes` does not include yet. */
+export function addUploadedAttachment(
+  transaction: LenderTransaction,
+  debtId: string,
+  file: StoredFile & { id?: string },
+): Promise<Attachment> {
+  checkStorageQuota(transaction.lender, file.sizeBytes);
+  return addAttachment(transaction, debtId, file);
 }
 
 export async function deleteAttachment(transaction: LenderTransaction, id: string): Promise<void> {

@@ -7,14 +7,19 @@ import {
   upsertEmailCode,
 } from './emailCodeRepository';
 import type { OwnerScope } from '../../database/connection';
-import { type LenderTransaction, runLenderTransaction } from '../../database/lenderTransaction';
+import {
+  type LenderTransaction,
+  runLenderTransaction,
+  type TransactionContext,
+} from '../../database/lenderTransaction';
 import { enqueueJobs } from '../../jobs/jobQueue';
 import { consumeRateLimit, type RateLimitScope } from '../../security/accountRateLimits';
 import { computeSha256 } from '../../security/tokens';
-import type { ServerContext } from '../../services';
 
 export const CODE_LIFETIME_MINUTES = 10;
-const MAX_ATTEMPT_COUNT = 5;
+
+/** Across clients. A reset needs no session, so `limitResetAttempts` allows each client only 5. */
+const MAX_ATTEMPT_COUNTS: Record<CodePurpose, number> = { verify_email: 5, reset_password: 25 };
 
 export function throwInvalidCode(): never {
   throw createFieldError('invalid_code', 'code', 'code is incorrect, expired or already used');
@@ -50,7 +55,7 @@ export async function queueEmailCode(
 
 /** Must precede `redeemEmailCode`. It has its own transaction, which `invalid_code` cannot undo. */
 export async function recordCodeAttempt(
-  context: ServerContext,
+  context: TransactionContext,
   ownerId: string,
   purpose: CodePurpose,
 ): Promise<void> {
@@ -74,7 +79,7 @@ export async function redeemEmailCode(
   const emailCode = await findEmailCode(transaction, purpose);
   if (
     !emailCode?.codeHash?.equals(computeSha256(code)) ||
-    emailCode.attemptCount > MAX_ATTEMPT_COUNT ||
+    emailCode.attemptCount > MAX_ATTEMPT_COUNTS[purpose] ||
     emailCode.expiresAt <= transaction.now
   ) {
     throwInvalidCode();

@@ -2,6 +2,7 @@ import { pathToFileURL } from 'node:url';
 
 import {
   addMilliseconds,
+  checkStorageQuota,
   type Currency,
   DAY_MS,
   IMAGE_MIME_TYPES,
@@ -11,6 +12,7 @@ import {
 
 import { findReceipt, insertReceipt } from './receiptRepository';
 import type { OwnerScope } from '../../database/connection';
+import type { LenderScope } from '../../database/lenderTransaction';
 import { validateImage } from '../../files/images';
 import type { UploadedFile } from '../../files/uploads';
 import { type StoredFile, validateUpload } from '../../files/validateUpload';
@@ -67,9 +69,11 @@ export async function scanReceipt(
 }
 
 export async function createReceipt(
-  scope: OwnerScope,
+  scope: LenderScope,
   scan: StoredFile & ReceiptContent,
 ): Promise<Receipt | undefined> {
+  checkStorageQuota(scope.lender, scan.sizeBytes);
+
   const expiresAt = addMilliseconds(scope.now, UNUSED_RECEIPT_LIFETIME_MS);
   return findReceipt(scope, await insertReceipt(scope, { ...scan, expiresAt }));
 }
