@@ -8,14 +8,19 @@ import { productionSettingsSchema } from '../src/startup/settings';
 
 const SETTING_NAMES = Object.keys(productionSettingsSchema.shape);
 
-/** Runs the entry point `scriptPath`, relative to the repository root, until the test ends. */
-export function startProcess(scriptPath: string, settings: object, scriptArguments: string[] = []) {
+export function buildSpawnOptions(settings: object) {
   // An empty variable overrides the developer's .env value, and counts as unset.
   const emptySettings = Object.fromEntries(SETTING_NAMES.map((name) => [name, '']));
-  const child = spawn(process.execPath, ['--import', 'tsx', scriptPath, ...scriptArguments], {
+  return {
     cwd: fileURLToPath(new URL('../..', import.meta.url)),
     env: { ...process.env, ...emptySettings, PORT: '0', ...settings },
-  });
+  };
+}
+
+/** Runs the entry point `scriptPath`, relative to the repository root, until the test ends. */
+export function startProcess(scriptPath: string, settings: object, scriptArguments: string[] = []) {
+  const nodeArguments = ['--import', 'tsx', scriptPath, ...scriptArguments];
+  const child = spawn(process.execPath, nodeArguments, buildSpawnOptions(settings));
   let output = '';
   child.stdout.on('data', (chunk) => (output += chunk));
   child.stderr.on('data', (chunk) => (output += chunk));

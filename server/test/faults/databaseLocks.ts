@@ -1,6 +1,7 @@
 import pg from 'pg';
 import { onTestFinished, vi } from 'vitest';
 
+import { executeStatement } from '../../../dev/server/localDatabase';
 import { testDatabaseUrl } from '../createTestServer';
 
 /** Holds the locks of `statement`, which suspends the server's transactions at a known point. */
@@ -19,6 +20,7 @@ async function holdLocks(statement: string) {
   }
 
   return {
+    countBlockedQueries,
     waitForBlockedQueries: (queryCount: number) =>
       vi.waitUntil(async () => (await countBlockedQueries()) >= queryCount, {
         timeout: 30_000,
@@ -40,4 +42,35 @@ export function lockLender(id: string) {
 /** Suspends a write between its change of a debt and its audit event. */
 export function lockAuditEvents() {
   return holdLocks('LOCK TABLE audit_events IN EXCLUSIVE MODE');
+}
+
+/** Suspends `GET /debtors`. */
+export function lockDebtorBalances() {
+  return holdLocks('LOCK TABLE debtor_balances');
+}
+
+/** Runs the PL/pgSQL `statement` at the commit of each `event`, until the returned function is called. */
+async function createCommitTrigger(event: string, statement: string) {
+  const dropTrigger = () =>
+    executeStatement(testDatabaseUrl, 'DROP FUNCTION IF EXISTS inject_fault CASCADE');
+  onTestFinished(dropTrigger);
+  await executeStatement(
+    testDatabaseUrl,
+    `CREATE FUNCTION inject_fault() RETURNS trigger LANGUAGE plpgsql
+     AS $$ BEGIN ${statement}; RETURN NULL; END $$;
+     CREATE CONSTRAINT TRIGGER inject_fault AFTER ${event} INITIALLY DEFERRED
+     FOR EACH ROW EXECUTE FUNCTION inject_fault()`,
+  );
+  return dropTrigger;
+}
+
+/** Suspends an upload after PostgreSQL has received its COMMIT. */
+export async function lockAttachmentCommit() {
+  await createCommitTrigger('INSERT ON attachments', 'PERFORM pg_advisory_xact_lock(1)');
+  return holdLocks('SELECT pg_advisory_xact_lock(1)');
+}
+
+/** Causes a fatal error in each job runner that completes a job, without closing any connection. */
+export function failJobCompletion() {
+  return createCommitTrigger('DELETE ON graphile_worker._private_jobs', "RAISE 'injected fault'");
 }

@@ -48,7 +48,10 @@ function encodeBody(body: object) {
 }
 
 /** Runs `server/src/main.ts` on the test database, with its own proxies, SMTP server and storage. */
-export async function startProductionProcess(sessionToken: string, { smtpQuery = '' } = {}) {
+export async function startProductionProcess(
+  sessionToken: string,
+  { smtpQuery = '', settings = {} } = {},
+) {
   const database = await startDatabaseProxy();
   const smtp = await startSmtpServer();
   const storageDirectory = await mkdtemp(path.join(tmpdir(), 'dueleaf-storage-'));
@@ -58,6 +61,7 @@ export async function startProductionProcess(sessionToken: string, { smtpQuery =
     SMTP_URL: `smtp://${smtp.host}?${smtpQuery}`,
     EMAIL_FROM: 'reminders@dueleaf.example',
     STORAGE_DIRECTORY: storageDirectory,
+    ...settings,
   });
   onTestFinished(async () => {
     // A graceful shutdown would wait for a send that the test has left hanging.

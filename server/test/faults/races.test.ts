@@ -2,6 +2,8 @@ import { expect, it } from 'vitest';
 
 import { lockAllLenders } from './databaseLocks';
 import { setUpProduction } from './processFixtures';
+import { createTestServer } from '../createTestServer';
+import type { TestServer } from '../startTestServer';
 import { setUpDebt } from '../fixtures';
 import { fetchBalances, fetchEventTypes, reloadDebt } from '../queries';
 
@@ -25,14 +27,17 @@ it.each([
   'has one valid outcome when %s commits before a concurrent %s',
   async (firstAction, secondAction, initialStatus, statusCodes, status, eventTypes) => {
     const { server, lender, debt } = await setUpDebt({ debt: { status: initialStatus } });
-    const sendAction = (action: string) =>
+    // Within one server, the second request would wait in memory instead of for the row lock.
+    const otherServer = await createTestServer();
+    const headers = { authorization: `Bearer ${lender.token}` };
+    const sendAction = (target: TestServer, action: string) =>
       action === 'claim'
-        ? server.submitForm(`/d/${debt.viewToken}/claim`)
-        : lender.post(`/debts/${debt.id}/${action}`);
+        ? target.submitForm(`/d/${debt.viewToken}/claim`)
+        : target.post(`/debts/${debt.id}/${action}`, undefined, headers);
 
     const responses = await runRace(
-      () => sendAction(firstAction),
-      () => sendAction(secondAction),
+      () => sendAction(server, firstAction),
+      () => sendAction(otherServer, secondAction),
     );
 
     expect({

@@ -1,8 +1,10 @@
 import { rename, rm, writeFile } from 'node:fs/promises';
 
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 
-import { setUpProduction } from './processFixtures';
+import { lockAttachmentCommit } from './databaseLocks';
+import { setUpProduction, WAIT_OPTIONS } from './processFixtures';
+import { startStalledUpload } from './stalledUpload';
 import { buildUpload, createPdf, createPng, listStoredKeys } from '../files';
 import { fetchFieldValues } from '../queries';
 
@@ -18,9 +20,10 @@ async function runWithoutDirectory<Result>(directory: string, operation: () => P
   }
 }
 
-async function setUpAttachmentUpload() {
-  const { production, lender, createDebtFor } = await setUpProduction();
-  const url = `/debts/${(await createDebtFor('sam@example.com')).id}/attachments`;
+async function setUpAttachmentUpload(settings = {}) {
+  const { production, lender, createDebtFor } = await setUpProduction({ settings });
+  const debt = await createDebtFor('sam@example.com', { remindersPaused: true });
+  const url = `/debts/${debt.id}/attachments`;
   const uploadAttachment = () => production.sendRequest('POST', url, buildUpload(createPdf()));
   return { production, lender, url, uploadAttachment };
 }
@@ -48,4 +51,45 @@ it('stores one row and one file when a failed upload is retried after the outage
 
   expect(await fetchFieldValues(lender, url, 'storageKey')).toEqual([storageKey]);
   expect(await listStoredKeys(production)).toEqual([storageKey]);
+});
+
+it('refuses an upload when the free space is below STORAGE_RESERVE_MB', async () => {
+  const { uploadAttachment } = await setUpAttachmentUpload({
+    STORAGE_RESERVE_MB: '1000000000000000',
+  });
+
+  expect(await uploadAttachment()).toMatchObject({
+    status: 503,
+    body: { message: 'The file storage has too little free space' },
+  });
+});
+
+it('keeps the file of an upload whose commit succeeds without confirmation', async () => {
+  const { production, lender, url, uploadAttachment } = await setUpAttachmentUpload();
+  const lock = await lockAttachmentCommit();
+  const upload = uploadAttachment();
+  await lock.waitForBlockedQueries(1);
+
+  production.database.disconnect();
+  production.database.restore();
+  const { status } = await upload;
+  await lock.release();
+
+  const storageKey = await vi.waitUntil(
+    async () => (await fetchFieldValues(lender, url, 'storageKey'))[0],
+    WAIT_OPTIONS,
+  );
+  expect([status, await listStoredKeys(production)]).toEqual([500, [storageKey]]);
+});
+
+it('accepts an upload after more stalled uploads than may run at once were aborted', async () => {
+  const { production, lender, url, uploadAttachment } = await setUpAttachmentUpload();
+  const uploads = Array.from({ length: 25 }, () =>
+    startStalledUpload(production.url + url, lender.token),
+  );
+  await vi.waitUntil(async () => (await listStoredKeys(production)).length === 10, WAIT_OPTIONS);
+
+  uploads.forEach((upload) => upload.destroy());
+
+  expect((await uploadAttachment()).status).toBe(201);
 });

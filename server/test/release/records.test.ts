@@ -22,6 +22,14 @@ describe('the records of the release', () => {
   });
 });
 
+it('counts each file of the release once towards the storage quota', async () => {
+  const { server } = await startUpgradedServer();
+
+  const users = await server.database.selectFrom('users').select('storedBytes').execute();
+
+  expect(users.reduce((sum, user) => sum + user.storedBytes, 0)).toBe(392);
+});
+
 describe('a receipt of the release', () => {
   it('attaches its image to the debts of its first split', async () => {
     const { lender } = await startUpgradedServer();

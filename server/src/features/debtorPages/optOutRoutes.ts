@@ -44,7 +44,8 @@ export function registerOptOutRoutes(app: HttpApp, context: ServerContext): void
       if (!recipient) {
         return sendGonePage(reply);
       }
-      await runLenderTransaction(context, recipient.ownerId, (transaction) =>
+      const requester = `link:${recipient.unsubscribeToken}` as const;
+      await runLenderTransaction({ ...context, requester }, recipient.ownerId, (transaction) =>
         setOptOut(transaction, recipient, isOptedOut),
       );
       // RFC 8058 forbids a redirect here.

@@ -11,7 +11,8 @@ export async function runDebtorAction(
   { id, ownerId, viewToken }: Debt,
   rule: (debt: Debt, context: RuleContext) => Changes,
 ): Promise<void> {
-  await runLenderTransaction(context, ownerId, async (transaction) => {
+  const requester = `link:${viewToken}` as const;
+  await runLenderTransaction({ ...context, requester }, ownerId, async (transaction) => {
     const debt = await findDebt(transaction, id);
     if (debt?.viewToken === viewToken) {
       await saveChanges(transaction, rule(debt, transaction));

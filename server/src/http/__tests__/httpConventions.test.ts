@@ -67,17 +67,30 @@ describe('per-IP limits', () => {
   const credentials = { email: 'lena@example.com', password: 'wrong password' };
 
   it.each([
-    ['ignores X-Forwarded-For by default', undefined, 429],
-    ['uses X-Forwarded-For of a trusted proxy', '127.0.0.1', 401],
-  ])('%s', async (_description, trustedProxies, expectedStatus) => {
+    ['uses X-Forwarded-For of a loopback proxy by default', undefined, '127.0.0.1', 401],
+    ['ignores X-Forwarded-For of another address by default', undefined, '203.0.113.1', 429],
+    [
+      'ignores X-Forwarded-For of loopback if another proxy is set',
+      '203.0.113.1',
+      '127.0.0.1',
+      429,
+    ],
+    ['uses X-Forwarded-For of a trusted proxy', '203.0.113.1', '203.0.113.1', 401],
+  ])('%s', async (_description, trustedProxies, remoteAddress, expectedStatus) => {
     const server = await createTestServer({ ipRateLimits, trustedProxies });
-    await server.post('/auth/email/signin', credentials, { 'x-forwarded-for': '192.0.2.1' });
+    const signInFrom = (clientAddress: string) =>
+      server.app.inject({
+        method: 'POST',
+        url: '/auth/email/signin',
+        payload: credentials,
+        headers: { 'x-forwarded-for': clientAddress },
+        remoteAddress,
+      });
+    await signInFrom('192.0.2.1');
 
-    const response = await server.post('/auth/email/signin', credentials, {
-      'x-forwarded-for': '192.0.2.2',
-    });
+    const response = await signInFrom('192.0.2.2');
 
-    expect(response.status).toBe(expectedStatus);
+    expect(response.statusCode).toBe(expectedStatus);
   });
 
   it('limits sign-ups', async () => {

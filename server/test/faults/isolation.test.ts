@@ -1,0 +1,91 @@
+import { expect, it } from 'vitest';
+
+import { lockDebtorBalances, lockLender } from './databaseLocks';
+import { createDebt, createLender } from '../factories';
+import { setUpDebt } from '../fixtures';
+
+/** Sends one request more than the limit. While a lock is held, only that one gets a response. */
+async function exceedLimit<Response>(sendRequest: () => Promise<Response>) {
+  const requests = Array.from({ length: 101 }, sendRequest);
+  return { refusal: await Promise.race(requests), responses: Promise.all(requests) };
+}
+
+async function setUpWaitingWrites() {
+  const { server, lender } = await setUpDebt();
+  const otherLender = await createLender(server);
+  const lock = await lockLender(lender.id);
+  const burst = await exceedLimit(() => lender.post('/debtors', { name: 'Sam' }));
+  return { otherLender, lock, ...burst };
+}
+
+it("returns 429 for a lender's 101st concurrent write", async () => {
+  const { refusal, lock, responses } = await setUpWaitingWrites();
+  await lock.release();
+  await responses;
+
+  expect(refusal).toMatchObject({ status: 429, headers: { 'retry-after': '1' } });
+});
+
+it('applies the 100 writes that waited', async () => {
+  const { lock, responses } = await setUpWaitingWrites();
+
+  await lock.release();
+
+  expect((await responses).filter(({ status }) => status === 201)).toHaveLength(100);
+});
+
+it("serves another lender while a lender's writes wait", async () => {
+  const { otherLender, lock, responses } = await setUpWaitingWrites();
+
+  const response = await otherLender.post('/debtors', { name: 'Maya' });
+  await lock.release();
+  await responses;
+
+  expect(response.status).toBe(201);
+});
+
+it("serves another lender while a lender's reads wait", async () => {
+  const { server, lender } = await setUpDebt();
+  const otherLender = await createLender(server);
+  const lock = await lockDebtorBalances();
+  const { refusal, responses } = await exceedLimit(() => lender.get('/debtors'));
+
+  const response = await otherLender.get('/me');
+  await lock.release();
+  await responses;
+
+  expect([refusal.status, response.status]).toEqual([429, 200]);
+});
+
+it("uses one connection for the waiting requests of a lender and a debtor's link", async () => {
+  const { server, lender, debt } = await setUpDebt();
+  const lock = await lockLender(lender.id);
+  const views = await exceedLimit(() => server.get(`/d/${debt.viewToken}`));
+  const writes = await exceedLimit(() => lender.post('/debtors', { name: 'Sam' }));
+  await lock.waitForBlockedQueries(1);
+
+  const blockedQueryCount = await lock.countBlockedQueries();
+  await lock.release();
+  await Promise.all([views.responses, writes.responses]);
+
+  expect(blockedQueryCount).toBe(1);
+});
+
+it('accepts the lender and another link while one link is over its limit', async () => {
+  const { server, lender, debt } = await setUpDebt();
+  const otherDebt = await createDebt(lender);
+  const lock = await lockLender(lender.id);
+  const bursts = [
+    await exceedLimit(() => server.submitForm(`/d/${debt.viewToken}/claim`)),
+    await exceedLimit(() => server.submitForm(`/d/${otherDebt.viewToken}/claim`)),
+    await exceedLimit(() => lender.post('/debtors', { name: 'Sam' })),
+  ];
+
+  await lock.release();
+
+  const results = await Promise.all(bursts.map((burst) => burst.responses));
+  const acceptedCounts = results.map(
+    (responses) => responses.filter(({ status }) => status < 400).length,
+  );
+  expect(acceptedCounts).toEqual([100, 100, 100]);
+});
