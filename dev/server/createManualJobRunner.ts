@@ -29,7 +29,11 @@ export function createManualJobRunner(
     statementTimeoutMs: 0,
     onError: (error) => serverContext.logger.error(error, 'Database connection failed'),
   });
-  const context = { ...serverContext, database: createDatabase(pgPool) };
+  const context = {
+    ...serverContext,
+    database: createDatabase(pgPool),
+    lenderLockQueue: undefined,
+  };
   const logger = new Logger(() => () => {});
 
   async function runDueJobs(): Promise<void> {

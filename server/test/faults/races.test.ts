@@ -3,9 +3,9 @@ import { expect, it } from 'vitest';
 import { lockAllLenders } from './databaseLocks';
 import { setUpProduction } from './processFixtures';
 import { createTestServer } from '../createTestServer';
-import type { TestServer } from '../startTestServer';
 import { setUpDebt } from '../fixtures';
 import { fetchBalances, fetchEventTypes, reloadDebt } from '../queries';
+import type { TestServer } from '../startTestServer';
 
 /** Both operations read the same state, and then write in the order of the parameters. */
 async function runRace<First, Second>(first: () => Promise<First>, second: () => Promise<Second>) {
