@@ -86,6 +86,7 @@ export * from './reminders/reminderSettings';
 export * from './reminders/sendWindow';
 export * from './replies/applyAcknowledgement';
 export * from './replies/applyClaim';
+export * from './replies/applyClaimRequest';
 export * from './replies/applyDispute';
 export * from './replies/applyOptOut';
 export * from './replies/applyPromise';

@@ -1,5 +1,5 @@
 import { countAction } from './replyLimits';
-import { throwInvalidStatus } from '../api/ApiError';
+import { createFieldError, throwInvalidStatus } from '../api/ApiError';
 import { addDays, type CalendarDate } from '../dates/calendarDate';
 import { getInstantAtHour } from '../dates/localTime';
 import type { Debt } from '../debts/debtSchemas';
@@ -30,6 +30,11 @@ export function applyPromise(
 ): Changes {
   if (previous.status !== 'active') {
     throwInvalidStatus('promise', previous.status);
+  }
+  const maxDate = getMaxPromisedDate(context.today);
+  if (promisedDate < context.today || promisedDate > maxDate) {
+    const message = `promisedDate ${promisedDate} is outside the range ${context.today} to ${maxDate}`;
+    throw createFieldError('invalid_input', 'promisedDate', message);
   }
   if (promisedDate === previous.promisedDate) {
     return {};
