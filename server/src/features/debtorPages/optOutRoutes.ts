@@ -11,10 +11,7 @@ import { findLinkedRecipient, type LinkedRecipient } from '../reminders/recipien
 
 const schema = { hide: true, params: z.object({ unsubscribeToken: z.string() }) };
 
-const POST_ROUTES = [
-  { url: '/:unsubscribeToken', isOptedOut: true, state: 'optedOut' },
-  { url: '/:unsubscribeToken/resubscribe', isOptedOut: false, state: 'resubscribed' },
-] as const;
+const querystring = z.object({ submitted: z.string().optional() });
 
 function sendOptOutPage(
   reply: FastifyReply,
@@ -30,26 +27,48 @@ export function registerOptOutRoutes(app: HttpApp, context: ServerContext): void
   // A one-click POST (RFC 8058) may be multipart. Its content carries no information.
   app.addContentTypeParser('multipart/form-data', (_request, _body, done) => done(null));
 
-  app.get('/:unsubscribeToken', { schema }, async ({ params }, reply) => {
-    const recipient = await findLinkedRecipient(context.database, params.unsubscribeToken);
-    if (!recipient) {
-      return sendGonePage(reply);
+  /** Returns undefined for an unknown `unsubscribeToken`. */
+  async function storeOptOut(
+    unsubscribeToken: string,
+    isOptedOut: boolean,
+  ): Promise<LinkedRecipient | undefined> {
+    const recipient = await findLinkedRecipient(context.database, unsubscribeToken);
+    if (recipient) {
+      const requester = `link:${unsubscribeToken}` as const;
+      await runLenderTransaction({ ...context, requester }, recipient.ownerId, (transaction) =>
+        setOptOut(transaction, recipient, isOptedOut),
+      );
     }
-    return sendOptOutPage(reply, recipient, recipient.optedOutAt ? 'optedOut' : 'subscribed');
-  });
+    return recipient;
+  }
 
-  for (const { url, isOptedOut, state } of POST_ROUTES) {
-    app.post(url, { schema }, async ({ params }, reply) => {
+  app.get('/:unsubscribeToken', {
+    schema: { ...schema, querystring },
+    handler: async ({ params, query }, reply) => {
       const recipient = await findLinkedRecipient(context.database, params.unsubscribeToken);
       if (!recipient) {
         return sendGonePage(reply);
       }
-      const requester = `link:${recipient.unsubscribeToken}` as const;
-      await runLenderTransaction({ ...context, requester }, recipient.ownerId, (transaction) =>
-        setOptOut(transaction, recipient, isOptedOut),
-      );
-      // RFC 8058 forbids a redirect here.
-      return sendOptOutPage(reply, recipient, state);
-    });
-  }
+
+      const subscribedState = query.submitted === 'resubscribe' ? 'resubscribed' : 'subscribed';
+      return sendOptOutPage(reply, recipient, recipient.optedOutAt ? 'optedOut' : subscribedState);
+    },
+  });
+
+  app.post('/:unsubscribeToken', { schema }, async ({ params }, reply) => {
+    const recipient = await storeOptOut(params.unsubscribeToken, true);
+    // RFC 8058 forbids a redirect here.
+    return recipient ? sendOptOutPage(reply, recipient, 'optedOut') : sendGonePage(reply);
+  });
+
+  app.post('/:unsubscribeToken/resubscribe', { schema }, async ({ params }, reply) => {
+    const recipient = await storeOptOut(params.unsubscribeToken, false);
+    return recipient
+      ? reply.redirect(`/u/${recipient.unsubscribeToken}?submitted=resubscribe`, 303)
+      : sendGonePage(reply);
+  });
+
+  app.get('/:unsubscribeToken/resubscribe', { schema }, ({ params }, reply) =>
+    reply.redirect(`/u/${encodeURIComponent(params.unsubscribeToken)}`, 303),
+  );
 }

@@ -52,6 +52,17 @@ describe('the opt-out link', () => {
     expect(response.status).toBe(200);
   });
 
+  it.each(['GET', 'POST'] as const)(
+    'redirects %s /resubscribe to a page that can be reloaded',
+    async (method) => {
+      const { server, unsubscribePath } = await setUpOptOut();
+
+      const { headers } = await server.request(method, `${unsubscribePath}/resubscribe`);
+
+      expect((await server.get(headers.location!)).status).toBe(200);
+    },
+  );
+
   it('stays valid after the debt and the debtor are deleted', async () => {
     const { server, lender, debt, unsubscribePath } = await setUpUnsubscribeLink();
     await lender.delete(`/debts/${debt.id}`);
