@@ -10,11 +10,21 @@ import { negotiateLanguage } from '../i18n/locales';
 import { computeSha256 } from '../security/tokens';
 import { renderTemplate } from '../templates/renderTemplate';
 
-const STYLES = ['base.css', 'components.css', 'forms.css', 'paymentOptions.css']
+const STYLES = [
+  'base.css',
+  'components.css',
+  'forms.css',
+  'lists.css',
+  'paymentOptions.css',
+  'print.css',
+]
   .map((name) => readFileSync(path.join(import.meta.dirname, '../templates/pages', name), 'utf8'))
   .join('')
+  .replace(/\/\*.*?\*\//gs, '')
   // This also removes CRLF, which a browser would normalize before it computes the hash.
-  .replace(/\s+/g, ' ');
+  .replace(/\s+/g, ' ')
+  .replace(/ ?([{};,]) ?|(:) /g, '$1$2')
+  .replaceAll(';}', '}');
 
 const PAGE_HEADERS = {
   'cache-control': 'no-store',
@@ -31,24 +41,35 @@ const PAGE_HEADERS = {
   ].join('; '),
 };
 
+export function renderPage(templateName: string, locale: string, data: object): string {
+  return renderTemplate(`pages/${templateName}`, locale, { ...data, styles: STYLES });
+}
+
+/** Sends a result of `renderPage` with the headers that all pages share. */
+export function sendHtml(reply: FastifyReply, html: string): FastifyReply {
+  return reply.headers(PAGE_HEADERS).type('text/html; charset=utf-8').send(html);
+}
+
 export function sendPage(
   reply: FastifyReply,
   templateName: string,
   locale: string,
   data: object,
 ): FastifyReply {
-  const html = renderTemplate(`pages/${templateName}`, locale, { ...data, styles: STYLES });
-  return reply.headers(PAGE_HEADERS).type('text/html; charset=utf-8').send(html);
+  return sendHtml(reply, renderPage(templateName, locale, data));
 }
 
-function sendErrorPage(reply: FastifyReply, reason: string): FastifyReply {
+function sendErrorPage(reply: FastifyReply, reason: string, form?: object): FastifyReply {
   const language = negotiateLanguage(reply.request.headers['accept-language']);
-  return sendPage(reply, 'error', language, { reason });
+  return sendPage(reply, 'error', language, { reason, form });
 }
 
-/** The response to every unknown token, so that a deleted record needs no tombstone. */
-export function sendGonePage(reply: FastifyReply): FastifyReply {
-  return sendErrorPage(reply.status(410), 'gone');
+/**
+ * The response to every unknown token, so that a deleted record needs no tombstone. It shows the
+ * typed text of a submitted `form`.
+ */
+export function sendGonePage(reply: FastifyReply, form?: object): FastifyReply {
+  return sendErrorPage(reply.status(410), 'gone', form);
 }
 
 /** Makes the encapsulated `app` accept form posts and render errors as a page. */

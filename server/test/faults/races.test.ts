@@ -20,7 +20,7 @@ async function runRace<First, Second>(first: () => Promise<First>, second: () =>
 
 it.each([
   ['claim', 'cancel', 'active', [303, 200], 'cancelled', ['claimed_paid', 'cancelled']],
-  ['cancel', 'claim', 'active', [200, 303], 'cancelled', ['cancelled']],
+  ['cancel', 'claim', 'active', [200, 409], 'cancelled', ['cancelled']],
   ['confirm', 'reject', 'claimed', [200, 409], 'paid', ['claimed_paid', 'paid']],
   ['reject', 'confirm', 'claimed', [200, 409], 'active', ['claimed_paid', 'claim_rejected']],
 ] as const)(

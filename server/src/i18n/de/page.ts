@@ -10,6 +10,8 @@ export const page = {
       claimed: 'Offen bei {{lenderName}}',
       paid: 'An {{lenderName}} gezahlt',
       cancelled: 'Von {{lenderName}} storniert',
+      amountDue: 'Nächste Zahlung an {{lenderName}}',
+      settled: 'Mit {{lenderName}} ausgeglichen',
     },
     statuses: {
       scheduled: 'Geplant',
@@ -18,16 +20,11 @@ export const page = {
       claimed: 'Gemeldet',
       paid: 'Bezahlt',
       cancelled: 'Storniert',
+      partlyPaid: 'Teilweise bezahlt',
+      partlySettled: 'Teilweise erledigt',
+      settled: 'Erledigt',
     },
     notices: {
-      promise: {
-        heading: 'Datum gesendet',
-        text: 'Wir haben {{lenderName}} mitgeteilt, dass du bis zum {{promisedDate}} zahlst.',
-      },
-      dispute: {
-        heading: 'Meldung gesendet',
-        text: '{{lenderName}} kann sie jetzt lesen und diese Anfrage korrigieren oder stornieren.',
-      },
       scheduled: {
         heading: 'Noch nichts zu tun',
         text: 'Diese Anfrage gilt ab dem {{startDate}}.',
@@ -44,16 +41,23 @@ export const page = {
         heading: 'Nichts zu zahlen',
         text: 'Diese Anfrage wurde zurückgezogen. Du bekommst dazu keine Erinnerungen mehr.',
       },
+      settled: {
+        heading: 'Alles erledigt',
+        text: 'Es ist nichts mehr zu zahlen.',
+      },
     },
     dueDate: 'Fällig am',
     notes: 'Notiz von {{lenderName}}',
     loanDate: 'Geliehen am',
-    repaid: 'Bisher zurückgezahlt',
+    repaid: 'Zurückgezahlt',
     repaidAmount: '{{paidAmount}} von {{totalAmount}}',
     promisedDate: 'Von dir zugesagt bis',
-    claimedAmount: 'Von dir als bezahlt gemeldet',
-    claimMessage: 'Deine Nachricht',
     disputeMessage: 'Dein gemeldetes Problem',
+    arrears: 'Davon im Rückstand',
+    remainder: 'Insgesamt noch offen',
+    originalAmount: 'Ursprünglicher Betrag',
+    offset: 'Verrechnet',
+    forgiven: 'Erlassen',
   },
   pay: {
     heading: 'So kannst du zahlen',
@@ -79,14 +83,18 @@ export const page = {
     },
     qrLabel: 'QR-Code für diese Zahlung',
     qrCaption: 'Oder mit deiner Banking-App scannen',
+    remainderHeading: 'So zahlst du den Rest',
+    copyHint: 'Halte eine Angabe gedrückt, um sie zu kopieren.',
   },
   claim: {
     heading: 'Schon bezahlt?',
     text: 'Gib {{lenderName}} Bescheid, dann enden die Erinnerungen.',
-    amountLabel: 'Betrag (nur bei Teilzahlung)',
+    amountLabel: 'Betrag (falls nicht {{amount}})',
     messageLabel: 'Nachricht (optional)',
     messagePlaceholder: 'Wie und wann hast du bezahlt?',
     submit: 'Ich habe bezahlt',
+    text_waiting:
+      'Du kannst jetzt bis zu {{outstandingAmount}} melden und einen Rest, sobald {{lenderName}} deine frühere Meldung beantwortet hat.',
   },
   promise: {
     heading: 'Ich brauche mehr Zeit',
@@ -102,8 +110,6 @@ export const page = {
     text: 'Nicht deine Schulden oder der falsche Betrag? Gib {{lenderName}} Bescheid.',
     messageLabel: 'Was ist das Problem?',
     submit: 'Meldung senden',
-    cooldown:
-      'Du kannst alle 24 Stunden eine Meldung senden. Bitte versuche es später noch einmal.',
   },
   formErrors: {
     empty: 'Gib den Betrag als Zahl ein.',
@@ -111,11 +117,15 @@ export const page = {
     not_positive: 'Gib einen Betrag über null ein.',
     ambiguous_separator: 'Das ist nicht eindeutig. Gib den Betrag ohne Tausendertrennzeichen ein.',
     too_many_decimals: 'Das sind zu viele Nachkommastellen für diese Währung.',
-    currency_mismatch: 'Gib den Betrag in derselben Währung wie {{amount}} ein.',
-    too_large: 'Das ist mehr als der offene Betrag von {{amount}}.',
+    currency_mismatch:
+      'Du hast {{typedCurrency}} eingegeben, offen ist aber ein Betrag in {{currency}}. Gib ihn in {{currency}} ein.',
+    too_large: 'Das ist mehr als der offene Betrag von {{outstandingAmount}}.',
     message_invalid: 'Bitte verwende normalen Text mit höchstens {{maxLength}} Zeichen.',
     message_missing: 'Bitte beschreibe, was nicht stimmt.',
     date_out_of_range: 'Wähle einen Tag von heute bis zum {{maxPromisedDate}}.',
+    amount_missing:
+      'Gib ein, was du bezahlt hast, oder melde {{amount}} mit der Schaltfläche unten.',
+    too_large_waiting: 'Das ist mehr als die {{outstandingAmount}}, die du jetzt melden kannst.',
   },
   optOut: {
     title: 'Erinnerungen verwalten',

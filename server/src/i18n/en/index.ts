@@ -1,11 +1,19 @@
 import { articles } from './articles';
+import { history } from './history';
 import { messages } from './messages';
 import { page } from './page';
+import { record } from './record';
+import { replies } from './replies';
+import { statement } from './statement';
 
 export const en = {
   languageTag: 'en',
   defaultDisplayName: 'Dueleaf user',
   ...messages,
   page,
+  replies,
+  history,
+  statement,
+  record,
   articles,
 } as const;

@@ -10,6 +10,8 @@ export const page = {
       claimed: 'Owed to {{lenderName}}',
       paid: 'You paid {{lenderName}}',
       cancelled: 'Cancelled by {{lenderName}}',
+      amountDue: 'Next payment to {{lenderName}}',
+      settled: 'Settled with {{lenderName}}',
     },
     statuses: {
       scheduled: 'Upcoming',
@@ -18,17 +20,15 @@ export const page = {
       claimed: 'Waiting',
       paid: 'Paid',
       cancelled: 'Cancelled',
+      partlyPaid: 'Partly paid',
+      partlySettled: 'Partly settled',
+      settled: 'Settled',
     },
     notices: {
-      promise: {
-        heading: 'Date sent',
-        text: 'We’ve told {{lenderName}} that you’ll pay by {{promisedDate}}.',
+      scheduled: {
+        heading: 'Nothing to do yet',
+        text: 'This request starts on {{startDate}}.',
       },
-      dispute: {
-        heading: 'Report sent',
-        text: '{{lenderName}} can now read it, and correct or cancel this request.',
-      },
-      scheduled: { heading: 'Nothing to do yet', text: 'This request starts on {{startDate}}.' },
       claimed: {
         heading: 'Thank you',
         text: 'We’ve told {{lenderName}} that you paid. Reminders have stopped while they confirm it.',
@@ -41,16 +41,23 @@ export const page = {
         heading: 'Nothing to pay',
         text: 'This request was withdrawn. You’ll get no more reminders about it.',
       },
+      settled: {
+        heading: 'All settled',
+        text: 'Nothing is left to pay.',
+      },
     },
     dueDate: 'Due date',
     notes: 'Note from {{lenderName}}',
     loanDate: 'Lent on',
-    repaid: 'Repaid so far',
+    repaid: 'Repaid',
     repaidAmount: '{{paidAmount}} of {{totalAmount}}',
     promisedDate: 'You promised to pay by',
-    claimedAmount: 'You reported paying',
-    claimMessage: 'Your message',
     disputeMessage: 'The problem that you reported',
+    arrears: 'Of that, past due',
+    remainder: 'Left to pay in total',
+    originalAmount: 'Original amount',
+    offset: 'Offset',
+    forgiven: 'Forgiven',
   },
   pay: {
     heading: 'How to pay',
@@ -76,14 +83,18 @@ export const page = {
     },
     qrLabel: 'QR code for this payment',
     qrCaption: 'Or scan this with your banking app',
+    remainderHeading: 'How to pay the rest',
+    copyHint: 'Press and hold a value to copy it.',
   },
   claim: {
     heading: 'Already paid?',
     text: 'Tell {{lenderName}}, and reminders will stop.',
-    amountLabel: 'Amount (if you paid only part)',
+    amountLabel: 'Amount (if not {{amount}})',
     messageLabel: 'Message (optional)',
     messagePlaceholder: 'How and when did you pay?',
     submit: "I've paid",
+    text_waiting:
+      'You can report up to {{outstandingAmount}} now, and any rest once {{lenderName}} has answered your earlier report.',
   },
   promise: {
     heading: 'I need more time',
@@ -97,7 +108,6 @@ export const page = {
     text: 'Not your debt, or not the right amount? Tell {{lenderName}}.',
     messageLabel: 'What’s the problem?',
     submit: 'Send report',
-    cooldown: 'You can send one report every 24 hours. Please try again later.',
   },
   formErrors: {
     empty: 'Enter the amount as a number.',
@@ -105,11 +115,14 @@ export const page = {
     not_positive: 'Enter an amount above zero.',
     ambiguous_separator: 'That could be read in two ways. Enter it without a thousands separator.',
     too_many_decimals: 'That’s too many decimal places for this currency.',
-    currency_mismatch: 'Enter the amount in the same currency as {{amount}}.',
-    too_large: 'That’s more than the {{amount}} that you owe.',
+    currency_mismatch:
+      'You typed {{typedCurrency}}, but this is owed in {{currency}}. Enter the amount in {{currency}}.',
+    too_large: 'That’s more than the {{outstandingAmount}} that you owe.',
     message_invalid: 'Please use ordinary text of up to {{maxLength}} characters.',
     message_missing: 'Please say what’s wrong.',
     date_out_of_range: 'Choose a day from today to {{maxPromisedDate}}.',
+    amount_missing: 'Enter what you paid, or press the button below to report {{amount}}.',
+    too_large_waiting: 'That’s more than the {{outstandingAmount}} that you can report now.',
   },
   optOut: {
     title: 'Reminder settings',
@@ -133,7 +146,10 @@ export const page = {
       heading: 'This link is no longer available',
       text: 'It may have been removed or replaced. Try the link in your latest reminder, or ask the person who sent it.',
     },
-    rate_limited: { heading: 'Too many requests', text: 'Please wait a minute, then try again.' },
+    rate_limited: {
+      heading: 'Too many requests',
+      text: 'Please wait a minute, then try again.',
+    },
     payload_too_large: {
       heading: 'That message is too long',
       text: 'Please go back and shorten it.',

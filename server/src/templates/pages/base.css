@@ -20,7 +20,7 @@
   --neutral-container: #edf0f6;
 }
 
-@media (prefers-color-scheme: dark) {
+@media screen and (prefers-color-scheme: dark) {
   :root {
     --background: #0b1120;
     --wave: #3b6ea81f;
@@ -79,7 +79,8 @@ main {
   gap: 12px;
 }
 
-h2 {
+h2,
+.list h1 {
   font-size: 1.1875rem;
   line-height: 1.3;
 }

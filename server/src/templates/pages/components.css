@@ -19,6 +19,11 @@
   color: #fff;
 }
 
+.summary:only-child {
+  padding-bottom: 20px;
+  border-radius: 24px;
+}
+
 .summary-cancelled {
   background: #4a5a78;
 }
@@ -58,7 +63,7 @@
   background: var(--surface);
 }
 
-.details > * {
+.details > :not(details) {
   padding: 14px 0;
 }
 
@@ -66,7 +71,8 @@
   border-top: 1px solid var(--border);
 }
 
-dt {
+dt,
+small {
   color: var(--secondary);
   font-size: 0.8125rem;
 }

@@ -61,6 +61,20 @@ summary:active {
   opacity: 0.8;
 }
 
+:disabled,
+.button:not([href]) {
+  opacity: 0.55;
+  pointer-events: none;
+}
+
+/* Older Safari versions skip a submit control with `display: none` on Enter. */
+.offscreen {
+  position: absolute;
+  left: -100vw;
+  width: 0;
+  opacity: 0;
+}
+
 :focus-visible {
   outline: 2px solid var(--accent);
   outline-offset: 2px;
@@ -75,7 +89,7 @@ summary:active {
   padding-block: 0;
 }
 
-details + details {
+.disclosures > * + * {
   border-top: 1px solid var(--border);
 }
 
@@ -83,12 +97,21 @@ details[open] {
   padding-bottom: 20px;
 }
 
-summary {
+.panel {
+  padding: 14px 0 20px;
+}
+
+summary,
+.state {
   display: flex;
   align-items: center;
   gap: 10px;
   min-height: 56px;
+  padding: 8px 0;
   font-weight: 600;
+}
+
+summary {
   cursor: pointer;
 }
 
@@ -96,7 +119,8 @@ summary::-webkit-details-marker {
   display: none;
 }
 
-summary .icon {
+summary .icon,
+.state .icon {
   color: var(--accent);
 }
 

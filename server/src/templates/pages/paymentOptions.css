@@ -4,7 +4,7 @@
   border-top: 1px solid var(--border);
 }
 
-.payment-option h3 {
+h3 {
   font-size: 1rem;
 }
 
@@ -13,17 +13,15 @@
 }
 
 .payment-option dl {
-  display: flex;
-  flex-wrap: wrap;
-  align-items: baseline;
-  justify-content: space-between;
-  gap: 0 12px;
   margin-top: 8px;
 }
 
-/* One tap selects a whole value for copying, which needs no script. */
-.payment-option dl:not(.detail-instructions) dd {
-  font-size: 0.9375rem;
+/* Selecting any part selects the whole value for copying, which needs no script. */
+.copyable {
+  padding: 12px 10px;
+  border-radius: 12px;
+  background: var(--neutral-container);
+  font-size: 0.875rem;
   font-weight: 600;
   -webkit-user-select: all;
   user-select: all;
@@ -36,10 +34,11 @@ figure {
   text-align: center;
 }
 
-figure svg {
+figure img {
   display: block;
-  width: 184px;
+  width: 192px;
   margin: 0 auto 6px;
   border: 1px solid var(--border);
   border-radius: 16px;
+  image-rendering: pixelated;
 }

@@ -72,6 +72,10 @@ it.each([
   ['GET', { 'user-agent': 'WhatsApp/2.23.20.0' }],
   ['GET', { 'user-agent': 'Mozilla/5.0 Safari/601.2.4 facebookexternalhit/1.1 Facebot' }],
   ['GET', { 'user-agent': 'Slackbot-LinkExpanding 1.0' }],
+  ['GET', { 'user-agent': 'Mozilla/5.0 (Windows NT 6.1) AppleWebKit/534+ BingPreview/1.0b' }],
+  ['GET', { 'user-agent': 'LinkedInBot/1.0 (compatible; Mozilla/5.0; Apache-HttpClient)' }],
+  ['GET', { 'user-agent': 'Viber' }],
+  ['GET', { 'user-agent': 'Mozilla/5.0 (Macintosh) Chrome/71.0.3578.98 Safari/537.36 Viber/20.1' }],
 ] as const)('records no view for %s with headers %j', async (method, headers) => {
   const { server, lender, debt } = await setUpDebt();
 
@@ -87,4 +91,24 @@ it("records no view for the redirect after the page's form", async () => {
   await server.get(headers.location!);
 
   expect(await fetchEventTypes(lender)).toEqual(['created', 'claimed_paid']);
+});
+
+it.each([
+  'node',
+  'curl/8.5.0',
+  'Mozilla/5.0 (X11; Linux x86_64) AppleWebKit/537.36 (KHTML, like Gecko) HeadlessChrome/120.0.0.0 Safari/537.36',
+])('records a view for the user agent %s', async (userAgent) => {
+  const { server, lender, debt } = await setUpDebt();
+
+  await server.get(`/d/${debt.viewToken}`, { 'user-agent': userAgent });
+
+  expect(await fetchEventTypes(lender)).toEqual(['created', 'viewed']);
+});
+
+it("records no view for the lender's preview", async () => {
+  const { server, lender, debt } = await setUpDebt();
+
+  await server.get(`/d/${debt.viewToken}?preview=1`);
+
+  expect(await fetchEventTypes(lender)).toEqual(['created']);
 });

@@ -1,5 +1,6 @@
 import {
   calendarDateSchema,
+  type Debt,
   groupPayments,
   idSchema,
   instantSchema,
@@ -8,7 +9,7 @@ import {
   type PageQuery,
   type Payment,
 } from '@dueleaf/domain';
-import type { SelectQueryBuilder } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 import { z } from 'zod';
 
 import type { OwnerScope } from '../../../database/connection';
@@ -57,6 +58,13 @@ export function listPaymentsById(scope: OwnerScope, ids: string[]): Promise<Paym
 
 export function listPaymentsOfDebt(scope: OwnerScope, debtId: string): Promise<Payment[]> {
   return selectPayments(scope).where('debtId', '=', debtId).execute();
+}
+
+export function listPaymentsOfDebts(scope: OwnerScope, debts: Debt[]): Promise<Payment[]> {
+  const debtIds = debts.map((debt) => debt.id);
+  return selectPayments(scope)
+    .where('debtId', '=', sql<string>`ANY (${debtIds})`)
+    .execute();
 }
 
 export function getPaymentPage(

@@ -1,0 +1,33 @@
+export const history = {
+  headings: {
+    installments: 'Raten',
+    payments: 'Zahlungen',
+    replies: 'Bisheriger Austausch',
+    unpaidDebts: 'Noch offen',
+    closedDebts: 'Kürzlich abgeschlossen',
+  },
+  paymentKinds: {
+    money: 'Zahlung erhalten',
+    offset: 'Verrechnet',
+    write_off: 'Erlassen',
+  },
+  receivedAs: 'Eingegangen als {{amount}}',
+  installmentNumber: 'Rate {{number}}',
+  amountLeft: 'Noch {{amount}}',
+  events: {
+    claimed_paid: 'Du hast eine Zahlung von {{amount}} gemeldet',
+    claim_withdrawn: 'Du hast deine Meldung über {{amount}} zurückgezogen',
+    not_received: '{{lenderName}} hatte die {{amount}} nicht erhalten',
+    already_recorded: '{{lenderName}} hatte die {{amount}} schon eingetragen',
+    promised: 'Du hast die Zahlung bis zum {{date}} zugesagt',
+    disputed: 'Du hast ein Problem gemeldet',
+    dispute_answered: '{{lenderName}} hat deine Meldung geprüft',
+    acknowledged: 'Von dir bestätigt, als {{amount}} offen waren',
+    opted_out: 'Du hast Erinnerungen abbestellt',
+    opted_in: 'Du hast Erinnerungen wieder eingeschaltet',
+  },
+  showAll: 'Alle anzeigen ({{rowCount}})',
+  pageNumber: 'Seite {{pageNumber}} von {{pageCount}}',
+  previousPage: 'Zurück',
+  nextPage: 'Weiter',
+};

@@ -1,0 +1,33 @@
+export const history = {
+  headings: {
+    installments: 'Instalments',
+    payments: 'Payments',
+    replies: 'What’s been said',
+    unpaidDebts: 'Still open',
+    closedDebts: 'Recently closed',
+  },
+  paymentKinds: {
+    money: 'Payment received',
+    offset: 'Offset',
+    write_off: 'Forgiven',
+  },
+  receivedAs: 'Arrived as {{amount}}',
+  installmentNumber: 'Instalment {{number}}',
+  amountLeft: '{{amount}} left',
+  events: {
+    claimed_paid: 'You reported a payment of {{amount}}',
+    claim_withdrawn: 'You withdrew your report of {{amount}}',
+    not_received: '{{lenderName}} had not received the {{amount}}',
+    already_recorded: '{{lenderName}} had already counted the {{amount}}',
+    promised: 'You said you’d pay by {{date}}',
+    disputed: 'You reported a problem',
+    dispute_answered: '{{lenderName}} reviewed your report',
+    acknowledged: 'You acknowledged this, with {{amount}} left to pay',
+    opted_out: 'You stopped reminders',
+    opted_in: 'You turned reminders back on',
+  },
+  showAll: 'Show all ({{rowCount}})',
+  pageNumber: 'Page {{pageNumber}} of {{pageCount}}',
+  previousPage: 'Previous',
+  nextPage: 'Next',
+} as const;

@@ -1,0 +1,33 @@
+export const history = {
+  headings: {
+    installments: 'Cuotas',
+    payments: 'Pagos',
+    replies: 'Lo que se ha dicho',
+    unpaidDebts: 'Pendiente',
+    closedDebts: 'Cerrado hace poco',
+  },
+  paymentKinds: {
+    money: 'Pago recibido',
+    offset: 'Compensado',
+    write_off: 'Perdonado',
+  },
+  receivedAs: 'Llegó como {{amount}}',
+  installmentNumber: 'Cuota {{number}}',
+  amountLeft: 'Quedan {{amount}}',
+  events: {
+    claimed_paid: 'Indicaste un pago de {{amount}}',
+    claim_withdrawn: 'Retiraste tu aviso de {{amount}}',
+    not_received: '{{lenderName}} no había recibido el pago de {{amount}}',
+    already_recorded: '{{lenderName}} ya había contado el pago de {{amount}}',
+    promised: 'Dijiste que pagarías a más tardar el {{date}}',
+    disputed: 'Indicaste un problema',
+    dispute_answered: '{{lenderName}} revisó tu aviso',
+    acknowledged: 'Lo confirmaste, con {{amount}} por pagar',
+    opted_out: 'Desactivaste los recordatorios',
+    opted_in: 'Reactivaste los recordatorios',
+  },
+  showAll: 'Ver todo ({{rowCount}})',
+  pageNumber: 'Página {{pageNumber}} de {{pageCount}}',
+  previousPage: 'Anterior',
+  nextPage: 'Siguiente',
+};
