@@ -10,6 +10,7 @@ import {
 } from '../features/attachments/attachmentRoutes';
 import { registerDebtorPageRoutes } from '../features/debtorPages/debtorPageRoutes';
 import { registerOptOutRoutes } from '../features/debtorPages/optOutRoutes';
+import { registerStatementRoutes } from '../features/debtorPages/statementRoutes';
 import { registerActivityRoutes } from '../features/debts/routes/activityRoutes';
 import { registerBalanceRoutes } from '../features/debts/routes/balanceRoutes';
 import { registerDebtActionRoutes } from '../features/debts/routes/debtActionRoutes';
@@ -81,6 +82,12 @@ export function registerRoutes(app: HttpApp, context: ServerContext, limits: IpR
     configurePages(debtorPageGroup);
     limitRequestsPerIp(debtorPageGroup, limits.pageRequestsPerMinute, MINUTE_MS);
     registerDebtorPageRoutes(debtorPageGroup, context);
+  });
+
+  registerGroup(app, '/s', (statementGroup) => {
+    configurePages(statementGroup);
+    limitRequestsPerIp(statementGroup, limits.pageRequestsPerMinute, MINUTE_MS);
+    registerStatementRoutes(statementGroup, context);
   });
 
   // No per-IP limit: a mail provider sends the one-click opt-outs of all its users.

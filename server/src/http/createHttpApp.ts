@@ -64,7 +64,7 @@ function handleMalformedUrl(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  if (/^\/[du]\//.test(request.url)) {
+  if (/^\/[dsu]\//.test(request.url)) {
     sendGonePage(reply);
   } else {
     sendJsonError(error, request, reply);

@@ -26,7 +26,7 @@ function getBodyFormat(url: string, mediaTypes: readonly string[] = []): Route['
   if (mediaTypes.includes('multipart/form-data')) {
     return 'multipart';
   }
-  return /^\/[du]\//.test(url) ? 'form' : 'json';
+  return /^\/[dsu]\//.test(url) ? 'form' : 'json';
 }
 
 /** Lists every route, including the pages that the OpenAPI document hides. No handler runs. */

@@ -72,6 +72,9 @@ describe('an unknown link', () => {
     ['GET', '/d/%00'],
     ['GET', '/d/token%'],
     ['POST', '/d/unknown/claim'],
+    ['GET', `/s/${'a'.repeat(32)}`],
+    ['GET', '/s/token%'],
+    ['POST', '/s/unknown/claim'],
     ['GET', '/u/unknown'],
     ['POST', '/u/unknown'],
   ] as const)('gets the 410 page for %s %s', async (method, url) => {

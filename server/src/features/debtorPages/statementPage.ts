@@ -1,0 +1,187 @@
+import {
+  type Balance,
+  type CalendarDate,
+  type Currency,
+  type Debt,
+  formatAmount,
+  formatDate,
+  getAmountDueMinor,
+  getArrearsMinor,
+  getClaimableAmounts,
+  getClaimedMinor,
+  getConfirmedAmountMinor,
+  getNextDueDate,
+  getPayableMinor,
+  groupPayments,
+  isolateText,
+  isUnpaidStatus,
+  listDebtsOfClaim,
+  type Payment,
+  pickFields,
+  sumByCurrency,
+} from '@dueleaf/domain';
+
+import { getHeadlineMinor, getStatusLabel } from './debtSummary';
+import type { PageLink } from './linkRepository';
+import type { PageOptions } from './linkRoutes';
+import { buildPaymentRow, type ListRow } from './listRows';
+import { findCurrentAnswer, type PageContent } from './pageContent';
+import { buildPaymentCard, type PaymentCard } from './paymentCard';
+import { MAX_MESSAGE_LENGTH, type ShownValues } from './replyForm';
+import { renderPage } from '../../http/pages';
+import { getTranslator } from '../../i18n/translator';
+import { groupByDebtId } from '../debts/groupByDebtId';
+
+/** The totals, ways to pay and claim form of the unpaid debts in one currency. */
+interface CurrencySection {
+  currency: Currency;
+  /** The values for translations. An amount of 0 is null. */
+  values: Record<string, string | null>;
+  paymentCard: PaymentCard;
+  /** The values that the claim form carries, or false if no debt is active. */
+  claimForm: ShownValues | false;
+}
+
+async function buildCurrencySection(
+  { link, today }: PageContent,
+  { currency, amountMinor: totalMinor }: Balance,
+): Promise<CurrencySection> {
+  const debts = link.debts.filter(
+    (debt) => isUnpaidStatus(debt.status) && debt.currency === currency,
+  );
+  const sumDebts = (getMinor: (debt: Debt, today: CalendarDate) => number): number =>
+    debts.reduce((sumMinor, debt) => sumMinor + getMinor(debt, today), 0);
+  const formatMinor = (amountMinor: number): string | null =>
+    amountMinor > 0 ? formatAmount(amountMinor, currency, link.locale) : null;
+
+  const totalDueMinor = sumDebts(getAmountDueMinor);
+  const claimableAmounts = getClaimableAmounts(debts, today);
+  const title = (debts.length === 1 ? debts[0]?.title : debts[0]?.debtorName) ?? '';
+  return {
+    currency,
+    values: {
+      currency,
+      // Selects the `_waiting` variant of a translation.
+      context: debts.some(({ status }) => status === 'claimed') ? 'waiting' : null,
+      totalDueAmount: formatMinor(totalDueMinor),
+      remainderAmount: totalMinor > totalDueMinor ? formatMinor(totalMinor) : null,
+      amount: formatMinor(claimableAmounts.amountDueMinor),
+      outstandingAmount: formatMinor(claimableAmounts.outstandingMinor),
+      arrearsAmount: formatMinor(
+        sumDebts((debt) => (debt.status === 'active' ? getArrearsMinor(debt, today) : 0)),
+      ),
+    },
+    paymentCard: await buildPaymentCard(link, {
+      title,
+      currency,
+      amountMinor: sumDebts(getPayableMinor),
+    }),
+    claimForm: claimableAmounts.outstandingMinor > 0 && claimableAmounts,
+  };
+}
+
+/** Lists each waiting claim once, although it can cover several debts. */
+function listWaitingClaims({ debts, locale }: PageLink): object[] {
+  const debtsByClaim = new Map(
+    debts
+      .filter(({ status }) => status === 'claimed')
+      .map((debt) => [
+        debt.claimTotalMinor
+          ? `${debt.claimedAt} ${debt.claimTotalMinor} ${debt.currency}`
+          : debt.id,
+        debt,
+      ]),
+  );
+
+  return Array.from(debtsByClaim.values(), (debt) => {
+    const excessMinor = listDebtsOfClaim(debt, debts).reduce(
+      (sumMinor, item) => sumMinor + (item.claimedAmountMinor ?? 0) - getConfirmedAmountMinor(item),
+      0,
+    );
+    return {
+      claimedAmount: formatAmount(getClaimedMinor(debt), debt.currency, locale),
+      excessAmount: excessMinor > 0 && formatAmount(excessMinor, debt.currency, locale),
+      message: debt.claimMessage,
+      expected: pickFields(debt, ['currency', 'claimedAt', 'claimedAmountMinor']),
+    };
+  });
+}
+
+function buildDebtRow(
+  debt: Debt,
+  payments: Payment[],
+  { link: { locale }, today }: PageContent,
+): ListRow {
+  const t = getTranslator(locale);
+  const formatMinor = (amountMinor: number): string =>
+    formatAmount(amountMinor, debt.currency, locale);
+  const statusLabel = getStatusLabel(debt, payments, today);
+  const headlineMinor = getHeadlineMinor(debt, today);
+
+  const captions: string[] = [t(`page.debt.statuses.${statusLabel}`)];
+  if (isUnpaidStatus(debt.status)) {
+    const date = formatDate(getNextDueDate(debt), locale, 'medium');
+    captions.push(t(debt.installmentPlan ? 'statement.installmentDue' : 'statement.due', { date }));
+    if (headlineMinor < debt.amountMinor) {
+      captions.push(
+        t('statement.remainder', {
+          outstandingAmount: formatMinor(debt.outstandingMinor),
+          totalAmount: formatMinor(debt.amountMinor),
+        }),
+      );
+    }
+  }
+
+  return {
+    title: debt.title,
+    captions,
+    amount: formatMinor(headlineMinor),
+    isOverdue: statusLabel === 'overdue',
+    url: `/d/${debt.viewToken}`,
+  };
+}
+
+function buildLists(
+  content: PageContent,
+): Record<'unpaidDebts' | 'payments' | 'closedDebts', ListRow[]> {
+  const { debts, locale } = content.link;
+  const titlesByDebtId = new Map(debts.map((debt) => [debt.id, isolateText(debt.title)]));
+  const paymentsByDebtId = groupByDebtId(content.payments);
+  const buildRow = (debt: Debt): ListRow =>
+    buildDebtRow(debt, paymentsByDebtId.get(debt.id) ?? [], content);
+
+  return {
+    unpaidDebts: debts.filter(({ status }) => isUnpaidStatus(status)).map(buildRow),
+    payments: groupPayments(content.payments)
+      .reverse()
+      .map((lumpSum) => {
+        const row = buildPaymentRow(lumpSum, locale);
+        const titles = lumpSum.payments.map(({ debtId }) => titlesByDebtId.get(debtId));
+        return { ...row, captions: [...row.captions, titles.join(', ')] };
+      }),
+    closedDebts: debts.filter(({ status }) => !isUnpaidStatus(status)).map(buildRow),
+  };
+}
+
+export async function renderStatementPage(
+  content: PageContent,
+  options: PageOptions,
+): Promise<string> {
+  const { link, reminderState } = content;
+  const balances = sumByCurrency(
+    link.debts
+      .filter(({ status }) => isUnpaidStatus(status))
+      .map(({ currency, outstandingMinor }) => ({ currency, amountMinor: outstandingMinor })),
+  );
+
+  return renderPage('statement', link.locale, {
+    ...options,
+    path: link.path,
+    reminderState,
+    values: { lenderName: isolateText(link.lender.displayName), maxLength: MAX_MESSAGE_LENGTH },
+    answer: findCurrentAnswer(content),
+    sections: await Promise.all(balances.map((balance) => buildCurrencySection(content, balance))),
+    waitingClaims: listWaitingClaims(link),
+    lists: buildLists(content),
+  });
+}
