@@ -21,6 +21,7 @@ import { registerSeriesRoutes } from '../features/debts/routes/seriesRoutes';
 import { registerExportRoutes } from '../features/exports/exportRoutes';
 import { registerNotificationRoutes } from '../features/notifications/notificationRoutes';
 import { registerPlanRoutes } from '../features/plans/planRoutes';
+import { registerRecordRoutes } from '../features/printableRecord/recordRoutes';
 import { registerRateRoutes } from '../features/rates/rateRoutes';
 import {
   registerReceiptRoutes,
@@ -112,6 +113,7 @@ export function registerRoutes(app: HttpApp, context: ServerContext, limits: IpR
     registerBalanceRoutes(lenderGroup);
     registerExportRoutes(lenderGroup);
     registerNotificationRoutes(lenderGroup);
+    registerRecordRoutes(lenderGroup);
     registerAttachmentRoutes(lenderGroup, context);
     registerReceiptRoutes(lenderGroup, context);
   });
