@@ -2,13 +2,14 @@ import { getMessageTexts } from './messageTexts';
 import type { ReminderContent } from './reminderContent';
 import { sumByCurrency } from '../money/balances';
 import { formatAmount } from '../money/formatAmount';
-import { listPaymentOptions } from '../payments/paymentOptions';
+import { listPaymentOptions, type PaymentOption } from '../payments/paymentOptions';
 import { isolateText } from '../text/displayText';
 
 interface PaymentLine {
   label: string;
   text: string;
   isUrl: boolean;
+  details: PaymentOption['details'];
 }
 
 /** The sum that is due in one currency, with the ways to pay it. */
@@ -37,7 +38,7 @@ export function composeTotals({
       paymentMethods,
     }).map(({ type, url, details }) => {
       const text = url ?? isolateText(Object.values(details).filter(Boolean).join(', '));
-      return { label: texts.paymentMethods[type], text, isUrl: url !== undefined };
+      return { label: texts.paymentMethods[type], text, isUrl: url !== undefined, details };
     }),
   }));
 }
