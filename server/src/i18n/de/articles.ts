@@ -10,11 +10,11 @@ export const articles = {
       },
       records: {
         heading: 'Was du einträgst',
-        text: 'Deine Forderungen mit Notizen, Zahlungen, Dateien, Belegen und Verlauf, deine Zahlungswege sowie Name, E-Mail-Adresse und Telefonnummer aller Schuldner. Nur die Kontakte, die du auswählst, verlassen dein Telefon. Belege werden auf unserem eigenen Server gelesen.',
+        text: 'Deine Forderungen mit Notizen, Ratenplänen, Zahlungen, Dateien und Belegen, deine Nachrichten an Schuldner und einen Verlauf mit dem alten und neuen Wert jeder Änderung. Außerdem deine Zahlungswege sowie Name, E-Mail-Adresse und Telefonnummer aller Schuldner. Nur die Kontakte, die du auswählst, verlassen dein Telefon. Belege werden auf unserem eigenen Server gelesen.',
       },
       debtors: {
-        heading: 'Wenn du eine Erinnerung bekommst',
-        text: 'Die Person, die dir Geld geliehen hat, hat uns deinen Namen und deine Kontaktdaten gegeben. Sie sieht, wann der Link geöffnet wurde, was du antwortest und ob du Erinnerungen abbestellt hast. Wer den Link hat, kann die Forderung sehen. Unsere Seiten setzen keine Cookies, und unsere E-Mails enthalten keine Zählpixel.',
+        heading: 'Wenn du eine Erinnerung oder einen Link bekommst',
+        text: 'Die Person, die dir Geld geliehen hat, hat uns deinen Namen und vielleicht deine Kontaktdaten gegeben. Wir speichern, wann ein Link geöffnet wurde, was du antwortest, bestätigst oder zurückziehst und ob du Erinnerungen abbestellt hast. Sie sieht das und kann es als Aufstellung drucken und anderen zeigen. Wer den Link einer Forderung hat, sieht diese Forderung, ihre Zahlungen und euren Austausch. Wer den Link einer Übersicht hat, sieht das für alle Forderungen darin. Unsere Seiten setzen keine Cookies, und unsere E-Mails enthalten keine Zählpixel.',
       },
       optOut: {
         heading: 'Erinnerungen abbestellen',

@@ -10,11 +10,11 @@ export const articles = {
       },
       records: {
         heading: 'What you record',
-        text: 'Your debts with their notes, payments, files, receipts and history, the ways to pay that you add, and each debtor’s name, email address and phone number. Only the contacts that you choose leave your phone. Receipts are read on our own server.',
+        text: 'Your debts with their notes, instalment plans, payments, files and receipts, your messages to debtors, and a history with the old and new value of each edit. Also the ways to pay that you add, and each debtor’s name, email address and phone number. Only the contacts that you choose leave your phone. Receipts are read on our own server.',
       },
       debtors: {
-        heading: 'If you receive a reminder',
-        text: 'The lender gave us your name and address. They can see when the link was opened, what you answer, and whether you stopped reminders. Anyone with the link can see the debt. Our pages set no cookies, and our emails have no tracking images.',
+        heading: 'If you receive a reminder or link',
+        text: 'The lender gave us your name, and perhaps your address. We store when a link was opened, what you answer, acknowledge or withdraw, and whether you stopped reminders. The lender can see this, and can print it as a record to show to others. Anyone with a debt’s link can see that debt, its payments and what you both said. Anyone with a statement’s link can see this for all the debts that it lists. Our pages set no cookies, and our emails have no tracking images.',
       },
       optOut: {
         heading: 'Stopping reminders',

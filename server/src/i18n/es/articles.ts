@@ -10,11 +10,11 @@ export const articles = {
       },
       records: {
         heading: 'Lo que registras',
-        text: 'Tus deudas con sus notas, pagos, archivos, recibos e historial, las formas de pago que añades y el nombre, correo y teléfono de cada deudor. Solo salen de tu teléfono los contactos que eliges. Los recibos se leen en nuestro propio servidor.',
+        text: 'Tus deudas con sus notas, planes de cuotas, pagos, archivos y recibos, tus mensajes a los deudores y un historial con el valor anterior y el nuevo de cada cambio. También las formas de pago que añades y el nombre, correo y teléfono de cada deudor. Solo salen de tu teléfono los contactos que eliges. Los recibos se leen en nuestro propio servidor.',
       },
       debtors: {
-        heading: 'Si recibes un recordatorio',
-        text: 'Quien te prestó el dinero nos dio tu nombre y tus datos de contacto. Puede ver cuándo se abrió el enlace, qué respondes y si desactivaste los recordatorios. Cualquiera que tenga el enlace puede ver la deuda. Nuestras páginas no usan cookies y nuestros correos no llevan imágenes de seguimiento.',
+        heading: 'Si recibes un recordatorio o un enlace',
+        text: 'Quien te prestó el dinero nos dio tu nombre y quizá tus datos de contacto. Guardamos cuándo se abrió un enlace, qué respondes, confirmas o retiras y si desactivaste los recordatorios. Esa persona puede verlo e imprimirlo como registro para mostrarlo a otros. Cualquiera que tenga el enlace de una deuda puede ver esa deuda, sus pagos y lo que se ha dicho. Con el enlace de un estado de cuenta se ve lo mismo de todas las deudas que incluye. Nuestras páginas no usan cookies y nuestros correos no llevan imágenes de seguimiento.',
       },
       optOut: {
         heading: 'Desactivar los recordatorios',
