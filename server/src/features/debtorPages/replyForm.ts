@@ -13,6 +13,9 @@ import { z } from 'zod';
 
 export const MAX_MESSAGE_LENGTH = 500;
 
+/** A longer `typedCurrency` is other text that contains a currency symbol. */
+const MAX_TYPED_CURRENCY_LENGTH = 12;
+
 /** Each action is also the last path segment of its route. */
 export type ReplyAction =
   'claim' | 'withdraw-claim' | 'promise' | 'dispute' | 'acknowledge' | 'stop-reminders';
@@ -106,11 +109,15 @@ export function parseClaimedAmount(
   }
 
   const result = parseAmount(amount, currency, locale);
-  if (!result.ok) {
-    const typedCurrency = result.reason === 'currency_mismatch' ? result.typedCurrency : undefined;
-    throw new FormError('amount', result.reason, typedCurrency);
+  if (result.ok) {
+    return result.amountMinor;
   }
-  return result.amountMinor;
+  if (result.reason !== 'currency_mismatch') {
+    throw new FormError('amount', result.reason);
+  }
+  throw result.typedCurrency.length > MAX_TYPED_CURRENCY_LENGTH
+    ? new FormError('amount', 'not_a_number')
+    : new FormError('amount', result.reason, result.typedCurrency);
 }
 
 export function parsePromisedDate({ promisedDate }: ReplyForm): CalendarDate {
