@@ -38,6 +38,9 @@ const FAULT_HANDLERS = {
   rateLimit: (_request, response) =>
     sendResponse(response, 429, 'application/json', '{"code":"rate_limited","message":"Injected"}'),
   captivePortal: (_request, response) => sendResponse(response, 200, 'text/html', '<h1>Hotel</h1>'),
+  emptySuccess: (_request, response) => sendResponse(response, 200, 'application/json', ''),
+  foreignSuccess: (_request, response) =>
+    sendResponse(response, 200, 'application/json', '{"ok":true}'),
   proxyRefusal: (_request, response) =>
     sendResponse(response, 403, 'text/html', '<h1>Blocked</h1>'),
 };

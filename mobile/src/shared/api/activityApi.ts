@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import type { AuditEvent, AuditEventType, Page } from '@dueleaf/domain';
 
 import { baseApi } from './baseApi';
@@ -13,6 +14,10 @@ export const activityApi = baseApi.injectEndpoints({
       query: ({ queryArg, pageParam }) => ({
         url: '/activity',
         params: { debtId: queryArg.debtId, type: queryArg.types?.join(','), cursor: pageParam },
+        responseSchema: z.object({
+          items: z.array(z.unknown()),
+          nextCursor: z.string().nullable(),
+        }),
       }),
       infiniteQueryOptions: {
         initialPageParam: null,

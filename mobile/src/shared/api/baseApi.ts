@@ -1,14 +1,13 @@
 import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
-import type { AxiosRequestConfig } from 'axios';
 
-import type { RequestFailure } from './requestResult';
+import type { ApiRequest, RequestFailure } from './requestResult';
 import { sendApiRequest } from './sendApiRequest';
 import type { SessionState } from '../session/sessionSlice';
 import type { Dispatch } from '../store/Thunk';
 
 type SessionDispatch = Dispatch<{ session: SessionState }>;
 
-const baseQuery: BaseQueryFn<AxiosRequestConfig, unknown, RequestFailure> = (request, api) =>
+const baseQuery: BaseQueryFn<ApiRequest, unknown, RequestFailure> = (request, api) =>
   (api.dispatch as SessionDispatch)(sendApiRequest(request));
 
 /**

@@ -1,7 +1,7 @@
 import type { ErrorResponse } from '@dueleaf/domain';
-import { type AxiosRequestConfig, type AxiosResponse, create, isAxiosError } from 'axios';
+import { type AxiosResponse, create, isAxiosError } from 'axios';
 
-import type { RequestFailure, RequestResult, SendRequest } from './requestResult';
+import type { ApiRequest, RequestFailure, RequestResult, SendRequest } from './requestResult';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 const TIMER_TOLERANCE_MS = 100;
@@ -23,6 +23,20 @@ function createRequestFailure(
   return { code: hasTimedOut ? 'timeout' : 'network_error' };
 }
 
+/** Returns false for a 2xx response whose empty or foreign body comes from a proxy. */
+function isApiResponse(
+  { status, data, config }: AxiosResponse<unknown>,
+  { responseSchema }: ApiRequest,
+): boolean {
+  if (status === 204) {
+    return config.method !== 'get';
+  }
+  if (responseSchema) {
+    return responseSchema.safeParse(data).success;
+  }
+  return status === 202 || (typeof data === 'object' && data !== null);
+}
+
 export function createHttpClient(apiUrl: string): SendRequest {
   const client = create({
     baseURL: apiUrl,
@@ -32,11 +46,13 @@ export function createHttpClient(apiUrl: string): SendRequest {
     transitional: { silentJSONParsing: false },
   });
 
-  return async <Data>(request: AxiosRequestConfig): Promise<RequestResult<Data>> => {
+  return async <Data>(request: ApiRequest): Promise<RequestResult<Data>> => {
     const startTimeMs = Date.now();
     try {
-      const { data } = await client.request<Data>(request);
-      return { data };
+      const response = await client.request<Data>(request);
+      return isApiResponse(response, request)
+        ? { data: response.data }
+        : { error: { code: 'network_error' } };
     } catch (error) {
       if (isAxiosError<Partial<ErrorResponse>>(error)) {
         return { error: createRequestFailure(error.response, Date.now() - startTimeMs) };

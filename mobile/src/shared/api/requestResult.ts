@@ -1,5 +1,6 @@
 import type { ErrorCode } from '@dueleaf/domain';
 import type { AxiosRequestConfig } from 'axios';
+import type { z } from 'zod';
 
 export type FailureCode = ErrorCode | 'timeout' | 'network_error' | 'file_missing';
 
@@ -12,7 +13,12 @@ export interface RequestFailure {
 export type RequestResult<Data> =
   { data: Data; error?: undefined } | { data?: undefined; error: RequestFailure };
 
-export type SendRequest = <Data>(request: AxiosRequestConfig) => Promise<RequestResult<Data>>;
+export interface ApiRequest extends AxiosRequestConfig {
+  /** Identifies a response body as the API's. It needs only the properties that do so. */
+  responseSchema?: z.ZodType;
+}
+
+export type SendRequest = <Data>(request: ApiRequest) => Promise<RequestResult<Data>>;
 
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
 

@@ -1,6 +1,4 @@
-import type { AxiosRequestConfig } from 'axios';
-
-import type { RequestFailure, RequestResult } from './requestResult';
+import type { ApiRequest, RequestFailure, RequestResult } from './requestResult';
 import { type SessionState, signedOut } from '../session/sessionSlice';
 import type { Thunk } from '../store/Thunk';
 
@@ -8,7 +6,7 @@ export const SESSION_ENDED_FAILURE: RequestFailure = { code: 'not_signed_in', st
 
 /** Sends `request` with the current session's token, and signs out when the server rejects it. */
 export function sendApiRequest<Data>(
-  request: AxiosRequestConfig,
+  request: ApiRequest,
 ): Thunk<Promise<RequestResult<Data>>, { session: SessionState }> {
   return async (dispatch, getState, { sendRequest }) => {
     const { session } = getState();

@@ -1,7 +1,5 @@
-import type { AxiosRequestConfig } from 'axios';
-
 import { REQUEST_TIMEOUT_MS } from './createHttpClient';
-import type { RequestResult } from './requestResult';
+import type { ApiRequest, RequestResult } from './requestResult';
 import { sendApiRequest, SESSION_ENDED_FAILURE } from './sendApiRequest';
 import type { LocalFile } from '../services/files';
 import type { AppThunk } from '../store/rootState';
@@ -9,7 +7,7 @@ import type { AppThunk } from '../store/rootState';
 const MAX_SOCKET_BUFFER_BYTES = 2_000_000;
 const MIN_BYTES_PER_MS = 20;
 
-interface Upload extends Pick<AxiosRequestConfig, 'url' | 'headers'> {
+interface Upload extends Pick<ApiRequest, 'url' | 'headers' | 'responseSchema'> {
   /** The request is sent only if this user is still signed in after `createFormPart` resolves. */
   ownerId: string;
   fields: Record<string, string>;

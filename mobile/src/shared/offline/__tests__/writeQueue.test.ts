@@ -4,6 +4,7 @@ import { createLender, getEmailsTo, runDueJobs, setClock } from '../../../../tes
 import { selectDebts } from '../account/accountSelectors';
 import { selectRefusedWrites, selectUnsentWrites } from '../queue/queueSelectors';
 import { writeDiscarded } from '../queue/writeQueueSlice';
+import { selectIsOffline } from '../sync/syncStatusSlice';
 
 async function startSignedIn() {
   const lender = await createLender();
@@ -30,18 +31,23 @@ describe('sending a write', () => {
     expect(storedQueue).toContain(write.recordId);
   });
 
-  it.each(['droppedRequest', 'serverError', 'rateLimit', 'captivePortal', 'proxyRefusal'])(
-    'keeps it pending after a %s',
-    async (fault) => {
-      const { runtime, network } = await startSignedIn();
-      network.injectFaults(() => fault);
+  it.each([
+    'droppedRequest',
+    'serverError',
+    'rateLimit',
+    'captivePortal',
+    'proxyRefusal',
+    'emptySuccess',
+    'foreignSuccess',
+  ])('keeps it pending after a %s', async (fault) => {
+    const { runtime, network } = await startSignedIn();
+    network.injectFaults(() => fault);
 
-      runtime.enqueue(buildDebtorCreation());
-      await runtime.synchronize();
+    runtime.enqueue(buildDebtorCreation());
+    await runtime.synchronize();
 
-      expect(runtime.select(selectUnsentWrites)).toMatchObject([{ status: 'pending' }]);
-    },
-  );
+    expect(runtime.select(selectUnsentWrites)).toMatchObject([{ status: 'pending' }]);
+  });
 
   it('keeps showing a pending edit after a poll', async () => {
     const { lender, runtime, network } = await startSignedIn();
@@ -204,5 +210,16 @@ describe('a refused creation', () => {
     runtime.dispatch(writeDiscarded(refusedWrite.idempotencyKey));
 
     expect(runtime.select(selectUnsentWrites)).toEqual([]);
+  });
+});
+
+describe('a pull', () => {
+  it.each(['emptySuccess', 'foreignSuccess'])('counts as offline after a %s', async (fault) => {
+    const { runtime, network } = await startSignedIn();
+    network.injectFaults(() => fault);
+
+    await runtime.synchronize();
+
+    expect(runtime.select(selectIsOffline)).toBe(true);
   });
 });

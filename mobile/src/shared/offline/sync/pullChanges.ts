@@ -1,4 +1,4 @@
-import type { ChangeSet } from '@dueleaf/domain';
+import { type ChangeSet, changeSetSchema } from '@dueleaf/domain';
 import { QueryStatus } from '@reduxjs/toolkit/query/react';
 
 import { storePull } from './storePull';
@@ -8,6 +8,8 @@ import type { RequestFailure, RequestResult } from '../../api/requestResult';
 import { sendApiRequest } from '../../api/sendApiRequest';
 import type { AppThunk } from '../../store/rootState';
 import { changesPulled } from '../cache/recordsSlice';
+
+const responseSchema = changeSetSchema.pick({ cursor: true, hasMore: true, isReset: true });
 
 /** Fetches every page of changes after the cursor, then applies and stores all of them or none. */
 export function pullChanges(): AppThunk<Promise<RequestFailure | null>> {
@@ -24,7 +26,11 @@ export function pullChanges(): AppThunk<Promise<RequestFailure | null>> {
 
     while (position.hasMore) {
       const { data, error }: RequestResult<ChangeSet> = await dispatch(
-        sendApiRequest<ChangeSet>({ url: '/changes', params: { cursor: position.cursor } }),
+        sendApiRequest<ChangeSet>({
+          url: '/changes',
+          params: { cursor: position.cursor },
+          responseSchema,
+        }),
       );
       if (error) {
         return error;

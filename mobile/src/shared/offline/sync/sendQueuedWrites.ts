@@ -1,4 +1,4 @@
-import { settleWrite } from './settleWrite';
+import { settleWrite, writeResponseSchema } from './settleWrite';
 import type { RequestFailure } from '../../api/requestResult';
 import { sendApiRequest } from '../../api/sendApiRequest';
 import type { AppThunk } from '../../store/rootState';
@@ -10,7 +10,11 @@ function sendWrite(write: QueuedJsonWrite): AppThunk<Promise<RequestFailure | nu
   return async (dispatch) => {
     const headers = { 'Idempotency-Key': write.idempotencyKey };
     const { error } = await dispatch(
-      sendApiRequest({ ...getWriteType(write).getRequest(write), headers }),
+      sendApiRequest({
+        ...getWriteType(write).getRequest(write),
+        headers,
+        responseSchema: writeResponseSchema,
+      }),
     );
     return dispatch(settleWrite(write, error));
   };

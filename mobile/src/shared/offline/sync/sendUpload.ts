@@ -1,4 +1,4 @@
-import { settleWrite } from './settleWrite';
+import { settleWrite, writeResponseSchema } from './settleWrite';
 import { uploadProgressed } from './syncStatusSlice';
 import type { RequestFailure } from '../../api/requestResult';
 import { uploadFile } from '../../api/uploadFile';
@@ -25,6 +25,7 @@ export function sendUpload(
       uploadFile({
         url: getWriteType(upload).getRequest(upload).url,
         headers: { 'Idempotency-Key': idempotencyKey },
+        responseSchema: writeResponseSchema,
         ownerId: upload.ownerId,
         controller,
         fields: { id: recordId },
