@@ -1,15 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { EventRow } from './EventRow';
 import { FeedPlaceholder } from './FeedPlaceholder';
+import { IncompleteFeedNotice } from './IncompleteFeedNotice';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
 import { useRefreshControl } from '../../../shared/offline/sync/useRefreshControl';
 import { SPACING } from '../../../shared/theme/metrics';
 import { useLocalTime } from '../../../shared/time/useLocalTime';
+import { Button } from '../../../shared/ui/controls/Button';
 import { GroupHeading } from '../../../shared/ui/GroupHeading';
 import { CardSegment } from '../../../shared/ui/lists/CardSegment';
+import { Column } from '../../../shared/ui/Stack';
 import type { ActivityFeed } from '../hooks/useActivity';
 import { groupEventsByDay } from '../model/activityEntries';
 
@@ -20,9 +24,12 @@ interface ActivityListProps {
 }
 
 export function ActivityList({ feed, header, emptyContent }: ActivityListProps): ReactNode {
+  const { t } = useTranslation();
   const { getLocalDate } = useLocalTime();
   const { formatRelativeDay } = useFormatters();
   const refreshControl = useRefreshControl();
+  const hasEvents = feed.events.length > 0;
+  const isLoadingRest = feed.isLoadingMore || (feed.status === 'loading' && hasEvents);
 
   return (
     <SectionList
@@ -37,14 +44,24 @@ export function ActivityList({ feed, header, emptyContent }: ActivityListProps):
           <EventRow event={item.event} eventCount={item.eventCount} isUnderDayHeading />
         </CardSegment>
       )}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        <Column gap="sm">
+          {header}
+          {feed.isIncomplete && hasEvents && <IncompleteFeedNotice />}
+        </Column>
+      }
       ListEmptyComponent={
         <View style={styles.verticalPadding}>
           <FeedPlaceholder status={feed.status}>{emptyContent}</FeedPlaceholder>
         </View>
       }
       ListFooterComponent={
-        feed.isLoadingMore ? <ActivityIndicator style={styles.verticalPadding} /> : null
+        <View style={styles.verticalPadding}>
+          {isLoadingRest && <ActivityIndicator />}
+          {!isLoadingRest && feed.isIncomplete && feed.hasMore && (
+            <Button variant="outline" label={t('activity.showOlder')} onPress={feed.loadMore} />
+          )}
+        </View>
       }
       onEndReached={feed.hasMore ? feed.loadMore : undefined}
       stickySectionHeadersEnabled={false}

@@ -10,6 +10,8 @@ export interface ActivityFeed {
   events: AuditEvent[];
   /** Unless the status is `loaded`, `events` holds the matching events that are stored offline. */
   status: 'loading' | 'unavailable' | 'loaded';
+  /** A failed request may have left `events` without newer or older matches. */
+  isIncomplete: boolean;
   hasMore: boolean;
   isLoadingMore: boolean;
   loadMore: () => void;
@@ -35,6 +37,7 @@ export function useActivity({ debtId, types }: ActivityFilter): ActivityFeed {
   return {
     events,
     status: pages ? 'loaded' : statusWithoutPages,
+    isIncomplete: query.isError || (!pages && isOffline),
     hasMore: query.hasNextPage,
     isLoadingMore: query.isFetchingNextPage,
     loadMore: () => void query.fetchNextPage(),
