@@ -1,6 +1,6 @@
 import type { AppStore, StartListening } from './createStore';
 import { changesPulled } from '../shared/offline/cache/recordsSlice';
-import { selectNextUpload } from '../shared/offline/queue/queueSelectors';
+import { selectSendableUploads } from '../shared/offline/queue/queueSelectors';
 import { isUpload } from '../shared/offline/queue/writes';
 import { sendUpload } from '../shared/offline/sync/sendUpload';
 import type { FileStore } from '../shared/services/files';
@@ -44,7 +44,7 @@ export function startUploads(
    * upload is retried after the next pull.
    */
   async function sendNextUpload(): Promise<void> {
-    const upload = selectNextUpload(store.getState());
+    const [upload] = selectSendableUploads(store.getState());
     if (!upload || isUploading) {
       return;
     }
@@ -52,7 +52,7 @@ export function startUploads(
     isUploading = true;
     const controller = new AbortController();
     const unsubscribe = store.subscribe(() => {
-      if (!listUploadKeys(store.getState()).includes(upload.recordId)) {
+      if (!selectSendableUploads(store.getState()).includes(upload)) {
         controller.abort();
       }
     });

@@ -170,3 +170,34 @@ describe('a stored attachment', () => {
     await waitFor(() => expect(services.fileStore.downloads.size).toBe(0));
   });
 });
+
+describe('removing a file whose upload is queued', () => {
+  async function attachAndRemoveOffline() {
+    const context = await launchWithDebt();
+    context.network.disconnect();
+    await attachFile('Choose photo');
+    await pressButton(/^Remove .*jpg$/);
+    await pressButton('Remove');
+    await pressButton('Offline · 2 changes waiting');
+    return context;
+  }
+
+  it('stores no file', async () => {
+    const { lender, network } = await attachAndRemoveOffline();
+
+    network.reconnect();
+
+    await expectText('Everything is sent');
+    await expectStoredTypes(lender, []);
+  });
+
+  it('uploads the file after the removal is discarded', async () => {
+    const { lender, network } = await attachAndRemoveOffline();
+
+    await pressButton('Discard: Remove file, Ana Ruiz');
+    await pressButton('Discard');
+    network.reconnect();
+
+    await expectStoredTypes(lender, ['image/jpeg']);
+  });
+});

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { findDependentWrites } from './writeDependencies';
+import { cancelsUpload, findDependentWrites } from './writeDependencies';
 import { isUpload, type QueuedJsonWrite, type QueuedUpload, type QueuedWrite } from './writes';
 import type { RootState } from '../../store/rootState';
 import { getChangedIds, getCreatedIds } from '../writeTypes/writeTypes';
@@ -59,11 +59,16 @@ export function selectNextWrite(state: RootState): QueuedJsonWrite | undefined {
   return selectPendingWrites(state).find((write) => !isUpload(write));
 }
 
-/** Returns the first pending upload whose debt has reached the server. */
-export function selectNextUpload(state: RootState): QueuedUpload | undefined {
+/** Lists the pending uploads whose debt has reached the server and that no queued deletion cancels. */
+export function selectSendableUploads(state: RootState): QueuedUpload[] {
   const writes = selectPendingWrites(state);
   const unsentIds = new Set(writes.flatMap(getCreatedIds));
-  return writes.filter(isUpload).find((upload) => !unsentIds.has(upload.debtId));
+  return writes
+    .filter(isUpload)
+    .filter(
+      (upload) =>
+        !unsentIds.has(upload.debtId) && !writes.some((write) => cancelsUpload(write, upload)),
+    );
 }
 
 export function selectRefusedWrite(

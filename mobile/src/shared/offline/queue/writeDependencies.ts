@@ -1,4 +1,4 @@
-import type { QueuedWrite } from './writes';
+import type { QueuedUpload, QueuedWrite } from './writes';
 import {
   getChangedIds,
   getCreatedIds,
@@ -50,4 +50,9 @@ export function findOrphanedWrites(
   write: QueuedWrite,
 ): QueuedWrite[] {
   return isCreation(write) ? findDependentWrites(queue, [write]) : [];
+}
+
+/** Whether `write` deletes the attachment that `upload` creates, or its debt. */
+export function cancelsUpload(write: QueuedWrite, upload: QueuedUpload): boolean {
+  return isDeletion(write) && getReferencedIds(upload).includes(write.recordId);
 }

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { findDependentWrites, findOrphanedWrites } from './writeDependencies';
-import type { QueuedWrite } from './writes';
+import { cancelsUpload, findDependentWrites, findOrphanedWrites } from './writeDependencies';
+import { isUpload, type QueuedWrite } from './writes';
 import type { FailureCode } from '../../api/requestResult';
 import { pullStored } from '../cache/recordsSlice';
 
@@ -39,6 +39,10 @@ export const writeQueueSlice = createSlice({
       const write = findWrite(queue, idempotencyKey);
       if (write) {
         write.status = 'accepted';
+        removeWrites(
+          queue,
+          queue.writes.filter((item) => isUpload(item) && cancelsUpload(write, item)),
+        );
       }
     },
 
