@@ -13,7 +13,7 @@ import { useLocalTime } from '../time/useLocalTime';
 
 const RELATIVE_DAY_KEYS = ['common.yesterday', 'common.today', 'common.tomorrow'] as const;
 
-interface Formatters {
+export interface Formatters {
   formatMoney: (amountMinor: number, currency: Currency) => string;
   /** "Jun 1", with the year unless it is the current one. */
   formatDay: (date: CalendarDate) => string;

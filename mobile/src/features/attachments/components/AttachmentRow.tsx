@@ -22,7 +22,7 @@ const THUMBNAIL_SIZE = 52;
 
 interface AttachmentRowProps {
   file: AttachedFile;
-  onRemove: () => void;
+  onRemove?: () => void;
 }
 
 function formatFileSize(sizeBytes: number, locale: string): string {
@@ -55,6 +55,7 @@ export function AttachmentRow({ file, onRemove }: AttachmentRowProps): ReactNode
       <ListRow
         onPress={openFile}
         trailingControl={
+          onRemove &&
           !isUploading && (
             <SquareButton
               icon="trash-outline"

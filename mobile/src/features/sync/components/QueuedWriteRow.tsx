@@ -2,22 +2,30 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { CorrectPaymentButton } from './CorrectPaymentButton';
+import { ContentButton } from './ContentButton';
+import { CorrectionButton } from './CorrectionButton';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
+import { selectAccount } from '../../../shared/offline/account/accountSelectors';
 import { RefusalNotice } from '../../../shared/offline/components/RefusalNotice';
-import { selectBlockedWrites } from '../../../shared/offline/queue/queueSelectors';
-import type { QueuedWrite } from '../../../shared/offline/queue/writes';
+import { findCorrection } from '../../../shared/offline/queue/corrections';
+import {
+  selectBlockedWrites,
+  selectUnsentWrites,
+} from '../../../shared/offline/queue/queueSelectors';
+import { useWriteSummary } from '../../../shared/offline/queue/useWriteSummary';
+import { isUpload, type QueuedWrite } from '../../../shared/offline/queue/writes';
 import { useAppSelector } from '../../../shared/store/storeHooks';
-import { joinDetails } from '../../../shared/text/joinDetails';
 import { SPACING } from '../../../shared/theme/metrics';
-import { Button } from '../../../shared/ui/controls/Button';
+import { ButtonRow } from '../../../shared/ui/controls/ButtonRow';
 import { SquareButton } from '../../../shared/ui/controls/SquareButton';
 import { Notice } from '../../../shared/ui/feedback/Notice';
 import { IconTile } from '../../../shared/ui/IconTile';
+import { Panel } from '../../../shared/ui/lists/Panel';
 import { RowText } from '../../../shared/ui/lists/RowText';
 import { Column, Row } from '../../../shared/ui/Stack';
+import { AttachmentRow } from '../../attachments/components/AttachmentRow';
 import { useDiscardWrite } from '../hooks/useDiscardWrite';
-import { useOpenWriteEditor } from '../hooks/useOpenWriteEditor';
+import { hasContent } from '../model/formatFields';
 
 export const QueuedWriteRow = memo(function QueuedWriteRow({
   write,
@@ -25,37 +33,42 @@ export const QueuedWriteRow = memo(function QueuedWriteRow({
   write: QueuedWrite;
 }): ReactNode {
   const { t } = useTranslation();
-  const { formatMoney, formatInstant } = useFormatters();
+  const { formatInstant } = useFormatters();
+  const account = useAppSelector(selectAccount);
+  const unsentWrites = useAppSelector(selectUnsentWrites);
   const isBlocked = useAppSelector((state) => selectBlockedWrites(state).has(write));
-  const openWriteEditor = useOpenWriteEditor(write);
+  const { refusalCode } = write;
   const discardWrite = useDiscardWrite(write);
-  const { name, title, amount } = write.subject;
-  const action = t(`sync.actions.${write.type === 'changeDebtStatus' ? write.action : write.type}`);
+  const { action, title, subtitle } = useWriteSummary().summarizeWrite(write);
+  const correction = refusalCode && findCorrection(unsentWrites, write, account);
 
   return (
     <Column gap="md" style={styles.row}>
       <Row gap="md">
-        {write.status === 'refused' ? (
+        {refusalCode ? (
           <IconTile icon="alert-circle-outline" tone="error" />
         ) : (
           <IconTile icon="time-outline" tone="warning" />
         )}
-        <RowText
-          title={joinDetails([action, title])}
-          subtitle={joinDetails([amount && formatMoney(amount.amountMinor, amount.currency), name])}
-          caption={formatInstant(write.submittedAt)}
-        />
+        <RowText title={title} subtitle={subtitle} caption={formatInstant(write.submittedAt)} />
         <SquareButton
           icon="trash-outline"
-          label={t('sync.discard', { action, name })}
+          label={t('sync.discard', { action, name: write.subject.name })}
           onPress={discardWrite}
         />
       </Row>
       <RefusalNotice write={write} />
       {isBlocked && <Notice tone="info" message={t('sync.blocked')} />}
-      {write.type === 'createPayment' && <CorrectPaymentButton write={write} />}
-      {openWriteEditor && (
-        <Button variant="outline" label={t('sync.correct')} onPress={openWriteEditor} />
+      {isUpload(write) && (
+        <Panel>
+          <AttachmentRow file={{ ...write.file, id: write.recordId }} />
+        </Panel>
+      )}
+      {(hasContent(write) || correction) && (
+        <ButtonRow>
+          {hasContent(write) && <ContentButton write={write} />}
+          {correction && <CorrectionButton correction={correction} />}
+        </ButtonRow>
       )}
     </Column>
   );

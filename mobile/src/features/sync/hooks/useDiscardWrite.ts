@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { selectUnsentWrites } from '../../../shared/offline/queue/queueSelectors';
+import { useWriteSummary } from '../../../shared/offline/queue/useWriteSummary';
 import { findOrphanedWrites } from '../../../shared/offline/queue/writeDependencies';
 import { writeDiscarded } from '../../../shared/offline/queue/writeQueueSlice';
 import type { QueuedWrite } from '../../../shared/offline/queue/writes';
@@ -12,14 +13,17 @@ export function useDiscardWrite(write: QueuedWrite): () => void {
   const { t } = useTranslation();
   const store = useAppStore();
   const requestConfirmation = useConfirmation();
+  const { formatWriteList } = useWriteSummary();
 
   return () => {
-    const count = findOrphanedWrites(selectUnsentWrites(store.getState()), write).length;
+    const orphanedWrites = findOrphanedWrites(selectUnsentWrites(store.getState()), write);
+    const count = orphanedWrites.length;
+
     requestConfirmation({
       title: t('sync.discardDialog.title'),
       message:
         count > 0
-          ? t('sync.discardDialog.withDependents', { count })
+          ? formatWriteList(t('sync.discardDialog.withDependents', { count }), orphanedWrites)
           : t('sync.discardDialog.message'),
       confirmLabel: t('common.discard.confirm'),
       isDestructive: true,

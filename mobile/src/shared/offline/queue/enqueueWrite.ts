@@ -1,5 +1,6 @@
 import { getLocalDate } from '@dueleaf/domain';
 
+import { selectFoldedKeys } from './queueSelectors';
 import { writeEnqueued } from './writeQueueSlice';
 import type { QueuedWrite, Write } from './writes';
 import type { AppThunk } from '../../store/rootState';
@@ -24,6 +25,7 @@ export function enqueueWrite(write: Write, replacedKey?: string): AppThunk<boole
       ownerId: account.user.id,
       submittedAt: services.clock.getNow().toISOString(),
       subject: getWriteType(write).getSubject(write, account),
+      snapshot: getWriteType(write).getSnapshot?.(write, account),
       status: 'pending',
     };
 
@@ -35,7 +37,8 @@ export function enqueueWrite(write: Write, replacedKey?: string): AppThunk<boole
     }
 
     dispatch(localDateObserved(getLocalDate(queuedWrite.submittedAt, selectTimeZone(getState()))));
-    dispatch(writeEnqueued({ write: queuedWrite, replacedKey }));
+    const foldedKeys = selectFoldedKeys(getState(), replacedKey);
+    dispatch(writeEnqueued({ write: queuedWrite, replacedKey, foldedKeys }));
     return true;
   };
 }

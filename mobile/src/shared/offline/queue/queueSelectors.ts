@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { findLaterEdits } from './corrections';
 import { cancelsUpload, findDependentWrites } from './writeDependencies';
 import { isUpload, type QueuedJsonWrite, type QueuedUpload, type QueuedWrite } from './writes';
 import type { RootState } from '../../store/rootState';
@@ -71,9 +72,16 @@ export function selectSendableUploads(state: RootState): QueuedUpload[] {
     );
 }
 
-export function selectRefusedWrite(
+export function selectUnsentWrite(
   state: RootState,
   idempotencyKey: string | undefined,
 ): QueuedWrite | undefined {
-  return selectRefusedWrites(state).find((write) => write.idempotencyKey === idempotencyKey);
+  return selectUnsentWrites(state).find((write) => write.idempotencyKey === idempotencyKey);
+}
+
+/** Lists the keys of the edits that the form for the write with `idempotencyKey` has folded in. */
+export function selectFoldedKeys(state: RootState, idempotencyKey: string | undefined): string[] {
+  const write = selectUnsentWrite(state, idempotencyKey);
+  const edits = write ? findLaterEdits(selectUnsentWrites(state), write) : [];
+  return edits.map((edit) => edit.idempotencyKey);
 }

@@ -1,12 +1,24 @@
 import { useState } from 'react';
 
-import { selectRefusedWrite } from './queueSelectors';
+import { findCorrection } from './corrections';
+import { selectUnsentWrite, selectUnsentWrites } from './queueSelectors';
 import type { QueuedWrite } from './writes';
-import { useAppSelector } from '../../store/storeHooks';
+import type { RootState } from '../../store/rootState';
+import { useAppStore } from '../../store/storeHooks';
+import { selectAccount } from '../account/accountSelectors';
+
+/** Returns the refused write with `idempotencyKey` as its form opens it. */
+export function selectCorrectionDraft(
+  state: RootState,
+  idempotencyKey: string | undefined,
+): QueuedWrite | undefined {
+  const write = selectUnsentWrite(state, idempotencyKey);
+  return write && findCorrection(selectUnsentWrites(state), write, selectAccount(state))?.draft;
+}
 
 /** Returns the refused write that an editor was opened to correct, even after it has left the queue. */
 export function useRefusedWrite(refusedKey: string | undefined): QueuedWrite | undefined {
-  const [write] = useState(useAppSelector((state) => selectRefusedWrite(state, refusedKey)));
-
+  const store = useAppStore();
+  const [write] = useState(() => selectCorrectionDraft(store.getState(), refusedKey));
   return write;
 }

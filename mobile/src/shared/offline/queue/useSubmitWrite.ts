@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { enqueueWrite } from './enqueueWrite';
-import { selectBlockedWrites } from './queueSelectors';
+import { selectBlockedWrites, selectFoldedKeys } from './queueSelectors';
 import { writeDiscarded } from './writeQueueSlice';
 import type { Write } from './writes';
 import { useAppDispatch, useAppStore } from '../../store/storeHooks';
@@ -19,7 +19,8 @@ export function useSubmitWrite(): SubmitWrite {
     const isEmptyEdit = 'fields' in write && Object.keys(write.fields).length === 0;
     if (isEmptyEdit) {
       if (replacedKey) {
-        dispatch(writeDiscarded(replacedKey));
+        const discardedKeys = [...selectFoldedKeys(store.getState(), replacedKey), replacedKey];
+        discardedKeys.forEach((key) => dispatch(writeDiscarded(key)));
       }
       return true;
     }

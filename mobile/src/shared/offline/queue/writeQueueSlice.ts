@@ -10,6 +10,14 @@ export interface WriteQueueState {
   writes: QueuedWrite[];
 }
 
+interface Submission {
+  write: QueuedWrite;
+  /** The refused write that `write` corrects. Its dependents move behind `write`. */
+  replacedKey?: string;
+  /** The dependents that `write` includes, which are removed. */
+  foldedKeys?: string[];
+}
+
 const initialState: WriteQueueState = { writes: [] };
 
 function findWrite(queue: WriteQueueState, idempotencyKey: string): QueuedWrite | undefined {
@@ -24,15 +32,17 @@ export const writeQueueSlice = createSlice({
   name: 'writeQueue',
   initialState,
   reducers: {
-    /** With `replacedKey`, the write corrects a refused one, whose dependents move behind it. */
-    writeEnqueued(queue, action: PayloadAction<{ write: QueuedWrite; replacedKey?: string }>) {
-      const { write, replacedKey } = action.payload;
+    writeEnqueued(queue, action: PayloadAction<Submission>) {
+      const { write, replacedKey, foldedKeys = [] } = action.payload;
       const replacedWrite = replacedKey ? findWrite(queue, replacedKey) : undefined;
       const dependents = replacedWrite ? findDependentWrites(queue.writes, [replacedWrite]) : [];
       if (replacedWrite) {
         removeWrites(queue, [replacedWrite, ...dependents]);
       }
-      queue.writes.push(write, ...dependents);
+      queue.writes.push(
+        write,
+        ...dependents.filter(({ idempotencyKey }) => !foldedKeys.includes(idempotencyKey)),
+      );
     },
 
     writeAccepted(queue, { payload: idempotencyKey }: PayloadAction<string>) {

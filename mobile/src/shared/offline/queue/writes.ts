@@ -19,6 +19,7 @@ import type {
 
 import type { FailureCode } from '../../api/requestResult';
 import type { LocalFile } from '../../services/files';
+import type { FieldValues } from '../writeTypes/fieldValues';
 
 /**
  * A change to one record. `expected` holds the values that the screen showed. A write is persisted,
@@ -62,6 +63,8 @@ export type WriteOfType<Type extends Write['type']> = Extract<Write, { type: Typ
 
 export type SubmittedWrite<Type extends Write['type'] = Write['type']> = WriteOfType<Type> & {
   submittedAt: Instant;
+  /** The edited record as the lender saw it, so that it can be saved again if it is deleted. */
+  snapshot?: FieldValues;
 };
 
 /** Names a write in the list of unsent changes, even after its record is gone. */

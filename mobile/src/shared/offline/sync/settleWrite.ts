@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { isRefusal, type RequestFailure } from '../../api/requestResult';
 import type { AppThunk } from '../../store/rootState';
 import { writeAccepted, writeRefused } from '../queue/writeQueueSlice';
-import { isUpload, type QueuedWrite } from '../queue/writes';
+import type { QueuedWrite } from '../queue/writes';
 import { isDeletion } from '../writeTypes/writeTypes';
 
 /** The API answers a write with its record, or with status 204. */
@@ -17,10 +17,9 @@ export function settleWrite(
 ): AppThunk<RequestFailure | null> {
   return (dispatch) => {
     const { idempotencyKey } = write;
-    // Nothing is left to delete, or to attach a file to.
-    const isObsolete = failure?.code === 'not_found' && (isDeletion(write) || isUpload(write));
 
-    if (!failure || isObsolete) {
+    const isAlreadyDeleted = failure?.code === 'not_found' && isDeletion(write);
+    if (!failure || isAlreadyDeleted) {
       dispatch(writeAccepted(idempotencyKey));
       return null;
     }

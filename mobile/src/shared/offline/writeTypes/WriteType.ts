@@ -1,6 +1,8 @@
 import type { RuleContext } from '@dueleaf/domain';
 import type { AxiosRequestConfig } from 'axios';
 
+import type { FieldValues } from './fieldValues';
+import type { StackParams } from '../../navigation/routeParams';
 import type { Account, AccountChanges } from '../account/account';
 import type { SubmittedWrite, Write, WriteOfType, WriteSubject } from '../queue/writes';
 
@@ -11,6 +13,19 @@ interface WriteIds {
   changed?: string[];
   /** Other records that must exist for it to be accepted. */
   required?: string[];
+}
+
+type Route = {
+  [Name in keyof StackParams]: { name: Name; params: StackParams[Name] };
+}[keyof StackParams];
+
+/** How the lender saves the content of a refused write. */
+export interface Correction {
+  action: 'correct' | 'saveAsNew' | 'attachElsewhere';
+  /** The editor, which also receives `refusedKey`. Absent if `CorrectionButton` renders the form. */
+  route?: Route;
+  /** Fills the form in place of the refused write. */
+  draft?: Write;
 }
 
 /** Everything that differs between the types of write. */
@@ -27,4 +42,13 @@ export interface WriteType<Type extends Write['type']> {
   ) => AccountChanges;
   /** Summarizes the write for the list of unsent changes. */
   getSubject: (write: WriteOfType<Type>, account: Account) => WriteSubject;
+  /** Everything that the lender entered, with one item for each record. */
+  getContent: (write: WriteOfType<Type>) => FieldValues[];
+  /** The fields of the record before an edit, which are stored as `snapshot`. */
+  getSnapshot?: (write: WriteOfType<Type>, account: Account) => FieldValues | undefined;
+  /** Returns null if no form can take the content, which can then only be copied. */
+  getCorrection: (
+    write: SubmittedWrite<Type> & { idempotencyKey: string },
+    account: Account,
+  ) => Correction | null;
 }

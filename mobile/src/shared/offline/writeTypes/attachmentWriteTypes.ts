@@ -11,6 +11,8 @@ export const ATTACHMENT_CREATION: WriteType<'createAttachment'> = {
   }),
   getSubject: ({ debtId, file }, account) =>
     getDebtSubject(account, { ...account.debts[debtId], title: file.fileName }),
+  getContent: () => [],
+  getCorrection: () => ({ action: 'attachElsewhere' }),
 };
 
 export const ATTACHMENT_DELETION: WriteType<'deleteAttachment'> = {
@@ -19,4 +21,6 @@ export const ATTACHMENT_DELETION: WriteType<'deleteAttachment'> = {
   getRequest: ({ recordId }) => ({ method: 'DELETE', url: `/attachments/${recordId}` }),
   applyRule: ({ recordId }) => ({ deletedAttachmentIds: [recordId] }),
   getSubject: ({ debtId }, account) => getDebtSubject(account, account.debts[debtId]),
+  getContent: () => [],
+  getCorrection: () => null,
 };

@@ -37,6 +37,8 @@ export const DEBT_CREATION: WriteType<'createDebt'> = {
   applyRule: ({ recordId: id, fields, submittedAt }, account, context) =>
     applyCreation({ ...fields, id, submittedAt }, account, context),
   getSubject: ({ fields }, account) => getDebtSubject(account, fields),
+  getContent: ({ fields }) => [fields],
+  getCorrection: () => ({ action: 'correct', route: { name: 'DebtEditor', params: {} } }),
 };
 
 export const RECEIPT_SPLIT: WriteType<'createReceiptDebts'> = {
@@ -58,4 +60,6 @@ export const RECEIPT_SPLIT: WriteType<'createReceiptDebts'> = {
     name: debts.map((debt) => account.debtors[debt.debtorId]?.name).join(', '),
     amount: sumByCurrency(debts)[0],
   }),
+  getContent: ({ receipt, debts }) => [...debts, receipt],
+  getCorrection: () => ({ action: 'correct', route: { name: 'Receipt', params: {} } }),
 };

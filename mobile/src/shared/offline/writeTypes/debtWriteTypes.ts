@@ -3,6 +3,9 @@ import {
   applyDebtEdit,
   applyDisputeDismissal,
   applyStatusAction,
+  debtFieldsSchema,
+  getDebtFields,
+  isOpenStatus,
   listEditedDebtorIds,
   pickFields,
   statusActionSchema,
@@ -35,6 +38,27 @@ export const DEBT_EDIT: WriteType<'updateDebt'> = {
   },
   getSubject: ({ recordId, fields }, account) =>
     getDebtSubject(account, { ...account.debts[recordId], ...fields }),
+  getContent: ({ fields }) => [fields],
+  getSnapshot: ({ recordId }, { debts }) => debts[recordId] && getDebtFields(debts[recordId]),
+  getCorrection({ recordId, fields, snapshot, idempotencyKey }, { debts }) {
+    const debt = debts[recordId];
+    if (debt) {
+      const isEditable = isOpenStatus(debt.status) || 'notes' in fields;
+      return isEditable
+        ? { action: 'correct', route: { name: 'DebtEditor', params: { debtId: recordId } } }
+        : null;
+    }
+
+    // The series of the deleted debt continues, so the new debt starts none by default.
+    const { data } = debtFieldsSchema.safeParse({ ...snapshot, recurrence: 'none', ...fields });
+    return data
+      ? {
+          action: 'saveAsNew',
+          route: { name: 'DebtEditor', params: {} },
+          draft: { type: 'createDebt', recordId: idempotencyKey, fields: data },
+        }
+      : null;
+  },
 };
 
 export const STATUS_ACTION: WriteType<'changeDebtStatus'> = {
@@ -48,6 +72,8 @@ export const STATUS_ACTION: WriteType<'changeDebtStatus'> = {
   applyRule: (write, account, context) =>
     applyStatusAction(getStatusActionRecords(account, write.recordId), write, context),
   getSubject: ({ recordId }, account) => getDebtSubject(account, account.debts[recordId]),
+  getContent: (write) => [pickFields(write, ['paidDate', 'notifyDebtor', 'reason', 'message'])],
+  getCorrection: () => null,
 };
 
 export const DISPUTE_DISMISSAL: WriteType<'dismissDispute'> = {
@@ -61,6 +87,8 @@ export const DISPUTE_DISMISSAL: WriteType<'dismissDispute'> = {
   applyRule: (write, account, context) =>
     applyDisputeDismissal(getRecord(account.debts, write.recordId), write, context),
   getSubject: ({ recordId }, account) => getDebtSubject(account, account.debts[recordId]),
+  getContent: ({ message }) => (message ? [{ message }] : []),
+  getCorrection: () => null,
 };
 
 export const DEBT_DELETION: WriteType<'deleteDebt'> = {
@@ -76,4 +104,6 @@ export const DEBT_DELETION: WriteType<'deleteDebt'> = {
     return applyDebtDeletion({ debt, series: findSeriesOfDebt(account, debt) }, write);
   },
   getSubject: ({ recordId }, account) => getDebtSubject(account, account.debts[recordId]),
+  getContent: () => [],
+  getCorrection: () => null,
 };

@@ -1,4 +1,10 @@
-import { applyDebtorDeletion, applyDebtorEdit, buildDebtor } from '@dueleaf/domain';
+import {
+  applyDebtorDeletion,
+  applyDebtorEdit,
+  buildDebtor,
+  debtorFieldsSchema,
+  pickFields,
+} from '@dueleaf/domain';
 
 import type { WriteType } from './WriteType';
 import { type Account, getDebtorRecords } from '../account/account';
@@ -19,6 +25,8 @@ export const DEBTOR_CREATION: WriteType<'createDebtor'> = {
     newDebtors: [buildDebtor({ ...fields, id }, context)],
   }),
   getSubject: ({ fields }) => ({ name: fields.name }),
+  getContent: ({ fields }) => [fields],
+  getCorrection: () => ({ action: 'correct', route: { name: 'DebtorEditor', params: {} } }),
 };
 
 export const DEBTOR_EDIT: WriteType<'updateDebtor'> = {
@@ -36,6 +44,23 @@ export const DEBTOR_EDIT: WriteType<'updateDebtor'> = {
   getSubject: ({ recordId, fields }, account) => ({
     name: fields.name ?? getDebtorName(account, recordId),
   }),
+  getContent: ({ fields }) => [fields],
+  getSnapshot: ({ recordId }, { debtors }) =>
+    debtors[recordId] && pickFields(debtors[recordId], debtorFieldsSchema.keyof().options),
+  getCorrection({ recordId, fields, snapshot, idempotencyKey }, { debtors }) {
+    if (recordId in debtors) {
+      return { action: 'correct', route: { name: 'DebtorEditor', params: { debtorId: recordId } } };
+    }
+
+    const { data } = debtorFieldsSchema.safeParse({ ...snapshot, ...fields });
+    return data
+      ? {
+          action: 'saveAsNew',
+          route: { name: 'DebtorEditor', params: {} },
+          draft: { type: 'createDebtor', recordId: idempotencyKey, fields: data },
+        }
+      : null;
+  },
 };
 
 export const DEBTOR_DELETION: WriteType<'deleteDebtor'> = {
@@ -49,4 +74,6 @@ export const DEBTOR_DELETION: WriteType<'deleteDebtor'> = {
   applyRule: (write, account) =>
     applyDebtorDeletion(getDebtorRecords(account, write.recordId), write),
   getSubject: ({ recordId }, account) => ({ name: getDebtorName(account, recordId) }),
+  getContent: () => [],
+  getCorrection: () => null,
 };

@@ -1,4 +1,4 @@
-import { applyPayment, applyPaymentDeletion } from '@dueleaf/domain';
+import { applyPayment, applyPaymentDeletion, isUnpaidStatus } from '@dueleaf/domain';
 
 import { getDebtSubject } from './getDebtSubject';
 import type { WriteType } from './WriteType';
@@ -18,6 +18,11 @@ export const PAYMENT_CREATION: WriteType<'createPayment'> = {
   },
   getSubject: ({ debtId, fields }, account) =>
     getDebtSubject(account, { ...account.debts[debtId], ...fields }),
+  getContent: ({ fields }) => [fields],
+  getCorrection(write, { debts }) {
+    const debt = debts[write.debtId];
+    return debt && isUnpaidStatus(debt.status) ? { action: 'correct' } : null;
+  },
 };
 
 export const PAYMENT_DELETION: WriteType<'deletePayment'> = {
@@ -28,4 +33,6 @@ export const PAYMENT_DELETION: WriteType<'deletePayment'> = {
     applyPaymentDeletion(listLumpSumShares(account, recordId), recordId, context),
   getSubject: ({ recordId, debtId }, account) =>
     getDebtSubject(account, { ...account.debts[debtId], ...account.payments[recordId] }),
+  getContent: () => [],
+  getCorrection: () => null,
 };

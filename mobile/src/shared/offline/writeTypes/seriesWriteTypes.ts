@@ -21,4 +21,10 @@ export const SERIES_EDIT: WriteType<'updateSeries'> = {
     const series = account.series[recordId];
     return getDebtSubject(account, { ...series?.template, debtorId: series?.debtorId, ...fields });
   },
+  getContent: ({ fields }) => [fields],
+  getSnapshot: ({ recordId }, { series }) => series[recordId]?.template,
+  getCorrection: ({ recordId }, { series }) =>
+    recordId in series
+      ? { action: 'correct', route: { name: 'SeriesEditor', params: { seriesId: recordId } } }
+      : null,
 };

@@ -9,4 +9,6 @@ export const USER_EDIT: WriteType<'updateUser'> = {
   getRequest: ({ fields }) => ({ method: 'PATCH', url: '/me', data: fields }),
   applyRule: ({ fields }, { user }) => ({ user: applyUserEdit(user, fields) }),
   getSubject: ({ fields }, { user }) => ({ name: fields.displayName ?? user.displayName }),
+  getContent: ({ fields }) => [fields],
+  getCorrection: () => null,
 };

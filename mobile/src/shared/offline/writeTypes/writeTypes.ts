@@ -34,6 +34,10 @@ export function isCreation(write: Write): boolean {
   return getWriteType(write).kind === 'create';
 }
 
+export function isEdit(write: Write): boolean {
+  return getWriteType(write).kind === 'edit';
+}
+
 export function isDeletion(write: Write): boolean {
   return getWriteType(write).kind === 'delete';
 }
