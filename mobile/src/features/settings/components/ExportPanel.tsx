@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { downloadFile } from '../../../shared/api/downloadFile';
+import { useExportPreparation } from '../../../shared/offline/sync/useExportPreparation';
 import { useServices } from '../../../shared/services/useServices';
 import { useAppDispatch } from '../../../shared/store/storeHooks';
 import { useLocalTime } from '../../../shared/time/useLocalTime';
@@ -13,15 +14,16 @@ import { Panel } from '../../../shared/ui/lists/Panel';
 function ExportRow({ table }: { table: 'debts' | 'payments' }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { sharing, syncEngine, generateUuid } = useServices();
+  const { sharing, generateUuid } = useServices();
   const { today } = useLocalTime();
   const [isExporting, setIsExporting] = useState(false);
+  const { isSending, startExport } = useExportPreparation();
+  const isBusy = isSending || isExporting;
 
-  async function exportTable(): Promise<void> {
+  async function shareExport(): Promise<void> {
     const fileName = `dueleaf-${table}-${today}.csv`;
     setIsExporting(true);
     try {
-      await syncEngine.synchronize();
       const uri = await dispatch(
         downloadFile(`/export/${table}.csv`, { fileName, cacheKey: generateUuid() }),
       );
@@ -38,9 +40,9 @@ function ExportRow({ table }: { table: 'debts' | 'payments' }): ReactNode {
       icon="download-outline"
       label={t(`settings.export.${table}`)}
       value="CSV"
-      onPress={isExporting ? undefined : () => void exportTable()}
+      onPress={isBusy ? undefined : () => startExport(() => void shareExport())}
     >
-      {isExporting && <ActivityIndicator size={18} />}
+      {isBusy && <ActivityIndicator size={18} />}
     </LabeledRow>
   );
 }
