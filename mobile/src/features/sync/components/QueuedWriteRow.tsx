@@ -2,10 +2,11 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ConflictResolution } from './ConflictResolution';
 import { ContentButton } from './ContentButton';
 import { CorrectionButton } from './CorrectionButton';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
-import { selectAccount } from '../../../shared/offline/account/accountSelectors';
+import { selectAccount, selectRefusalCode } from '../../../shared/offline/account/accountSelectors';
 import { RefusalNotice } from '../../../shared/offline/components/RefusalNotice';
 import { findCorrection } from '../../../shared/offline/queue/corrections';
 import {
@@ -37,7 +38,7 @@ export const QueuedWriteRow = memo(function QueuedWriteRow({
   const account = useAppSelector(selectAccount);
   const unsentWrites = useAppSelector(selectUnsentWrites);
   const isBlocked = useAppSelector((state) => selectBlockedWrites(state).has(write));
-  const { refusalCode } = write;
+  const refusalCode = useAppSelector((state) => selectRefusalCode(state, write));
   const discardWrite = useDiscardWrite(write);
   const { action, title, subtitle } = useWriteSummary().summarizeWrite(write);
   const correction = refusalCode && findCorrection(unsentWrites, write, account);
@@ -57,7 +58,8 @@ export const QueuedWriteRow = memo(function QueuedWriteRow({
           onPress={discardWrite}
         />
       </Row>
-      <RefusalNotice write={write} />
+      <RefusalNotice write={{ ...write, refusalCode }} />
+      {refusalCode === 'record_changed' && <ConflictResolution write={write} />}
       {isBlocked && <Notice tone="info" message={t('sync.blocked')} />}
       {isUpload(write) && (
         <Panel>

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { selectAreRecordsLoaded } from '../../../shared/offline/account/accountSelectors';
 import {
-  selectRefusedWrites,
-  selectUnsentWrites,
-} from '../../../shared/offline/queue/queueSelectors';
+  selectAreRecordsLoaded,
+  selectRefusalCount,
+} from '../../../shared/offline/account/accountSelectors';
+import { selectUnsentWrites } from '../../../shared/offline/queue/queueSelectors';
 import {
   selectHasStorageFailed,
   selectIsOffline,
@@ -46,7 +46,7 @@ export function useSyncBanner(): SyncBannerContent | null {
   const hasStorageFailed = useAppSelector(selectHasStorageFailed);
   const areRecordsLoaded = useAppSelector(selectAreRecordsLoaded);
   const unsentCount = useAppSelector((state) => selectUnsentWrites(state).length);
-  const refusedCount = useAppSelector((state) => selectRefusedWrites(state).length);
+  const refusedCount = useAppSelector(selectRefusalCount);
   const isSendingSlowly = useDelayedFlag(unsentCount > 0);
   const offlineLabel = isOffline && t('sync.banner.offline');
 

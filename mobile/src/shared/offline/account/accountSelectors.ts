@@ -16,12 +16,16 @@ import {
 } from '@dueleaf/domain';
 import { createSelector } from '@reduxjs/toolkit';
 
+import type { Account } from './account';
 import { applyWrites } from './applyWrites';
 import { sortByNewest } from './sortRecords';
 import { groupDebtsByDebtor, sumUnpaidDebts } from './unpaidBalances';
+import type { FailureCode } from '../../api/requestResult';
 import type { RootState } from '../../store/rootState';
 import { getUpdatedTable } from '../cache/recordsSlice';
-import { selectEffectiveWrites } from '../queue/queueSelectors';
+import { selectEffectiveWrites, selectUnsentWrites } from '../queue/queueSelectors';
+import type { QueuedWrite } from '../queue/writes';
+import { selectIsOffline } from '../sync/syncStatusSlice';
 
 const NO_DEBTS: Debt[] = [];
 
@@ -72,18 +76,38 @@ const selectStartedDebts = createSelector(
   },
 );
 
-/** The server's records with the queued writes applied. Every screen reads through this. */
-export const selectAccount = createSelector(
-  [
-    (state: RootState) => state.cache.records,
-    selectStartedDebts,
-    selectServerUser,
-    selectRuleContext,
-    selectEffectiveWrites,
-  ],
-  (records, debts, user, context, writes) =>
-    applyWrites({ ...records, debts, user }, writes, context),
+const selectCachedAccount = createSelector(
+  [(state: RootState) => state.cache.records, selectStartedDebts, selectServerUser],
+  (records, debts, user): Account => ({ ...records, debts, user }),
 );
+
+const selectPrediction = createSelector(
+  [selectCachedAccount, selectEffectiveWrites, selectRuleContext],
+  applyWrites,
+);
+
+/** The server's records with the queued writes applied. Every screen reads through this. */
+export function selectAccount(state: RootState): Account {
+  return selectPrediction(state).account;
+}
+
+/** The records that the next write meets on the server, as far as this device knows. */
+export function selectAcceptedAccount(state: RootState): Account {
+  const writes = selectEffectiveWrites(state).filter(({ status }) => status === 'accepted');
+  return applyWrites(selectCachedAccount(state), writes, selectRuleContext(state)).account;
+}
+
+/** The server's reason to refuse `write` or, while it cannot be asked, that of the local rule. */
+export function selectRefusalCode(state: RootState, write: QueuedWrite): FailureCode | undefined {
+  const predictedCode = selectIsOffline(state)
+    ? selectPrediction(state).refusalCodes.get(write)
+    : undefined;
+  return write.refusalCode ?? predictedCode;
+}
+
+export function selectRefusalCount(state: RootState): number {
+  return selectUnsentWrites(state).filter((write) => selectRefusalCode(state, write)).length;
+}
 
 export function selectAreRecordsLoaded(state: RootState): boolean {
   return state.cache.records.user !== null;

@@ -1,9 +1,16 @@
-import { ApiError, type Debt, type Debtor, type RuleContext } from '@dueleaf/domain';
+import {
+  ApiError,
+  type Debt,
+  type Debtor,
+  type ErrorCode,
+  type RuleContext,
+} from '@dueleaf/domain';
 
 import type { Account, AccountChanges } from './account';
 import { copyTable, type TableName, updateTable } from '../cache/recordsSlice';
+import { resolveEqualConflict } from '../queue/conflicts';
 import type { QueuedWrite, SubmittedWrite } from '../queue/writes';
-import { getCreatedIds, getWriteType } from '../writeTypes/writeTypes';
+import { getCreatedIds, getWriteType, isAlreadyDeleted } from '../writeTypes/writeTypes';
 
 /** The server reads `debtorName` from the debtor's row, so no rule updates it. */
 function listRenamedDebts(account: Account, debtor: Debtor): Debt[] {
@@ -48,12 +55,12 @@ function hasRecord({ debtors, debts, payments, attachments }: Account, id: strin
   return [debtors, debts, payments, attachments].some((table) => id in table);
 }
 
-/** Returns what the server is expected to store for `write`: nothing, if its rule refuses it. */
+/** Returns what the server is expected to store for `write`, or only the code of its refusal. */
 export function predictChanges(
   account: Account,
   write: SubmittedWrite,
   context: RuleContext,
-): AccountChanges {
+): AccountChanges & { refusalCode?: ErrorCode } {
   const writeType = getWriteType(write);
 
   // The records already include a write whose response was lost.
@@ -64,27 +71,38 @@ export function predictChanges(
   try {
     return writeType.applyRule(write, account, context);
   } catch (error) {
-    if (error instanceof ApiError) {
-      return {};
+    if (!(error instanceof ApiError)) {
+      throw error;
     }
-    throw error;
+    const resolvedWrite = resolveEqualConflict(write, account);
+    return resolvedWrite
+      ? predictChanges(account, resolvedWrite, context)
+      : { refusalCode: error.code };
   }
+}
+
+interface Prediction {
+  account: Account;
+  /** The writes that their rule refuses, which `account` does not include. */
+  refusalCodes: Map<QueuedWrite, ErrorCode>;
 }
 
 /** Predicts the account after `writes`. Unchanged tables and records keep their identity. */
 export function applyWrites(
-  account: Account,
+  baseAccount: Account,
   writes: readonly QueuedWrite[],
   context: RuleContext,
-): Account {
-  if (writes.length === 0) {
-    return account;
-  }
+): Prediction {
+  const account = { ...baseAccount };
+  const refusalCodes = new Map<QueuedWrite, ErrorCode>();
 
-  const predictedAccount = { ...account };
   for (const write of writes) {
     const writeContext = { ...context, now: write.submittedAt, writeKey: write.idempotencyKey };
-    storeChanges(predictedAccount, account, predictChanges(predictedAccount, write, writeContext));
+    const { refusalCode, ...changes } = predictChanges(account, write, writeContext);
+    storeChanges(account, baseAccount, changes);
+    if (refusalCode && write.status === 'pending' && !isAlreadyDeleted(write, refusalCode)) {
+      refusalCodes.set(write, refusalCode);
+    }
   }
-  return predictedAccount;
+  return { account, refusalCodes };
 }

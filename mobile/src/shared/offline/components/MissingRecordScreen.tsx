@@ -9,6 +9,7 @@ import { Placeholder } from '../../ui/feedback/Placeholder';
 import { Header } from '../../ui/layout/Header';
 import { Screen } from '../../ui/layout/Screen';
 import { ScrollContent } from '../../ui/layout/ScrollContent';
+import { selectRefusalCode } from '../account/accountSelectors';
 import { selectUnsentWrites } from '../queue/queueSelectors';
 import { isCreation } from '../writeTypes/writeTypes';
 
@@ -16,19 +17,22 @@ import { isCreation } from '../writeTypes/writeTypes';
 export function MissingRecordScreen({ recordId }: { recordId?: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const unsavedCreation = useAppSelector(selectUnsentWrites).find(
-    (write) => write.recordId === recordId && isCreation(write),
-  );
+  const refusalCode = useAppSelector((state) => {
+    const creation = selectUnsentWrites(state).find(
+      (write) => write.recordId === recordId && isCreation(write),
+    );
+    return creation && selectRefusalCode(state, creation);
+  });
 
   return (
     <Screen header={<Header />}>
       <ScrollContent>
         <RecordsGate>
-          {unsavedCreation?.refusalCode ? (
+          {refusalCode ? (
             <Placeholder
               icon="alert-outline"
               title={t('sync.notSaved')}
-              message={getFailureMessage(unsavedCreation.refusalCode, t)}
+              message={getFailureMessage(refusalCode, t)}
               action={{
                 label: t('sync.review'),
                 onPress: () => navigation.navigate('UnsentChanges'),

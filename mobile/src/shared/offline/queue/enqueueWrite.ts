@@ -7,7 +7,7 @@ import type { AppThunk } from '../../store/rootState';
 import { selectAccount, selectTimeZone } from '../account/accountSelectors';
 import { getStoredByteCount, MAX_STORED_VALUE_BYTES } from '../cache/storedSize';
 import { localDateObserved } from '../sync/syncStatusSlice';
-import { getWriteType } from '../writeTypes/writeTypes';
+import { summarizeRecord } from '../writeTypes/writeTypes';
 
 /** Leaves space for the refusal code that each write may gain. */
 const MAX_QUEUE_BYTES = MAX_STORED_VALUE_BYTES * 0.85;
@@ -24,8 +24,7 @@ export function enqueueWrite(write: Write, replacedKey?: string): AppThunk<boole
       idempotencyKey: services.generateUuid(),
       ownerId: account.user.id,
       submittedAt: services.clock.getNow().toISOString(),
-      subject: getWriteType(write).getSubject(write, account),
-      snapshot: getWriteType(write).getSnapshot?.(write, account),
+      ...summarizeRecord(write, account),
       status: 'pending',
     };
 

@@ -5,7 +5,7 @@ import { selectUnsentWrite, selectUnsentWrites } from './queueSelectors';
 import type { QueuedWrite } from './writes';
 import type { RootState } from '../../store/rootState';
 import { useAppStore } from '../../store/storeHooks';
-import { selectAccount } from '../account/accountSelectors';
+import { selectAccount, selectRefusalCode } from '../account/accountSelectors';
 
 /** Returns the refused write with `idempotencyKey` as its form opens it. */
 export function selectCorrectionDraft(
@@ -13,7 +13,11 @@ export function selectCorrectionDraft(
   idempotencyKey: string | undefined,
 ): QueuedWrite | undefined {
   const write = selectUnsentWrite(state, idempotencyKey);
-  return write && findCorrection(selectUnsentWrites(state), write, selectAccount(state))?.draft;
+  const correction =
+    write && findCorrection(selectUnsentWrites(state), write, selectAccount(state));
+  return correction
+    ? { ...correction.draft, refusalCode: selectRefusalCode(state, write) }
+    : undefined;
 }
 
 /** Returns the refused write that an editor was opened to correct, even after it has left the queue. */

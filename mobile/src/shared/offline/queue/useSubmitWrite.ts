@@ -6,6 +6,7 @@ import { writeDiscarded } from './writeQueueSlice';
 import type { Write } from './writes';
 import { useAppDispatch, useAppStore } from '../../store/storeHooks';
 import { showToast } from '../../ui/feedback/showToast';
+import { selectRefusalCount } from '../account/accountSelectors';
 
 /** Returns false, after telling the lender, when the queue is full. */
 type SubmitWrite = (write: Write, replacedKey?: string) => boolean;
@@ -26,11 +27,14 @@ export function useSubmitWrite(): SubmitWrite {
     }
 
     const blockedCount = selectBlockedWrites(store.getState()).size;
+    const refusalCount = selectRefusalCount(store.getState());
     const isEnqueued = dispatch(enqueueWrite(write, replacedKey));
     if (!isEnqueued) {
       showToast({ tone: 'error', message: t('sync.queueFull') });
     } else if (selectBlockedWrites(store.getState()).size > blockedCount) {
       showToast({ tone: 'error', message: t('sync.blocked') });
+    } else if (selectRefusalCount(store.getState()) > refusalCount) {
+      showToast({ tone: 'error', message: t('sync.needsReview') });
     }
     return isEnqueued;
   };

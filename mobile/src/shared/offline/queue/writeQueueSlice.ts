@@ -45,6 +45,12 @@ export const writeQueueSlice = createSlice({
       );
     },
 
+    /** Replaces the write with the same `idempotencyKey`, at its position. */
+    writeRebased(queue, { payload: write }: PayloadAction<QueuedWrite>) {
+      queue.writes = queue.writes.map((item) =>
+        item.idempotencyKey === write.idempotencyKey ? write : item,
+      );
+    },
     writeAccepted(queue, { payload: idempotencyKey }: PayloadAction<string>) {
       const write = findWrite(queue, idempotencyKey);
       if (write) {
@@ -85,5 +91,11 @@ export const writeQueueSlice = createSlice({
   },
 });
 
-export const { writeEnqueued, writeAccepted, writeRefused, writeDiscarded, ownerWritesDiscarded } =
-  writeQueueSlice.actions;
+export const {
+  writeEnqueued,
+  writeRebased,
+  writeAccepted,
+  writeRefused,
+  writeDiscarded,
+  ownerWritesDiscarded,
+} = writeQueueSlice.actions;

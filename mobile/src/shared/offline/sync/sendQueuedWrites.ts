@@ -1,4 +1,4 @@
-import { settleWrite, writeResponseSchema } from './settleWrite';
+import { settleConflict, settleWrite, writeResponseSchema } from './settleWrite';
 import type { RequestFailure } from '../../api/requestResult';
 import { sendApiRequest } from '../../api/sendApiRequest';
 import type { AppThunk } from '../../store/rootState';
@@ -16,7 +16,9 @@ function sendWrite(write: QueuedJsonWrite): AppThunk<Promise<RequestFailure | nu
         responseSchema: writeResponseSchema,
       }),
     );
-    return dispatch(settleWrite(write, error));
+    return error?.code === 'record_changed'
+      ? dispatch(settleConflict(write, error))
+      : dispatch(settleWrite(write, error));
   };
 }
 

@@ -1,11 +1,15 @@
 import { idSchema } from '@dueleaf/domain';
 import { z } from 'zod';
 
+import { pullChanges } from './pullChanges';
 import { isRefusal, type RequestFailure } from '../../api/requestResult';
 import type { AppThunk } from '../../store/rootState';
-import { writeAccepted, writeRefused } from '../queue/writeQueueSlice';
+import { selectAcceptedAccount } from '../account/accountSelectors';
+import { resolveEqualConflict } from '../queue/conflicts';
+import { selectUnsentWrites } from '../queue/queueSelectors';
+import { writeAccepted, writeRebased, writeRefused } from '../queue/writeQueueSlice';
 import type { QueuedWrite } from '../queue/writes';
-import { isDeletion } from '../writeTypes/writeTypes';
+import { isAlreadyDeleted } from '../writeTypes/writeTypes';
 
 /** The API answers a write with its record, or with status 204. */
 export const writeResponseSchema = z.object({ id: idSchema });
@@ -18,8 +22,7 @@ export function settleWrite(
   return (dispatch) => {
     const { idempotencyKey } = write;
 
-    const isAlreadyDeleted = failure?.code === 'not_found' && isDeletion(write);
-    if (!failure || isAlreadyDeleted) {
+    if (!failure || isAlreadyDeleted(write, failure.code)) {
       dispatch(writeAccepted(idempotencyKey));
       return null;
     }
@@ -28,5 +31,29 @@ export function settleWrite(
       return null;
     }
     return failure;
+  };
+}
+
+/**
+ * Handles `record_changed`. Pulls the new values first, so that they can be shown with the refusal,
+ * and keeps `write` pending if they equal its own.
+ */
+export function settleConflict(
+  write: QueuedWrite,
+  failure: RequestFailure,
+): AppThunk<Promise<RequestFailure | null>> {
+  return async (dispatch, getState) => {
+    const pullFailure = await dispatch(pullChanges());
+    // During the requests, `write` may have been discarded or its owner signed out.
+    if (pullFailure || !selectUnsentWrites(getState()).includes(write)) {
+      return pullFailure;
+    }
+
+    const resolvedWrite = resolveEqualConflict(write, selectAcceptedAccount(getState()));
+    if (!resolvedWrite) {
+      return dispatch(settleWrite(write, failure));
+    }
+    dispatch(writeRebased(resolvedWrite));
+    return null;
   };
 }

@@ -51,4 +51,11 @@ export interface WriteType<Type extends Write['type']> {
     write: SubmittedWrite<Type> & { idempotencyKey: string },
     account: Account,
   ) => Correction | null;
+  /** The record that `expected` is compared with. Undefined if it is deleted or there is none. */
+  getCurrentValues: (write: WriteOfType<Type>, account: Account) => FieldValues | undefined;
+  /** The current values of the properties, other than `expected`, that the rule compares. */
+  getCurrentPreconditions?: (
+    write: WriteOfType<Type>,
+    account: Account,
+  ) => Partial<WriteOfType<Type>>;
 }

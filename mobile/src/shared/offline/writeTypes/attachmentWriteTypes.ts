@@ -13,6 +13,7 @@ export const ATTACHMENT_CREATION: WriteType<'createAttachment'> = {
     getDebtSubject(account, { ...account.debts[debtId], title: file.fileName }),
   getContent: () => [],
   getCorrection: () => ({ action: 'attachElsewhere' }),
+  getCurrentValues: () => undefined,
 };
 
 export const ATTACHMENT_DELETION: WriteType<'deleteAttachment'> = {
@@ -23,4 +24,5 @@ export const ATTACHMENT_DELETION: WriteType<'deleteAttachment'> = {
   getSubject: ({ debtId }, account) => getDebtSubject(account, account.debts[debtId]),
   getContent: () => [],
   getCorrection: () => null,
+  getCurrentValues: () => undefined,
 };

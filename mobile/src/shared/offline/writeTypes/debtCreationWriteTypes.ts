@@ -39,6 +39,7 @@ export const DEBT_CREATION: WriteType<'createDebt'> = {
   getSubject: ({ fields }, account) => getDebtSubject(account, fields),
   getContent: ({ fields }) => [fields],
   getCorrection: () => ({ action: 'correct', route: { name: 'DebtEditor', params: {} } }),
+  getCurrentValues: () => undefined,
 };
 
 export const RECEIPT_SPLIT: WriteType<'createReceiptDebts'> = {
@@ -62,4 +63,5 @@ export const RECEIPT_SPLIT: WriteType<'createReceiptDebts'> = {
   }),
   getContent: ({ receipt, debts }) => [...debts, receipt],
   getCorrection: () => ({ action: 'correct', route: { name: 'Receipt', params: {} } }),
+  getCurrentValues: () => undefined,
 };

@@ -4,8 +4,10 @@ import {
   applyDisputeDismissal,
   applyStatusAction,
   debtFieldsSchema,
+  getConfirmedAmountMinor,
   getDebtFields,
   isOpenStatus,
+  listDebtsOfClaim,
   listEditedDebtorIds,
   pickFields,
   statusActionSchema,
@@ -59,6 +61,7 @@ export const DEBT_EDIT: WriteType<'updateDebt'> = {
         }
       : null;
   },
+  getCurrentValues: ({ recordId }, { debts }) => debts[recordId],
 };
 
 export const STATUS_ACTION: WriteType<'changeDebtStatus'> = {
@@ -74,6 +77,16 @@ export const STATUS_ACTION: WriteType<'changeDebtStatus'> = {
   getSubject: ({ recordId }, account) => getDebtSubject(account, account.debts[recordId]),
   getContent: (write) => [pickFields(write, ['paidDate', 'notifyDebtor', 'reason', 'message'])],
   getCorrection: () => null,
+  getCurrentValues: ({ recordId }, { debts }) => debts[recordId],
+  getCurrentPreconditions({ recordId, expectedTotalMinor }, account) {
+    if (expectedTotalMinor === undefined) {
+      return {};
+    }
+
+    const { debt, claimedDebts } = getStatusActionRecords(account, recordId);
+    const amounts = listDebtsOfClaim(debt, claimedDebts).map(getConfirmedAmountMinor);
+    return { expectedTotalMinor: amounts.reduce((sum, amountMinor) => sum + amountMinor, 0) };
+  },
 };
 
 export const DISPUTE_DISMISSAL: WriteType<'dismissDispute'> = {
@@ -89,6 +102,7 @@ export const DISPUTE_DISMISSAL: WriteType<'dismissDispute'> = {
   getSubject: ({ recordId }, account) => getDebtSubject(account, account.debts[recordId]),
   getContent: ({ message }) => (message ? [{ message }] : []),
   getCorrection: () => null,
+  getCurrentValues: ({ recordId }, { debts }) => debts[recordId],
 };
 
 export const DEBT_DELETION: WriteType<'deleteDebt'> = {
@@ -106,4 +120,5 @@ export const DEBT_DELETION: WriteType<'deleteDebt'> = {
   getSubject: ({ recordId }, account) => getDebtSubject(account, account.debts[recordId]),
   getContent: () => [],
   getCorrection: () => null,
+  getCurrentValues: ({ recordId }, { debts }) => debts[recordId],
 };

@@ -27,6 +27,7 @@ export const DEBTOR_CREATION: WriteType<'createDebtor'> = {
   getSubject: ({ fields }) => ({ name: fields.name }),
   getContent: ({ fields }) => [fields],
   getCorrection: () => ({ action: 'correct', route: { name: 'DebtorEditor', params: {} } }),
+  getCurrentValues: () => undefined,
 };
 
 export const DEBTOR_EDIT: WriteType<'updateDebtor'> = {
@@ -61,6 +62,7 @@ export const DEBTOR_EDIT: WriteType<'updateDebtor'> = {
         }
       : null;
   },
+  getCurrentValues: ({ recordId }, { debtors }) => debtors[recordId],
 };
 
 export const DEBTOR_DELETION: WriteType<'deleteDebtor'> = {
@@ -76,4 +78,5 @@ export const DEBTOR_DELETION: WriteType<'deleteDebtor'> = {
   getSubject: ({ recordId }, account) => ({ name: getDebtorName(account, recordId) }),
   getContent: () => [],
   getCorrection: () => null,
+  getCurrentValues: ({ recordId }, { debtors }) => debtors[recordId],
 };

@@ -21,8 +21,16 @@ export const PAYMENT_CREATION: WriteType<'createPayment'> = {
   getContent: ({ fields }) => [fields],
   getCorrection(write, { debts }) {
     const debt = debts[write.debtId];
-    return debt && isUnpaidStatus(debt.status) ? { action: 'correct' } : null;
+    if (!debt || !isUnpaidStatus(debt.status)) {
+      return null;
+    }
+
+    // The form would show `amountMinor` in the debt's new currency, so 0 leaves it empty.
+    const shownCurrency = write.expected?.currency ?? debt.currency;
+    const amountMinor = shownCurrency === debt.currency ? write.fields.amountMinor : 0;
+    return { action: 'correct', draft: { ...write, fields: { ...write.fields, amountMinor } } };
   },
+  getCurrentValues: ({ debtId }, { debts }) => debts[debtId],
 };
 
 export const PAYMENT_DELETION: WriteType<'deletePayment'> = {
@@ -35,4 +43,5 @@ export const PAYMENT_DELETION: WriteType<'deletePayment'> = {
     getDebtSubject(account, { ...account.debts[debtId], ...account.payments[recordId] }),
   getContent: () => [],
   getCorrection: () => null,
+  getCurrentValues: () => undefined,
 };

@@ -27,4 +27,6 @@ export const SERIES_EDIT: WriteType<'updateSeries'> = {
     recordId in series
       ? { action: 'correct', route: { name: 'SeriesEditor', params: { seriesId: recordId } } }
       : null,
+  getCurrentValues: ({ recordId }, { series }) =>
+    series[recordId] && { ...series[recordId], ...series[recordId].template },
 };

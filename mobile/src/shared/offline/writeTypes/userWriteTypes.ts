@@ -11,4 +11,5 @@ export const USER_EDIT: WriteType<'updateUser'> = {
   getSubject: ({ fields }, { user }) => ({ name: fields.displayName ?? user.displayName }),
   getContent: ({ fields }) => [fields],
   getCorrection: () => null,
+  getCurrentValues: () => undefined,
 };

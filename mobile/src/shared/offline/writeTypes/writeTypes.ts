@@ -6,7 +6,9 @@ import { PAYMENT_CREATION, PAYMENT_DELETION } from './paymentWriteTypes';
 import { SERIES_EDIT } from './seriesWriteTypes';
 import { USER_EDIT } from './userWriteTypes';
 import type { WriteType } from './WriteType';
-import type { Write } from '../queue/writes';
+import type { FailureCode } from '../../api/requestResult';
+import type { Account } from '../account/account';
+import type { QueuedWrite, Write } from '../queue/writes';
 
 const WRITE_TYPES: { [Type in Write['type']]: WriteType<Type> } = {
   createDebtor: DEBTOR_CREATION,
@@ -42,6 +44,11 @@ export function isDeletion(write: Write): boolean {
   return getWriteType(write).kind === 'delete';
 }
 
+/** A deletion that finds no record has reached its goal. */
+export function isAlreadyDeleted(write: Write, code: FailureCode): boolean {
+  return isDeletion(write) && code === 'not_found';
+}
+
 export function getCreatedIds(write: Write): string[] {
   return getWriteType(write).getIds(write).created ?? [];
 }
@@ -55,4 +62,13 @@ export function getChangedIds(write: Write): string[] {
 export function getReferencedIds(write: Write): string[] {
   const { required = [] } = getWriteType(write).getIds(write);
   return [...getChangedIds(write), ...required];
+}
+
+/** Returns what the queue stores about the record of `write`, which may later be deleted. */
+export function summarizeRecord(
+  write: Write,
+  account: Account,
+): Pick<QueuedWrite, 'subject' | 'snapshot'> {
+  const { getSubject, getSnapshot } = getWriteType(write);
+  return { subject: getSubject(write, account), snapshot: getSnapshot?.(write, account) };
 }

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../../../shared/theme/metrics';
+import { AppText } from '../../../shared/ui/AppText';
+import { Column, Row } from '../../../shared/ui/Stack';
+import type { FieldComparison } from '../model/describeConflict';
+
+export function FieldComparisonRow({
+  name,
+  oldText,
+  newText,
+  ownText,
+}: FieldComparison): ReactNode {
+  const { t } = useTranslation();
+  const versions = [
+    { label: t('sync.conflict.old'), text: oldText, color: 'secondaryText' },
+    { label: t('sync.conflict.new'), text: newText, color: 'text' },
+    { label: t('sync.conflict.own'), text: ownText, color: 'accentText' },
+  ] as const;
+
+  return (
+    <Column gap="xs" style={styles.field}>
+      <AppText variant="strongBody">{t(`sync.fields.${name}`)}</AppText>
+      {versions
+        .filter(({ text }) => text !== undefined)
+        .map(({ label, text, color }) => (
+          <Row key={label} style={styles.version}>
+            <AppText variant="small" color="secondaryText" style={styles.label}>
+              {label}
+            </AppText>
+            <AppText selectable variant="strongSmall" color={color} style={styles.text}>
+              {text}
+            </AppText>
+          </Row>
+        ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  version: { alignItems: 'baseline' },
+  label: { flex: 1 },
+  text: { flex: 3 },
+});
