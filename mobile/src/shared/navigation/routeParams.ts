@@ -48,7 +48,7 @@ export type StackParams = {
   Paywall: { reason: PaywallReason; nextEditorParams?: { debtorId?: string } };
   UnsentChanges: undefined;
   PaymentMethods: undefined;
-  PaymentMethodEditor: Pick<PaymentMethod, 'type'>;
+  PaymentMethodEditor: Pick<PaymentMethod, 'type'> & { refusedKey?: string };
   NameEditor: undefined;
   AccountEmail: undefined;
   VerifyEmail: { email: string };

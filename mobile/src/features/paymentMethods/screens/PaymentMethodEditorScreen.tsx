@@ -1,6 +1,6 @@
 import type { PaymentMethod } from '@dueleaf/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +8,7 @@ import { EditorScreen } from '../../../shared/forms/EditorScreen';
 import { useQueuedSave } from '../../../shared/forms/useQueuedSave';
 import type { ScreenProps } from '../../../shared/navigation/routeParams';
 import { selectUser } from '../../../shared/offline/account/accountSelectors';
+import { useRefusedWrite } from '../../../shared/offline/queue/useRefusedWrite';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { Card } from '../../../shared/ui/Card';
 import { Button } from '../../../shared/ui/controls/Button';
@@ -18,35 +19,44 @@ export function PaymentMethodEditorScreen({
   route,
 }: ScreenProps<'PaymentMethodEditor'>): ReactNode {
   const { t } = useTranslation();
-  const { type } = route.params;
+  const { type, refusedKey } = route.params;
   const user = useAppSelector(selectUser);
-  const storedMethod = user.paymentMethods.find((method) => method.type === type);
-  const otherMethods = user.paymentMethods.filter((method) => method.type !== type);
+  // Fixed at mount, so that `expected` is the method that the form showed.
+  const [storedMethod] = useState(user.paymentMethods.find((method) => method.type === type));
+  const refusedWrite = useRefusedWrite(refusedKey);
+  const refusedMethod =
+    refusedWrite?.type === 'changePaymentMethod' ? refusedWrite.fields.method : null;
   const form = useForm({
     resolver: zodResolver(paymentMethodFormSchema),
-    defaultValues: createPaymentMethodFormValues(type, storedMethod, user.displayName),
+    defaultValues: createPaymentMethodFormValues(
+      type,
+      refusedMethod ?? storedMethod,
+      user.displayName,
+    ),
   });
-  const saveWrite = useQueuedSave(form.formState.isDirty);
+  const saveWrite = useQueuedSave(form.formState.isDirty, refusedKey);
 
-  function savePaymentMethods(paymentMethods: PaymentMethod[]): void {
-    saveWrite({ type: 'updateUser', recordId: user.id, fields: { paymentMethods } });
+  function saveMethod(method: PaymentMethod | null): void {
+    saveWrite({
+      type: 'changePaymentMethod',
+      recordId: type,
+      fields: { method },
+      expected: { method: storedMethod ?? null },
+    });
   }
 
   return (
     <EditorScreen
       title={t(`paymentMethods.types.${type}`)}
       form={form}
-      onSave={(method) => savePaymentMethods([...otherMethods, method])}
+      refusedWrite={refusedWrite}
+      onSave={saveMethod}
     >
       <Card>
         <PaymentMethodFields type={type} control={form.control} />
       </Card>
       {storedMethod && (
-        <Button
-          variant="destructive"
-          label={t('common.remove')}
-          onPress={() => savePaymentMethods(otherMethods)}
-        />
+        <Button variant="destructive" label={t('common.remove')} onPress={() => saveMethod(null)} />
       )}
     </EditorScreen>
   );

@@ -11,6 +11,8 @@ import type {
   LenderStatusAction,
   Payment,
   PaymentFields,
+  PaymentMethodChange,
+  PaymentMethodType,
   ReceiptContent,
   StatusActionRequest,
   UpdateSeriesRequest,
@@ -57,6 +59,13 @@ export type Write = { recordId: string } & (
       expected?: UpdateSeriesRequest['expected'];
     }
   | { type: 'updateUser'; fields: UpdateUserRequest }
+  | {
+      type: 'changePaymentMethod';
+      /** A lender has at most one method of each type, so the type identifies it. */
+      recordId: PaymentMethodType;
+      fields: Pick<PaymentMethodChange, 'method'>;
+      expected: Pick<PaymentMethodChange, 'method'>;
+    }
 );
 
 export type WriteOfType<Type extends Write['type']> = Extract<Write, { type: Type }>;

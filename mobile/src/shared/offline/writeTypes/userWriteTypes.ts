@@ -1,4 +1,4 @@
-import { applyUserEdit } from '@dueleaf/domain';
+import { applyPaymentMethodChange, applyUserEdit } from '@dueleaf/domain';
 
 import type { WriteType } from './WriteType';
 
@@ -12,4 +12,30 @@ export const USER_EDIT: WriteType<'updateUser'> = {
   getContent: ({ fields }) => [fields],
   getCorrection: () => null,
   getCurrentValues: () => undefined,
+};
+
+export const PAYMENT_METHOD_CHANGE: WriteType<'changePaymentMethod'> = {
+  kind: 'edit',
+  getIds: ({ recordId }) => ({ changed: [recordId] }),
+  getRequest: ({ recordId: type, fields, expected }) => ({
+    method: 'PATCH',
+    url: '/me/payment-methods',
+    data: { ...fields, type, expected },
+  }),
+  applyRule: ({ recordId: type, fields, expected }, { user }) => ({
+    user: {
+      ...user,
+      paymentMethods: applyPaymentMethodChange(user.paymentMethods, { ...fields, type, expected }),
+    },
+  }),
+  getSubject: (_write, { user }) => ({ name: user.displayName }),
+  getContent: ({ fields }) => [fields],
+  getCorrection: ({ recordId: type, fields }) =>
+    fields.method && {
+      action: 'correct',
+      route: { name: 'PaymentMethodEditor', params: { type } },
+    },
+  getCurrentValues: ({ recordId }, { user }) => ({
+    method: user.paymentMethods.find(({ type }) => type === recordId) ?? null,
+  }),
 };

@@ -4,7 +4,7 @@ import { DEBTOR_CREATION, DEBTOR_DELETION, DEBTOR_EDIT } from './debtorWriteType
 import { DEBT_DELETION, DEBT_EDIT, DISPUTE_DISMISSAL, STATUS_ACTION } from './debtWriteTypes';
 import { PAYMENT_CREATION, PAYMENT_DELETION } from './paymentWriteTypes';
 import { SERIES_EDIT } from './seriesWriteTypes';
-import { USER_EDIT } from './userWriteTypes';
+import { PAYMENT_METHOD_CHANGE, USER_EDIT } from './userWriteTypes';
 import type { WriteType } from './WriteType';
 import type { FailureCode } from '../../api/requestResult';
 import type { Account } from '../account/account';
@@ -26,6 +26,7 @@ const WRITE_TYPES: { [Type in Write['type']]: WriteType<Type> } = {
   deleteAttachment: ATTACHMENT_DELETION,
   updateSeries: SERIES_EDIT,
   updateUser: USER_EDIT,
+  changePaymentMethod: PAYMENT_METHOD_CHANGE,
 };
 
 export function getWriteType<Type extends Write['type']>(write: { type: Type }): WriteType<Type> {
