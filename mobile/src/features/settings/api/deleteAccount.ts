@@ -2,7 +2,11 @@ import type { Session } from '@dueleaf/domain';
 
 import { createSessionClient } from '../../../shared/api/createSessionClient';
 import type { RequestFailure } from '../../../shared/api/requestResult';
-import { ownerWritesDiscarded } from '../../../shared/offline/queue/writeQueueSlice';
+import {
+  ownerWritesDiscarded,
+  remindersReleased,
+} from '../../../shared/offline/queue/writeQueueSlice';
+import { selectReminderHolds } from '../../../shared/offline/sync/reminderHolds';
 import { signedOut } from '../../../shared/session/sessionSlice';
 import type { AppThunk } from '../../../shared/store/rootState';
 
@@ -21,6 +25,7 @@ export function deleteAccount(
       return error;
     }
 
+    dispatch(remindersReleased(selectReminderHolds(getState())));
     dispatch(ownerWritesDiscarded(session.user.id));
     if (getState().session === session) {
       dispatch(signedOut('requested'));

@@ -14,7 +14,7 @@ export function useSignOut(): () => void {
 
   return () => {
     if (unsentCount === 0) {
-      dispatch(signOut());
+      void dispatch(signOut());
       return;
     }
     requestConfirmation({
@@ -22,7 +22,7 @@ export function useSignOut(): () => void {
       message: t('settings.signOutDialog.message', { count: unsentCount }),
       confirmLabel: t('settings.signOutDialog.confirm'),
       isDestructive: true,
-      onConfirm: () => dispatch(signOut()),
+      onConfirm: () => void dispatch(signOut()),
     });
   };
 }

@@ -1,3 +1,4 @@
+import type { Instant } from '@dueleaf/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { cancelsUpload, findDependentWrites, findOrphanedWrites } from './writeDependencies';
@@ -5,9 +6,17 @@ import { isUpload, type QueuedWrite } from './writes';
 import type { FailureCode } from '../../api/requestResult';
 import { pullStored } from '../cache/recordsSlice';
 
+/** A debt whose first reminder the server may be holding until this device releases it. */
+export interface ReminderHold {
+  debtId: string;
+  ownerId: string;
+  submittedAt: Instant;
+}
+
 export interface WriteQueueState {
   /** Oldest first. Writes of a signed-out account wait here for its next sign-in. */
   writes: QueuedWrite[];
+  reminderHolds: ReminderHold[];
 }
 
 interface Submission {
@@ -18,7 +27,7 @@ interface Submission {
   foldedKeys?: string[];
 }
 
-const initialState: WriteQueueState = { writes: [] };
+const initialState: WriteQueueState = { writes: [], reminderHolds: [] };
 
 function findWrite(queue: WriteQueueState, idempotencyKey: string): QueuedWrite | undefined {
   return queue.writes.find((write) => write.idempotencyKey === idempotencyKey);
@@ -26,6 +35,11 @@ function findWrite(queue: WriteQueueState, idempotencyKey: string): QueuedWrite 
 
 function removeWrites(queue: WriteQueueState, removedWrites: QueuedWrite[]): void {
   queue.writes = queue.writes.filter((write) => !removedWrites.includes(write));
+}
+
+function removeHolds(queue: WriteQueueState, holds: ReminderHold[]): void {
+  const debtIds = new Set(holds.map(({ debtId }) => debtId));
+  queue.reminderHolds = queue.reminderHolds.filter(({ debtId }) => !debtIds.has(debtId));
 }
 
 export const writeQueueSlice = createSlice({
@@ -77,6 +91,13 @@ export const writeQueueSlice = createSlice({
       }
     },
 
+    remindersHeld(queue, { payload: holds }: PayloadAction<ReminderHold[]>) {
+      removeHolds(queue, holds);
+      queue.reminderHolds.push(...holds);
+    },
+    remindersReleased(queue, { payload: holds }: PayloadAction<ReminderHold[]>) {
+      removeHolds(queue, holds);
+    },
     ownerWritesDiscarded(queue, { payload: ownerId }: PayloadAction<string>) {
       queue.writes = queue.writes.filter((write) => write.ownerId !== ownerId);
     },
@@ -94,6 +115,8 @@ export const writeQueueSlice = createSlice({
 export const {
   writeEnqueued,
   writeRebased,
+  remindersHeld,
+  remindersReleased,
   writeAccepted,
   writeRefused,
   writeDiscarded,

@@ -1,18 +1,24 @@
+import { holdReminders, releaseReminders } from './reminderHolds';
 import { settleConflict, settleWrite, writeResponseSchema } from './settleWrite';
 import type { RequestFailure } from '../../api/requestResult';
 import { sendApiRequest } from '../../api/sendApiRequest';
 import type { AppThunk } from '../../store/rootState';
-import { selectNextWrite } from '../queue/queueSelectors';
+import { selectNextWrite, selectUnsentWrites } from '../queue/queueSelectors';
 import type { QueuedJsonWrite } from '../queue/writes';
 import { getWriteType } from '../writeTypes/writeTypes';
 
-function sendWrite(write: QueuedJsonWrite): AppThunk<Promise<RequestFailure | null>> {
+function sendWrite(
+  write: QueuedJsonWrite,
+  hasQueuedChanges: boolean,
+): AppThunk<Promise<RequestFailure | null>> {
   return async (dispatch) => {
-    const headers = { 'Idempotency-Key': write.idempotencyKey };
     const { error } = await dispatch(
       sendApiRequest({
         ...getWriteType(write).getRequest(write),
-        headers,
+        headers: {
+          'Idempotency-Key': write.idempotencyKey,
+          ...(hasQueuedChanges && { 'Queued-Changes': 'true' }),
+        },
         responseSchema: writeResponseSchema,
       }),
     );
@@ -22,20 +28,26 @@ function sendWrite(write: QueuedJsonWrite): AppThunk<Promise<RequestFailure | nu
   };
 }
 
-/** Sends the pending writes one at a time, in order. Stops at the first that needs a retry. */
+/**
+ * Sends the pending writes one at a time, in order, and then releases the reminders that they have
+ * held. Stops at the first request that needs a retry.
+ */
 export function sendQueuedWrites(): AppThunk<Promise<RequestFailure | null>> {
   return async (dispatch, getState, { flushStorage }) => {
     for (let write = selectNextWrite(getState()); write; write = selectNextWrite(getState())) {
+      // The hold is stored before the request, so that its release survives a restart.
+      const hasQueuedChanges = dispatch(holdReminders(write));
+      const unsentWrites = selectUnsentWrites(getState());
       await flushStorage();
 
-      // During the flush, the write may have been discarded or its owner signed out.
-      if (selectNextWrite(getState()) === write) {
-        const failure = await dispatch(sendWrite(write));
+      // During the flush, a write may have been added or discarded, or the owner signed out.
+      if (selectUnsentWrites(getState()) === unsentWrites) {
+        const failure = await dispatch(sendWrite(write, hasQueuedChanges));
         if (failure) {
           return failure;
         }
       }
     }
-    return null;
+    return dispatch(releaseReminders());
   };
 }
