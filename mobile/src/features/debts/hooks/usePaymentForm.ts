@@ -1,7 +1,6 @@
 import {
   type CalendarDate,
   createPaymentSchema,
-  currencySchema,
   type Debt,
   isPaidBeforeLoan,
 } from '@dueleaf/domain';
@@ -61,14 +60,11 @@ export function usePaymentForm({ debt, claims, refusedWrite, onSaved }: PaymentF
   const submitWrite = useSubmitWrite();
   const requestActionConfirmation = useActionConfirmation(debt);
   const isSavedRef = useRef(false);
-  const refusedCurrency = currencySchema.safeParse(refusedWrite?.expected?.currency).data;
+
   const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
-      amountText: getInitialText(
-        refusedWrite?.fields.amountMinor ?? 0,
-        refusedCurrency ?? debt.currency,
-      ),
+      amountText: getInitialText(refusedWrite?.fields.amountMinor ?? 0, debt.currency),
       paidDate: refusedWrite?.fields.paidDate ?? null,
       movesLoanDate: false,
       claimDebtId: claims.length > 0 ? '' : NO_CLAIM_ID,

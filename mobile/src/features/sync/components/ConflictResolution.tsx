@@ -1,18 +1,17 @@
+import { sumAmounts } from '@dueleaf/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FieldComparisonRow } from './FieldComparisonRow';
 import { selectAccount, selectRuleContext } from '../../../shared/offline/account/accountSelectors';
-import { findConflict } from '../../../shared/offline/queue/conflicts';
+import { findConflict, hasCompetingValues } from '../../../shared/offline/queue/conflicts';
 import { confirmWriteAgain, keepNewValues } from '../../../shared/offline/queue/resolveConflict';
 import type { QueuedWrite } from '../../../shared/offline/queue/writes';
-import { isEdit } from '../../../shared/offline/writeTypes/writeTypes';
 import { useAppDispatch, useAppSelector } from '../../../shared/store/storeHooks';
 import { Button } from '../../../shared/ui/controls/Button';
 import { ButtonRow } from '../../../shared/ui/controls/ButtonRow';
 import { Notice } from '../../../shared/ui/feedback/Notice';
 import { Panel } from '../../../shared/ui/lists/Panel';
-import { sumAmounts } from '@dueleaf/domain';
 import { useFormatContext } from '../hooks/useFormatContext';
 import { compareFields, predictConfirmation } from '../model/describeConflict';
 
@@ -33,6 +32,7 @@ export function ConflictResolution({ write }: { write: QueuedWrite }): ReactNode
   const confirmation = predictConfirmation(write, account, ruleContext);
   const payments = confirmation?.newPayments ?? [];
   const [payment] = payments;
+  const isChoice = hasCompetingValues(conflict);
 
   return (
     <>
@@ -53,9 +53,9 @@ export function ConflictResolution({ write }: { write: QueuedWrite }): ReactNode
           })}
         />
       )}
-      {(isEdit(write) || confirmation) && (
+      {(isChoice || confirmation) && (
         <ButtonRow>
-          {isEdit(write) && (
+          {isChoice && (
             <Button
               variant="outline"
               label={t('sync.conflict.keepNew')}
@@ -64,7 +64,7 @@ export function ConflictResolution({ write }: { write: QueuedWrite }): ReactNode
           )}
           {confirmation && (
             <Button
-              label={t(isEdit(write) ? 'sync.conflict.useOwn' : 'sync.conflict.confirm')}
+              label={t(isChoice ? 'sync.conflict.useOwn' : 'sync.conflict.confirm')}
               onPress={() => dispatch(confirmWriteAgain(write, account))}
             />
           )}

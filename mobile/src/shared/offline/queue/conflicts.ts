@@ -45,6 +45,11 @@ export function findConflict(write: SubmittedWrite, account: Account): Conflict 
   };
 }
 
+/** Whether the write sets a field that has changed, so that there are two values to choose from. */
+export function hasCompetingValues({ changedFields, ownValues }: Conflict): boolean {
+  return changedFields.some((name) => name in ownValues);
+}
+
 /** Whether `write` would combine its own amount or currency with one that it did not show. */
 function hasUnconfirmedMoney(write: Write, { oldValues, newValues }: Conflict): boolean {
   const writtenValues = getWrittenValues(write);
