@@ -121,6 +121,15 @@ describe('a write that the cached records already refuse', () => {
     await expectText('Offline · 1 change wasn’t saved');
   });
 
+  it('blocks a later payment, as its refusal by the server would', async () => {
+    await launchWithQueuedWrites((debt) => [
+      buildDebtEdit({ ...debt, title: 'Tickets' }, { title: 'Opera' }),
+      buildPaymentCreation(debt),
+    ]);
+
+    await expectText('This waits for an earlier change that wasn’t saved.');
+  });
+
   it('can be confirmed again while offline', async () => {
     await launchWithOutdatedEdit();
 

@@ -6,13 +6,14 @@ import { ConflictResolution } from './ConflictResolution';
 import { ContentButton } from './ContentButton';
 import { CorrectionButton } from './CorrectionButton';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
-import { selectAccount, selectRefusalCode } from '../../../shared/offline/account/accountSelectors';
+import {
+  selectAccount,
+  selectIsWriteBlocked,
+  selectRefusalCode,
+} from '../../../shared/offline/account/accountSelectors';
 import { RefusalNotice } from '../../../shared/offline/components/RefusalNotice';
 import { findCorrection } from '../../../shared/offline/queue/corrections';
-import {
-  selectBlockedWrites,
-  selectUnsentWrites,
-} from '../../../shared/offline/queue/queueSelectors';
+import { selectUnsentWrites } from '../../../shared/offline/queue/queueSelectors';
 import { useWriteSummary } from '../../../shared/offline/queue/useWriteSummary';
 import { isUpload, type QueuedWrite } from '../../../shared/offline/queue/writes';
 import { useAppSelector } from '../../../shared/store/storeHooks';
@@ -37,7 +38,7 @@ export const QueuedWriteRow = memo(function QueuedWriteRow({
   const { formatInstant } = useFormatters();
   const account = useAppSelector(selectAccount);
   const unsentWrites = useAppSelector(selectUnsentWrites);
-  const isBlocked = useAppSelector((state) => selectBlockedWrites(state).has(write));
+  const isBlocked = useAppSelector((state) => selectIsWriteBlocked(state, write));
   const refusalCode = useAppSelector((state) => selectRefusalCode(state, write));
   const discardWrite = useDiscardWrite(write);
   const { action, title, subtitle } = useWriteSummary().summarizeWrite(write);

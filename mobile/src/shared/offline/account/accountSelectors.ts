@@ -23,7 +23,11 @@ import { groupDebtsByDebtor, sumUnpaidDebts } from './unpaidBalances';
 import type { FailureCode } from '../../api/requestResult';
 import type { RootState } from '../../store/rootState';
 import { getUpdatedTable } from '../cache/recordsSlice';
-import { selectEffectiveWrites, selectUnsentWrites } from '../queue/queueSelectors';
+import {
+  selectBlockedWrites,
+  selectEffectiveWrites,
+  selectUnsentWrites,
+} from '../queue/queueSelectors';
 import type { QueuedWrite } from '../queue/writes';
 import { selectIsOffline } from '../sync/syncStatusSlice';
 
@@ -103,6 +107,18 @@ export function selectRefusalCode(state: RootState, write: QueuedWrite): Failure
     ? selectPrediction(state).refusalCodes.get(write)
     : undefined;
   return write.refusalCode ?? predictedCode;
+}
+
+/** Whether `write` waits for one that has a `selectRefusalCode`. */
+export function selectIsWriteBlocked(state: RootState, write: QueuedWrite): boolean {
+  return (
+    selectBlockedWrites(state).has(write) ||
+    (selectIsOffline(state) && selectPrediction(state).blockedWrites.has(write))
+  );
+}
+
+export function selectBlockedCount(state: RootState): number {
+  return selectUnsentWrites(state).filter((write) => selectIsWriteBlocked(state, write)).length;
 }
 
 export function selectRefusalCount(state: RootState): number {

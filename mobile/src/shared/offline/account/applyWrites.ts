@@ -9,6 +9,7 @@ import {
 import type { Account, AccountChanges } from './account';
 import { copyTable, type TableName, updateTable } from '../cache/recordsSlice';
 import { resolveEqualConflict } from '../queue/conflicts';
+import { findDependentWrites } from '../queue/writeDependencies';
 import type { QueuedWrite, SubmittedWrite } from '../queue/writes';
 import { getCreatedIds, getWriteType, isAlreadyDeleted } from '../writeTypes/writeTypes';
 
@@ -85,6 +86,8 @@ interface Prediction {
   account: Account;
   /** The writes that their rule refuses, which `account` does not include. */
   refusalCodes: Map<QueuedWrite, ErrorCode>;
+  /** The writes that those refusals would block, which `account` does not include either. */
+  blockedWrites: Set<QueuedWrite>;
 }
 
 /** Predicts the account after `writes`. Unchanged tables and records keep their identity. */
@@ -95,14 +98,20 @@ export function applyWrites(
 ): Prediction {
   const account = { ...baseAccount };
   const refusalCodes = new Map<QueuedWrite, ErrorCode>();
+  const blockedWrites = new Set<QueuedWrite>();
 
   for (const write of writes) {
+    if (blockedWrites.has(write)) {
+      continue;
+    }
+
     const writeContext = { ...context, now: write.submittedAt, writeKey: write.idempotencyKey };
     const { refusalCode, ...changes } = predictChanges(account, write, writeContext);
     storeChanges(account, baseAccount, changes);
     if (refusalCode && write.status === 'pending' && !isAlreadyDeleted(write, refusalCode)) {
       refusalCodes.set(write, refusalCode);
+      findDependentWrites(writes, [write]).forEach((item) => blockedWrites.add(item));
     }
   }
-  return { account, refusalCodes };
+  return { account, refusalCodes, blockedWrites };
 }

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { enqueueWrite } from './enqueueWrite';
-import { selectBlockedWrites, selectFoldedKeys } from './queueSelectors';
+import { selectFoldedKeys } from './queueSelectors';
 import { writeDiscarded } from './writeQueueSlice';
 import type { Write } from './writes';
 import { useAppDispatch, useAppStore } from '../../store/storeHooks';
 import { showToast } from '../../ui/feedback/showToast';
-import { selectRefusalCount } from '../account/accountSelectors';
+import { selectBlockedCount, selectRefusalCount } from '../account/accountSelectors';
 
 /** Returns false, after telling the lender, when the queue is full. */
 type SubmitWrite = (write: Write, replacedKey?: string) => boolean;
@@ -26,12 +26,12 @@ export function useSubmitWrite(): SubmitWrite {
       return true;
     }
 
-    const blockedCount = selectBlockedWrites(store.getState()).size;
+    const blockedCount = selectBlockedCount(store.getState());
     const refusalCount = selectRefusalCount(store.getState());
     const isEnqueued = dispatch(enqueueWrite(write, replacedKey));
     if (!isEnqueued) {
       showToast({ tone: 'error', message: t('sync.queueFull') });
-    } else if (selectBlockedWrites(store.getState()).size > blockedCount) {
+    } else if (selectBlockedCount(store.getState()) > blockedCount) {
       showToast({ tone: 'error', message: t('sync.blocked') });
     } else if (selectRefusalCount(store.getState()) > refusalCount) {
       showToast({ tone: 'error', message: t('sync.needsReview') });
