@@ -12,7 +12,8 @@ export const TEST_PASSWORD = 'dueleaf-dev';
 /** Each `day` is relative to the day of seeding: -7 is a week before it. */
 export type SeedEvent = { day: number } & (
   | { action: LenderStatusAction | 'view' }
-  | { action: 'claim' | 'dispute'; message?: string; amount?: string }
+  | { action: 'claim'; message?: string }
+  | { action: 'dispute'; message: string }
   | { action: 'promise'; delayDays: number }
   | { action: 'pay'; amountMinor: number; note?: string }
 );

@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import {
   addDays,
   addMilliseconds,
+  applyClaimRequest,
+  applyDispute,
   applyPayment,
   applyPromise,
   applyStatusAction,
@@ -19,10 +21,6 @@ import {
 
 import type { SeedAccount, SeedDebt, SeedEvent } from './seedData';
 import type { LenderTransaction } from '../../../server/src/database/lenderTransaction';
-import {
-  applyClaimForm,
-  applyDisputeForm,
-} from '../../../server/src/features/debtorPages/applyReplyForm';
 import { createDebtor } from '../../../server/src/features/debts/debtorWrites';
 import { createDebt } from '../../../server/src/features/debts/debtWrites';
 import { getDebt } from '../../../server/src/features/debts/repositories/debtRepository';
@@ -43,9 +41,13 @@ function applyEvent(debt: Debt, event: SeedEvent, context: RuleContext): Changes
     case 'view':
       return applyView(debt, context);
     case 'claim':
-      return applyClaimForm(debt, { form: event, locale: 'en' }, context);
+      return applyClaimRequest(
+        [debt],
+        { amountMinor: null, message: event.message ?? null, expected: {} },
+        context,
+      );
     case 'dispute':
-      return applyDisputeForm(debt, { form: event, locale: 'en' }, context);
+      return applyDispute(debt, event.message, context);
     case 'promise':
       return applyPromise(debt, addDays(context.today, event.delayDays), context);
     case 'pay':
