@@ -86,11 +86,11 @@ export function matchCurrencyMarker(
     return currencies.includes(currency) ? 'match' : 'mismatch';
   }
 
-  const symbol = /\p{Sc}/u.exec(key)?.[0];
+  // A symbol can be qualified by a prefix of the code: `US$`, `$ CA`, `EUR €`.
+  const symbol = /^\p{L}{0,3}(\p{Sc})\p{L}{0,3}$/u.exec(key)?.[1];
   if (!symbol) {
     return 'unknown';
   }
-  // A symbol can be qualified by a prefix of the code: `US$`, `$ CA`, `EUR €`.
   const isOwnSymbol = CURRENCIES_BY_MARKER.get(symbol)?.includes(currency);
   return isOwnSymbol && currency.startsWith(code.replace(symbol, '')) ? 'match' : 'mismatch';
 }

@@ -36,9 +36,14 @@ export function getDebtsClaimedAt(debts: readonly Debt[], claimedAt: Instant): D
   return listDebtsOfClaim(debt ?? throwClaimAnswered(claimedAt), debts);
 }
 
-/** What `confirm` records for a claim on `debt` alone, which can exceed what is outstanding. */
-export function getConfirmedAmountMinor({ claimedAmountMinor, outstandingMinor }: Debt): number {
-  return Math.min(claimedAmountMinor ?? outstandingMinor, outstandingMinor);
+/** What `confirm` records for the `debts` of one claim, which can exceed what is outstanding. */
+export function getConfirmedTotalMinor(debts: readonly Debt[]): number {
+  const claimedMinor = debts.reduce(
+    (sum, debt) => sum + (debt.claimedAmountMinor ?? debt.outstandingMinor),
+    0,
+  );
+  const outstandingMinor = debts.reduce((sum, debt) => sum + debt.outstandingMinor, 0);
+  return Math.min(claimedMinor, outstandingMinor);
 }
 
 /**
@@ -46,12 +51,7 @@ export function getConfirmedAmountMinor({ claimedAmountMinor, outstandingMinor }
  * payment or an edit may have left one of them with less than its share.
  */
 export function listConfirmedShares(debts: readonly Debt[]): DebtShare[] {
-  const claimedMinor = debts.reduce(
-    (sum, debt) => sum + (debt.claimedAmountMinor ?? debt.outstandingMinor),
-    0,
-  );
-  const outstandingMinor = debts.reduce((sum, debt) => sum + debt.outstandingMinor, 0);
-  return allocateAmount(debts, Math.min(claimedMinor, outstandingMinor));
+  return allocateAmount(debts, getConfirmedTotalMinor(debts));
 }
 
 export function getRecentPaymentsStartDate(today: CalendarDate): CalendarDate {

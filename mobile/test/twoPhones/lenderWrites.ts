@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { getConfirmedAmountMinor, pickFields } from '@dueleaf/domain';
+import { getConfirmedTotalMinor, pickFields } from '@dueleaf/domain';
 
 import { getRuleContext, listDebtRecords, pickItem } from './simulation';
 import { getDefaultDebtFields } from '../../src/features/debts/model/debtFormValues';
@@ -90,7 +90,7 @@ export const WRITE_BUILDERS = {
   },
   confirmClaim(view) {
     const { debt, today } = view;
-    confirmPayment(view, getConfirmedAmountMinor(debt));
+    confirmPayment(view, getConfirmedTotalMinor([debt]));
     return buildStatusAction(view, 'confirm', {
       claimedAt: debt.claimedAt,
       paidDate: today,

@@ -44,6 +44,7 @@ describe('parseAmount', () => {
   it.each([
     [' ', 'EUR', 'en-US', 'empty'],
     ['abc', 'EUR', 'en-US', 'not_a_number'],
+    ['I sent you $50', 'EUR', 'en-US', 'not_a_number'],
     ['5k', 'EUR', 'en-US', 'not_a_number'],
     ['5 mil', 'MXN', 'es-MX', 'not_a_number'],
     ['1e3', 'EUR', 'en-US', 'not_a_number'],

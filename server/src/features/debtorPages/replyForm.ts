@@ -13,9 +13,6 @@ import { z } from 'zod';
 
 export const MAX_MESSAGE_LENGTH = 500;
 
-/** A longer `typedCurrency` is other text that contains a currency symbol. */
-const MAX_TYPED_CURRENCY_LENGTH = 12;
-
 /** Each action is also the last path segment of its route. */
 export type ReplyAction =
   'claim' | 'withdraw-claim' | 'promise' | 'dispute' | 'acknowledge' | 'stop-reminders';
@@ -112,12 +109,9 @@ export function parseClaimedAmount(
   if (result.ok) {
     return result.amountMinor;
   }
-  if (result.reason !== 'currency_mismatch') {
-    throw new FormError('amount', result.reason);
-  }
-  throw result.typedCurrency.length > MAX_TYPED_CURRENCY_LENGTH
-    ? new FormError('amount', 'not_a_number')
-    : new FormError('amount', result.reason, result.typedCurrency);
+  throw result.reason === 'currency_mismatch'
+    ? new FormError('amount', result.reason, result.typedCurrency)
+    : new FormError('amount', result.reason);
 }
 
 export function parsePromisedDate({ promisedDate }: ReplyForm): CalendarDate {

@@ -9,7 +9,7 @@ import {
   getArrearsMinor,
   getClaimableAmounts,
   getClaimedMinor,
-  getConfirmedAmountMinor,
+  getConfirmedTotalMinor,
   getNextDueDate,
   getPayableMinor,
   groupPayments,
@@ -94,10 +94,12 @@ function listWaitingClaims({ debts, locale }: PageLink): object[] {
   );
 
   return Array.from(debtsByClaim.values(), (debt) => {
-    const excessMinor = listDebtsOfClaim(debt, debts).reduce(
-      (sumMinor, item) => sumMinor + (item.claimedAmountMinor ?? 0) - getConfirmedAmountMinor(item),
+    const debtsOfClaim = listDebtsOfClaim(debt, debts);
+    const waitingMinor = debtsOfClaim.reduce(
+      (sumMinor, item) => sumMinor + (item.claimedAmountMinor ?? 0),
       0,
     );
+    const excessMinor = waitingMinor - getConfirmedTotalMinor(debtsOfClaim);
     return {
       claimedAmount: formatAmount(getClaimedMinor(debt), debt.currency, locale),
       excessAmount: excessMinor > 0 && formatAmount(excessMinor, debt.currency, locale),

@@ -4,7 +4,7 @@ import {
   applyDisputeDismissal,
   applyStatusAction,
   debtFieldsSchema,
-  getConfirmedAmountMinor,
+  getConfirmedTotalMinor,
   getDebtFields,
   isOpenStatus,
   listDebtsOfClaim,
@@ -84,8 +84,7 @@ export const STATUS_ACTION: WriteType<'changeDebtStatus'> = {
     }
 
     const { debt, claimedDebts } = getStatusActionRecords(account, recordId);
-    const amounts = listDebtsOfClaim(debt, claimedDebts).map(getConfirmedAmountMinor);
-    return { expectedTotalMinor: amounts.reduce((sum, amountMinor) => sum + amountMinor, 0) };
+    return { expectedTotalMinor: getConfirmedTotalMinor(listDebtsOfClaim(debt, claimedDebts)) };
   },
 };
 
