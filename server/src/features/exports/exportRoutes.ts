@@ -1,30 +1,65 @@
-import type { Page, PageQuery } from '@dueleaf/domain';
+import type { Readable } from 'node:stream';
 
-import { createCsvStream, type CsvColumns } from './csvStream';
-import { DEBT_COLUMNS, PAYMENT_COLUMNS } from './exportColumns';
-import type { OwnerScope } from '../../database/connection';
+import { MINUTE_MS } from '@dueleaf/domain';
+import type { FastifyReply } from 'fastify';
+
+import { createCsvStream } from './csvStream';
+import { createDebtTable, createPaymentTable } from './exportTables';
+import {
+  DEBT_SHEET_NAME,
+  loadSheet,
+  PAYMENT_SHEET_NAME,
+  type WorkbookSheet,
+} from './workbookSheets';
 import { formatContentDisposition } from '../../http/contentDisposition';
 import type { HttpApp } from '../../http/createHttpApp';
-import { listDebts } from '../debts/repositories/debtRepository';
-import { listExportedPayments } from '../debts/repositories/paymentRepository';
+import { createChildProcessTask } from '../../processes/childProcessTask';
 
-function registerExport<Item>(
-  app: HttpApp,
-  name: string,
-  columns: CsvColumns<Item>,
-  listItems: (scope: OwnerScope, pageQuery: PageQuery) => Promise<Page<Item>>,
-): void {
-  app.get(`/export/${name}.csv`, {
-    schema: { summary: `Download all ${name} as CSV` },
-    handler: ({ scope }, reply) =>
-      reply
-        .type('text/csv; charset=utf-8')
-        .header('content-disposition', formatContentDisposition(`dueleaf-${name}.csv`))
-        .send(createCsvStream(columns, (pageQuery) => listItems(scope, pageQuery))),
-  });
+const CSV_TYPE = 'text/csv; charset=utf-8';
+const WORKBOOK_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+const WORKBOOK_PROCESS_LIMITS = { maxHeapMb: 1024, timeoutMs: 2 * MINUTE_MS };
+
+function sendFile(
+  reply: FastifyReply,
+  fileName: string,
+  contentType: string,
+  content: Readable | Buffer,
+): FastifyReply {
+  return reply
+    .type(contentType)
+    .header('content-disposition', formatContentDisposition(fileName))
+    .send(content);
 }
 
 export function registerExportRoutes(app: HttpApp): void {
-  registerExport(app, 'debts', DEBT_COLUMNS, listDebts);
-  registerExport(app, 'payments', PAYMENT_COLUMNS, listExportedPayments);
+  const writeWorkbook = createChildProcessTask<WorkbookSheet[], Buffer>(
+    new URL('./workbookProcessMain.ts', import.meta.url),
+    WORKBOOK_PROCESS_LIMITS,
+  );
+
+  app.get('/export/debts.csv', {
+    schema: { summary: 'Download all debts as CSV' },
+    handler: ({ scope }, reply) =>
+      sendFile(reply, 'dueleaf-debts.csv', CSV_TYPE, createCsvStream(createDebtTable(scope))),
+  });
+
+  app.get('/export/payments.csv', {
+    schema: { summary: 'Download all payments as CSV' },
+    handler: ({ scope }, reply) =>
+      sendFile(reply, 'dueleaf-payments.csv', CSV_TYPE, createCsvStream(createPaymentTable(scope))),
+  });
+
+  app.get('/export/account.xlsx', {
+    schema: { summary: 'Download all debts and payments as a workbook' },
+    handler: async ({ scope }, reply) => {
+      const workbook = await writeWorkbook([
+        await loadSheet(DEBT_SHEET_NAME, createDebtTable(scope)),
+        await loadSheet(PAYMENT_SHEET_NAME, createPaymentTable(scope)),
+      ]);
+      if (!workbook) {
+        throw new Error(`The workbook exceeded ${JSON.stringify(WORKBOOK_PROCESS_LIMITS)}`);
+      }
+      return sendFile(reply, 'dueleaf-account.xlsx', WORKBOOK_TYPE, workbook);
+    },
+  });
 }

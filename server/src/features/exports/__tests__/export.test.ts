@@ -11,8 +11,8 @@ it('exports debts with a BOM, decimal amounts and ISO dates', async () => {
   });
 
   expect((await lender.get('/export/debts.csv')).body.split('\r\n')).toEqual([
-    '\uFEFF"debtor","title","amount","outstanding","currency","status","loan_date","start_date","due_date","recurrence","notes","debt_id"',
-    `"Zoë","Taxi","50.00","50.00","EUR","active",,"2027-03-01","2027-06-01","none","a, ""b""\nc","${debt.id}"`,
+    '\uFEFF"debtor","title","amount","outstanding","currency","status","loan_date","start_date","due_date","recurrence","notes","debt_id","installment_amount","installment_cadence","installment_first_due_date","amount_due","reminder_tone","reminder_message","acknowledged_date","group"',
+    `"Zoë","Taxi","50.00","50.00","EUR","active",,"2027-03-01","2027-06-01","none","a, ""b""\nc","${debt.id}",,,,"50.00","friendly",,,`,
     '',
   ]);
 });
@@ -24,7 +24,7 @@ it('exports payments', async () => {
 
   const [, row] = (await lender.get('/export/payments.csv')).body.split('\r\n');
 
-  expect(row).toBe(`"Sam Carter","Taxi","5000","JPY","2027-03-01",,"${debt.id}"`);
+  expect(row).toBe(`"Sam Carter","Taxi","5000","JPY","2027-03-01",,"${debt.id}","money",,,`);
 });
 
 it('exports the header for an empty account', async () => {
@@ -57,9 +57,12 @@ it('exports every page', async () => {
 });
 
 it('fails instead of ending early when a page cannot be loaded', async () => {
-  const stream = createCsvStream({ id: String }, () =>
-    Promise.reject(new Error('connection lost')),
-  );
+  async function* generateRows() {
+    yield ['1'];
+    throw new Error('connection lost');
+  }
+
+  const stream = createCsvStream({ headers: ['id'], rows: generateRows() });
 
   await expect(stream.toArray()).rejects.toThrow('connection lost');
 });
