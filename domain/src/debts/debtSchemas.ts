@@ -26,10 +26,13 @@ import {
   singleLineTextSchema,
 } from '../text/textSchemas';
 
+export const MAX_TITLE_LENGTH = 100;
+export const MAX_NOTES_LENGTH = 2000;
+
 /** The fields that the lender sets. */
 export const debtFieldsSchema = z.object({
   debtorId: idSchema,
-  title: singleLineTextSchema.min(1).max(100),
+  title: singleLineTextSchema.min(1).max(MAX_TITLE_LENGTH),
   amountMinor: amountMinorSchema,
   currency: currencySchema,
   loanDate: calendarDateSchema.nullable().describe('When an older loan was made'),
@@ -39,7 +42,7 @@ export const debtFieldsSchema = z.object({
   reminderIntervalDays: reminderIntervalSchema,
   channels: channelsSchema,
   remindersPaused: z.boolean(),
-  notes: allowBlank(multilineTextSchema.max(2000)),
+  notes: allowBlank(multilineTextSchema.max(MAX_NOTES_LENGTH)),
   reminderTone: z.enum(REMINDER_TONES),
   reminderMessage: lenderMessageSchema.describe('A personal line in reminder emails'),
   installmentPlan: installmentPlanSchema.nullable(),

@@ -52,6 +52,9 @@ const EXCLUSIVE_MARKERS: Partial<Record<Currency, string>> = {
   XPF: 'cfpf', ZAR: 'r rand',
 };
 
+/** A symbol, optionally with a prefix of the code: `US$`, `$ CA`, `EUR €`. */
+const QUALIFIED_SYMBOL_PATTERN = /^\p{L}{0,3}(\p{Sc})\p{L}{0,3}$/u;
+
 function normalizeMarker(marker: string): string {
   return normalizeSearchText(marker.normalize('NFKC')).replace(/[. ]/g, '');
 }
@@ -68,7 +71,21 @@ for (const currency of CURRENCIES) {
   }
 }
 
-/** Compares `marker`, which is a symbol, an ISO 4217 code or a name, with `currency`. */
+/** Lists the currencies that `marker`, which is a symbol, an ISO 4217 code or a name, can denote. */
+export function listMarkerCurrencies(marker: string): readonly Currency[] {
+  const key = normalizeMarker(marker);
+  const code = key.toUpperCase();
+  const currencies = isCurrency(code) ? [code] : CURRENCIES_BY_MARKER.get(key);
+  if (currencies) {
+    return currencies;
+  }
+
+  const symbol = QUALIFIED_SYMBOL_PATTERN.exec(key)?.[1] ?? '';
+  const codePrefix = code.replace(symbol, '');
+  return CURRENCIES_BY_MARKER.get(symbol)?.filter((other) => other.startsWith(codePrefix)) ?? [];
+}
+
+/** Compares `marker` with the markers of `currency`, including its symbol in `locale`. */
 export function matchCurrencyMarker(
   marker: string,
   currency: Currency,
@@ -76,21 +93,9 @@ export function matchCurrencyMarker(
 ): 'match' | 'mismatch' | 'unknown' {
   const key = normalizeMarker(marker);
   const localeSymbol = formatAmount(0, currency, locale).replace(/[0,]/g, '');
-  if (key === normalizeMarker(localeSymbol)) {
+  const currencies = listMarkerCurrencies(marker);
+  if (key === normalizeMarker(localeSymbol) || currencies.includes(currency)) {
     return 'match';
   }
-
-  const code = key.toUpperCase();
-  const currencies = isCurrency(code) ? [code] : CURRENCIES_BY_MARKER.get(key);
-  if (currencies) {
-    return currencies.includes(currency) ? 'match' : 'mismatch';
-  }
-
-  // A symbol can be qualified by a prefix of the code: `US$`, `$ CA`, `EUR €`.
-  const symbol = /^\p{L}{0,3}(\p{Sc})\p{L}{0,3}$/u.exec(key)?.[1];
-  if (!symbol) {
-    return 'unknown';
-  }
-  const isOwnSymbol = CURRENCIES_BY_MARKER.get(symbol)?.includes(currency);
-  return isOwnSymbol && currency.startsWith(code.replace(symbol, '')) ? 'match' : 'mismatch';
+  return currencies.length > 0 || QUALIFIED_SYMBOL_PATTERN.test(key) ? 'mismatch' : 'unknown';
 }

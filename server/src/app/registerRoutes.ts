@@ -19,6 +19,7 @@ import { registerDebtRoutes } from '../features/debts/routes/debtRoutes';
 import { registerPaymentRoutes } from '../features/debts/routes/paymentRoutes';
 import { registerSeriesRoutes } from '../features/debts/routes/seriesRoutes';
 import { registerExportRoutes } from '../features/exports/exportRoutes';
+import { registerImportRoutes } from '../features/imports/importRoutes';
 import { registerNotificationRoutes } from '../features/notifications/notificationRoutes';
 import { registerPlanRoutes } from '../features/plans/planRoutes';
 import { registerRecordRoutes } from '../features/printableRecord/recordRoutes';
@@ -123,5 +124,10 @@ export function registerRoutes(app: HttpApp, context: ServerContext, limits: IpR
     configureUploads(uploadGroup, context);
     registerAttachmentUploadRoute(uploadGroup, context);
     registerReceiptUploadRoute(uploadGroup, context);
+  });
+
+  registerGroup(app, '', (importGroup) => {
+    requireSession(importGroup, context);
+    registerImportRoutes(importGroup);
   });
 }

@@ -1,11 +1,11 @@
 import path from 'node:path';
 
-import { ApiError, MAX_FILE_BYTES } from '@dueleaf/domain';
-import multipart from '@fastify/multipart';
-import type { FastifyError, FastifyRequest } from 'fastify';
+import { MAX_FILE_BYTES } from '@dueleaf/domain';
+import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
 import { cleanUpFile } from './cleanUpFile';
+import { configureMultipartBody, readMultipartBody } from './multipartBody';
 import {
   reserveStorage,
   type StorageReservation,
@@ -13,14 +13,9 @@ import {
   storeUpload,
 } from './storeUpload';
 import type { HttpApp } from '../http/createHttpApp';
-import { createKeyedQueue } from '../security/keyedQueue';
 import type { ServerContext } from '../services';
 
 const MAX_FILE_NAME_LENGTH = 120;
-const MULTIPART_LIMITS = { fileSize: MAX_FILE_BYTES, files: 1, fields: 10, fieldSize: 1000 };
-
-/** Bounds the disk space of one lender's unfinished uploads, which the quota does not count. */
-const UPLOAD_CONCURRENCY = 10;
 
 export class UploadedFile {
   readonly fileName: string;
@@ -60,43 +55,6 @@ function normalizeFileName(rawName = ''): string {
   return Array.from(name).slice(-MAX_FILE_NAME_LENGTH).join('') || 'file';
 }
 
-function throwMultipartError(error: FastifyError): never {
-  if (error instanceof ApiError) {
-    throw error;
-  }
-  throw error.statusCode === 413
-    ? new ApiError(
-        'payload_too_large',
-        `The body must hold one file of at most ${MAX_FILE_BYTES} bytes`,
-      )
-    : new ApiError('invalid_input', `The multipart body is malformed: ${error.message}`);
-}
-
-async function readParts(
-  context: ServerContext,
-  request: FastifyRequest,
-  storageKey: string,
-): Promise<object> {
-  // `request.parts` never ends for a request that was aborted before the call.
-  if (request.raw.destroyed) {
-    throw new ApiError('invalid_input', 'The client aborted the request');
-  }
-
-  const entries: [string, unknown][] = [];
-  for await (const part of request.parts()) {
-    if (part.type === 'file') {
-      // By itself, the plugin reports an oversized file only after it has received all of it.
-      const { RequestFileTooLargeError } = request.server.multipartErrors;
-      part.file.once('limit', () => part.file.destroy(new RequestFileTooLargeError()));
-      const content = await storeUpload(context, storageKey, part.file);
-      entries.push([part.fieldname, new UploadedFile(normalizeFileName(part.filename), content)]);
-    } else {
-      entries.push([part.fieldname, part.value]);
-    }
-  }
-  return Object.fromEntries(entries);
-}
-
 /**
  * For the routes of the encapsulated `app`, sets `request.body` to the multipart fields and the
  * `UploadedFile`. The file is deleted unless the route commits a row with its `storageKey`, so a
@@ -104,20 +62,14 @@ async function readParts(
  */
 export function configureUploads(app: HttpApp, context: ServerContext): void {
   const reservations = new WeakMap<FastifyRequest, StorageReservation>();
-  const enqueueUpload = createKeyedQueue({ concurrency: UPLOAD_CONCURRENCY });
-  app.removeAllContentTypeParsers();
-  app.register(multipart, { limits: MULTIPART_LIMITS });
 
-  async function receiveUpload(request: FastifyRequest): Promise<object> {
+  configureMultipartBody(app, async (request) => {
     const reservation = await reserveStorage(context);
     reservations.set(request, reservation);
-    return readParts(context, request, reservation.storageKey).catch(throwMultipartError);
-  }
-
-  app.addHook('preValidation', async (request) => {
-    request.body = await enqueueUpload(request.scope.ownerId, () => receiveUpload(request))
-      // Drains the request after a failure, so that the client can finish and read the response.
-      .finally(() => request.raw.unpipe().resume());
+    return readMultipartBody(request, MAX_FILE_BYTES, async ({ file, filename }) => {
+      const content = await storeUpload(context, reservation.storageKey, file);
+      return new UploadedFile(normalizeFileName(filename), content);
+    });
   });
 
   app.addHook('onSend', async (request, reply) => {

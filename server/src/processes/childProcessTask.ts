@@ -1,8 +1,9 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 
-import { ApiError } from '@dueleaf/domain';
 import pLimit from 'p-limit';
+
+import { createKeyedQueue } from '../security/keyedQueue';
 
 interface ProcessLimits {
   maxHeapMb: number;
@@ -10,11 +11,13 @@ interface ProcessLimits {
 }
 
 /** Resolves to undefined if the process exceeded one of its `ProcessLimits`. */
-export type ChildProcessTask<Input, Output> = (input: Input) => Promise<Output | undefined>;
+export type ChildProcessTask<Input, Output> = (
+  ownerId: string,
+  input: Input,
+) => Promise<Output | undefined>;
 
 const MAX_PROCESS_COUNT = 2;
-const MAX_PENDING_COUNT = 20;
-const RETRY_AFTER_MS = 10_000;
+const MAX_LENDER_TASK_COUNT = 10;
 
 async function runProcess<Output>(
   moduleUrl: URL,
@@ -53,12 +56,10 @@ export function createChildProcessTask<Input extends object, Output>(
   limits: ProcessLimits,
 ): ChildProcessTask<Input, Output> {
   const limitConcurrency = pLimit(MAX_PROCESS_COUNT);
+  const enqueueTask = createKeyedQueue({ concurrency: 1, maxTaskCount: MAX_LENDER_TASK_COUNT });
 
-  return async (input) => {
-    if (limitConcurrency.pendingCount >= MAX_PENDING_COUNT) {
-      const message = `${MAX_PENDING_COUNT} requests are already waiting for a process`;
-      throw new ApiError('rate_limited', message, { retryAfterMs: RETRY_AFTER_MS });
-    }
-    return limitConcurrency(() => runProcess<Output>(moduleUrl, input, limits));
-  };
+  return (ownerId, input) =>
+    enqueueTask(ownerId, () =>
+      limitConcurrency(() => runProcess<Output>(moduleUrl, input, limits)),
+    );
 }

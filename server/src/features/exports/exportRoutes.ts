@@ -52,7 +52,7 @@ export function registerExportRoutes(app: HttpApp): void {
   app.get('/export/account.xlsx', {
     schema: { summary: 'Download all debts and payments as a workbook' },
     handler: async ({ scope }, reply) => {
-      const workbook = await writeWorkbook([
+      const workbook = await writeWorkbook(scope.ownerId, [
         await loadSheet(DEBT_SHEET_NAME, createDebtTable(scope)),
         await loadSheet(PAYMENT_SHEET_NAME, createPaymentTable(scope)),
       ]);

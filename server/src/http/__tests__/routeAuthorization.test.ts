@@ -1,4 +1,5 @@
 import type { InjectOptions } from 'fastify';
+import readExcelFile from 'read-excel-file/node';
 import { expect, it } from 'vitest';
 import { z } from 'zod';
 
@@ -154,4 +155,14 @@ it.each([
   const lender = await createLender(server);
 
   expect((await lender.get(url)).body).toMatchObject(expectedBody);
+});
+
+it("omits another lender's records from the workbook", async () => {
+  const server = await createTestServer();
+  await createPopulatedAccount(server);
+  const lender = await createLender(server);
+
+  const sheets = await readExcelFile((await lender.get('/export/account.xlsx')).bytes);
+
+  expect(sheets.map(({ data }) => data.slice(1))).toEqual([[], []]);
 });

@@ -8,5 +8,5 @@ it.each([
 ])('resolves to undefined if the process exceeds %s', async (_limitName, limits) => {
   const runTask = createChildProcessTask(new URL('exhaustHeapMain.ts', import.meta.url), limits);
 
-  expect(await runTask({})).toBeUndefined();
+  expect(await runTask('lender', {})).toBeUndefined();
 });

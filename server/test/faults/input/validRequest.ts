@@ -81,6 +81,8 @@ async function setUpPreconditions({ server, lender, debt }: Account, { method, u
     case 'DELETE /debtors/:id':
       await lender.request('DELETE', `/debts/${debt.id}`, { applyToSeries: true });
       return {};
+    case 'POST /imports/preview':
+      return { file: { fileName: 'debts.csv', base64Content: btoa('Ana,5') } };
     case 'POST /auth/email/signin':
       return { email: lender.email };
     case 'POST /auth/email/reset':

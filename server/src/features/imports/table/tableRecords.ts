@@ -1,0 +1,84 @@
+import { type ColumnFields, IMPORT_FIELDS, type ImportField } from '@dueleaf/domain';
+
+import type { Table } from './findTable';
+import { findHeaderMarker, normalizeHeader } from './headers';
+import { type Cell, getCell, isFilledCell, type SheetRow } from '../files/sheet';
+import { splitAmountCell } from '../values/amounts';
+
+/** A data row with its cells by field. A field without a column has a blank cell. */
+export interface TableRecord extends Record<ImportField, Cell> {
+  rowNumber: number;
+  /** The field that holds the row's amount. */
+  amountField: 'amount' | 'outstanding';
+  /** From the currency column, the amount and the amount's header. */
+  currencyMarkers: string[];
+  /** The filled cells after the header's last column. */
+  excessCells: Cell[];
+}
+
+const TOTAL_LABEL_PATTERN =
+  /^((grand |sub ?)?total(s|es)?|suma?|(gesamt|zwischen|end)?summe|gesamt(betrag)?|insgesamt)( (owed|due|amount|outstanding|balance|general|total|pendiente|offen))?$/;
+
+/** What people type in a cell to say that it has no value. */
+const PLACEHOLDER_PATTERN = /^([-–—?]+|#?n\/a)$/i;
+
+const TEXT_FIELDS: ImportField[] = ['debtorName', 'title', 'notes'];
+
+function isTotalLabel(cell: Cell): boolean {
+  const text = String(cell);
+  return (
+    /total|sum|gesamt/i.test(text) &&
+    TOTAL_LABEL_PATTERN.test(normalizeHeader(text.replace(findHeaderMarker(text) ?? '', '')))
+  );
+}
+
+/** A total row has a label instead of a name, and no status. */
+function isTotalRow(row: SheetRow, fields: ColumnFields): boolean {
+  if (isFilledCell(getCell(row, fields.indexOf('status')))) {
+    return false;
+  }
+  const nameCells = [fields.indexOf('firstName'), fields.indexOf('debtorName')]
+    .map((index) => getCell(row, index))
+    .filter(isFilledCell);
+  return nameCells.length > 0 ? nameCells.every(isTotalLabel) : row.cells.some(isTotalLabel);
+}
+
+function getCellsByField(cells: Cell[], fields: ColumnFields): Record<ImportField, Cell> {
+  const entries = IMPORT_FIELDS.map((field) => {
+    const cell = cells[fields.indexOf(field)] ?? '';
+    const isPlaceholder = !TEXT_FIELDS.includes(field) && PLACEHOLDER_PATTERN.test(String(cell));
+    return [field, isPlaceholder ? '' : cell];
+  });
+  return Object.fromEntries(entries);
+}
+
+/** Omits total rows and repetitions of the header. */
+export function listRecords({ header, dataRows }: Table, fields: ColumnFields): TableRecord[] {
+  const headerText = header?.cells.join();
+  const headers = getCellsByField(header?.cells ?? [], fields);
+  const headerMarkers = {
+    amount: findHeaderMarker(headers.amount),
+    outstanding: findHeaderMarker(headers.outstanding) ?? findHeaderMarker(headers.amount),
+  };
+
+  function buildRecord({ rowNumber, cells }: SheetRow): TableRecord {
+    const values = getCellsByField(cells, fields);
+    const amountField = isFilledCell(values.outstanding) ? 'outstanding' : 'amount';
+    const amountMarkers = [values.amount, values.paid, values.outstanding]
+      .filter(isFilledCell)
+      .flatMap((cell) => splitAmountCell(cell)?.markers ?? []);
+    const markers = [String(values.currency), ...amountMarkers, headerMarkers[amountField] ?? ''];
+
+    return {
+      ...values,
+      rowNumber,
+      amountField,
+      currencyMarkers: [...new Set(markers)].filter(isFilledCell),
+      excessCells: header ? cells.slice(header.cells.length).filter(isFilledCell) : [],
+    };
+  }
+
+  return dataRows
+    .filter((row) => row.cells.join() !== headerText && !isTotalRow(row, fields))
+    .map(buildRecord);
+}
