@@ -73,3 +73,12 @@ it('leaves out an expense that does not sum to zero', async () => {
 
   expect(problems[0]).toMatchObject({ rowNumber: 3, code: 'unbalanced_expense', value: 'Cabin' });
 });
+
+it('does not take the categories of a rearranged export for debtors', async () => {
+  const content =
+    'Lena,Ana,Currency,Cost,Category,Description,Date\n5,-5,EUR,10,Hotel,Cabin,2027-01-15';
+
+  expect((await previewFile(content)).questions).toEqual([
+    { field: 'columns', options: ['debtorName'] },
+  ]);
+});

@@ -18,6 +18,9 @@ type Assignments = Map<ImportField, Column>;
 
 const SAMPLE_COUNT = 30;
 
+/** In an edited Splitwise export, this column's values would be taken for names. */
+const CATEGORY_HEADER_PATTERN = /^[ck]ategor/;
+
 /** The kind of values with which a word of an unknown header is accepted as the column's field. */
 const KINDS_BY_FIELD: [ImportField, ValueKind][] = [
   ['email', 'email'],
@@ -137,6 +140,10 @@ export function assignColumns(columns: Column[], today: CalendarDate): ColumnFie
   const assignments: Assignments = new Map();
   assignByHeaders(assignments, columns);
   assignByHeaderWords(assignments, columns);
-  assignByValues(assignments, columns, today);
+  assignByValues(
+    assignments,
+    columns.filter(({ header }) => !CATEGORY_HEADER_PATTERN.test(normalizeHeader(header))),
+    today,
+  );
   return columns.map((column) => findField(assignments, column));
 }
