@@ -19,6 +19,9 @@ describe('amounts', () => {
     ['US$ 1,250,000', 125000000, 'USD'],
     ['₹1,25,000/-', 12500000, 'INR'],
     ['500 jpy', 500, 'JPY'],
+    ['0,125 KWD', 125, 'KWD'],
+    ['1250.125 KWD', 1250125, 'KWD'],
+    ['₹१२५', 12500, 'INR'],
   ])('reads %s', async (text, amountMinor, currency) => {
     expect((await previewFile(buildAmountFile(text))).rows).toMatchObject([
       { amountMinor, currency },

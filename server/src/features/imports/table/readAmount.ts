@@ -29,7 +29,7 @@ export function roundNumberCell(cell: Cell, currency: Currency): Cell {
 
 /** Rewrites `1.250`, which `parseAmount` finds ambiguous, as `1.2500` or as `1250`. */
 function disambiguateNumber(numberText: string, decimalSeparator: DecimalSeparator): string {
-  const separator = /^\p{Nd}+([.,])\p{Nd}{3}$/u.exec(numberText)?.[1];
+  const separator = /^\d+([.,])\d{3}$/u.exec(numberText)?.[1];
   if (!separator) {
     return numberText;
   }

@@ -77,8 +77,7 @@ function parseEmail(cell: Cell): string | null {
 }
 
 function parsePhone(cell: Cell, regionCode: string | null): string | null {
-  const phone = isFilledCell(cell) ? normalizePhoneNumber(String(cell), regionCode) : null;
-  return debtorFieldsSchema.shape.phone.safeParse(phone).data ?? null;
+  return isFilledCell(cell) ? normalizePhoneNumber(String(cell), regionCode) : null;
 }
 
 /** Throws a `RowError` if the row cannot be imported. */

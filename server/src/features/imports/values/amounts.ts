@@ -1,4 +1,9 @@
-import { DECIMAL_SEPARATORS, type DecimalSeparator, listMarkerCurrencies } from '@dueleaf/domain';
+import {
+  DECIMAL_SEPARATORS,
+  type DecimalSeparator,
+  listMarkerCurrencies,
+  normalizeDigits,
+} from '@dueleaf/domain';
 
 import type { Cell } from '../files/sheet';
 
@@ -13,7 +18,7 @@ interface AmountParts {
 const MAX_AMOUNT_LENGTH = 64;
 
 /** The point in `$.50` belongs to the number, unlike the one in `Rs.50`. */
-const AMOUNT_PATTERN = /^(\P{Nd}*?)((?:(?<!\p{L})[.,])?\p{Nd}(?:[\p{Nd}.,'’ ]*\p{Nd})?)(\P{Nd}*)$/u;
+const AMOUNT_PATTERN = /^(\D*?)((?:(?<!\p{L})[.,])?\d(?:[\d.,'’ ]*\d)?)(\D*)$/u;
 
 /** The suffix of `50,-` and `50/-`, which both mean 50.00. */
 const WHOLE_AMOUNT_SUFFIX_PATTERN = /^[.,/][-–=]+/;
@@ -23,8 +28,7 @@ const NEGATIVE_SIGN_PATTERN = /[-−–()]/g;
 
 /** Returns null unless `cell` is a number, with or without a known currency. */
 export function splitAmountCell(cell: Cell): AmountParts | null {
-  const text = String(cell)
-    .normalize('NFKC')
+  const text = normalizeDigits(String(cell).normalize('NFKC'))
     .replace(/^'|\p{Cf}/gu, '')
     .replaceAll('\u066B', '.')
     .replaceAll('\u066C', ' ');
@@ -50,7 +54,7 @@ export function listDecimalSeparators(cell: Cell): DecimalSeparator[] {
   if (separators.length === 0) {
     return [];
   }
-  if (/^(?!0)\p{Nd}{1,3}[.,]\p{Nd}{3}$/u.test(numberText)) {
+  if (/^(?!0)\d{1,3}[.,]\d{3}$/u.test(numberText)) {
     return [...DECIMAL_SEPARATORS];
   }
 

@@ -3,10 +3,11 @@ import {
   calendarDateSchema,
   DATE_ORDERS,
   type DateOrder,
+  normalizeDigits,
   normalizeSearchText,
 } from '@dueleaf/domain';
 
-import type { Cell } from '../files/sheet';
+import { type Cell, formatSample } from '../files/sheet';
 
 /** English, Spanish and German, without accents. A prefix of three letters or more also matches. */
 const MONTH_NAMES = [
@@ -24,7 +25,6 @@ const MONTH_NAMES = [
   ['december', 'diciembre', 'dezember'],
 ];
 
-const MAX_DATE_LENGTH = 64;
 const TIME_SUFFIX_PATTERN = /(t|,? )\d{1,2}:\d\d.*$/;
 const WEEKDAY_PREFIX_PATTERN = /^[a-z]+\.?, /;
 const YEAR_FIRST_PATTERN = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)$/;
@@ -56,7 +56,7 @@ function parseDateWithMonthName(text: string): CalendarDate | null {
 
 /** `order` applies only to a numeric date that ends with its year. A time of day is ignored. */
 function parseDateInOrder(cell: Cell, order: DateOrder): CalendarDate | null {
-  const text = normalizeSearchText(String(cell).slice(0, MAX_DATE_LENGTH).normalize('NFKC'))
+  const text = normalizeSearchText(normalizeDigits(formatSample(cell).normalize('NFKC')))
     .replace(TIME_SUFFIX_PATTERN, '')
     .replace(WEEKDAY_PREFIX_PATTERN, '');
 
