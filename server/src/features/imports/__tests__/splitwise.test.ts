@@ -13,6 +13,7 @@ it("asks which column is the lender's", async () => {
 
 it.each([
   ['as exported', SAMPLE],
+  ['with an exponent', SAMPLE.replace('1200.00', '1.2E+03')],
   ['with a note', `Note: does not include group expenses\n\n${SAMPLE}`],
   [
     'in Spanish',

@@ -32,7 +32,8 @@ const ZERO_TOLERANCE = 0.0005;
 export function parseMemberCell(cell: Cell, fileSeparator?: DecimalSeparator): number {
   const parts = splitAmountCell(isFilledCell(cell) ? cell : 0);
   if (!parts) {
-    return NaN;
+    // A spreadsheet can save a number with an exponent.
+    return /^-?\d(\.\d+)?e[+-]\d\d?$/i.test(String(cell)) ? Number(cell) : NaN;
   }
   const decimalText = parts.numberText
     .split(getCellDecimalSeparator(cell, fileSeparator))
