@@ -5,6 +5,7 @@ import { createLenderLockQueue } from './database/lenderLockQueue';
 import { migrateDatabase } from './database/migrateDatabase';
 import { createPool } from './database/pool';
 import type { HttpApp } from './http/createHttpApp';
+import { createEmailThrottle } from './sending/emailThrottle';
 import type { ServerContext, Services } from './services';
 
 export interface ServerDependencies {
@@ -42,12 +43,17 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     ...services,
     database: createDatabase(requestPool),
     lenderLockQueue: createLenderLockQueue(),
+    emailThrottle: createEmailThrottle(services.emailSender.connectionCount, services.clock),
     logger,
   };
   registerRoutes(app, context, ipRateLimits);
 
   // Jobs have their own pool, so that hanging sends cannot exhaust `requestPool`.
-  const jobRunner = createJobRunner({ databaseUrl, services, concurrency: jobConcurrency, logger });
+  const jobRunner = createJobRunner({
+    databaseUrl,
+    serverContext: context,
+    concurrency: jobConcurrency,
+  });
 
   async function close(): Promise<void> {
     await Promise.all([app.close(), jobRunner.stop()]);

@@ -3,9 +3,11 @@ import type { FastifyBaseLogger } from 'fastify';
 
 import type { Database, OwnerScope } from './database/connection';
 import type { LenderLockQueue } from './database/lenderLockQueue';
+import type { EmailThrottle } from './sending/emailThrottle';
 
 export interface Clock {
   getTime: () => Instant;
+  waitUntil: (instant: Instant) => Promise<void>;
 }
 
 export interface SendAcknowledgement {
@@ -18,6 +20,8 @@ export interface EmailMessage {
   text: string;
   html: string;
   replyTo?: string;
+  /** Messages with equal keys get the same Message-ID. The default is a random Message-ID. */
+  messageKey?: string;
   /** Sent as the one-click unsubscribe headers of RFC 8058. */
   unsubscribeUrl?: string;
 }
@@ -25,7 +29,7 @@ export interface EmailMessage {
 export interface EmailSender {
   /** The maximum number of concurrent sends. */
   connectionCount: number;
-  /** Rejects, within a bounded time, unless the provider accepts `message`. */
+  /** Rejects, within a bounded time, unless the provider accepts `message`. See `SendError`. */
   sendEmail: (message: EmailMessage) => Promise<SendAcknowledgement>;
   close: () => void;
 }
@@ -36,8 +40,8 @@ export interface SmsMessage {
 }
 
 export interface SmsSender {
-  /** Rejects, within a bounded time, unless the provider accepts `message`. */
-  sendSms: (message: SmsMessage) => Promise<SendAcknowledgement>;
+  /** Like `sendEmail`. The gateway reports the delivery later, with a request to `reportUrl`. */
+  sendSms: (message: SmsMessage, reportUrl: string) => Promise<SendAcknowledgement>;
 }
 
 export interface PushMessage {
@@ -123,4 +127,5 @@ export interface ServerContext extends Services {
   /** Undefined in jobs, whose pool has a connection for each of them. */
   lenderLockQueue?: LenderLockQueue;
   logger: FastifyBaseLogger;
+  emailThrottle: EmailThrottle;
 }

@@ -30,7 +30,10 @@ export async function startTestServer(
   }: TestServerOptions = {},
 ) {
   let currentTime = now;
-  const clock = { getTime: () => new Date(currentTime).toISOString() };
+  const clock = {
+    getTime: () => new Date(currentTime).toISOString(),
+    waitUntil: async (instant: string) => setTime(instant),
+  };
   const storageDirectory = await mkdtemp(path.join(tmpdir(), 'dueleaf-storage-'));
   const fakes = await startFakes(clock, storageDirectory);
   const logLines: string[] = [];

@@ -1,5 +1,6 @@
-import type { Instant } from '@dueleaf/domain';
+import { addMilliseconds, type Instant } from '@dueleaf/domain';
 
+import { systemClock } from '../../../server/src/adapters/systemClock';
 import type { Clock } from '../../../server/src/services';
 
 export interface SettableClock extends Clock {
@@ -11,6 +12,7 @@ export function createSettableClock(): SettableClock {
   let offsetMs = 0;
   return {
     getTime: () => new Date(Date.now() + offsetMs).toISOString(),
+    waitUntil: (instant) => systemClock.waitUntil(addMilliseconds(instant, -offsetMs)),
     setTime(instant) {
       offsetMs = Date.parse(instant) - Date.now();
     },

@@ -14,7 +14,10 @@ export interface ReceivedEmail {
 }
 
 interface SmtpSinkOptions {
-  acceptsRecipient: (address: string) => boolean;
+  /** Returns the reply that rejects `RCPT TO`, such as `550 5.1.1 Unknown user`, or null. */
+  findRejection?: (address: string) => string | null;
+  /** Further connections are rejected with 421. */
+  maxConnectionCount?: number;
   onEmail: (email: ReceivedEmail) => void;
 }
 
@@ -34,17 +37,25 @@ function convertMail(
   return { to, subject, text, html: html || '', headers: Object.fromEntries(headers) };
 }
 
+function createReplyError(reply: string): Error {
+  const [code, ...words] = reply.split(' ');
+  return Object.assign(new Error(words.join(' ')), { responseCode: Number(code) });
+}
+
 /** Starts an SMTP server on a free loopback port. It relays nothing. */
 export async function startSmtpSink({
-  acceptsRecipient,
+  findRejection,
+  maxConnectionCount,
   onEmail,
 }: SmtpSinkOptions): Promise<SmtpSink> {
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    maxClients: maxConnectionCount,
     onRcptTo({ address }, _session, done): void {
-      done(acceptsRecipient(address) ? null : new Error('Mailbox unavailable'));
+      const reply = findRejection?.(address);
+      done(reply ? createReplyError(reply) : null);
     },
     onData(stream, { envelope }, done): void {
       simpleParser(stream).then((mail) => {

@@ -8,6 +8,7 @@ import { createDiskFileStorage } from '../../../server/src/adapters/diskFileStor
 import { createFileRateSource } from '../../../server/src/adapters/fileRateSource';
 import { createSmtpEmailSender } from '../../../server/src/adapters/smtpEmailSender';
 import { storedPushSender } from '../../../server/src/adapters/storedPushSender';
+import { SendError } from '../../../server/src/sending/SendError';
 import type {
   Clock,
   PurchaseVerifier,
@@ -33,7 +34,7 @@ export interface Fakes {
   controls: {
     /** What the app's fake `Billing` reports for the next purchase. */
     billingOutcome: z.infer<typeof billingOutcomeSchema>;
-    /** The channels whose provider refuses every message. */
+    /** The channels whose provider fails every message. */
     outages: { email: boolean; sms: boolean };
   };
   close: () => Promise<void>;
@@ -52,14 +53,22 @@ export async function startFakes(clock: Clock, storageDirectory: string): Promis
   };
 
   const smtpSink = await startSmtpSink({
-    acceptsRecipient: (address) => !controls.outages.email && !address.endsWith('.invalid'),
+    findRejection(address) {
+      if (controls.outages.email) {
+        return '554 5.3.2 The system is not accepting messages';
+      }
+      return address.endsWith('.invalid') ? `550 5.1.1 <${address}>: Unknown user` : null;
+    },
     onEmail: (email) => messages.emails.push({ ...email, sentAt: clock.getTime() }),
   });
 
   const smsSender: SmsSender = {
     sendSms(message) {
-      if (controls.outages.sms || !isValidPhoneNumber(message.to)) {
-        return Promise.reject(new Error(`The fake SMS gateway refused ${message.to}`));
+      if (controls.outages.sms) {
+        return Promise.reject(new Error('The fake SMS gateway is down'));
+      }
+      if (!isValidPhoneNumber(message.to)) {
+        return Promise.reject(new SendError('refused', `${message.to} is not a valid number`));
       }
       messages.sms.push({ ...message, sentAt: clock.getTime() });
       return Promise.resolve({ providerMessageId: `fake-${messages.sms.length}` });

@@ -42,6 +42,7 @@ export const updateUserSchema = profileSchema
     paymentMethods: paymentMethodsSchema,
     pushToken: allowBlank(singleLineTextSchema.max(1024)),
     notificationSettings: z.partialRecord(notificationTypeSchema, z.boolean()),
+    alertEmailsEnabled: z.boolean(),
   })
   .partial();
 export type UpdateUserRequest = z.infer<typeof updateUserSchema>;
@@ -56,6 +57,10 @@ export const userSchema = profileSchema.extend({
   paymentMethods: paymentMethodsSchema,
   pushToken: z.string().nullable(),
   notificationSettings: z.record(notificationTypeSchema, z.boolean()),
+  alertEmailsEnabled: z
+    .boolean()
+    .optional()
+    .describe('Whether alerts that no device fetches are emailed. The default is true.'),
   utcOffsetMinutes: z.int().describe('The current offset of timeZone, positive east of UTC'),
   utcOffsetPeriods: z
     .array(z.object({ endsAt: instantSchema, utcOffsetMinutes: z.int() }))

@@ -45,7 +45,7 @@ export const auditEventSchema = z.object({
     .nullable()
     .describe(
       'edited: the changed field names, comma-separated. ' +
-        'reminder_sent, reminder_failed, opted_out, opted_in: the channel. ' +
+        'reminder_sent, reminder_failed, notice_sent, notice_failed, opted_out, opted_in: the channel. ' +
         'attachment_added, attachment_removed: the file name. ' +
         'promised: the date. ' +
         "claim_rejected, dispute_answered: the lender's message. " +

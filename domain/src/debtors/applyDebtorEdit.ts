@@ -30,6 +30,7 @@ function resetChannels(debtor: Debtor, channels: Channel[], context: RuleContext
       ? { statementToken: context.createLinkToken(), statementSentChannels: [] }
       : {}),
     optedOutChannels: removeChannels(debtor.optedOutChannels, channels),
+    refusedChannels: removeChannels(debtor.refusedChannels, channels),
   };
 }
 

@@ -3,23 +3,27 @@ import type { Debtor, MergeDebtorsRequest } from './debtorSchemas';
 import { listReplacedChannels, replaceAddresses } from './replaceAddresses';
 import { createFieldError } from '../api/ApiError';
 import { updateDebt } from '../debts/debtState';
-import { CHANNELS, getChannelAddress } from '../reminders/reminderSettings';
+import { type Channel, CHANNELS, getChannelAddress } from '../reminders/reminderSettings';
 import type { Changes } from '../rules/changes';
 import { checkExpectedValues } from '../rules/expectedValues';
 import type { RuleContext } from '../rules/ruleContext';
 
 /** Returns `debtor` with each empty field filled from `source`. */
 export function mergeDebtorFields(debtor: Debtor, source: Debtor): Debtor {
+  // An opt-out or refusal belongs to its address.
+  const mergeChannels = (field: 'optedOutChannels' | 'refusedChannels'): Channel[] =>
+    CHANNELS.filter((channel) =>
+      (getChannelAddress(debtor, channel) ? debtor : source)[field].includes(channel),
+    );
+
   return {
     ...debtor,
     email: debtor.email ?? source.email,
     phone: debtor.phone ?? source.phone,
     contactRef: debtor.contactRef ?? source.contactRef,
     language: debtor.language ?? source.language,
-    // An opt-out belongs to its address.
-    optedOutChannels: CHANNELS.filter((channel) =>
-      (getChannelAddress(debtor, channel) ? debtor : source).optedOutChannels.includes(channel),
-    ),
+    optedOutChannels: mergeChannels('optedOutChannels'),
+    refusedChannels: mergeChannels('refusedChannels'),
   };
 }
 

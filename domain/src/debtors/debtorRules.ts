@@ -45,6 +45,7 @@ export function buildDebtor(
     phone: request.phone ? removeTrunkPrefix(request.phone) : null,
     ownerId: context.ownerId,
     optedOutChannels: [],
+    refusedChannels: [],
     statementToken: context.createLinkToken(),
     statementSentChannels: [],
     createdAt: context.now,

@@ -33,6 +33,9 @@ export const debtorSchema = debtorFieldsSchema.extend({
   id: idSchema,
   ownerId: idSchema,
   optedOutChannels: z.array(channelSchema),
+  refusedChannels: z
+    .array(channelSchema)
+    .describe('Channels whose address the provider refused. Their messages are held.'),
   statementToken: z.string(),
   statementSentChannels: z
     .array(channelSchema)

@@ -80,7 +80,9 @@ export const debtSchema = debtFieldsSchema.extend({
     .nullable()
     .describe("Holds the first reminder for a device's queued changes"),
   minDueAlertDate: calendarDateSchema.nullable().describe('An earlier due date raises no alert'),
-  lastManualReminderAt: instantSchema.nullable().describe('The last accepted "Send now"'),
+  lastManualReminderAt: instantSchema
+    .nullable()
+    .describe('The last "Send now" that the provider did not fail'),
   deliveries: z.array(deliverySchema).describe('Queued reminders, at most one per channel'),
   reminderDeferral: dailyLimitSchema
     .nullable()

@@ -99,6 +99,13 @@ function summarizeDebt(
   };
 }
 
+export function getReplyAddress({
+  email,
+  emailVerified,
+}: ReminderSubject['lender']): string | undefined {
+  return emailVerified && email ? email : undefined;
+}
+
 /** The lender's own text and reply address are included only once their email is verified. */
 export function buildReminderContent(subject: ReminderSubject, publicUrl: string): ReminderContent {
   const { lender, debtor, unsubscribeToken } = subject;
@@ -112,7 +119,7 @@ export function buildReminderContent(subject: ReminderSubject, publicUrl: string
     wording: selectWording(subject),
     tone: debts.every(({ reminderTone }) => reminderTone === 'firm') ? 'firm' : 'friendly',
     locale: getTextLocale(lender.locale, debtor.language),
-    replyTo: lender.emailVerified && lender.email ? lender.email : undefined,
+    replyTo: getReplyAddress(lender),
     lenderName: lender.displayName,
     debtorName: debtor.name,
     personalLines: lender.emailVerified ? [...personalLines] : [],

@@ -4,6 +4,7 @@ import { calendarDateSchema, instantSchema } from '../dates/calendarDate';
 import { expectedDebtorSchema } from '../debtors/debtorSchemas';
 import { expectedDebtSchema, MAX_BATCH_ITEM_COUNT } from '../debts/debtRequestSchemas';
 import { amountMinorSchema, currencySchema } from '../money/currencies';
+import { retryStateSchema } from '../reminders/retryStateSchema';
 import { allowBlank, idSchema, singleLineTextSchema } from '../text/textSchemas';
 
 /** `offset`: the debtor paid for something of the lender's. `write_off`: the lender forgave it. */
@@ -71,6 +72,7 @@ export const paymentSchema = z.object({
   claimedAt: instantSchema.nullable().describe('The claim that it answered'),
   planVersion: z.int().describe("The debt's planVersion when it was recorded"),
   noticeAt: instantSchema.nullable().describe('When its unsent payment notice is due'),
+  noticeRetry: retryStateSchema.nullable().describe('Set after an unsuccessful attempt to send it'),
   createdAt: instantSchema,
 });
 export type Payment = z.infer<typeof paymentSchema>;

@@ -1,15 +1,12 @@
 import type { DebtShare } from './allocateAmount';
-import { allowsPaymentNotice } from './paymentNotices';
+import { allowsPaymentNotice, getPaymentNoticeTime } from './paymentNotices';
 import type { Payment, PaymentFields } from './paymentSchemas';
 import { validatePayment, validateReceivedAmount } from './validatePayment';
-import type { Instant } from '../dates/calendarDate';
-import { addMilliseconds, MINUTE_MS } from '../dates/instants';
 import type { Debt } from '../debts/debtSchemas';
 import { NO_PROMISE, setDebtStatus } from '../debts/debtState';
 import { getNextDueDate } from '../installments/installments';
 import { splitAmountProportionally } from '../money/splitAmount';
 import { recomputeNextReminder, resumeAfterInterval } from '../reminders/reminderSchedule';
-import { moveIntoSendWindow } from '../reminders/sendWindow';
 import { removeClaimAnswer } from '../replies/claims';
 import { type Changes, groupEvents, type NewAuditEvent } from '../rules/changes';
 import { deriveRecordId, type RuleContext } from '../rules/ruleContext';
@@ -18,13 +15,6 @@ interface Allocation {
   shares: DebtShare[];
   /** The claimed debts whose claim the payment answers. They need not have a share. */
   answeredDebts: Debt[];
-}
-
-/** Gives the lender time to delete a mistaken payment before its notice is sent. */
-const PAYMENT_NOTICE_DELAY_MS = 10 * MINUTE_MS;
-
-export function getPaymentNoticeTime({ now, timeZone }: RuleContext): Instant {
-  return moveIntoSendWindow(addMilliseconds(now, PAYMENT_NOTICE_DELAY_MS), timeZone);
 }
 
 /** A share that closes a claimed debt ends its claim, even if `answeredDebts` is empty. */
@@ -70,6 +60,7 @@ function buildPayments(
       claimedAt: findAnsweredClaimTime({ debt, amountMinor }, answeredDebts),
       planVersion: debt.planVersion,
       noticeAt: notifyDebtor && allowsPaymentNotice(debt) ? getPaymentNoticeTime(context) : null,
+      noticeRetry: null,
       createdAt: context.now,
     },
   }));

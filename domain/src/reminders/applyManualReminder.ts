@@ -52,5 +52,11 @@ export function applyManualReminder(
   checkCooldown(debt, context);
 
   const remindedDebt = { ...debt, deliveries: [], lastManualReminderAt: context.now };
-  return { updatedDebts: [queueReminder(remindedDebt, debt.channels, context)] };
+  const queuedDebt = queueReminder(remindedDebt, debt.channels, context);
+  const deliveries = queuedDebt.deliveries.map((delivery) => ({
+    ...delivery,
+    ignoresRefusal: true,
+    isCooldownPending: true,
+  }));
+  return { updatedDebts: [{ ...queuedDebt, deliveries }] };
 }

@@ -1,24 +1,40 @@
 import isEqual from 'lodash.isequal';
 
-import { buildDeliveries, findDelivery, removeDelivery, rescheduleDelivery } from './deliveries';
+import {
+  buildDeliveries,
+  findDelivery,
+  removeDelivery,
+  rescheduleDelivery,
+  updateDelivery,
+} from './deliveries';
 import type { Delivery } from './deliverySchema';
+import { type AttemptResult, planRetry, type RetryPlan, type SendFailure } from './planRetry';
 import { restartInterval } from './reminderSchedule';
 import { addChannel, type Channel, removeChannels } from './reminderSettings';
-import { moveIntoSendWindow } from './sendWindow';
-import { addMilliseconds, HOUR_MS, isDue } from '../dates/instants';
+import { isDue } from '../dates/instants';
 import type { Debt } from '../debts/debtSchemas';
 import { updateDebt } from '../debts/debtState';
 import { type Changes, groupEvents, mergeChanges, type NewAuditEvent } from '../rules/changes';
 import type { RuleContext } from '../rules/ruleContext';
 
-interface SendAttempt {
+interface SendAttempt extends AttemptResult {
   /** The debts as they were when the message was composed. */
   composedDebts: Debt[];
   channel: Channel;
-  result: 'sent' | 'failed';
 }
 
-const RETRY_DELAY_MS = HOUR_MS;
+/** The cooldown of "Send now" runs once one of its messages is sent or refused. */
+function settleCooldown(debt: Debt, delivery: Delivery, result: 'sent' | SendFailure): Debt {
+  if (!delivery.isCooldownPending) {
+    return debt;
+  }
+  if (result === 'failed') {
+    return { ...debt, lastManualReminderAt: null };
+  }
+
+  const deliveries = debt.deliveries.map((item) => ({ ...item, isCooldownPending: false }));
+  return { ...debt, deliveries, lastManualReminderAt: delivery.queuedAt };
+}
 
 function applySuccess(debt: Debt, { channel }: Delivery, context: RuleContext): Changes {
   const sentDebt = {
@@ -33,20 +49,31 @@ function applySuccess(debt: Debt, { channel }: Delivery, context: RuleContext): 
   return { updatedDebts: [restartInterval(removeDelivery(sentDebt, channel, context), context)] };
 }
 
-function applyFailure(debt: Debt, { channel, isRetry }: Delivery, context: RuleContext): Changes {
-  const { now, timeZone } = context;
-  const failedDebt = { ...debt, failedChannels: addChannel(debt.failedChannels, channel) };
-
-  if (isRetry) {
+function applyRejection(
+  debt: Debt,
+  delivery: Delivery,
+  { failure, alertsLender, nextAttempt }: RetryPlan,
+  context: RuleContext,
+): Changes {
+  const { channel } = delivery;
+  if (!failure) {
     return {
-      updatedDebts: [removeDelivery(failedDebt, channel, context)],
-      alerts: [{ type: 'reminder_failed', debt, channel }],
+      updatedDebts: [updateDelivery(debt, channel, { ...nextAttempt, deferral: null }, context)],
     };
   }
 
-  const sendAt = moveIntoSendWindow(addMilliseconds(now, RETRY_DELAY_MS), timeZone);
-  const retry = { sendAt, isRetry: true, deferral: null };
-  return { updatedDebts: [rescheduleDelivery(failedDebt, channel, retry, context)] };
+  const failedDebt = {
+    ...settleCooldown(debt, delivery, failure),
+    failedChannels: addChannel(debt.failedChannels, channel),
+  };
+  const updatedDebt = nextAttempt
+    ? rescheduleDelivery(failedDebt, channel, { ...nextAttempt, deferral: null }, context)
+    : removeDelivery(failedDebt, channel, context);
+
+  return {
+    updatedDebts: [updatedDebt],
+    alerts: alertsLender ? [{ type: 'reminder_failed', debt, channel, failure }] : [],
+  };
 }
 
 /** Records that the debtor now has the link, and the answers with which an email opened. */
@@ -65,23 +92,36 @@ function markSent(debt: Debt, composedDebt: Debt, channel: Channel, context: Rul
 function applyResultToDebt(
   debt: Debt,
   composedDebt: Debt,
-  { channel, result }: SendAttempt,
+  attempt: SendAttempt,
   context: RuleContext,
 ): Changes {
+  const { channel, result } = attempt;
+  const type = result === 'sent' ? 'reminder_sent' : 'reminder_failed';
+  const event: NewAuditEvent = { type, actor: 'system', debt: composedDebt, detail: channel };
+  const events = result === 'deferred' ? [] : [event];
+
   // The recipient was replaced during the send.
   if (debt.viewToken !== composedDebt.viewToken) {
-    return {};
+    return { events };
   }
 
   // A write that removed or replaced the delivery during the send has set its own schedule.
   const delivery = findDelivery(debt, channel);
   const isQueued = delivery && delivery.queuedAt === findDelivery(composedDebt, channel)?.queuedAt;
-  if (result === 'failed') {
-    return isQueued ? applyFailure(debt, delivery, context) : {};
+
+  if (result === 'sent') {
+    const sentDebt = markSent(debt, composedDebt, channel, context);
+    const changes = isQueued
+      ? applySuccess(settleCooldown(sentDebt, delivery, result), delivery, context)
+      : { updatedDebts: [sentDebt] };
+    return { ...changes, events };
+  }
+  if (!isQueued) {
+    return { events };
   }
 
-  const sentDebt = markSent(debt, composedDebt, channel, context);
-  return isQueued ? applySuccess(sentDebt, delivery, context) : { updatedDebts: [sentDebt] };
+  const plan = planRetry(delivery, attempt, context);
+  return { ...applyRejection(debt, delivery, plan, context), events: plan.failure ? [event] : [] };
 }
 
 /** `debts` is the current state of those `attempt.composedDebts` that still exist. */
@@ -90,21 +130,11 @@ export function applySendResult(
   attempt: SendAttempt,
   context: RuleContext,
 ): Changes {
-  const { composedDebts, channel, result } = attempt;
-  const debtChanges: Changes[] = [];
-  const events: NewAuditEvent[] = [];
-
-  for (const composedDebt of composedDebts) {
-    const debt = debts.find(({ id }) => id === composedDebt.id);
-    if (debt) {
-      debtChanges.push(applyResultToDebt(debt, composedDebt, attempt, context));
-      events.push({
-        type: `reminder_${result}`,
-        actor: 'system',
-        debt: composedDebt,
-        detail: channel,
-      });
-    }
-  }
-  return { ...mergeChanges(debtChanges), events: groupEvents(events, context) };
+  const changes = mergeChanges(
+    attempt.composedDebts.map((composedDebt) => {
+      const debt = debts.find(({ id }) => id === composedDebt.id);
+      return debt ? applyResultToDebt(debt, composedDebt, attempt, context) : {};
+    }),
+  );
+  return { ...changes, events: groupEvents(changes.events ?? [], context) };
 }

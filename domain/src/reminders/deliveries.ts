@@ -26,17 +26,31 @@ export function buildDeliveries(
   return debt.channels.map((channel) => findDelivery(debt, channel) ?? buildDelivery(channel));
 }
 
-/** A rescheduled delivery loses `isImmediate`, so the send window applies to it. */
+export function updateDelivery(
+  debt: Debt,
+  channel: Channel,
+  values: Partial<Delivery>,
+  context: RuleContext,
+): Debt {
+  const deliveries = debt.deliveries.map((delivery) =>
+    delivery.channel === channel ? { ...delivery, ...values } : delivery,
+  );
+  return updateDebt(debt, { deliveries }, context);
+}
+
+/** The send window applies to a rescheduled delivery, and its wait does not count as deferred. */
 export function rescheduleDelivery(
   debt: Debt,
   channel: Channel,
   values: Partial<Delivery> & Pick<Delivery, 'sendAt'>,
   context: RuleContext,
 ): Debt {
-  const deliveries = debt.deliveries.map((delivery) =>
-    delivery.channel === channel ? { ...delivery, ...values, isImmediate: false } : delivery,
+  return updateDelivery(
+    debt,
+    channel,
+    { isImmediate: false, deferredSince: undefined, ...values },
+    context,
   );
-  return updateDebt(debt, { deliveries }, context);
 }
 
 export function removeDelivery(debt: Debt, channel: Channel, context: RuleContext): Debt {

@@ -4,6 +4,7 @@ import type { DailyMessageCounts, MessageCounts } from './dailyLimits';
 import { findDelivery, getNextDeliveryTime } from './deliveries';
 import { findChannelRestriction } from './findChannelRestriction';
 import { planReminder } from './planReminder';
+import { isHeldByRefusal } from './refusals';
 import { type Channel, CHANNELS } from './reminderSettings';
 import type { CalendarDate, Instant } from '../dates/calendarDate';
 import { findEarliestInstant, getLatestInstant, isDue } from '../dates/instants';
@@ -17,7 +18,7 @@ import type { RuleContext } from '../rules/ruleContext';
 
 export interface ForecastInput {
   debt: Debt;
-  debtor: Pick<Debtor, 'id' | 'optedOutChannels'>;
+  debtor: Pick<Debtor, 'id' | 'optedOutChannels' | 'refusedChannels'>;
   /** The debtor's other debts, whose reminders can include `debt`. */
   otherDebts: Debt[];
   /** The debtor's series. The first reminder of a future cycle can include `debt` too. */
@@ -65,6 +66,19 @@ function listFutureCycles(series: Series, debtorName: string, context: RuleConte
     currentSeries = changes.updatedSeries?.[0];
   }
   return debts;
+}
+
+function hasFutureReminder(
+  debt: Debt,
+  debtor: ForecastInput['debtor'],
+  context: RuleContext,
+): boolean {
+  const hasUsableChannel = debt.channels.some(
+    (channel) =>
+      !findChannelRestriction(debtor, channel, context) &&
+      !isHeldByRefusal(debtor, channel, findDelivery(debt, channel)),
+  );
+  return hasUsableChannel && getNextRunTime([debt], context.timeZone) !== null;
 }
 
 function getMessageCounts(
@@ -122,9 +136,6 @@ export function forecastReminders(
 ): ExpectedReminder[] {
   const { debt, debtor, otherDebts, series = [] } = input;
   const { timeZone } = context;
-  if (debt.channels.every((channel) => findChannelRestriction(debtor, channel, context))) {
-    return [];
-  }
 
   const reminders: ExpectedReminder[] = [];
   const reminderDates = new Set<CalendarDate>();
@@ -134,7 +145,7 @@ export function forecastReminders(
 
   for (
     let runIndex = 0;
-    reminderDates.size < dayCount && getNextRunTime(debts.slice(0, 1), timeZone);
+    reminderDates.size < dayCount && hasFutureReminder(debts[0] ?? debt, debtor, context);
     runIndex += 1
   ) {
     const now = getLatestInstant(context.now, getNextRunTime(debts, timeZone) ?? context.now);

@@ -5,6 +5,7 @@ import type { Debt } from '../debts/debtSchemas';
 import type { NotificationType } from '../notifications/notificationSchemas';
 import type { Payment } from '../payments/paymentSchemas';
 import type { Series } from '../recurrence/seriesSchemas';
+import type { SendFailure } from '../reminders/planRetry';
 import type { Channel } from '../reminders/reminderSettings';
 
 export interface NewAuditEvent
@@ -20,6 +21,9 @@ export interface LenderAlert {
   type: NotificationType;
   debt: Debt;
   channel?: Channel;
+  /** Set for `reminder_failed`, which also covers payment notices. */
+  failure?: SendFailure | null;
+  isAboutNotice?: boolean;
 }
 
 /** The result of a rule. The server stores it, and the app applies it to its cached records. */

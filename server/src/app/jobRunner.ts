@@ -1,4 +1,3 @@
-import type { FastifyBaseLogger } from 'fastify';
 import { Logger, parseCrontab, run, type RunnerOptions } from 'graphile-worker';
 
 import { enqueueDueWork } from './enqueueDueWork';
@@ -7,20 +6,19 @@ import { createDatabase } from '../database/connection';
 import { createPool } from '../database/pool';
 import { JOB_PRIORITIES } from '../jobs/jobQueue';
 import { runWithRestarts } from '../jobs/runWithRestarts';
-import type { Services } from '../services';
+import type { ServerContext } from '../services';
 
 export interface JobRunner {
   /** Runs jobs as they are enqueued, and `enqueueDueWork` every minute. */
   start: () => void;
-  /** Waits for the running jobs, then closes their database connections. */
+  /** Starts no further message, waits for the running jobs, and closes their connections. */
   stop: () => Promise<void>;
 }
 
 interface JobRunnerOptions {
   databaseUrl: string;
-  services: Services;
+  serverContext: ServerContext;
   concurrency: number;
-  logger: FastifyBaseLogger;
 }
 
 const CRON_ITEMS = parseCrontab(`
@@ -31,30 +29,29 @@ const CRON_ITEMS = parseCrontab(`
 /** Longer than the request timeout, because a timeout in `recordSendResult` repeats the message. */
 const JOB_STATEMENT_TIMEOUT_MS = 120_000;
 
-/** Each of the three runners listens on a connection, and the cron schedule uses another. */
-const RUNNER_CONNECTION_COUNT = 4;
+/** Each of the four runners listens on a connection, and the cron schedule uses another. */
+const RUNNER_CONNECTION_COUNT = 5;
 
 /** graphile-worker reports every finished job at its info level. */
 const LOG_METHODS = { error: 'error', warning: 'warn', info: 'debug', debug: 'trace' } as const;
 
 export function createJobRunner({
   databaseUrl,
-  services,
+  serverContext,
   concurrency,
-  logger,
 }: JobRunnerOptions): JobRunner {
-  // With one email job per SMTP connection, no prepared message waits for a connection.
-  const emailConcurrency = services.emailSender.connectionCount;
+  const { emailSender, logger } = serverContext;
+  const emailConcurrency = emailSender.connectionCount;
   const pool = createPool({
     databaseUrl,
-    maxConnectionCount: 2 * concurrency + emailConcurrency + RUNNER_CONNECTION_COUNT,
+    maxConnectionCount: 3 * concurrency + emailConcurrency + RUNNER_CONNECTION_COUNT,
     statementTimeoutMs: JOB_STATEMENT_TIMEOUT_MS,
     onError: (error) => logger.error(error, 'Database connection failed'),
   });
-  const context = { ...services, database: createDatabase(pool), logger };
-  const { sendEmailReminders, sendSmsReminders, ...otherTasks } = createTaskList(context, (error) =>
-    logger.error(error, 'A job failed'),
-  );
+  const context = { ...serverContext, database: createDatabase(pool) };
+  const stopController = new AbortController();
+  const { sendEmailReminders, sendAlertEmail, sendSmsReminders, sendEmailCode, ...otherTasks } =
+    createTaskList(context, (error) => logger.error(error, 'A job failed'), stopController.signal);
 
   const sharedOptions: RunnerOptions = {
     pgPool: pool,
@@ -66,18 +63,22 @@ export function createJobRunner({
     preset: { worker: { completeJobBatchDelay: 0 } },
   };
 
-  // Each channel has its own runner, so that a slow provider delays no other job.
+  // Email, SMS and codes have their own runners, so that a slow provider delays no other job.
   const startFunctions = [
     () =>
-      run({ ...sharedOptions, taskList: { sendEmailReminders }, concurrency: emailConcurrency }),
+      run({
+        ...sharedOptions,
+        taskList: { sendEmailReminders, sendAlertEmail },
+        concurrency: emailConcurrency,
+      }),
     () => run({ ...sharedOptions, taskList: { sendSmsReminders } }),
+    () => run({ ...sharedOptions, taskList: { sendEmailCode } }),
     () =>
       enqueueDueWork(context).then(() =>
         run({ ...sharedOptions, taskList: otherTasks, parsedCronItems: CRON_ITEMS }),
       ),
   ];
 
-  const stopController = new AbortController();
   let runnersStopped: Promise<unknown> | undefined;
 
   return {

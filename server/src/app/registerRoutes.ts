@@ -28,6 +28,7 @@ import {
   registerReceiptRoutes,
   registerReceiptUploadRoute,
 } from '../features/receipts/receiptRoutes';
+import { registerSmsReportRoutes } from '../features/reminders/smsReportRoutes';
 import { registerChangeRoutes } from '../features/sync/changeRoutes';
 import { registerArticleRoutes } from '../features/system/articleRoutes';
 import { registerSystemRoutes } from '../features/system/systemRoutes';
@@ -68,6 +69,7 @@ export function registerRoutes(app: HttpApp, context: ServerContext, limits: IpR
     registerSystemRoutes(publicGroup, context);
     registerArticleRoutes(publicGroup);
     registerRateRoutes(publicGroup, context);
+    registerSmsReportRoutes(publicGroup, context);
   });
 
   registerGroup(app, '', (signUpGroup) => {

@@ -4,6 +4,7 @@ import type { Task } from 'graphile-worker';
 import { deleteExpiredRecords } from './deleteExpiredRecords';
 import { enqueueDueWork } from './enqueueDueWork';
 import { sendEmailCode } from '../features/emailCodes/sendEmailCode';
+import { sendAlertEmail } from '../features/notifications/sendAlertEmail';
 import { advanceSchedule } from '../features/reminders/advanceSchedule';
 import { sendReminders } from '../features/reminders/sendReminders';
 import { cleanUpFile } from '../files/cleanUpFile';
@@ -19,18 +20,23 @@ type TaskName = keyof JobPayloads | 'enqueueDueWork' | 'deleteExpiredRecords';
 export function createTaskList(
   context: ServerContext,
   onError: (error: unknown) => void,
+  stopSignal?: AbortSignal,
 ): Record<TaskName, Task> {
   function createTask<Payload>(
-    runJob: (context: ServerContext, payload: Payload) => Promise<unknown>,
+    runJob: (
+      context: ServerContext,
+      payload: Payload,
+      stopSignal?: AbortSignal,
+    ) => Promise<unknown>,
   ): Task {
     return async (payload) => {
-      await runJob(context, payload as Payload).catch(onError);
+      await runJob(context, payload as Payload, stopSignal).catch(onError);
     };
   }
 
   function createReminderTask(channel: Channel): Task {
     return createTask<{ ownerId: string }>((_context, { ownerId }) =>
-      sendReminders(context, ownerId, channel),
+      sendReminders(context, ownerId, channel, stopSignal),
     );
   }
 
@@ -40,6 +46,7 @@ export function createTaskList(
     sendEmailReminders: createReminderTask('email'),
     sendSmsReminders: createReminderTask('sms'),
     sendEmailCode: createTask(sendEmailCode),
+    sendAlertEmail: createTask(sendAlertEmail),
     cleanUpFile: createTask(cleanUpFile),
     deleteExpiredRecords: createTask(deleteExpiredRecords),
   };

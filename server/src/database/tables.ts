@@ -15,6 +15,8 @@ import type {
   Plan,
   Profile,
   ReceiptItem,
+  SendFailure,
+  SentDelivery,
   Series,
 } from '@dueleaf/domain';
 import type { Generated, GeneratedAlways, JSONColumnType, Selectable } from 'kysely';
@@ -33,6 +35,7 @@ interface UsersTable extends Profile {
   paymentMethods: JSONColumnType<PaymentMethod[], string | undefined>;
   pushToken: string | null;
   disabledNotificationTypes: Generated<NotificationType[]>;
+  alertEmailsEnabled: Generated<boolean>;
   revision: GeneratedAlways<number>;
   revisionEpoch: Generated<string>;
   storedBytes: Generated<number>;
@@ -72,7 +75,7 @@ interface IdempotencyRecordsTable extends OwnedRow {
   recordId: string | null;
 }
 
-interface DebtorsTable extends Omit<Debtor, 'optedOutChannels'> {
+interface DebtorsTable extends Omit<Debtor, 'optedOutChannels' | 'refusedChannels'> {
   searchName: string;
   deletedAt: Instant | null;
 }
@@ -104,6 +107,7 @@ interface NotificationsTable extends OwnedRow {
   type: NotificationType;
   title: string;
   body: string;
+  emailAt: Instant | null;
   createdAt: Instant;
 }
 
@@ -114,6 +118,7 @@ interface RecipientsTable extends OwnedRow {
   unsubscribeToken: string;
   language: Language | null;
   optedOutAt: Instant | null;
+  refusedAt: Instant | null;
 }
 
 interface DailyMessageCountsTable extends OwnedRow {
@@ -131,6 +136,15 @@ interface RemindersTable extends OwnedRow {
   result: 'sent' | 'failed';
   providerMessageId: string | null;
   error: string | null;
+}
+
+interface SmsReportsTable extends OwnedRow {
+  tokenHash: Buffer;
+  recipientId: string;
+  deliveries: JSONColumnType<SentDelivery[]>;
+  result: 'sent' | SendFailure | null;
+  isDue: Generated<boolean>;
+  expiresAt: Instant;
 }
 
 interface AttachmentsTable extends OwnedRow, Omit<Attachment, 'id'> {
@@ -181,6 +195,7 @@ export interface Tables {
   recipients: RecipientsTable;
   dailyMessageCounts: DailyMessageCountsTable;
   reminders: RemindersTable;
+  smsReports: SmsReportsTable;
   attachments: AttachmentsTable;
   receipts: ReceiptsTable;
   fileCleanups: FileCleanupsTable;

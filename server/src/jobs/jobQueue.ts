@@ -8,6 +8,7 @@ export interface JobPayloads {
   advanceSchedule: { ownerId: string };
   sendEmailReminders: { ownerId: string };
   sendSmsReminders: { ownerId: string };
+  sendAlertEmail: { ownerId: string };
   sendEmailCode: Pick<Tables['emailCodes'], 'ownerId' | 'purpose'>;
   cleanUpFile: { cleanupId: number };
 }

@@ -14,7 +14,6 @@ async function startSmtpServer() {
   const recipients: string[] = [];
   const events = new EventEmitter();
   const sink = await startSmtpSink({
-    acceptsRecipient: () => true,
     onEmail({ to }) {
       recipients.push(to);
       events.emit('email');

@@ -59,11 +59,15 @@ export function createDebtModel(debt: Debt, wallTime: number): DebtModel {
   };
 }
 
-export function setStatus(model: DebtModel, status: DebtModel['status'], wallTime: number) {
+function getNextMorning(wallTime: number) {
   const windowStartTime = Date.parse(`${getWallDate(wallTime)}T09:00Z`);
+  return wallTime < windowStartTime ? windowStartTime : windowStartTime + DAY_MS;
+}
+
+export function setStatus(model: DebtModel, status: DebtModel['status'], wallTime: number) {
   model.status = status;
   model.lastReminderTime = null;
-  model.resumeTime = wallTime < windowStartTime ? windowStartTime : windowStartTime + DAY_MS;
+  model.resumeTime = getNextMorning(wallTime);
   model.pendingSends.clear();
 }
 
@@ -145,6 +149,11 @@ export function predictAttempts(
       model.hasFirstNotice = true;
     } else if (kind !== 'retry') {
       model.pendingSends.set(channel, { earliestTime: wallTime + HOUR_MS, kind: 'retry' });
+    } else {
+      model.pendingSends.set(channel, {
+        earliestTime: getNextMorning(wallTime),
+        kind: 'scheduled',
+      });
     }
   }
   return attempts;

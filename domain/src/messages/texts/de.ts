@@ -86,6 +86,36 @@ export const de: MessageTexts = {
       other: 'Sonstiges',
     },
   },
+  notice: {
+    received: {
+      subject: '{{lenderName}} hat deine Zahlung für {{topic}} erhalten',
+      introduction: '{{lenderName}} hat deine Zahlung eingetragen. Hier ist der aktuelle Stand.',
+    },
+    reduced: {
+      subject: '{{lenderName}} hat den offenen Betrag für {{topic}} verringert',
+      introduction:
+        '{{lenderName}} hat den offenen Betrag verringert. Hier ist der aktuelle Stand.',
+    },
+    paid: {
+      subject: 'Danke: Du hast {{topic}} bei {{lenderName}} beglichen',
+      introduction:
+        'Vielen Dank! {{lenderName}} hat deine letzte Zahlung eingetragen. Damit ist das beglichen.',
+    },
+    forgiven: {
+      subject: '{{lenderName}} hat dir den Rest für {{topic}} erlassen',
+      introduction: '{{lenderName}} hat dir den Rest erlassen. Du musst ihn nicht mehr zahlen.',
+    },
+    oneDebt: '„{{title}}“',
+    severalDebts: '„{{title}}“ und {{otherCount}} mehr',
+    kinds: {
+      money: '{{amount}} am {{date}} erhalten',
+      offset: '{{amount}} am {{date}} mit einer Auslage von dir verrechnet',
+      write_off: '{{amount}} am {{date}} erlassen',
+    },
+    left: 'Noch {{amount}} offen',
+    nothingLeft: 'Nichts mehr offen',
+    nextInstallment: 'Nächste Rate: {{amount}}, fällig am {{date}}',
+  },
   sms: {
     friendly: {
       first:

@@ -80,6 +80,35 @@ export const en = {
       other: 'Other',
     },
   },
+  notice: {
+    received: {
+      subject: '{{lenderName}} received your payment for {{topic}}',
+      introduction: '{{lenderName}} has recorded your payment. Here is where things stand.',
+    },
+    reduced: {
+      subject: '{{lenderName}} reduced what you owe for {{topic}}',
+      introduction: '{{lenderName}} has reduced what you owe. Here is where things stand.',
+    },
+    paid: {
+      subject: 'Thank you: you’ve settled {{topic}} with {{lenderName}}',
+      introduction:
+        'Thank you! {{lenderName}} has recorded your last payment, so this is now settled.',
+    },
+    forgiven: {
+      subject: '{{lenderName}} has forgiven what was left of {{topic}}',
+      introduction: '{{lenderName}} has forgiven what was left, so you no longer need to pay it.',
+    },
+    oneDebt: '“{{title}}”',
+    severalDebts: '“{{title}}” and {{otherCount}} more',
+    kinds: {
+      money: '{{amount}} received on {{date}}',
+      offset: '{{amount}} offset on {{date}} against something you paid for',
+      write_off: '{{amount}} forgiven on {{date}}',
+    },
+    left: '{{amount}} left to pay',
+    nothingLeft: 'Nothing left to pay',
+    nextInstallment: 'Next instalment: {{amount}}, due {{date}}',
+  },
   sms: {
     friendly: {
       first:

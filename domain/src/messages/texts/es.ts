@@ -83,6 +83,34 @@ export const es: MessageTexts = {
       other: 'Otro',
     },
   },
+  notice: {
+    received: {
+      subject: '{{lenderName}} recibió tu pago por {{topic}}',
+      introduction: '{{lenderName}} registró tu pago. Así queda la cuenta.',
+    },
+    reduced: {
+      subject: '{{lenderName}} redujo lo que debes por {{topic}}',
+      introduction: '{{lenderName}} redujo lo que le debes. Así queda la cuenta.',
+    },
+    paid: {
+      subject: 'Gracias: saldaste {{topic}} con {{lenderName}}',
+      introduction: '¡Gracias! {{lenderName}} registró tu último pago, así que esto queda saldado.',
+    },
+    forgiven: {
+      subject: '{{lenderName}} te perdonó lo que quedaba de {{topic}}',
+      introduction: '{{lenderName}} te perdonó lo que quedaba, así que ya no tienes que pagarlo.',
+    },
+    oneDebt: '«{{title}}»',
+    severalDebts: '«{{title}}» y {{otherCount}} más',
+    kinds: {
+      money: 'Pago de {{amount}} recibido el {{date}}',
+      offset: 'Importe de {{amount}} compensado el {{date}} por algo que pagaste tú',
+      write_off: 'Importe de {{amount}} perdonado el {{date}}',
+    },
+    left: 'Pendiente: {{amount}}',
+    nothingLeft: 'No queda nada por pagar',
+    nextInstallment: 'Próxima cuota: {{amount}}, con vencimiento el {{date}}',
+  },
   sms: {
     friendly: {
       first:

@@ -6,6 +6,7 @@ import { listenOnLoopback } from '../../../test/loopbackServer';
 import { createKannelSmsSender } from '../kannelSmsSender';
 
 const MESSAGE = { to: '+442079460123', text: 'Tom & José: €5 + tip' };
+const REPORT_URL = 'https://dueleaf.example/sms-reports/token';
 
 function acceptMessage(response: ServerResponse) {
   response.writeHead(202).end('0: Accepted for delivery');
@@ -28,17 +29,25 @@ async function startGatewayStub(respond = acceptMessage) {
 it('adds the message to the query of the gateway URL', async () => {
   const gateway = await startGatewayStub();
 
-  await createKannelSmsSender(gateway.url).sendSms(MESSAGE);
+  await createKannelSmsSender(gateway.url).sendSms(MESSAGE, REPORT_URL);
 
   expect(gateway.queries).toEqual([
-    { ...MESSAGE, username: 'user', password: 'secret', from: 'Dueleaf', charset: 'UTF-8' },
+    {
+      ...MESSAGE,
+      username: 'user',
+      password: 'secret',
+      from: 'Dueleaf',
+      charset: 'UTF-8',
+      'dlr-mask': '19',
+      'dlr-url': 'https://dueleaf.example/sms-reports/token?status=%d',
+    },
   ]);
 });
 
 it('selects UCS-2 for text outside GSM-7', async () => {
   const gateway = await startGatewayStub();
 
-  await createKannelSmsSender(gateway.url).sendSms({ ...MESSAGE, text: 'Привет' });
+  await createKannelSmsSender(gateway.url).sendSms({ ...MESSAGE, text: 'Привет' }, REPORT_URL);
 
   expect(gateway.queries).toMatchObject([{ text: 'Привет', coding: '2' }]);
 });
@@ -48,7 +57,7 @@ it("rejects with the gateway's refusal", async () => {
     response.writeHead(403).end('Authorization failed for sendsms'),
   );
 
-  await expect(createKannelSmsSender(gateway.url).sendSms(MESSAGE)).rejects.toThrow(
+  await expect(createKannelSmsSender(gateway.url).sendSms(MESSAGE, REPORT_URL)).rejects.toThrow(
     'The SMS gateway returned status 403: Authorization failed for sendsms',
   );
 });
@@ -56,7 +65,9 @@ it("rejects with the gateway's refusal", async () => {
 it('times out when the gateway does not respond', async () => {
   const gateway = await startGatewayStub(() => {});
 
-  await expect(createKannelSmsSender(gateway.url, 50).sendSms(MESSAGE)).rejects.toMatchObject({
+  await expect(
+    createKannelSmsSender(gateway.url, 50).sendSms(MESSAGE, REPORT_URL),
+  ).rejects.toMatchObject({
     name: 'TimeoutError',
   });
 });

@@ -30,6 +30,7 @@ export async function updateProfile(
     locale,
     pushToken,
     paymentMethods: JSON.stringify(user.paymentMethods),
+    alertEmailsEnabled: user.alertEmailsEnabled,
     disabledNotificationTypes: NOTIFICATION_TYPES.filter(
       (type) => !user.notificationSettings[type],
     ),

@@ -43,6 +43,7 @@ export function serializeUser(row: UserRow, now: Instant): User {
     paymentMethods: row.paymentMethods,
     pushToken: row.pushToken,
     notificationSettings: getNotificationSettings(row),
+    alertEmailsEnabled: row.alertEmailsEnabled,
     createdAt: row.createdAt,
   };
 }

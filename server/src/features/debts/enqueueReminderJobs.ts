@@ -1,4 +1,4 @@
-import { CHANNELS, type Delivery } from '@dueleaf/domain';
+import { CHANNELS, type Delivery, isDue } from '@dueleaf/domain';
 
 import type { OwnerScope } from '../../database/connection';
 import { enqueueJobs } from '../../jobs/jobQueue';
@@ -12,7 +12,7 @@ export async function enqueueReminderJobs(
 ): Promise<void> {
   for (const channel of CHANNELS) {
     const dueDeliveries = deliveries.filter(
-      (delivery) => delivery.channel === channel && delivery.sendAt <= now,
+      (delivery) => delivery.channel === channel && isDue(delivery.sendAt, now),
     );
 
     if (dueDeliveries.length > 0) {

@@ -9,10 +9,12 @@ import {
   findEmailCode,
   upsertEmailCode,
 } from './emailCodeRepository';
+import { CODE_LIFETIME_MINUTES } from './emailCodes';
 import { tryRunWithAdvisoryLock } from '../../database/advisoryLock';
 import { type LenderTransaction, runLenderTransaction } from '../../database/lenderTransaction';
 import { enqueueJobs, type JobPayloads } from '../../jobs/jobQueue';
 import { computeSha256 } from '../../security/tokens';
+import { attemptSend, type SendResult } from '../../sending/attemptSend';
 import type { ServerContext } from '../../services';
 
 /** A failed send is retried, with a new code, until `expiresAt`. */
@@ -45,22 +47,36 @@ async function recordCodeSendResult(
   const emailCode = await findEmailCode(transaction, purpose);
   // If a new request reset `codeHash` during the send, its `sendAt` must stay due.
   if (emailCode?.codeHash?.equals(computeSha256(code))) {
-    const sendAt = isSent ? null : addMilliseconds(transaction.now, RETRY_DELAY_MS);
-    await upsertEmailCode(transaction, { ...emailCode, sendAt });
+    const { now } = transaction;
+    const values = isSent
+      ? { sendAt: null, expiresAt: addMilliseconds(now, CODE_LIFETIME_MINUTES * MINUTE_MS) }
+      : { sendAt: addMilliseconds(now, RETRY_DELAY_MS) };
+    await upsertEmailCode(transaction, { ...emailCode, ...values });
   }
 }
 
-async function attemptCodeSend(
+async function sendDueCode(
   context: ServerContext,
-  content: CodeEmailContent,
-): Promise<boolean> {
-  try {
-    await context.emailSender.sendEmail(composeCodeEmail(content));
-    return true;
-  } catch (error) {
-    context.logger.warn(error, 'A code could not be sent');
-    return false;
+  ownerId: string,
+  purpose: CodePurpose,
+): Promise<SendResult | null> {
+  const content = await runLenderTransaction(context, ownerId, (transaction) =>
+    generateDueCode(transaction, purpose),
+  );
+  if (!content) {
+    return null;
   }
+
+  const sendResult = await attemptSend(
+    context.logger,
+    { ownerId, channel: 'email', kind: 'code' },
+    () => context.emailSender.sendEmail(composeCodeEmail(content)),
+  );
+
+  await runLenderTransaction(context, ownerId, (transaction) =>
+    recordCodeSendResult(transaction, content, sendResult.result === 'sent'),
+  );
+  return sendResult;
 }
 
 /** The job that generates and emails a requested code. */
@@ -69,18 +85,11 @@ export async function sendEmailCode(
   { ownerId, purpose }: JobPayloads['sendEmailCode'],
 ): Promise<void> {
   const lockName = `sendEmailCode:${ownerId}:${purpose}`;
-  const hasRun = await tryRunWithAdvisoryLock(context.database, lockName, async (database) => {
-    const lockedContext = { ...context, database };
-    const content = await runLenderTransaction(lockedContext, ownerId, (transaction) =>
-      generateDueCode(transaction, purpose),
-    );
-    if (content) {
-      const isSent = await attemptCodeSend(context, content);
-      await runLenderTransaction(lockedContext, ownerId, (transaction) =>
-        recordCodeSendResult(transaction, content, isSent),
-      );
-    }
-  });
+  const hasRun = await tryRunWithAdvisoryLock(context.database, lockName, (database) =>
+    context.emailThrottle.runWithPriority(() =>
+      sendDueCode({ ...context, database }, ownerId, purpose),
+    ),
+  );
 
   // Enqueues again any job that was skipped while this one held `lockName`.
   const { database, clock } = context;

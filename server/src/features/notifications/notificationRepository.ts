@@ -1,4 +1,4 @@
-import type { StoredNotification } from '@dueleaf/domain';
+import { getAlertEmailTime, type StoredNotification } from '@dueleaf/domain';
 
 import type { OwnerScope } from '../../database/connection';
 import type { PushMessage } from '../../services';
@@ -9,7 +9,7 @@ export async function insertNotification(
 ): Promise<void> {
   await database
     .insertInto('notifications')
-    .values({ ...message, ownerId, createdAt: now })
+    .values({ ...message, ownerId, createdAt: now, emailAt: getAlertEmailTime(message.type, now) })
     .execute();
 }
 

@@ -6,6 +6,7 @@ import {
   getAmountDueMinor,
   getClaimedMinor,
   getTextLocale,
+  isClaimAlert,
   isolateText,
   type LenderAlert,
   type NotificationType,
@@ -13,10 +14,6 @@ import {
 
 import type { LenderTransaction } from '../../database/lenderTransaction';
 import { getTranslator } from '../../i18n/translator';
-
-function isClaimAlert(type: NotificationType): boolean {
-  return type === 'claimed_paid' || type === 'claim_unanswered';
-}
 
 function getAlertAmountMinor(type: NotificationType, debt: Debt, today: CalendarDate): number {
   if (isClaimAlert(type)) {
@@ -27,8 +24,9 @@ function getAlertAmountMinor(type: NotificationType, debt: Debt, today: Calendar
 
 export async function notifyLender(
   transaction: LenderTransaction,
-  { type, debt, channel }: LenderAlert,
+  alert: LenderAlert,
 ): Promise<void> {
+  const { type, debt, channel, isAboutNotice, failure } = alert;
   const { lender } = transaction;
   if (lender.disabledNotificationTypes.includes(type)) {
     return;
@@ -43,13 +41,15 @@ export async function notifyLender(
     promisedDate: debt.promisedDate ? formatDate(debt.promisedDate, locale, 'medium') : '',
     addressType: channel ? t(`addressTypes.${channel}`) : '',
   };
-  await transaction.pushSender.sendPush(transaction, {
-    debtId: debt.id,
-    type,
-    title: t(`push.${type}.title`, values),
-    body: t(
-      isClaimAlert(type) && debt.claimTotalMinor ? 'push.statementClaimBody' : `push.${type}.body`,
-      values,
-    ),
-  });
+
+  const textKey = isAboutNotice ? 'notice_failed' : type;
+  let body: string = t(`push.${textKey}.body`, values);
+  if (failure === 'failed') {
+    body = t('push.providerFailureBody', values);
+  } else if (isClaimAlert(type) && debt.claimTotalMinor) {
+    body = t('push.statementClaimBody', values);
+  }
+
+  const title = t(`push.${textKey}.title`, values);
+  await transaction.pushSender.sendPush(transaction, { debtId: debt.id, type, title, body });
 }

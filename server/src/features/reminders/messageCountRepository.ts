@@ -1,25 +1,7 @@
-import type { CalendarDate, DailyMessageCounts, MessageCounts } from '@dueleaf/domain';
+import type { CalendarDate, DailyMessageCounts } from '@dueleaf/domain';
 import { sql } from 'kysely';
 
 import type { Database, OwnerScope } from '../../database/connection';
-
-export function getMessageCounts(
-  { database, ownerId }: OwnerScope,
-  recipientId: string,
-  localDate: CalendarDate,
-): Promise<MessageCounts> {
-  return database
-    .selectFrom('dailyMessageCounts')
-    .select([
-      sql<number>`coalesce(sum(message_count) FILTER (WHERE recipient_id = ${recipientId}), 0)`.as(
-        'addressMessageCount',
-      ),
-      sql<number>`coalesce(sum(message_count), 0)`.as('lenderMessageCount'),
-    ])
-    .where('ownerId', '=', ownerId)
-    .where('localDate', '=', localDate)
-    .executeTakeFirstOrThrow();
-}
 
 /** Returns the counts of `date`, with those of each address under the debtors who have it. */
 export async function getDailyMessageCounts(

@@ -1,6 +1,11 @@
 import {
   addChannel,
+  applySendResult,
+  buildReminderContent,
+  canClearRefusal,
   type Channel,
+  composeReminderSms,
+  findDelivery,
   getChannelAddress,
   linksToStatement,
   planReminder,
@@ -9,26 +14,76 @@ import {
 } from '@dueleaf/domain';
 
 import { listDueDebts } from './deliveryRepository';
-import { addToMessageCount, getMessageCounts } from './messageCountRepository';
+import { getMessageSender, type PreparedMessage } from './preparedMessage';
 import { upsertRecipient } from './recipientRepository';
+import { insertReminders } from './reminderRepository';
+import { renderReminderEmail } from './renderEmails';
+import { insertSmsReport } from './smsReportRepository';
 import type { LenderTransaction } from '../../database/lenderTransaction';
-import { serializeUser } from '../accounts/userResponse';
+import type { SendResult } from '../../sending/attemptSend';
 import { getDebtor } from '../debts/repositories/debtorRepository';
+import { listDebtsById } from '../debts/repositories/debtRepository';
 import { saveChanges } from '../debts/saveChanges';
 
-/** One message: the input of `attemptSend` and `recordSendResult`. */
-export interface PreparedReminder extends ReminderSubject {
-  address: string;
-  recipientId: string;
+function createEmailSend(to: string, subject: ReminderSubject): PreparedMessage['sendMessage'] {
+  const messageKey = subject.debts
+    .map((debt) => `${debt.viewToken}/${findDelivery(debt, 'email')?.queuedAt}`)
+    .sort()
+    .join();
+
+  return ({ emailSender, getPublicUrl }) => {
+    const email = renderReminderEmail(to, buildReminderContent(subject, getPublicUrl()));
+    return emailSender.sendEmail({ ...email, messageKey });
+  };
 }
 
-/** Returns the next message to a debtor, or null if none may be sent now. */
+function createSmsSend(
+  to: string,
+  subject: ReminderSubject,
+  reportToken: string,
+): PreparedMessage['sendMessage'] {
+  return ({ smsSender, getPublicUrl }) => {
+    if (!smsSender) {
+      throw new Error('channel is sms, but smsSender is null');
+    }
+    const text = composeReminderSms(buildReminderContent(subject, getPublicUrl()));
+    return smsSender.sendSms({ to, text }, `${getPublicUrl()}/sms-reports/${reportToken}`);
+  };
+}
+
+async function saveReminderResult(
+  transaction: LenderTransaction,
+  { debts: composedDebts, channel }: ReminderSubject,
+  recipientId: string,
+  { providerMessageId, error, result, jitter }: SendResult,
+): Promise<void> {
+  const debts = await listDebtsById(
+    transaction,
+    composedDebts.map((debt) => debt.id),
+  );
+  const changes = applySendResult(debts, { composedDebts, channel, result, jitter }, transaction);
+
+  await insertReminders(transaction, changes, { channel, recipientId, providerMessageId, error });
+  await saveChanges(transaction, changes);
+}
+
+async function recordStatementLink(
+  transaction: LenderTransaction,
+  subject: ReminderSubject,
+): Promise<void> {
+  const { debtor, channel } = subject;
+  if (linksToStatement(subject) && !debtor.statementSentChannels.includes(channel)) {
+    const statementSentChannels = addChannel(debtor.statementSentChannels, channel);
+    await saveChanges(transaction, { updatedDebtors: [{ ...debtor, statementSentChannels }] });
+  }
+}
+
+/** Returns the next reminder to a debtor, or null if none may be sent now. */
 export async function prepareReminder(
   transaction: LenderTransaction,
   debtorId: string,
   channel: Channel,
-): Promise<PreparedReminder | null> {
-  const { now, today } = transaction;
+): Promise<PreparedMessage | null> {
   const dueDebts = await listDueDebts(transaction, debtorId, channel);
   if (dueDebts.length === 0) {
     return null;
@@ -42,34 +97,31 @@ export async function prepareReminder(
     return null;
   }
 
-  const recipient = await upsertRecipient(transaction, channel, address, debtor.language);
-  const messageCounts = await getMessageCounts(transaction, recipient.id, today);
-
+  const { recipientId, unsubscribeToken, ...messageCounts } = await upsertRecipient(
+    transaction,
+    channel,
+    address,
+    debtor.language,
+  );
   const plan = planReminder({ debtor, channel, dueDebts, messageCounts }, transaction);
   if (!plan.canSend) {
     await saveChanges(transaction, { updatedDebts: plan.updatedDebts });
     return null;
   }
 
-  // Counted before the send, so that concurrent email and SMS jobs cannot exceed a daily limit.
-  await addToMessageCount(transaction, recipient.id, today, 1);
-
-  if (
-    linksToStatement({ debts: plan.coveredDebts, channel }) &&
-    !debtor.statementSentChannels.includes(channel)
-  ) {
-    const statementSentChannels = addChannel(debtor.statementSentChannels, channel);
-    await saveChanges(transaction, { updatedDebtors: [{ ...debtor, statementSentChannels }] });
-  }
+  const debts = plan.coveredDebts;
+  const lender = getMessageSender(transaction);
+  const subject = { lender, debtor, channel, debts, today: transaction.today, unsubscribeToken };
+  await recordStatementLink(transaction, subject);
 
   return {
-    lender: serializeUser(transaction.lender, now),
-    debtor,
-    channel,
-    debts: plan.coveredDebts,
-    today,
-    address,
-    recipientId: recipient.id,
-    unsubscribeToken: recipient.unsubscribeToken,
+    recipientId,
+    canClearRefusal: canClearRefusal(subject),
+    sendMessage:
+      channel === 'email'
+        ? createEmailSend(address, subject)
+        : createSmsSend(address, subject, await insertSmsReport(transaction, recipientId, debts)),
+    saveResult: (resultTransaction, sendResult) =>
+      saveReminderResult(resultTransaction, subject, recipientId, sendResult),
   };
 }

@@ -1,7 +1,8 @@
-import { type Channel, getTextLocale, type Language } from '@dueleaf/domain';
+import { type Channel, getTextLocale, type Language, type MessageCounts } from '@dueleaf/domain';
 import { type Selectable, sql } from 'kysely';
 
 import type { Database, OwnerScope } from '../../database/connection';
+import type { LenderTransaction } from '../../database/lenderTransaction';
 import type { Tables } from '../../database/tables';
 import { createLinkToken, isLinkToken } from '../../security/tokens';
 
@@ -12,13 +13,25 @@ export interface LinkedRecipient extends Recipient {
   locale: string;
 }
 
-/** An existing recipient keeps its token and opt-out. Several debtors can have the same address. */
+interface CountedRecipient extends MessageCounts {
+  recipientId: string;
+  unsubscribeToken: string;
+}
+
+/**
+ * Returns the recipient with today's message counts. An existing one keeps its token and opt-out.
+ * Several debtors can have the same address.
+ */
 export function upsertRecipient(
-  { database, ownerId }: OwnerScope,
+  { database, ownerId, today }: LenderTransaction,
   channel: Channel,
   address: string,
   language: Language | null,
-): Promise<Recipient> {
+): Promise<CountedRecipient> {
+  const messageSum = sql`
+    SELECT coalesce(sum(message_count), 0) FROM daily_message_counts
+    WHERE owner_id = ${ownerId} AND local_date = ${today}
+  `;
   const addressHash = sql<Buffer>`hash_address(${address})`;
   return database
     .insertInto('recipients')
@@ -26,7 +39,12 @@ export function upsertRecipient(
     .onConflict((conflict) =>
       conflict.columns(['ownerId', 'addressHash']).doUpdateSet({ language }),
     )
-    .returningAll()
+    .returning([
+      'id as recipientId',
+      'unsubscribeToken',
+      sql<number>`(${messageSum} AND recipient_id = recipients.id)`.as('addressMessageCount'),
+      sql<number>`(${messageSum})`.as('lenderMessageCount'),
+    ])
     .executeTakeFirstOrThrow();
 }
 
@@ -61,6 +79,22 @@ export async function updateOptOut(
     .where('optedOutAt', isOptedOut ? 'is' : 'is not', null)
     .executeTakeFirstOrThrow();
   return numUpdatedRows > 0;
+}
+
+/** Returns the recipient if its stored state changed. */
+export function updateRefusal(
+  { database, ownerId, now }: OwnerScope,
+  recipientId: string,
+  isRefused: boolean,
+): Promise<Recipient | undefined> {
+  return database
+    .updateTable('recipients')
+    .set({ refusedAt: isRefused ? now : null })
+    .where('ownerId', '=', ownerId)
+    .where('id', '=', recipientId)
+    .where('refusedAt', isRefused ? 'is' : 'is not', null)
+    .returningAll()
+    .executeTakeFirst();
 }
 
 export async function listDebtorIdsOfRecipient(

@@ -13,6 +13,8 @@ export function listOwnersWithDueWork(
     .select('ownerId')
     .where('advanceAt', '<=', now)
     .union(database.selectFrom('debts').select('ownerId').where('nextDeliveryAt', '<=', now))
+    .union(database.selectFrom('payments').select('ownerId').where('noticeAt', '<=', now))
+    .union(database.selectFrom('smsReports').select('ownerId').where('isDue', '=', true))
     .union(database.selectFrom('series').select('ownerId').where('nextCycleAt', '<=', now))
     .union(database.selectFrom('receipts').select('ownerId').where('expiresAt', '<=', now))
     .execute();

@@ -1,47 +1,26 @@
 import type { Channel } from '@dueleaf/domain';
 
-import { attemptSend } from './attemptSend';
-import { listDueChannels, listDueDebtorIds } from './deliveryRepository';
-import { prepareReminder } from './prepareReminder';
-import { recordSendResult } from './recordSendResult';
+import { type DueMessage, listDueChannels, listDueMessages } from './deliveryRepository';
+import { sendDueMessage } from './sendDueMessage';
+import { applySmsReports } from './smsReports';
 import { tryRunWithAdvisoryLock } from '../../database/advisoryLock';
 import type { Database, OwnerScope } from '../../database/connection';
-import { runLenderTransaction } from '../../database/lenderTransaction';
+import type { SendResult } from '../../sending/attemptSend';
 import type { ServerContext } from '../../services';
 import { enqueueReminderJobs } from '../debts/enqueueReminderJobs';
 
-/** Further debtors are left to a new job, so that one lender cannot starve the others. */
-export const MAX_DEBTORS_PER_JOB = 10;
+/** Further messages are left to a new job, so that one lender cannot starve the others. */
+export const MAX_MESSAGES_PER_JOB = 10;
 
 /**
- * The lender is not locked during the send. A delivery stays queued until its result is recorded,
- * so a crash can repeat this message but cannot lose it.
+ * The job that sends one lender's due reminders and payment notices on `channel`, one at a time. It
+ * starts no message after `stopSignal` aborts.
  */
-async function remindDebtor(
-  context: ServerContext,
-  ownerId: string,
-  debtorId: string,
-  channel: Channel,
-): Promise<void> {
-  const reminder = await runLenderTransaction(context, ownerId, (transaction) =>
-    prepareReminder(transaction, debtorId, channel),
-  );
-  if (!reminder) {
-    return;
-  }
-
-  const sendResult = await attemptSend(context, reminder);
-
-  await runLenderTransaction(context, ownerId, (transaction) =>
-    recordSendResult(transaction, reminder, sendResult),
-  );
-}
-
-/** The job that sends one lender's due deliveries on `channel`, one message at a time. */
 export async function sendReminders(
   context: ServerContext,
   ownerId: string,
   channel: Channel,
+  stopSignal?: AbortSignal,
 ): Promise<void> {
   const createScope = (database: Database): OwnerScope => ({
     database,
@@ -49,17 +28,37 @@ export async function sendReminders(
     now: context.clock.getTime(),
   });
   const lockName = `sendReminders:${ownerId}:${channel}`;
+  let messages: DueMessage[] = [];
 
   const hasRun = await tryRunWithAdvisoryLock(context.database, lockName, async (database) => {
-    const debtorIds = await listDueDebtorIds(createScope(database), channel, MAX_DEBTORS_PER_JOB);
-    for (const debtorId of debtorIds) {
-      await remindDebtor({ ...context, database }, ownerId, debtorId, channel);
+    const lockedContext = { ...context, database };
+    if (channel === 'sms') {
+      await applySmsReports(lockedContext, ownerId);
+    }
+
+    messages = await listDueMessages(createScope(database), channel, MAX_MESSAGES_PER_JOB);
+    for (const message of messages) {
+      const sendMessage = (): Promise<SendResult | null> =>
+        sendDueMessage(lockedContext, ownerId, message);
+
+      if (channel === 'email') {
+        await context.emailThrottle.runInOrder(sendMessage, stopSignal);
+      } else if (!stopSignal?.aborted) {
+        await sendMessage();
+      }
     }
   });
 
-  // Covers the debtors over `MAX_DEBTORS_PER_JOB`, and jobs skipped while this one held `lockName`.
+  // Covers the messages over the maximum, and jobs skipped while this one held `lockName`.
   if (hasRun) {
     const scope = createScope(context.database);
-    await enqueueReminderJobs(scope, await listDueChannels(scope));
+    const dueChannels = await listDueChannels(scope);
+
+    // After a full job, other lenders run before this one's remaining immediate deliveries.
+    const isFull = messages.length === MAX_MESSAGES_PER_JOB;
+    await enqueueReminderJobs(
+      scope,
+      isFull ? dueChannels.map((item) => ({ ...item, isImmediate: false })) : dueChannels,
+    );
   }
 }

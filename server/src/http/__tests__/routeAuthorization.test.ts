@@ -26,6 +26,7 @@ const PUBLIC_ROUTES = [
   'GET /s/:statementToken/claim',
   'GET /s/:statementToken/stop-reminders',
   'GET /s/:statementToken/withdraw-claim',
+  'GET /sms-reports/:reportToken',
   'GET /time-zones',
   'GET /u/:unsubscribeToken',
   'GET /u/:unsubscribeToken/resubscribe',

@@ -12,6 +12,14 @@ export const messages = {
     validity: 'Er gilt {{minuteCount}} Minuten. Gib ihn an niemanden weiter.',
     footer: 'Wenn du diesen Code nicht angefordert hast, kannst du diese E-Mail ignorieren.',
   },
+  alertEmail: {
+    subject: '{{alertCount}} Hinweise warten in Dueleaf auf dich',
+    heading: 'Das wartet auf dich',
+    instruction: 'Öffne Dueleaf auf deinem Handy, um die Details zu sehen und zu antworten.',
+    remainder: 'Und {{alertCount}} mehr in der App.',
+    footer:
+      'Du bekommst diese E-Mail, wenn ein Hinweis dein Handy nicht erreicht hat. In den Einstellungen von Dueleaf kannst du sie abschalten.',
+  },
   push: {
     viewed: {
       title: '{{debtorName}} hat eine Forderung angesehen',
@@ -51,6 +59,12 @@ export const messages = {
     },
     statementClaimBody:
       'Prüfe, ob du {{amount}} für mehrere Forderungen erhalten hast, und bestätige es dann.',
+    providerFailureBody:
+      'Wegen einer Störung bei uns konnten wir die Nachricht zu „{{title}}“ nicht senden. Wir versuchen es um 9 Uhr morgens wieder.',
+    notice_failed: {
+      title: 'Eine Zahlungsbestätigung an {{debtorName}} ist fehlgeschlagen',
+      body: 'Wir haben zweimal versucht, die Bestätigung für „{{title}}“ zu senden. Prüfe die {{addressType}}.',
+    },
     reminder_failed: {
       title: 'Eine Erinnerung an {{debtorName}} ist fehlgeschlagen',
       body: 'Wir haben zweimal versucht, die Erinnerung an „{{title}}“ zu senden. Prüfe die {{addressType}}.',

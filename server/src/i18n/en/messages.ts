@@ -13,6 +13,14 @@ export const messages = {
     validity: 'It works for {{minuteCount}} minutes. Don’t share it with anyone.',
     footer: 'If you didn’t ask for this code, you can ignore this email.',
   },
+  alertEmail: {
+    subject: '{{alertCount}} things need your attention in Dueleaf',
+    heading: 'Needs your attention',
+    instruction: 'Open Dueleaf on your phone to see the details and respond.',
+    remainder: 'And {{alertCount}} more in the app.',
+    footer:
+      'You get this email when an alert hasn’t reached your phone. You can turn it off in Dueleaf’s Settings.',
+  },
   push: {
     viewed: {
       title: '{{debtorName}} viewed a debt',
@@ -51,6 +59,12 @@ export const messages = {
       body: '“{{title}}” for {{debtorName}} won’t repeat on the free plan.',
     },
     statementClaimBody: 'Check that {{amount}} for several debts has arrived, then confirm it.',
+    providerFailureBody:
+      'A problem on our side kept us from sending the message about “{{title}}”. We’ll try again at 9 in the morning.',
+    notice_failed: {
+      title: 'A payment notice to {{debtorName}} failed',
+      body: 'We tried twice to send the notice for “{{title}}”. Check their {{addressType}}.',
+    },
     reminder_failed: {
       title: 'A reminder to {{debtorName}} failed',
       body: 'We tried twice to send the reminder for “{{title}}”. Check their {{addressType}}.',

@@ -12,6 +12,14 @@ export const messages = {
     validity: 'Es válido durante {{minuteCount}} minutos. No lo compartas con nadie.',
     footer: 'Si no pediste este código, puedes ignorar este correo.',
   },
+  alertEmail: {
+    subject: '{{alertCount}} asuntos requieren tu atención en Dueleaf',
+    heading: 'Requiere tu atención',
+    instruction: 'Abre Dueleaf en tu teléfono para ver los detalles y responder.',
+    remainder: 'Y {{alertCount}} más en la app.',
+    footer:
+      'Recibes este correo cuando un aviso no llega a tu teléfono. Puedes desactivarlo en los Ajustes de Dueleaf.',
+  },
   push: {
     viewed: { title: '{{debtorName}} vio una deuda', body: '{{amount}} por «{{title}}»' },
     claimed_paid: {
@@ -47,6 +55,12 @@ export const messages = {
       body: '«{{title}}» de {{debtorName}} no se repetirá con el plan gratuito.',
     },
     statementClaimBody: 'Comprueba que recibiste {{amount}} por varias deudas y confírmalo.',
+    providerFailureBody:
+      'Un problema nuestro impidió enviar el mensaje sobre «{{title}}». Lo intentaremos de nuevo a las 9 de la mañana.',
+    notice_failed: {
+      title: 'Falló un aviso de pago a {{debtorName}}',
+      body: 'Intentamos enviar dos veces el aviso de «{{title}}». Revisa su {{addressType}}.',
+    },
     reminder_failed: {
       title: 'No se pudo enviar un recordatorio a {{debtorName}}',
       body: 'Intentamos enviar dos veces el recordatorio de «{{title}}». Revisa su {{addressType}}.',

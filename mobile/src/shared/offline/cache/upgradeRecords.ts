@@ -12,7 +12,11 @@ import { EMPTY_RECORDS, type RecordsState } from './recordsSlice';
 /** Increment this when a release adds a field to a record, and give the field a default below. */
 export const RECORDS_VERSION = 2;
 
-const DEBTOR_DEFAULTS = { statementToken: '', statementSentChannels: [] } satisfies Partial<Debtor>;
+const DEBTOR_DEFAULTS = {
+  statementToken: '',
+  statementSentChannels: [],
+  refusedChannels: [],
+} satisfies Partial<Debtor>;
 
 const SERIES_DEFAULTS = {
   dueOffsetDays: 0,
@@ -28,6 +32,7 @@ const PAYMENT_DEFAULTS = {
   claimedAt: null,
   planVersion: 0,
   noticeAt: null,
+  noticeRetry: null,
 } satisfies Partial<Payment>;
 
 function mapTable<Item>(

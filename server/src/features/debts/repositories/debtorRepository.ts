@@ -10,7 +10,7 @@ import {
   singleLineTextSchema,
   throwNotFound,
 } from '@dueleaf/domain';
-import { type Insertable, type SelectQueryBuilder, sql } from 'kysely';
+import { type Insertable, type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import { z } from 'zod';
 
 import type { OwnerScope } from '../../../database/connection';
@@ -26,13 +26,16 @@ const NAME_ORDER: SortOrder<Debtor> = {
   getKey: (debtor) => [normalizeSearchText(debtor.name), debtor.id],
 };
 
-const OPTED_OUT_CHANNELS = sql<Channel[]>`ARRAY(
-  SELECT channel FROM recipients
-  WHERE owner_id = debtors.owner_id
-    AND address_hash = ANY (ARRAY[hash_address(debtors.email), hash_address(debtors.phone)])
-    AND opted_out_at IS NOT NULL
-  ORDER BY channel
-)`;
+/** The channels of the debtor's addresses whose recipient has a value in `column`. */
+function selectChannels(column: 'optedOutAt' | 'refusedAt'): RawBuilder<Channel[]> {
+  return sql`ARRAY(
+    SELECT channel FROM recipients
+    WHERE owner_id = debtors.owner_id
+      AND address_hash = ANY (ARRAY[hash_address(debtors.email), hash_address(debtors.phone)])
+      AND ${sql.ref(column)} IS NOT NULL
+    ORDER BY channel
+  )`;
+}
 
 const BALANCES = sql<Balance[]>`to_json(ARRAY(
   SELECT json_build_object('currency', currency, 'amountMinor', amount_minor) FROM debtor_balances
@@ -42,6 +45,7 @@ const BALANCES = sql<Balance[]>`to_json(ARRAY(
 
 export function buildDebtorRow({
   optedOutChannels,
+  refusedChannels,
   ...columns
 }: Debtor): Insertable<Tables['debtors']> {
   return { ...columns, searchName: normalizeSearchText(columns.name) };
@@ -52,7 +56,8 @@ function selectDebtors({ database, ownerId }: OwnerScope): DebtorQuery<Debtor> {
     .selectFrom('debtors')
     .select(['id', 'ownerId', 'name', 'email', 'phone', 'contactRef', 'language', 'createdAt'])
     .select(['statementToken', 'statementSentChannels'])
-    .select(OPTED_OUT_CHANNELS.as('optedOutChannels'))
+    .select(selectChannels('optedOutAt').as('optedOutChannels'))
+    .select(selectChannels('refusedAt').as('refusedChannels'))
     .where('ownerId', '=', ownerId)
     .where('deletedAt', 'is', null);
 }

@@ -17,7 +17,7 @@ import { fetchAllItems, fetchEventTypes, fetchFieldValues } from '../../../../te
 import type { TestServer } from '../../../../test/startTestServer';
 import type { Database } from '../../../database/connection';
 import type { EmailMessage } from '../../../services';
-import { MAX_DEBTORS_PER_JOB } from '../sendReminders';
+import { MAX_MESSAGES_PER_JOB } from '../sendReminders';
 
 const DUE_TIME = '2027-03-04T09:00:00Z';
 
@@ -57,7 +57,7 @@ async function rejectDeliveriesOf(database: Database, ownerId: string) {
 it('reminds every debtor once, across several jobs and lenders', async () => {
   const server = await createTestServer({ jobConcurrency: 4 });
   const addressLists = ['a', 'b', 'c'].map((prefix) =>
-    generateAddresses(MAX_DEBTORS_PER_JOB + 3, prefix),
+    generateAddresses(MAX_MESSAGES_PER_JOB + 3, prefix),
   );
   for (const addresses of addressLists) {
     await scheduleDebts(await createLender(server, { plan: 'pro' }), addresses);
