@@ -4,6 +4,8 @@ import type { Debt } from '@dueleaf/domain';
 
 import type { Route } from './routeList';
 import type { RequestParts } from './sendRequestParts';
+import { runLenderTransaction } from '../../../src/database/lenderTransaction';
+import { insertSmsReport } from '../../../src/features/reminders/smsReportRepository';
 import {
   buildDebtRequest,
   createDebt,
@@ -27,7 +29,7 @@ const PURCHASE_TOKEN = 'dev-pro-purchase';
 const PNG_CONTENT = await createPng();
 
 async function createPathParameter({ server, lender, debt }: Account, { url }: Route) {
-  switch (/^\/(\w+)\/:/.exec(url)?.[1]) {
+  switch (/^\/([\w-]+)\/:/.exec(url)?.[1]) {
     case 'debts':
       return debt.id;
     case 'debtors':
@@ -40,6 +42,10 @@ async function createPathParameter({ server, lender, debt }: Account, { url }: R
       return (await lender.post(`/debts/${debt.id}/attachments`, buildUpload(PNG_CONTENT))).body.id;
     case 'receipts':
       return (await uploadReceipt(lender)).body.id;
+    case 'sms-reports':
+      return runLenderTransaction(server.context, lender.id, (transaction) =>
+        insertSmsReport(transaction, randomUUID(), [debt]),
+      );
     case 'd':
       return debt.viewToken;
     case 's':
@@ -83,6 +89,8 @@ async function setUpPreconditions({ server, lender, debt }: Account, { method, u
       return {};
     case 'POST /imports/preview':
       return { file: { fileName: 'debts.csv', base64Content: btoa('Ana,5') } };
+    case 'GET /sms-reports/:reportToken':
+      return { status: 1 };
     case 'POST /auth/email/signin':
       return { email: lender.email };
     case 'POST /auth/email/reset':
