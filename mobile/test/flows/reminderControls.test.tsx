@@ -41,6 +41,17 @@ describe('"Send now"', () => {
     expect(await lender.listItems('/debts')).toMatchObject([{ lastManualReminderAt: null }]);
   });
 
+  it('stays enabled while a refused address is on hold', async () => {
+    const lender = await createLender();
+    const debtor = await lender.createDebtor({ email: 'ana@example.invalid' });
+    await lender.createDebt({ debtorId: debtor.id });
+
+    await launchOnDebt(lender);
+
+    await expectText(/^Emails to Ana Ruiz are on hold/);
+    expect(screen.getByRole('button', { name: 'Send now' })).toBeEnabled();
+  });
+
   it('is disabled after an opt-out, with the reason', async () => {
     const lender = await createLender();
     const debtor = await lender.createDebtor();

@@ -64,6 +64,15 @@ describe('Settings', () => {
     expect(await getPushesFor(debt.id)).toEqual([]);
   });
 
+  it('turns alert emails off', async () => {
+    const lender = await createLender();
+    await launchOnSettings(lender);
+
+    await setSwitch('Email me alerts I miss', false);
+
+    await expectStoredUser(lender, { alertEmailsEnabled: false });
+  });
+
   it('shows the app’s version', async () => {
     await launchOnSettings(await createLender(), { appVersion: '4.5.6' });
 

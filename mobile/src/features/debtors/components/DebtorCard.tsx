@@ -41,6 +41,13 @@ export function DebtorCard({ debtor }: { debtor: Debtor }): ReactNode {
           message={t(`reminders.problems.optedOut.${channel}`, { name })}
         />
       ))}
+      {debtor.refusedChannels.map((channel) => (
+        <Notice
+          key={channel}
+          tone="error"
+          message={t(`reminders.problems.refused.${channel}`, { name })}
+        />
+      ))}
       <Divider bold />
       <Row isWrapping style={styles.sums}>
         <AppText color="secondaryText">

@@ -12,7 +12,9 @@ export function useChannelProblems(debt: Debt): {
   const debtor = useAppSelector((state) => selectDebtor(state, debt.debtorId));
   const problems =
     debtor && isOpenStatus(debt.status) ? findChannelProblems(debt, debtor, context) : [];
-  const unusableChannelCount = problems.filter((problem) => problem.cause !== 'failed').length;
+  const unusableChannelCount = problems.filter(
+    ({ cause }) => cause !== 'failed' && cause !== 'refused',
+  ).length;
 
   return { problems, hasUsableChannel: unusableChannelCount < debt.channels.length };
 }

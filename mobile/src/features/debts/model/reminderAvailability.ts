@@ -9,8 +9,8 @@ import {
 
 export interface ChannelProblem {
   channel: Channel;
-  /** A failed channel is tried again. The other causes stop it. */
-  cause: 'optedOut' | 'needsPro' | 'unavailable' | 'failed';
+  /** A failed channel is tried again, and a refused one by "Send now". The others are stopped. */
+  cause: 'optedOut' | 'needsPro' | 'unavailable' | 'refused' | 'failed';
 }
 
 const RESTRICTION_CAUSES: Record<ChannelRestriction, ChannelProblem['cause']> = {
@@ -28,6 +28,9 @@ export function findChannelProblems(
     const restriction = findChannelRestriction(debtor, channel, context);
     if (restriction) {
       return [{ channel, cause: RESTRICTION_CAUSES[restriction] }];
+    }
+    if (debtor.refusedChannels.includes(channel)) {
+      return [{ channel, cause: 'refused' }];
     }
     return debt.failedChannels.includes(channel) ? [{ channel, cause: 'failed' }] : [];
   });

@@ -24,20 +24,30 @@ const TYPE_ICONS: Record<NotificationType, IconName> = {
 
 export function NotificationPanel(): ReactNode {
   const { t } = useTranslation();
-  const { notificationSettings } = useAppSelector(selectUser);
+  const { notificationSettings, alertEmailsEnabled = true } = useAppSelector(selectUser);
   const updateUser = useUpdateUser();
 
   return (
-    <Panel>
-      {NOTIFICATION_TYPES.map((type) => (
+    <>
+      <Panel>
+        {NOTIFICATION_TYPES.map((type) => (
+          <ToggleRow
+            key={type}
+            icon={TYPE_ICONS[type]}
+            label={t(`settings.notifications.${type}`)}
+            isOn={notificationSettings[type]}
+            onChange={(isOn) => updateUser({ notificationSettings: { [type]: isOn } })}
+          />
+        ))}
+      </Panel>
+      <Panel>
         <ToggleRow
-          key={type}
-          icon={TYPE_ICONS[type]}
-          label={t(`settings.notifications.${type}`)}
-          isOn={notificationSettings[type]}
-          onChange={(isOn) => updateUser({ notificationSettings: { [type]: isOn } })}
+          icon="mail-outline"
+          label={t('settings.alertEmails')}
+          isOn={alertEmailsEnabled}
+          onChange={(isOn) => updateUser({ alertEmailsEnabled: isOn })}
         />
-      ))}
-    </Panel>
+      </Panel>
+    </>
   );
 }

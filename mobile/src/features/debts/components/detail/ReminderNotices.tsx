@@ -30,9 +30,11 @@ export function ReminderNotices({ debt }: { debt: Debt }): ReactNode {
           },
         };
       case 'failed':
+        return { tone: 'warning', message: t(`reminders.problems.failed.${channel}`, { name }) };
+      case 'refused':
         return {
           tone: 'error',
-          message: t(`reminders.problems.failed.${channel}`, { name }),
+          message: t(`reminders.problems.refused.${channel}`, { name }),
           action: {
             label: t('reminders.problems.checkDetails'),
             onPress: () => navigation.navigate('DebtorEditor', { debtorId: debt.debtorId }),
