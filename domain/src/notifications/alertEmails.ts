@@ -12,16 +12,7 @@ export const ALERT_EMAIL_DELAY_MS = 15 * MINUTE_MS;
 
 const ALERT_EMAIL_LIFETIME_MS = 3 * DAY_MS;
 
-const EMAILED_TYPES: NotificationType[] = [
-  'claimed_paid',
-  'claim_unanswered',
-  'disputed',
-  'reminder_failed',
-];
-
-export function isClaimAlert(type: NotificationType): boolean {
-  return type === 'claimed_paid' || type === 'claim_unanswered';
-}
+const EMAILED_TYPES: NotificationType[] = ['claimed_paid', 'disputed', 'reminder_failed'];
 
 /** Returns when an alert raised at `now` is emailed, or null if its `type` never is. */
 export function getAlertEmailTime(type: NotificationType, now: Instant): Instant | null {
@@ -31,6 +22,7 @@ export function getAlertEmailTime(type: NotificationType, now: Instant): Instant
 /** False once the claim or problem of `alert` is answered, or `alert` has expired. */
 export function isAlertCurrent(alert: UnfetchedAlert, now: Instant): boolean {
   const { type, createdAt, claimedAt, disputedAt } = alert;
-  const isAnswered = (isClaimAlert(type) && !claimedAt) || (type === 'disputed' && !disputedAt);
+  const isAnswered =
+    (type === 'claimed_paid' && !claimedAt) || (type === 'disputed' && !disputedAt);
   return !isAnswered && getElapsedMs(createdAt, now) <= ALERT_EMAIL_LIFETIME_MS;
 }

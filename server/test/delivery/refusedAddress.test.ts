@@ -1,7 +1,10 @@
+import { forecastReminders } from '@dueleaf/domain';
 import { expect, it } from 'vitest';
 
 import { runJobsUntil, setUpAttemptedReminder, UNKNOWN_USER_REPLY } from './deliveryFixtures';
+import { runLenderTransaction } from '../../src/database/lenderTransaction';
 import { createDebt } from '../factories';
+import { reloadDebt } from '../queries';
 
 /** The first debt's email was refused at 10:00, and then the debt "Dinner" was created. */
 async function setUpHeldDebt() {
@@ -29,6 +32,18 @@ it("reports the refusal in the debtor's changes", async () => {
 
   const { body } = await lender.get(`/changes?cursor=${cursor}`);
   expect(body.debtors).toMatchObject([{ refusedChannels: ['email'] }]);
+});
+
+it('forecasts only the retry', async () => {
+  const { server, lender, ...records } = await setUpAttemptedReminder(UNKNOWN_USER_REPLY);
+  const debt = await reloadDebt(lender, records.debt);
+  const { body: debtor } = await lender.get(`/debtors/${debt.debtorId}`);
+
+  const reminders = await runLenderTransaction(server.context, lender.id, async (context) =>
+    forecastReminders({ debt, debtor, otherDebts: [] }, 3, context),
+  );
+
+  expect(reminders).toMatchObject([{ sendAt: '2027-03-01T11:00:00.000Z' }]);
 });
 
 it('counts a refusal towards the daily limits', async () => {

@@ -6,7 +6,6 @@ import {
   getAmountDueMinor,
   getClaimedMinor,
   getTextLocale,
-  isClaimAlert,
   isolateText,
   type LenderAlert,
   type NotificationType,
@@ -14,6 +13,10 @@ import {
 
 import type { LenderTransaction } from '../../database/lenderTransaction';
 import { getTranslator } from '../../i18n/translator';
+
+function isClaimAlert(type: NotificationType): boolean {
+  return type === 'claimed_paid' || type === 'claim_unanswered';
+}
 
 function getAlertAmountMinor(type: NotificationType, debt: Debt, today: CalendarDate): number {
   if (isClaimAlert(type)) {
