@@ -2,6 +2,7 @@ import type { DebtShare } from './allocateAmount';
 import { allowsPaymentNotice, getPaymentNoticeTime } from './paymentNotices';
 import type { Payment, PaymentFields } from './paymentSchemas';
 import { validatePayment, validateReceivedAmount } from './validatePayment';
+import type { Instant } from '../dates/calendarDate';
 import type { Debt } from '../debts/debtSchemas';
 import { NO_PROMISE, setDebtStatus } from '../debts/debtState';
 import { getNextDueDate } from '../installments/installments';

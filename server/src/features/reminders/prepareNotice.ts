@@ -67,14 +67,10 @@ export async function prepareNotice(
     return null;
   }
 
-  const { recipientId, unsubscribeToken, ...messageCounts } = await upsertRecipient(
-    transaction,
-    'email',
-    address,
-    debtor.language,
-  );
+  const recipient = await upsertRecipient(transaction, 'email', address, debtor.language);
+  const { id: recipientId, unsubscribeToken } = recipient;
   const { coveredItems: items, updatedPayments } = planPaymentNotice(
-    { debtor, pendingItems, messageCounts },
+    { debtor, pendingItems, messageCounts: recipient },
     transaction,
   );
   await saveChanges(transaction, { updatedPayments });

@@ -97,13 +97,9 @@ export async function prepareReminder(
     return null;
   }
 
-  const { recipientId, unsubscribeToken, ...messageCounts } = await upsertRecipient(
-    transaction,
-    channel,
-    address,
-    debtor.language,
-  );
-  const plan = planReminder({ debtor, channel, dueDebts, messageCounts }, transaction);
+  const recipient = await upsertRecipient(transaction, channel, address, debtor.language);
+  const { id: recipientId, unsubscribeToken } = recipient;
+  const plan = planReminder({ debtor, channel, dueDebts, messageCounts: recipient }, transaction);
   if (!plan.canSend) {
     await saveChanges(transaction, { updatedDebts: plan.updatedDebts });
     return null;

@@ -13,11 +13,6 @@ export interface LinkedRecipient extends Recipient {
   locale: string;
 }
 
-interface CountedRecipient extends MessageCounts {
-  recipientId: string;
-  unsubscribeToken: string;
-}
-
 /**
  * Returns the recipient with today's message counts. An existing one keeps its token and opt-out.
  * Several debtors can have the same address.
@@ -27,7 +22,7 @@ export function upsertRecipient(
   channel: Channel,
   address: string,
   language: Language | null,
-): Promise<CountedRecipient> {
+): Promise<Recipient & MessageCounts> {
   const messageSum = sql`
     SELECT coalesce(sum(message_count), 0) FROM daily_message_counts
     WHERE owner_id = ${ownerId} AND local_date = ${today}
@@ -39,9 +34,8 @@ export function upsertRecipient(
     .onConflict((conflict) =>
       conflict.columns(['ownerId', 'addressHash']).doUpdateSet({ language }),
     )
+    .returningAll()
     .returning([
-      'id as recipientId',
-      'unsubscribeToken',
       sql<number>`(${messageSum} AND recipient_id = recipients.id)`.as('addressMessageCount'),
       sql<number>`(${messageSum})`.as('lenderMessageCount'),
     ])
