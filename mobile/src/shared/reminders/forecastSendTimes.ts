@@ -33,7 +33,12 @@ export function forecastSendTimes(
 ): Instant[] {
   const debt = getUpdatedDebt(storedDebt, changes);
   const debtor = changes.updatedDebtors?.find(({ id }) => id === debt.debtorId) ??
-    debtors[debt.debtorId] ?? { id: debt.debtorId, optedOutChannels: [], refusedChannels: [] };
+    debtors[debt.debtorId] ?? {
+      id: debt.debtorId,
+      optedOutChannels: [],
+      refusedChannels: [],
+      refusedChannels: [],
+    };
   const otherDebts = Object.values(debts)
     .filter(
       ({ id, debtorId, status }) =>

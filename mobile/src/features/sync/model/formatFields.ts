@@ -86,6 +86,7 @@ const FORMATTERS: { [Name in VisibleFieldName]: Formatter<NonNullable<FieldValue
       date: formatDay(firstDueDate),
     }),
   active: formatFlag,
+  alertEmailsEnabled: formatFlag,
   recurrence: (recurrence, { t }) => t(`series.recurrences.${recurrence}`),
   cadence: (cadence, { t }) => t(`series.recurrences.${cadence}`),
   channels: (channels, { t }) =>
