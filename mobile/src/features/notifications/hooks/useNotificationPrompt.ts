@@ -32,7 +32,7 @@ export function useNotificationPrompt(): void {
   }
 
   useActionListener(writeEnqueued, ({ write }) => {
-    const createsDebt = write.type === 'createDebt' || write.type === 'createReceiptDebts';
+    const createsDebt = write.type === 'createDebt' || 'debts' in write;
     if (createsDebt && canRequest) {
       void showPromptOnce();
     }

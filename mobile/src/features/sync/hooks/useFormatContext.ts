@@ -10,11 +10,12 @@ export function useFormatContext(write: QueuedWrite): FormatContext {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const { debtors, user } = useAppSelector(selectAccount);
+  const newDebtors = ('debtors' in write && write.debtors) || [];
 
   return {
     ...formatters,
     t,
-    debtors,
+    debtors: { ...debtors, ...Object.fromEntries(newDebtors.map((debtor) => [debtor.id, debtor])) },
     currency: write.subject.amount?.currency ?? user.homeCurrency,
   };
 }

@@ -1,6 +1,7 @@
 import type {
   CalendarDate,
   Currency,
+  Debtor,
   Instant,
   NotificationType,
   PaymentMethod,
@@ -9,7 +10,6 @@ import type { TFunction } from 'i18next';
 
 import { LANGUAGE_NAMES } from '../../../shared/i18n/languageNames';
 import type { Formatters } from '../../../shared/i18n/useFormatters';
-import type { Account } from '../../../shared/offline/account/account';
 import type { QueuedWrite } from '../../../shared/offline/queue/writes';
 import type { FieldName, FieldValues } from '../../../shared/offline/writeTypes/fieldValues';
 import { getWriteType, isEdit } from '../../../shared/offline/writeTypes/writeTypes';
@@ -21,7 +21,7 @@ export interface FormatContext extends Pick<
   'formatMoney' | 'formatDay' | 'formatInstant'
 > {
   t: TFunction;
-  debtors: Account['debtors'];
+  debtors: Record<string, Pick<Debtor, 'name'>>;
   /** The currency of the amounts in values that have no `currency`. */
   currency: Currency;
 }

@@ -3,7 +3,10 @@ import {
   type Changes,
   type Debt,
   type DebtorRecords,
+  hasOpenDebtLimit,
+  isOpenStatus,
   type PaymentWithDebt,
+  type Plan,
   type Series,
   type StatusActionRecords,
   throwNotFound,
@@ -27,6 +30,13 @@ export interface AccountChanges extends Changes {
 /** Throws `not_found`, as the server does, unless `table` has the record. */
 export function getRecord<Item>(table: Record<string, Item>, id: string): Item {
   return table[id] ?? throwNotFound('record', id);
+}
+
+/** Counts the open debts. Returns 0 without reading every debt if `plan` has no limit. */
+export function countLimitedDebts(account: Account, plan: Plan): number {
+  return hasOpenDebtLimit(plan)
+    ? Object.values(account.debts).filter(({ status }) => isOpenStatus(status)).length
+    : 0;
 }
 
 export function getDebtorRecords(account: Account, debtorId: string): DebtorRecords {

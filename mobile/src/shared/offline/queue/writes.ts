@@ -1,5 +1,6 @@
 import type {
   Balance,
+  CreateDebtorRequest,
   CreatePaymentRequest,
   DebtActionRequest,
   DebtFields,
@@ -22,6 +23,17 @@ import type {
 import type { FailureCode } from '../../api/requestResult';
 import type { LocalFile } from '../../services/files';
 import type { FieldValues } from '../writeTypes/fieldValues';
+
+/** Up to `MAX_BATCH_ITEM_COUNT` debts and new debtors, which are created together or not at all. */
+export interface BatchContent {
+  debts: (DebtFields & { id: string })[];
+  debtors?: (CreateDebtorRequest & { id: string })[];
+  /** Shows the debts as a group. */
+  groupTitle?: string;
+}
+
+/** The flow that queued a batch, and that reopens it after a refusal. */
+export type BatchSource = 'split';
 
 /**
  * A change to one record. `expected` holds the values that the screen showed. A write is persisted,
@@ -50,7 +62,8 @@ export type Write = { recordId: string } & (
       fields: Omit<PaymentFields, 'id'> & Pick<Payment, 'paidDate' | 'note'>;
     } & Pick<CreatePaymentRequest, 'claimedAt' | 'expected'>)
   | { type: 'deletePayment'; debtId: string }
-  | { type: 'createReceiptDebts'; receipt: ReceiptContent; debts: (DebtFields & { id: string })[] }
+  | ({ type: 'createDebtBatch'; source: BatchSource } & BatchContent)
+  | ({ type: 'createReceiptDebts'; receipt: ReceiptContent } & BatchContent)
   | { type: 'createAttachment'; debtId: string; file: Omit<LocalFile, 'uri'> }
   | { type: 'deleteAttachment'; debtId: string }
   | {

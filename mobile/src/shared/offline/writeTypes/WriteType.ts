@@ -6,7 +6,7 @@ import type { StackParams } from '../../navigation/routeParams';
 import type { Account, AccountChanges } from '../account/account';
 import type { SubmittedWrite, Write, WriteOfType, WriteSubject } from '../queue/writes';
 
-interface WriteIds {
+export interface WriteIds {
   /** The records that the write creates. */
   created?: string[];
   /** The existing records that it changes or deletes. */

@@ -1,5 +1,6 @@
 import { ATTACHMENT_CREATION, ATTACHMENT_DELETION } from './attachmentWriteTypes';
-import { DEBT_CREATION, RECEIPT_SPLIT } from './debtCreationWriteTypes';
+import { DEBT_BATCH, RECEIPT_SPLIT } from './debtBatchWriteTypes';
+import { DEBT_CREATION } from './debtCreationWriteTypes';
 import { DEBTOR_CREATION, DEBTOR_DELETION, DEBTOR_EDIT } from './debtorWriteTypes';
 import { DEBT_DELETION, DEBT_EDIT, DISPUTE_DISMISSAL, STATUS_ACTION } from './debtWriteTypes';
 import { PAYMENT_CREATION, PAYMENT_DELETION } from './paymentWriteTypes';
@@ -15,6 +16,7 @@ const WRITE_TYPES: { [Type in Write['type']]: WriteType<Type> } = {
   updateDebtor: DEBTOR_EDIT,
   deleteDebtor: DEBTOR_DELETION,
   createDebt: DEBT_CREATION,
+  createDebtBatch: DEBT_BATCH,
   createReceiptDebts: RECEIPT_SPLIT,
   updateDebt: DEBT_EDIT,
   changeDebtStatus: STATUS_ACTION,

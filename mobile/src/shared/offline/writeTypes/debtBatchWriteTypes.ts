@@ -1,0 +1,89 @@
+import {
+  applyDebtBatch,
+  type Changes,
+  type CreateDebtBatchRequest,
+  type RuleContext,
+  sumByCurrency,
+} from '@dueleaf/domain';
+
+import type { FieldValues } from './fieldValues';
+import type { Correction, WriteIds, WriteType } from './WriteType';
+import { type Account, countLimitedDebts } from '../account/account';
+import type { BatchContent, BatchSource, SubmittedWrite, WriteSubject } from '../queue/writes';
+
+type SubmittedBatch = SubmittedWrite<'createDebtBatch' | 'createReceiptDebts'>;
+
+const MAX_SUBJECT_NAME_COUNT = 5;
+
+const BATCH_CORRECTIONS: Record<BatchSource, Correction> = {
+  split: { action: 'correct', route: { name: 'Receipt', params: {} } },
+};
+
+function getBatchIds({ debtors = [], debts }: BatchContent): WriteIds {
+  const newDebtorIds = new Set(debtors.map(({ id }) => id));
+  return {
+    created: [...newDebtorIds, ...debts.map(({ id }) => id)],
+    required: debts.map(({ debtorId }) => debtorId).filter((id) => !newDebtorIds.has(id)),
+  };
+}
+
+function buildBatchRequest(write: SubmittedBatch): CreateDebtBatchRequest {
+  const { debtors, debts, groupTitle, submittedAt } = write;
+  return { debts: debts.map((debt) => ({ ...debt, submittedAt })), debtors, groupTitle };
+}
+
+function applyBatch(write: SubmittedBatch, account: Account, context: RuleContext): Changes {
+  const records = {
+    debtors: Object.values(account.debtors),
+    openDebtCount: countLimitedDebts(account, context.plan),
+  };
+  const receiptId = write.type === 'createReceiptDebts' ? write.recordId : undefined;
+  return applyDebtBatch(records, { ...buildBatchRequest(write), receiptId }, context);
+}
+
+function getBatchSubject(
+  { debtors = [], debts, groupTitle }: BatchContent,
+  account: Account,
+): WriteSubject {
+  const debtorIds = [...new Set(debts.map(({ debtorId }) => debtorId))];
+  const names = debtorIds
+    .slice(0, MAX_SUBJECT_NAME_COUNT)
+    .map((id) => (account.debtors[id] ?? debtors.find((debtor) => debtor.id === id))?.name);
+  const sums = sumByCurrency(debts);
+
+  return {
+    name: (debtorIds.length > names.length ? [...names, '…'] : names).join(', '),
+    title: groupTitle,
+    amount: sums.length === 1 ? sums[0] : undefined,
+  };
+}
+
+function getBatchContent({ debtors = [], debts, groupTitle }: BatchContent): FieldValues[] {
+  return [{ groupTitle }, ...debts, ...debtors];
+}
+
+export const DEBT_BATCH: WriteType<'createDebtBatch'> = {
+  kind: 'create',
+  getIds: getBatchIds,
+  getRequest: (write) => ({ method: 'POST', url: '/debts/batch', data: buildBatchRequest(write) }),
+  applyRule: applyBatch,
+  getSubject: getBatchSubject,
+  getContent: getBatchContent,
+  getCorrection: ({ source }) => BATCH_CORRECTIONS[source],
+  getCurrentValues: () => undefined,
+};
+
+export const RECEIPT_SPLIT: WriteType<'createReceiptDebts'> = {
+  kind: 'create',
+  getIds: getBatchIds,
+  getRequest: (write) => ({
+    method: 'POST',
+    url: `/receipts/${write.recordId}/debts`,
+    data: { ...write.receipt, ...buildBatchRequest(write) },
+  }),
+  applyRule: applyBatch,
+  getSubject: getBatchSubject,
+  getContent: (write) => [...getBatchContent(write), write.receipt],
+  getCorrection: () => BATCH_CORRECTIONS.split,
+  getCurrentValues: () => undefined,
+};
