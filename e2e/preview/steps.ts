@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { expect } from '@playwright/test';
 
-export function pressButton(page, name) {
+/** The label "Save" also matches the debt editor's longer labels, such as "Save and email Ana". */
+export function pressButton(page, label) {
+  const name = label === 'Save' ? /^Save( and .+)?$/ : label;
   return page.getByRole('button', { name, exact: true }).click();
 }
 

@@ -66,7 +66,7 @@ export async function createDevice(lender?, { deviceRegion, ...serviceOverrides 
     fileStore: createFakeFileStore(),
     sharing: {
       copyText: jest.fn().mockResolvedValue(),
-      shareText: jest.fn().mockResolvedValue(),
+      shareText: jest.fn().mockResolvedValue(true),
       openFile: jest.fn().mockResolvedValue(),
       shareFile: jest.fn().mockResolvedValue(),
     },

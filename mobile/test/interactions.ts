@@ -7,8 +7,9 @@ async function pressByRole(role, name) {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
 
+/** The name "Save" also matches the debt editor's longer labels, such as "Save and email Ana". */
 export function pressButton(name) {
-  return pressByRole('button', name);
+  return pressByRole('button', name === 'Save' ? /^Save( and .+)?$/ : name);
 }
 
 export function pressAndroidBack() {

@@ -5,7 +5,7 @@ export const browserSharing: Sharing = {
   copyText: (text) => navigator.clipboard.writeText(text),
   shareText(text) {
     alert(text);
-    return Promise.resolve();
+    return Promise.resolve(true);
   },
   openFile({ uri }) {
     open(uri);

@@ -13,7 +13,8 @@ export const sharing: Sharing = {
     await setStringAsync(text);
   },
   async shareText(text) {
-    await Share.share({ message: text });
+    const { action } = await Share.share({ message: text });
+    return action === 'sharedAction';
   },
   async openFile({ uri, mimeType }) {
     if (Platform.OS === 'ios') {

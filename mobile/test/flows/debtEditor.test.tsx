@@ -106,6 +106,7 @@ describe('the editor of a new debt', () => {
   it('lets the lender add a missing email address without losing the form', async () => {
     await launchWithDebtor({}, { email: null });
     await fillNewDebt();
+    await selectOption('Dueleaf reminds them');
     await pressButton('Save');
     await expectText('Check the fields marked in red.');
 

@@ -11,6 +11,7 @@ describe('"Send now"', () => {
     await lender.createDebt({ debtorId: debtor.id });
     await launchOnDebt(lender);
     await pressButton('Send now');
+    await pressButton('Send');
     return debtor;
   }
 
@@ -36,6 +37,7 @@ describe('"Send now"', () => {
     await pressButton('Save');
 
     await pressButton('Send now');
+    await pressButton('Send');
 
     await expectText(/so no reminder was sent/);
     expect(await lender.listItems('/debts')).toMatchObject([{ lastManualReminderAt: null }]);

@@ -32,6 +32,7 @@ describe('after the daily limit of an address', () => {
     await launchOnDebt(await createLenderAtLimit());
 
     await pressButton('Send now');
+    await pressButton('Send');
 
     await expectText(/Your reminder is scheduled: Tomorrow, 9:00\sAM$/);
   });
@@ -74,7 +75,7 @@ describe('a change of debtor', () => {
     await pressButton('Save');
 
     await expectText('Active');
-    await expectNoText('Copy link');
+    await expectNoText('See their page');
   });
 });
 

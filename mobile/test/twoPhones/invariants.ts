@@ -11,7 +11,7 @@ import {
 import isEqual from 'lodash.isequal';
 
 import { getRuleContext, listTypedTexts } from './simulation';
-import { describeContent } from '../../src/features/sync/model/formatFields';
+import { describeContent } from '../../src/features/sync/model/describeContent';
 import { createI18n } from '../../src/shared/i18n/createI18n';
 import { selectAccount } from '../../src/shared/offline/account/accountSelectors';
 import { selectNextWrite, selectUnsentWrites } from '../../src/shared/offline/queue/queueSelectors';

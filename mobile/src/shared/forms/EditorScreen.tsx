@@ -17,6 +17,8 @@ interface EditorScreenProps<Values extends FieldValues, Output> extends PropsWit
   /** The refused write that this editor corrects. */
   refusedWrite?: QueuedWrite;
   onSave: (values: Output) => void;
+  /** Replaces the Save button. */
+  renderSaveControls?: (submitForm: () => void) => ReactNode;
 }
 
 /** A scrolling form with Save fixed above the keyboard. */
@@ -26,11 +28,16 @@ export function EditorScreen<Values extends FieldValues, Output>({
   form,
   refusedWrite,
   onSave,
+  renderSaveControls,
   children,
 }: EditorScreenProps<Values, Output>): ReactNode {
   const { t } = useTranslation();
   // The footer reports errors too, because the invalid field may be outside the viewport.
   const hasErrors = Object.keys(form.formState.errors).length > 0;
+
+  function submitForm(): void {
+    void form.handleSubmit(onSave)();
+  }
 
   return (
     <Screen
@@ -42,11 +49,11 @@ export function EditorScreen<Values extends FieldValues, Output>({
               {t('common.checkFields')}
             </AppText>
           )}
-          <Button
-            icon="checkmark"
-            label={saveLabel ?? t('common.save')}
-            onPress={() => void form.handleSubmit(onSave)()}
-          />
+          {renderSaveControls ? (
+            renderSaveControls(submitForm)
+          ) : (
+            <Button icon="checkmark" label={saveLabel ?? t('common.save')} onPress={submitForm} />
+          )}
         </>
       }
     >

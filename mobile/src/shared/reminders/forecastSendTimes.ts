@@ -1,6 +1,8 @@
 import {
   type Changes,
+  CHANNELS,
   type Debt,
+  type ExpectedReminder,
   forecastReminders,
   type Instant,
   isOpenStatus,
@@ -24,13 +26,14 @@ export const selectForecastRecords = createSelector(
   ({ debts, debtors, series }, messageCounts) => ({ debts, debtors, series, messageCounts }),
 );
 
-/** Returns the times of the next messages about `storedDebt`, earliest first. */
-export function forecastSendTimes(
-  { debts, debtors, series, messageCounts }: ReturnType<typeof selectForecastRecords>,
+type ForecastRecords = ReturnType<typeof selectForecastRecords>;
+
+function forecastMessages(
+  { debts, debtors, series, messageCounts }: ForecastRecords,
   storedDebt: Debt,
   context: RuleContext,
   { changes = {}, dayCount = 1 }: ForecastOptions = {},
-): Instant[] {
+): ExpectedReminder[] {
   const debt = getUpdatedDebt(storedDebt, changes);
   const debtor = changes.updatedDebtors?.find(({ id }) => id === debt.debtorId) ??
     debtors[debt.debtorId] ?? {
@@ -52,7 +55,30 @@ export function forecastSendTimes(
   );
 
   const input = { debt, debtor, otherDebts, series: debtorSeries, messageCounts };
-  return forecastReminders(input, dayCount, context).map(({ sendAt }) => sendAt);
+  return forecastReminders(input, dayCount, context);
+}
+
+/** Returns the times of the next messages about `debt`, earliest first. */
+export function forecastSendTimes(
+  records: ForecastRecords,
+  debt: Debt,
+  context: RuleContext,
+  options?: ForecastOptions,
+): Instant[] {
+  return forecastMessages(records, debt, context, options).map(({ sendAt }) => sendAt);
+}
+
+/** Returns the next message about `debt` on each channel that has one. */
+export function forecastNextMessages(
+  records: ForecastRecords,
+  debt: Debt,
+  context: RuleContext,
+): ExpectedReminder[] {
+  // After the send window, a first email is sent at once and its SMS on the next day.
+  const messages = forecastMessages(records, debt, context, { dayCount: 2 });
+  return CHANNELS.flatMap(
+    (channel) => messages.find((message) => message.channel === channel) ?? [],
+  );
 }
 
 export function getUpdatedDebt(debt: Debt, { updatedDebts }: Changes): Debt {

@@ -1,7 +1,16 @@
-import { type Changes, type Debt, type Instant, isDue, isOpenStatus } from '@dueleaf/domain';
+import {
+  type Changes,
+  type Debt,
+  type ExpectedReminder,
+  type Instant,
+  isDue,
+  isOpenStatus,
+  isRemindedByLender,
+} from '@dueleaf/domain';
 import { useTranslation } from 'react-i18next';
 
 import {
+  forecastNextMessages,
   type ForecastOptions,
   forecastSendTimes,
   getUpdatedDebt,
@@ -14,6 +23,7 @@ import { useAppSelector } from '../store/storeHooks';
 
 interface ReminderForecast {
   getSendTimes: (debt: Debt, options?: ForecastOptions) => Instant[];
+  getNextMessages: (debt: Debt) => ExpectedReminder[];
   /** Returns the time of the next reminder after `changes`, or the reason why there is none. */
   describeNextReminder: (debt: Debt, changes?: Changes) => string;
 }
@@ -30,9 +40,13 @@ export function useReminderForecast(): ReminderForecast {
     return forecastSendTimes(records, debt, getRuleContext(), options);
   }
 
-  function describeMissingReminder({ status, remindersPaused }: Debt): string {
+  function getNextMessages(debt: Debt): ExpectedReminder[] {
+    return forecastNextMessages(records, debt, getRuleContext());
+  }
+
+  function describeMissingReminder({ status, channels, remindersPaused }: Debt): string {
     if (remindersPaused && isOpenStatus(status)) {
-      return t('reminders.next.paused');
+      return t(`reminders.next.${isRemindedByLender({ channels }) ? 'byLender' : 'paused'}`);
     }
     return t(
       `reminders.next.${status === 'active' || status === 'scheduled' ? 'stopped' : status}`,
@@ -53,5 +67,5 @@ export function useReminderForecast(): ReminderForecast {
     return t(needsConnection ? 'reminders.next.unsent' : 'reminders.next.now');
   }
 
-  return { getSendTimes, describeNextReminder };
+  return { getSendTimes, getNextMessages, describeNextReminder };
 }

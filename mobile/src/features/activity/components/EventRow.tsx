@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FieldChangeList } from './FieldChangeList';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
 import { joinDetails } from '../../../shared/text/joinDetails';
 import { AppText } from '../../../shared/ui/AppText';
@@ -52,6 +53,9 @@ export const EventRow = memo(function EventRow({
         </AppText>
         {event.type === 'promised' && event.detail && (
           <AppText variant="label">{formatDay(event.detail)}</AppText>
+        )}
+        {isInHistory && event.fieldChanges && (
+          <FieldChangeList fieldChanges={event.fieldChanges} currency={event.currency} />
         )}
         {quotedMessage && (
           <AppText variant="subtitle" numberOfLines={isInHistory ? undefined : 2}>

@@ -5,17 +5,22 @@ import { type DebtForm, useDebtForm } from './useDebtForm';
 import { useEditScope } from './useEditScope';
 import { getChangedFields } from '../../../shared/forms/getChangedFields';
 import { useQueuedSave } from '../../../shared/forms/useQueuedSave';
+import { useInputLocale } from '../../../shared/i18n/useInputLocale';
 import type { ScreenProps } from '../../../shared/navigation/routeParams';
 import { selectDebt, selectUser } from '../../../shared/offline/account/accountSelectors';
 import { useRefusedWrite } from '../../../shared/offline/queue/useRefusedWrite';
-import type { QueuedWrite, Write } from '../../../shared/offline/queue/writes';
+import { useSubmitWrite } from '../../../shared/offline/queue/useSubmitWrite';
+import type { QueuedWrite } from '../../../shared/offline/queue/writes';
 import { useServices } from '../../../shared/services/useServices';
-import { useAppSelector } from '../../../shared/store/storeHooks';
+import { useAppSelector, useAppStore } from '../../../shared/store/storeHooks';
 import { useLocalTime } from '../../../shared/time/useLocalTime';
 import { useAttachFile } from '../../attachments/hooks/useAttachFile';
 import type { AttachedFile } from '../../attachments/model/attachedFile';
 import { usePlanCheck } from '../../plans/hooks/usePlanCheck';
+import { readDebtDraft } from '../model/debtDraft';
 import { getDefaultDebtFields } from '../model/debtFormValues';
+import { listFollowUpWrites } from '../model/earlierRepayment';
+import { selectInitialChoice, selectLastTone } from '../model/reminderChoice';
 import { getEditedValues } from '../model/shownValues';
 
 interface DebtEditor {
@@ -32,17 +37,25 @@ interface DebtEditor {
 export function useDebtEditor({ navigation, route }: ScreenProps<'DebtEditor'>): DebtEditor {
   const { debtId, debtorId, refusedKey } = route.params;
   const { generateUuid } = useServices();
-  const { today } = useLocalTime();
+  const { today, getToday } = useLocalTime();
+  const locale = useInputLocale();
+  const store = useAppStore();
   const { homeCurrency } = useAppSelector(selectUser);
   const refusedWrite = useRefusedWrite(refusedKey);
   // `originalDebt` is fixed at mount. A diff against a newer version would revert the fields that
   // another device has changed.
   const [originalDebt] = useState(useAppSelector((state) => selectDebt(state, debtId)));
 
+  const [newDebtFields] = useState(() => ({
+    ...getDefaultDebtFields(today, homeCurrency),
+    ...selectInitialChoice(store.getState(), debtorId ?? ''),
+    reminderTone: selectLastTone(store.getState()),
+  }));
+
   const isRefusedForm = refusedWrite?.type === 'createDebt' || refusedWrite?.type === 'updateDebt';
   const form = useDebtForm(
     {
-      ...(originalDebt ?? getDefaultDebtFields(today, homeCurrency)),
+      ...(originalDebt ?? newDebtFields),
       ...(debtorId && { debtorId }),
       ...(isRefusedForm && refusedWrite.fields),
     },
@@ -52,6 +65,7 @@ export function useDebtEditor({ navigation, route }: ScreenProps<'DebtEditor'>):
   const attachFile = useAttachFile();
   const { checkNewDebts, checkEdit } = usePlanCheck();
   const requestEditScope = useEditScope();
+  const submitWrite = useSubmitWrite();
   const saveWrite = useQueuedSave(form.formState.isDirty || draftFiles.length > 0, refusedKey);
 
   function finishSaving(savedId: string): void {
@@ -63,8 +77,25 @@ export function useDebtEditor({ navigation, route }: ScreenProps<'DebtEditor'>):
     }
   }
 
-  function saveAndFinish(write: Write): void {
-    saveWrite(write, () => finishSaving(write.recordId));
+  function saveEdit(fields: DebtFields, debt: Debt): void {
+    const changedFields = getChangedFields(fields, debt);
+    const expected = getEditedValues(changedFields, debt);
+
+    requestEditScope(
+      { type: 'updateDebt', recordId: debt.id, fields: changedFields, expected },
+      (edit) => saveWrite(edit, () => finishSaving(debt.id)),
+    );
+  }
+
+  function saveNewDebt(fields: DebtFields): void {
+    const recordId = refusedWrite?.recordId ?? generateUuid();
+    const draft = { ...readDebtDraft(form.getValues(), locale), fields };
+    const ids = { debtId: recordId, paymentId: generateUuid() };
+
+    saveWrite({ type: 'createDebt', recordId, fields }, () => {
+      listFollowUpWrites(draft, ids, getToday()).forEach((write) => submitWrite(write));
+      finishSaving(recordId);
+    });
   }
 
   function saveDebt(fields: DebtFields): void {
@@ -73,18 +104,9 @@ export function useDebtEditor({ navigation, route }: ScreenProps<'DebtEditor'>):
       return;
     }
     if (originalDebt) {
-      const changedFields = getChangedFields(fields, originalDebt);
-      const expected = getEditedValues(changedFields, originalDebt);
-      requestEditScope(
-        { type: 'updateDebt', recordId: originalDebt.id, fields: changedFields, expected },
-        saveAndFinish,
-      );
+      saveEdit(fields, originalDebt);
     } else {
-      saveAndFinish({
-        type: 'createDebt',
-        recordId: refusedWrite?.recordId ?? generateUuid(),
-        fields,
-      });
+      saveNewDebt(fields);
     }
   }
 

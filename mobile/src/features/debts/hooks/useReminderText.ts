@@ -1,4 +1,10 @@
-import { type Debt, formatAmount, getLanguageOfLocale } from '@dueleaf/domain';
+import {
+  type Debt,
+  formatAmount,
+  getAmountDueMinor,
+  getLanguageOfLocale,
+  getNextDueDate,
+} from '@dueleaf/domain';
 import { useTranslation } from 'react-i18next';
 
 import { formatCalendarDate } from '../../../shared/i18n/formatDateTime';
@@ -9,7 +15,7 @@ import { useAppSelector } from '../../../shared/store/storeHooks';
 import { useLocalTime } from '../../../shared/time/useLocalTime';
 
 /** Returns a function that formats the reminder text of `debt` in the debtor's language. */
-export function useReminderText(debt: Debt): (link: string) => string {
+export function useReminderText(debt: Debt): (link: string | null) => string {
   const { t } = useTranslation();
   const { deviceRegion } = useServices();
   const { today } = useLocalTime();
@@ -18,13 +24,14 @@ export function useReminderText(debt: Debt): (link: string) => string {
   const language = debtor?.language ?? getLanguageOfLocale(user.locale);
   const locale = getLocale(language, deviceRegion);
 
-  return (link) =>
-    t('debts.share.text', {
+  return (link) => {
+    const text = t('debts.share.text', {
       lng: language,
       name: debt.debtorName,
       title: debt.title,
-      amount: formatAmount(debt.outstandingMinor, debt.currency, locale),
-      date: formatCalendarDate(debt.dueDate, today, locale),
-      link,
+      amount: formatAmount(getAmountDueMinor(debt, today), debt.currency, locale),
+      date: formatCalendarDate(getNextDueDate(debt), today, locale),
     });
+    return link ? `${text} ${t('debts.share.linkText', { lng: language, link })}` : text;
+  };
 }

@@ -1,13 +1,16 @@
-import { type Debt, getCooldownEnd, getLocalDate, isInSendWindow } from '@dueleaf/domain';
+import { type Debt, getCooldownEnd, getLocalDate } from '@dueleaf/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useChannelProblems } from './useChannelProblems';
+import { useEditScope } from './useEditScope';
 import { showFailureToast } from '../../../shared/api/failureMessages';
+import { getChangedFields } from '../../../shared/forms/getChangedFields';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
 import { selectTimeZone } from '../../../shared/offline/account/accountSelectors';
 import { useRuleContext } from '../../../shared/offline/account/useRuleContext';
 import { selectUnsentWrites } from '../../../shared/offline/queue/queueSelectors';
+import { useSubmitWrite } from '../../../shared/offline/queue/useSubmitWrite';
 import { selectIsOffline } from '../../../shared/offline/sync/syncStatusSlice';
 import { getReferencedIds } from '../../../shared/offline/writeTypes/writeTypes';
 import {
@@ -18,15 +21,17 @@ import { useServices } from '../../../shared/services/useServices';
 import { useAppSelector, useAppStore } from '../../../shared/store/storeHooks';
 import { useClockValue } from '../../../shared/time/useClockValue';
 import { showToast } from '../../../shared/ui/feedback/showToast';
-import { useConfirmation } from '../../../shared/ui/overlays/useConfirmation';
 import { useSendReminderMutation } from '../api/remindersApi';
-import { getShownBalance } from '../model/shownValues';
+import { getEditedValues, getShownBalance } from '../model/shownValues';
+
+export type Wording = Pick<Debt, 'reminderTone' | 'reminderMessage'>;
 
 interface SendNowAction {
   /** The translated reason why the action is disabled, or null if it is enabled. */
   disabledReason: string | null;
   isSending: boolean;
-  requestSend: () => void;
+  /** Saves `wording` on the debt if it has changed, and then sends the reminder. */
+  sendNow: (wording: Wording) => void;
 }
 
 function useDisabledReason(debt: Debt): string | null {
@@ -50,11 +55,12 @@ function useDisabledReason(debt: Debt): string | null {
 
 export function useSendNow(debt: Debt): SendNowAction {
   const { t } = useTranslation();
-  const { clock, generateUuid, syncEngine } = useServices();
-  const { formatTime, formatInstant } = useFormatters();
+  const { generateUuid, syncEngine } = useServices();
+  const { formatInstant } = useFormatters();
   const getRuleContext = useRuleContext();
   const timeZone = useAppSelector(selectTimeZone);
-  const requestConfirmation = useConfirmation();
+  const requestEditScope = useEditScope();
+  const submitWrite = useSubmitWrite();
   const store = useAppStore();
   const [postReminder] = useSendReminderMutation();
   const [isSending, setIsSending] = useState(false);
@@ -100,19 +106,16 @@ export function useSendNow(debt: Debt): SendNowAction {
     setIsSending(false);
   }
 
-  function requestSend(): void {
-    const now = clock.getNow().toISOString();
-    if (isInSendWindow(now, timeZone)) {
-      void sendReminder(generateUuid());
-      return;
-    }
-    requestConfirmation({
-      title: t('reminders.sendNow.outsideWindow.title', { time: formatTime(now) }),
-      message: t('reminders.sendNow.outsideWindow.message', { name: debt.debtorName }),
-      confirmLabel: t('reminders.sendNow.outsideWindow.confirm'),
-      onConfirm: () => void sendReminder(generateUuid()),
+  function sendNow(wording: Wording): void {
+    const fields = getChangedFields(wording, debt);
+    const expected = getEditedValues(fields, debt);
+
+    requestEditScope({ type: 'updateDebt', recordId: debt.id, fields, expected }, (edit) => {
+      if (submitWrite(edit)) {
+        void sendReminder(generateUuid());
+      }
     });
   }
 
-  return { disabledReason: useDisabledReason(debt), isSending, requestSend };
+  return { disabledReason: useDisabledReason(debt), isSending, sendNow };
 }

@@ -9,9 +9,14 @@ import {
 
 import { formatInitialAmountText } from '../../../shared/forms/amountText';
 
-export interface DebtFormValues extends Omit<DebtFields, 'amountMinor' | 'notes'> {
+export interface DebtFormValues extends Omit<
+  DebtFields,
+  'amountMinor' | 'notes' | 'reminderMessage'
+> {
   amountText: string;
+  repaidText: string;
   notes: string;
+  reminderMessage: string;
 }
 
 export function getDefaultDebtFields(today: CalendarDate, currency: Currency): DebtFields {
@@ -61,6 +66,8 @@ export function createDebtFormValues(
   return {
     ...fields,
     amountText: formatInitialAmountText(amountMinor, fields.currency, locale),
+    repaidText: '',
     notes: notes ?? '',
+    reminderMessage: fields.reminderMessage ?? '',
   };
 }

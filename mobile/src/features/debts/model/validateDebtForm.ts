@@ -9,7 +9,9 @@ import {
 import type { TFunction } from 'i18next';
 import type { FieldErrors, ResolverResult } from 'react-hook-form';
 
+import { readDebtDraft } from './debtDraft';
 import type { DebtFormValues } from './debtFormValues';
+import { findRepaymentError } from './earlierRepayment';
 import { formatAmountError } from '../../../shared/forms/amountText';
 import { TRANSLATED_ERROR_TYPE } from '../../../shared/forms/TextField';
 
@@ -19,39 +21,56 @@ interface DebtFormContext extends Omit<DebtRuleContext, 'debtor'> {
   t: TFunction;
 }
 
+/** Its addresses are not null, so no missing address is reported before a debtor is selected. */
+const UNSELECTED_DEBTOR = { email: '', phone: '' };
+
 /** Applies the server's own schema and rules, and reports every invalid field at once. */
 export function validateDebtForm(
   values: DebtFormValues,
   { debtors, locale, t, ...ruleContext }: DebtFormContext,
 ): ResolverResult<DebtFormValues, DebtFields> {
+  const draft = readDebtDraft(values, locale);
   const errors: FieldErrors<DebtFormValues> = {};
 
   function addError(name: keyof DebtFormValues, message: string): void {
     errors[name] ??= { type: TRANSLATED_ERROR_TYPE, message };
   }
 
-  const amount = parseAmount(values.amountText, values.currency, locale);
-  if (!amount.ok) {
-    addError('amountText', formatAmountError(amount, values.currency, t));
+  function checkAmount(name: 'amountText' | 'repaidText'): void {
+    const amount = parseAmount(values[name], values.currency, locale);
+    if (!amount.ok) {
+      addError(name, formatAmountError(amount, values.currency, t));
+    }
   }
-  const fields = { ...values, amountMinor: amount.ok ? amount.amountMinor : 0 };
 
-  for (const name of ['title', 'channels', 'notes'] as const) {
+  checkAmount('amountText');
+  for (const name of ['title', 'notes', 'reminderMessage'] as const) {
     if (!debtFieldsSchema.shape[name].safeParse(values[name]).success) {
       addError(name, t(`debts.editor.invalid.${name}`));
     }
   }
 
-  const debtor = debtors[values.debtorId];
-  if (debtor) {
-    for (const { field, code } of findDebtViolations(fields, { ...ruleContext, debtor })) {
-      addError(field === 'amountMinor' ? 'amountText' : field, t(`errors.${code}`));
+  const isRepaidTextZeroOrBlank = /^[\s0.,]*$/.test(values.repaidText);
+  if (values.loanDate && !isRepaidTextZeroOrBlank) {
+    checkAmount('repaidText');
+    const repaymentError = findRepaymentError(draft, ruleContext.submittedDate);
+    if (repaymentError) {
+      addError('repaidText', t(`debts.editor.invalid.${repaymentError}`));
     }
-  } else {
+  }
+
+  const debtor = debtors[values.debtorId] ?? UNSELECTED_DEBTOR;
+  if (debtor === UNSELECTED_DEBTOR) {
     addError('debtorId', t('debts.editor.invalid.debtor'));
+  }
+  for (const { field, code } of findDebtViolations(draft.fields, { ...ruleContext, debtor })) {
+    const message = t(
+      code === 'invalid_input' ? 'debts.editor.invalid.channels' : `errors.${code}`,
+    );
+    addError(field === 'amountMinor' ? 'amountText' : field, message);
   }
 
   return Object.keys(errors).length > 0
     ? { values: {}, errors }
-    : { values: debtFieldsSchema.parse(fields), errors: {} };
+    : { values: debtFieldsSchema.parse(draft.fields), errors: {} };
 }

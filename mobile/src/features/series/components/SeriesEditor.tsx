@@ -15,6 +15,7 @@ import { AmountFields } from '../../debts/components/editor/AmountFields';
 import { DebtorField } from '../../debts/components/editor/DebtorField';
 import { ReminderFields } from '../../debts/components/editor/ReminderFields';
 import { TitleField } from '../../debts/components/editor/TitleField';
+import { WordingFields } from '../../debts/components/preview/WordingFields';
 import { useDebtForm } from '../../debts/hooks/useDebtForm';
 import { getDefaultDebtFields } from '../../debts/model/debtFormValues';
 import { getEditedValues } from '../../debts/model/shownValues';
@@ -81,7 +82,9 @@ export function SeriesEditor({ series, refusedKey, routeDebtorId }: SeriesEditor
       </Card>
       <SectionTitle icon="notifications-outline" title={t('reminders.title')} />
       <Card>
-        <ReminderFields form={form} />
+        <ReminderFields form={form}>
+          <WordingFields form={form} />
+        </ReminderFields>
       </Card>
     </EditorScreen>
   );

@@ -27,7 +27,7 @@ import { RowText } from '../../../shared/ui/lists/RowText';
 import { Column, Row } from '../../../shared/ui/Stack';
 import { AttachmentRow } from '../../attachments/components/AttachmentRow';
 import { useDiscardWrite } from '../hooks/useDiscardWrite';
-import { hasContent } from '../model/formatFields';
+import { hasContent } from '../model/describeContent';
 
 export const QueuedWriteRow = memo(function QueuedWriteRow({
   write,

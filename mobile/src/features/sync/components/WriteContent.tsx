@@ -11,7 +11,7 @@ import { Button } from '../../../shared/ui/controls/Button';
 import { showToast } from '../../../shared/ui/feedback/showToast';
 import { Column, Row } from '../../../shared/ui/Stack';
 import { useFormatContext } from '../hooks/useFormatContext';
-import { describeContent } from '../model/formatFields';
+import { describeContent } from '../model/describeContent';
 
 interface WriteContentProps {
   write: QueuedWrite;

@@ -4,7 +4,7 @@ import { useFormatters } from '../../../shared/i18n/useFormatters';
 import { selectAccount } from '../../../shared/offline/account/accountSelectors';
 import type { QueuedWrite } from '../../../shared/offline/queue/writes';
 import { useAppSelector } from '../../../shared/store/storeHooks';
-import type { FormatContext } from '../model/formatFields';
+import type { FormatContext } from '../../activity/model/formatFields';
 
 export function useFormatContext(write: QueuedWrite): FormatContext {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import {
   formatField,
   listVisibleFields,
   type VisibleFieldName,
-} from './formatFields';
+} from '../../activity/model/formatFields';
 import type { Account, AccountChanges } from '../../../shared/offline/account/account';
 import { predictChanges } from '../../../shared/offline/account/applyWrites';
 import { type Conflict, rebaseWrite } from '../../../shared/offline/queue/conflicts';

@@ -55,6 +55,8 @@ export type Write = { recordId: string } & (
     } & DebtActionRequest)
   | ({ type: 'changeDebtStatus'; action: LenderStatusAction } & StatusActionRequest)
   | ({ type: 'dismissDispute' } & DismissDisputeRequest)
+  | ({ type: 'shareDebt' } & DebtActionRequest)
+  | ({ type: 'dismissFailure' } & DebtActionRequest)
   | ({ type: 'deleteDebt' } & DeleteDebtRequest)
   | ({
       type: 'createPayment';

@@ -4,6 +4,7 @@ import { DEBT_CREATION } from './debtCreationWriteTypes';
 import { DEBTOR_CREATION, DEBTOR_DELETION, DEBTOR_EDIT } from './debtorWriteTypes';
 import { DEBT_DELETION, DEBT_EDIT, DISPUTE_DISMISSAL, STATUS_ACTION } from './debtWriteTypes';
 import { PAYMENT_CREATION, PAYMENT_DELETION } from './paymentWriteTypes';
+import { DEBT_SHARE, FAILURE_DISMISSAL } from './reminderWriteTypes';
 import { SERIES_EDIT } from './seriesWriteTypes';
 import { PAYMENT_METHOD_CHANGE, USER_EDIT } from './userWriteTypes';
 import type { WriteType } from './WriteType';
@@ -21,6 +22,8 @@ const WRITE_TYPES: { [Type in Write['type']]: WriteType<Type> } = {
   updateDebt: DEBT_EDIT,
   changeDebtStatus: STATUS_ACTION,
   dismissDispute: DISPUTE_DISMISSAL,
+  shareDebt: DEBT_SHARE,
+  dismissFailure: FAILURE_DISMISSAL,
   deleteDebt: DEBT_DELETION,
   createPayment: PAYMENT_CREATION,
   deletePayment: PAYMENT_DELETION,

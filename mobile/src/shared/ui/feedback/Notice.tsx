@@ -19,9 +19,10 @@ export interface NoticeProps {
   tone: keyof typeof TONE_ICONS;
   message: string;
   action?: TextButtonProps;
+  secondaryAction?: TextButtonProps;
 }
 
-export function Notice({ tone, message, action }: NoticeProps): ReactNode {
+export function Notice({ tone, message, action, secondaryAction }: NoticeProps): ReactNode {
   const { palette } = useTheme();
   useAnnouncement(tone === 'error' ? message : undefined);
 
@@ -32,9 +33,10 @@ export function Notice({ tone, message, action }: NoticeProps): ReactNode {
         <AppText variant="small" color={tone} role={tone === 'error' ? 'alert' : undefined}>
           {message}
         </AppText>
-        {action && (
-          <Row style={styles.action}>
-            <TextButton {...action} color={tone} />
+        {(action ?? secondaryAction) && (
+          <Row gap="lg" isWrapping style={styles.action}>
+            {action && <TextButton {...action} color={tone} />}
+            {secondaryAction && <TextButton {...secondaryAction} color={tone} />}
           </Row>
         )}
       </Column>
@@ -44,5 +46,5 @@ export function Notice({ tone, message, action }: NoticeProps): ReactNode {
 
 const styles = StyleSheet.create({
   notice: { alignItems: 'flex-start', padding: SPACING.md, borderRadius: RADIUS.panel },
-  action: { marginBottom: -SPACING.md, marginTop: -SPACING.xs },
+  action: { rowGap: 0, marginBottom: -SPACING.md, marginTop: -SPACING.xs },
 });

@@ -1,4 +1,4 @@
-import { type Debt, isOpenStatus } from '@dueleaf/domain';
+import { type Debt, isOpenStatus, isRemindedByLender } from '@dueleaf/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -31,11 +31,12 @@ export function DebtHeader({ debt }: { debt: Debt }): ReactNode {
             label: t('debts.markPaid'),
             onPress: markPaid,
           },
-          isOpen && {
-            icon: debt.remindersPaused ? 'play-circle-outline' : 'pause-circle-outline',
-            label: t(debt.remindersPaused ? 'reminders.resume' : 'reminders.pause'),
-            onPress: togglePause,
-          },
+          isOpen &&
+            !isRemindedByLender(debt) && {
+              icon: debt.remindersPaused ? 'play-circle-outline' : 'pause-circle-outline',
+              label: t(debt.remindersPaused ? 'reminders.resume' : 'reminders.pause'),
+              onPress: togglePause,
+            },
           isOpen && {
             icon: 'close-circle-outline',
             label: t('debts.cancel'),

@@ -14,6 +14,7 @@ import { AppText } from '../../../../shared/ui/AppText';
 import { Avatar } from '../../../../shared/ui/Avatar';
 import { Icon } from '../../../../shared/ui/Icon';
 import { LargeAmount } from '../../../../shared/ui/LargeAmount';
+import { LabeledRow } from '../../../../shared/ui/lists/LabeledRow';
 import { ListRow } from '../../../../shared/ui/lists/ListRow';
 import { Panel } from '../../../../shared/ui/lists/Panel';
 import { RowText } from '../../../../shared/ui/lists/RowText';
@@ -27,7 +28,7 @@ import { StatusBadge } from '../StatusBadge';
 export function DebtSummaryCard({ debt }: { debt: Debt }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatMoney, formatDay } = useFormatters();
+  const { formatMoney, formatDay, formatInstant } = useFormatters();
   const debtor = useAppSelector((state) => selectDebtor(state, debt.debtorId));
   const cancellationText = useCancellationText(debt);
   const isPending = useAppSelector((state) => selectIsRecordPending(state, debt.id));
@@ -62,6 +63,13 @@ export function DebtSummaryCard({ debt }: { debt: Debt }): ReactNode {
           )}
         </Row>
       </Column>
+      {debt.acknowledgedAt && (
+        <LabeledRow
+          icon="checkmark-done-outline"
+          label={t('debts.acknowledged')}
+          value={formatInstant(debt.acknowledgedAt)}
+        />
+      )}
     </Panel>
   );
 }

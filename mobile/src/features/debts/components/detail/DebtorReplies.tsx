@@ -1,8 +1,10 @@
-import type { Debt } from '@dueleaf/domain';
+import { type Debt, isDue } from '@dueleaf/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../../../shared/i18n/useFormatters';
+import { useClockValue } from '../../../../shared/time/useClockValue';
+import { useLocalTime } from '../../../../shared/time/useLocalTime';
 import { Notice } from '../../../../shared/ui/feedback/Notice';
 import { useOverlay } from '../../../../shared/ui/overlays/useOverlay';
 import { isDisputed } from '../../model/attention';
@@ -13,9 +15,26 @@ import { ClaimCard } from '../replies/ClaimCard';
 export function DebtorReplies({ debt }: { debt: Debt }): ReactNode {
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
+  const localTime = useLocalTime();
+  const hasHoldEnded = useClockValue((now) => isDue(debt.disputeHoldUntil, now));
   const [answerDialog, openAnswerDialog] = useOverlay();
   const isClaimed = debt.status === 'claimed';
   const name = debt.debtorName;
+
+  function describeDispute(): string {
+    // `ClaimCard` already quotes `disputeMessage`.
+    if (isClaimed) {
+      return t('debts.dispute.unanswered', { name });
+    }
+
+    const report = t('debts.dispute.message', { name, text: debt.disputeMessage });
+    if (!debt.disputeHoldUntil || hasHoldEnded || debt.remindersPaused) {
+      return report;
+    }
+
+    const date = formatDay(localTime.getLocalDate(debt.disputeHoldUntil));
+    return `${report}\n${t('debts.dispute.hold', { date })}`;
+  }
 
   return (
     <>
@@ -23,12 +42,7 @@ export function DebtorReplies({ debt }: { debt: Debt }): ReactNode {
       {isDisputed(debt) && (
         <Notice
           tone="warning"
-          // `ClaimCard` already quotes `disputeMessage`.
-          message={
-            isClaimed
-              ? t('debts.dispute.unanswered', { name })
-              : t('debts.dispute.message', { name, text: debt.disputeMessage })
-          }
+          message={describeDispute()}
           action={{ label: t('debts.dispute.answer'), onPress: openAnswerDialog }}
         />
       )}

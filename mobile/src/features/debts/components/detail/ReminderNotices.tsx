@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSubmitWrite } from '../../../../shared/offline/queue/useSubmitWrite';
 import { Notice, type NoticeProps } from '../../../../shared/ui/feedback/Notice';
 import { useChannelProblems } from '../../hooks/useChannelProblems';
 import type { ChannelProblem } from '../../model/reminderAvailability';
@@ -12,7 +13,16 @@ export function ReminderNotices({ debt }: { debt: Debt }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { problems } = useChannelProblems(debt);
+  const submitWrite = useSubmitWrite();
   const name = debt.debtorName;
+
+  function dismissFailure(): void {
+    submitWrite({
+      type: 'dismissFailure',
+      recordId: debt.id,
+      expected: { debtorId: debt.debtorId },
+    });
+  }
 
   function getProblemNoticeProps({ channel, cause }: ChannelProblem): NoticeProps {
     switch (cause) {
@@ -46,7 +56,15 @@ export function ReminderNotices({ debt }: { debt: Debt }): ReactNode {
   return (
     <>
       {problems.map((problem) => (
-        <Notice key={problem.channel} {...getProblemNoticeProps(problem)} />
+        <Notice
+          key={problem.channel}
+          {...getProblemNoticeProps(problem)}
+          secondaryAction={
+            debt.failedChannels.includes(problem.channel)
+              ? { label: t('reminders.problems.dismiss'), onPress: dismissFailure }
+              : undefined
+          }
+        />
       ))}
       {debt.status === 'active' && debt.reminderDeferral && (
         <Notice

@@ -1,4 +1,4 @@
-import { type Debt, isOpenStatus } from '@dueleaf/domain';
+import { type Debt, isOpenStatus, isRemindedByLender, isUnpaidStatus } from '@dueleaf/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,7 +15,8 @@ export function ReminderSection({ debt }: { debt: Debt }): ReactNode {
   const { t } = useTranslation();
   const { formatInstant } = useFormatters();
   const { describeNextReminder } = useReminderForecast();
-  const shareActions = useShareActions(debt);
+  const { shareReminder, copyLink, openPage } = useShareActions(debt);
+  const isActive = debt.status === 'active';
 
   return (
     <>
@@ -26,7 +27,7 @@ export function ReminderSection({ debt }: { debt: Debt }): ReactNode {
           label={t('reminders.next.label')}
           value={describeNextReminder(debt)}
         />
-        {isOpenStatus(debt.status) && (
+        {isOpenStatus(debt.status) && !isRemindedByLender(debt) && (
           <LabeledRow
             icon="paper-plane-outline"
             label={t('reminders.everyDays', { count: debt.reminderIntervalDays })}
@@ -38,9 +39,19 @@ export function ReminderSection({ debt }: { debt: Debt }): ReactNode {
           label={t('debts.lastViewed')}
           value={debt.lastViewedAt ? formatInstant(debt.lastViewedAt) : t('debts.notViewed')}
         />
-        {shareActions.map((action) => (
-          <ActionRow key={action.label} {...action} />
-        ))}
+        {isActive && (
+          <ActionRow
+            icon="share-outline"
+            label={t('debts.share.shareReminder')}
+            onPress={shareReminder}
+          />
+        )}
+        {isActive && (
+          <ActionRow icon="link-outline" label={t('debts.share.copyLink')} onPress={copyLink} />
+        )}
+        {openPage && isUnpaidStatus(debt.status) && (
+          <ActionRow icon="open-outline" label={t('debts.share.seePage')} onPress={openPage} />
+        )}
       </Panel>
     </>
   );

@@ -27,7 +27,7 @@ export function DateFields({ form: { control }, canChangeStartDate }: DateFields
   const startDateController = useController({
     control,
     name: 'startDate',
-    rules: { deps: 'dueDate' },
+    rules: { deps: ['dueDate', 'repaidText'] },
   });
   const dueDateController = useController({ control, name: 'dueDate' });
   const loanDate = useWatch({ control, name: 'loanDate' });

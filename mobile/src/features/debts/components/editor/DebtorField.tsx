@@ -1,11 +1,8 @@
-import type { Debtor } from '@dueleaf/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { MissingAddressNotice } from './MissingAddressNotice';
-import { useServerConfig } from '../../../../shared/api/useServerConfig';
 import { SelectField } from '../../../../shared/forms/SelectField';
 import { useReturnedParam } from '../../../../shared/navigation/useReturnedParam';
 import { selectAccount, selectDebtor } from '../../../../shared/offline/account/accountSelectors';
@@ -13,6 +10,7 @@ import { useAppSelector, useAppStore } from '../../../../shared/store/storeHooks
 import { Avatar } from '../../../../shared/ui/Avatar';
 import { useOverlay } from '../../../../shared/ui/overlays/useOverlay';
 import { DebtorPickerSheet } from '../../../debtors/components/DebtorPickerSheet';
+import { useAdaptToDebtor } from '../../hooks/useAdaptToDebtor';
 import type { DebtForm } from '../../hooks/useDebtForm';
 
 interface DebtorFieldProps {
@@ -24,37 +22,34 @@ interface DebtorFieldProps {
    * is selected.
    */
   routeDebtorId: string | undefined;
+  /** Whether selecting a debtor also selects who sends the reminders. */
+  isNewDebt?: boolean;
 }
 
-export function DebtorField({ form, screenName, routeDebtorId }: DebtorFieldProps): ReactNode {
+export function DebtorField({
+  form,
+  screenName,
+  routeDebtorId,
+  isNewDebt = false,
+}: DebtorFieldProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { debtors, user } = useAppSelector(selectAccount);
-  const canSendSms = useServerConfig()?.smsAvailable && user.plan === 'pro';
+  const { debtors } = useAppSelector(selectAccount);
+  const adaptToDebtor = useAdaptToDebtor(form, isNewDebt);
   const [sheet, openSheet] = useOverlay();
   const { field, fieldState } = useController({
     control: form.control,
     name: 'debtorId',
     rules: { deps: 'channels' },
   });
-  const channels = useWatch({ control: form.control, name: 'channels' });
   const store = useAppStore();
   const debtor = debtors[field.value];
-
-  /** Sets `channels` to the only usable channel if the debtor has either `email` or `phone`. */
-  function preselectChannel({ email, phone }: Debtor): void {
-    if (email && !phone) {
-      form.setValue('channels', ['email']);
-    } else if (phone && !email && canSendSms) {
-      form.setValue('channels', ['sms']);
-    }
-  }
 
   function setDebtor(debtorId: string): void {
     // Read from `store`, because `debtors` lacks a contact imported in the same event handler.
     const selectedDebtor = selectDebtor(store.getState(), debtorId);
     if (selectedDebtor) {
-      preselectChannel(selectedDebtor);
+      adaptToDebtor(selectedDebtor);
       field.onChange(debtorId);
     }
   }
@@ -78,7 +73,6 @@ export function DebtorField({ form, screenName, routeDebtorId }: DebtorFieldProp
         error={fieldState.error?.message}
         onPress={openSheet}
       />
-      <MissingAddressNotice debtorId={field.value} channels={channels} />
       <DebtorPickerSheet
         {...sheet}
         selectedId={debtor?.id}

@@ -15,7 +15,7 @@ export function LoanDateField({ form: { control } }: { form: DebtForm }): ReactN
   const {
     field: { value, onChange },
     fieldState,
-  } = useController({ control, name: 'loanDate', rules: { deps: 'dueDate' } });
+  } = useController({ control, name: 'loanDate', rules: { deps: ['dueDate', 'repaidText'] } });
 
   return (
     <>

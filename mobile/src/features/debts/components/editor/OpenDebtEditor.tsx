@@ -9,6 +9,8 @@ import { LoanDateField } from './LoanDateField';
 import { NotesField } from './NotesField';
 import { RecurrenceField } from './RecurrenceField';
 import { ReminderCard } from './ReminderCard';
+import { RepaidField } from './RepaidField';
+import { SaveControls } from './SaveControls';
 import { SeriesLinkField } from './SeriesLinkField';
 import { TitleField } from './TitleField';
 import { EditorScreen } from '../../../../shared/forms/EditorScreen';
@@ -29,6 +31,7 @@ export function OpenDebtEditor(props: ScreenProps<'DebtEditor'>): ReactNode {
   const series = useAppSelector((state) =>
     selectSeries(state, originalDebt?.parentSeriesId ?? null),
   );
+  const isNewDebt = !originalDebt && !refusedWrite;
   const isClaimed = originalDebt?.status === 'claimed';
   const hasPayments = originalDebt && getPaidAmount(originalDebt) !== undefined;
 
@@ -38,11 +41,14 @@ export function OpenDebtEditor(props: ScreenProps<'DebtEditor'>): ReactNode {
       form={form}
       refusedWrite={refusedWrite}
       onSave={saveDebt}
+      renderSaveControls={(submitForm) => (
+        <SaveControls form={form} originalDebt={originalDebt} onSave={submitForm} />
+      )}
     >
       <Card>
         <AmountFields
           form={form}
-          autoFocus={!originalDebt && !refusedWrite}
+          autoFocus={isNewDebt}
           isCurrencyFixed={isClaimed || hasPayments}
         />
         {hasPayments ? (
@@ -52,6 +58,7 @@ export function OpenDebtEditor(props: ScreenProps<'DebtEditor'>): ReactNode {
             form={form}
             screenName="DebtEditor"
             routeDebtorId={props.route.params.debtorId}
+            isNewDebt={isNewDebt}
           />
         )}
 
@@ -61,6 +68,7 @@ export function OpenDebtEditor(props: ScreenProps<'DebtEditor'>): ReactNode {
       <Card>
         <DateFields form={form} canChangeStartDate={!isClaimed && !hasPayments} />
         <LoanDateField form={form} />
+        {isNewDebt && <RepaidField form={form} />}
         {series ? (
           <SeriesLinkField series={series} />
         ) : (

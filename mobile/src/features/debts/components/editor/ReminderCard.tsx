@@ -15,8 +15,9 @@ export function ReminderCard({ form, debt }: { form: DebtForm; debt?: Debt }): R
     <>
       <SectionTitle icon="notifications-outline" title={t('reminders.title')} />
       <Card>
-        <ReminderFields form={form} />
-        <ReminderPreview form={form} debt={debt} />
+        <ReminderFields form={form}>
+          <ReminderPreview form={form} debt={debt} />
+        </ReminderFields>
       </Card>
     </>
   );

@@ -1,75 +1,90 @@
-import { type Channel, REMINDER_INTERVALS_DAYS } from '@dueleaf/domain';
-import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { isRemindedByLender, REMINDER_INTERVALS_DAYS } from '@dueleaf/domain';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useServerConfig } from '../../../../shared/api/useServerConfig';
+import { ChannelsField } from './ChannelsField';
+import { MissingAddressNotice } from './MissingAddressNotice';
 import { ChipField } from '../../../../shared/forms/ChipField';
-import { Field } from '../../../../shared/forms/Field';
+import {
+  selectDebtor,
+  selectRuleContext,
+} from '../../../../shared/offline/account/accountSelectors';
+import { useAppSelector } from '../../../../shared/store/storeHooks';
 import { Checkbox } from '../../../../shared/ui/controls/Checkbox';
-import { Chip } from '../../../../shared/ui/controls/Chip';
-import { Row } from '../../../../shared/ui/Stack';
-import { useProGate } from '../../../plans/hooks/useProGate';
 import type { DebtForm } from '../../hooks/useDebtForm';
+import {
+  getAutomaticChoice,
+  REMINDED_BY_LENDER,
+  type ReminderChoice,
+} from '../../model/reminderChoice';
 
-export function ReminderFields({ form: { control } }: { form: DebtForm }): ReactNode {
+const SENDERS = ['dueleaf', 'lender'] as const;
+
+/** Edits who sends the reminders. `children` are shown with the fields of automatic reminders. */
+export function ReminderFields({
+  form: { control, setValue },
+  children,
+}: PropsWithChildren<{ form: DebtForm }>): ReactNode {
   const { t } = useTranslation();
-  const isSmsAvailable = useServerConfig()?.smsAvailable;
-  const { isLocked, runWithPro } = useProGate('sms');
+  const context = useAppSelector(selectRuleContext);
+  const debtorId = useWatch({ control, name: 'debtorId' });
+  const debtor = useAppSelector((state) => selectDebtor(state, debtorId));
   const intervalField = useController({ control, name: 'reminderIntervalDays' }).field;
-  const channels = useController({ control, name: 'channels' });
-  const pauseField = useController({ control, name: 'remindersPaused' }).field;
-  const selectedChannels = channels.field.value;
-  const isSmsSelected = selectedChannels.includes('sms');
+  const channelsController = useController({ control, name: 'channels' });
+  const remindersPaused = useController({ control, name: 'remindersPaused' }).field.value;
+  const channels = channelsController.field.value;
 
-  function toggleChannel(channel: Channel): void {
-    const otherChannels = selectedChannels.filter((selected) => selected !== channel);
-    channels.field.onChange(
-      selectedChannels.includes(channel) ? otherChannels : [...otherChannels, channel],
-    );
+  // Empty `channels` without `remindersPaused` is an invalid selection of automatic reminders.
+  const isSentByLender = isRemindedByLender({ channels }) && remindersPaused;
+
+  /** Marks `channels` as touched, so that selecting a debtor does not replace the choice. */
+  function setChoice(choice: ReminderChoice): void {
+    setValue('remindersPaused', choice.remindersPaused, { shouldDirty: true });
+    channelsController.field.onChange(choice.channels);
+    channelsController.field.onBlur();
   }
 
   return (
     <>
       <ChipField
-        label={t('reminders.interval')}
-        options={REMINDER_INTERVALS_DAYS.map((count) => ({
-          value: count,
-          label: t('reminders.days', { count }),
-        }))}
-        value={intervalField.value}
-        onChange={intervalField.onChange}
+        label={t('reminders.sender.label')}
+        hint={isSentByLender ? t('reminders.sender.lenderHint') : undefined}
+        options={SENDERS.map((value) => ({ value, label: t(`reminders.sender.${value}`) }))}
+        value={isSentByLender ? 'lender' : 'dueleaf'}
+        onChange={(sender) => {
+          if (sender === 'lender') {
+            setChoice(REMINDED_BY_LENDER);
+          } else if (isSentByLender) {
+            setChoice(getAutomaticChoice(debtor, context));
+          }
+        }}
       />
-
-      <Field label={t('reminders.sendBy')} error={channels.fieldState.error?.message}>
-        <Row isWrapping>
-          <Chip
-            role="checkbox"
-            isStretched
-            icon="mail-outline"
-            label={t('reminders.channels.email')}
-            isSelected={selectedChannels.includes('email')}
-            onPress={() => toggleChannel('email')}
+      {!isSentByLender && (
+        <>
+          <ChipField
+            label={t('reminders.interval')}
+            options={REMINDER_INTERVALS_DAYS.map((count) => ({
+              value: count,
+              label: t('reminders.days', { count }),
+            }))}
+            value={intervalField.value}
+            onChange={intervalField.onChange}
           />
-          {(isSmsAvailable || isSmsSelected) && (
-            <Chip
-              role="checkbox"
-              isStretched
-              icon={isLocked ? 'lock-closed-outline' : 'chatbox-outline'}
-              label={t('reminders.channels.sms')}
-              isSelected={isSmsSelected}
-              onPress={() =>
-                isSmsSelected ? toggleChannel('sms') : runWithPro(() => toggleChannel('sms'))
-              }
-            />
-          )}
-        </Row>
-      </Field>
-      <Checkbox
-        label={t('reminders.pause')}
-        isChecked={pauseField.value}
-        onChange={pauseField.onChange}
-      />
+          <ChannelsField
+            value={channels}
+            error={channelsController.fieldState.error?.message}
+            onChange={(value) => setChoice({ channels: value, remindersPaused })}
+          />
+          <MissingAddressNotice debtorId={debtorId} channels={channels} />
+          <Checkbox
+            label={t('reminders.pause')}
+            isChecked={remindersPaused}
+            onChange={(isChecked) => setChoice({ channels, remindersPaused: isChecked })}
+          />
+          {children}
+        </>
+      )}
     </>
   );
 }

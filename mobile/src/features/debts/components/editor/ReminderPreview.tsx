@@ -1,26 +1,14 @@
-import {
-  buildDebt,
-  type Debt,
-  type DebtFields,
-  debtFieldsSchema,
-  editOpenDebt,
-  getLocalDate,
-  startFirstReminder,
-} from '@dueleaf/domain';
+import type { Debt } from '@dueleaf/domain';
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { getChangedFields } from '../../../../shared/forms/getChangedFields';
 import { useFormatters } from '../../../../shared/i18n/useFormatters';
-import { selectDebt } from '../../../../shared/offline/account/accountSelectors';
-import { useRuleContext } from '../../../../shared/offline/account/useRuleContext';
 import { useReminderForecast } from '../../../../shared/reminders/useReminderForecast';
-import { useAppSelector } from '../../../../shared/store/storeHooks';
 import { joinDetails } from '../../../../shared/text/joinDetails';
+import { useLocalTime } from '../../../../shared/time/useLocalTime';
 import { Notice } from '../../../../shared/ui/feedback/Notice';
 import type { DebtForm } from '../../hooks/useDebtForm';
-import { getDefaultDebtFields } from '../../model/debtFormValues';
+import { useSavedDebt } from '../../hooks/useSavedDebt';
 
 const PREVIEW_DAY_COUNT = 3;
 
@@ -30,43 +18,22 @@ interface ReminderPreviewProps {
   debt: Debt | undefined;
 }
 
-export function ReminderPreview({ form: { control }, debt }: ReminderPreviewProps): ReactNode {
+export function ReminderPreview({ form, debt }: ReminderPreviewProps): ReactNode {
   const { t } = useTranslation();
   const { formatRelativeDay } = useFormatters();
+  const localTime = useLocalTime();
   const { getSendTimes, describeNextReminder } = useReminderForecast();
-  const getRuleContext = useRuleContext();
-  const currentDebt = useAppSelector((state) => selectDebt(state, debt?.id));
-  const [debtorId, startDate, reminderIntervalDays, selectedChannels, remindersPaused] = useWatch({
-    control,
-    name: ['debtorId', 'startDate', 'reminderIntervalDays', 'channels', 'remindersPaused'],
-  });
+  const savedDebt = useSavedDebt(form, debt);
 
-  if (remindersPaused) {
+  if (savedDebt.remindersPaused) {
     return <Notice tone="info" message={t('reminders.pausedHint')} />;
   }
-  if (selectedChannels.length === 0) {
+  if (savedDebt.channels.length === 0) {
     return null;
   }
 
-  const context = getRuleContext();
-  const channels = debtFieldsSchema.shape.channels.parse(selectedChannels);
-  const fields = { debtorId, startDate, reminderIntervalDays, channels, remindersPaused };
-  const newDebt = {
-    ...getDefaultDebtFields(context.today, 'EUR'),
-    ...fields,
-    id: '',
-    debtorName: '',
-  };
-  const savedDebt = debt
-    ? editOpenDebt(
-        currentDebt ?? debt,
-        getChangedFields<Partial<DebtFields>>(fields, debt),
-        context,
-      )
-    : startFirstReminder(buildDebt(newDebt, context), undefined, context);
-
   const dates = getSendTimes(savedDebt, { dayCount: PREVIEW_DAY_COUNT }).map((sendAt) =>
-    formatRelativeDay(getLocalDate(sendAt, context.timeZone)),
+    formatRelativeDay(localTime.getLocalDate(sendAt)),
   );
   const message =
     dates.length > 0

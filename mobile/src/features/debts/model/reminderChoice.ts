@@ -1,0 +1,71 @@
+import {
+  type Channel,
+  CHANNELS,
+  type Debt,
+  type DebtFields,
+  type Debtor,
+  findChannelRestriction,
+  getChannelAddress,
+  isRemindedByLender,
+  type ReminderTone,
+  type RuleContext,
+} from '@dueleaf/domain';
+
+import {
+  selectDebtor,
+  selectDebts,
+  selectDebtsOfDebtor,
+  selectRuleContext,
+} from '../../../shared/offline/account/accountSelectors';
+import type { RootState } from '../../../shared/store/rootState';
+
+/** The fields that store who sends a debt's reminders. */
+export type ReminderChoice = Pick<DebtFields, 'channels' | 'remindersPaused'>;
+
+export const REMINDED_BY_LENDER: ReminderChoice = { channels: [], remindersPaused: true };
+
+export function listUsableChannels(debtor: Debtor, context: RuleContext): Channel[] {
+  return CHANNELS.filter(
+    (channel) =>
+      getChannelAddress(debtor, channel) &&
+      !debtor.refusedChannels.includes(channel) &&
+      !findChannelRestriction(debtor, channel, context),
+  );
+}
+
+/** Selects the first channel that reaches `debtor`, or email if there is none. */
+export function getAutomaticChoice(
+  debtor: Debtor | undefined,
+  context: RuleContext,
+): ReminderChoice {
+  const [channel = 'email'] = debtor ? listUsableChannels(debtor, context) : [];
+  return { channels: [channel], remindersPaused: false };
+}
+
+/** Repeats the choice of `latestDebt`, unless a debt could no longer be saved with it. */
+export function getInitialChoice(
+  debtor: Debtor,
+  latestDebt: Debt | undefined,
+  context: RuleContext,
+): ReminderChoice {
+  const isReachable = listUsableChannels(debtor, context).length > 0;
+  const isAutomatic = latestDebt
+    ? !isRemindedByLender(latestDebt) && (isReachable || debtor.email !== null)
+    : isReachable;
+
+  return isAutomatic ? getAutomaticChoice(debtor, context) : REMINDED_BY_LENDER;
+}
+
+export function selectInitialChoice(
+  state: RootState,
+  debtorId: string,
+): ReminderChoice | undefined {
+  const debtor = selectDebtor(state, debtorId);
+  const [latestDebt] = selectDebtsOfDebtor(state, debtorId);
+  return debtor && getInitialChoice(debtor, latestDebt, selectRuleContext(state));
+}
+
+/** Returns the `reminderTone` of the newest debt that has automatic reminders. */
+export function selectLastTone(state: RootState): ReminderTone {
+  return selectDebts(state).find((debt) => !isRemindedByLender(debt))?.reminderTone ?? 'friendly';
+}

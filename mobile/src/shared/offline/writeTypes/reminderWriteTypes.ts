@@ -1,0 +1,37 @@
+import { applyFailureDismissal, applyShare } from '@dueleaf/domain';
+
+import { getDebtSubject } from './getDebtSubject';
+import type { WriteType } from './WriteType';
+import { getRecord } from '../account/account';
+
+export const DEBT_SHARE: WriteType<'shareDebt'> = {
+  kind: 'action',
+  getIds: ({ recordId }) => ({ changed: [recordId] }),
+  getRequest: ({ recordId, expected }) => ({
+    method: 'POST',
+    url: `/debts/${recordId}/share`,
+    data: { expected },
+  }),
+  applyRule: (write, account, context) =>
+    applyShare(getRecord(account.debts, write.recordId), write, context),
+  getSubject: ({ recordId }, account) => getDebtSubject(account, account.debts[recordId]),
+  getContent: () => [],
+  getCorrection: () => null,
+  getCurrentValues: ({ recordId }, { debts }) => debts[recordId],
+};
+
+export const FAILURE_DISMISSAL: WriteType<'dismissFailure'> = {
+  kind: 'action',
+  getIds: ({ recordId }) => ({ changed: [recordId] }),
+  getRequest: ({ recordId, expected }) => ({
+    method: 'POST',
+    url: `/debts/${recordId}/dismiss-failure`,
+    data: { expected },
+  }),
+  applyRule: (write, account, context) =>
+    applyFailureDismissal(getRecord(account.debts, write.recordId), write, context),
+  getSubject: ({ recordId }, account) => getDebtSubject(account, account.debts[recordId]),
+  getContent: () => [],
+  getCorrection: () => null,
+  getCurrentValues: ({ recordId }, { debts }) => debts[recordId],
+};
