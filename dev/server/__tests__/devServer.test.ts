@@ -66,7 +66,7 @@ describe('the seeded data', () => {
 
     await child.waitForUrl();
 
-    expect(await fetchDebtStatuses('pro@example.com')).toHaveLength(9);
+    expect(await fetchDebtStatuses('pro@example.com')).toHaveLength(11);
   });
 });
 

@@ -11,7 +11,7 @@ export const TEST_PASSWORD = 'dueleaf-dev';
 
 /** Each `day` is relative to the day of seeding: -7 is a week before it. */
 export type SeedEvent = { day: number } & (
-  | { action: LenderStatusAction | 'view' }
+  | { action: LenderStatusAction | 'view' | 'acknowledge' }
   | { action: 'claim'; message?: string }
   | { action: 'dispute'; message: string }
   | { action: 'promise'; delayDays: number }
@@ -22,6 +22,8 @@ export interface SeedDebt {
   debtor: CreateDebtorRequest;
   fields: Pick<DebtFields, 'title' | 'amountMinor' | 'currency'> & Partial<DebtFields>;
   days: { created: number; start?: number; due: number };
+  /** Adds a plan whose first installment is due on `days.due`. */
+  monthlyInstallmentMinor?: number;
   events?: SeedEvent[];
 }
 
@@ -41,6 +43,7 @@ const TOMAS = { name: 'Tomás Herrera', email: 'tomas@example.com', phone: '+141
 const HANNAH = { name: 'Hannah Becker', email: 'hannah.becker@example.com' };
 const KENJI = { name: 'Kenji Mori', email: 'kenji.mori@example.com', phone: '+12125550119' };
 const GRACE = { name: 'Grace Whitfield', phone: '+13125550164' };
+const DAD = { name: 'Dad' };
 
 const FREE_DEBTS: SeedDebt[] = [
   {
@@ -87,7 +90,10 @@ const FREE_DEBTS: SeedDebt[] = [
     debtor: HANNAH,
     fields: { title: 'Groceries', amountMinor: 3785, currency: 'EUR', reminderIntervalDays: 3 },
     days: { created: -4, due: 10 },
-    events: [{ day: -3, action: 'view' }],
+    events: [
+      { day: -3, action: 'view' },
+      { day: -3, action: 'acknowledge' },
+    ],
   },
   {
     debtor: TOMAS,
@@ -178,6 +184,33 @@ const PRO_DEBTS: SeedDebt[] = [
     debtor: HANNAH,
     fields: { title: 'Lisbon apartment', amountMinor: 42_000, currency: 'EUR' },
     days: { created: -3, start: 12, due: 40 },
+  },
+  {
+    debtor: JONAS,
+    fields: {
+      title: 'Moving costs',
+      amountMinor: 300_000,
+      currency: 'USD',
+      reminderMessage: 'Thanks for keeping up with this!',
+    },
+    days: { created: -42, due: -12 },
+    monthlyInstallmentMinor: 25_000,
+    events: [
+      { day: -41, action: 'view' },
+      { day: -41, action: 'acknowledge' },
+      { day: -12, action: 'pay', amountMinor: 25_000 },
+    ],
+  },
+  {
+    debtor: DAD,
+    fields: {
+      title: 'New phone',
+      amountMinor: 34_900,
+      currency: 'USD',
+      channels: [],
+      remindersPaused: true,
+    },
+    days: { created: -14, due: 16 },
   },
 ];
 

@@ -1,6 +1,6 @@
-import { LANGUAGES, REMINDER_TONES, CHANNELS } from '@dueleaf/domain';
+import { CHANNELS, LANGUAGES, REMINDER_TONES } from '@dueleaf/domain';
 
-import { predictNewDebt } from '../../src/features/debts/model/debtDraft';
+import { predictNewDebt } from '../../src/features/debts/model/predictSavedDebt';
 import {
   selectDebtor,
   selectRuleContext,

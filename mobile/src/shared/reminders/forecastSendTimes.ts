@@ -40,7 +40,6 @@ function forecastMessages(
       id: debt.debtorId,
       optedOutChannels: [],
       refusedChannels: [],
-      refusedChannels: [],
     };
   const otherDebts = Object.values(debts)
     .filter(

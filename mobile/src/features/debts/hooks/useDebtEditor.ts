@@ -19,7 +19,7 @@ import type { AttachedFile } from '../../attachments/model/attachedFile';
 import { usePlanCheck } from '../../plans/hooks/usePlanCheck';
 import { readDebtDraft } from '../model/debtDraft';
 import { getDefaultDebtFields } from '../model/debtFormValues';
-import { listFollowUpWrites } from '../model/earlierRepayment';
+import { getCreationFields, listFollowUpWrites } from '../model/earlierRepayment';
 import { selectInitialChoice, selectLastTone } from '../model/reminderChoice';
 import { getEditedValues } from '../model/shownValues';
 
@@ -89,13 +89,18 @@ export function useDebtEditor({ navigation, route }: ScreenProps<'DebtEditor'>):
 
   function saveNewDebt(fields: DebtFields): void {
     const recordId = refusedWrite?.recordId ?? generateUuid();
-    const draft = { ...readDebtDraft(form.getValues(), locale), fields };
+    const submittedDate = getToday();
+    const { repaidMinor } = readDebtDraft(form.getValues(), { locale, today: submittedDate });
+    const draft = { fields, repaidMinor };
     const ids = { debtId: recordId, paymentId: generateUuid() };
 
-    saveWrite({ type: 'createDebt', recordId, fields }, () => {
-      listFollowUpWrites(draft, ids, getToday()).forEach((write) => submitWrite(write));
-      finishSaving(recordId);
-    });
+    saveWrite(
+      { type: 'createDebt', recordId, fields: getCreationFields(draft, submittedDate) },
+      () => {
+        listFollowUpWrites(draft, ids, submittedDate).forEach((write) => submitWrite(write));
+        finishSaving(recordId);
+      },
+    );
   }
 
   function saveDebt(fields: DebtFields): void {

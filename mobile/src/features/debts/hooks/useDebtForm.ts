@@ -22,7 +22,7 @@ export function useDebtForm(initialFields: DebtFields, storedDebt?: Debt): DebtF
 
   const payments = useAppSelector((state) => selectPaymentsOfDebt(state, storedDebt?.id));
   const form = useForm<DebtFormValues, unknown, DebtFields>({
-    defaultValues: createDebtFormValues(initialFields, locale),
+    defaultValues: createDebtFormValues(initialFields, locale, today),
     resolver: (values) => {
       const submittedDate = getToday();
       const isStoredDate = values.startDate === previousStartDate;

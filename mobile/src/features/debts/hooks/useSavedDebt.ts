@@ -1,4 +1,4 @@
-import type { Debt } from '@dueleaf/domain';
+import { type Debt, getPaidMinor } from '@dueleaf/domain';
 import { useWatch } from 'react-hook-form';
 
 import type { DebtForm } from './useDebtForm';
@@ -6,7 +6,8 @@ import { useInputLocale } from '../../../shared/i18n/useInputLocale';
 import { selectDebt } from '../../../shared/offline/account/accountSelectors';
 import { useRuleContext } from '../../../shared/offline/account/useRuleContext';
 import { useAppSelector } from '../../../shared/store/storeHooks';
-import { predictEditedDebt, predictNewDebt, readDebtDraft } from '../model/debtDraft';
+import { readDebtDraft } from '../model/debtDraft';
+import { predictEditedDebt, predictNewDebt } from '../model/predictSavedDebt';
 
 /** Omits the free text fields, so that typing in them does not repeat the reminder forecast. */
 const WATCHED_FIELDS = [
@@ -16,6 +17,7 @@ const WATCHED_FIELDS = [
   'currency',
   'loanDate',
   'startDate',
+  'plan',
   'reminderIntervalDays',
   'channels',
   'remindersPaused',
@@ -29,7 +31,8 @@ export function useSavedDebt(form: DebtForm, originalDebt: Debt | undefined): De
   useWatch({ control: form.control, name: WATCHED_FIELDS });
 
   const context = getRuleContext();
-  const draft = readDebtDraft(form.getValues(), locale);
+  const paidMinor = currentDebt && getPaidMinor(currentDebt);
+  const draft = readDebtDraft(form.getValues(), { locale, today: context.today, paidMinor });
 
   return originalDebt
     ? predictEditedDebt(draft, { originalDebt, currentDebt: currentDebt ?? originalDebt }, context)

@@ -7,16 +7,18 @@ import {
   DEFAULT_TERM_DAYS,
 } from '@dueleaf/domain';
 
+import { createPlanFormValues, type PlanFormValues } from './planFormValues';
 import { formatInitialAmountText } from '../../../shared/forms/amountText';
 
 export interface DebtFormValues extends Omit<
   DebtFields,
-  'amountMinor' | 'notes' | 'reminderMessage'
+  'amountMinor' | 'notes' | 'reminderMessage' | 'installmentPlan'
 > {
   amountText: string;
   repaidText: string;
   notes: string;
   reminderMessage: string;
+  plan: PlanFormValues;
 }
 
 export function getDefaultDebtFields(today: CalendarDate, currency: Currency): DebtFields {
@@ -62,6 +64,7 @@ export function advanceDates<Fields extends Pick<DebtFields, 'startDate' | 'dueD
 export function createDebtFormValues(
   { amountMinor, notes, ...fields }: DebtFields,
   locale: string,
+  today: CalendarDate,
 ): DebtFormValues {
   return {
     ...fields,
@@ -69,5 +72,6 @@ export function createDebtFormValues(
     repaidText: '',
     notes: notes ?? '',
     reminderMessage: fields.reminderMessage ?? '',
+    plan: createPlanFormValues(fields, locale, today),
   };
 }

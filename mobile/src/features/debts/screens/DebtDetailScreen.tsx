@@ -18,6 +18,7 @@ import { DebtSummaryCard } from '../components/detail/DebtSummaryCard';
 import { DetailsSection } from '../components/detail/DetailsSection';
 import { ReminderNotices } from '../components/detail/ReminderNotices';
 import { ReminderSection } from '../components/detail/ReminderSection';
+import { ScheduleSection } from '../components/installments/ScheduleSection';
 import { PaymentsPanel } from '../components/payments/PaymentsPanel';
 
 export function DebtDetailScreen({ route }: ScreenProps<'DebtDetail'>): ReactNode {
@@ -37,6 +38,7 @@ export function DebtDetailScreen({ route }: ScreenProps<'DebtDetail'>): ReactNod
         <DebtSummaryCard debt={debt} />
         <DebtorReplies debt={debt} />
         <ReminderNotices debt={debt} />
+        <ScheduleSection debt={debt} />
         <PaymentsPanel debt={debt} />
         <ReminderSection debt={debt} />
         {debt.status === 'active' && <NoPaymentMethodNotice debt={debt} />}

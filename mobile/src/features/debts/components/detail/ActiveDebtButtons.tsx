@@ -10,6 +10,7 @@ import { useOverlay } from '../../../../shared/ui/overlays/useOverlay';
 import { useDebtActions } from '../../hooks/useDebtActions';
 import { useSendNow, type Wording } from '../../hooks/useSendNow';
 import { useShareActions } from '../../hooks/useShareActions';
+import { RecordPaymentButton } from '../installments/RecordPaymentButton';
 import { SendNowPreview } from '../preview/SendNowPreview';
 
 export function ActiveDebtButtons({ debt }: { debt: Debt }): ReactNode {
@@ -50,7 +51,11 @@ export function ActiveDebtButtons({ debt }: { debt: Debt }): ReactNode {
             isLoading={isSending}
           />
         )}
-        <Button icon="checkmark" label={t('debts.markPaid')} onPress={markPaid} />
+        {debt.installmentPlan ? (
+          <RecordPaymentButton debt={debt} />
+        ) : (
+          <Button icon="checkmark" label={t('debts.markPaid')} onPress={markPaid} />
+        )}
       </ButtonRow>
       <BottomSheet {...previewSheet} title={t('reminders.message.title')}>
         <SendNowPreview debt={debt} disabledReason={disabledReason} onSend={handleSend} />

@@ -13,6 +13,8 @@ export function DebtHeader({ debt }: { debt: Debt }): ReactNode {
   const { editDebt, togglePause, markPaid, cancelDebt, deleteDebt } = useDebtActions(debt);
   const [menu, openMenu] = useOverlay();
   const isOpen = isOpenStatus(debt.status);
+  const hasMarkPaidItem =
+    debt.status === 'claimed' || (debt.status === 'active' && debt.installmentPlan !== null);
 
   return (
     <Header title={t('debts.debt')}>
@@ -26,7 +28,7 @@ export function DebtHeader({ debt }: { debt: Debt }): ReactNode {
         {...menu}
         title={debt.title}
         items={[
-          debt.status === 'claimed' && {
+          hasMarkPaidItem && {
             icon: 'checkmark-circle-outline',
             label: t('debts.markPaid'),
             onPress: markPaid,

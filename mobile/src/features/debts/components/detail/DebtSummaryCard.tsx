@@ -22,6 +22,8 @@ import { Column, Row } from '../../../../shared/ui/Stack';
 import { formatMainAddress } from '../../../debtors/model/formatMainAddress';
 import { useCancellationText } from '../../hooks/useCancellationText';
 import { getDisplayedAmountMinor } from '../../model/debtAmounts';
+import { InstallmentProgress } from '../installments/InstallmentProgress';
+import { NextInstallment } from '../installments/NextInstallment';
 import { RepaymentProgress } from '../payments/RepaymentProgress';
 import { StatusBadge } from '../StatusBadge';
 
@@ -32,6 +34,8 @@ export function DebtSummaryCard({ debt }: { debt: Debt }): ReactNode {
   const debtor = useAppSelector((state) => selectDebtor(state, debt.debtorId));
   const cancellationText = useCancellationText(debt);
   const isPending = useAppSelector((state) => selectIsRecordPending(state, debt.id));
+  const isOpen = isOpenStatus(debt.status);
+  const hasOpenPlan = isOpen && debt.installmentPlan !== null;
 
   return (
     <Panel>
@@ -47,7 +51,11 @@ export function DebtSummaryCard({ debt }: { debt: Debt }): ReactNode {
           <AppText variant="strongBody">{debt.title}</AppText>
           <LargeAmount text={formatMoney(getDisplayedAmountMinor(debt), debt.currency)} />
         </Column>
-        <RepaymentProgress debt={debt} hasCaption />
+        {hasOpenPlan ? (
+          <InstallmentProgress debt={debt} />
+        ) : (
+          <RepaymentProgress debt={debt} hasCaption />
+        )}
         {cancellationText && (
           <AppText variant="subtitle" color="secondaryText">
             {cancellationText}
@@ -56,7 +64,8 @@ export function DebtSummaryCard({ debt }: { debt: Debt }): ReactNode {
         <Row isWrapping>
           <StatusBadge debt={debt} />
           {isPending && <PendingBadge />}
-          {isOpenStatus(debt.status) && (
+          {hasOpenPlan && <NextInstallment debt={debt} />}
+          {isOpen && !hasOpenPlan && (
             <AppText variant="label" color="secondaryText">
               {t('debts.dueOn', { date: formatDay(debt.dueDate) })}
             </AppText>

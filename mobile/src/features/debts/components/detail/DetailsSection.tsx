@@ -26,7 +26,7 @@ export function DetailsSection({ debt }: { debt: Debt }): ReactNode {
       <Panel>
         <LabeledRow
           icon="flag-outline"
-          label={t('debts.dueDate')}
+          label={t(debt.installmentPlan ? 'debts.installments.lastDate' : 'debts.dueDate')}
           value={formatDay(debt.dueDate)}
         />
         <LabeledRow

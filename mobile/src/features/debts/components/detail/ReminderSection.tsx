@@ -30,7 +30,11 @@ export function ReminderSection({ debt }: { debt: Debt }): ReactNode {
         {isOpenStatus(debt.status) && !isRemindedByLender(debt) && (
           <LabeledRow
             icon="paper-plane-outline"
-            label={t('reminders.everyDays', { count: debt.reminderIntervalDays })}
+            label={
+              debt.installmentPlan
+                ? t('reminders.beforeEachInstallment')
+                : t('reminders.everyDays', { count: debt.reminderIntervalDays })
+            }
             value={joinDetails(debt.channels.map((channel) => t(`reminders.channels.${channel}`)))}
           />
         )}

@@ -14,9 +14,15 @@ const MIN_FIELD_WIDTH = 120;
 interface DateFieldsProps {
   form: DebtForm;
   canChangeStartDate: boolean;
+  /** Edits `plan.firstDueDate` in place of `dueDate`. */
+  hasPlan?: boolean;
 }
 
-export function DateFields({ form: { control }, canChangeStartDate }: DateFieldsProps): ReactNode {
+export function DateFields({
+  form: { control },
+  canChangeStartDate,
+  hasPlan,
+}: DateFieldsProps): ReactNode {
   const { t } = useTranslation();
   const cellStyle = {
     flexGrow: 1,
@@ -27,9 +33,12 @@ export function DateFields({ form: { control }, canChangeStartDate }: DateFields
   const startDateController = useController({
     control,
     name: 'startDate',
-    rules: { deps: ['dueDate', 'repaidText'] },
+    rules: { deps: ['dueDate', 'repaidText', 'plan'] },
   });
-  const dueDateController = useController({ control, name: 'dueDate' });
+  const dueDateController = useController({
+    control,
+    name: hasPlan ? 'plan.firstDueDate' : 'dueDate',
+  });
   const loanDate = useWatch({ control, name: 'loanDate' });
 
   /**
@@ -63,7 +72,7 @@ export function DateFields({ form: { control }, canChangeStartDate }: DateFields
       )}
       <View style={cellStyle}>
         <CalendarField
-          label={t('debts.dueDate')}
+          label={t(hasPlan ? 'debts.installments.firstDate' : 'debts.dueDate')}
           value={dueDateController.field.value}
           minimumDate={loanDate ?? startDateController.field.value}
           error={dueDateController.fieldState.error?.message}

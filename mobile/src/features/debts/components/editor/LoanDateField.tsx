@@ -15,7 +15,11 @@ export function LoanDateField({ form: { control } }: { form: DebtForm }): ReactN
   const {
     field: { value, onChange },
     fieldState,
-  } = useController({ control, name: 'loanDate', rules: { deps: ['dueDate', 'repaidText'] } });
+  } = useController({
+    control,
+    name: 'loanDate',
+    rules: { deps: ['dueDate', 'repaidText', 'plan'] },
+  });
 
   return (
     <>

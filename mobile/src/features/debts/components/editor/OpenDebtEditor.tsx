@@ -2,21 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AmountFields } from './AmountFields';
-import { DateFields } from './DateFields';
+import { DatesCard } from './DatesCard';
 import { DebtorField } from './DebtorField';
 import { FixedDebtorField } from './FixedDebtorField';
-import { LoanDateField } from './LoanDateField';
 import { NotesField } from './NotesField';
-import { RecurrenceField } from './RecurrenceField';
 import { ReminderCard } from './ReminderCard';
-import { RepaidField } from './RepaidField';
 import { SaveControls } from './SaveControls';
-import { SeriesLinkField } from './SeriesLinkField';
 import { TitleField } from './TitleField';
 import { EditorScreen } from '../../../../shared/forms/EditorScreen';
 import type { ScreenProps } from '../../../../shared/navigation/routeParams';
-import { selectSeries } from '../../../../shared/offline/account/accountSelectors';
-import { useAppSelector } from '../../../../shared/store/storeHooks';
 import { Card } from '../../../../shared/ui/Card';
 import { SectionTitle } from '../../../../shared/ui/SectionTitle';
 import { AttachmentsPanel } from '../../../attachments/components/AttachmentsPanel';
@@ -28,9 +22,6 @@ export function OpenDebtEditor(props: ScreenProps<'DebtEditor'>): ReactNode {
   const { t } = useTranslation();
   const { form, originalDebt, refusedWrite, draftFiles, setDraftFiles, saveDebt } =
     useDebtEditor(props);
-  const series = useAppSelector((state) =>
-    selectSeries(state, originalDebt?.parentSeriesId ?? null),
-  );
   const isNewDebt = !originalDebt && !refusedWrite;
   const isClaimed = originalDebt?.status === 'claimed';
   const hasPayments = originalDebt && getPaidAmount(originalDebt) !== undefined;
@@ -64,17 +55,12 @@ export function OpenDebtEditor(props: ScreenProps<'DebtEditor'>): ReactNode {
 
         <TitleField form={form} />
       </Card>
-      <SectionTitle icon="calendar-outline" title={t('debts.editor.dates')} />
-      <Card>
-        <DateFields form={form} canChangeStartDate={!isClaimed && !hasPayments} />
-        <LoanDateField form={form} />
-        {isNewDebt && <RepaidField form={form} />}
-        {series ? (
-          <SeriesLinkField series={series} />
-        ) : (
-          <RecurrenceField form={form} isNewDebt={!originalDebt} />
-        )}
-      </Card>
+      <DatesCard
+        form={form}
+        originalDebt={originalDebt}
+        isNewDebt={isNewDebt}
+        canChangeStartDate={!isClaimed && !hasPayments}
+      />
       <ReminderCard form={form} debt={originalDebt} />
       <SectionTitle icon="document-text-outline" title={t('debts.editor.notesAndFiles')} />
       <Card>

@@ -28,7 +28,7 @@ export function ReminderFields({
 }: PropsWithChildren<{ form: DebtForm }>): ReactNode {
   const { t } = useTranslation();
   const context = useAppSelector(selectRuleContext);
-  const debtorId = useWatch({ control, name: 'debtorId' });
+  const [debtorId, hasPlan] = useWatch({ control, name: ['debtorId', 'plan.isEnabled'] });
   const debtor = useAppSelector((state) => selectDebtor(state, debtorId));
   const intervalField = useController({ control, name: 'reminderIntervalDays' }).field;
   const channelsController = useController({ control, name: 'channels' });
@@ -63,7 +63,7 @@ export function ReminderFields({
       {!isSentByLender && (
         <>
           <ChipField
-            label={t('reminders.interval')}
+            label={t(hasPlan ? 'reminders.arrearsInterval' : 'reminders.interval')}
             options={REMINDER_INTERVALS_DAYS.map((count) => ({
               value: count,
               label: t('reminders.days', { count }),
