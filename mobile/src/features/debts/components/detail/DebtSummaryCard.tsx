@@ -10,6 +10,7 @@ import { PendingBadge } from '../../../../shared/offline/components/PendingBadge
 import { selectIsRecordPending } from '../../../../shared/offline/queue/queueSelectors';
 import { useAppSelector } from '../../../../shared/store/storeHooks';
 import { SPACING } from '../../../../shared/theme/metrics';
+import { useLocalTime } from '../../../../shared/time/useLocalTime';
 import { AppText } from '../../../../shared/ui/AppText';
 import { Avatar } from '../../../../shared/ui/Avatar';
 import { Icon } from '../../../../shared/ui/Icon';
@@ -30,7 +31,8 @@ import { StatusBadge } from '../StatusBadge';
 export function DebtSummaryCard({ debt }: { debt: Debt }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatMoney, formatDay, formatInstant } = useFormatters();
+  const { formatMoney, formatDay } = useFormatters();
+  const localTime = useLocalTime();
   const debtor = useAppSelector((state) => selectDebtor(state, debt.debtorId));
   const cancellationText = useCancellationText(debt);
   const isPending = useAppSelector((state) => selectIsRecordPending(state, debt.id));
@@ -76,7 +78,7 @@ export function DebtSummaryCard({ debt }: { debt: Debt }): ReactNode {
         <LabeledRow
           icon="checkmark-done-outline"
           label={t('debts.acknowledged')}
-          value={formatInstant(debt.acknowledgedAt)}
+          value={formatDay(localTime.getLocalDate(debt.acknowledgedAt))}
         />
       )}
     </Panel>

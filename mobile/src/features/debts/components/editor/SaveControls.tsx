@@ -88,6 +88,7 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     minHeight: MIN_TOUCH_SIZE,
     marginVertical: -SPACING.xs,
+    paddingVertical: SPACING.xs,
   },
   summary: { flex: 1 },
 });
