@@ -46,8 +46,14 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const seeded = once(startupEvents, 'seeded');
   let publicUrl = '';
 
+  const app = await createHttpApp({ logging: { level: 'error' } });
+  await app.register(cors, CORS_OPTIONS);
+  app.addHook('onRequest', async () => {
+    await seeded;
+  });
+
   const server = await createServer({
-    app: await createHttpApp({ logging: { level: 'error' } }),
+    app,
     databaseUrl: options.databaseUrl,
     services: { ...fakes.services, receiptOcr: options.receiptOcr, getPublicUrl: () => publicUrl },
     ipRateLimits: {
@@ -56,10 +62,6 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
       pageRequestsPerMinute: 1_000_000,
     },
     jobConcurrency: DEFAULT_JOB_CONCURRENCY,
-  });
-  server.app.register(cors, CORS_OPTIONS);
-  server.app.addHook('onRequest', async () => {
-    await seeded;
   });
 
   const manualJobRunner = createManualJobRunner(

@@ -3,12 +3,12 @@ import { EventEmitter, once } from 'node:events';
 import type { EmailMessage } from '../src/services';
 
 /** An `EmailSender` whose sends hang until `release` is called. */
-export function createBlockingEmailSender() {
+export function createBlockingEmailSender(connectionCount = 1) {
   const events = new EventEmitter();
   const released = once(events, 'release');
   const startedMessages: EmailMessage[] = [];
   return {
-    connectionCount: 1,
+    connectionCount,
     startedMessages,
     release: () => events.emit('release'),
     async sendEmail(message: EmailMessage) {

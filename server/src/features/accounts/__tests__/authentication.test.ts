@@ -34,6 +34,7 @@ describe('sign-up', () => {
         plan: 'free',
         paymentMethods: [],
         pushToken: null,
+        alertEmailsEnabled: true,
         notificationSettings: expect.objectContaining({ viewed: true }),
         utcOffsetMinutes: 60,
         utcOffsetPeriods: expect.arrayContaining([

@@ -10,7 +10,7 @@ import { removeJobsOfOwner } from '../../../jobs/jobQueue';
 import { sendReminders } from '../sendReminders';
 
 async function setUpHangingSends(sendCount = 1) {
-  const emailSender = createBlockingEmailSender();
+  const emailSender = createBlockingEmailSender(sendCount);
   const { server, lender } = await setUpLender({
     services: { emailSender },
     jobConcurrency: sendCount,
