@@ -11,7 +11,7 @@ import { WelcomeScreen } from '../../features/auth/screens/WelcomeScreen';
 import { DebtorEditorScreen } from '../../features/debtors/screens/DebtorEditorScreen';
 import { DebtDetailScreen } from '../../features/debts/screens/DebtDetailScreen';
 import { DebtEditorScreen } from '../../features/debts/screens/DebtEditorScreen';
-import { DebtorDetailScreen } from '../../features/debts/screens/DebtorDetailScreen';
+import { DebtorDetailScreen } from '../../features/ledger/screens/DebtorDetailScreen';
 import { PaymentMethodEditorScreen } from '../../features/paymentMethods/screens/PaymentMethodEditorScreen';
 import { PaymentMethodsScreen } from '../../features/paymentMethods/screens/PaymentMethodsScreen';
 import { PaywallScreen } from '../../features/plans/screens/PaywallScreen';

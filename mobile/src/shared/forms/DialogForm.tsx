@@ -11,6 +11,8 @@ import { ScrollContent } from '../ui/layout/ScrollContent';
 interface DialogFormProps extends PropsWithChildren {
   isDirty: boolean;
   saveLabel?: string;
+  /** Stays visible above the buttons while the fields scroll. */
+  summary?: ReactNode;
   onCancel: () => void;
   onSave: () => void;
 }
@@ -19,6 +21,7 @@ interface DialogFormProps extends PropsWithChildren {
 export function DialogForm({
   isDirty,
   saveLabel,
+  summary,
   onCancel,
   onSave,
   children,
@@ -33,6 +36,7 @@ export function DialogForm({
       <ScrollContent style={styles.scrollView} contentContainerStyle={styles.fields}>
         {children}
       </ScrollContent>
+      {summary}
       <ButtonRow>
         <Button variant="outline" label={t('common.cancel')} onPress={onCancel} />
         <Button label={saveLabel ?? t('common.save')} onPress={onSave} />

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useOpenUrl } from '../../../shared/navigation/useOpenUrl';
-import { RADIUS, SPACING } from '../../../shared/theme/metrics';
-import { useTheme } from '../../../shared/theme/theme';
-import { AppText } from '../../../shared/ui/AppText';
+import { MIN_TOUCH_SIZE } from '../../../shared/theme/metrics';
 import { Tappable } from '../../../shared/ui/controls/Tappable';
-import { Icon, type IconName } from '../../../shared/ui/Icon';
+import type { IconName } from '../../../shared/ui/Icon';
+import { IconTile } from '../../../shared/ui/IconTile';
 import { Row } from '../../../shared/ui/Stack';
 
 interface ShortcutProps {
@@ -18,15 +17,11 @@ interface ShortcutProps {
 }
 
 function Shortcut({ icon, label, url }: ShortcutProps): ReactNode {
-  const backgroundColor = useTheme().palette.accentContainer;
   const openUrl = useOpenUrl();
 
   return (
-    <Tappable onPress={() => openUrl(url)} style={[styles.shortcut, { backgroundColor }]}>
-      <Icon name={icon} color="accentText" />
-      <AppText variant="caption" color="accentText">
-        {label}
-      </AppText>
+    <Tappable aria-label={label} onPress={() => openUrl(url)} style={styles.shortcut}>
+      <IconTile icon={icon} />
     </Tappable>
   );
 }
@@ -36,7 +31,7 @@ export function ContactShortcuts({ debtor: { email, phone } }: { debtor: Debtor 
 
   return (
     (email ?? phone) && (
-      <Row>
+      <Row style={styles.row}>
         {phone && <Shortcut icon="call-outline" label={t('debtors.call')} url={`tel:${phone}`} />}
         {phone && (
           <Shortcut
@@ -54,11 +49,11 @@ export function ContactShortcuts({ debtor: { email, phone } }: { debtor: Debtor 
 }
 
 const styles = StyleSheet.create({
+  row: { gap: 0 },
   shortcut: {
-    flex: 1,
-    alignItems: 'center',
-    gap: 2,
-    paddingVertical: SPACING.sm,
-    borderRadius: RADIUS.panel,
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
   },
 });

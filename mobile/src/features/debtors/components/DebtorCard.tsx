@@ -10,6 +10,7 @@ import { selectDebtorBalances } from '../../../shared/offline/account/accountSel
 import { RecordAvatar } from '../../../shared/offline/components/RecordAvatar';
 import { selectIsRecordPending } from '../../../shared/offline/queue/queueSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
+import { SPACING } from '../../../shared/theme/metrics';
 import { AppText } from '../../../shared/ui/AppText';
 import { Card } from '../../../shared/ui/Card';
 import { Notice } from '../../../shared/ui/feedback/Notice';
@@ -24,16 +25,20 @@ export function DebtorCard({ debtor }: { debtor: Debtor }): ReactNode {
   const { name, email, phone } = debtor;
 
   return (
-    <Card>
-      <Row gap="md">
+    <Card style={styles.card}>
+      <Row gap="md" isWrapping>
         <RecordAvatar name={name} isPending={isPending} />
         <RowText
           title={name}
-          subtitle={(email ?? phone) ? email : t('debtors.noAddress')}
-          caption={phone ? formatPhoneNumber(phone) : undefined}
+          subtitle={phone ? formatPhoneNumber(phone) : (email ?? t('debtors.noAddress'))}
         />
+        <ContactShortcuts debtor={debtor} />
       </Row>
-      <ContactShortcuts debtor={debtor} />
+      {phone && email && (
+        <AppText variant="subtitle" color="secondaryText">
+          {email}
+        </AppText>
+      )}
       {debtor.optedOutChannels.map((channel) => (
         <Notice
           key={channel}
@@ -71,6 +76,7 @@ export function DebtorCard({ debtor }: { debtor: Debtor }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  card: { gap: SPACING.md },
   sums: { alignItems: 'flex-start', justifyContent: 'space-between' },
   amounts: { flexGrow: 1, alignItems: 'flex-end' },
 });

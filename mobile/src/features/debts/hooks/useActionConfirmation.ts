@@ -1,6 +1,7 @@
 import type { Debt } from '@dueleaf/domain';
 import { useTranslation } from 'react-i18next';
 
+import { usePaymentNoticeLabel } from './usePaymentNoticeLabel';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
 import { selectSeries } from '../../../shared/offline/account/accountSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
@@ -8,7 +9,7 @@ import { useConfirmation } from '../../../shared/ui/overlays/useConfirmation';
 
 type RequestActionConfirmation = (
   action: 'mark-paid' | 'cancel' | 'delete',
-  onConfirm: (scope: { applyToSeries: boolean }) => void,
+  onConfirm: (answer: { applyToSeries: boolean; notifyDebtor?: boolean }) => void,
 ) => void;
 
 /**
@@ -19,6 +20,7 @@ export function useActionConfirmation(debt: Debt): RequestActionConfirmation {
   const { t } = useTranslation();
   const { formatMoney, formatDay } = useFormatters();
   const requestConfirmation = useConfirmation();
+  const noticeLabel = usePaymentNoticeLabel([debt]);
   const series = useAppSelector((state) => selectSeries(state, debt.parentSeriesId));
 
   return (action, onConfirm) => {
@@ -35,7 +37,8 @@ export function useActionConfirmation(debt: Debt): RequestActionConfirmation {
       confirmLabel: t(`debts.dialogs.${action}.confirm`),
       cancelLabel: t('debts.dialogs.goBack'),
       isDestructive,
-      onConfirm: () => onConfirm({ applyToSeries: false }),
+      checkboxLabel: action === 'mark-paid' ? noticeLabel : undefined,
+      onConfirm: ({ isChecked }) => onConfirm({ applyToSeries: false, notifyDebtor: isChecked }),
       ...(nextCycleDate && {
         warning: t('series.scope.endWarning', { date: formatDay(nextCycleDate) }),
         confirmLabel: t('series.scope.thisDebt'),

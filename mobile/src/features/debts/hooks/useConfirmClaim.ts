@@ -2,6 +2,7 @@ import type { Debt } from '@dueleaf/domain';
 import { useTranslation } from 'react-i18next';
 
 import { useClaimWarnings } from './useClaimWarnings';
+import { usePaymentNoticeLabel } from './usePaymentNoticeLabel';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
 import { useSubmitWrite } from '../../../shared/offline/queue/useSubmitWrite';
 import { useLocalTime } from '../../../shared/time/useLocalTime';
@@ -22,6 +23,7 @@ export function useConfirmClaim(
   const submitWrite = useSubmitWrite();
   const warnings = useClaimWarnings(debt, claim);
   const { shares, confirmedMinor, matchingPayment } = claim;
+  const noticeLabel = usePaymentNoticeLabel(shares.map((share) => share.debt));
   const name = debt.debtorName;
   const amount = formatMoney(confirmedMinor, debt.currency);
 
@@ -38,13 +40,14 @@ export function useConfirmClaim(
       : t('debts.dialogs.confirmSeveral', { name, amount, titles: closedTitles.join(', ') });
   }
 
-  function submitConfirmation(): void {
+  function submitConfirmation(notifyDebtor: boolean): void {
     submitWrite({
       type: 'changeDebtStatus',
       recordId: debt.id,
       action: 'confirm',
       claimedAt: debt.claimedAt,
       paidDate: getToday(),
+      notifyDebtor,
       expected: { ...getShownBalance(debt), ...getShownReplies(debt) },
       expectedTotalMinor: debt.claimTotalMinor === null ? undefined : confirmedMinor,
     });
@@ -57,7 +60,8 @@ export function useConfirmClaim(
       warning: warnings.length > 0 ? warnings.join('\n\n') : undefined,
       confirmLabel: t('debts.dialogs.confirm.confirm'),
       cancelLabel: t('debts.dialogs.goBack'),
-      onConfirm: submitConfirmation,
+      checkboxLabel: noticeLabel,
+      onConfirm: ({ isChecked }) => submitConfirmation(isChecked),
       ...(matchingPayment && {
         title: t('debts.dialogs.secondPayment.title'),
         message: t('debts.dialogs.secondPayment.message', {

@@ -31,12 +31,13 @@ export function useDebtActions(debt: Debt): DebtActions {
     requestEditScope({ type: 'updateDebt', recordId, fields, expected }, submitWrite);
   }
 
-  function submitPayment(): void {
+  function submitPayment({ notifyDebtor }: { notifyDebtor?: boolean }): void {
     submitWrite({
       type: 'changeDebtStatus',
       recordId,
       action: 'mark-paid',
       paidDate: getToday(),
+      notifyDebtor,
       expected: getShownBalance(debt),
     });
   }

@@ -1,31 +1,36 @@
 import {
-  type CalendarDate,
   createPaymentSchema,
+  type Currency,
+  currencySchema,
   type Debt,
-  isPaidBeforeLoan,
+  parseAmount,
+  type PaymentFields,
+  paymentKindSchema,
 } from '@dueleaf/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { useActionConfirmation } from './useActionConfirmation';
+import { formatAmountError } from '../../../shared/forms/amountText';
 import { TRANSLATED_ERROR_TYPE } from '../../../shared/forms/TextField';
 import { useAmountInput } from '../../../shared/forms/useAmountInput';
-import { useFormatters } from '../../../shared/i18n/useFormatters';
-import { useRuleContext } from '../../../shared/offline/account/useRuleContext';
-import { useSubmitWrite } from '../../../shared/offline/queue/useSubmitWrite';
-import type { QueuedWrite, Write } from '../../../shared/offline/queue/writes';
-import { useServices } from '../../../shared/services/useServices';
+import { useInputLocale } from '../../../shared/i18n/useInputLocale';
+import { selectUser } from '../../../shared/offline/account/accountSelectors';
+import type { WriteOfType } from '../../../shared/offline/queue/writes';
+import { useAppSelector } from '../../../shared/store/storeHooks';
 import { useLocalTime } from '../../../shared/time/useLocalTime';
-import { getPaymentValues } from '../model/shownValues';
+import { listWaitingClaims } from '../model/claimSummary';
 
 /** The `claimDebtId` of a payment that answers no claim. */
 export const NO_CLAIM_ID = 'none';
 
 const formSchema = z.object({
   amountText: z.string(),
+  kind: paymentKindSchema,
+  hasReceivedAmount: z.boolean(),
+  receivedAmountText: z.string(),
+  receivedCurrency: currencySchema,
   /** Null means the date on which Save is pressed. */
   paidDate: z.string().nullable(),
   /** Whether a `paidDate` before the loan becomes the debt's `loanDate`. */
@@ -33,98 +38,115 @@ const formSchema = z.object({
   /** The id of the debt whose claim the payment answers. Empty until the lender has chosen. */
   claimDebtId: z.string(),
   note: createPaymentSchema.shape.note.unwrap(),
+  notifyDebtor: z.boolean(),
 });
 
-type PaymentValues = z.output<typeof formSchema>;
+export type PaymentValues = z.output<typeof formSchema>;
 export type PaymentFormState = UseFormReturn<z.input<typeof formSchema>, unknown, PaymentValues>;
+export type EnteredPayment = Pick<WriteOfType<'createPayment'>, 'fields' | 'claimedAt'>;
 
 interface PaymentFormOptions {
-  debt: Debt;
-  /** One debt for each waiting claim that the payment could answer. */
-  claims: Debt[];
-  refusedWrite?: QueuedWrite & { type: 'createPayment' };
-  onSaved: () => void;
+  currency: Currency;
+  /** The debtor's debts, which are searched for waiting claims. */
+  debtorDebts: Debt[];
+  initialFields: Partial<PaymentFields>;
 }
 
-export function usePaymentForm({ debt, claims, refusedWrite, onSaved }: PaymentFormOptions): {
+/** The fields that a payment on one debt and a lump sum have in common. */
+export function usePaymentForm({ currency, debtorDebts, initialFields }: PaymentFormOptions): {
   form: PaymentFormState;
-  isBeforeLoan: (paidDate: CalendarDate | null) => boolean;
-  submitPayment: (values: PaymentValues) => void;
+  /** One debt for each waiting claim that the payment could answer. */
+  claims: Debt[];
+  showError: (name: keyof PaymentValues, message: string) => void;
+  /** Shows the first error and returns null if `values` are invalid. */
+  readPayment: (values: PaymentValues, canNotify: boolean) => EnteredPayment | null;
 } {
   const { t } = useTranslation();
-  const { generateUuid } = useServices();
   const { getToday } = useLocalTime();
-  const { formatMoney } = useFormatters();
   const { getInitialText, readAmount } = useAmountInput();
-  const getRuleContext = useRuleContext();
-  const submitWrite = useSubmitWrite();
-  const requestActionConfirmation = useActionConfirmation(debt);
-  const isSavedRef = useRef(false);
+  const locale = useInputLocale();
+  const { homeCurrency } = useAppSelector(selectUser);
+  const foreignCurrency = homeCurrency === 'EUR' ? 'USD' : 'EUR';
+  const initialReceivedCurrency =
+    initialFields.receivedCurrency ?? (currency === homeCurrency ? foreignCurrency : homeCurrency);
 
   const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
-      amountText: getInitialText(refusedWrite?.fields.amountMinor ?? 0, debt.currency),
-      paidDate: refusedWrite?.fields.paidDate ?? null,
+      amountText: getInitialText(initialFields.amountMinor ?? 0, currency),
+      kind: initialFields.kind ?? 'money',
+      hasReceivedAmount: Boolean(initialFields.receivedAmountMinor),
+      receivedAmountText: getInitialText(
+        initialFields.receivedAmountMinor ?? 0,
+        initialReceivedCurrency,
+      ),
+      receivedCurrency: initialReceivedCurrency,
+      paidDate: initialFields.paidDate ?? null,
       movesLoanDate: false,
-      claimDebtId: claims.length > 0 ? '' : NO_CLAIM_ID,
-      note: refusedWrite?.fields.note ?? '',
+      claimDebtId: '',
+      note: initialFields.note ?? '',
+      notifyDebtor: initialFields.notifyDebtor ?? true,
     },
   });
 
-  function isBeforeLoan(paidDate: CalendarDate | null): boolean {
-    return paidDate !== null && isPaidBeforeLoan(debt, paidDate, getRuleContext());
-  }
+  const isWriteOff = useWatch({ control: form.control, name: 'kind' }) === 'write_off';
+  const claims = isWriteOff
+    ? []
+    : listWaitingClaims(debtorDebts).filter((debt) => debt.currency === currency);
 
   function showError(name: keyof PaymentValues, message: string): void {
     form.setError(name, { type: TRANSLATED_ERROR_TYPE, message });
   }
 
-  function submitPayment(values: PaymentValues): void {
-    const amountMinor = readAmount(form, debt.currency);
-    if (amountMinor === null) {
-      return;
+  function readReceivedAmount({
+    kind,
+    hasReceivedAmount,
+    receivedAmountText,
+    receivedCurrency,
+  }: PaymentValues): Pick<PaymentFields, 'receivedAmountMinor' | 'receivedCurrency'> | null {
+    if (kind !== 'money' || !hasReceivedAmount) {
+      return {};
     }
 
-    if (amountMinor > debt.outstandingMinor) {
-      const amount = formatMoney(debt.outstandingMinor, debt.currency);
-      showError('amountText', t('payments.tooLarge', { amount }));
-    } else if (!values.claimDebtId) {
+    const amount = parseAmount(receivedAmountText, receivedCurrency, locale);
+    if (amount.ok && receivedCurrency !== currency) {
+      return { receivedAmountMinor: amount.amountMinor, receivedCurrency };
+    }
+
+    showError(
+      'receivedAmountText',
+      amount.ok
+        ? t('payments.received.sameCurrency', { currency })
+        : formatAmountError(amount, receivedCurrency, t),
+    );
+    return null;
+  }
+
+  function readPayment(values: PaymentValues, canNotify: boolean): EnteredPayment | null {
+    const amountMinor = readAmount(form, currency);
+    const receivedAmount = readReceivedAmount(values);
+    if (amountMinor === null || receivedAmount === null) {
+      return null;
+    }
+
+    const claim = claims.find(({ id }) => id === values.claimDebtId);
+    if (claims.length > 0 && !claim && values.claimDebtId !== NO_CLAIM_ID) {
       showError('claimDebtId', t('payments.claim.required'));
-    } else if (isBeforeLoan(values.paidDate) && !values.movesLoanDate) {
-      showError('paidDate', t('errors.paid_date_before_loan'));
-    } else if (amountMinor === debt.outstandingMinor) {
-      requestActionConfirmation('mark-paid', () => savePayment(amountMinor, values));
-    } else {
-      savePayment(amountMinor, values);
+      return null;
     }
+
+    return {
+      fields: {
+        amountMinor,
+        ...receivedAmount,
+        kind: values.kind,
+        paidDate: values.paidDate ?? getToday(),
+        note: values.note,
+        notifyDebtor: canNotify && values.notifyDebtor,
+      },
+      claimedAt: claim?.claimedAt,
+    };
   }
 
-  function savePayment(amountMinor: number, { paidDate, claimDebtId, note }: PaymentValues): void {
-    const payment: Write = {
-      type: 'createPayment',
-      recordId: refusedWrite?.recordId ?? generateUuid(),
-      debtId: debt.id,
-      fields: { amountMinor, paidDate: paidDate ?? getToday(), note },
-      claimedAt: claims.find(({ id }) => id === claimDebtId)?.claimedAt,
-      expected: getPaymentValues(debt, amountMinor),
-    };
-    const loanDateEdit: Write = {
-      type: 'updateDebt',
-      recordId: debt.id,
-      fields: { loanDate: paidDate },
-      expected: { loanDate: debt.loanDate },
-    };
-
-    // The first write takes the queue position of `refusedWrite`, so the edit precedes the payment.
-    const replacedKey = refusedWrite?.idempotencyKey;
-    isSavedRef.current ||= isBeforeLoan(paidDate)
-      ? submitWrite(loanDateEdit, replacedKey) && submitWrite(payment)
-      : submitWrite(payment, replacedKey);
-    if (isSavedRef.current) {
-      onSaved();
-    }
-  }
-
-  return { form, isBeforeLoan, submitPayment };
+  return { form, claims, showError, readPayment };
 }

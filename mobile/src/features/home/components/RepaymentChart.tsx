@@ -2,7 +2,7 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { MonthBars, CHART_SERIES_COLORS, CHART_SERIES_NAMES } from './MonthBars';
+import { CHART_SERIES_COLORS, CHART_SERIES_NAMES, MonthBars } from './MonthBars';
 import { formatDateTime } from '../../../shared/i18n/formatDateTime';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
 import { useLocale } from '../../../shared/i18n/useLocale';
@@ -13,6 +13,7 @@ import { AppText } from '../../../shared/ui/AppText';
 import { Card } from '../../../shared/ui/Card';
 import { SectionTitle } from '../../../shared/ui/SectionTitle';
 import { Column, Row } from '../../../shared/ui/Stack';
+import { usePaymentTexts } from '../../debts/hooks/usePaymentTexts';
 import { useCurrencyConversion } from '../hooks/useCurrencyConversion';
 import { sumByMonth } from '../model/monthlyTotals';
 
@@ -22,10 +23,16 @@ export function RepaymentChart(): ReactNode {
   const locale = useLocale();
   const { today } = useLocalTime();
   const { formatMoney } = useFormatters();
+  const { describeKindSums } = usePaymentTexts();
   const account = useAppSelector(selectAccount);
   const totals = useMemo(() => sumByMonth(account, today), [account, today]);
   const conversion = useCurrencyConversion(
-    totals.flatMap(({ lent, repaid }) => [...lent, ...repaid]),
+    totals.flatMap(({ lent, repaid, offset, forgiven }) => [
+      ...lent,
+      ...repaid,
+      ...offset,
+      ...forgiven,
+    ]),
   );
 
   if (conversion.status !== 'available') {
@@ -38,6 +45,14 @@ export function RepaymentChart(): ReactNode {
   }));
   const maxMinor = Math.max(1, ...months.flatMap(({ lent, repaid }) => [lent, repaid]));
   const { homeCurrency } = account.user;
+  const nonMoneyText = describeKindSums(
+    {
+      money: 0,
+      offset: conversion.convertToHomeMinor(totals.flatMap(({ offset }) => offset)),
+      write_off: conversion.convertToHomeMinor(totals.flatMap(({ forgiven }) => forgiven)),
+    },
+    homeCurrency,
+  );
 
   return (
     <>
@@ -67,6 +82,11 @@ export function RepaymentChart(): ReactNode {
             <MonthBars key={month.name} month={month} currency={homeCurrency} maxMinor={maxMinor} />
           ))}
         </Row>
+        {nonMoneyText !== '' && (
+          <AppText variant="subtitle" color="secondaryText">
+            {t('home.chart.nonMoney', { details: nonMoneyText })}
+          </AppText>
+        )}
         {conversion.excludedCurrencies.length > 0 && (
           <AppText variant="subtitle" color="secondaryText">
             {t('home.conversion.excluded', {

@@ -4,6 +4,7 @@ import {
   type CalendarDate,
   type Debt,
   type Payment,
+  type PaymentKind,
   sumByCurrency,
 } from '@dueleaf/domain';
 
@@ -14,14 +15,21 @@ const MONTH_COUNT = 6;
 interface MonthlyTotal {
   firstDay: CalendarDate;
   lent: Balance[];
+  /** Only payments of money. */
   repaid: Balance[];
+  offset: Balance[];
+  forgiven: Balance[];
 }
 
 function getFirstDayOfMonth(date: CalendarDate): CalendarDate {
   return `${date.slice(0, 7)}-01`;
 }
 
-/** Sums what was lent and repaid in each of the six months up to `today`, oldest first. */
+function sumPaymentsOfKind(payments: Payment[], kind: PaymentKind): Balance[] {
+  return sumByCurrency(payments.filter((payment) => payment.kind === kind));
+}
+
+/** Sums what was lent and settled in each of the six months up to `today`, oldest first. */
 export function sumByMonth(
   { debts, payments }: { debts: Record<string, Debt>; payments: Record<string, Payment> },
   today: CalendarDate,
@@ -34,12 +42,15 @@ export function sumByMonth(
   return Array.from({ length: MONTH_COUNT }, (_, index) => {
     const firstDay = addMonths(getFirstDayOfMonth(today), index + 1 - MONTH_COUNT);
     const month = firstDay.slice(0, 7);
+    const monthPayments = repayments.filter((payment) => payment.paidDate.startsWith(month));
     return {
       firstDay,
       lent: sumByCurrency(
         loans.filter((debt) => (debt.loanDate ?? debt.startDate).startsWith(month)),
       ),
-      repaid: sumByCurrency(repayments.filter((payment) => payment.paidDate.startsWith(month))),
+      repaid: sumPaymentsOfKind(monthPayments, 'money'),
+      offset: sumPaymentsOfKind(monthPayments, 'offset'),
+      forgiven: sumPaymentsOfKind(monthPayments, 'write_off'),
     };
   });
 }

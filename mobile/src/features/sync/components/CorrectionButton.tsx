@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { UploadTargetSheet } from './UploadTargetSheet';
 import { FormDialog } from '../../../shared/forms/FormDialog';
-import { selectDebt } from '../../../shared/offline/account/accountSelectors';
+import { selectDebt, selectDebtor } from '../../../shared/offline/account/accountSelectors';
 import type { QueuedWrite } from '../../../shared/offline/queue/writes';
 import type { Correction } from '../../../shared/offline/writeTypes/WriteType';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { Button } from '../../../shared/ui/controls/Button';
 import { useOverlay } from '../../../shared/ui/overlays/useOverlay';
 import { PaymentForm } from '../../debts/components/payments/PaymentForm';
+import { LumpSumForm } from '../../ledger/components/LumpSumForm';
 
 interface CorrectionButtonProps {
   correction: Correction & { draft: QueuedWrite };
@@ -24,6 +25,9 @@ export function CorrectionButton({
   const [overlay, openOverlay] = useOverlay();
   const debt = useAppSelector((state) =>
     draft.type === 'createPayment' ? selectDebt(state, draft.debtId) : undefined,
+  );
+  const debtor = useAppSelector((state) =>
+    draft.type === 'createLumpSum' ? selectDebtor(state, draft.debtorId) : undefined,
   );
 
   function openForm(): void {
@@ -42,6 +46,11 @@ export function CorrectionButton({
       {draft.type === 'createPayment' && debt && (
         <FormDialog {...overlay} title={t('payments.record')}>
           <PaymentForm debt={debt} refusedWrite={draft} onClose={overlay.onClose} />
+        </FormDialog>
+      )}
+      {draft.type === 'createLumpSum' && debtor && (
+        <FormDialog {...overlay} title={t('payments.gotPaid')}>
+          <LumpSumForm debtor={debtor} refusedWrite={draft} onClose={overlay.onClose} />
         </FormDialog>
       )}
     </>

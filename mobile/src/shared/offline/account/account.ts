@@ -5,6 +5,7 @@ import {
   type DebtorRecords,
   hasOpenDebtLimit,
   isOpenStatus,
+  type Payment,
   type PaymentWithDebt,
   type Plan,
   type Series,
@@ -67,13 +68,23 @@ export function getStatusActionRecords(account: Account, debtId: string): Status
   };
 }
 
-/** Lists the payment `paymentId` and the other shares of its lump sum. */
-export function listLumpSumShares(
-  { debts, payments }: Account,
-  paymentId: string,
+/** Omits a payment whose debt a queued write has deleted. */
+export function joinPaymentsWithDebts(
+  payments: Payment[],
+  debts: Account['debts'],
 ): PaymentWithDebt[] {
-  const { lumpSumId } = getRecord(payments, paymentId);
-  return Object.values(payments)
-    .filter((payment) => payment.id === paymentId || (lumpSumId && payment.lumpSumId === lumpSumId))
-    .map((payment) => ({ payment, debt: getRecord(debts, payment.debtId) }));
+  return payments.flatMap((payment) => {
+    const debt = debts[payment.debtId];
+    return debt ? [{ payment, debt }] : [];
+  });
+}
+
+/** Lists all shares of a lump sum. `id` is its `lumpSumId` or the id of one of its payments. */
+export function listLumpSumShares({ debts, payments }: Account, id: string): PaymentWithDebt[] {
+  const lumpSumId = payments[id]?.lumpSumId ?? id;
+  const shares = Object.values(payments).filter(
+    (payment) => (payment.lumpSumId ?? payment.id) === lumpSumId,
+  );
+
+  return shares.length > 0 ? joinPaymentsWithDebts(shares, debts) : throwNotFound('payment', id);
 }

@@ -63,6 +63,16 @@ export type Write = { recordId: string } & (
       debtId: string;
       fields: Omit<PaymentFields, 'id'> & Pick<Payment, 'paidDate' | 'note'>;
     } & Pick<CreatePaymentRequest, 'claimedAt' | 'expected'>)
+  | {
+      type: 'createLumpSum';
+      debtorId: string;
+      fields: Omit<PaymentFields, 'id'> & Pick<Payment, 'currency' | 'paidDate' | 'note'>;
+      /** `title` is shown in the list of unsent changes, and is not sent. */
+      allocations: ({ debtId: string; title: string; amountMinor: number } & DebtActionRequest)[];
+      /** Whether the lender has entered `allocations`, so that a correction starts with them. */
+      isAllocationCustom: boolean;
+      claimedAt?: Instant | null;
+    }
   | { type: 'deletePayment'; debtId: string }
   | ({ type: 'createDebtBatch'; source: BatchSource } & BatchContent)
   | ({ type: 'createReceiptDebts'; receipt: ReceiptContent } & BatchContent)

@@ -3,6 +3,7 @@ import { DEBT_BATCH, RECEIPT_SPLIT } from './debtBatchWriteTypes';
 import { DEBT_CREATION } from './debtCreationWriteTypes';
 import { DEBTOR_CREATION, DEBTOR_DELETION, DEBTOR_EDIT } from './debtorWriteTypes';
 import { DEBT_DELETION, DEBT_EDIT, DISPUTE_DISMISSAL, STATUS_ACTION } from './debtWriteTypes';
+import { LUMP_SUM_CREATION } from './lumpSumWriteType';
 import { PAYMENT_CREATION, PAYMENT_DELETION } from './paymentWriteTypes';
 import { DEBT_SHARE, FAILURE_DISMISSAL } from './reminderWriteTypes';
 import { SERIES_EDIT } from './seriesWriteTypes';
@@ -26,6 +27,7 @@ const WRITE_TYPES: { [Type in Write['type']]: WriteType<Type> } = {
   dismissFailure: FAILURE_DISMISSAL,
   deleteDebt: DEBT_DELETION,
   createPayment: PAYMENT_CREATION,
+  createLumpSum: LUMP_SUM_CREATION,
   deletePayment: PAYMENT_DELETION,
   createAttachment: ATTACHMENT_CREATION,
   deleteAttachment: ATTACHMENT_DELETION,

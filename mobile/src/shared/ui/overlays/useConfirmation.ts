@@ -7,7 +7,9 @@ export interface Confirmation {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
-  onConfirm: () => void;
+  /** Shows a checkbox that starts ticked. Without one, `isChecked` is false. */
+  checkboxLabel?: string;
+  onConfirm: (answer: { isChecked: boolean }) => void;
   /** A second answer, for a question that has two besides going back. */
   alternative?: { label: string; onConfirm: () => void };
 }

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@dueleaf/domain';
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { CalendarField } from '../../../../shared/forms/CalendarField';
@@ -9,9 +9,10 @@ import { useLocalTime } from '../../../../shared/time/useLocalTime';
 import { Checkbox } from '../../../../shared/ui/controls/Checkbox';
 import type { PaymentFormState } from '../../hooks/usePaymentForm';
 
-interface PaidDateFieldProps {
+export interface PaidDateFieldProps {
   form: PaymentFormState;
-  isBeforeLoan: (paidDate: CalendarDate) => boolean;
+  /** Absent if the form cannot change a `loanDate`. */
+  isBeforeLoan?: (paidDate: CalendarDate) => boolean;
 }
 
 /** For a `paidDate` before the loan, it offers to make that date the debt's `loanDate`. */
@@ -25,18 +26,19 @@ export function PaidDateField({ form: { control }, isBeforeLoan }: PaidDateField
     name: 'movesLoanDate',
     rules: { deps: 'paidDate' },
   }).field;
+  const kind = useWatch({ control, name: 'kind' });
   const paidDate = field.value ?? today;
 
   return (
     <>
       <CalendarField
-        label={t('payments.paidDate')}
+        label={t(kind === 'money' ? 'payments.paidDate' : 'payments.date')}
         error={fieldState.error?.message}
         value={paidDate}
         maximumDate={today}
         onSelect={field.onChange}
       />
-      {isBeforeLoan(paidDate) && (
+      {isBeforeLoan?.(paidDate) && (
         <Checkbox
           label={t('payments.moveLoanDate', { date: formatDay(paidDate) })}
           isChecked={loanDateField.value}

@@ -3,17 +3,14 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ClaimChoiceField } from './ClaimChoiceField';
-import { PaidDateField } from './PaidDateField';
+import { PaymentDetailFields } from './PaymentDetailFields';
+import { PaymentNoticeField } from './PaymentNoticeField';
 import { AmountField } from '../../../../shared/forms/AmountField';
 import { DialogForm } from '../../../../shared/forms/DialogForm';
-import { TextField } from '../../../../shared/forms/TextField';
 import { useFormatters } from '../../../../shared/i18n/useFormatters';
-import { selectDebtsOfDebtor } from '../../../../shared/offline/account/accountSelectors';
 import { RefusalNotice } from '../../../../shared/offline/components/RefusalNotice';
 import type { QueuedWrite } from '../../../../shared/offline/queue/writes';
-import { useAppSelector } from '../../../../shared/store/storeHooks';
-import { usePaymentForm } from '../../hooks/usePaymentForm';
-import { listWaitingClaims } from '../../model/claimSummary';
+import { useDebtPayment } from '../../hooks/useDebtPayment';
 
 interface PaymentFormProps {
   debt: Debt;
@@ -28,15 +25,10 @@ export function PaymentForm({
 }: PaymentFormProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const debtorDebts = useAppSelector((state) => selectDebtsOfDebtor(state, currentDebt.debtorId));
-  // Both are fixed at mount, so that a poll cannot change the meaning of what has been entered.
+  // Fixed at mount, so that a poll cannot change the meaning of what has been entered.
   const [debt] = useState(currentDebt);
-  const [claims] = useState(() =>
-    listWaitingClaims(debtorDebts).filter(({ currency }) => currency === debt.currency),
-  );
-  const { form, isBeforeLoan, submitPayment } = usePaymentForm({
+  const { form, claims, noticeLabel, isBeforeLoan, submitPayment } = useDebtPayment({
     debt,
-    claims,
     refusedWrite,
     onSaved: onClose,
   });
@@ -57,17 +49,13 @@ export function PaymentForm({
         })}
         currency={debt.currency}
         autoFocus
+        selectTextOnFocus
       />
       {claims.length > 0 && (
         <ClaimChoiceField form={form} debtorName={debt.debtorName} claims={claims} />
       )}
-      <PaidDateField form={form} isBeforeLoan={isBeforeLoan} />
-      <TextField
-        control={form.control}
-        name="note"
-        label={t('payments.note')}
-        invalidMessage={t('payments.invalidNote')}
-      />
+      {noticeLabel && <PaymentNoticeField form={form} label={noticeLabel} />}
+      <PaymentDetailFields form={form} isBeforeLoan={isBeforeLoan} />
     </DialogForm>
   );
 }

@@ -1,67 +1,35 @@
-import {
-  type Debt,
-  isUnpaidStatus,
-  listDeletedShares,
-  type Payment,
-  sumAmounts,
-} from '@dueleaf/domain';
+import { type Debt, isUnpaidStatus, type Payment } from '@dueleaf/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../../../shared/i18n/useFormatters';
-import { listLumpSumShares } from '../../../../shared/offline/account/account';
-import { selectAccount } from '../../../../shared/offline/account/accountSelectors';
-import { useSubmitWrite } from '../../../../shared/offline/queue/useSubmitWrite';
-import { useAppSelector, useAppStore } from '../../../../shared/store/storeHooks';
+import { useAppSelector } from '../../../../shared/store/storeHooks';
 import { joinDetails } from '../../../../shared/text/joinDetails';
 import { AppText } from '../../../../shared/ui/AppText';
 import { SquareButton } from '../../../../shared/ui/controls/SquareButton';
 import { IconTile } from '../../../../shared/ui/IconTile';
 import { ListRow } from '../../../../shared/ui/lists/ListRow';
-import { useConfirmation } from '../../../../shared/ui/overlays/useConfirmation';
 import { Column } from '../../../../shared/ui/Stack';
+import { useDeletePayments } from '../../hooks/useDeletePayments';
+import { usePaymentTexts } from '../../hooks/usePaymentTexts';
+import { PAYMENT_KIND_APPEARANCE } from '../../model/paymentKinds';
 
 export function PaymentRow({ payment, debt }: { payment: Payment; debt: Debt }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney, formatRelativeDay } = useFormatters();
-  const requestConfirmation = useConfirmation();
-  const submitWrite = useSubmitWrite();
-  const store = useAppStore();
+  const { describeKind } = usePaymentTexts();
+  const deletePayments = useDeletePayments();
   const isPending = useAppSelector((state) => !(payment.id in state.cache.records.payments));
   const amount = formatMoney(payment.amountMinor, payment.currency);
-
-  function confirmDeletion(): void {
-    const shares = listLumpSumShares(selectAccount(store.getState()), payment.id);
-    const deletedPayments = listDeletedShares(shares, payment.id).map((share) => share.payment);
-    const values = {
-      name: debt.debtorName,
-      amount: formatMoney(sumAmounts(deletedPayments), payment.currency),
-    };
-
-    requestConfirmation({
-      title: t('payments.deleteDialog.title'),
-      message: t(
-        `payments.deleteDialog.${deletedPayments.length > 1 ? 'severalDebts' : 'message'}`,
-        values,
-      ),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-      onConfirm: () =>
-        submitWrite({ type: 'deletePayment', recordId: payment.id, debtId: debt.id }),
-    });
-  }
+  const appearance = PAYMENT_KIND_APPEARANCE[payment.kind];
 
   return (
     <ListRow>
-      {isPending ? (
-        <IconTile icon="time-outline" tone="neutral" />
-      ) : (
-        <IconTile icon="arrow-down-outline" tone="success" />
-      )}
+      {isPending ? <IconTile icon="time-outline" tone="neutral" /> : <IconTile {...appearance} />}
       <Column isFlexible>
         <AppText
           variant="smallAmount"
-          color={isPending ? 'secondaryText' : 'success'}
+          color={isPending ? 'secondaryText' : appearance.tone}
           maxFontSizeMultiplier={1.4}
         >
           {amount}
@@ -69,6 +37,7 @@ export function PaymentRow({ payment, debt }: { payment: Payment; debt: Debt }):
         <AppText variant="subtitle" color="secondaryText">
           {joinDetails([
             formatRelativeDay(payment.paidDate),
+            describeKind(payment),
             payment.note,
             isPending && t('sync.pending'),
           ])}
@@ -77,8 +46,8 @@ export function PaymentRow({ payment, debt }: { payment: Payment; debt: Debt }):
       {isUnpaidStatus(debt.status) && (
         <SquareButton
           icon="trash-outline"
-          label={t('payments.delete', { amount })}
-          onPress={confirmDeletion}
+          label={t(`payments.deleteLabels.${payment.kind}`, { amount })}
+          onPress={() => deletePayments([payment])}
         />
       )}
     </ListRow>

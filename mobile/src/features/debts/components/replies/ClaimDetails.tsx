@@ -12,12 +12,14 @@ import { AppText } from '../../../../shared/ui/AppText';
 import { Icon } from '../../../../shared/ui/Icon';
 import { Column, Row } from '../../../../shared/ui/Stack';
 import { useClaimWarnings } from '../../hooks/useClaimWarnings';
+import { usePaymentTexts } from '../../hooks/usePaymentTexts';
 import type { ClaimSummary } from '../../model/claimSummary';
 
 /** What the lender needs to know before answering `claim`. */
 export function ClaimDetails({ debt, claim }: { debt: Debt; claim: ClaimSummary }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney, formatDay, formatRelativeDay } = useFormatters();
+  const { describeKind } = usePaymentTexts();
   const debts = useAppSelector((state) => selectAccount(state).debts);
   const warnings = useClaimWarnings(debt, claim);
   const { shares, recentPayments, matchingPayment } = claim;
@@ -41,13 +43,14 @@ export function ClaimDetails({ debt, claim }: { debt: Debt; claim: ClaimSummary 
           }),
     amount: formatMoney(amountMinor, debt.currency),
   }));
-  const paymentRows = recentPayments.map(({ id, paidDate, payments, amountMinor, currency }) => ({
-    id,
+  const paymentRows = recentPayments.map((lumpSum) => ({
+    id: lumpSum.id,
     label: joinDetails([
-      formatRelativeDay(paidDate),
-      payments.map(({ debtId }) => debts[debtId]?.title).join(', '),
+      formatRelativeDay(lumpSum.paidDate),
+      describeKind(lumpSum),
+      lumpSum.payments.map(({ debtId }) => debts[debtId]?.title).join(', '),
     ]),
-    amount: formatMoney(amountMinor, currency),
+    amount: formatMoney(lumpSum.amountMinor, lumpSum.currency),
   }));
 
   return (

@@ -1,0 +1,95 @@
+import {
+  sumAmounts,
+  allocateAmount,
+  type Debt,
+  type DebtShare,
+  parseAmount,
+} from '@dueleaf/domain';
+
+import { formatInitialAmountText } from '../../../shared/forms/amountText';
+import { sumUnpaidDebts } from '../../../shared/offline/account/unpaidBalances';
+
+/** The text of each debt's share, by debt id. A missing, empty or zero text means no share. */
+export type ShareTexts = Record<string, string>;
+
+interface AllocationProblem {
+  type: 'excess' | 'unallocated' | 'overallocated' | 'invalidShare';
+  /** The difference or, for `invalidShare`, the largest valid share. */
+  amountMinor: number;
+  /** The title of the debt that has an `invalidShare`. */
+  title?: string;
+}
+
+export interface EnteredAllocation {
+  shares: DebtShare[];
+  problem: AllocationProblem | null;
+}
+
+const ZERO_PATTERN = /^[0\s.,]*$/;
+
+/** Returns a text for each of `debts`, which is empty if it has no share. */
+export function formatShareTexts(
+  debts: readonly Debt[],
+  shares: { debtId: string; amountMinor: number }[],
+  locale: string,
+): ShareTexts {
+  const amountsByDebtId = new Map(shares.map(({ debtId, amountMinor }) => [debtId, amountMinor]));
+  return Object.fromEntries(
+    debts.map(({ id, currency }) => [
+      id,
+      formatInitialAmountText(amountsByDebtId.get(id) ?? 0, currency, locale),
+    ]),
+  );
+}
+
+function readCustomShares(
+  debts: readonly Debt[],
+  amountMinor: number,
+  shareTexts: ShareTexts,
+  locale: string,
+): EnteredAllocation {
+  const shares: DebtShare[] = [];
+  for (const debt of debts) {
+    const text = shareTexts[debt.id] ?? '';
+    if (ZERO_PATTERN.test(text)) {
+      continue;
+    }
+
+    const share = parseAmount(text, debt.currency, locale);
+    if (!share.ok || share.amountMinor > debt.outstandingMinor) {
+      return {
+        shares: [],
+        problem: { type: 'invalidShare', amountMinor: debt.outstandingMinor, title: debt.title },
+      };
+    }
+    shares.push({ debt, amountMinor: share.amountMinor });
+  }
+
+  const differenceMinor = amountMinor - sumAmounts(shares);
+  const type = differenceMinor > 0 ? 'unallocated' : 'overallocated';
+  return {
+    shares,
+    problem: differenceMinor === 0 ? null : { type, amountMinor: Math.abs(differenceMinor) },
+  };
+}
+
+/** Allocates `amountMinor` over `debts` as `shareTexts` say, or by due date if that is null. */
+export function readAllocation(
+  debts: readonly Debt[],
+  amountMinor: number,
+  shareTexts: ShareTexts | null,
+  locale: string,
+): EnteredAllocation {
+  const excessMinor = amountMinor - sumAmounts(sumUnpaidDebts(debts));
+  if (excessMinor > 0) {
+    return { shares: [], problem: { type: 'excess', amountMinor: excessMinor } };
+  }
+
+  return shareTexts
+    ? readCustomShares(debts, amountMinor, shareTexts, locale)
+    : { shares: allocateAmount(debts, amountMinor), problem: null };
+}
+
+export function closesDebt({ debt, amountMinor }: DebtShare): boolean {
+  return amountMinor === debt.outstandingMinor;
+}
