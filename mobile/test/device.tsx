@@ -63,6 +63,9 @@ export async function createDevice(lender?, { deviceRegion, ...serviceOverrides 
     identityProviders: createFakeIdentityProviders(randomUUID()),
     filePicker: createFakeFilePicker(),
     camera: createFakeCamera(),
+    pdfPrinter: {
+      printToFile: jest.fn(async (_html, baseName) => ({ fileName: `${baseName}.pdf` })),
+    },
     fileStore: createFakeFileStore(),
     sharing: {
       copyText: jest.fn().mockResolvedValue(),

@@ -5,6 +5,7 @@ import { browserCamera } from './browserCamera';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFilePicker } from './browserFilePicker';
 import { browserFileStore } from './browserFileStore';
+import { browserPdfPrinter } from './browserPdfPrinter';
 import { browserRecordStore } from './browserRecordStore';
 import { browserSharing } from './browserSharing';
 import { silenceWebOnlyWarnings } from './silenceWebOnlyWarnings';
@@ -48,6 +49,7 @@ export function createBrowserServices(apiUrl: string): PlatformServices {
     filePicker: browserFilePicker,
     camera: browserCamera,
     fileStore: browserFileStore,
+    pdfPrinter: browserPdfPrinter,
     sharing: browserSharing,
     addressBook: browserAddressBook,
     homeWidget: { showSnapshot: asyncNoop },

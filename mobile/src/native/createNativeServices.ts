@@ -10,6 +10,7 @@ import { createServerBilling } from './createServerBilling';
 import { createSqliteRecordStore } from './createSqliteRecordStore';
 import { deviceLock } from './deviceLock';
 import { camera } from './files/camera';
+import { createPdfPrinter } from './files/createPdfPrinter';
 import { filePicker } from './files/filePicker';
 import { fileStore } from './files/fileStore';
 import { createIdentityProviders } from './identity/createIdentityProviders';
@@ -20,17 +21,19 @@ import { secureSessionStorage } from './secureSessionStorage';
 import { sharing } from './sharing';
 import { subscribeToLinks } from './subscribeToLinks';
 import { SystemDatePicker } from './SystemDatePicker';
-import { version } from '../../package.json';
 import { loadHomeWidget } from './widget/loadHomeWidget';
+import { version } from '../../package.json';
 import { createPushService } from '../features/notifications/model/createPushService';
 import type { AppServices } from '../shared/services/AppServices';
 
 export function createNativeServices(apiUrl: string): AppServices {
+  const deviceRegion = readDeviceRegion();
+
   return {
     apiUrl,
     appVersion: version,
     clock: { getNow: () => new Date() },
-    deviceRegion: readDeviceRegion(),
+    deviceRegion,
     sessionStorage: secureSessionStorage,
     stateStorage: AsyncStorage,
     recordStore: createSqliteRecordStore({ openDatabaseAsync, deleteDatabaseAsync }),
@@ -40,6 +43,7 @@ export function createNativeServices(apiUrl: string): AppServices {
     filePicker,
     camera,
     fileStore,
+    pdfPrinter: createPdfPrinter(deviceRegion.regionCode),
     sharing,
     addressBook,
     pushService: createPushService({ apiUrl, stateStorage: AsyncStorage }, notificationCenter),

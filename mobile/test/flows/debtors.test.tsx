@@ -88,6 +88,7 @@ describe('Debtors', () => {
     await launchApp(lender);
     await openDebtor();
 
+    await pressButton('More actions');
     await pressButton('Delete debtor');
 
     await expectText(/still has open or recurring debts/);
@@ -99,6 +100,7 @@ describe('Debtors', () => {
     await launchApp(lender);
     await openDebtor();
 
+    await pressButton('More actions');
     await pressButton('Delete debtor');
     await pressButton('Delete');
 

@@ -7,7 +7,7 @@ import type { FileStore } from '../../shared/services/files';
 const COPIES_DIRECTORY = 'uploads';
 const DOWNLOADS_DIRECTORY = 'downloads';
 /** The cache subdirectories to which the Expo modules write their output files. */
-const PICKER_DIRECTORIES = ['Camera', 'DocumentPicker', 'ImageManipulator', 'ImagePicker'];
+const OUTPUT_DIRECTORIES = ['Camera', 'DocumentPicker', 'ImageManipulator', 'ImagePicker', 'Print'];
 /** At 4 bytes per character, this stays under the file systems' limit of 255 bytes. */
 const MAX_FILE_NAME_LENGTH = 60;
 
@@ -76,7 +76,7 @@ export const fileStore: FileStore = {
     return file.uri;
   },
   deleteTemporaryFiles: async () =>
-    [DOWNLOADS_DIRECTORY, ...PICKER_DIRECTORIES].forEach((name) =>
+    [DOWNLOADS_DIRECTORY, ...OUTPUT_DIRECTORIES].forEach((name) =>
       deleteIfExists(new Directory(Paths.cache, name)),
     ),
   deletePickedFile: async ({ uri }) => deleteIfExists(new File(uri)),

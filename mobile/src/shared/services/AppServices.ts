@@ -8,6 +8,7 @@ import type { DeviceLock } from './DeviceLock';
 import type { Camera, FilePicker, FileStore } from './files';
 import type { HomeWidget } from './HomeWidget';
 import type { IdentityProviders } from './IdentityProvider';
+import type { PdfPrinter } from './PdfPrinter';
 import type { PushService } from './PushService';
 import type { RecordStore } from './RecordStore';
 import type { Sharing } from './Sharing';
@@ -67,6 +68,7 @@ export interface AppServices {
   filePicker: FilePicker;
   camera: Camera;
   fileStore: FileStore;
+  pdfPrinter: PdfPrinter;
   sharing: Sharing;
   addressBook: AddressBook;
   pushService: PushService;

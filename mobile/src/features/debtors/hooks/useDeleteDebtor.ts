@@ -1,12 +1,13 @@
-import { type Debtor, pickFields } from '@dueleaf/domain';
+import { type Debtor, isDebtorInUse, pickFields } from '@dueleaf/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { getDebtorRecords } from '../../../shared/offline/account/account';
+import { selectAccount } from '../../../shared/offline/account/accountSelectors';
 import { useSubmitWrite } from '../../../shared/offline/queue/useSubmitWrite';
-import { useAppSelector } from '../../../shared/store/storeHooks';
+import { useAppStore } from '../../../shared/store/storeHooks';
 import { showToast } from '../../../shared/ui/feedback/showToast';
 import { useConfirmation } from '../../../shared/ui/overlays/useConfirmation';
-import { selectChannelsInUse } from '../model/selectChannelsInUse';
 
 /** Returns a function that deletes `debtor` after confirmation, or says why that is blocked. */
 export function useDeleteDebtor(debtor: Debtor): () => void {
@@ -14,11 +15,10 @@ export function useDeleteDebtor(debtor: Debtor): () => void {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const submitWrite = useSubmitWrite();
-  // Every open debt and active series has at least one channel.
-  const isInUse = useAppSelector((state) => selectChannelsInUse(state, debtor.id).length > 0);
+  const store = useAppStore();
 
   return () => {
-    if (isInUse) {
+    if (isDebtorInUse(getDebtorRecords(selectAccount(store.getState()), debtor.id))) {
       showToast({ tone: 'error', message: t('errors.debtor_in_use') });
       return;
     }

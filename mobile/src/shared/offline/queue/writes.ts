@@ -10,6 +10,7 @@ import type {
   DismissDisputeRequest,
   Instant,
   LenderStatusAction,
+  MergeDebtorsRequest,
   Payment,
   PaymentFields,
   PaymentMethodChange,
@@ -46,6 +47,7 @@ export type Write = { recordId: string } & (
       fields: Partial<DebtorFields>;
       wasAddressWrong?: boolean;
     } & DebtorActionRequest)
+  | ({ type: 'mergeDebtors' } & MergeDebtorsRequest)
   | ({ type: 'deleteDebtor' } & DebtorActionRequest)
   | { type: 'createDebt'; fields: DebtFields }
   | ({

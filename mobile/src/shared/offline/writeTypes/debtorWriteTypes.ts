@@ -1,13 +1,14 @@
 import {
   applyDebtorDeletion,
   applyDebtorEdit,
+  applyDebtorMerge,
   buildDebtor,
   debtorFieldsSchema,
   pickFields,
 } from '@dueleaf/domain';
 
 import type { WriteType } from './WriteType';
-import { type Account, getDebtorRecords } from '../account/account';
+import { type Account, getDebtorRecords, getRecord } from '../account/account';
 
 function getDebtorName(account: Account, debtorId: string): string {
   return account.debtors[debtorId]?.name ?? '';
@@ -63,6 +64,29 @@ export const DEBTOR_EDIT: WriteType<'updateDebtor'> = {
       : null;
   },
   getCurrentValues: ({ recordId }, { debtors }) => debtors[recordId],
+};
+
+export const DEBTOR_MERGE: WriteType<'mergeDebtors'> = {
+  kind: 'action',
+  getIds: ({ recordId, sourceDebtorId }) => ({ changed: [recordId, sourceDebtorId] }),
+  getRequest: ({ recordId, sourceDebtorId, expected, sourceExpected }) => ({
+    method: 'POST',
+    url: `/debtors/${recordId}/merge`,
+    data: { sourceDebtorId, expected, sourceExpected },
+  }),
+  applyRule(write, account, context) {
+    const debtor = getRecord(account.debtors, write.recordId);
+    const source = getDebtorRecords(account, write.sourceDebtorId);
+    return applyDebtorMerge({ debtor, source }, write, context);
+  },
+  getSubject: ({ recordId, sourceDebtorId }, account) => ({
+    name: getDebtorName(account, recordId),
+    title: getDebtorName(account, sourceDebtorId),
+  }),
+  getContent: () => [],
+  getCorrection: () => null,
+  // A merge of changed debtors needs a new summary, so it cannot be confirmed again.
+  getCurrentValues: () => undefined,
 };
 
 export const DEBTOR_DELETION: WriteType<'deleteDebtor'> = {

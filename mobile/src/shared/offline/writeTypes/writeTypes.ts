@@ -1,7 +1,7 @@
 import { ATTACHMENT_CREATION, ATTACHMENT_DELETION } from './attachmentWriteTypes';
 import { DEBT_BATCH, RECEIPT_SPLIT } from './debtBatchWriteTypes';
 import { DEBT_CREATION } from './debtCreationWriteTypes';
-import { DEBTOR_CREATION, DEBTOR_DELETION, DEBTOR_EDIT } from './debtorWriteTypes';
+import { DEBTOR_CREATION, DEBTOR_DELETION, DEBTOR_EDIT, DEBTOR_MERGE } from './debtorWriteTypes';
 import { DEBT_DELETION, DEBT_EDIT, DISPUTE_DISMISSAL, STATUS_ACTION } from './debtWriteTypes';
 import { LUMP_SUM_CREATION } from './lumpSumWriteType';
 import { PAYMENT_CREATION, PAYMENT_DELETION } from './paymentWriteTypes';
@@ -16,6 +16,7 @@ import type { QueuedWrite, Write } from '../queue/writes';
 const WRITE_TYPES: { [Type in Write['type']]: WriteType<Type> } = {
   createDebtor: DEBTOR_CREATION,
   updateDebtor: DEBTOR_EDIT,
+  mergeDebtors: DEBTOR_MERGE,
   deleteDebtor: DEBTOR_DELETION,
   createDebt: DEBT_CREATION,
   createDebtBatch: DEBT_BATCH,

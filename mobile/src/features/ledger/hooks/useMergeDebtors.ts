@@ -1,0 +1,88 @@
+import {
+  type Channel,
+  CHANNELS,
+  type Debtor,
+  type DebtorRecords,
+  formatPhoneNumber,
+  listReplacedChannels,
+  mergeDebtorFields,
+  pickFields,
+} from '@dueleaf/domain';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../../../shared/i18n/useFormatters';
+import { getDebtorRecords } from '../../../shared/offline/account/account';
+import {
+  selectAccount,
+  selectDebtsOfDebtor,
+} from '../../../shared/offline/account/accountSelectors';
+import { sumUnpaidDebts } from '../../../shared/offline/account/unpaidBalances';
+import { useSubmitWrite } from '../../../shared/offline/queue/useSubmitWrite';
+import { useAppStore } from '../../../shared/store/storeHooks';
+import { useConfirmation } from '../../../shared/ui/overlays/useConfirmation';
+
+const SHOWN_FIELDS = ['name', 'email', 'phone'] as const;
+
+function formatAddresses(
+  { email, phone }: Debtor,
+  channels: readonly Channel[] = CHANNELS,
+): string {
+  const addresses = { email, sms: phone && formatPhoneNumber(phone) };
+  return channels.flatMap((channel) => addresses[channel] ?? []).join(', ');
+}
+
+/** Returns a function that summarizes the merge of `sourceDebtorId` into `debtor`, and asks first. */
+export function useMergeDebtors(debtor: Debtor): (sourceDebtorId: string) => void {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const store = useAppStore();
+  const requestConfirmation = useConfirmation();
+  const submitWrite = useSubmitWrite();
+
+  function summarizeResult(source: DebtorRecords, mergedDebtor: Debtor): string {
+    const balances = sumUnpaidDebts([
+      ...selectDebtsOfDebtor(store.getState(), debtor.id),
+      ...source.debts,
+    ]);
+    const amount = balances
+      .map(({ amountMinor, currency }) => formatMoney(amountMinor, currency))
+      .join(' + ');
+    const lines = [
+      source.debts.length > 0 && t('debtors.merge.debts', { count: source.debts.length }),
+      source.series.length > 0 && t('debtors.merge.series', { count: source.series.length }),
+      amount ? t('debtors.merge.balance', { amount }) : t('debtors.owesNothing'),
+      formatAddresses(mergedDebtor) || t('debtors.noAddress'),
+    ];
+
+    return [
+      t('debtors.merge.message', { name: debtor.name }),
+      ...lines.flatMap((line) => (line ? [`• ${line}`] : [])),
+    ].join('\n');
+  }
+
+  function describeLosses(source: Debtor, mergedDebtor: Debtor): string {
+    const addresses = formatAddresses(source, listReplacedChannels(source, mergedDebtor));
+    const warning = t('debtors.merge.warning', { source: source.name });
+    return addresses ? `${t('debtors.merge.dropped', { addresses })} ${warning}` : warning;
+  }
+
+  return (sourceDebtorId) => {
+    const source = getDebtorRecords(selectAccount(store.getState()), sourceDebtorId);
+    const mergedDebtor = mergeDebtorFields(debtor, source.debtor);
+
+    requestConfirmation({
+      title: t('debtors.merge.title', { source: source.debtor.name, name: debtor.name }),
+      message: summarizeResult(source, mergedDebtor),
+      warning: describeLosses(source.debtor, mergedDebtor),
+      confirmLabel: t('debtors.merge.confirm'),
+      onConfirm: () =>
+        submitWrite({
+          type: 'mergeDebtors',
+          recordId: debtor.id,
+          sourceDebtorId,
+          expected: pickFields(debtor, SHOWN_FIELDS),
+          sourceExpected: pickFields(source.debtor, SHOWN_FIELDS),
+        }),
+    });
+  };
+}
