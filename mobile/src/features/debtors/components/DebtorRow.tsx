@@ -1,4 +1,4 @@
-import type { Debtor } from '@dueleaf/domain';
+import type { Currency, Debtor } from '@dueleaf/domain';
 import { useNavigation } from '@react-navigation/native';
 import isEqual from 'lodash.isequal';
 import { memo, type ReactNode } from 'react';
@@ -14,6 +14,7 @@ import { Badge } from '../../../shared/ui/Badge';
 import { ListRow } from '../../../shared/ui/lists/ListRow';
 import { RowText } from '../../../shared/ui/lists/RowText';
 import { Column } from '../../../shared/ui/Stack';
+import { type Arrears, selectArrearsByDebtorId } from '../model/arrears';
 import { formatMainAddress } from '../model/formatMainAddress';
 
 const MAX_BALANCE_COUNT = 3;
@@ -21,19 +22,40 @@ const MAX_BALANCE_COUNT = 3;
 export const DebtorRow = memo(function DebtorRow({ debtor }: { debtor: Debtor }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatMoney } = useFormatters();
+  const { formatMoney, formatDay } = useFormatters();
   const balances = useAppSelector((state) => selectDebtorBalances(state, debtor.id), isEqual);
+  const arrears = useAppSelector((state) => selectArrearsByDebtorId(state)[debtor.id], isEqual);
   const isPending = useAppSelector((state) => selectIsRecordPending(state, debtor.id));
+
+  function describeArrears({ dueDate, balances: overdueBalances }: Arrears): string {
+    const date = formatDay(dueDate);
+    const amount = overdueBalances
+      .map(({ amountMinor, currency }) => formatMoney(amountMinor, currency))
+      .join(' + ');
+    return isEqual(overdueBalances, balances)
+      ? t('debtors.overdueSince', { date })
+      : t('debts.row.arrears', { amount, date });
+  }
+
+  function isOverdueIn(currency: Currency): boolean {
+    return arrears?.balances.some((balance) => balance.currency === currency) ?? false;
+  }
 
   return (
     <ListRow onPress={() => navigation.navigate('DebtorDetail', { debtorId: debtor.id })}>
       <RecordAvatar name={debtor.name} isPending={isPending} />
-      <RowText title={debtor.name} subtitle={formatMainAddress(debtor) ?? t('debtors.noAddress')} />
+      <RowText
+        title={debtor.name}
+        subtitle={formatMainAddress(debtor) ?? t('debtors.noAddress')}
+        caption={arrears && describeArrears(arrears)}
+        captionColor="error"
+      />
       <Column gap="xs" style={styles.balances}>
         {balances.slice(0, MAX_BALANCE_COUNT).map(({ amountMinor, currency }) => (
           <Badge
             key={currency}
-            tone="accent"
+            tone={isOverdueIn(currency) ? 'error' : 'accent'}
+            icon={isOverdueIn(currency) ? 'alert-circle-outline' : undefined}
             variant="smallAmount"
             label={formatMoney(amountMinor, currency)}
           />

@@ -2,27 +2,28 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { selectDebtors } from '../../../shared/offline/account/accountSelectors';
 import { RecordList } from '../../../shared/offline/components/RecordList';
-import { useAppSelector } from '../../../shared/store/storeHooks';
 import { filterBySearch } from '../../../shared/text/search';
 import { AddButton } from '../../../shared/ui/controls/AddButton';
 import { Button } from '../../../shared/ui/controls/Button';
 import { SearchInput } from '../../../shared/ui/controls/SearchInput';
+import { SortButton } from '../../../shared/ui/controls/SortButton';
 import { NoResults } from '../../../shared/ui/feedback/NoResults';
 import { Placeholder } from '../../../shared/ui/feedback/Placeholder';
 import { Header } from '../../../shared/ui/layout/Header';
 import { Screen } from '../../../shared/ui/layout/Screen';
-import { Column } from '../../../shared/ui/Stack';
+import { Column, Row } from '../../../shared/ui/Stack';
 import { ContactImportSheet } from '../components/contacts/ContactImportSheet';
 import { DebtorRow } from '../components/DebtorRow';
 import { useContactImport } from '../hooks/useContactImport';
+import { DEBTOR_ORDERS, type DebtorOrder, useSortedDebtors } from '../hooks/useSortedDebtors';
 import { getDebtorSearchText } from '../model/getDebtorSearchText';
 
 export function DebtorsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const debtors = useAppSelector(selectDebtors);
+  const [order, setOrder] = useState<DebtorOrder>('name');
+  const debtors = useSortedDebtors(order);
   const contactImport = useContactImport();
   const [searchText, setSearchText] = useState('');
   const query = useDeferredValue(searchText);
@@ -42,7 +43,21 @@ export function DebtorsScreen(): ReactNode {
         renderRow={(debtor) => <DebtorRow debtor={debtor} />}
         header={
           <Column gap="md">
-            <SearchInput label={t('debtors.search')} value={searchText} onChange={setSearchText} />
+            <Row>
+              <Column isFlexible>
+                <SearchInput
+                  label={t('debtors.search')}
+                  value={searchText}
+                  onChange={setSearchText}
+                />
+              </Column>
+              <SortButton
+                orders={DEBTOR_ORDERS}
+                value={order}
+                getLabel={(item) => t(`debtors.orders.${item}`)}
+                onChange={setOrder}
+              />
+            </Row>
             {contactImport.isAvailable && (
               <Button
                 variant="outline"

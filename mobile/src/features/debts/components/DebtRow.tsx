@@ -1,35 +1,49 @@
 import { type Debt, isOpenStatus } from '@dueleaf/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { RepaymentProgress } from './payments/RepaymentProgress';
 import { StatusBadge } from './StatusBadge';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
+import { selectDebtor, selectLocalDate } from '../../../shared/offline/account/accountSelectors';
 import { RecordAvatar } from '../../../shared/offline/components/RecordAvatar';
 import { selectIsRecordPending } from '../../../shared/offline/queue/queueSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
+import { joinDetails } from '../../../shared/text/joinDetails';
 import { AppText } from '../../../shared/ui/AppText';
 import { useIsNarrowScreen } from '../../../shared/ui/layout/useIsNarrowScreen';
 import { ListRow } from '../../../shared/ui/lists/ListRow';
 import { RowText } from '../../../shared/ui/lists/RowText';
 import { Column } from '../../../shared/ui/Stack';
-import { useCancellationText } from '../hooks/useCancellationText';
+import { useAttentionText } from '../hooks/useAttentionText';
+import { useDebtCaption } from '../hooks/useDebtCaption';
+import { ATTENTION_APPEARANCE, findAttentionReason } from '../model/attention';
 import { getDisplayedAmountMinor } from '../model/debtAmounts';
 
 interface DebtRowProps {
   debt: Debt;
   /** Omits the name and avatar, in a list of one debtor's debts. */
   isDebtorHidden?: boolean;
+  /** Replaces the due date with the reason why the debt needs attention, if it has one. */
+  hasAttentionReason?: boolean;
 }
 
-export const DebtRow = memo(function DebtRow({ debt, isDebtorHidden }: DebtRowProps): ReactNode {
-  const { t } = useTranslation();
+export const DebtRow = memo(function DebtRow({
+  debt,
+  isDebtorHidden,
+  hasAttentionReason,
+}: DebtRowProps): ReactNode {
   const navigation = useNavigation();
-  const { formatMoney, formatDay } = useFormatters();
+  const { formatMoney } = useFormatters();
   const isPending = useAppSelector((state) => selectIsRecordPending(state, debt.id));
-  const cancellationText = useCancellationText(debt);
+  const caption = useDebtCaption(debt);
+  const describeReason = useAttentionText();
+  const reason = useAppSelector((state) =>
+    hasAttentionReason
+      ? findAttentionReason(debt, selectDebtor(state, debt.debtorId), selectLocalDate(state))
+      : null,
+  );
   const hasAvatar = !useIsNarrowScreen() && !isDebtorHidden;
 
   return (
@@ -38,7 +52,12 @@ export const DebtRow = memo(function DebtRow({ debt, isDebtorHidden }: DebtRowPr
       <RowText
         title={isDebtorHidden ? debt.title : debt.debtorName}
         subtitle={isDebtorHidden ? null : debt.title}
-        caption={cancellationText ?? t('debts.dueOn', { date: formatDay(debt.dueDate) })}
+        caption={
+          reason
+            ? joinDetails([describeReason(reason, [debt]), debt.installmentPlan && caption])
+            : caption
+        }
+        captionColor={reason ? ATTENTION_APPEARANCE[reason].tone : undefined}
       />
       <Column gap="xs" style={styles.trailing}>
         <AppText

@@ -1,4 +1,4 @@
-import { type CalendarDate, type Debt, isDebtOverdue } from '@dueleaf/domain';
+import { type CalendarDate, type Debt, type Debtor, isDebtOverdue } from '@dueleaf/domain';
 
 import { findAttentionReason } from './attention';
 import type { DebtFilter } from '../../../shared/navigation/routeParams';
@@ -15,14 +15,17 @@ export const DEBT_FILTERS: readonly DebtFilter[] = [
   'cancelled',
 ];
 
-function matchesFilter(
-  debt: Debt,
-  filter: Exclude<DebtFilter, 'all'>,
-  today: CalendarDate,
-): boolean {
+interface FilterOptions {
+  filter: DebtFilter;
+  query: string;
+  today: CalendarDate;
+  debtors: Record<string, Debtor>;
+}
+
+function matchesFilter(debt: Debt, { filter, today, debtors }: FilterOptions): boolean {
   switch (filter) {
     case 'attention':
-      return findAttentionReason(debt, today) !== null;
+      return findAttentionReason(debt, debtors[debt.debtorId], today) !== null;
     case 'overdue':
       return isDebtOverdue(debt, today);
     default:
@@ -31,13 +34,12 @@ function matchesFilter(
 }
 
 /** Returns the debts that pass `filter` and whose debtor or title matches `query`. */
-export function filterDebts(
-  debts: readonly Debt[],
-  { filter, query, today }: { filter: DebtFilter; query: string; today: CalendarDate },
-): readonly Debt[] {
+export function filterDebts(debts: readonly Debt[], options: FilterOptions): readonly Debt[] {
+  const { filter, query } = options;
+
   // Searching first lets every `filter` share the search texts that are cached for `debts`.
   const matchingDebts = filterBySearch(debts, query, (debt) => `${debt.debtorName} ${debt.title}`);
   return filter === 'all'
     ? matchingDebts
-    : matchingDebts.filter((debt) => matchesFilter(debt, filter, today));
+    : matchingDebts.filter((debt) => matchesFilter(debt, options));
 }

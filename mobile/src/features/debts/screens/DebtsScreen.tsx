@@ -2,24 +2,27 @@ import { type RouteProp, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useValuation } from '../../../shared/money/useValuation';
 import type { DebtFilter, TabParams } from '../../../shared/navigation/routeParams';
 import { useReturnedParam } from '../../../shared/navigation/useReturnedParam';
-import { selectDebts } from '../../../shared/offline/account/accountSelectors';
+import { selectAccount, selectDebts } from '../../../shared/offline/account/accountSelectors';
 import { RecordList } from '../../../shared/offline/components/RecordList';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { useLocalTime } from '../../../shared/time/useLocalTime';
 import { AddButton } from '../../../shared/ui/controls/AddButton';
 import { FilterChips } from '../../../shared/ui/controls/FilterChips';
 import { SearchInput } from '../../../shared/ui/controls/SearchInput';
+import { SortButton } from '../../../shared/ui/controls/SortButton';
 import { SquareButton } from '../../../shared/ui/controls/SquareButton';
 import { NoResults } from '../../../shared/ui/feedback/NoResults';
 import { Header } from '../../../shared/ui/layout/Header';
 import { Screen } from '../../../shared/ui/layout/Screen';
-import { Column } from '../../../shared/ui/Stack';
+import { Column, Row } from '../../../shared/ui/Stack';
 import { DebtRow } from '../components/DebtRow';
 import { NoDebts } from '../components/NoDebts';
 import { useAddDebt } from '../hooks/useAddDebt';
 import { DEBT_FILTERS, filterDebts } from '../model/filterDebts';
+import { DEBT_ORDERS, type DebtOrder, sortDebts } from '../model/sortDebts';
 
 export function DebtsScreen({ route }: { route: RouteProp<TabParams, 'Debts'> }): ReactNode {
   const { t } = useTranslation();
@@ -27,12 +30,16 @@ export function DebtsScreen({ route }: { route: RouteProp<TabParams, 'Debts'> })
   const { today } = useLocalTime();
   const addDebt = useAddDebt();
   const debts = useAppSelector(selectDebts);
+  const debtors = useAppSelector((state) => selectAccount(state).debtors);
+  const [order, setOrder] = useState<DebtOrder>('newest');
   const [filter, setFilter] = useState<DebtFilter>('all');
   const [searchText, setSearchText] = useState('');
   const query = useDeferredValue(searchText);
+  const valuation = useValuation(order === 'amount');
+  const sortedDebts = useMemo(() => sortDebts(debts, order, valuation), [debts, order, valuation]);
   const matchingDebts = useMemo(
-    () => filterDebts(debts, { filter, query, today }),
-    [debts, filter, query, today],
+    () => filterDebts(sortedDebts, { filter, query, today, debtors }),
+    [sortedDebts, filter, query, today, debtors],
   );
 
   function applyFilter(nextFilter: DebtFilter): void {
@@ -56,10 +63,24 @@ export function DebtsScreen({ route }: { route: RouteProp<TabParams, 'Debts'> })
     >
       <RecordList
         items={matchingDebts}
-        renderRow={(debt) => <DebtRow debt={debt} />}
+        renderRow={(debt) => <DebtRow debt={debt} hasAttentionReason={filter === 'attention'} />}
         header={
           <Column gap="sm">
-            <SearchInput label={t('debts.search')} value={searchText} onChange={setSearchText} />
+            <Row>
+              <Column isFlexible>
+                <SearchInput
+                  label={t('debts.search')}
+                  value={searchText}
+                  onChange={setSearchText}
+                />
+              </Column>
+              <SortButton
+                orders={DEBT_ORDERS}
+                value={order}
+                getLabel={(item) => t(`debts.orders.${item}`)}
+                onChange={setOrder}
+              />
+            </Row>
             <FilterChips
               label={t('debts.filterLabel')}
               options={DEBT_FILTERS.map((value) => ({

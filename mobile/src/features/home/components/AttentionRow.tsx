@@ -1,42 +1,56 @@
-import type { Debt } from '@dueleaf/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../../shared/i18n/useFormatters';
+import { useLocalTime } from '../../../shared/time/useLocalTime';
 import { AppText } from '../../../shared/ui/AppText';
 import { IconTile } from '../../../shared/ui/IconTile';
 import { ListRow } from '../../../shared/ui/lists/ListRow';
 import { RowText } from '../../../shared/ui/lists/RowText';
+import { Column } from '../../../shared/ui/Stack';
+import { useAttentionText } from '../../debts/hooks/useAttentionText';
+import { ATTENTION_APPEARANCE } from '../../debts/model/attention';
+import { type AttentionItem, sumAttentionItem } from '../model/selectAttentionItems';
 
-const ROW_APPEARANCE = {
-  disputed: { icon: 'flag-outline', tone: 'warning' },
-  failed: { icon: 'alert-circle-outline', tone: 'error' },
-  overdue: { icon: 'hourglass-outline', tone: 'error' },
-} as const;
-
-interface AttentionRowProps {
-  debt: Debt;
-  reason: keyof typeof ROW_APPEARANCE;
-}
-
-export function AttentionRow({ debt, reason }: AttentionRowProps): ReactNode {
+export function AttentionRow({ item }: { item: AttentionItem }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatMoney, formatDay } = useFormatters();
+  const { formatMoney } = useFormatters();
+  const { today } = useLocalTime();
+  const describeReason = useAttentionText();
+  const { reason, debts } = item;
+  const [debt] = debts;
+
+  function openItem(): void {
+    if (debts.length > 1) {
+      navigation.navigate('DebtorDetail', { debtorId: debt.debtorId });
+    } else {
+      navigation.navigate('DebtDetail', { debtId: debt.id });
+    }
+  }
 
   return (
-    <ListRow onPress={() => navigation.navigate('DebtDetail', { debtId: debt.id })}>
-      <IconTile {...ROW_APPEARANCE[reason]} />
+    <ListRow onPress={openItem}>
+      <IconTile {...ATTENTION_APPEARANCE[reason]} />
       <RowText
         title={debt.debtorName}
-        subtitle={debt.title}
-        caption={t(`home.attention.${reason}`, { date: formatDay(debt.dueDate) })}
-        captionColor={ROW_APPEARANCE[reason].tone}
+        subtitle={debts.length > 1 ? t('activity.debtCount', { count: debts.length }) : debt.title}
+        caption={describeReason(reason, debts)}
+        captionColor={ATTENTION_APPEARANCE[reason].tone}
       />
-      <AppText variant="smallAmount" maxFontSizeMultiplier={1.4}>
-        {formatMoney(debt.outstandingMinor, debt.currency)}
-      </AppText>
+      <Column style={styles.amounts}>
+        {sumAttentionItem(item, today).map(({ amountMinor, currency }) => (
+          <AppText key={currency} variant="smallAmount" maxFontSizeMultiplier={1.4}>
+            {formatMoney(amountMinor, currency)}
+          </AppText>
+        ))}
+      </Column>
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  amounts: { alignItems: 'flex-end' },
+});

@@ -8,18 +8,22 @@ import { Button } from '../../../shared/ui/controls/Button';
 import { Panel } from '../../../shared/ui/lists/Panel';
 import { SectionTitle } from '../../../shared/ui/SectionTitle';
 import { ClaimCard } from '../../debts/components/replies/ClaimCard';
-import { selectAttentionItems } from '../model/selectAttentionItems';
+import { listWaitingClaims } from '../../debts/model/claimSummary';
+import { type AttentionItem, selectAttentionItems } from '../model/selectAttentionItems';
 
 const MAX_ITEM_COUNT = 4;
+
+/** Several claims of one debtor share a row, which opens their cards on Debtor detail. */
+function isSingleClaim({ debts }: AttentionItem): boolean {
+  return listWaitingClaims(debts).length === 1;
+}
 
 export function AttentionSection(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const items = useAppSelector(selectAttentionItems);
   const visibleItems = items.slice(0, MAX_ITEM_COUNT);
-  const rows = visibleItems.flatMap(({ debt, reason }) =>
-    reason === 'claimed' ? [] : [<AttentionRow key={debt.id} debt={debt} reason={reason} />],
-  );
+  const rowItems = visibleItems.filter((item) => !isSingleClaim(item));
 
   if (items.length === 0) {
     return null;
@@ -27,15 +31,20 @@ export function AttentionSection(): ReactNode {
   return (
     <>
       <SectionTitle icon="flag-outline" title={t('home.attention.title')} />
-      {visibleItems.map(
-        ({ debt, reason }) =>
-          reason === 'claimed' && <ClaimCard key={debt.id} debt={debt} hasDebtLink />,
+      {visibleItems.filter(isSingleClaim).map(({ debts: [debt] }) => (
+        <ClaimCard key={debt.id} debt={debt} hasDebtLink />
+      ))}
+      {rowItems.length > 0 && (
+        <Panel>
+          {rowItems.map((item) => (
+            <AttentionRow key={item.id} item={item} />
+          ))}
+        </Panel>
       )}
-      {rows.length > 0 && <Panel>{rows}</Panel>}
       {items.length > MAX_ITEM_COUNT && (
         <Button
           variant="neutral"
-          label={t('home.attention.showAll', { total: items.length })}
+          label={t('home.attention.showAll', { total: items.flatMap(({ debts }) => debts).length })}
           onPress={() =>
             navigation.navigate('Tabs', { screen: 'Debts', params: { filter: 'attention' } })
           }

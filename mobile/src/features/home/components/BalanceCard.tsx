@@ -21,7 +21,7 @@ export function BalanceCard(): ReactNode {
   const balances = useAppSelector(selectBalances);
   const { homeCurrency } = useAppSelector(selectUser);
   const conversion = useCurrencyConversion(balances);
-  const hasSums = balances.length > 0;
+  const hasSums = balances.some(({ currency }) => currency !== homeCurrency);
 
   return (
     <View testID="balance">

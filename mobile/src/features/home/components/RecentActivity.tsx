@@ -7,16 +7,12 @@ import { Panel } from '../../../shared/ui/lists/Panel';
 import { SectionTitle } from '../../../shared/ui/SectionTitle';
 import { EventRow } from '../../activity/components/EventRow';
 import { FeedPlaceholder } from '../../activity/components/FeedPlaceholder';
-import { useActivity } from '../../activity/hooks/useActivity';
-import { mergeRelatedEvents } from '../../activity/model/activityEntries';
-
-const RECENT_ENTRY_COUNT = 10;
+import { useRecentEntries } from '../hooks/useRecentEntries';
 
 export function RecentActivity(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { events, status } = useActivity({});
-  const entries = mergeRelatedEvents(events).slice(0, RECENT_ENTRY_COUNT);
+  const { entries, status } = useRecentEntries();
 
   return (
     <>

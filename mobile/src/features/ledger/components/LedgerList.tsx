@@ -92,7 +92,7 @@ export function LedgerList({ debtorId, header }: LedgerListProps): ReactNode {
             {'balanceMinor' in item ? (
               <LedgerRow entry={item} onPress={openEntry} />
             ) : (
-              <DebtRow debt={item} isDebtorHidden />
+              <DebtRow debt={item} isDebtorHidden hasAttentionReason />
             )}
           </CardSegment>
         )}

@@ -8,7 +8,7 @@ import {
 } from '@dueleaf/domain';
 
 import { type SendRequest, unwrapResult } from '../../../shared/api/requestResult';
-import { WIDGET_EVENT_COUNT, type WidgetData } from '../model/widgetSnapshot';
+import type { WidgetData } from '../model/widgetSnapshot';
 
 export async function fetchWidgetData(
   sendRequest: SendRequest,
@@ -16,7 +16,7 @@ export async function fetchWidgetData(
 ): Promise<WidgetData> {
   const [balanceResult, activityResult, ratesResult] = await Promise.all([
     sendRequest<{ balances: Balance[] }>({ url: '/balance' }),
-    sendRequest<Page<AuditEvent>>({ url: '/activity', params: { limit: WIDGET_EVENT_COUNT } }),
+    sendRequest<Page<AuditEvent>>({ url: '/activity' }),
     sendRequest<ExchangeRates>({ url: '/rates' }),
   ]);
   const { balances } = unwrapResult(balanceResult);

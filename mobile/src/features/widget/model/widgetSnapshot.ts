@@ -10,10 +10,11 @@ import moment from 'moment';
 
 import { formatDateTime } from '../../../shared/i18n/formatDateTime';
 import type { WidgetSnapshot } from '../../../shared/services/HomeWidget';
+import { mergeRelatedEvents } from '../../activity/model/activityEntries';
 import { describeEvent } from '../../activity/model/describeEvent';
 import { EVENT_APPEARANCE, isKnownEvent } from '../../activity/model/eventAppearance';
 
-export const WIDGET_EVENT_COUNT = 3;
+const WIDGET_EVENT_COUNT = 3;
 
 export interface WidgetData {
   homeCurrency: Currency;
@@ -63,10 +64,9 @@ export function createWidgetSnapshot(
       day: formatInstant(updatedAt, 'day'),
       time: formatInstant(updatedAt, 'time'),
     }),
-    events: events
-      .filter(isKnownEvent)
+    events: mergeRelatedEvents(events.filter(isKnownEvent))
       .slice(0, WIDGET_EVENT_COUNT)
-      .map((event) => ({
+      .map(({ event }) => ({
         text: describeEvent(event, formatMoney(event), t),
         day: formatInstant(event.at, 'day'),
         tone: EVENT_APPEARANCE[event.type].tone,

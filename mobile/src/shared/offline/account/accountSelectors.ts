@@ -175,7 +175,7 @@ export const selectBalances = createSelector(
   (debts, omitted = []) => sumByCurrency([...sumUnpaidDebts(debts), ...omitted]),
 );
 
-const selectDebtsByDebtor = createSelector([selectDebts], groupDebtsByDebtor);
+export const selectDebtsByDebtor = createSelector([selectDebts], groupDebtsByDebtor);
 
 export function selectDebtsOfDebtor(state: RootState, debtorId: string): Debt[] {
   return selectDebtsByDebtor(state)[debtorId] ?? NO_DEBTS;

@@ -1,6 +1,6 @@
 import type { ExchangeRates } from '@dueleaf/domain';
 
-import { baseApi } from '../../../shared/api/baseApi';
+import { baseApi } from './baseApi';
 
 export const { useGetRatesQuery } = baseApi.injectEndpoints({
   endpoints: (build) => ({
