@@ -2,6 +2,7 @@ import type {
   CreateDebtorRequest,
   DebtFields,
   LenderStatusAction,
+  PaymentKind,
   PaymentMethod,
   Plan,
   Profile,
@@ -16,6 +17,7 @@ export type SeedEvent = { day: number } & (
   | { action: 'dispute'; message: string }
   | { action: 'promise'; delayDays: number }
   | { action: 'pay'; amountMinor: number; note?: string }
+  | { action: 'lump-sum'; amountMinor: number; kind?: PaymentKind; note?: string }
 );
 
 export interface SeedDebt {
@@ -43,6 +45,7 @@ const TOMAS = { name: 'Tomás Herrera', email: 'tomas@example.com', phone: '+141
 const HANNAH = { name: 'Hannah Becker', email: 'hannah.becker@example.com' };
 const KENJI = { name: 'Kenji Mori', email: 'kenji.mori@example.com', phone: '+12125550119' };
 const GRACE = { name: 'Grace Whitfield', phone: '+13125550164' };
+const SAM = { name: 'Sam Carter', email: 'sam.carter@example.com' };
 const DAD = { name: 'Dad' };
 
 const FREE_DEBTS: SeedDebt[] = [
@@ -214,6 +217,39 @@ const PRO_DEBTS: SeedDebt[] = [
   },
 ];
 
+function buildFlatmateDebt(
+  title: string,
+  amountMinor: number,
+  day: number,
+  events?: SeedEvent[],
+): SeedDebt {
+  return {
+    debtor: SAM,
+    fields: { title, amountMinor, currency: 'USD' },
+    days: { created: day, due: day + 14 },
+    events,
+  };
+}
+
+const FLATMATE_DEBTS = [
+  buildFlatmateDebt('Pizza night', 1450, -31),
+  buildFlatmateDebt('Cleaning supplies', 875, -28),
+  buildFlatmateDebt('Electricity', 6130, -23, [
+    { day: -13, action: 'lump-sum', amountMinor: 6000, note: 'Bank transfer' },
+  ]),
+  buildFlatmateDebt('Internet', 3000, -18, [
+    {
+      day: -4,
+      action: 'lump-sum',
+      amountMinor: 1200,
+      kind: 'offset',
+      note: 'Paid for my cinema ticket',
+    },
+  ]),
+  buildFlatmateDebt('Groceries', 2640, -8),
+  buildFlatmateDebt('Coffee beans', 950, -2),
+];
+
 export const SEED_ACCOUNTS: SeedAccount[] = [
   {
     email: 'free@example.com',
@@ -248,6 +284,6 @@ export const SEED_ACCOUNTS: SeedAccount[] = [
       { type: 'venmo', handle: 'dueleaf-example' },
       { type: 'other', text: 'Cash is fine too.' },
     ],
-    debts: PRO_DEBTS,
+    debts: [...PRO_DEBTS, ...FLATMATE_DEBTS],
   },
 ];

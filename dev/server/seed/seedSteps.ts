@@ -24,6 +24,7 @@ import type { SeedAccount, SeedDebt, SeedEvent } from './seedData';
 import type { LenderTransaction } from '../../../server/src/database/lenderTransaction';
 import { createDebtor } from '../../../server/src/features/debts/debtorWrites';
 import { createDebt } from '../../../server/src/features/debts/debtWrites';
+import { recordLumpSum } from '../../../server/src/features/debts/paymentWrites';
 import { getDebt } from '../../../server/src/features/debts/repositories/debtRepository';
 import { saveChanges } from '../../../server/src/features/debts/saveChanges';
 import { getTimeZone } from '../../../server/src/time/timeZones';
@@ -37,7 +38,11 @@ export interface SeedStep {
 const CREATION_HOUR = 11;
 const EVENT_HOUR = 17;
 
-function applyEvent(debt: Debt, event: SeedEvent, context: RuleContext): Changes {
+function applyEvent(
+  debt: Debt,
+  event: Exclude<SeedEvent, { action: 'lump-sum' }>,
+  context: RuleContext,
+): Changes {
   switch (event.action) {
     case 'view':
       return applyView(debt, context);
@@ -61,6 +66,21 @@ function applyEvent(debt: Debt, event: SeedEvent, context: RuleContext): Changes
         { action: event.action },
         context,
       );
+  }
+}
+
+/** A lump sum is allocated over all debts of the debtor of `debtId`. */
+async function saveEvent(
+  transaction: LenderTransaction,
+  debtId: string,
+  event: SeedEvent,
+): Promise<void> {
+  const debt = await getDebt(transaction, debtId);
+
+  if (event.action === 'lump-sum') {
+    await recordLumpSum(transaction, debt.debtorId, { ...event, currency: debt.currency });
+  } else {
+    await saveChanges(transaction, applyEvent(debt, event, transaction));
   }
 }
 
@@ -112,8 +132,7 @@ export function listSeedSteps(account: SeedAccount, ownerId: string, now: Instan
     const eventSteps = (debt.events ?? []).map((event, eventIndex): SeedStep => ({
       at: getTime(event.day, EVENT_HOUR, minute + 2 * eventIndex),
       ownerId,
-      execute: async (transaction) =>
-        saveChanges(transaction, applyEvent(await getDebt(transaction, id), event, transaction)),
+      execute: (transaction) => saveEvent(transaction, id, event),
     }));
     return [creationStep, ...eventSteps];
   });
