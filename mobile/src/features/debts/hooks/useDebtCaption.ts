@@ -7,8 +7,7 @@ import {
 } from '@dueleaf/domain';
 import { useTranslation } from 'react-i18next';
 
-import { useCancellationText } from './useCancellationText';
-import { useSettlementText } from './useSettlementText';
+import { useClosureText } from './useClosureText';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
 import { useLocalTime } from '../../../shared/time/useLocalTime';
 
@@ -17,12 +16,11 @@ export function useDebtCaption(debt: Debt): string {
   const { t } = useTranslation();
   const { formatMoney, formatDay } = useFormatters();
   const { today } = useLocalTime();
-  const cancellationText = useCancellationText(debt);
-  const settlementText = useSettlementText(debt);
+  const closureText = useClosureText(debt);
   const date = formatDay(getNextDueDate(debt));
 
   if (!isOpenStatus(debt.status)) {
-    return cancellationText ?? settlementText ?? t('debts.dueOn', { date });
+    return closureText ?? t('debts.dueOn', { date });
   }
 
   const installment = debt.installmentPlan && findNextInstallment(debt);

@@ -6,10 +6,10 @@ import {
   type ExchangeRates,
 } from '@dueleaf/domain';
 
+import { useGetRatesQuery } from '../../../shared/api/ratesApi';
 import { selectUser } from '../../../shared/offline/account/accountSelectors';
 import { selectIsOffline } from '../../../shared/offline/sync/syncStatusSlice';
 import { useAppSelector } from '../../../shared/store/storeHooks';
-import { useGetRatesQuery } from '../api/ratesApi';
 
 const RATES_POLL_INTERVAL_MS = 60 * 60 * 1000;
 

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useExportPreparation } from '../../../shared/offline/sync/useExportPreparation';
 import { useAppDispatch } from '../../../shared/store/storeHooks';
 import { showToast } from '../../../shared/ui/feedback/showToast';
 import { shareRecord } from '../api/shareRecord';

@@ -21,7 +21,7 @@ import { Panel } from '../../../../shared/ui/lists/Panel';
 import { RowText } from '../../../../shared/ui/lists/RowText';
 import { Column, Row } from '../../../../shared/ui/Stack';
 import { formatMainAddress } from '../../../debtors/model/formatMainAddress';
-import { useCancellationText } from '../../hooks/useCancellationText';
+import { useClosureText } from '../../hooks/useClosureText';
 import { getDisplayedAmountMinor } from '../../model/debtAmounts';
 import { InstallmentProgress } from '../installments/InstallmentProgress';
 import { NextInstallment } from '../installments/NextInstallment';
@@ -34,7 +34,7 @@ export function DebtSummaryCard({ debt }: { debt: Debt }): ReactNode {
   const { formatMoney, formatDay } = useFormatters();
   const localTime = useLocalTime();
   const debtor = useAppSelector((state) => selectDebtor(state, debt.debtorId));
-  const cancellationText = useCancellationText(debt);
+  const closureText = useClosureText(debt);
   const isPending = useAppSelector((state) => selectIsRecordPending(state, debt.id));
   const isOpen = isOpenStatus(debt.status);
   const hasOpenPlan = isOpen && debt.installmentPlan !== null;
@@ -58,9 +58,9 @@ export function DebtSummaryCard({ debt }: { debt: Debt }): ReactNode {
         ) : (
           <RepaymentProgress debt={debt} hasCaption />
         )}
-        {cancellationText && (
+        {closureText && (
           <AppText variant="subtitle" color="secondaryText">
-            {cancellationText}
+            {closureText}
           </AppText>
         )}
         <Row isWrapping>
