@@ -26,19 +26,14 @@ export function DebtorCard({ debtor }: { debtor: Debtor }): ReactNode {
 
   return (
     <Card style={styles.card}>
-      <Row gap="md" isWrapping>
+      <Row gap="md">
         <RecordAvatar name={name} isPending={isPending} />
         <RowText
           title={name}
-          subtitle={phone ? formatPhoneNumber(phone) : (email ?? t('debtors.noAddress'))}
+          subtitle={(email ?? phone) ? email : t('debtors.noAddress')}
+          caption={phone ? formatPhoneNumber(phone) : undefined}
         />
-        <ContactShortcuts debtor={debtor} />
       </Row>
-      {phone && email && (
-        <AppText variant="subtitle" color="secondaryText">
-          {email}
-        </AppText>
-      )}
       {debtor.optedOutChannels.map((channel) => (
         <Notice
           key={channel}
@@ -55,10 +50,10 @@ export function DebtorCard({ debtor }: { debtor: Debtor }): ReactNode {
       ))}
       <Divider bold />
       <Row isWrapping style={styles.sums}>
-        <AppText color="secondaryText">
-          {t(balances.length > 0 ? 'debtors.owesYou' : 'debtors.owesNothing')}
-        </AppText>
-        <Column gap="xs" style={styles.amounts}>
+        <Column>
+          <AppText variant="subtitle" color="secondaryText">
+            {t(balances.length > 0 ? 'debtors.owesYou' : 'debtors.owesNothing')}
+          </AppText>
           {balances.map(({ amountMinor, currency }) => (
             <AppText
               key={currency}
@@ -70,6 +65,7 @@ export function DebtorCard({ debtor }: { debtor: Debtor }): ReactNode {
             </AppText>
           ))}
         </Column>
+        <ContactShortcuts debtor={debtor} />
       </Row>
     </Card>
   );
@@ -78,5 +74,4 @@ export function DebtorCard({ debtor }: { debtor: Debtor }): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
   sums: { alignItems: 'flex-start', justifyContent: 'space-between' },
-  amounts: { flexGrow: 1, alignItems: 'flex-end' },
 });

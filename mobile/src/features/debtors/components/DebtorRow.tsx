@@ -46,7 +46,7 @@ export const DebtorRow = memo(function DebtorRow({ debtor }: { debtor: Debtor })
       <RecordAvatar name={debtor.name} isPending={isPending} />
       <RowText
         title={debtor.name}
-        subtitle={formatMainAddress(debtor) ?? t('debtors.noAddress')}
+        subtitle={arrears ? null : (formatMainAddress(debtor) ?? t('debtors.noAddress'))}
         caption={arrears && describeArrears(arrears)}
         captionColor="error"
       />

@@ -31,5 +31,8 @@ export function useDebtCaption(debt: Debt): string {
   const arrearsMinor = getArrearsMinor(debt, today);
   return arrearsMinor > 0
     ? t('debts.row.arrears', { amount: formatMoney(arrearsMinor, debt.currency), date })
-    : t('debts.row.next', { amount: formatMoney(installment.unpaidMinor, debt.currency), date });
+    : t('debts.installments.next', {
+        amount: formatMoney(installment.unpaidMinor, debt.currency),
+        date,
+      });
 }

@@ -1,4 +1,4 @@
-import type { LedgerEntry } from '@dueleaf/domain';
+import type { LedgerEntry, Payment } from '@dueleaf/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -41,7 +41,7 @@ function selectIsEntryPending(state: RootState, entry: LedgerEntry): boolean {
 export function LedgerRow({ entry, onPress }: LedgerRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney, formatRelativeDay } = useFormatters();
-  const { describeKind, formatTitles } = usePaymentTexts();
+  const { describeKind } = usePaymentTexts();
   const debts = useAppSelector((state) => selectAccount(state).debts);
   const isPending = useAppSelector((state) => selectIsEntryPending(state, entry));
 
@@ -51,16 +51,17 @@ export function LedgerRow({ entry, onPress }: LedgerRowProps): ReactNode {
     : DEBT_ENTRY_APPEARANCE[entry.type];
   const sign = entry.amountMinor < 0 ? '−' : '+';
 
+  function describeCoveredDebts(payments: Payment[]): string | undefined {
+    const titles = payments.map(({ debtId }) => debts[debtId]?.title);
+    return titles.length > 1 ? t('activity.debtCount', { count: titles.length }) : titles[0];
+  }
+
   return (
     <ListRow onPress={() => onPress(entry)}>
       {isPending ? <IconTile icon="time-outline" tone="neutral" /> : <IconTile {...appearance} />}
       <RowText
         title={isPayment ? t(`payments.kinds.${entry.lumpSum.kind}`) : entry.debt.title}
-        subtitle={
-          isPayment
-            ? formatTitles(entry.lumpSum.payments.flatMap(({ debtId }) => debts[debtId] ?? []))
-            : null
-        }
+        subtitle={isPayment ? describeCoveredDebts(entry.lumpSum.payments) : null}
         caption={joinDetails([
           formatRelativeDay(entry.date),
           entry.type === 'cancellation' && t('debts.statuses.cancelled'),

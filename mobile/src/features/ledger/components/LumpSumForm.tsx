@@ -91,7 +91,10 @@ export function LumpSumForm({ debtor, refusedWrite, onClose }: LumpSumFormProps)
           control={form.control}
           name="amountText"
           label={t('money.amount')}
-          hint={t('payments.stillOwed', { amount: formatMoney(owedMinor, currency) })}
+          hint={t('payments.debtorOwes', {
+            name: debtor.name,
+            amount: formatMoney(owedMinor, currency),
+          })}
           currency={currency}
           autoFocus
         />

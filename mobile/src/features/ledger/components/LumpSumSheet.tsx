@@ -1,4 +1,4 @@
-import { isOpenStatus, type LumpSum } from '@dueleaf/domain';
+import { isOpenStatus, type LumpSum, sortByKey } from '@dueleaf/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,7 +34,7 @@ export function LumpSumSheet({
   const deletePayments = useDeletePayments();
   const debts = useAppSelector((state) => selectAccount(state).debts);
   const { kind, amountMinor, currency, paidDate, note, payments } = lumpSum;
-  const shares = joinPaymentsWithDebts(payments, debts);
+  const shares = sortByKey(joinPaymentsWithDebts(payments, debts), ({ debt }) => debt.dueDate);
 
   function openDebt(debtId: string): void {
     sheet.onClose();

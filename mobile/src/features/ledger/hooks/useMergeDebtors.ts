@@ -23,12 +23,9 @@ import { useConfirmation } from '../../../shared/ui/overlays/useConfirmation';
 
 const SHOWN_FIELDS = ['name', 'email', 'phone'] as const;
 
-function formatAddresses(
-  { email, phone }: Debtor,
-  channels: readonly Channel[] = CHANNELS,
-): string {
+function listAddresses({ email, phone }: Debtor, channels: readonly Channel[]): string[] {
   const addresses = { email, sms: phone && formatPhoneNumber(phone) };
-  return channels.flatMap((channel) => addresses[channel] ?? []).join(', ');
+  return channels.flatMap((channel) => addresses[channel] ?? []);
 }
 
 /** Returns a function that summarizes the merge of `sourceDebtorId` into `debtor`, and asks first. */
@@ -51,7 +48,7 @@ export function useMergeDebtors(debtor: Debtor): (sourceDebtorId: string) => voi
       source.debts.length > 0 && t('debtors.merge.debts', { count: source.debts.length }),
       source.series.length > 0 && t('debtors.merge.series', { count: source.series.length }),
       amount ? t('debtors.merge.balance', { amount }) : t('debtors.owesNothing'),
-      formatAddresses(mergedDebtor) || t('debtors.noAddress'),
+      ...listAddresses(mergedDebtor, CHANNELS),
     ];
 
     return [
@@ -61,7 +58,7 @@ export function useMergeDebtors(debtor: Debtor): (sourceDebtorId: string) => voi
   }
 
   function describeLosses(source: Debtor, mergedDebtor: Debtor): string {
-    const addresses = formatAddresses(source, listReplacedChannels(source, mergedDebtor));
+    const addresses = listAddresses(source, listReplacedChannels(source, mergedDebtor)).join(', ');
     const warning = t('debtors.merge.warning', { source: source.name });
     return addresses ? `${t('debtors.merge.dropped', { addresses })} ${warning}` : warning;
   }
