@@ -2,11 +2,11 @@ import type { Debt } from '@dueleaf/domain';
 import { useState } from 'react';
 import { type Control, useForm, useWatch } from 'react-hook-form';
 
+import { formatInitialAmountText } from '../../../shared/forms/amountText';
 import { useInputLocale } from '../../../shared/i18n/useInputLocale';
 import type { WriteOfType } from '../../../shared/offline/queue/writes';
 import {
   type EnteredAllocation,
-  formatShareTexts,
   readAllocation,
   type ShareTexts,
 } from '../model/enteredAllocation';
@@ -17,6 +17,21 @@ export interface AllocationState extends EnteredAllocation {
   control: Control<{ shareTexts: ShareTexts }>;
   startEditing: () => void;
   resetShares: () => void;
+}
+
+/** Returns a text for each of `debts`, which is empty if it has no share. */
+function formatShareTexts(
+  debts: readonly Debt[],
+  shares: { debtId: string; amountMinor: number }[],
+  locale: string,
+): ShareTexts {
+  const amountsByDebtId = new Map(shares.map(({ debtId, amountMinor }) => [debtId, amountMinor]));
+  return Object.fromEntries(
+    debts.map(({ id, currency }) => [
+      id,
+      formatInitialAmountText(amountsByDebtId.get(id) ?? 0, currency, locale),
+    ]),
+  );
 }
 
 /** Allocates `amountMinor` over `debts`, which share a currency. */

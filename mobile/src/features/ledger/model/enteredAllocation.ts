@@ -1,12 +1,11 @@
 import {
-  sumAmounts,
   allocateAmount,
   type Debt,
   type DebtShare,
   parseAmount,
+  sumAmounts,
 } from '@dueleaf/domain';
 
-import { formatInitialAmountText } from '../../../shared/forms/amountText';
 import { sumUnpaidDebts } from '../../../shared/offline/account/unpaidBalances';
 
 /** The text of each debt's share, by debt id. A missing, empty or zero text means no share. */
@@ -26,21 +25,6 @@ export interface EnteredAllocation {
 }
 
 const ZERO_PATTERN = /^[0\s.,]*$/;
-
-/** Returns a text for each of `debts`, which is empty if it has no share. */
-export function formatShareTexts(
-  debts: readonly Debt[],
-  shares: { debtId: string; amountMinor: number }[],
-  locale: string,
-): ShareTexts {
-  const amountsByDebtId = new Map(shares.map(({ debtId, amountMinor }) => [debtId, amountMinor]));
-  return Object.fromEntries(
-    debts.map(({ id, currency }) => [
-      id,
-      formatInitialAmountText(amountsByDebtId.get(id) ?? 0, currency, locale),
-    ]),
-  );
-}
 
 function readCustomShares(
   debts: readonly Debt[],
