@@ -118,8 +118,9 @@ describe('Got paid', () => {
     await pressButton('Offset, forgive, date or note');
     await selectOption('Forgive');
     await pressButton('Save');
-    await pressButton(/^Pizza.*Today/);
+    await pressButton('+€10.00');
 
+    await expectText('Payments');
     await expectText('Forgiven');
     await expectNoText('Paid');
   });
