@@ -23,6 +23,7 @@ export * from './debts/applyDebtBatch';
 export * from './debts/applyDebtCreation';
 export * from './debts/applyDebtDeletion';
 export * from './debts/applyDebtEdit';
+export * from './debts/applyReminderStart';
 export * from './debts/applyShare';
 export * from './debts/applyStatusAction';
 export * from './debts/buildDebt';

@@ -1,3 +1,4 @@
+import { createSampleSpreadsheet, requestSpreadsheetChoice } from './sampleSpreadsheet';
 import {
   getPhotoScale,
   JPEG_QUALITY,
@@ -35,19 +36,30 @@ async function pickPhoto(): Promise<LocalFile | null> {
   return file && encodeJpeg(file);
 }
 
+export function convertToLocalFile(file: File): LocalFile {
+  return {
+    uri: URL.createObjectURL(file),
+    fileName: file.name,
+    mimeType: file.type,
+    sizeBytes: file.size,
+  };
+}
+
+async function pickDocument(accept: string): Promise<LocalFile | null> {
+  const file = await selectFile(accept);
+  return file && convertToLocalFile(file);
+}
+
 export const browserFilePicker: FilePicker = {
   takePhoto: pickPhoto,
   pickPhoto,
-  async pickPdf() {
-    const mimeType = 'application/pdf';
-    const file = await selectFile(mimeType);
-    return (
-      file && {
-        uri: URL.createObjectURL(file),
-        fileName: file.name,
-        mimeType,
-        sizeBytes: file.size,
-      }
-    );
+  pickPdf: () => pickDocument('application/pdf'),
+
+  async pickSpreadsheet() {
+    const choice = await requestSpreadsheetChoice();
+    if (choice === 'sample') {
+      return convertToLocalFile(createSampleSpreadsheet());
+    }
+    return choice === 'own' ? pickDocument('') : null;
   },
 };

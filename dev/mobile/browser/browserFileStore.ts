@@ -1,3 +1,4 @@
+import { convertToLocalFile } from './browserFilePicker';
 import type { FileStore } from '../../../mobile/src/shared/services/files';
 
 const COPIES_CACHE_NAME = 'uploads';
@@ -29,6 +30,9 @@ export const browserFileStore: FileStore = {
     const cache = await caches.open(COPIES_CACHE_NAME);
     await cache.delete(`/${key}`);
   },
+  createTextFile: (text) =>
+    Promise.resolve(convertToLocalFile(new File([text], 'text.txt', { type: 'text/plain' }))),
+
   createFormPart: async ({ uri, fileName, mimeType }) =>
     new File([await fetchBlob(uri)], fileName, { type: mimeType }),
 

@@ -4,6 +4,7 @@ import { debtFieldsSchema, debtSchema } from './debtSchemas';
 import { calendarDateSchema, instantSchema } from '../dates/calendarDate';
 import { createDebtorSchema, debtorSchema } from '../debtors/debtorSchemas';
 import { recurrenceSchema } from '../recurrence/cycleDates';
+import { channelSchema } from '../reminders/reminderSettings';
 import { lenderMessageSchema, rejectionReasonSchema } from '../replies/replySchemas';
 import { createExpectedSchema } from '../rules/expectedValues';
 import { idSchema } from '../text/textSchemas';
@@ -90,3 +91,11 @@ export const releaseRemindersSchema = z.object({
   submittedAt: submittedAtSchema,
 });
 export type ReleaseRemindersRequest = z.infer<typeof releaseRemindersSchema>;
+
+export const startRemindersSchema = z.object({
+  debts: z
+    .array(z.object({ id: idSchema, debtorId: idSchema, channel: channelSchema }))
+    .min(1)
+    .max(MAX_BATCH_ITEM_COUNT),
+});
+export type StartRemindersRequest = z.infer<typeof startRemindersSchema>;

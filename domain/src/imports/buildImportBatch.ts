@@ -14,7 +14,7 @@ export interface ImportBatch extends CreateDebtBatchRequest {
 }
 
 /** The result passes the debt rules even if `today` differs from the date of the preview. */
-function getDebtDates(
+export function getImportedDates(
   row: ImportRow,
   today: CalendarDate,
 ): Pick<DebtFields, 'loanDate' | 'startDate' | 'dueDate'> {
@@ -48,7 +48,7 @@ export function buildImportBatch(
     title: row.title,
     amountMinor: row.amountMinor,
     currency: row.currency,
-    ...getDebtDates(row, today),
+    ...getImportedDates(row, today),
     notes: row.notes,
     recurrence: 'none',
     reminderIntervalDays: DEFAULT_REMINDER_INTERVAL_DAYS,

@@ -27,6 +27,10 @@ const ADDRESS_DAILY_LIMIT = 10;
 const LENDER_DAILY_LIMIT = 500;
 const UNVERIFIED_LENDER_DAILY_LIMIT = 30;
 
+export function getLenderDailyLimit(isEmailVerified: boolean): number {
+  return isEmailVerified ? LENDER_DAILY_LIMIT : UNVERIFIED_LENDER_DAILY_LIMIT;
+}
+
 /** Returns the limit that forbids another message today, or null. */
 export function findReachedLimit(
   { addressMessageCount, lenderMessageCount }: MessageCounts,

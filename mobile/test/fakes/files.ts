@@ -50,11 +50,21 @@ export function createPdfFile(fields = {}) {
   });
 }
 
+export function createCsvFile(text, fields = {}) {
+  return createLocalFile({
+    bytes: Buffer.from(text),
+    fileName: 'list.csv',
+    mimeType: 'text/csv',
+    ...fields,
+  });
+}
+
 export function createFakeFilePicker() {
   return {
     takePhoto: jest.fn(async () => createJpegFile()),
     pickPhoto: jest.fn(async () => createJpegFile()),
     pickPdf: jest.fn(async () => createPdfFile()),
+    pickSpreadsheet: jest.fn(async () => null),
   };
 }
 
@@ -73,6 +83,7 @@ export function createFakeFileStore() {
       bytesByUri.delete(copies.get(key));
       copies.delete(key);
     },
+    createTextFile: async (text) => createCsvFile(text),
     createFormPart: async ({ uri, fileName, mimeType }) =>
       new File([readFile(uri)], fileName, { type: mimeType }),
     async downloadFile({ url, token, cacheKey }) {

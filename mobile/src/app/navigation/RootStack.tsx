@@ -12,6 +12,8 @@ import { DebtorEditorScreen } from '../../features/debtors/screens/DebtorEditorS
 import { DebtDetailScreen } from '../../features/debts/screens/DebtDetailScreen';
 import { DebtEditorScreen } from '../../features/debts/screens/DebtEditorScreen';
 import { DebtorDetailScreen } from '../../features/ledger/screens/DebtorDetailScreen';
+import { ImportScreen } from '../../features/imports/screens/ImportScreen';
+import { StartRemindersScreen } from '../../features/imports/screens/StartRemindersScreen';
 import { PaymentMethodEditorScreen } from '../../features/paymentMethods/screens/PaymentMethodEditorScreen';
 import { PaymentMethodsScreen } from '../../features/paymentMethods/screens/PaymentMethodsScreen';
 import { PaywallScreen } from '../../features/plans/screens/PaywallScreen';
@@ -45,6 +47,8 @@ export function RootStack({ isSignedIn }: { isSignedIn: boolean }): ReactNode {
           <Stack.Screen name="SeriesList" component={SeriesListScreen} />
           <Stack.Screen name="SeriesEditor" component={SeriesEditorScreen} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />
+          <Stack.Screen name="Import" component={ImportScreen} />
+          <Stack.Screen name="StartReminders" component={StartRemindersScreen} />
           <Stack.Screen name="UnsentChanges" component={UnsentChangesScreen} />
           <Stack.Screen name="NameEditor" component={NameEditorScreen} />
           <Stack.Screen name="AccountEmail" component={AccountEmailScreen} />

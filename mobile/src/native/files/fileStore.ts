@@ -6,6 +6,7 @@ import type { FileStore } from '../../shared/services/files';
 
 const COPIES_DIRECTORY = 'uploads';
 const DOWNLOADS_DIRECTORY = 'downloads';
+const TEXTS_DIRECTORY = 'texts';
 /** The cache subdirectories to which the Expo modules write their output files. */
 const OUTPUT_DIRECTORIES = ['Camera', 'DocumentPicker', 'ImageManipulator', 'ImagePicker', 'Print'];
 /** At 4 bytes per character, this stays under the file systems' limit of 255 bytes. */
@@ -49,6 +50,14 @@ export const fileStore: FileStore = {
     listEntries(new Directory(Paths.document, COPIES_DIRECTORY)).map((entry) => entry.name),
   deleteCopy: async (key) => deleteIfExists(getCopyDirectory(key)),
 
+  async createTextFile(text) {
+    const fileName = `${randomUUID()}.txt`;
+    const file = new File(Paths.cache, TEXTS_DIRECTORY, fileName);
+    file.create({ intermediates: true });
+    file.write(text);
+    return { uri: file.uri, fileName, mimeType: 'text/plain', sizeBytes: file.size };
+  },
+
   // React Native's XMLHttpRequest streams a part of this shape from disk.
   createFormPart: async ({ uri, fileName, mimeType }) =>
     ({ uri, name: fileName, type: mimeType }) as unknown as Blob,
@@ -76,7 +85,7 @@ export const fileStore: FileStore = {
     return file.uri;
   },
   deleteTemporaryFiles: async () =>
-    [DOWNLOADS_DIRECTORY, ...OUTPUT_DIRECTORIES].forEach((name) =>
+    [DOWNLOADS_DIRECTORY, TEXTS_DIRECTORY, ...OUTPUT_DIRECTORIES].forEach((name) =>
       deleteIfExists(new Directory(Paths.cache, name)),
     ),
   deletePickedFile: async ({ uri }) => deleteIfExists(new File(uri)),

@@ -46,6 +46,9 @@ export type StackParams = {
   SeriesEditor: { seriesId?: string; debtorId?: string; refusedKey?: string };
   /** After a purchase, the paywall goes back, or on to the editor if `nextEditorParams` is set. */
   Paywall: { reason: PaywallReason; nextEditorParams?: { debtorId?: string } };
+  Import: { refusedKey?: string };
+  /** Without `importedDebtIds`, it offers every debt that has no automatic reminders. */
+  StartReminders: { importedDebtIds?: string[] };
   UnsentChanges: undefined;
   PaymentMethods: undefined;
   PaymentMethodEditor: Pick<PaymentMethod, 'type'> & { refusedKey?: string };

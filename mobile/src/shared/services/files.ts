@@ -18,6 +18,8 @@ export interface FilePicker {
   takePhoto(): Promise<LocalFile | null>;
   pickPhoto(): Promise<LocalFile | null>;
   pickPdf(): Promise<LocalFile | null>;
+  /** Offers every file, because providers report CSV under many types. The server checks it. */
+  pickSpreadsheet(): Promise<LocalFile | null>;
 }
 
 export interface ViewfinderHandle {
@@ -53,6 +55,8 @@ export interface FileStore {
   getCopyUri(key: string): Promise<string | null>;
   listCopyKeys(): Promise<string[]>;
   deleteCopy(key: string): Promise<void>;
+  /** Writes `text` to a temporary UTF-8 file, which is deleted like a picked file. */
+  createTextFile(text: string): Promise<LocalFile>;
   /** Returns the value that `FormData.append` needs to upload `file`. */
   createFormPart(file: LocalFile): Promise<Blob>;
   /** Resolves with a local URI. Rejects and deletes the partial file unless the status is 2xx. */

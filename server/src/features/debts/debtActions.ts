@@ -3,6 +3,7 @@ import {
   applyFailureDismissal,
   applyManualReminder,
   applyReminderRelease,
+  applyReminderStart,
   applyShare,
   applyStatusAction,
   type Debt,
@@ -10,10 +11,11 @@ import {
   type DismissDisputeRequest,
   type LenderStatusAction,
   type ReleaseRemindersRequest,
+  type StartRemindersRequest,
   type StatusActionRequest,
 } from '@dueleaf/domain';
 
-import { getDebtor } from './repositories/debtorRepository';
+import { getDebtor, listDebtorsById } from './repositories/debtorRepository';
 import { getDebt, listClaimedDebts, listDebtsById } from './repositories/debtRepository';
 import { listPaymentsOfDebtor } from './repositories/paymentRepository';
 import { saveChanges, saveDebtChanges } from './saveChanges';
@@ -81,4 +83,19 @@ export async function releaseReminders(
 ): Promise<void> {
   const debts = await listDebtsById(transaction, debtIds);
   await saveChanges(transaction, applyReminderRelease(debts, submittedAt, transaction));
+}
+
+export async function startReminders(
+  transaction: LenderTransaction,
+  request: StartRemindersRequest,
+): Promise<void> {
+  const debts = await listDebtsById(
+    transaction,
+    request.debts.map(({ id }) => id),
+  );
+  const debtors = await listDebtorsById(
+    transaction,
+    request.debts.map(({ debtorId }) => debtorId),
+  );
+  await saveChanges(transaction, applyReminderStart({ debts, debtors }, request, transaction));
 }

@@ -11,7 +11,20 @@ import { showToast } from '../../../shared/ui/feedback/showToast';
 import { LabeledRow } from '../../../shared/ui/lists/LabeledRow';
 import { Panel } from '../../../shared/ui/lists/Panel';
 
-function ExportRow({ table }: { table: 'debts' | 'payments' }): ReactNode {
+const EXPORT_FORMATS = {
+  xlsx: {
+    label: 'Excel',
+    mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  },
+  csv: { label: 'CSV', mimeType: 'text/csv' },
+};
+
+interface ExportRowProps {
+  content: 'account' | 'debts' | 'payments';
+  format: keyof typeof EXPORT_FORMATS;
+}
+
+function ExportRow({ content, format }: ExportRowProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { sharing, generateUuid } = useServices();
@@ -21,13 +34,13 @@ function ExportRow({ table }: { table: 'debts' | 'payments' }): ReactNode {
   const isBusy = isSending || isExporting;
 
   async function shareExport(): Promise<void> {
-    const fileName = `dueleaf-${table}-${today}.csv`;
+    const fileName = `dueleaf-${content}-${today}.${format}`;
     setIsExporting(true);
     try {
       const uri = await dispatch(
-        downloadFile(`/export/${table}.csv`, { fileName, cacheKey: generateUuid() }),
+        downloadFile(`/export/${content}.${format}`, { fileName, cacheKey: generateUuid() }),
       );
-      await sharing.shareFile({ uri, fileName, mimeType: 'text/csv' });
+      await sharing.shareFile({ uri, fileName, mimeType: EXPORT_FORMATS[format].mimeType });
     } catch {
       showToast({ tone: 'error', message: t('attachments.downloadFailed') });
     } finally {
@@ -38,8 +51,8 @@ function ExportRow({ table }: { table: 'debts' | 'payments' }): ReactNode {
   return (
     <LabeledRow
       icon="download-outline"
-      label={t(`settings.export.${table}`)}
-      value="CSV"
+      label={t(`settings.export.${content}`)}
+      value={EXPORT_FORMATS[format].label}
       onPress={isBusy ? undefined : () => startExport(() => void shareExport())}
     >
       {isBusy && <ActivityIndicator size={18} />}
@@ -50,8 +63,9 @@ function ExportRow({ table }: { table: 'debts' | 'payments' }): ReactNode {
 export function ExportPanel(): ReactNode {
   return (
     <Panel>
-      <ExportRow table="debts" />
-      <ExportRow table="payments" />
+      <ExportRow content="account" format="xlsx" />
+      <ExportRow content="debts" format="csv" />
+      <ExportRow content="payments" format="csv" />
     </Panel>
   );
 }

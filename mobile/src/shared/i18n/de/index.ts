@@ -7,6 +7,7 @@ import debtors from './debtors.json';
 import debts from './debts.json';
 import errors from './errors.json';
 import home from './home.json';
+import imports from './imports.json';
 import lock from './lock.json';
 import money from './money.json';
 import notifications from './notifications.json';
@@ -30,6 +31,7 @@ export const de = {
   debts,
   errors,
   home,
+  imports,
   lock,
   money,
   notifications,

@@ -16,6 +16,7 @@ import type {
   PaymentMethodChange,
   PaymentMethodType,
   ReceiptContent,
+  StartRemindersRequest,
   StatusActionRequest,
   UpdateSeriesRequest,
   UpdateUserRequest,
@@ -34,7 +35,7 @@ export interface BatchContent {
 }
 
 /** The flow that queued a batch, and that reopens it after a refusal. */
-export type BatchSource = 'split';
+export type BatchSource = 'split' | 'import';
 
 /**
  * A change to one record. `expected` holds the values that the screen showed. A write is persisted,
@@ -76,7 +77,13 @@ export type Write = { recordId: string } & (
       claimedAt?: Instant | null;
     }
   | { type: 'deletePayment'; debtId: string }
-  | ({ type: 'createDebtBatch'; source: BatchSource } & BatchContent)
+  | ({
+      type: 'createDebtBatch';
+      source: BatchSource;
+      /** Not sent. Lets a refused import create a debtor again who was deleted meanwhile. */
+      existingDebtors?: BatchContent['debtors'];
+    } & BatchContent)
+  | { type: 'startReminders'; items: StartRemindersRequest['debts'] }
   | ({ type: 'createReceiptDebts'; receipt: ReceiptContent } & BatchContent)
   | { type: 'createAttachment'; debtId: string; file: Omit<LocalFile, 'uri'> }
   | { type: 'deleteAttachment'; debtId: string }

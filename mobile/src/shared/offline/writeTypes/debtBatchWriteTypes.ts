@@ -7,15 +7,15 @@ import {
 } from '@dueleaf/domain';
 
 import type { FieldValues } from './fieldValues';
+import { joinDebtorNames } from './joinDebtorNames';
 import type { Correction, WriteIds, WriteType } from './WriteType';
 import { type Account, countLimitedDebts } from '../account/account';
 import type { BatchContent, BatchSource, SubmittedWrite, WriteSubject } from '../queue/writes';
 
 type SubmittedBatch = SubmittedWrite<'createDebtBatch' | 'createReceiptDebts'>;
 
-const MAX_SUBJECT_NAME_COUNT = 5;
-
 const BATCH_CORRECTIONS: Record<BatchSource, Correction> = {
+  import: { action: 'correct', route: { name: 'Import', params: {} } },
   split: { action: 'correct', route: { name: 'Receipt', params: {} } },
 };
 
@@ -45,14 +45,13 @@ function getBatchSubject(
   { debtors = [], debts, groupTitle }: BatchContent,
   account: Account,
 ): WriteSubject {
-  const debtorIds = [...new Set(debts.map(({ debtorId }) => debtorId))];
-  const names = debtorIds
-    .slice(0, MAX_SUBJECT_NAME_COUNT)
-    .map((id) => (account.debtors[id] ?? debtors.find((debtor) => debtor.id === id))?.name);
   const sums = sumByCurrency(debts);
 
   return {
-    name: (debtorIds.length > names.length ? [...names, '…'] : names).join(', '),
+    name: joinDebtorNames(
+      debts,
+      (id) => (account.debtors[id] ?? debtors.find((debtor) => debtor.id === id))?.name,
+    ),
     title: groupTitle,
     amount: sums.length === 1 ? sums[0] : undefined,
   };

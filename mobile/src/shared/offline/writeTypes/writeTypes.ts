@@ -6,6 +6,7 @@ import { DEBT_DELETION, DEBT_EDIT, DISPUTE_DISMISSAL, STATUS_ACTION } from './de
 import { LUMP_SUM_CREATION } from './lumpSumWriteType';
 import { PAYMENT_CREATION, PAYMENT_DELETION } from './paymentWriteTypes';
 import { DEBT_SHARE, FAILURE_DISMISSAL } from './reminderWriteTypes';
+import { REMINDER_START } from './reminderStartWriteType';
 import { SERIES_EDIT } from './seriesWriteTypes';
 import { PAYMENT_METHOD_CHANGE, USER_EDIT } from './userWriteTypes';
 import type { WriteType } from './WriteType';
@@ -21,6 +22,7 @@ const WRITE_TYPES: { [Type in Write['type']]: WriteType<Type> } = {
   createDebt: DEBT_CREATION,
   createDebtBatch: DEBT_BATCH,
   createReceiptDebts: RECEIPT_SPLIT,
+  startReminders: REMINDER_START,
   updateDebt: DEBT_EDIT,
   changeDebtStatus: STATUS_ACTION,
   dismissDispute: DISPUTE_DISMISSAL,

@@ -6,6 +6,7 @@ import {
   LENDER_STATUS_ACTIONS,
   type LenderStatusAction,
   releaseRemindersSchema,
+  startRemindersSchema,
   statusActionSchema,
 } from '@dueleaf/domain';
 import type { z } from 'zod';
@@ -22,6 +23,7 @@ import {
   recordShare,
   releaseReminders,
   requestManualReminder,
+  startReminders,
 } from '../debtActions';
 import { findDebt } from '../repositories/debtRepository';
 
@@ -87,6 +89,19 @@ export function registerDebtActionRoutes(app: HttpApp, context: ServerContext): 
     summary: 'Send a reminder now, at most once per 24 hours',
     bodySchema: debtActionSchema,
     execute: requestManualReminder,
+  });
+
+  app.post('/debts/start-reminders', {
+    schema: {
+      summary: 'Turn on automatic reminders for debts that have no channel',
+      body: startRemindersSchema,
+      response: { 204: noContentSchema },
+    },
+    handler: ({ body }, reply) =>
+      handleWrite(context, reply, {
+        statusCode: 204,
+        execute: (transaction) => startReminders(transaction, body),
+      }),
   });
 
   app.post('/debts/release-reminders', {

@@ -1,0 +1,62 @@
+import { getImportedDates } from '@dueleaf/domain';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useFormatters } from '../../../../shared/i18n/useFormatters';
+import { useLocalTime } from '../../../../shared/time/useLocalTime';
+import { AppText } from '../../../../shared/ui/AppText';
+import { Badge } from '../../../../shared/ui/Badge';
+import { CheckboxIcon } from '../../../../shared/ui/controls/CheckboxIcon';
+import { ListRow } from '../../../../shared/ui/lists/ListRow';
+import { RowText } from '../../../../shared/ui/lists/RowText';
+import { Column } from '../../../../shared/ui/Stack';
+import type { SelectionOverrides } from '../../hooks/useSelectionOverrides';
+import type { ImportEntry } from '../../model/importEntries';
+
+interface EntryRowProps extends ImportEntry {
+  setSelected: SelectionOverrides['setSelected'];
+}
+
+export const EntryRow = memo(function EntryRow({
+  id,
+  row,
+  debtor,
+  isDuplicate,
+  isSelected,
+  setSelected,
+}: EntryRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney, formatDay } = useFormatters();
+  const { dueDate } = getImportedDates(row, useLocalTime().today);
+
+  return (
+    <ListRow
+      role="checkbox"
+      aria-checked={isSelected}
+      onPress={() => setSelected([id], !isSelected)}
+    >
+      <CheckboxIcon isChecked={isSelected} />
+      <RowText
+        title={debtor.name}
+        subtitle={row.title}
+        caption={t('debts.dueOn', { date: formatDay(dueDate) })}
+      />
+      <Column gap="xs" style={styles.trailing}>
+        <AppText
+          variant="smallAmount"
+          color={isSelected ? 'accentText' : 'secondaryText'}
+          maxFontSizeMultiplier={1.4}
+        >
+          {formatMoney(row.amountMinor, row.currency)}
+        </AppText>
+        {isDuplicate && <Badge tone="info" label={t('imports.review.duplicate')} />}
+        {!debtor.existingDebtor && <Badge tone="neutral" label={t('imports.review.newDebtor')} />}
+      </Column>
+    </ListRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  trailing: { alignItems: 'flex-end' },
+});

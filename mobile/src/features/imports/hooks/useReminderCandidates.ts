@@ -1,0 +1,30 @@
+import { canStartReminders } from '@dueleaf/domain';
+import { useMemo } from 'react';
+
+import {
+  selectAccount,
+  selectDebtors,
+  selectRuleContext,
+} from '../../../shared/offline/account/accountSelectors';
+import { useAppSelector } from '../../../shared/store/storeHooks';
+import { listReminderCandidates, type ReminderCandidate } from '../model/reminderCandidates';
+
+interface ReminderCandidates {
+  candidates: ReminderCandidate[];
+  /** The number of debts that would be candidates if their debtor had a usable address. */
+  unreachableCount: number;
+}
+
+/** Considers the debts with `debtIds`, or all debts if that is undefined. */
+export function useReminderCandidates(debtIds: string[] | undefined): ReminderCandidates {
+  const debtsById = useAppSelector((state) => selectAccount(state).debts);
+  const debtors = useAppSelector(selectDebtors);
+  const context = useAppSelector(selectRuleContext);
+
+  return useMemo(() => {
+    const debts = debtIds?.flatMap((id) => debtsById[id] ?? []) ?? Object.values(debtsById);
+    const eligibleDebts = debts.filter(canStartReminders);
+    const candidates = listReminderCandidates(eligibleDebts, debtors, context);
+    return { candidates, unreachableCount: eligibleDebts.length - candidates.length };
+  }, [debtIds, debtsById, debtors, context]);
+}

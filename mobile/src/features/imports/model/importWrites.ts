@@ -1,0 +1,111 @@
+import {
+  buildImportBatch,
+  type ImportPreview,
+  type ImportRow,
+  listAddedAddresses,
+  pickFields,
+  type ReviewedRow,
+  type RuleContext,
+} from '@dueleaf/domain';
+
+import { getRecord } from '../../../shared/offline/account/account';
+import type { Write, WriteOfType } from '../../../shared/offline/queue/writes';
+
+export type ImportWrite = WriteOfType<'createDebtBatch'>;
+
+export function buildImportWrite(
+  selectedRows: readonly ReviewedRow[],
+  context: RuleContext,
+  createId: () => string,
+): ImportWrite {
+  const { debtors, debts } = buildImportBatch(selectedRows, context, createId);
+  const existingDebtors = new Set(
+    selectedRows.flatMap(({ debtor }) => debtor.existingDebtor ?? []),
+  );
+
+  return {
+    type: 'createDebtBatch',
+    source: 'import',
+    recordId: createId(),
+    debtors,
+    debts,
+    existingDebtors: Array.from(existingDebtors, (debtor) =>
+      pickFields(debtor, ['id', 'name', 'email', 'phone']),
+    ),
+  };
+}
+
+/** Builds the edits that give existing debtors the addresses which they lack. */
+export function buildAddressWrites(selectedRows: readonly ReviewedRow[]): Write[] {
+  return listAddedAddresses(selectedRows).map(({ debtorId, request }) => ({
+    type: 'updateDebtor',
+    recordId: debtorId,
+    fields: request,
+    expected: Object.fromEntries(Object.keys(request).map((fieldName) => [fieldName, null])),
+  }));
+}
+
+/** Returns the debts of a refused `write` as rows. `rowNumber` is the debt's index plus 1. */
+export function restorePreview({
+  debts,
+  debtors = [],
+  existingDebtors = [],
+}: ImportWrite): ImportPreview {
+  const debtorsById = Object.fromEntries(
+    [...debtors, ...existingDebtors].map((debtor) => [debtor.id, debtor]),
+  );
+  const rows = debts.map((debt, index): ImportRow => {
+    const { name, email, phone } = getRecord(debtorsById, debt.debtorId);
+    return { ...debt, rowNumber: index + 1, debtorName: name, email, phone };
+  });
+
+  return {
+    format: 'table',
+    questions: [],
+    rows,
+    problems: [],
+    warnings: [],
+    ignoredRowNumbers: [],
+    columns: [],
+    sheets: [],
+    sheet: null,
+    netBalances: [],
+    isProposal: false,
+  };
+}
+
+/**
+ * Gives the records of `write` their ids in `refusedWrite`, to which later writes may refer.
+ * `selectedRows` are the rows of `restorePreview(refusedWrite)` from which `write` was built.
+ */
+export function restoreIds(
+  write: ImportWrite,
+  selectedRows: readonly ReviewedRow[],
+  refusedWrite: ImportWrite,
+): ImportWrite {
+  const refusedDebts = selectedRows.map(({ row }) => refusedWrite.debts[row.rowNumber - 1]);
+  const newDebtorIds = new Set(write.debtors?.map(({ id }) => id));
+  const unusedDebtorIds = new Set(refusedWrite.debtors?.map(({ id }) => id));
+
+  const restoredDebtorIds = new Map<string, string>();
+  write.debts.forEach(({ debtorId }, index) => {
+    const refusedId = refusedDebts[index]?.debtorId ?? '';
+    if (newDebtorIds.has(debtorId) && unusedDebtorIds.has(refusedId)) {
+      restoredDebtorIds.set(debtorId, refusedId);
+      unusedDebtorIds.delete(refusedId);
+    }
+  });
+
+  return {
+    ...write,
+    debtors: write.debtors?.map((debtor) => ({
+      ...debtor,
+      id: restoredDebtorIds.get(debtor.id) ?? debtor.id,
+    })),
+    debts: write.debts.map((debt, index) => ({
+      ...debt,
+      id: refusedDebts[index]?.id ?? debt.id,
+      debtorId: restoredDebtorIds.get(debt.debtorId) ?? debt.debtorId,
+    })),
+  };
+}
