@@ -10,7 +10,7 @@ import type { RuleContext } from '../rules/ruleContext';
 
 export interface ImportBatch extends CreateDebtBatchRequest {
   debtors: (CreateDebtorRequest & { id: string })[];
-  debts: (CreateDebtRequest & { id: string })[];
+  debts: (CreateDebtRequest & DebtFields & { id: string })[];
 }
 
 /** The result passes the debt rules even if `today` differs from the date of the preview. */
@@ -54,6 +54,9 @@ export function buildImportBatch(
     reminderIntervalDays: DEFAULT_REMINDER_INTERVAL_DAYS,
     channels: [],
     remindersPaused: true,
+    reminderTone: 'friendly',
+    reminderMessage: null,
+    installmentPlan: null,
     submittedAt: now,
   }));
   const debtors = Array.from(newDebtorIds, ([{ name, email, phone }, id]) => ({

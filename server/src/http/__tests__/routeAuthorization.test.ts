@@ -67,8 +67,8 @@ async function setUpRouteList() {
 }
 
 function hasIdInBody({ url, schema }: Route) {
-  // This route ignores an unknown id, because a queued change may have deleted the debt.
-  if (url === '/debts/release-reminders') {
+  // These routes ignore an unknown id, because a queued change may have deleted the debt.
+  if (url === '/debts/release-reminders' || url === '/debts/start-reminders') {
     return false;
   }
 

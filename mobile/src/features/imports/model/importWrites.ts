@@ -1,5 +1,6 @@
 import {
   buildImportBatch,
+  getDebtFields,
   type ImportPreview,
   type ImportRow,
   listAddedAddresses,
@@ -28,7 +29,8 @@ export function buildImportWrite(
     source: 'import',
     recordId: createId(),
     debtors,
-    debts,
+    // Omits each debt's `submittedAt`, which the queue stores once for the write.
+    debts: debts.map((debt) => ({ id: debt.id, ...getDebtFields(debt) })),
     existingDebtors: Array.from(existingDebtors, (debtor) =>
       pickFields(debtor, ['id', 'name', 'email', 'phone']),
     ),
@@ -55,7 +57,7 @@ export function restorePreview({
     [...debtors, ...existingDebtors].map((debtor) => [debtor.id, debtor]),
   );
   const rows = debts.map((debt, index): ImportRow => {
-    const { name, email, phone } = getRecord(debtorsById, debt.debtorId);
+    const { name, email = null, phone = null } = getRecord(debtorsById, debt.debtorId);
     return { ...debt, rowNumber: index + 1, debtorName: name, email, phone };
   });
 
