@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { launchApp } from '../app';
 import { createCsvFile } from '../fakes/files';
@@ -55,6 +55,20 @@ describe('saving', () => {
     expect(await getEmailsTo(email)).toEqual([]);
   });
 
+  it('saves once for a double tap', async () => {
+    const { network } = await launchOnImport(await createLender(), SINGLE_ROW_CSV);
+    await readChosenFile();
+    network.disconnect();
+    const saveButton = await screen.findByRole('button', { name: 'Import 1 debt' });
+
+    act(() => {
+      fireEvent.press(saveButton);
+      fireEvent.press(saveButton);
+    });
+
+    await expectText(/1 change waiting/);
+  });
+
   it('selects no row of a file that was already imported', async () => {
     await launchOnImport(await createLender(), SINGLE_ROW_CSV);
     await readChosenFile();
@@ -106,8 +120,8 @@ describe('saving', () => {
     await lender.callApi('DELETE', `/debtors/${debtor.id}`);
     network.reconnect();
 
-    await pressButton(REFUSAL_BANNER);
-    await pressButton('CORRECT_LABEL');
+    await pressButton(/1 change wasn’t saved/);
+    await pressButton('Correct it');
     await saveImport();
 
     await expectItems(lender, '/debts', [{ debtorName: 'Ana Ruiz', amountMinor: 2500 }]);

@@ -34,6 +34,25 @@ it("previews one message for a debtor's debts", async () => {
   await expectText(/€37\.00/);
 });
 
+it("sends one email for a debtor's debts if the import was still unsent", async () => {
+  const email = generateEmail();
+  const { network } = await launchOnImport(
+    await createLender(),
+    `Name,Email,Amount\nAna,${email},25\nAna,,12`,
+  );
+  await readChosenFile();
+  network.disconnect();
+  await saveImport();
+  await pressButton('Turn on for 2 debts');
+
+  network.reconnect();
+
+  await waitFor(async () => {
+    await runDueJobs();
+    expect(await getEmailsTo(email)).toMatchObject([{ text: expect.stringContaining('€37.00') }]);
+  });
+});
+
 it('omits a debtor who has only a phone on the free plan', async () => {
   await importCsv('Name,Phone,Amount\nAna,+49 151 23456789,25');
 

@@ -72,9 +72,10 @@ export function forecastNextMessages(
   records: ForecastRecords,
   debt: Debt,
   context: RuleContext,
+  changes?: Changes,
 ): ExpectedReminder[] {
   // After the send window, a first email is sent at once and its SMS on the next day.
-  const messages = forecastMessages(records, debt, context, { dayCount: 2 });
+  const messages = forecastMessages(records, debt, context, { changes, dayCount: 2 });
   return CHANNELS.flatMap(
     (channel) => messages.find((message) => message.channel === channel) ?? [],
   );

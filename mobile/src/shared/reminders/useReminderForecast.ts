@@ -23,7 +23,7 @@ import { useAppSelector } from '../store/storeHooks';
 
 interface ReminderForecast {
   getSendTimes: (debt: Debt, options?: ForecastOptions) => Instant[];
-  getNextMessages: (debt: Debt) => ExpectedReminder[];
+  getNextMessages: (debt: Debt, changes?: Changes) => ExpectedReminder[];
   /** Returns the time of the next reminder after `changes`, or the reason why there is none. */
   describeNextReminder: (debt: Debt, changes?: Changes) => string;
 }
@@ -40,8 +40,8 @@ export function useReminderForecast(): ReminderForecast {
     return forecastSendTimes(records, debt, getRuleContext(), options);
   }
 
-  function getNextMessages(debt: Debt): ExpectedReminder[] {
-    return forecastNextMessages(records, debt, getRuleContext());
+  function getNextMessages(debt: Debt, changes?: Changes): ExpectedReminder[] {
+    return forecastNextMessages(records, debt, getRuleContext(), changes);
   }
 
   function describeMissingReminder({ status, channels, remindersPaused }: Debt): string {

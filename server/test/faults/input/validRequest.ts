@@ -74,6 +74,8 @@ async function setUpPreconditions({ server, lender, debt }: Account, { method, u
       return {
         installmentPlan: { amountMinor: 1000, cadence: 'monthly', firstDueDate: '2027-04-01' },
       };
+    case 'POST /debts/start-reminders':
+      return { debts: [{ id: debt.id, debtorId: debt.debtorId, channel: 'email' }] };
     case 'POST /debts/:id/payments':
       return { expected: { currency: 'EUR' } };
     case 'POST /debtors/:id/merge':

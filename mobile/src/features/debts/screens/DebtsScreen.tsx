@@ -54,6 +54,11 @@ export function DebtsScreen({ route }: { route: RouteProp<TabParams, 'Debts'> })
       header={
         <Header isTab title={t('common.tabs.Debts')}>
           <SquareButton
+            icon="push-outline"
+            label={t('imports.open')}
+            onPress={() => navigation.navigate('Import', {})}
+          />
+          <SquareButton
             icon="repeat-outline"
             label={t('series.title')}
             onPress={() => navigation.navigate('SeriesList')}

@@ -14,6 +14,7 @@ import {
 } from '@dueleaf/domain';
 
 import { groupDebtsByDebtor } from '../../../shared/offline/account/unpaidBalances';
+import { listUsableChannels } from '../../debts/model/reminderChoice';
 
 /** A debt whose automatic reminders can be turned on, and the channel that they would use. */
 export interface ReminderCandidate {

@@ -13,6 +13,7 @@ import { AboutPanel } from '../components/AboutPanel';
 import { AccountPanel } from '../components/AccountPanel';
 import { AppearanceCard } from '../components/AppearanceCard';
 import { ExportPanel } from '../components/ExportPanel';
+import { ImportPanel } from '../components/ImportPanel';
 import { NotificationPanel } from '../components/NotificationPanel';
 import { PlanPanel } from '../components/PlanPanel';
 import { ProfileCard } from '../components/ProfileCard';
@@ -40,6 +41,7 @@ export function SettingsScreen(): ReactNode {
         <NotificationPermissionNotice />
         <NotificationPanel />
         <GroupHeading title={t('settings.groups.data')} />
+        <ImportPanel />
         <ExportPanel />
         <GroupHeading title={t('settings.groups.about')} />
         <AboutPanel />

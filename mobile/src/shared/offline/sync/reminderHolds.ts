@@ -19,7 +19,10 @@ function listWrittenDebts(state: RootState, write: QueuedWrite): Debt[] {
     write,
     context,
   );
-  return [...newDebts, ...updatedDebts.filter(({ id }) => isEdit(write) && id === write.recordId)];
+  const editedDebts = updatedDebts.filter(
+    ({ id }) => write.type === 'startReminders' || (isEdit(write) && id === write.recordId),
+  );
+  return [...newDebts, ...editedDebts];
 }
 
 /**
@@ -31,7 +34,12 @@ export function holdReminders(write: QueuedWrite): AppThunk<boolean> {
     const otherWrites = selectUnsentWrites(getState()).filter((item) => item !== write);
     const changedIds = new Set(otherWrites.flatMap(getChangedIds));
     const debts = changedIds.size > 0 ? listWrittenDebts(getState(), write) : [];
-    if (!debts.some(({ id, debtorId }) => changedIds.has(id) || changedIds.has(debtorId))) {
+    // A paused debt sends nothing, and the write that resumes it gets its own hold.
+    const needsHold = debts.some(
+      ({ id, debtorId, remindersPaused }) =>
+        !remindersPaused && (changedIds.has(id) || changedIds.has(debtorId)),
+    );
+    if (!needsHold) {
       return false;
     }
 

@@ -1,6 +1,7 @@
-import { applyFailureDismissal, applyShare } from '@dueleaf/domain';
+import { applyFailureDismissal, applyReminderStart, applyShare } from '@dueleaf/domain';
 
 import { getDebtSubject } from './getDebtSubject';
+import { joinDebtorNames } from './joinDebtorNames';
 import type { WriteType } from './WriteType';
 import { getRecord } from '../account/account';
 
@@ -34,4 +35,26 @@ export const FAILURE_DISMISSAL: WriteType<'dismissFailure'> = {
   getContent: () => [],
   getCorrection: () => null,
   getCurrentValues: ({ recordId }, { debts }) => debts[recordId],
+};
+
+export const REMINDER_START: WriteType<'startReminders'> = {
+  kind: 'action',
+  getIds: ({ items }) => ({ changed: items.map(({ id }) => id) }),
+  getRequest: ({ items }) => ({
+    method: 'POST',
+    url: '/debts/start-reminders',
+    data: { debts: items },
+  }),
+  applyRule: ({ items }, { debts, debtors }, context) =>
+    applyReminderStart(
+      { debts: Object.values(debts), debtors: Object.values(debtors) },
+      { debts: items },
+      context,
+    ),
+  getSubject: ({ items }, { debtors }) => ({
+    name: joinDebtorNames(items, (id) => debtors[id]?.name),
+  }),
+  getContent: () => [],
+  getCorrection: () => null,
+  getCurrentValues: () => undefined,
 };

@@ -5,8 +5,7 @@ import { DEBTOR_CREATION, DEBTOR_DELETION, DEBTOR_EDIT, DEBTOR_MERGE } from './d
 import { DEBT_DELETION, DEBT_EDIT, DISPUTE_DISMISSAL, STATUS_ACTION } from './debtWriteTypes';
 import { LUMP_SUM_CREATION } from './lumpSumWriteType';
 import { PAYMENT_CREATION, PAYMENT_DELETION } from './paymentWriteTypes';
-import { DEBT_SHARE, FAILURE_DISMISSAL } from './reminderWriteTypes';
-import { REMINDER_START } from './reminderStartWriteType';
+import { DEBT_SHARE, FAILURE_DISMISSAL, REMINDER_START } from './reminderWriteTypes';
 import { SERIES_EDIT } from './seriesWriteTypes';
 import { PAYMENT_METHOD_CHANGE, USER_EDIT } from './userWriteTypes';
 import type { WriteType } from './WriteType';

@@ -14,10 +14,17 @@ interface PlaceholderProps {
   title: string;
   message: string;
   action?: ButtonProps;
+  secondaryAction?: ButtonProps;
 }
 
 /** Explains why there is no content, and what to do next. */
-export function Placeholder({ icon, title, message, action }: PlaceholderProps): ReactNode {
+export function Placeholder({
+  icon,
+  title,
+  message,
+  action,
+  secondaryAction,
+}: PlaceholderProps): ReactNode {
   const { palette } = useTheme();
 
   return (
@@ -36,9 +43,10 @@ export function Placeholder({ icon, title, message, action }: PlaceholderProps):
         </AppText>
       </Column>
       {action && (
-        <View style={styles.action}>
+        <Column gap="sm" style={styles.action}>
           <Button {...action} />
-        </View>
+          {secondaryAction && <Button variant="outline" {...secondaryAction} />}
+        </Column>
       )}
     </Card>
   );

@@ -1,4 +1,4 @@
-import type { Channel, Debt } from '@dueleaf/domain';
+import type { Changes, Channel, Debt } from '@dueleaf/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,8 +10,8 @@ import { useReminderForecast } from '../../../../shared/reminders/useReminderFor
 import { useAppSelector } from '../../../../shared/store/storeHooks';
 import { ChipGroup } from '../../../../shared/ui/controls/ChipGroup';
 
-/** Shows the next message about `debt`, with a choice of channel if there are several. */
-export function MessagePreviews({ debt }: { debt: Debt }): ReactNode {
+/** Shows the next message about `debt` after `changes`, with a choice among its channels. */
+export function MessagePreviews({ debt, changes }: { debt: Debt; changes?: Changes }): ReactNode {
   const { t } = useTranslation();
   const { getNextMessages } = useReminderForecast();
   const publicUrl = useServerConfig()?.publicUrl ?? '';
@@ -19,7 +19,7 @@ export function MessagePreviews({ debt }: { debt: Debt }): ReactNode {
   const debtor = useAppSelector((state) => selectDebtor(state, debt.debtorId));
   const [selectedChannel, setSelectedChannel] = useState<Channel>('email');
 
-  const reminders = getNextMessages(debt);
+  const reminders = getNextMessages(debt, changes);
   const reminder = reminders.find(({ channel }) => channel === selectedChannel) ?? reminders[0];
   if (!debtor || !reminder) {
     return null;

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useRuleContext } from '../../../../shared/offline/account/useRuleContext';
 import { ScrollContent } from '../../../../shared/ui/layout/ScrollContent';
+import { MessagePreviews } from '../../../debts/components/preview/MessagePreviews';
 import { predictReminderStart, type ReminderCandidate } from '../../model/reminderCandidates';
 
 interface CandidatePreviewProps {
