@@ -119,6 +119,7 @@ describe('saving', () => {
     await saveImport();
     await lender.callApi('DELETE', `/debtors/${debtor.id}`);
     network.reconnect();
+    await expectText(/^Your import wasn’t saved/);
 
     await pressButton(/1 change wasn’t saved/);
     await pressButton('Correct it');
@@ -198,13 +199,13 @@ describe('reading', () => {
 
     await pressButton('Try again');
 
-    await expectText('Check your list');
+    await expectText('Your list');
   });
 
   it('asks before Back discards a list', async () => {
     await launchOnImport(await createLender(), SINGLE_ROW_CSV);
     await pressButton('Choose a file');
-    await expectText('Check your list');
+    await expectText('Your list');
 
     await pressButton('Back');
     await pressButton('Back');

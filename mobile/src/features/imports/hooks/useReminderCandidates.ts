@@ -11,6 +11,8 @@ import { listReminderCandidates, type ReminderCandidate } from '../model/reminde
 
 interface ReminderCandidates {
   candidates: ReminderCandidate[];
+  /** How many of `debtIds` the account has. It is 0 after their batch is refused. */
+  importedCount: number | undefined;
   /** The number of debts that would be candidates if their debtor had a usable address. */
   unreachableCount: number;
 }
@@ -25,6 +27,10 @@ export function useReminderCandidates(debtIds: string[] | undefined): ReminderCa
     const debts = debtIds?.flatMap((id) => debtsById[id] ?? []) ?? Object.values(debtsById);
     const eligibleDebts = debts.filter(canStartReminders);
     const candidates = listReminderCandidates(eligibleDebts, debtors, context);
-    return { candidates, unreachableCount: eligibleDebts.length - candidates.length };
+    return {
+      candidates,
+      importedCount: debtIds && debts.length,
+      unreachableCount: eligibleDebts.length - candidates.length,
+    };
   }, [debtIds, debtsById, debtors, context]);
 }

@@ -38,7 +38,7 @@ export function StartRemindersScreen({
   const { generateUuid } = useServices();
   const isFocused = useIsFocused();
   const submitWrite = useSubmitWrite();
-  const { candidates, unreachableCount } = useReminderCandidates(importedDebtIds);
+  const { candidates, importedCount, unreachableCount } = useReminderCandidates(importedDebtIds);
   const { overrides, setSelected } = useSelectionOverrides();
   const saveAndLeave = useDiscardGuard(overrides.size > 0);
   const getRuleContext = useRuleContext();
@@ -100,7 +100,7 @@ export function StartRemindersScreen({
         header={
           <Column gap="md">
             <ReminderOverview
-              importedCount={importedDebtIds?.length}
+              importedCount={importedCount}
               unreachableCount={unreachableCount}
               deferredCount={deferredCount}
             />
@@ -112,11 +112,13 @@ export function StartRemindersScreen({
           </Column>
         }
         emptyContent={
-          <Placeholder
-            icon="notifications-off-outline"
-            title={t('imports.reminders.empty.title')}
-            message={t('imports.reminders.empty.message')}
-          />
+          importedCount !== 0 && (
+            <Placeholder
+              icon="notifications-off-outline"
+              title={t('imports.reminders.empty.title')}
+              message={t('imports.reminders.empty.message')}
+            />
+          )
         }
       />
       <BottomSheet

@@ -24,11 +24,15 @@ export function ReminderOverview({
   deferredCount,
 }: ReminderOverviewProps): ReactNode {
   const { t } = useTranslation();
-  const { emailVerified } = useAppSelector(selectUser);
+  const { emailVerified, plan } = useAppSelector(selectUser);
   const deferral = t('imports.reminders.deferred', {
     count: deferredCount,
     limit: getLenderDailyLimit(emailVerified),
   });
+
+  if (importedCount === 0) {
+    return <Notice tone="error" message={t('imports.reminders.refused')} />;
+  }
 
   return (
     <>
@@ -53,7 +57,10 @@ export function ReminderOverview({
       {unreachableCount > 0 && (
         <Notice
           tone="info"
-          message={t('imports.reminders.unreachable', { count: unreachableCount })}
+          message={[
+            t('imports.reminders.unreachable', { count: unreachableCount }),
+            t(`imports.reminders.addresses.${plan}`),
+          ].join(' ')}
         />
       )}
     </>
