@@ -58,6 +58,22 @@ describe('a copy', () => {
   });
 });
 
+describe('a text file', () => {
+  it('has the text', async () => {
+    const { uri } = await fileStore.createTextFile('José\t25 €');
+
+    expect(await new File(uri).text()).toBe('José\t25 €');
+  });
+
+  it('is deleted with the temporary files', async () => {
+    const { uri } = await fileStore.createTextFile('Ana');
+
+    await fileStore.deleteTemporaryFiles();
+
+    expect(new File(uri).exists).toBe(false);
+  });
+});
+
 it('describes a form part as React Native expects it', async () => {
   const file = { uri: 'file:///a', fileName: 'a.pdf', mimeType: 'application/pdf' };
 
