@@ -46,7 +46,7 @@ describe('Settings', () => {
     await launchOnSettings(lender);
 
     await pressButton('Time zone');
-    await enterText('Search cities', 'los angeles');
+    await enterText('Search cities or countries', 'seattle');
     await selectOption('Los Angeles');
 
     await expectStoredUser(lender, { timeZone: 'America/Los_Angeles' });

@@ -1,4 +1,4 @@
-import type { Instant, TimeZone, TimeZoneList, User } from '@dueleaf/domain';
+import type { Instant, TimeZone, User } from '@dueleaf/domain';
 import moment from 'moment-timezone';
 
 // The zone data of Node, PostgreSQL and moment-timezone differ, so only this module reads any.
@@ -41,7 +41,7 @@ export function listUtcOffsetPeriods(
 }
 
 /** Lists UTC and the zones of every country, which excludes deprecated aliases. */
-export function listTimeZones(now: Instant): TimeZoneList['timeZones'] {
+export function listTimeZones(now: Instant): { name: string; utcOffsetMinutes: number }[] {
   const countryZones = moment.tz
     .countries()
     .flatMap((country) => moment.tz.zonesForCountry(country));

@@ -5,6 +5,7 @@ import { pingDatabase } from './systemRepository';
 import { throwDatabaseUnreachable } from '../../database/connection';
 import type { HttpApp } from '../../http/createHttpApp';
 import type { ServerContext } from '../../services';
+import { getTimeZoneLocation } from '../../time/timeZoneLocations';
 import { listTimeZones } from '../../time/timeZones';
 
 export function registerSystemRoutes(app: HttpApp, context: ServerContext): void {
@@ -37,7 +38,12 @@ export function registerSystemRoutes(app: HttpApp, context: ServerContext): void
       summary: 'List the time zones to choose from',
       response: { 200: timeZoneListSchema },
     },
-    handler: () => ({ timeZones: listTimeZones(context.clock.getTime()) }),
+    handler: () => ({
+      timeZones: listTimeZones(context.clock.getTime()).map((zone) => ({
+        ...zone,
+        ...getTimeZoneLocation(zone.name),
+      })),
+    }),
   });
 
   app.get('/openapi.json', { schema: { hide: true }, handler: () => app.swagger() });

@@ -20,9 +20,8 @@ export const {
       query: (data) => ({ method: 'POST', url: '/me/password', data }),
     }),
 
-    getTimeZones: build.query<string[], void>({
+    getTimeZones: build.query<TimeZoneList, void>({
       query: () => ({ url: '/time-zones' }),
-      transformResponse: ({ timeZones }: TimeZoneList) => timeZones.map((zone) => zone.name),
       providesTags: ['ServerData'],
     }),
   }),

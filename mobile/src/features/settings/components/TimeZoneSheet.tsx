@@ -1,6 +1,8 @@
+import { getLanguageOfLocale } from '@dueleaf/domain';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useLocale } from '../../../shared/i18n/useLocale';
 import { useServices } from '../../../shared/services/useServices';
 import { Notice } from '../../../shared/ui/feedback/Notice';
 import { ListRow } from '../../../shared/ui/lists/ListRow';
@@ -8,7 +10,7 @@ import type { OverlayState } from '../../../shared/ui/overlays/Overlay';
 import { PickerSheet } from '../../../shared/ui/overlays/PickerSheet';
 import { Column } from '../../../shared/ui/Stack';
 import { useGetTimeZonesQuery } from '../api/accountApi';
-import { getTimeZoneCity } from '../model/getTimeZoneCity';
+import { listTimeZoneOptions } from '../model/listTimeZoneOptions';
 
 interface TimeZoneSheetProps extends OverlayState {
   value: string;
@@ -19,15 +21,11 @@ interface TimeZoneSheetProps extends OverlayState {
 export function TimeZoneSheet({ value, ...sheetProps }: TimeZoneSheetProps): ReactNode {
   const { t } = useTranslation();
   const deviceZone = useServices().deviceRegion.timeZone;
-  const { data: zones, isError } = useGetTimeZonesQuery(undefined, { skip: !sheetProps.isVisible });
+  const language = getLanguageOfLocale(useLocale());
+  const { data, isError } = useGetTimeZonesQuery(undefined, { skip: !sheetProps.isVisible });
   const options = useMemo(
-    () =>
-      Array.from(new Set([value, deviceZone ?? value, ...(zones ?? [])]), (name) => ({
-        id: name,
-        title: getTimeZoneCity(name),
-        subtitle: name,
-      })),
-    [value, deviceZone, zones],
+    () => listTimeZoneOptions(data?.timeZones ?? [], [value, deviceZone ?? value], language),
+    [data, value, deviceZone, language],
   );
 
   return (
