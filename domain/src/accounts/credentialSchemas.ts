@@ -41,3 +41,9 @@ export const facebookSignInSchema = z.union([
     .partial()
     .extend({ idToken: providerTokenSchema, nonce: z.string().min(1).max(255) }),
 ]);
+
+/** The response of `GET /me/email`. */
+export const pendingEmailSchema = z.object({
+  pendingEmail: z.string().nullable().describe('Null if no verification code can be redeemed'),
+});
+export type PendingEmail = z.infer<typeof pendingEmailSchema>;

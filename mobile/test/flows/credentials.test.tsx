@@ -1,5 +1,7 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
 import { launchApp, launchOnSettings } from '../app';
-import { enterText, expectText, pressButton, selectTab } from '../interactions';
+import { enterText, expectText, pressAndroidBack, pressButton, selectTab } from '../interactions';
 import {
   callServer,
   createLender,
@@ -9,10 +11,14 @@ import {
   runDueJobs,
 } from '../server';
 
-async function enterEmailedCode(address) {
+async function receiveCode(address) {
   await runDueJobs();
   const emails = await getEmailsTo(address);
-  await enterText('Code', emails.at(-1).text.match(/\b\d{6}\b/)[0]);
+  return emails.at(-1).text.match(/\b\d{6}\b/)[0];
+}
+
+async function enterEmailedCode(address) {
+  await enterText('Code', await receiveCode(address));
 }
 
 describe('resetting a password', () => {
@@ -30,6 +36,18 @@ describe('resetting a password', () => {
   it('signs in after the emailed code is entered', async () => {
     await enterEmailedCode(await requestResetCode());
 
+    await pressButton('Save password');
+
+    await expectText('No debts yet');
+  });
+
+  it('accepts the first code after leaving the screen and returning', async () => {
+    const code = await receiveCode(await requestResetCode());
+    await pressAndroidBack();
+
+    await pressButton('Enter code');
+    await enterText('Code', code);
+    await enterText('New password', 'another password');
     await pressButton('Save password');
 
     await expectText('No debts yet');
@@ -75,11 +93,54 @@ describe('changing a password', () => {
 });
 
 describe('the account’s email', () => {
+  it('is verified with the code from the sign-up', async () => {
+    const lender = await createLender();
+    const code = await receiveCode(lender.email);
+    await launchOnSettings(lender);
+
+    await pressButton('Verify email');
+    await enterText('Code', code);
+    await pressButton('Verify email');
+
+    await expectText('Verified');
+  });
+
+  it('returns to the code of a corrected address', async () => {
+    const email = generateEmail();
+    await launchOnSettings(await createLender());
+    await pressButton('Verify email');
+    await pressButton('Change email');
+    await enterText('Email', email);
+    await pressButton('Send code');
+    await expectText(/^Enter the code/);
+
+    await pressAndroidBack();
+    await pressButton('Verify email');
+
+    await expectText(new RegExp(`^Enter the code.*${email}`));
+  });
+
+  it('requests one new code for a double tap', async () => {
+    const { network } = await launchOnSettings(await createLender());
+    await pressButton('Verify email');
+    const resendButton = await screen.findByRole('button', { name: 'Send a new code' });
+    const requestUrls = [];
+    network.injectFaults(({ url }) => {
+      requestUrls.push(url);
+      return 'none';
+    });
+
+    fireEvent.press(resendButton);
+    fireEvent.press(resendButton);
+    await expectText('A new code is on its way.');
+
+    expect(requestUrls.filter((url) => url === '/me/email')).toHaveLength(1);
+  });
+
   it('is verified with a resent code', async () => {
     const lender = await createLender();
     await launchOnSettings(lender);
     await pressButton('Verify email');
-    await pressButton('Send code');
     await pressButton('Send a new code');
     await expectText('A new code is on its way.');
     await enterEmailedCode(lender.email);

@@ -25,7 +25,6 @@ import { AccountEmailScreen } from '../../features/settings/screens/AccountEmail
 import { ChangePasswordScreen } from '../../features/settings/screens/ChangePasswordScreen';
 import { DeleteAccountScreen } from '../../features/settings/screens/DeleteAccountScreen';
 import { NameEditorScreen } from '../../features/settings/screens/NameEditorScreen';
-import { VerifyEmailScreen } from '../../features/settings/screens/VerifyEmailScreen';
 import { UnsentChangesScreen } from '../../features/sync/screens/UnsentChangesScreen';
 import type { StackParams } from '../../shared/navigation/routeParams';
 import { useTheme } from '../../shared/theme/theme';
@@ -52,7 +51,6 @@ export function RootStack({ isSignedIn }: { isSignedIn: boolean }): ReactNode {
           <Stack.Screen name="UnsentChanges" component={UnsentChangesScreen} />
           <Stack.Screen name="NameEditor" component={NameEditorScreen} />
           <Stack.Screen name="AccountEmail" component={AccountEmailScreen} />
-          <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />
           <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           <Stack.Screen name="ImageViewer" component={ImageViewerScreen} />

@@ -54,7 +54,6 @@ export type StackParams = {
   PaymentMethodEditor: Pick<PaymentMethod, 'type'> & { refusedKey?: string };
   NameEditor: undefined;
   AccountEmail: undefined;
-  VerifyEmail: { email: string };
   ChangePassword: undefined;
   DeleteAccount: undefined;
 };

@@ -1,6 +1,7 @@
 import {
   changePasswordSchema,
   emailRequestSchema,
+  pendingEmailSchema,
   userSchema,
   verifyEmailSchema,
 } from '@dueleaf/domain';
@@ -13,7 +14,7 @@ import type { HttpApp } from '../../http/createHttpApp';
 import { handleWrite } from '../../http/handleWrite';
 import { noContentSchema } from '../../http/routeSchemas';
 import type { ServerContext } from '../../services';
-import { limitCodeRequests, recordCodeAttempt } from '../emailCodes/emailCodes';
+import { findPendingEmail, limitCodeRequests, recordCodeAttempt } from '../emailCodes/emailCodes';
 
 export function registerCredentialRoutes(app: HttpApp, context: ServerContext): void {
   app.post('/auth/email/verify', {
@@ -40,6 +41,14 @@ export function registerCredentialRoutes(app: HttpApp, context: ServerContext): 
         execute: requestEmailVerification,
         findRecord: getUser,
       }),
+  });
+
+  app.get('/me/email', {
+    schema: {
+      summary: 'Get the email whose verification code is still valid',
+      response: { 200: pendingEmailSchema },
+    },
+    handler: async ({ scope }) => ({ pendingEmail: await findPendingEmail(scope, 'verify_email') }),
   });
 
   app.post('/me/email', {

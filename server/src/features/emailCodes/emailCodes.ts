@@ -70,6 +70,18 @@ export async function recordCodeAttempt(
   });
 }
 
+/** Returns the email of the unexpired code of `purpose` that has attempts left, or else null. */
+export async function findPendingEmail(
+  scope: OwnerScope,
+  purpose: CodePurpose,
+): Promise<string | null> {
+  const emailCode = await findEmailCode(scope, purpose);
+  if (!emailCode || emailCode.expiresAt <= scope.now) {
+    return null;
+  }
+  return emailCode.attemptCount < MAX_ATTEMPT_COUNTS[purpose] ? emailCode.email : null;
+}
+
 /** Deletes a valid `code` and returns the email to which it was sent. Throws for any other. */
 export async function redeemEmailCode(
   transaction: LenderTransaction,

@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AuthForm } from './AuthForm';
+import { FooterLink } from './FooterLink';
 import { EmailField } from '../../../shared/forms/EmailField';
 import { useRequestSubmit } from '../../../shared/forms/useRequestSubmit';
 
@@ -13,13 +14,14 @@ interface CodeRequestFormProps {
   subtitle: string;
   initialEmail: string;
   requestCode: (request: { email: string }) => { unwrap: () => Promise<unknown> };
-  onSent: (email: string) => void;
+  /** Called after a code was sent to `email`, or when the user already has one. */
+  onContinue: (email: string) => void;
 }
 
 export function CodeRequestForm({
   initialEmail,
   requestCode,
-  onSent,
+  onContinue,
   ...texts
 }: CodeRequestFormProps): ReactNode {
   const { t } = useTranslation();
@@ -27,7 +29,9 @@ export function CodeRequestForm({
     resolver: zodResolver(emailRequestSchema),
     defaultValues: { email: initialEmail },
   });
-  const submitForm = useRequestSubmit(form, requestCode, (_response, { email }) => onSent(email));
+  const submitForm = useRequestSubmit(form, requestCode, (_response, { email }) =>
+    onContinue(email),
+  );
 
   return (
     <AuthForm
@@ -35,6 +39,13 @@ export function CodeRequestForm({
       submitLabel={t('auth.code.send')}
       formState={form.formState}
       onSubmit={submitForm}
+      footer={
+        <FooterLink
+          question={t('auth.code.hasCode')}
+          label={t('auth.code.enter')}
+          onPress={() => void form.handleSubmit(({ email }) => onContinue(email))()}
+        />
+      }
     >
       <EmailField
         control={form.control}

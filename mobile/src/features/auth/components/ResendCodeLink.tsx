@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FooterLink } from './FooterLink';
@@ -11,20 +11,30 @@ interface ResendCodeLinkProps {
 
 export function ResendCodeLink({ requestCode }: ResendCodeLinkProps): ReactNode {
   const { t } = useTranslation();
+  const isSendingRef = useRef(false);
 
-  function resendCode(): void {
-    void requestCode().then(({ error }) =>
-      error
-        ? showFailureToast(error, t, resendCode)
-        : showToast({ tone: 'success', message: t('auth.code.resent') }),
-    );
+  async function resendCode(): Promise<void> {
+    // A second request would invalidate the code of the first.
+    if (isSendingRef.current) {
+      return;
+    }
+
+    isSendingRef.current = true;
+    const { error } = await requestCode();
+    isSendingRef.current = false;
+
+    if (error) {
+      showFailureToast(error, t, () => void resendCode());
+    } else {
+      showToast({ tone: 'success', message: t('auth.code.resent') });
+    }
   }
 
   return (
     <FooterLink
       question={t('auth.code.missing')}
       label={t('auth.code.resend')}
-      onPress={resendCode}
+      onPress={() => void resendCode()}
     />
   );
 }

@@ -18,7 +18,7 @@ export function ForgotPasswordScreen({
       subtitle={t('auth.reset.subtitle')}
       initialEmail={route.params.email}
       requestCode={requestReset}
-      onSent={(email) => navigation.navigate('NewPassword', { email })}
+      onContinue={(email) => navigation.navigate('NewPassword', { email })}
     />
   );
 }

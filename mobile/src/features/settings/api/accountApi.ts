@@ -1,8 +1,9 @@
-import type { ChangePasswordRequest, TimeZoneList } from '@dueleaf/domain';
+import type { ChangePasswordRequest, PendingEmail, TimeZoneList } from '@dueleaf/domain';
 
 import { baseApi } from '../../../shared/api/baseApi';
 
 export const {
+  useGetPendingEmailQuery,
   useRequestEmailCodeMutation,
   useVerifyEmailMutation,
   useChangePasswordMutation,
@@ -10,6 +11,10 @@ export const {
   useGetTimeZonesQuery,
 } = baseApi.injectEndpoints({
   endpoints: (build) => ({
+    getPendingEmail: build.query<PendingEmail, void>({
+      query: () => ({ url: '/me/email' }),
+      keepUnusedDataFor: 0,
+    }),
     requestEmailCode: build.mutation<unknown, { email: string }>({
       query: (data) => ({ method: 'POST', url: '/me/email', data }),
     }),

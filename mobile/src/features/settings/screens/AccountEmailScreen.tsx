@@ -1,25 +1,25 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import type { ScreenProps } from '../../../shared/navigation/routeParams';
-import { selectUser } from '../../../shared/offline/account/accountSelectors';
-import { useAppSelector } from '../../../shared/store/storeHooks';
-import { CodeRequestForm } from '../../auth/components/CodeRequestForm';
-import { useRequestEmailCodeMutation } from '../api/accountApi';
+import { SkeletonRows } from '../../../shared/ui/feedback/SkeletonRows';
+import { Header } from '../../../shared/ui/layout/Header';
+import { Screen } from '../../../shared/ui/layout/Screen';
+import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
+import { useGetPendingEmailQuery } from '../api/accountApi';
+import { EmailVerificationSteps } from '../components/EmailVerificationSteps';
 
-/** Requests a verification code for a new or unverified account email address. */
-export function AccountEmailScreen({ navigation }: ScreenProps<'AccountEmail'>): ReactNode {
-  const { t } = useTranslation();
-  const user = useAppSelector(selectUser);
-  const [requestCode] = useRequestEmailCodeMutation();
+export function AccountEmailScreen(): ReactNode {
+  const { data, isFetching } = useGetPendingEmailQuery(undefined, {
+    refetchOnMountOrArgChange: true,
+  });
 
-  return (
-    <CodeRequestForm
-      title={t(user.email ? 'settings.email.verify' : 'settings.email.add')}
-      subtitle={t('settings.email.reason')}
-      initialEmail={user.email ?? ''}
-      requestCode={requestCode}
-      onSent={(email) => navigation.navigate('VerifyEmail', { email })}
-    />
-  );
+  if (isFetching) {
+    return (
+      <Screen header={<Header />}>
+        <ScrollContent>
+          <SkeletonRows />
+        </ScrollContent>
+      </Screen>
+    );
+  }
+  return <EmailVerificationSteps initialPendingEmail={data?.pendingEmail ?? null} />;
 }

@@ -58,6 +58,29 @@ describe('the code sent at sign-up', () => {
     expect(response.status).toBe(expectedStatus);
   });
 
+  it('is pending while it is valid', async () => {
+    const { lender } = await setUpSentCode();
+
+    expect((await lender.get('/me/email')).body).toEqual({ pendingEmail: lender.email });
+  });
+
+  it('is not pending after its expiry', async () => {
+    const { server, lender } = await setUpSentCode();
+
+    server.setTime('2027-03-01T10:10:00Z');
+
+    expect((await lender.get('/me/email')).body).toEqual({ pendingEmail: null });
+  });
+
+  it('is not pending after 5 incorrect attempts', async () => {
+    const { lender, code } = await setUpSentCode();
+    const sendWrongCode = () => lender.post('/auth/email/verify', { code: getIncorrectCode(code) });
+
+    await Promise.all(Array.from({ length: 5 }, sendWrongCode));
+
+    expect((await lender.get('/me/email')).body).toEqual({ pendingEmail: null });
+  });
+
   it('is invalidated by a resend', async () => {
     const { lender, code } = await setUpSentCode();
     await lender.post('/auth/email/verify/resend');
