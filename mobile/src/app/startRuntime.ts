@@ -3,6 +3,7 @@ import type { AxiosRequestConfig } from 'axios';
 import type { i18n } from 'i18next';
 
 import { type AppStore, createStore } from './createStore';
+import { startLanguageSync } from './startLanguageSync';
 import { startSyncAlerts } from './startSyncAlerts';
 import { startUploads } from './startUploads';
 import { baseApi } from '../shared/api/baseApi';
@@ -43,6 +44,7 @@ export async function startRuntime(services: AppServices, translator: i18n): Pro
 
   applyLanguage();
   startListening({ actionCreator: preferencesChanged, effect: applyLanguage });
+  startLanguageSync(startListening, services.deviceRegion);
   startUploads(store, startListening, runtimeServices);
   startSyncAlerts(startListening, syncEngine, translator.t);
   startListening({

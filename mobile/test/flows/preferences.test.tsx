@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { launchApp, launchOnSettings, renderApp, restartApp } from '../app';
 import { createDevice } from '../device';
-import { expectText, selectOption } from '../interactions';
+import { expectText, pressButton, selectOption, signIn } from '../interactions';
 import { createLender } from '../server';
 
 describe('the language', () => {
@@ -19,6 +19,26 @@ describe('the language', () => {
     await restartApp(device);
 
     await expectText('Anmelden');
+  });
+
+  it('becomes the account’s language when it is chosen before signing in', async () => {
+    const lender = await createLender({ locale: 'es-MX' });
+    renderApp(await createDevice(null, { deviceRegion: { languageTag: 'es-MX' } }));
+
+    await selectOption('English');
+    await signIn(lender.email);
+
+    await waitFor(async () => expect((await lender.callApi('GET', '/me')).locale).toBe('en-US'));
+  });
+
+  it('is offered for the reminders if the account has another', async () => {
+    const lender = await createLender({ locale: 'de-DE' });
+    await launchOnSettings(lender);
+    await expectText(/^Your reminders are in German/);
+
+    await pressButton('Send them in English');
+
+    await waitFor(async () => expect((await lender.callApi('GET', '/me')).locale).toBe('en-US'));
   });
 
   it('changes the displayed texts when it is chosen in Settings', async () => {
