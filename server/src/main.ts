@@ -59,6 +59,8 @@ await runCommand(async () => {
       fileStorage: createDiskFileStorage(settings.STORAGE_DIRECTORY, reserveBytes),
       receiptOcr: createLocalReceiptOcr(),
       getPublicUrl: () => settings.PUBLIC_URL,
+      supportEmail: settings.SUPPORT_EMAIL,
+      defaultPlan: settings.DEFAULT_PLAN,
     },
     ipRateLimits: { signUpsPerHour: 20, authRequestsPerMinute: 20, pageRequestsPerMinute: 120 },
     jobConcurrency: settings.JOB_CONCURRENCY,

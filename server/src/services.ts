@@ -1,4 +1,4 @@
-import type { Currency, ExchangeRates, Instant, NotificationType } from '@dueleaf/domain';
+import type { Currency, ExchangeRates, Instant, NotificationType, Plan } from '@dueleaf/domain';
 import type { FastifyBaseLogger } from 'fastify';
 
 import type { Database, OwnerScope } from './database/connection';
@@ -103,7 +103,7 @@ export interface RateSource {
   loadRates: () => Promise<Omit<ExchangeRates, 'fetchedAt'>>;
 }
 
-/** The adapters that an entry point passes to `createServer`. */
+/** The adapters and settings that an entry point passes to `createServer`. */
 export interface Services {
   clock: Clock;
   emailSender: EmailSender;
@@ -120,6 +120,10 @@ export interface Services {
   receiptOcr: ReceiptOcr;
   /** The origin of debtor links. With port 0 it is known only once the server listens. */
   getPublicUrl: () => string;
+  /** The address at which a lender asks the operator for PRO. */
+  supportEmail?: string;
+  /** The plan of a new account. Defaults to `free`. */
+  defaultPlan?: Plan;
 }
 
 export interface ServerContext extends Services {

@@ -6,5 +6,6 @@ export const serverConfigSchema = z.object({
   providers: z.object({ google: z.boolean(), facebook: z.boolean() }),
   smsAvailable: z.boolean(),
   purchasesAvailable: z.boolean(),
+  supportEmail: z.string().optional().describe('The address at which a lender asks for PRO'),
 });
 export type ServerConfig = z.infer<typeof serverConfigSchema>;

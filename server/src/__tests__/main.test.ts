@@ -4,6 +4,7 @@ import { expect, it } from 'vitest';
 
 import { startProcess } from '../../test/childProcess';
 import { testDatabaseUrl } from '../../test/createTestServer';
+import { buildSignUpRequest } from '../../test/factories';
 import { listenOnLoopback } from '../../test/loopbackServer';
 
 /** Returns the `host:port` of a server that closes every connection. */
@@ -32,6 +33,26 @@ it('offers neither SMS nor purchases by default', async () => {
     smsAvailable: false,
     purchasesAvailable: false,
   });
+});
+
+it('publishes SUPPORT_EMAIL', async () => {
+  const server = await startProductionServer({ SUPPORT_EMAIL: 'help@dueleaf.example' });
+
+  const response = await fetch(`${await server.waitForUrl()}/config`);
+
+  expect(await response.json()).toMatchObject({ supportEmail: 'help@dueleaf.example' });
+});
+
+it('gives a new account DEFAULT_PLAN', async () => {
+  const server = await startProductionServer({ DEFAULT_PLAN: 'pro' });
+
+  const response = await fetch(`${await server.waitForUrl()}/auth/email/signup`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify(buildSignUpRequest()),
+  });
+
+  expect(await response.json()).toMatchObject({ user: { plan: 'pro' } });
 });
 
 it('exits with status 0 on SIGTERM', async () => {

@@ -41,6 +41,8 @@ export const productionSettingsSchema = z.object({
     .optional(),
   FACEBOOK_APP_ID: z.string().optional(),
   FACEBOOK_APP_SECRET: z.string().optional(),
+  SUPPORT_EMAIL: z.email('an email address, such as support@example.com').optional(),
+  DEFAULT_PLAN: z.enum(['free', 'pro'], 'free or pro').default('free'),
   RATES_FILE: z.string().optional(),
   TRUSTED_PROXIES: z.string().optional(),
   JOB_CONCURRENCY: z.coerce

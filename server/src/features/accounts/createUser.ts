@@ -12,18 +12,18 @@ const DEFAULT_PROFILE: Omit<Profile, 'displayName'> = {
   locale: 'en-US',
 };
 
-/** Returns undefined when `credentials.email` is taken. */
+/** Returns undefined when `account.email` is taken. */
 export function createUser(
   database: Database,
   createdAt: Instant,
   profile: Partial<Profile>,
-  credentials: Partial<Pick<UserRow, 'email' | 'emailVerifiedAt' | 'passwordHash'>>,
+  account: Partial<Pick<UserRow, 'email' | 'emailVerifiedAt' | 'passwordHash' | 'plan'>>,
 ): Promise<UserRow | undefined> {
   const { homeCurrency, timeZone, locale } = { ...DEFAULT_PROFILE, ...profile };
   validateTimeZone(timeZone);
   const displayName = profile.displayName ?? getTranslator(locale)('defaultDisplayName');
   return insertUser(database, {
-    ...credentials,
+    ...account,
     displayName,
     homeCurrency,
     timeZone,

@@ -22,7 +22,11 @@ export async function signUpWithEmail(
   return context.database.transaction().execute(async (database) => {
     const now = context.clock.getTime();
     const lender =
-      (await createUser(database, now, profile, { email, passwordHash })) ?? throwEmailTaken(email);
+      (await createUser(database, now, profile, {
+        email,
+        passwordHash,
+        plan: context.defaultPlan,
+      })) ?? throwEmailTaken(email);
     const scope = { database, ownerId: lender.id, lender, now };
     await queueSignUpCode(scope, email);
     return createSession(scope);

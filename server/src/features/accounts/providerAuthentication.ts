@@ -36,7 +36,7 @@ async function verifyCredentials<Credentials>(
 
 /** Returns the existing or new account to which an identity is linked at its first sign-in. */
 async function resolveAccount(
-  database: Database,
+  { database, defaultPlan }: ServerContext,
   now: Instant,
   { email, isEmailVerified, displayName }: ProviderIdentity,
   profile: Partial<Profile>,
@@ -47,8 +47,12 @@ async function resolveAccount(
   }
   const credentials = email && isEmailVerified ? { email, emailVerifiedAt: now } : {};
   return (
-    (await createUser(database, now, { displayName, ...profile }, credentials)) ??
-    throwAccountExists()
+    (await createUser(
+      database,
+      now,
+      { displayName, ...profile },
+      { ...credentials, plan: defaultPlan },
+    )) ?? throwAccountExists()
   );
 }
 
@@ -65,7 +69,7 @@ export async function signInWithProvider<Credentials>(
     const now = context.clock.getTime();
     let lender = await findUserByIdentity(database, key);
     if (!lender) {
-      lender = await resolveAccount(database, now, identity, request);
+      lender = await resolveAccount({ ...context, database }, now, identity, request);
       await insertIdentity(database, { ...key, ownerId: lender.id });
     }
     return createSession({ database, ownerId: lender.id, lender, now });

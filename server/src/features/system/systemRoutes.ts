@@ -30,6 +30,7 @@ export function registerSystemRoutes(app: HttpApp, context: ServerContext): void
       },
       smsAvailable: context.smsSender !== null,
       purchasesAvailable: context.purchaseVerifier !== null,
+      supportEmail: context.supportEmail,
     }),
   });
 

@@ -107,3 +107,11 @@ it("requires a nonce with Facebook's OpenID Connect token", async () => {
 
   expect((await server.post('/auth/facebook', { idToken: 'dev:lena' })).status).toBe(400);
 });
+
+it('gives a new account the default plan', async () => {
+  const server = await createTestServer({ services: { defaultPlan: 'pro' } });
+
+  const response = await server.post('/auth/facebook', { accessToken: 'dev:lena' });
+
+  expect(response.body.user.plan).toBe('pro');
+});
