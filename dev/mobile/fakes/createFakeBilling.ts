@@ -10,6 +10,7 @@ interface FakeBillingSettings {
 export function createFakeBilling(sendRequest: SendRequest): Billing {
   return {
     ...createServerBilling(sendRequest),
+    getOffer: () => Promise.resolve({ formattedPrice: '€2.99', period: 'month' }),
 
     async buy() {
       const { outcome } = unwrapResult(

@@ -92,6 +92,7 @@ export async function startFakes(clock: Clock, storageDirectory: string): Promis
     facebookVerifier: fakeFacebookVerifier,
     rateSource: createFileRateSource(),
     fileStorage: createDiskFileStorage(storageDirectory),
+    supportEmail: 'support@dueleaf.example',
   };
   return { services, messages, controls, close: smtpSink.close };
 }

@@ -12,5 +12,10 @@ export function createServerBilling(sendRequest: SendRequest): Billing {
     return unwrapResult(await sendRequest<User>({ url: '/me' })).plan;
   }
 
-  return { getPlan, restore: getPlan, buy: () => Promise.resolve('unavailable') };
+  return {
+    getOffer: () => Promise.resolve(null),
+    getPlan,
+    restore: getPlan,
+    buy: () => Promise.resolve('unavailable'),
+  };
 }

@@ -1,29 +1,41 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useServerConfig } from '../../../shared/api/useServerConfig';
 import { selectIsOffline } from '../../../shared/offline/sync/syncStatusSlice';
+import type { Offer } from '../../../shared/services/Billing';
 import { useAppSelector } from '../../../shared/store/storeHooks';
+import { AppText } from '../../../shared/ui/AppText';
 import { Button } from '../../../shared/ui/controls/Button';
 import { Notice } from '../../../shared/ui/feedback/Notice';
-import { usePurchase } from '../hooks/usePurchase';
+import type { Purchase } from '../hooks/usePurchase';
 
-export function PurchaseButtons({ onUpgraded }: { onUpgraded: () => void }): ReactNode {
+interface PurchaseButtonsProps extends Purchase {
+  offer: Offer;
+}
+
+export function PurchaseButtons({
+  offer,
+  activeOperation,
+  failureReason,
+  startOperation,
+}: PurchaseButtonsProps): ReactNode {
   const { t } = useTranslation();
   const isOffline = useAppSelector(selectIsOffline);
-  const canBuy = useServerConfig()?.purchasesAvailable ?? true;
-  const { activeOperation, failureReason, startOperation } = usePurchase(onUpgraded);
   const isDisabled = isOffline || activeOperation !== null;
 
   return (
     <>
       {failureReason && <Notice tone="error" message={t(`plans.problems.${failureReason}`)} />}
-      {!canBuy && <Notice tone="info" message={t('plans.problems.unavailable')} />}
-      {canBuy && isOffline && <Notice tone="warning" message={t('plans.problems.offline')} />}
+      {isOffline && !failureReason && (
+        <Notice tone="warning" message={t('plans.problems.offline')} />
+      )}
+      <AppText variant="sectionTitle" isCentered>
+        {t(`plans.prices.${offer.period}`, { price: offer.formattedPrice })}
+      </AppText>
       <Button
         label={t('plans.buy')}
         onPress={() => void startOperation('buy')}
-        isDisabled={isDisabled || !canBuy}
+        isDisabled={isDisabled}
         isLoading={activeOperation === 'buy'}
       />
       <Button

@@ -6,9 +6,9 @@ import { useServices } from '../../../shared/services/useServices';
 import { showToast } from '../../../shared/ui/feedback/showToast';
 
 type BillingOperation = 'buy' | 'restore';
-type BillingResult = PurchaseOutcome | 'nothingToRestore' | 'failed';
+type BillingResult = PurchaseOutcome | 'nothingToRestore' | 'failed' | 'unconfirmed';
 
-interface Purchase {
+export interface Purchase {
   activeOperation: BillingOperation | null;
   failureReason: Exclude<BillingResult, 'purchased' | 'cancelled'> | null;
   startOperation: (operation: BillingOperation) => Promise<void>;
@@ -28,10 +28,18 @@ export function usePurchase(onUpgraded: () => void): Purchase {
     return (await billing.getPlan()) === 'pro' ? 'purchased' : billing.buy();
   }
 
+  /** A rejected operation may still have reached the server, so its plan decides the result. */
+  function resolveFailure(): Promise<BillingResult> {
+    return billing.getPlan().then(
+      (plan) => (plan === 'pro' ? 'purchased' : 'failed'),
+      () => 'unconfirmed',
+    );
+  }
+
   async function startOperation(operation: BillingOperation): Promise<void> {
     setActiveOperation(operation);
     setFailureReason(null);
-    const result = await callBilling(operation).catch(() => 'failed' as const);
+    const result = await callBilling(operation).catch(resolveFailure);
 
     if (result === 'purchased') {
       await syncEngine.synchronize();

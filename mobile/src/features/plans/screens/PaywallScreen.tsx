@@ -11,8 +11,8 @@ import { Screen } from '../../../shared/ui/layout/Screen';
 import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
 import { Logo } from '../../../shared/ui/Logo';
 import { Column } from '../../../shared/ui/Stack';
+import { PaywallFooter } from '../components/PaywallFooter';
 import { PlanComparison } from '../components/PlanComparison';
-import { PurchaseButtons } from '../components/PurchaseButtons';
 
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): ReactNode {
   const { t } = useTranslation();
@@ -31,7 +31,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
   }
 
   return (
-    <Screen header={<Header />} footer={<PurchaseButtons onUpgraded={leavePaywall} />}>
+    <Screen header={<Header />} footer={<PaywallFooter onUpgraded={leavePaywall} />}>
       <ScrollContent>
         <Column gap="sm" style={styles.introduction}>
           <Logo size={72} />
