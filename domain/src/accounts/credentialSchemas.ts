@@ -47,3 +47,7 @@ export const pendingEmailSchema = z.object({
   pendingEmail: z.string().nullable().describe('Null if no verification code can be redeemed'),
 });
 export type PendingEmail = z.infer<typeof pendingEmailSchema>;
+
+/** The response of `GET /auth/accounts/:id`. */
+export const accountExistenceSchema = z.object({ exists: z.boolean() });
+export type AccountExistence = z.infer<typeof accountExistenceSchema>;

@@ -12,7 +12,7 @@ describe('deleting the account', () => {
     const device = await launchOnSettings(lender);
     await pressButton('Delete account');
     await pressButton('Delete my account');
-    return { debt, ...device };
+    return { lender, debt, ...device };
   }
 
   it('invalidates the debtor’s link', async () => {
@@ -46,6 +46,19 @@ describe('deleting the account', () => {
     await pressButton('Retry');
 
     await expectText('Your account has been deleted.');
+  });
+
+  it('reports that nothing was deleted when the session ended before the retry', async () => {
+    const { lender, network } = await requestDeletion();
+    network.injectFaults(() => 'droppedRequest');
+    await pressButton('Delete forever');
+    await expectText('Retry');
+    await lender.callApi('POST', '/auth/signout', {});
+    network.injectFaults(() => 'none');
+
+    await pressButton('Retry');
+
+    await expectText(/^Your account wasn’t deleted/);
   });
 
   it('keeps the lender signed in when the request fails', async () => {

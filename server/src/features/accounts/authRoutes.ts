@@ -1,4 +1,5 @@
 import {
+  accountExistenceSchema,
   confirmResetSchema,
   emailRequestSchema,
   facebookSignInSchema,
@@ -12,8 +13,9 @@ import { normalizeIP } from '@fastify/rate-limit';
 import { signInWithEmail, signUpWithEmail } from './emailAuthentication';
 import { confirmPasswordReset, requestPasswordReset } from './passwordReset';
 import { signInWithProvider } from './providerAuthentication';
+import { findUserRow } from './userRepository';
 import type { HttpApp } from '../../http/createHttpApp';
-import { noContentSchema } from '../../http/routeSchemas';
+import { idParamsSchema, noContentSchema } from '../../http/routeSchemas';
 import type { ServerContext } from '../../services';
 
 export function registerSignUpRoute(app: HttpApp, context: ServerContext): void {
@@ -28,6 +30,18 @@ export function registerAuthRoutes(app: HttpApp, context: ServerContext): void {
   app.post('/auth/email/signin', {
     schema: { summary: 'Sign in', body: signInSchema, response: { 200: sessionSchema } },
     handler: ({ body, ip }) => signInWithEmail(context, body, normalizeIP(ip)),
+  });
+
+  // Needs no session, because a deletion revokes them all. `id` is a random UUID.
+  app.get('/auth/accounts/:id', {
+    schema: {
+      summary: 'Check whether an account exists, to confirm its deletion',
+      params: idParamsSchema,
+      response: { 200: accountExistenceSchema },
+    },
+    handler: async ({ params }) => ({
+      exists: (await findUserRow(context.database, params.id)) !== undefined,
+    }),
   });
 
   app.post('/auth/google', {

@@ -9,6 +9,7 @@ import { buildUpload, createPdf } from '../../../test/files';
 import { createPopulatedAccount } from '../../../test/populatedAccount';
 
 const PUBLIC_ROUTES = [
+  'GET /auth/accounts/:id',
   'GET /config',
   'GET /d/:viewToken',
   'GET /d/:viewToken/acknowledge',

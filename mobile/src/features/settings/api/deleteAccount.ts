@@ -1,4 +1,4 @@
-import type { Session } from '@dueleaf/domain';
+import type { AccountExistence, Session } from '@dueleaf/domain';
 
 import { createSessionClient } from '../../../shared/api/createSessionClient';
 import type { RequestFailure } from '../../../shared/api/requestResult';
@@ -11,25 +11,36 @@ import { signedOut } from '../../../shared/session/sessionSlice';
 import type { AppThunk } from '../../../shared/store/rootState';
 
 /**
- * Deletes the account of `session` and clears it from this device. If `isRetry` is true, status 401
- * counts as success: the first request deleted the account, and its response was lost.
+ * Resolves with null if the account no longer exists. Status 401 is ambiguous: the session expired,
+ * or an earlier request deleted the account and its response was lost.
  */
-export function deleteAccount(
-  session: Session,
-  { isRetry }: { isRetry: boolean },
-): AppThunk<Promise<RequestFailure | null>> {
+async function requestDeletion(apiUrl: string, session: Session): Promise<RequestFailure | null> {
+  const sendRequest = createSessionClient(apiUrl, session);
+  const deletion = await sendRequest({ method: 'DELETE', url: '/me' });
+  if (deletion.error?.status !== 401) {
+    return deletion.error ?? null;
+  }
+
+  const lookup = await sendRequest<AccountExistence>({ url: `/auth/accounts/${session.user.id}` });
+  if (lookup.error) {
+    return lookup.error;
+  }
+  return lookup.data.exists ? deletion.error : null;
+}
+
+/** Deletes the account of `session` and clears it from this device. */
+export function deleteAccount(session: Session): AppThunk<Promise<RequestFailure | null>> {
   return async (dispatch, getState, { services }) => {
-    const sendRequest = createSessionClient(services.apiUrl, session);
-    const { error } = await sendRequest({ method: 'DELETE', url: '/me' });
-    if (error && !(isRetry && error.status === 401)) {
-      return error;
+    const failure = await requestDeletion(services.apiUrl, session);
+    if (!failure) {
+      dispatch(remindersReleased(selectReminderHolds(getState())));
+      dispatch(ownerWritesDiscarded(session.user.id));
     }
 
-    dispatch(remindersReleased(selectReminderHolds(getState())));
-    dispatch(ownerWritesDiscarded(session.user.id));
-    if (getState().session === session) {
-      dispatch(signedOut('requested'));
+    const hasSessionEnded = !failure || failure.status === 401;
+    if (hasSessionEnded && getState().session === session) {
+      dispatch(signedOut(failure ? 'expired' : 'requested'));
     }
-    return null;
+    return failure;
   };
 }

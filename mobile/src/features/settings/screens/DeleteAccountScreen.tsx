@@ -23,12 +23,14 @@ export function DeleteAccountScreen(): ReactNode {
   const session = useAppSelector((state) => state.session);
   const [isLoading, setIsLoading] = useState(false);
 
-  async function sendDeletion(options: { isRetry: boolean }): Promise<void> {
+  async function sendDeletion(): Promise<void> {
     setIsLoading(true);
-    const error = session && (await dispatch(deleteAccount(session, options)));
+    const error = session && (await dispatch(deleteAccount(session)));
     setIsLoading(false);
-    if (error) {
-      showFailureToast(error, t, () => void sendDeletion({ isRetry: true }));
+    if (error?.status === 401) {
+      showToast({ tone: 'error', message: t('settings.deletion.sessionExpired') });
+    } else if (error) {
+      showFailureToast(error, t, () => void sendDeletion());
     } else {
       showToast({ tone: 'success', message: t('settings.deletion.done') });
     }
@@ -40,7 +42,7 @@ export function DeleteAccountScreen(): ReactNode {
       message: t('settings.deletion.final'),
       confirmLabel: t('settings.deletion.confirm'),
       isDestructive: true,
-      onConfirm: () => void sendDeletion({ isRetry: false }),
+      onConfirm: () => void sendDeletion(),
     });
   }
 
