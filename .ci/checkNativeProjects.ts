@@ -23,6 +23,13 @@ const IOS_PERMISSIONS = ['Camera', 'Contacts', 'FaceID', 'LocalNetwork', 'PhotoL
 const MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
 const INFO_PLIST_PATH = 'ios/Dueleaf/Info.plist';
 
+/** Expo's scene delegate forwards each opened URL to these app delegate subscribers. */
+const IOS_URL_SUBSCRIBERS = [
+  'FacebookAppDelegate',
+  'GoogleSignInAppDelegate',
+  'LinkingAppDelegateSubscriber',
+];
+
 type Expectation = [file: string, pattern: RegExp];
 
 const COMMON_EXPECTATIONS: Expectation[] = [
@@ -31,6 +38,8 @@ const COMMON_EXPECTATIONS: Expectation[] = [
   ['android/app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml', /<monochrome /],
   ['android/app/src/main/res/values/styles.xml', /"colorAccent">@color\/accent</],
   [INFO_PLIST_PATH, /CFBundleURLSchemes<\/key>\s*<array>\s*<string>dueleaf</],
+  [INFO_PLIST_PATH, /UIApplicationSceneManifest<\/key>.*<string>EXExpoAppSceneDelegate</s],
+  ['ios/Dueleaf/AppDelegate.swift', /AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider/],
   [INFO_PLIST_PATH, /BGTaskSchedulerPermittedIdentifiers/],
   ['ios/Dueleaf/Supporting/de.lproj/InfoPlist.strings', /NSFaceIDUsageDescription = /],
   ['ios/Dueleaf/Supporting/es.lproj/InfoPlist.strings', /NSFaceIDUsageDescription = /],
@@ -137,6 +146,18 @@ function checkProject(directory: string, { environment, expectations }: BuildVar
   rmSync(path.join(directory, 'ios'), { recursive: true });
 }
 
+function checkUrlSubscribers(directory: string): void {
+  const { modules } = JSON.parse(
+    runCommand(directory, 'expo-modules-autolinking resolve --platform apple --json'),
+  ) as { modules: { appDelegateSubscribers: string[] }[] };
+  const subscribers = modules.flatMap((module) => module.appDelegateSubscribers);
+
+  for (const name of IOS_URL_SUBSCRIBERS) {
+    assert(subscribers.includes(name), `${directory} does not link the subscriber ${name}`);
+  }
+}
+
+checkUrlSubscribers('mobile');
 checkProject('mobile', WITHOUT_PROVIDERS);
 checkProject('mobile', WITH_PROVIDERS);
 checkProject('dev/mobile', WITHOUT_PROVIDERS);

@@ -38,8 +38,15 @@ const config: ExpoConfig = {
   plugins: [
     // This plugin must be first: Expo applies a plugin's changes after those of later plugins.
     './config/withoutPushEntitlement',
-    // Before Android 10, taking a photo needs access to the whole shared storage.
-    ['expo-build-properties', { android: { minSdkVersion: 29 } }],
+    [
+      'expo-build-properties',
+      {
+        // Before Android 10, taking a photo needs access to the whole shared storage.
+        android: { minSdkVersion: 29 },
+        // An app built with the iOS 27 SDK fails at launch without the scene lifecycle.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     'expo-background-task',
     'expo-font',
     'expo-localization',
