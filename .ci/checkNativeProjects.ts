@@ -69,6 +69,8 @@ const WITH_PROVIDERS: BuildVariant = {
     EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID: '1-ios.apps.googleusercontent.com',
     EXPO_PUBLIC_FACEBOOK_APP_ID: '1234',
     EXPO_PUBLIC_FACEBOOK_CLIENT_TOKEN: 'abcd',
+    EXPO_PUBLIC_GOOGLE_PLATFORMS: 'android,ios',
+    EXPO_PUBLIC_FACEBOOK_PLATFORMS: 'android,ios',
   },
   expectations: [
     [MANIFEST_PATH, /AutoLogAppEventsEnabled" android:value="false"/],
@@ -77,6 +79,18 @@ const WITH_PROVIDERS: BuildVariant = {
     [INFO_PLIST_PATH, /FacebookAdvertiserIDCollectionEnabled<\/key>\s*<false/],
     [INFO_PLIST_PATH, /<string>fb1234</],
     [INFO_PLIST_PATH, /<string>com\.googleusercontent\.apps\.1-ios</],
+  ],
+};
+
+const WITH_ANDROID_PROVIDERS: BuildVariant = {
+  environment: {
+    ...WITH_PROVIDERS.environment,
+    EXPO_PUBLIC_GOOGLE_PLATFORMS: 'android',
+    EXPO_PUBLIC_FACEBOOK_PLATFORMS: 'android',
+  },
+  expectations: [
+    [MANIFEST_PATH, /com\.facebook\.sdk\.ApplicationId/],
+    ...WITHOUT_PROVIDERS.expectations,
   ],
 };
 
@@ -160,5 +174,6 @@ function checkUrlSubscribers(directory: string): void {
 checkUrlSubscribers('mobile');
 checkProject('mobile', WITHOUT_PROVIDERS);
 checkProject('mobile', WITH_PROVIDERS);
+checkProject('mobile', WITH_ANDROID_PROVIDERS);
 checkProject('dev/mobile', WITHOUT_PROVIDERS);
 console.log('The native projects have the expected widgets, scheme and permissions');

@@ -2,6 +2,21 @@ const GOOGLE_WEB_CLIENT_ID = 'EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID';
 const GOOGLE_IOS_CLIENT_ID = 'EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID';
 const FACEBOOK_APP_ID = 'EXPO_PUBLIC_FACEBOOK_APP_ID';
 const FACEBOOK_CLIENT_TOKEN = 'EXPO_PUBLIC_FACEBOOK_CLIENT_TOKEN';
+const GOOGLE_PLATFORMS = 'EXPO_PUBLIC_GOOGLE_PLATFORMS';
+const FACEBOOK_PLATFORMS = 'EXPO_PUBLIC_FACEBOOK_PLATFORMS';
+
+const PLATFORMS = ['android', 'ios'];
+
+/** Parses the comma-separated variable `name`, which defaults to all `PLATFORMS`. */
+function readPlatforms(environment, name) {
+  const value = environment[name];
+  const platforms = value ? value.split(',').map((platform) => platform.trim()) : PLATFORMS;
+
+  if (!platforms.every((platform) => PLATFORMS.includes(platform))) {
+    throw new Error(`${name} must be "android", "ios" or "android,ios", received "${value}"`);
+  }
+  return platforms;
+}
 
 function requireVariable(environment, name, dependentName) {
   if (environment[dependentName] && !environment[name]) {
@@ -9,18 +24,31 @@ function requireVariable(environment, name, dependentName) {
   }
 }
 
-function getGooglePlugins(iosClientId) {
-  if (!iosClientId) {
+function readGoogleSettings(environment) {
+  const webClientId = environment[GOOGLE_WEB_CLIENT_ID];
+  const iosClientId = environment[GOOGLE_IOS_CLIENT_ID];
+  const platforms = readPlatforms(environment, GOOGLE_PLATFORMS).filter(
+    (platform) => platform !== 'ios' || iosClientId,
+  );
+
+  return webClientId ? { webClientId, iosClientId, platforms } : undefined;
+}
+
+function readFacebookSettings(environment) {
+  const platforms = readPlatforms(environment, FACEBOOK_PLATFORMS);
+
+  return environment[FACEBOOK_APP_ID] ? { platforms } : undefined;
+}
+
+function getGooglePlugins(google) {
+  if (!google?.platforms.includes('ios')) {
     return [];
   }
-  const iosUrlScheme = iosClientId.split('.').reverse().join('.');
+  const iosUrlScheme = google.iosClientId.split('.').reverse().join('.');
   return [['@react-native-google-signin/google-signin', { iosUrlScheme }]];
 }
 
 function getFacebookPlugin(environment, displayName) {
-  if (!environment[FACEBOOK_APP_ID]) {
-    return './config/withoutFacebookStartup';
-  }
   return [
     'react-native-fbsdk-next',
     {
@@ -43,16 +71,17 @@ function readSignInConfig(environment, appName) {
   requireVariable(environment, GOOGLE_WEB_CLIENT_ID, GOOGLE_IOS_CLIENT_ID);
   requireVariable(environment, FACEBOOK_CLIENT_TOKEN, FACEBOOK_APP_ID);
   requireVariable(environment, FACEBOOK_APP_ID, FACEBOOK_CLIENT_TOKEN);
-  const webClientId = environment[GOOGLE_WEB_CLIENT_ID];
-  const iosClientId = environment[GOOGLE_IOS_CLIENT_ID];
+  const google = readGoogleSettings(environment);
+  const facebook = readFacebookSettings(environment);
 
-  return {
-    plugins: [...getGooglePlugins(iosClientId), getFacebookPlugin(environment, appName)],
-    extra: {
-      google: webClientId ? { webClientId, iosClientId } : undefined,
-      isFacebookConfigured: Boolean(environment[FACEBOOK_APP_ID]),
-    },
-  };
+  const plugins = getGooglePlugins(google);
+  if (facebook) {
+    plugins.push(getFacebookPlugin(environment, appName));
+  }
+  if (!facebook?.platforms.includes('ios')) {
+    plugins.push('./config/withoutFacebookStartup');
+  }
+  return { plugins, extra: { google, facebook } };
 }
 
 module.exports = { readSignInConfig };

@@ -1,7 +1,7 @@
 import { readSignInConfig } from '../readSignInConfig';
 
 it('configures no provider without variables', () => {
-  expect(readSignInConfig({}, 'Dueleaf').extra).toEqual({ isFacebookConfigured: false });
+  expect(readSignInConfig({}, 'Dueleaf').extra).toEqual({});
 });
 
 it('lists the configured providers in extra', () => {
@@ -12,13 +12,19 @@ it('lists the configured providers in extra', () => {
   };
 
   expect(readSignInConfig(environment, 'Dueleaf').extra).toEqual({
-    google: { webClientId: 'web-client' },
-    isFacebookConfigured: true,
+    google: { webClientId: 'web-client', platforms: ['android'] },
+    facebook: { platforms: ['android', 'ios'] },
   });
 });
 
 it('names the variable that an incomplete provider lacks', () => {
   expect(() => readSignInConfig({ EXPO_PUBLIC_FACEBOOK_APP_ID: '1234' }, 'Dueleaf')).toThrow(
     'EXPO_PUBLIC_FACEBOOK_CLIENT_TOKEN must be set when EXPO_PUBLIC_FACEBOOK_APP_ID is set',
+  );
+});
+
+it('rejects an unknown platform', () => {
+  expect(() => readSignInConfig({ EXPO_PUBLIC_GOOGLE_PLATFORMS: 'iphone' }, 'Dueleaf')).toThrow(
+    'EXPO_PUBLIC_GOOGLE_PLATFORMS must be "android", "ios" or "android,ios", received "iphone"',
   );
 });

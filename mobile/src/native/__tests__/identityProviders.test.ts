@@ -1,6 +1,7 @@
 import { GoogleSignin } from '@react-native-google-signin/google-signin';
 import Constants from 'expo-constants';
 
+import { readSignInConfig } from '../../../config/readSignInConfig';
 import { describePlatform } from '../../../test/describePlatform';
 import { createIdentityProviders } from '../identity/createIdentityProviders';
 
@@ -31,8 +32,15 @@ jest.mock('@react-native-google-signin/google-signin', () => ({
 
 const GOOGLE_SETTINGS = { webClientId: 'web-client', iosClientId: 'ios-client' };
 
-function createProviders(extra = { google: GOOGLE_SETTINGS, isFacebookConfigured: true }) {
-  Constants.expoConfig.extra = extra;
+const ENVIRONMENT = {
+  EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID: 'web-client',
+  EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID: 'ios-client',
+  EXPO_PUBLIC_FACEBOOK_APP_ID: '1234',
+  EXPO_PUBLIC_FACEBOOK_CLIENT_TOKEN: 'abcd',
+};
+
+function createProviders(environment = ENVIRONMENT) {
+  Constants.expoConfig.extra = readSignInConfig(environment, 'Dueleaf').extra;
   return createIdentityProviders();
 }
 
@@ -45,6 +53,26 @@ describe('a build without settings', () => {
     createProviders({});
 
     expect(mockLoadFacebookSdk).not.toHaveBeenCalled();
+  });
+});
+
+describe('a build that limits both providers to Android', () => {
+  const environment = {
+    ...ENVIRONMENT,
+    EXPO_PUBLIC_GOOGLE_PLATFORMS: 'android',
+    EXPO_PUBLIC_FACEBOOK_PLATFORMS: 'android',
+  };
+
+  describePlatform('android', () => {
+    it('offers both', () => {
+      expect(Object.keys(createProviders(environment))).toEqual(['google', 'facebook']);
+    });
+  });
+
+  describePlatform('ios', () => {
+    it('offers neither', () => {
+      expect(createProviders(environment)).toEqual({});
+    });
   });
 });
 
@@ -81,7 +109,7 @@ describe('Google', () => {
 
   describePlatform('ios', () => {
     it('is not offered without an iOS client', () => {
-      expect(createProviders({ google: { webClientId: 'web-client' } })).toEqual({});
+      expect(createProviders({ EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID: 'web-client' })).toEqual({});
     });
   });
 });

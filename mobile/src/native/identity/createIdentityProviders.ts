@@ -7,18 +7,19 @@ import type { IdentityProviders } from '../../shared/services/IdentityProvider';
 
 /** `extra` of app.config.ts, which also configures the native projects from the same values. */
 interface ProviderSettings {
-  google?: GoogleSettings;
-  isFacebookConfigured?: boolean;
+  google?: GoogleSettings & { platforms: string[] };
+  facebook?: { platforms: string[] };
 }
 
 export function createIdentityProviders(): IdentityProviders {
-  const { google, isFacebookConfigured }: ProviderSettings = Constants.expoConfig?.extra ?? {};
+  const { google, facebook }: ProviderSettings = Constants.expoConfig?.extra ?? {};
   const providers: IdentityProviders = {};
 
-  if (google && (Platform.OS === 'android' || google.iosClientId)) {
-    providers.google = createGoogleProvider(google);
+  if (google?.platforms.includes(Platform.OS)) {
+    const { webClientId, iosClientId } = google;
+    providers.google = createGoogleProvider({ webClientId, iosClientId });
   }
-  if (isFacebookConfigured) {
+  if (facebook?.platforms.includes(Platform.OS)) {
     providers.facebook = facebookProvider;
   }
   return providers;
