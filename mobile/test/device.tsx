@@ -40,21 +40,25 @@ function TextDatePicker({ isVisible, onSelect, onClose }) {
 }
 
 /** Creates fake device services, with `lender.session` stored if `lender` is given. */
-export async function createDevice(lender?, { deviceRegion, ...serviceOverrides } = {}) {
+export async function createDevice(
+  lender?,
+  { deviceRegion: regionOverrides, ...serviceOverrides } = {},
+) {
   const network = await startFaultProxy();
   const stateStorage = createMemoryStorage();
   const links = createBufferedEmitter();
+  const deviceRegion = {
+    languageTag: 'en-US',
+    regionCode: 'US',
+    currencyCode: 'EUR',
+    timeZone: 'Europe/Berlin',
+    ...regionOverrides,
+  };
   const services = {
     apiUrl: network.url,
     appVersion: '1.2.3',
     clock: serverClock,
-    deviceRegion: {
-      languageTag: 'en-US',
-      regionCode: 'US',
-      currencyCode: 'EUR',
-      timeZone: 'Europe/Berlin',
-      ...deviceRegion,
-    },
+    deviceRegion,
     sessionStorage: createPlainSessionStorage(createMemoryStorage()),
     stateStorage,
     recordStore: createTestRecordStore(),
@@ -75,7 +79,7 @@ export async function createDevice(lender?, { deviceRegion, ...serviceOverrides 
     },
     addressBook: createFakeAddressBook(),
     pushService: createFakePushService(
-      { apiUrl: network.url, stateStorage },
+      { apiUrl: network.url, stateStorage, deviceRegion },
       createFakePermission({ status: 'granted' }),
     ),
     homeWidget: createFakeHomeWidget(),

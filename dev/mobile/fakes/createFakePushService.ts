@@ -26,6 +26,10 @@ export function createFakePushService(
       log.push(message);
       return Promise.resolve();
     },
+    dismissUnredactedMessages() {
+      log.splice(0, log.length, ...log.filter((message) => message.isRedacted));
+      return Promise.resolve();
+    },
     clearMessages() {
       log.length = 0;
       return Promise.resolve();

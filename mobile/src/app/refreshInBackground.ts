@@ -1,7 +1,6 @@
 import type { Session, User } from '@dueleaf/domain';
 
 import { clearAccountIntegrations } from './clearAccountIntegrations';
-import { readPreferences } from './storedState';
 import { fetchWidgetData } from '../features/widget/api/fetchWidgetData';
 import { createWidgetSnapshot } from '../features/widget/model/widgetSnapshot';
 import { createSessionClient } from '../shared/api/createSessionClient';
@@ -9,6 +8,7 @@ import { unwrapResult } from '../shared/api/requestResult';
 import { createI18n } from '../shared/i18n/createI18n';
 import { getLanguage } from '../shared/i18n/getLanguage';
 import { getLocale } from '../shared/i18n/getLocale';
+import { readPreferences } from '../shared/preferences/readPreferences';
 import type { AppServices } from '../shared/services/AppServices';
 
 /**
@@ -28,6 +28,10 @@ export async function refreshInBackground(services: AppServices): Promise<void> 
   const session = await services.sessionStorage.readSession();
   if (!session) {
     return clearAccountIntegrations(services, t);
+  }
+
+  if (preferences.isLockEnabled) {
+    await services.pushService.dismissUnredactedMessages();
   }
 
   const sendRequest = createSessionClient(services.apiUrl, session);

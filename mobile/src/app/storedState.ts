@@ -5,11 +5,11 @@ import { getStoredState, type PersistedState, persistReducer } from 'redux-persi
 import type { CacheState } from '../shared/offline/cache/cacheReducer';
 import { deleteLegacyCache, readLegacyCache } from '../shared/offline/cache/legacyCache';
 import { readAllRecords } from '../shared/offline/cache/storedRecords';
-import { DEFAULT_PREFERENCES, type Preferences } from '../shared/preferences/preferencesSlice';
+import { PREFERENCES_KEY } from '../shared/preferences/readPreferences';
 import type { AppServices, StateStorage } from '../shared/services/AppServices';
 
 const SLICE_CONFIGS = {
-  preferences: { key: 'preferences', version: 1 },
+  preferences: { key: PREFERENCES_KEY, version: 1 },
   writeQueue: { key: 'writeQueue', version: 1 },
   // `storePull` writes `records` to the `RecordStore`.
   cache: { key: 'responses', version: 1, blacklist: ['records'] },
@@ -23,10 +23,6 @@ interface StoredState extends Record<SliceName, object | undefined> {
 
 function readSlice(name: SliceName, storage: StateStorage): Promise<object | undefined> {
   return getStoredState({ key: SLICE_CONFIGS[name].key, storage });
-}
-
-export async function readPreferences(storage: StateStorage): Promise<Preferences> {
-  return { ...DEFAULT_PREFERENCES, ...(await readSlice('preferences', storage)) };
 }
 
 export async function eraseStoredRecords(services: AppServices): Promise<void> {

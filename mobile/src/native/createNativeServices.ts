@@ -46,7 +46,10 @@ export function createNativeServices(apiUrl: string): AppServices {
     pdfPrinter: createPdfPrinter(deviceRegion.regionCode),
     sharing,
     addressBook,
-    pushService: createPushService({ apiUrl, stateStorage: AsyncStorage }, notificationCenter),
+    pushService: createPushService(
+      { apiUrl, stateStorage: AsyncStorage, deviceRegion },
+      notificationCenter,
+    ),
     homeWidget: loadHomeWidget(),
     backgroundTask,
     subscribeToLinks,

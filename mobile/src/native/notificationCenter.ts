@@ -26,14 +26,24 @@ export const notificationCenter: NotificationCenter = {
     return Notifications.requestPermissionsAsync();
   }),
 
-  async showMessage({ id, debtId, title, body }) {
+  async showMessage({ id, debtId, title, body, isRedacted }) {
     await createChannel();
     await Notifications.scheduleNotificationAsync({
       // A message that is delivered twice has the same `identifier`, so it is displayed once.
       identifier: id,
-      content: { title, body, data: { debtId }, sound: true },
+      content: { title, body, data: { debtId, isRedacted: isRedacted ?? false }, sound: true },
       trigger: { channelId: CHANNEL_ID },
     });
+  },
+
+  async dismissUnredactedMessages() {
+    await Notifications.cancelAllScheduledNotificationsAsync();
+
+    for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
+      if (!request.content.data?.isRedacted) {
+        await Notifications.dismissNotificationAsync(request.identifier);
+      }
+    }
   },
 
   async clearMessages() {

@@ -12,7 +12,7 @@ import {
   setSwitch,
   signIn,
 } from '../interactions';
-import { createLender, setClock } from '../server';
+import { claimPaid, createLender, setClock } from '../server';
 
 const LOCKED_SNAPSHOT = {
   total: '',
@@ -85,6 +85,32 @@ describe('the app lock', () => {
     const { services } = await launchWithLock();
 
     await waitFor(() => expect(services.homeWidget.snapshot).toMatchObject(LOCKED_SNAPSHOT));
+  });
+
+  it('hides names and amounts in the background task’s notifications', async () => {
+    const { services, lender } = await launchWithLock();
+    await screen.unmountAsync();
+    await refreshInBackground(services);
+    await claimPaid(await lender.createDebt());
+
+    await refreshInBackground(services);
+
+    expect(services.pushService.log).toMatchObject([
+      { title: 'New activity', body: 'Unlock Dueleaf to see it.' },
+    ]);
+  });
+
+  it('removes the notifications that were shown before it was turned on', async () => {
+    const lender = await createLender();
+    const { services } = await launchOnSettings(lender);
+    await refreshInBackground(services);
+    await claimPaid(await lender.createDebt());
+    await refreshInBackground(services);
+    expect(services.pushService.log).toHaveLength(1);
+
+    await setSwitch('App lock', true);
+
+    await waitFor(() => expect(services.pushService.log).toEqual([]));
   });
 
   it('keeps the background task from updating the widget', async () => {

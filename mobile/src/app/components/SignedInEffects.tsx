@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect } from 'react';
 
 import { useNotificationPrompt } from '../../features/notifications/hooks/useNotificationPrompt';
+import { useNotificationRedaction } from '../../features/notifications/hooks/useNotificationRedaction';
 import { usePushMessages } from '../../features/notifications/hooks/usePushMessages';
 import { useWidgetUpdates } from '../../features/widget/hooks/useWidgetUpdates';
 import { useServices } from '../../shared/services/useServices';
@@ -15,6 +16,7 @@ export function SignedInEffects(): ReactNode {
 
   useIncomingLinks();
   usePushMessages();
+  useNotificationRedaction();
   useNotificationPrompt();
   useWidgetUpdates();
   useEffect(() => void backgroundTask.register(), [backgroundTask]);

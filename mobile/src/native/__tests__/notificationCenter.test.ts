@@ -6,9 +6,12 @@ import { notificationCenter } from '../notificationCenter';
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   addNotificationResponseReceivedListener: jest.fn(),
+  cancelAllScheduledNotificationsAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(() => null),
+  getPresentedNotificationsAsync: jest.fn(async () => []),
   requestPermissionsAsync: async () => ({ status: 'granted' }),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -24,7 +27,12 @@ it('shows a message at once, under its id', async () => {
 
   expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
     identifier: '7',
-    content: { title: 'Title', body: 'Body', data: { debtId: 'debt-1' }, sound: true },
+    content: {
+      title: 'Title',
+      body: 'Body',
+      data: { debtId: 'debt-1', isRedacted: false },
+      sound: true,
+    },
     trigger: { channelId: 'debt-alerts' },
   });
 });
@@ -64,6 +72,24 @@ it('dismisses the shown notifications in clearMessages', async () => {
   await notificationCenter.clearMessages();
 
   expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
+});
+
+it('dismisses only the shown notifications that are not redacted', async () => {
+  await notificationCenter.showMessage(MESSAGE);
+  await notificationCenter.showMessage({ ...MESSAGE, id: '8', isRedacted: true });
+  Notifications.getPresentedNotificationsAsync.mockResolvedValueOnce(
+    Notifications.scheduleNotificationAsync.mock.calls.map(([request]) => ({ request })),
+  );
+
+  await notificationCenter.dismissUnredactedMessages();
+
+  expect(Notifications.dismissNotificationAsync.mock.calls).toEqual([['7']]);
+});
+
+it('cancels scheduled notifications in dismissUnredactedMessages', async () => {
+  await notificationCenter.dismissUnredactedMessages();
+
+  expect(Notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalledTimes(1);
 });
 
 it('clears an unhandled tap in clearMessages', async () => {

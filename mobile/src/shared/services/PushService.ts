@@ -8,6 +8,8 @@ export interface PushMessage {
   debtId: string;
   title: string;
   body: string;
+  /** True if `title` and `body` were replaced by a text without names and amounts. */
+  isRedacted?: boolean;
 }
 
 export interface PushService {
@@ -18,6 +20,8 @@ export interface PushService {
   unregister(): Promise<void>;
   /** Shows the registered account's new messages. Rejects if the request fails. */
   fetchMessages(session: Session): Promise<void>;
+  /** Removes the scheduled and shown notifications that can contain names and amounts. */
+  dismissUnredactedMessages(): Promise<void>;
   /** Emits each message once, even if `permission` is not granted. */
   onReceive: Subscribe<PushMessage>;
   /** Reports the debt id of each tapped notification, including one that started the app. */

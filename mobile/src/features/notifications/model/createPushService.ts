@@ -3,6 +3,9 @@ import isEqual from 'lodash.isequal';
 
 import { createSessionClient } from '../../../shared/api/createSessionClient';
 import { unwrapResult } from '../../../shared/api/requestResult';
+import { createI18n } from '../../../shared/i18n/createI18n';
+import { getLanguage } from '../../../shared/i18n/getLanguage';
+import { readPreferences } from '../../../shared/preferences/readPreferences';
 import type { AppServices } from '../../../shared/services/AppServices';
 import { createEmitter } from '../../../shared/services/createEmitter';
 import type { PushMessage, PushService } from '../../../shared/services/PushService';
@@ -10,12 +13,15 @@ import type { PushMessage, PushService } from '../../../shared/services/PushServ
 const REGISTRATION_KEY = 'pushRegistration';
 
 /** The operating system's local notification API. */
-export interface NotificationCenter extends Pick<PushService, 'permission' | 'onOpen'> {
+export interface NotificationCenter extends Pick<
+  PushService,
+  'permission' | 'onOpen' | 'dismissUnredactedMessages'
+> {
   showMessage(message: PushMessage): Promise<void>;
   clearMessages(): Promise<void>;
 }
 
-export type PushDependencies = Pick<AppServices, 'apiUrl' | 'stateStorage'>;
+export type PushDependencies = Pick<AppServices, 'apiUrl' | 'stateStorage' | 'deviceRegion'>;
 
 interface Registration {
   userId: string;
@@ -24,7 +30,7 @@ interface Registration {
 
 /** Delivers messages without a push provider: it fetches them and shows local notifications. */
 export function createPushService(
-  { apiUrl, stateStorage }: PushDependencies,
+  { apiUrl, stateStorage, deviceRegion }: PushDependencies,
   notificationCenter: NotificationCenter,
 ): PushService {
   const { permission, onOpen } = notificationCenter;
@@ -50,11 +56,26 @@ export function createPushService(
     return stateStorage.setItem(REGISTRATION_KEY, JSON.stringify(registration));
   }
 
+  async function redactIfLockEnabled(message: PushMessage): Promise<PushMessage> {
+    const preferences = await readPreferences(stateStorage);
+    if (!preferences.isLockEnabled) {
+      return message;
+    }
+
+    const { t } = createI18n(getLanguage(preferences, deviceRegion));
+    return {
+      ...message,
+      title: t('notifications.redacted.title'),
+      body: t('notifications.redacted.body'),
+      isRedacted: true,
+    };
+  }
+
   async function deliverPage(userId: string, { items, cursor }: NotificationPage): Promise<void> {
     const isPermitted = (await permission.getStatus()) === 'granted';
     for (const message of items) {
       if (isPermitted) {
-        await notificationCenter.showMessage(message);
+        await notificationCenter.showMessage(await redactIfLockEnabled(message));
       }
       receivedMessages.emit(message);
     }
@@ -94,6 +115,8 @@ export function createPushService(
     onOpen,
     onReceive: receivedMessages.subscribe,
     fetchMessages,
+    dismissUnredactedMessages: () =>
+      runExclusively(() => notificationCenter.dismissUnredactedMessages()),
     register: ({ user }) =>
       runExclusively(async (storedRegistration) => {
         if (storedRegistration?.userId !== user.id) {
