@@ -1,9 +1,9 @@
-import { type PropsWithChildren, type ReactNode, use, useEffect, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, use, useEffect, useId, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { ReactNativeModal } from 'react-native-modal';
 import { Portal } from 'react-native-paper';
 
-import { OverlayContext } from './OverlayHost';
+import { OverlayContext, OverlayStackContext } from './OverlayHost';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import { useSinglePress } from '../controls/DoubleTapGuard';
@@ -22,7 +22,9 @@ interface OverlayProps extends OverlayState, PropsWithChildren {
  * iOS ignores a request to present a modal or a system picker while another modal is closing.
  */
 export function Overlay({ isVisible, onClose, placement, children }: OverlayProps): ReactNode {
+  const overlayId = useId();
   const registerOverlay = use(OverlayContext);
+  const isCovered = use(OverlayStackContext).slice(0, -1).includes(overlayId);
   const [isOnScreen, setIsOnScreen] = useState(false);
   // The animation library reads a duration of 0 as its default of one second.
   const durationMs = useTheme().isMotionReduced ? 1 : 220;
@@ -34,9 +36,9 @@ export function Overlay({ isVisible, onClose, placement, children }: OverlayProp
   useEffect(() => {
     if (isVisible) {
       Keyboard.dismiss();
-      return registerOverlay?.();
+      return registerOverlay?.(overlayId);
     }
-  }, [isVisible, registerOverlay]);
+  }, [isVisible, overlayId, registerOverlay]);
 
   // BackHandler calls the newest listener first, so mounting on open gives this overlay priority.
   if (!isVisible && !isOnScreen) {
@@ -61,7 +63,7 @@ export function Overlay({ isVisible, onClose, placement, children }: OverlayProp
         backdropColor="#060B16"
         backdropOpacity={0.6}
         useNativeDriver
-        aria-hidden={!isVisible}
+        aria-hidden={!isVisible || isCovered}
         pointerEvents={isVisible ? 'box-none' : 'none'}
         style={styles[placement]}
       >

@@ -10,26 +10,31 @@ import { Portal } from 'react-native-paper';
 import { Column } from '../Stack';
 
 /** Registers an open overlay, and returns the function that unregisters it. */
-type RegisterOverlay = () => () => void;
+type RegisterOverlay = (overlayId: string) => () => void;
 
 export const OverlayContext = createContext<RegisterOverlay | null>(null);
 
+/** The ids of the open overlays, from bottom to top. */
+export const OverlayStackContext = createContext<string[]>([]);
+
 /** Renders overlays above its children, and hides the children from screen readers meanwhile. */
 export function OverlayHost({ children }: PropsWithChildren): ReactNode {
-  const [overlayCount, setOverlayCount] = useState(0);
+  const [overlayIds, setOverlayIds] = useState<string[]>([]);
 
-  const registerOverlay = useCallback<RegisterOverlay>(() => {
-    setOverlayCount((count) => count + 1);
-    return () => setOverlayCount((count) => count - 1);
+  const registerOverlay = useCallback<RegisterOverlay>((overlayId) => {
+    setOverlayIds((ids) => [...ids, overlayId]);
+    return () => setOverlayIds((ids) => ids.filter((id) => id !== overlayId));
   }, []);
 
   return (
     <OverlayContext value={registerOverlay}>
-      <Portal.Host>
-        <Column isFlexible collapsable={false} aria-hidden={overlayCount > 0}>
-          {children}
-        </Column>
-      </Portal.Host>
+      <OverlayStackContext value={overlayIds}>
+        <Portal.Host>
+          <Column isFlexible collapsable={false} aria-hidden={overlayIds.length > 0}>
+            {children}
+          </Column>
+        </Portal.Host>
+      </OverlayStackContext>
     </OverlayContext>
   );
 }
