@@ -22,4 +22,6 @@ const CONTACTS: AddressBookEntry[] = [
 export const browserAddressBook: AddressBook = {
   permission: createStoredPermission('contacts'),
   readEntries: () => Promise.resolve(CONTACTS),
+  isAccessLimited: () => Promise.resolve(localStorage.getItem('contactsAccess') === 'limited'),
+  presentAccessPicker: () => Promise.resolve(),
 };

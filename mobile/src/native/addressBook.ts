@@ -14,6 +14,14 @@ const CONTACT_FIELDS = [ContactField.FULL_NAME, ContactField.EMAILS, ContactFiel
 export const addressBook: AddressBook = {
   permission: createPermission(getPermissionsAsync, requestPermissionsAsync),
 
+  async isAccessLimited() {
+    return (await getPermissionsAsync()).accessPrivileges === 'limited';
+  },
+
+  async presentAccessPicker() {
+    await Contact.presentAccessPicker();
+  },
+
   async readEntries() {
     const contacts = await Contact.getAllDetails(CONTACT_FIELDS, {
       sortOrder: ContactsSortOrder.GivenName,

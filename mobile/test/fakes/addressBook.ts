@@ -8,6 +8,8 @@ export function createFakeAddressBook({ contacts = [], ...permissionState } = {}
   return {
     permission: createFakePermission(permissionState),
     readEntries: jest.fn(async () => entries),
+    isAccessLimited: jest.fn(async () => false),
+    presentAccessPicker: jest.fn(async () => undefined),
   };
 }
 

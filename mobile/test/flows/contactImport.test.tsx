@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { launchApp } from '../app';
-import { createFakeAddressBook } from '../fakes/addressBook';
+import { buildEntry, createFakeAddressBook } from '../fakes/addressBook';
 import { installFakeAppState, setAppState } from '../fakes/appState';
 import {
   enterText,
@@ -334,5 +334,19 @@ describe('the contacts permission', () => {
     await setAppState('active');
 
     await expectText('Import from contacts');
+  });
+});
+
+describe('limited access', () => {
+  it('lists a contact that is shared through the system’s picker', async () => {
+    const { addressBook } = await launchWithContacts({ contacts: [] });
+    addressBook.isAccessLimited.mockResolvedValue(true);
+    await openImportFromDebtors();
+    await expectText('No contacts');
+    addressBook.readEntries.mockResolvedValue([buildEntry(CLEO)]);
+
+    await pressButton('Share more contacts');
+
+    await expectText('Cléo Marchand');
   });
 });

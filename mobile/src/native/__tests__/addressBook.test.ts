@@ -1,9 +1,10 @@
-import { Contact } from 'expo-contacts';
+import { Contact, getPermissionsAsync } from 'expo-contacts';
 
 import { addressBook } from '../addressBook';
 
 jest.mock('expo-contacts', () => ({
-  Contact: { getAllDetails: jest.fn(async () => []) },
+  getPermissionsAsync: jest.fn(),
+  Contact: { getAllDetails: jest.fn(async () => []), presentAccessPicker: jest.fn(async () => []) },
   ContactField: { FULL_NAME: 'fullName', EMAILS: 'emails', PHONES: 'phones' },
   ContactsSortOrder: { GivenName: 'givenName' },
 }));
@@ -37,4 +38,20 @@ it('accepts a contact whose fields are null', async () => {
   ]);
 
   expect(await addressBook.readEntries()).toEqual([{ id: '1', name: '', emails: [], phones: [] }]);
+});
+
+it.each([
+  ['limited', true],
+  ['all', false],
+  [undefined, false],
+])('reads accessPrivileges %s as limited: %s', async (accessPrivileges, isLimited) => {
+  getPermissionsAsync.mockResolvedValueOnce({ status: 'granted', accessPrivileges });
+
+  expect(await addressBook.isAccessLimited()).toBe(isLimited);
+});
+
+it('presents the system’s access picker', async () => {
+  await addressBook.presentAccessPicker();
+
+  expect(Contact.presentAccessPicker).toHaveBeenCalledTimes(1);
 });

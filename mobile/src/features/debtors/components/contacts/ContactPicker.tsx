@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { AddressBookPlaceholder } from './AddressBookPlaceholder';
 import { AddressBookRow } from './AddressBookRow';
+import { LimitedAccessNotice } from './LimitedAccessNotice';
 import { selectDebtors } from '../../../../shared/offline/account/accountSelectors';
 import type { AddressBookEntry } from '../../../../shared/services/AddressBook';
 import { useAppSelector } from '../../../../shared/store/storeHooks';
@@ -60,14 +61,19 @@ export function ContactPicker({ isChoosingDebtor, onSubmit }: ContactPickerProps
     return t(match ? 'contacts.importChosen' : 'contacts.add', { count: choices.length });
   }
 
+  const accessNotice = <LimitedAccessNotice onAccessChange={reloadEntries} />;
+
   if (typeof entries === 'string' || entries.length === 0) {
     return (
-      <Column style={styles.placeholder}>
-        <AddressBookPlaceholder
-          status={typeof entries === 'string' ? entries : 'empty'}
-          onRetry={reloadEntries}
-        />
-      </Column>
+      <>
+        {entries !== 'loading' && accessNotice}
+        <Column style={styles.placeholder}>
+          <AddressBookPlaceholder
+            status={typeof entries === 'string' ? entries : 'empty'}
+            onRetry={reloadEntries}
+          />
+        </Column>
+      </>
     );
   }
   return (
@@ -76,6 +82,7 @@ export function ContactPicker({ isChoosingDebtor, onSubmit }: ContactPickerProps
         searchLabel={t('contacts.search')}
         items={entries}
         getSearchText={getSearchText}
+        header={accessNotice}
         renderRow={(entry) => (
           <AddressBookRow
             entry={entry}
