@@ -21,6 +21,12 @@ interface StoredState extends Record<SliceName, object | undefined> {
   session: Session | null;
 }
 
+export class SessionReadError extends Error {}
+
+function throwSessionReadError(cause: unknown): never {
+  throw new SessionReadError('sessionStorage.readSession rejected', { cause });
+}
+
 function readSlice(name: SliceName, storage: StateStorage): Promise<object | undefined> {
   return getStoredState({ key: SLICE_CONFIGS[name].key, storage });
 }
@@ -71,7 +77,7 @@ async function restoreCache(
  */
 export async function readStoredState(services: AppServices): Promise<StoredState> {
   const [session, writeQueue, preferences] = await Promise.all([
-    services.sessionStorage.readSession(),
+    services.sessionStorage.readSession().catch(throwSessionReadError),
     readSlice('writeQueue', services.stateStorage),
     readSlice('preferences', services.stateStorage),
   ]);

@@ -26,5 +26,12 @@ export const secureSessionStorage: SessionStorage = {
     await SecureStore.setItemAsync(SESSION_KEY, JSON.stringify(session), SECURE_STORE_OPTIONS);
     await AsyncStorage.setItem(INSTALL_MARKER_KEY, 'true');
   },
-  deleteSession: () => SecureStore.deleteItemAsync(SESSION_KEY, SECURE_STORE_OPTIONS),
+  async deleteSession() {
+    // Either deletion ends the session, so each one runs even if the other store fails.
+    try {
+      await AsyncStorage.removeItem(INSTALL_MARKER_KEY);
+    } finally {
+      await SecureStore.deleteItemAsync(SESSION_KEY, SECURE_STORE_OPTIONS);
+    }
+  },
 };

@@ -2,16 +2,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Button } from '../../shared/ui/controls/Button';
 import { Placeholder } from '../../shared/ui/feedback/Placeholder';
 import { Screen } from '../../shared/ui/layout/Screen';
 import { ScrollContent } from '../../shared/ui/layout/ScrollContent';
 
 interface FailureScreenProps {
-  cause: 'crash' | 'storage';
+  cause: 'crash' | 'storage' | 'session';
   onRetry: () => void;
+  onSignInAgain?: () => void;
 }
 
-export function FailureScreen({ cause, onRetry }: FailureScreenProps): ReactNode {
+export function FailureScreen({ cause, onRetry, onSignInAgain }: FailureScreenProps): ReactNode {
   const { t } = useTranslation();
 
   return (
@@ -23,6 +25,9 @@ export function FailureScreen({ cause, onRetry }: FailureScreenProps): ReactNode
           message={t(`common.failure.${cause}.message`)}
           action={{ label: t('common.tryAgain'), onPress: onRetry }}
         />
+        {onSignInAgain && (
+          <Button variant="outline" label={t('auth.signInAgain')} onPress={onSignInAgain} />
+        )}
       </ScrollContent>
     </Screen>
   );

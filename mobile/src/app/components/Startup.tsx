@@ -15,22 +15,30 @@ import { ThemeRoot } from '../../shared/theme/ThemeRoot';
 import { FONT_ASSETS } from '../../shared/theme/typography';
 import { ToastHost } from '../../shared/ui/feedback/ToastHost';
 import { type Runtime, startRuntime } from '../startRuntime';
+import { SessionReadError } from '../storedState';
 
 interface StartupProps {
   services: AppServices;
   i18n: I18n;
 }
 
+type StartupFailure = 'session' | 'storage';
+
+function classifyFailure(error: unknown): StartupFailure {
+  return error instanceof SessionReadError ? 'session' : 'storage';
+}
+
 /** Loads the fonts and the stored state, then replaces the splash screen with the app. */
 export function Startup({ services, i18n }: StartupProps): ReactNode {
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...Ionicons.font });
-  const [runtime, setRuntime] = useState<Runtime | 'failed'>();
+  const [runtime, setRuntime] = useState<Runtime | StartupFailure>();
   const [retryCount, setRetryCount] = useState(0);
 
   useEffect(() => {
-    const startup = startRuntime(services, i18n).catch(() => 'failed' as const);
+    const startup = startRuntime(services, i18n).catch(classifyFailure);
     void startup.then(setRuntime);
-    return () => void startup.then((result) => (result === 'failed' ? undefined : result.stop()));
+    return () =>
+      void startup.then((result) => (typeof result === 'string' ? undefined : result.stop()));
   }, [services, i18n, retryCount]);
 
   const isReady = runtime !== undefined && (areFontsLoaded || fontError !== null);
@@ -40,13 +48,26 @@ export function Startup({ services, i18n }: StartupProps): ReactNode {
     }
   }, [services, isReady]);
 
+  function retryStartup(): void {
+    setRetryCount(retryCount + 1);
+  }
+
+  /** Keeps the write queue, whose writes wait for their owner's next sign-in. */
+  function discardSession(): void {
+    services.sessionStorage.deleteSession().then(retryStartup, retryStartup);
+  }
+
   if (!isReady) {
     return null;
   }
-  if (runtime === 'failed') {
+  if (typeof runtime === 'string') {
     return (
       <ThemeRoot>
-        <FailureScreen cause="storage" onRetry={() => setRetryCount(retryCount + 1)} />
+        <FailureScreen
+          cause={runtime}
+          onRetry={retryStartup}
+          onSignInAgain={runtime === 'session' ? discardSession : undefined}
+        />
       </ThemeRoot>
     );
   }

@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getItemAsync, setItemAsync } from 'expo-secure-store';
+import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 
 import { secureSessionStorage } from '../secureSessionStorage';
 
 jest.mock('expo-secure-store', () => ({
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
+  deleteItemAsync: jest.fn(),
   getItemAsync: jest.fn(),
   setItemAsync: jest.fn(),
 }));
@@ -36,4 +37,14 @@ it.each([
   getItemAsync.mockResolvedValue(storedValue);
 
   expect(await secureSessionStorage.readSession()).toEqual(expectedSession);
+});
+
+it('reads no session after a deletion that the keystore rejects', async () => {
+  await secureSessionStorage.writeSession({ token: 'secret' });
+  getItemAsync.mockRejectedValue(new Error('Injected'));
+  deleteItemAsync.mockRejectedValueOnce(new Error('Injected'));
+
+  await expect(secureSessionStorage.deleteSession()).rejects.toThrow('Injected');
+
+  expect(await secureSessionStorage.readSession()).toBeNull();
 });
