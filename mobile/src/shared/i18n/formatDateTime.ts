@@ -19,13 +19,14 @@ export function formatDateTime(
   style: keyof typeof DATE_TIME_STYLES,
   locale: string,
 ): string {
-  // Hermes rejects some timeZone options, so both parsing and formatting use the device's zone.
-  const date = moment(localDateTime).toDate();
-  // `cacheKey` includes the UTC offset, because a formatter keeps its initial time zone when the
-  // device's zone changes.
-  const cacheKey = `${locale} ${style} ${date.getTimezoneOffset()}`;
+  // Parsing and formatting both use UTC. After the device's zone changes, Hermes's `Date` keeps the
+  // previous zone while `Intl` uses the new one.
+  const date = moment.utc(localDateTime).toDate();
+
+  const cacheKey = `${locale} ${style}`;
   const formatter =
-    formatterCache.get(cacheKey) ?? new Intl.DateTimeFormat(locale, DATE_TIME_STYLES[style]);
+    formatterCache.get(cacheKey) ??
+    new Intl.DateTimeFormat(locale, { ...DATE_TIME_STYLES[style], timeZone: 'UTC' });
   formatterCache.set(cacheKey, formatter);
   return formatter.format(date);
 }
