@@ -6,12 +6,14 @@ import type { DeviceRegion } from '../shared/services/AppServices';
 const EXTENSIONS_PATTERN = /-\w-.*/;
 
 export function readDeviceRegion(): DeviceRegion {
-  const [{ languageTag, regionCode, currencyCode }] = getLocales();
+  const [{ languageTag, regionCode, currencyCode, decimalSeparator }] = getLocales();
   const [{ timeZone }] = getCalendars();
   return {
     languageTag: languageTag.replace(EXTENSIONS_PATTERN, ''),
     regionCode,
     currencyCode,
+    decimalSeparator:
+      decimalSeparator === '.' || decimalSeparator === ',' ? decimalSeparator : null,
     timeZone,
   };
 }

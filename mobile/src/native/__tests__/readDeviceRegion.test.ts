@@ -1,5 +1,7 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
+import { formatAmountText } from '../../shared/forms/amountText';
+import { getInputLocale } from '../../shared/i18n/getInputLocale';
 import { readDeviceRegion } from '../readDeviceRegion';
 
 jest.mock('expo-localization');
@@ -13,3 +15,18 @@ it.each([
 
   expect(readDeviceRegion().languageTag).toBe(expectedTag);
 });
+
+it.each([
+  ['en-US', ',', '12,50'],
+  ['de-DE', '.', '12.50'],
+  ['de-DE', null, '12,50'],
+  ['ar-EG', '٫', '12.50'],
+])(
+  'on a %s device with the separator %p, writes an amount as %s',
+  (languageTag, decimalSeparator, expectedText) => {
+    getLocales.mockReturnValue([{ languageTag, decimalSeparator }]);
+    getCalendars.mockReturnValue([{}]);
+
+    expect(formatAmountText(1250, 'EUR', getInputLocale(readDeviceRegion()))).toBe(expectedText);
+  },
+);

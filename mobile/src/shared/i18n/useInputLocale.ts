@@ -1,6 +1,11 @@
+import { useMemo } from 'react';
+
+import { getInputLocale } from './getInputLocale';
 import { useServices } from '../services/useServices';
 
-/** Returns the device's own locale, which decides the decimal separator on its keypad. */
+/** Returns the locale in which typed amounts are parsed and formatted. */
 export function useInputLocale(): string {
-  return useServices().deviceRegion.languageTag;
+  const { deviceRegion } = useServices();
+
+  return useMemo(() => getInputLocale(deviceRegion), [deviceRegion]);
 }

@@ -50,6 +50,8 @@ export interface DeviceRegion {
   /** ISO 3166-1 alpha-2. */
   regionCode: string | null;
   currencyCode: string | null;
+  /** From the device's number format setting. Null for any other character. */
+  decimalSeparator: '.' | ',' | null;
   timeZone: string | null;
 }
 
