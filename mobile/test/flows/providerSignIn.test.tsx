@@ -53,3 +53,11 @@ describe('signing in with a provider', () => {
     await expectText(/^This email already has a Dueleaf account/);
   });
 });
+
+it('shows the colour logo on Google’s button', async () => {
+  await launchApp();
+
+  const button = await screen.findByRole('button', { name: 'Continue with Google' });
+
+  expect(button).toContainElement(screen.getByTestId('google-logo'));
+});

@@ -2,10 +2,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { GoogleLogo } from './GoogleLogo';
 import { RADIUS } from '../../../shared/theme/metrics';
 import { Button } from '../../../shared/ui/controls/Button';
 import { Notice } from '../../../shared/ui/feedback/Notice';
 import { useProviderSignIn } from '../hooks/useProviderSignIn';
+
+const LOGO_PROPS = {
+  google: { logo: <GoogleLogo /> },
+  facebook: { icon: 'logo-facebook' },
+} as const;
 
 export function ProviderButtons(): ReactNode {
   const { t } = useTranslation();
@@ -19,7 +25,7 @@ export function ProviderButtons(): ReactNode {
         <Button
           key={name}
           variant="neutral"
-          icon={`logo-${name}`}
+          {...LOGO_PROPS[name]}
           label={t(`auth.continueWith.${name}`)}
           onPress={() => void signInWithProvider(name)}
           isLoading={activeProviderName === name}

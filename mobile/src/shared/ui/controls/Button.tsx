@@ -22,6 +22,8 @@ export interface ButtonProps {
   onPress: () => void;
   variant?: keyof typeof VARIANT_COLORS;
   icon?: IconName;
+  /** A multicolour alternative to `icon`. */
+  logo?: ReactNode;
   isDisabled?: boolean;
   isLoading?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -32,6 +34,7 @@ export function Button({
   onPress,
   variant = 'filled',
   icon,
+  logo,
   isDisabled = false,
   isLoading = false,
   style,
@@ -52,6 +55,7 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator size={18} color={palette[colors.label]} />}
+      {!isLoading && logo}
       {icon && !isLoading && <Icon name={icon} size={18} color={colors.label} />}
       <AppText variant={labelVariant} color={colors.label} isCentered style={styles.label}>
         {label}
