@@ -30,6 +30,24 @@ describe('payment methods', () => {
     await expectText('DE89 3704 0044 0532 0130 00');
   });
 
+  it('removes a method after a confirmation', async () => {
+    const lender = await createLender();
+    await lender.callApi('PATCH', '/me', {
+      paymentMethods: [{ type: 'paypal', handle: 'lena42' }],
+    });
+    await launchOnSettings(lender);
+    await pressButton('Ways to pay you');
+    await pressButton(/lena42/);
+
+    await pressButton('Remove');
+    await expectText('Remove this way to pay?');
+    await pressButton('Remove');
+
+    await waitFor(async () =>
+      expect((await lender.callApi('GET', '/me')).paymentMethods).toEqual([]),
+    );
+  });
+
   it('explains an IBAN with a wrong digit', async () => {
     await saveMethod(await createLender(), 'Bank transfer', 'IBAN', 'DE89370400440532013001');
 

@@ -12,6 +12,7 @@ import { useRefusedWrite } from '../../../shared/offline/queue/useRefusedWrite';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { Card } from '../../../shared/ui/Card';
 import { Button } from '../../../shared/ui/controls/Button';
+import { useConfirmation } from '../../../shared/ui/overlays/useConfirmation';
 import { PaymentMethodFields } from '../components/PaymentMethodFields';
 import { createPaymentMethodFormValues, paymentMethodFormSchema } from '../model/paymentMethodForm';
 
@@ -20,6 +21,7 @@ export function PaymentMethodEditorScreen({
 }: ScreenProps<'PaymentMethodEditor'>): ReactNode {
   const { t } = useTranslation();
   const { type, refusedKey } = route.params;
+  const requestConfirmation = useConfirmation();
   const user = useAppSelector(selectUser);
   // Fixed at mount, so that `expected` is the method that the form showed.
   const [storedMethod] = useState(user.paymentMethods.find((method) => method.type === type));
@@ -45,6 +47,16 @@ export function PaymentMethodEditorScreen({
     });
   }
 
+  function confirmRemoval(): void {
+    requestConfirmation({
+      title: t('paymentMethods.removal.title'),
+      message: t('paymentMethods.removal.message'),
+      confirmLabel: t('common.remove'),
+      isDestructive: true,
+      onConfirm: () => saveMethod(null),
+    });
+  }
+
   return (
     <EditorScreen
       title={t(`paymentMethods.types.${type}`)}
@@ -56,7 +68,7 @@ export function PaymentMethodEditorScreen({
         <PaymentMethodFields type={type} control={form.control} />
       </Card>
       {storedMethod && (
-        <Button variant="destructive" label={t('common.remove')} onPress={() => saveMethod(null)} />
+        <Button variant="destructive" label={t('common.remove')} onPress={confirmRemoval} />
       )}
     </EditorScreen>
   );
