@@ -25,7 +25,10 @@ it('generates the OpenAPI description of a route from its schemas', async () => 
 
   expect(body.paths['/debtors'].post).toMatchObject({
     security: [{ sessionToken: [] }],
-    parameters: [{ in: 'header', name: 'idempotency-key' }],
+    parameters: [
+      { in: 'header', name: 'idempotency-key' },
+      { in: 'header', name: 'queued-changes' },
+    ],
     requestBody: { content: { 'application/json': { schema: { required: ['name'] } } } },
     responses: { 201: expect.any(Object), default: expect.any(Object) },
   });
