@@ -42,10 +42,21 @@ const DEFAULT_DRAIN_TIMEOUT_MS = 20_000;
 const MAX_BODY_BYTES = 256 * 1024;
 const REQUEST_TIMEOUT_MS = 5 * 60 * 1000;
 
+type Serializer = (body: unknown) => string;
+
 /** Writes only the fields of `schema`. It does not apply the schema's input rules to stored data. */
-function compileSerializer({ schema }: { schema: z.ZodType }): (body: unknown) => string {
+function compileSerializer(schema: z.ZodType): Serializer {
   const jsonSchema = z.toJSONSchema(schema, { target: 'openapi-3.0', unrepresentable: 'any' });
   return buildSerializer(jsonSchema as Schema);
+}
+
+/** Compiles at the first response, because compiling every route's schemas dominates the startup. */
+function createLazySerializer({ schema }: { schema: z.ZodType }): Serializer {
+  let serialize: Serializer | undefined;
+  return (body) => {
+    serialize ??= compileSerializer(schema);
+    return serialize(body);
+  };
 }
 
 /** Many clients send `Content-Type: application/json` on a POST or DELETE without a body. */
@@ -98,7 +109,7 @@ export async function createHttpApp({
   }).withTypeProvider<ZodTypeProvider>();
 
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(compileSerializer);
+  app.setSerializerCompiler(createLazySerializer);
   app.setErrorHandler(sendJsonError);
   app.setNotFoundHandler((request) => throwNotFound('route', `${request.method} ${request.url}`));
   app.addHook('onResponse', logResponse);
