@@ -111,6 +111,8 @@ export * from './rules/changes';
 export * from './rules/expectedValues';
 export * from './rules/recordFields';
 export * from './rules/ruleContext';
+export * from './splits/billSplit';
+export * from './splits/computeShares';
 export * from './text/displayText';
 export * from './text/emailAddress';
 export * from './text/gsmAlphabet';

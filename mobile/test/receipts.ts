@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { launchApp } from './app';
-import { pressButton, selectOption } from './interactions';
+import { pressButton, toggleCheckbox } from './interactions';
 import { createLender } from './server';
 
 export const DEBTOR_NAMES = ['Ana Ruiz', 'Ben Okoro', 'Cleo Park'];
@@ -25,10 +25,11 @@ export async function launchOnScannedReceipt() {
 }
 
 export async function addParticipants(names) {
+  await pressButton('Add people');
   for (const name of names) {
-    await pressButton('Add person');
-    await selectOption(name);
+    await toggleCheckbox(name);
   }
+  await pressButton('Done');
 }
 
 /** Waits for the review, and returns the amounts of its drafts in order. */

@@ -91,6 +91,8 @@ export interface RecognizedReceipt {
   /** Within the limits of `receiptSchema`. A discount has a negative amount. */
   items: { label: string; amountMinor: number }[];
   totalMinor: number | null;
+  /** The tax, service and tip that `totalMinor` includes in addition to `items`, if any. */
+  chargesMinor?: number;
 }
 
 export interface ReceiptOcr {

@@ -7,12 +7,12 @@ import { idSchema, singleLineTextSchema } from '../text/textSchemas';
 
 export const MAX_RECEIPT_ITEM_COUNT = 200;
 export const MAX_RECEIPT_LABEL_LENGTH = 100;
-const MAX_RECEIPT_DEBT_COUNT = 50;
+export const MAX_SPLIT_DEBT_COUNT = 50;
 
 const receiptItemSchema = z.object({
   label: singleLineTextSchema.max(MAX_RECEIPT_LABEL_LENGTH),
   amountMinor: z.int().describe('Negative for a discount'),
-  debtorIds: z.array(idSchema).max(MAX_RECEIPT_DEBT_COUNT),
+  debtorIds: z.array(idSchema).max(MAX_SPLIT_DEBT_COUNT),
 });
 export type ReceiptItem = z.infer<typeof receiptItemSchema>;
 
@@ -28,11 +28,12 @@ export const receiptSchema = receiptContentSchema.extend({
   id: idSchema,
   ownerId: idSchema,
   imageKey: z.string(),
+  chargesMinor: z.int().describe('The recognized tax, service and tip that are added to the items'),
 });
 export type Receipt = z.infer<typeof receiptSchema>;
 
 export const splitReceiptSchema = receiptContentSchema.extend({
-  debts: z.array(createDebtSchema).min(1).max(MAX_RECEIPT_DEBT_COUNT),
+  debts: z.array(createDebtSchema).min(1).max(MAX_SPLIT_DEBT_COUNT),
   debtors: createDebtBatchSchema.shape.debtors,
   groupTitle: createDebtBatchSchema.shape.groupTitle,
 });

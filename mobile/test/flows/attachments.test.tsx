@@ -146,14 +146,22 @@ describe('a stored attachment', () => {
 
     await pressButton(/ KB$/);
 
-    expect(await screen.findByLabelText('photo.jpg')).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/^photo_/)).toBeOnTheScreen();
+  });
+
+  it('is named by the local time if it is a photo', async () => {
+    await launchWithDebt();
+
+    await attachAndUploadFile('Choose photo');
+
+    await expectText(/^photo_2027-03-01_11-00-\d\d\.jpg$/);
   });
 
   it('is removed after confirmation', async () => {
     const { lender } = await launchWithDebt();
     await attachAndUploadFile('Choose photo');
 
-    await pressButton('Remove photo.jpg');
+    await pressButton(/^Remove photo_/);
     await pressButton('Remove');
 
     await expectStoredTypes(lender, []);

@@ -24,12 +24,6 @@ async function launchOnReview() {
   return context;
 }
 
-async function enterTotal(text) {
-  await pressButton('Total');
-  await enterText('Amount', text);
-  await pressButton('Save');
-}
-
 async function createFourOpenDebts(lender) {
   for (let count = 0; count < 4; count += 1) {
     await lender.createDebt({ amountMinor: 1 });
@@ -82,7 +76,7 @@ describe('capturing a receipt', () => {
     await expectText(/enter the total by hand/);
     network.reconnect();
 
-    await enterTotal('42');
+    await enterText('Total', '42');
     await addParticipants(['Ana Ruiz']);
     await pressButton('Review debts');
     await pressButton('Save 1 debt');
@@ -102,14 +96,30 @@ describe('splitting a receipt', () => {
     expect(await getDraftAmounts()).toEqual(['€3.34', '€3.33']);
   });
 
-  it('shares a tip in proportion to the items', async () => {
+  async function launchWithAssignedItems() {
     await launchOnScannedReceipt();
-    await enterTotal('12');
     await addParticipants(['Ana Ruiz', 'Ben Okoro']);
     await selectOption('By item');
     await toggleCheckbox('Flat white for Ana Ruiz');
     await toggleCheckbox('Club sandwich for Ben Okoro');
-    await setSwitch('Share €2.00 of tax, tip or discount', true);
+  }
+
+  it('shares a typed tip in proportion to the items', async () => {
+    await launchWithAssignedItems();
+    await pressButton('Tip on top');
+    await enterText('Amount', '1');
+    await pressButton('Save');
+
+    await pressButton('Review debts');
+
+    expect(await getDraftAmounts()).toEqual(['€4.40', '€6.60']);
+  });
+
+  it('keeps the choice to share a difference after an edit', async () => {
+    await launchWithAssignedItems();
+    await enterText('Total', '11');
+    await setSwitch('Share the unexplained €1.00', true);
+    await enterText('Total', '12');
 
     await pressButton('Review debts');
 
@@ -163,7 +173,7 @@ describe('splitting a receipt', () => {
   it('adds a debtor created in the picker as a participant', async () => {
     await launchOnScannedReceipt();
 
-    await pressButton('Add person');
+    await pressButton('Add people');
     await pressButton('New debtor');
     await enterText('Name', 'Dev Shah');
     await pressButton('Save');

@@ -154,6 +154,7 @@ interface AttachmentsTable extends OwnedRow, Omit<Attachment, 'id'> {
 interface ReceiptsTable extends Omit<AttachmentsTable, 'debtId' | 'createdAt'> {
   items: JSONColumnType<ReceiptItem[]>;
   totalMinor: number | null;
+  chargesMinor: number;
   currency: Currency;
   expiresAt: Instant | null;
 }

@@ -11,20 +11,21 @@ import { WelcomeScreen } from '../../features/auth/screens/WelcomeScreen';
 import { DebtorEditorScreen } from '../../features/debtors/screens/DebtorEditorScreen';
 import { DebtDetailScreen } from '../../features/debts/screens/DebtDetailScreen';
 import { DebtEditorScreen } from '../../features/debts/screens/DebtEditorScreen';
+import { GroupScreen } from '../../features/debts/screens/GroupScreen';
 import { DebtorDetailScreen } from '../../features/ledger/screens/DebtorDetailScreen';
 import { ImportScreen } from '../../features/imports/screens/ImportScreen';
 import { StartRemindersScreen } from '../../features/imports/screens/StartRemindersScreen';
 import { PaymentMethodEditorScreen } from '../../features/paymentMethods/screens/PaymentMethodEditorScreen';
 import { PaymentMethodsScreen } from '../../features/paymentMethods/screens/PaymentMethodsScreen';
 import { PaywallScreen } from '../../features/plans/screens/PaywallScreen';
-import { DraftEditorScreen } from '../../features/receipts/screens/DraftEditorScreen';
-import { ReceiptScreen } from '../../features/receipts/screens/ReceiptScreen';
 import { SeriesEditorScreen } from '../../features/series/screens/SeriesEditorScreen';
 import { SeriesListScreen } from '../../features/series/screens/SeriesListScreen';
 import { AccountEmailScreen } from '../../features/settings/screens/AccountEmailScreen';
 import { ChangePasswordScreen } from '../../features/settings/screens/ChangePasswordScreen';
 import { DeleteAccountScreen } from '../../features/settings/screens/DeleteAccountScreen';
 import { NameEditorScreen } from '../../features/settings/screens/NameEditorScreen';
+import { DraftEditorScreen } from '../../features/splits/screens/DraftEditorScreen';
+import { SplitScreen } from '../../features/splits/screens/SplitScreen';
 import { UnsentChangesScreen } from '../../features/sync/screens/UnsentChangesScreen';
 import type { StackParams } from '../../shared/navigation/routeParams';
 import { useTheme } from '../../shared/theme/theme';
@@ -54,7 +55,8 @@ export function RootStack({ isSignedIn }: { isSignedIn: boolean }): ReactNode {
           <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           <Stack.Screen name="ImageViewer" component={ImageViewerScreen} />
-          <Stack.Screen name="Receipt" component={ReceiptScreen} />
+          <Stack.Screen name="Group" component={GroupScreen} />
+          <Stack.Screen name="Split" component={SplitScreen} />
           <Stack.Screen name="DraftEditor" component={DraftEditorScreen} />
           <Stack.Screen name="PaymentMethods" component={PaymentMethodsScreen} />
           <Stack.Screen name="PaymentMethodEditor" component={PaymentMethodEditorScreen} />

@@ -1,6 +1,7 @@
 import type {
   Attachment,
   DebtFields,
+  Debtor,
   DebtStatus,
   PaymentMethod,
   ProFeature,
@@ -37,11 +38,18 @@ export type StackParams = {
     debtorId?: string;
     refusedKey?: string;
     /** The screen that receives the id of a new debtor as its `debtorId`. */
-    returnScreen?: 'DebtEditor' | 'SeriesEditor' | 'Receipt';
+    returnScreen?: 'DebtEditor' | 'SeriesEditor' | 'Split';
     initialName?: string;
   };
-  Receipt: { refusedKey?: string; debtorId?: string; editedDraft?: DebtFields };
-  DraftEditor: DebtFields;
+  Split: {
+    startsWithScan?: boolean;
+    refusedKey?: string;
+    debtorId?: string;
+    editedDraft?: DebtFields;
+  };
+  /** `newDebtor` is set if the split creates the debtor. */
+  DraftEditor: { fields: DebtFields; newDebtor?: Debtor };
+  Group: { batchId: string };
   SeriesList: undefined;
   SeriesEditor: { seriesId?: string; debtorId?: string; refusedKey?: string };
   /** After a purchase, the paywall goes back, or on to the editor if `nextEditorParams` is set. */

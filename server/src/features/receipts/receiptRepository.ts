@@ -5,6 +5,8 @@ import type { OwnerScope } from '../../database/connection';
 import type { Tables } from '../../database/tables';
 import type { StoredFile } from '../../files/validateUpload';
 
+export type ScannedContent = ReceiptContent & Pick<Receipt, 'chargesMinor'>;
+
 export function findReceiptRow(
   { database, ownerId }: OwnerScope,
   id: string,
@@ -23,7 +25,15 @@ export function findReceipt(
 ): Promise<Receipt | undefined> {
   return database
     .selectFrom('receipts')
-    .select(['id', 'ownerId', 'storageKey as imageKey', 'items', 'totalMinor', 'currency'])
+    .select([
+      'id',
+      'ownerId',
+      'storageKey as imageKey',
+      'items',
+      'totalMinor',
+      'chargesMinor',
+      'currency',
+    ])
     .where('ownerId', '=', ownerId)
     .where('id', '=', id)
     .executeTakeFirst();
@@ -31,7 +41,7 @@ export function findReceipt(
 
 export async function insertReceipt(
   { database, ownerId }: OwnerScope,
-  values: StoredFile & ReceiptContent & { expiresAt: Instant },
+  values: StoredFile & ScannedContent & { expiresAt: Instant },
 ): Promise<string> {
   const { id } = await database
     .insertInto('receipts')

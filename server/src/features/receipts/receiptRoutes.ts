@@ -14,6 +14,7 @@ import type { HttpApp } from '../../http/createHttpApp';
 import { handleWrite } from '../../http/handleWrite';
 import { idParamsSchema } from '../../http/routeSchemas';
 import type { ServerContext } from '../../services';
+import { MAX_BATCH_BODY_BYTES } from '../debts/routes/debtRoutes';
 
 export function registerReceiptUploadRoute(app: HttpApp, context: ServerContext): void {
   app.post('/receipts', {
@@ -40,6 +41,7 @@ export function registerReceiptUploadRoute(app: HttpApp, context: ServerContext)
 
 export function registerReceiptRoutes(app: HttpApp, context: ServerContext): void {
   app.post('/receipts/:id/debts', {
+    bodyLimit: MAX_BATCH_BODY_BYTES,
     schema: {
       summary: "Create all of a receipt's debts, or none",
       params: idParamsSchema,

@@ -7,10 +7,9 @@ import {
   DAY_MS,
   IMAGE_MIME_TYPES,
   type Receipt,
-  type ReceiptContent,
 } from '@dueleaf/domain';
 
-import { findReceipt, insertReceipt } from './receiptRepository';
+import { findReceipt, insertReceipt, type ScannedContent } from './receiptRepository';
 import type { OwnerScope } from '../../database/connection';
 import type { LenderScope } from '../../database/lenderTransaction';
 import { validateImage } from '../../files/images';
@@ -48,13 +47,13 @@ async function extractReceiptContent(
   context: ServerContext,
   { currency, recognize }: ScanRequest,
   storageKey: string,
-): Promise<ReceiptContent> {
+): Promise<ScannedContent> {
   const imagePath = await context.fileStorage.getReadablePath(storageKey);
   await validateImage(imagePath);
   const result = recognize ? await recognizeImage(context, imagePath, currency) : EMPTY_RESULT;
 
   const items = result.items.map((item) => ({ ...item, debtorIds: [] }));
-  return { currency, totalMinor: result.totalMinor, items };
+  return { currency, totalMinor: result.totalMinor, chargesMinor: result.chargesMinor ?? 0, items };
 }
 
 /** Validates the uploaded image and extracts its content. It stores no receipt. */
@@ -62,7 +61,7 @@ export async function scanReceipt(
   context: ServerContext,
   scope: OwnerScope,
   request: ScanRequest,
-): Promise<StoredFile & ReceiptContent> {
+): Promise<StoredFile & ScannedContent> {
   await consumeRateLimit(scope, 'receiptUploads', scope.ownerId);
   const image = await validateUpload(context, request.file, IMAGE_MIME_TYPES);
   return { ...image, ...(await extractReceiptContent(context, request, image.storageKey)) };
@@ -70,7 +69,7 @@ export async function scanReceipt(
 
 export async function createReceipt(
   scope: LenderScope,
-  scan: StoredFile & ReceiptContent,
+  scan: StoredFile & ScannedContent,
 ): Promise<Receipt | undefined> {
   checkStorageQuota(scope.lender, scan.sizeBytes);
 

@@ -1,6 +1,7 @@
 import { MAX_FILE_BYTES } from '@dueleaf/domain';
 import { useTranslation } from 'react-i18next';
 
+import { useNamePhoto } from './useNamePhoto';
 import type { FilePicker } from '../../../shared/services/files';
 import { useServices } from '../../../shared/services/useServices';
 import { showToast } from '../../../shared/ui/feedback/showToast';
@@ -14,6 +15,7 @@ export function usePickAttachment(
   const { t } = useTranslation();
   const { camera, filePicker, fileStore, generateUuid } = useServices();
   const requestConfirmation = useConfirmation();
+  const namePhoto = useNamePhoto();
 
   async function pickAndCopyFile(source: keyof FilePicker): Promise<void> {
     if (source === 'takePhoto' && (await camera.permission.request()) !== 'granted') {
@@ -34,8 +36,9 @@ export function usePickAttachment(
       showToast({ tone: 'error', message: t('errors.payload_too_large') });
     } else {
       const id = generateUuid();
+      const { fileName } = source === 'pickPdf' ? file : namePhoto(file, 'photo');
       await fileStore.saveCopy(id, file);
-      onPick({ id, fileName: file.fileName, mimeType: file.mimeType, sizeBytes: file.sizeBytes });
+      onPick({ id, fileName, mimeType: file.mimeType, sizeBytes: file.sizeBytes });
     }
     await fileStore.deletePickedFile(file);
   }

@@ -1,4 +1,4 @@
-import type { Debt, DebtFields } from '@dueleaf/domain';
+import type { Debt, DebtFields, Debtor } from '@dueleaf/domain';
 import { useEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +13,12 @@ import { validateDebtForm } from '../model/validateDebtForm';
 
 export type DebtForm = UseFormReturn<DebtFormValues, unknown, DebtFields>;
 
-export function useDebtForm(initialFields: DebtFields, storedDebt?: Debt): DebtForm {
+/** `newDebtor` is the debt's debtor, if it is not among the account's records yet. */
+export function useDebtForm(
+  initialFields: DebtFields,
+  storedDebt?: Debt,
+  newDebtor?: Debtor,
+): DebtForm {
   const { t } = useTranslation();
   const locale = useInputLocale();
   const { today, getToday } = useLocalTime();
@@ -27,7 +32,7 @@ export function useDebtForm(initialFields: DebtFields, storedDebt?: Debt): DebtF
       const submittedDate = getToday();
       const isStoredDate = values.startDate === previousStartDate;
       return validateDebtForm(isStoredDate ? values : advanceDates(values, submittedDate), {
-        debtors,
+        debtors: newDebtor ? { [newDebtor.id]: newDebtor } : debtors,
         locale,
         t,
         submittedDate,

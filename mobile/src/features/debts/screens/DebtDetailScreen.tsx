@@ -18,6 +18,7 @@ import { DebtSummaryCard } from '../components/detail/DebtSummaryCard';
 import { DetailsSection } from '../components/detail/DetailsSection';
 import { ReminderNotices } from '../components/detail/ReminderNotices';
 import { ReminderSection } from '../components/detail/ReminderSection';
+import { GroupLink } from '../components/groups/GroupLink';
 import { ScheduleSection } from '../components/installments/ScheduleSection';
 import { PaymentsPanel } from '../components/payments/PaymentsPanel';
 
@@ -43,6 +44,7 @@ export function DebtDetailScreen({ route }: ScreenProps<'DebtDetail'>): ReactNod
         <ReminderSection debt={debt} />
         {debt.status === 'active' && <NoPaymentMethodNotice debt={debt} />}
         <DetailsSection debt={debt} />
+        <GroupLink debt={debt} />
         <AttachmentsPanel debtId={debt.id} onAdd={(file) => attachFile(debt.id, file)} />
         <DebtHistory debtId={debt.id} />
       </ScrollContent>

@@ -19,6 +19,7 @@ import { Header } from '../../../shared/ui/layout/Header';
 import { Screen } from '../../../shared/ui/layout/Screen';
 import { Column, Row } from '../../../shared/ui/Stack';
 import { DebtRow } from '../components/DebtRow';
+import { OpenGroups } from '../components/groups/OpenGroups';
 import { NoDebts } from '../components/NoDebts';
 import { useAddDebt } from '../hooks/useAddDebt';
 import { DEBT_FILTERS, filterDebts } from '../model/filterDebts';
@@ -59,6 +60,11 @@ export function DebtsScreen({ route }: { route: RouteProp<TabParams, 'Debts'> })
             onPress={() => navigation.navigate('Import', {})}
           />
           <SquareButton
+            icon="pie-chart-outline"
+            label={t('splits.start')}
+            onPress={() => navigation.navigate('Split', {})}
+          />
+          <SquareButton
             icon="repeat-outline"
             label={t('series.title')}
             onPress={() => navigation.navigate('SeriesList')}
@@ -95,6 +101,7 @@ export function DebtsScreen({ route }: { route: RouteProp<TabParams, 'Debts'> })
               value={filter}
               onChange={setFilter}
             />
+            {filter === 'all' && query === '' && <OpenGroups />}
           </Column>
         }
         emptyContent={

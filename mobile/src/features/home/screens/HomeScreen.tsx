@@ -32,13 +32,19 @@ export function HomeScreen(): ReactNode {
         <RecordsGate>
           <BalanceCard />
           {!hasDebts && <NoDebts />}
+          {hasDebts && <Button icon="add" label={t('debts.add')} onPress={addDebt} />}
           <ButtonRow>
-            {hasDebts && <Button icon="add" label={t('debts.add')} onPress={addDebt} />}
+            <Button
+              variant="outline"
+              icon="pie-chart-outline"
+              label={t('splits.start')}
+              onPress={() => navigation.navigate('Split', {})}
+            />
             <Button
               variant="outline"
               icon="scan-outline"
-              label={t('receipts.scan')}
-              onPress={() => navigation.navigate('Receipt', {})}
+              label={t('splits.scan')}
+              onPress={() => navigation.navigate('Split', { startsWithScan: true })}
             />
           </ButtonRow>
           <PausedSeriesNotice />

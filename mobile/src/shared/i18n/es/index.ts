@@ -14,10 +14,10 @@ import notifications from './notifications.json';
 import paymentMethods from './paymentMethods.json';
 import payments from './payments.json';
 import plans from './plans.json';
-import receipts from './receipts.json';
 import reminders from './reminders.json';
 import series from './series.json';
 import settings from './settings.json';
+import splits from './splits.json';
 import sync from './sync.json';
 import widget from './widget.json';
 
@@ -38,10 +38,10 @@ export const es = {
   paymentMethods,
   payments,
   plans,
-  receipts,
   reminders,
   series,
   settings,
+  splits,
   sync,
   widget,
 };

@@ -1,5 +1,6 @@
 import type {
   Balance,
+  BillSplit,
   CreateDebtorRequest,
   CreatePaymentRequest,
   DebtActionRequest,
@@ -32,6 +33,8 @@ export interface BatchContent {
   debtors?: (CreateDebtorRequest & { id: string })[];
   /** Shows the debts as a group. */
   groupTitle?: string;
+  /** How the amounts were computed, for reopening the write. It is not sent. */
+  split?: BillSplit;
 }
 
 /** The flow that queued a batch, and that reopens it after a refusal. */

@@ -16,7 +16,7 @@ type SubmittedBatch = SubmittedWrite<'createDebtBatch' | 'createReceiptDebts'>;
 
 const BATCH_CORRECTIONS: Record<BatchSource, Correction> = {
   import: { action: 'correct', route: { name: 'Import', params: {} } },
-  split: { action: 'correct', route: { name: 'Receipt', params: {} } },
+  split: { action: 'correct', route: { name: 'Split', params: {} } },
 };
 
 function getBatchIds({ debtors = [], debts }: BatchContent): WriteIds {

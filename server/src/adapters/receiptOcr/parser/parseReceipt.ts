@@ -5,6 +5,7 @@ import { correctKinds } from './correctKinds';
 import { removeAmbiguousCode } from './currencyCodes';
 import { type AmountFormat, getAmountFormats } from './findAmounts';
 import { findCardSlipTotal } from './findCardSlipTotal';
+import { findCharges } from './findCharges';
 import { findItems } from './findItems';
 import { findTotal } from './findTotal';
 import { type BoxRow, groupRows } from './groupRows';
@@ -73,13 +74,12 @@ function parseLayout(
       : null;
   const itemRows = slipTotalMinor === null ? joinItemNames(items.rows, joinedRows) : [];
 
+  const totalMinor = total.amountMinor ?? slipTotalMinor;
+  const receipt = createReceipt(itemRows, totalMinor, getMaxAmountMinor(currency));
+
   const itemScore = items.isConfirmed ? CONFIRMED_ITEMS_SCORE : 0;
   return {
-    receipt: createReceipt(
-      itemRows,
-      total.amountMinor ?? slipTotalMinor,
-      getMaxAmountMinor(currency),
-    ),
+    receipt: { ...receipt, chargesMinor: findCharges(sections, itemRows, receipt.totalMinor) },
     isConfirmed: total.isConfirmed && items.isConfirmed,
     score: total.score + itemScore - textRows.filter(isUnlabelledPrice).length,
   };

@@ -23,7 +23,7 @@ import type { ServerContext } from '../../../services';
 import { createDebt, createDebtBatch, deleteDebt, editDebt, findDebtBatch } from '../debtWrites';
 import { findDebt, getDebt, listDebts } from '../repositories/debtRepository';
 
-const MAX_BATCH_BODY_BYTES = 8 * 1024 * 1024;
+export const MAX_BATCH_BODY_BYTES = 8 * 1024 * 1024;
 
 const debtListQuerySchema = pageQuerySchema.extend({
   status: createListFilterSchema(debtStatusSchema).optional(),

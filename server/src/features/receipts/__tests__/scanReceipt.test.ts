@@ -112,3 +112,15 @@ it.each([
 
   expect(await listStoredKeys(server)).toHaveLength(expectedCount);
 });
+
+it('responds with the recognized charges', async () => {
+  const receiptOcr = {
+    recognize: async () => ({ items: [], totalMinor: 1080, chargesMinor: 80 }),
+    close: async () => {},
+  };
+  const { lender } = await setUpLender({ services: { receiptOcr } });
+
+  const response = await uploadReceipt(lender);
+
+  expect(response.body.chargesMinor).toBe(80);
+});

@@ -83,3 +83,58 @@ it.each([
 
   expect(await listStoredKeys(server)).toHaveLength(expectedFileCount);
 });
+
+/** Splits the receipt, and removes its image from one of the two debts. */
+async function setUpLastAttachment() {
+  const { server, lender, submitSplit } = await setUpReceipt();
+  await submitSplit();
+  const [removedAttachment, attachment] = (await lender.get('/changes')).body.attachments;
+  await lender.delete(`/attachments/${removedAttachment.id}`);
+  return { server, lender, attachment };
+}
+
+it('keeps the image while it is attached to one debt', async () => {
+  const { server } = await setUpLastAttachment();
+
+  await server.runJobsAt('2027-05-01T00:00:00Z');
+
+  expect(await listStoredKeys(server)).toHaveLength(1);
+});
+
+it('deletes the image once it is removed from all debts', async () => {
+  const { server, lender, attachment } = await setUpLastAttachment();
+
+  await lender.delete(`/attachments/${attachment.id}`);
+  await server.runJobsAt('2027-05-01T00:00:00Z');
+
+  expect(await listStoredKeys(server)).toEqual([]);
+});
+
+it('deletes the image with the last debt to which it is attached', async () => {
+  const { server, lender, attachment } = await setUpLastAttachment();
+
+  await lender.delete(`/debts/${attachment.debtId}`);
+  await server.runJobsAt('2027-05-01T00:00:00Z');
+
+  expect(await listStoredKeys(server)).toEqual([]);
+});
+
+it('accepts 200 items that are each shared by 50 people', async () => {
+  const { lender } = await setUpLender({ plan: 'pro' });
+  const { body: receipt } = await uploadReceipt(lender);
+  const debtors = Array.from({ length: 50 }, () => ({
+    id: crypto.randomUUID(),
+    name: 'Guest',
+    email: 'guest@example.com',
+  }));
+  const request = buildSplitRequest(debtors.map(({ id }) => id));
+  const items = Array.from({ length: 200 }, () => request.items[0]);
+
+  const response = await lender.post(`/receipts/${receipt.id}/debts`, {
+    ...request,
+    items,
+    debtors,
+  });
+
+  expect(response.status).toBe(201);
+});

@@ -12,6 +12,7 @@ const EXPECTED_BILL = {
     { label: 'Ale', amountMinor: 500 },
   ],
   totalMinor: 2160,
+  chargesMinor: 160,
 };
 
 it.each([0.07, -0.07])('groups rows with a slope of %d', (slope) => {

@@ -1,0 +1,111 @@
+import {
+  type BillSplit,
+  buildDebtor,
+  createEmptySplit,
+  type Currency,
+  getDebtFields,
+  getSplitTotalMinor,
+  isRemindedByLender,
+  pickFields,
+  type ReceiptContent,
+  type RuleContext,
+} from '@dueleaf/domain';
+
+import { applyDraftEdit, createDrafts, type DraftDebt } from './draftDebts';
+import { addParticipants, applyReceipt } from './splitEdits';
+import type { SplitState } from './splitState';
+import type { Account } from '../../../shared/offline/account/account';
+import type { Write, WriteOfType } from '../../../shared/offline/queue/writes';
+import { advanceDates } from '../../debts/model/debtFormValues';
+
+export type SplitWrite = WriteOfType<'createDebtBatch' | 'createReceiptDebts'>;
+
+interface WriteOptions {
+  /** Its debt ids are reused, because later writes may refer to them. */
+  refusedWrite: SplitWrite | undefined;
+  generateUuid: () => string;
+}
+
+export function isSplitWrite(write: Write): write is SplitWrite {
+  return write.type === 'createDebtBatch' || write.type === 'createReceiptDebts';
+}
+
+function getReceiptContent(split: BillSplit, debtorIds: string[]): ReceiptContent {
+  return {
+    currency: split.currency,
+    totalMinor: getSplitTotalMinor(split),
+    items: split.items.map(({ label, amountMinor, participantIds }) => ({
+      label,
+      amountMinor,
+      debtorIds: debtorIds.filter((id) => split.mode !== 'items' || participantIds.includes(id)),
+    })),
+  };
+}
+
+export function buildSplitWrite(
+  { receiptId, split, newDebtors, settings }: SplitState,
+  drafts: DraftDebt[],
+  { refusedWrite, generateUuid }: WriteOptions,
+): SplitWrite {
+  const debts = drafts.map(({ fields }) => {
+    const refusedDebt = refusedWrite?.debts.find(({ debtorId }) => debtorId === fields.debtorId);
+    return { ...fields, id: refusedDebt?.id ?? generateUuid() };
+  });
+  const debtorIds = debts.map(({ debtorId }) => debtorId);
+  const debtors = newDebtors
+    .filter(({ id }) => debtorIds.includes(id))
+    .map(({ id, name }) => ({ id, name }));
+  const content = { debts, debtors, groupTitle: settings.title, split };
+
+  if (receiptId) {
+    const receipt = getReceiptContent(split, debtorIds);
+    return { type: 'createReceiptDebts', recordId: receiptId, receipt, ...content };
+  }
+  return { type: 'createDebtBatch', recordId: generateUuid(), source: 'split', ...content };
+}
+
+/** Reconstructs the `split` of a write that has none, with its debts as exact amounts. */
+function inferSplit(write: SplitWrite, currency: Currency): BillSplit {
+  const emptySplit = createEmptySplit(currency);
+  const split = 'receipt' in write ? applyReceipt(emptySplit, write.receipt) : emptySplit;
+
+  return {
+    ...addParticipants(
+      split,
+      write.debts.map(({ debtorId }) => debtorId),
+    ),
+    mode: 'exact',
+    exactAmounts: Object.fromEntries(write.debts.map((debt) => [debt.debtorId, debt.amountMinor])),
+  };
+}
+
+/** Returns the state from which `createDrafts` reproduces the debts of `write`. */
+export function restoreSplitState(
+  write: SplitWrite,
+  debtors: Account['debtors'],
+  context: RuleContext,
+): SplitState {
+  const debts = write.debts.map((debt) => advanceDates(debt, context.today));
+  const [firstDebt] = debts;
+  if (!firstDebt) {
+    throw new RangeError(`write ${write.recordId} has no debts, expected at least 1`);
+  }
+
+  const state: SplitState = {
+    step: 'review',
+    receiptId: 'receipt' in write ? write.recordId : undefined,
+    split: write.split ?? inferSplit(write, firstDebt.currency),
+    newDebtors: (write.debtors ?? []).map((debtor) => buildDebtor(debtor, context)),
+    settings: {
+      ...pickFields(firstDebt, ['startDate', 'dueDate', 'reminderIntervalDays']),
+      title: write.groupTitle ?? firstDebt.title,
+      sender: debts.every(isRemindedByLender) ? 'lender' : 'dueleaf',
+    },
+    editsByDebtorId: {},
+  };
+
+  return createDrafts(state, debtors, context).reduce((editedState, draft) => {
+    const debt = debts.find(({ debtorId }) => debtorId === draft.fields.debtorId);
+    return applyDraftEdit(editedState, draft, getDebtFields({ ...draft.fields, ...debt }));
+  }, state);
+}
