@@ -29,12 +29,18 @@ export interface SeedDebt {
   events?: SeedEvent[];
 }
 
+/** A split bill. Its debtors have no other debt. */
+export interface SeedGroup extends Pick<DebtFields, 'title' | 'currency'> {
+  shares: { debtor: CreateDebtorRequest; amountMinor: number; paidMinor: number }[];
+}
+
 export interface SeedAccount {
   email: string;
   plan: Plan;
   profile: Profile;
   paymentMethods: PaymentMethod[];
   debts: SeedDebt[];
+  groups: SeedGroup[];
 }
 
 // The phone numbers are in the ranges that Ofcom and the NANP reserve for fiction.
@@ -250,6 +256,28 @@ const FLATMATE_DEBTS = [
   buildFlatmateDebt('Coffee beans', 950, -2),
 ];
 
+const LAKE_HOUSE_GROUP: SeedGroup = {
+  title: 'Lake house weekend',
+  currency: 'USD',
+  shares: [
+    {
+      debtor: { name: 'Aisha Bello', email: 'aisha@example.com' },
+      amountMinor: 13_500,
+      paidMinor: 13_500,
+    },
+    {
+      debtor: { name: 'Marco Conti', email: 'marco@example.com' },
+      amountMinor: 27_000,
+      paidMinor: 10_000,
+    },
+    {
+      debtor: { name: 'Nora Haddad', email: 'nora@example.com' },
+      amountMinor: 13_500,
+      paidMinor: 0,
+    },
+  ],
+};
+
 export const SEED_ACCOUNTS: SeedAccount[] = [
   {
     email: 'free@example.com',
@@ -270,6 +298,7 @@ export const SEED_ACCOUNTS: SeedAccount[] = [
       { type: 'paypal', handle: 'dueleaf-example' },
     ],
     debts: FREE_DEBTS,
+    groups: [],
   },
   {
     email: 'pro@example.com',
@@ -285,5 +314,6 @@ export const SEED_ACCOUNTS: SeedAccount[] = [
       { type: 'other', text: 'Cash is fine too.' },
     ],
     debts: [...PRO_DEBTS, ...FLATMATE_DEBTS],
+    groups: [LAKE_HOUSE_GROUP],
   },
 ];

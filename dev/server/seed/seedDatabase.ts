@@ -1,6 +1,7 @@
 import { addMilliseconds, DAY_MS, type Instant } from '@dueleaf/domain';
 
 import { SEED_ACCOUNTS, type SeedAccount, TEST_PASSWORD } from './seedData';
+import { listGroupSteps } from './seedGroup';
 import { listSeedSteps, type SeedStep } from './seedSteps';
 import { runLenderTransaction } from '../../../server/src/database/lenderTransaction';
 import { signUpWithEmail } from '../../../server/src/features/accounts/emailAuthentication';
@@ -62,7 +63,11 @@ export async function seedDatabase(tools: DevTools): Promise<void> {
   clock.setTime(addMilliseconds(now, -ACCOUNT_AGE_MS));
   for (const account of SEED_ACCOUNTS) {
     if (!(await findUserByEmail(server.context.database, account.email))) {
-      steps.push(...listSeedSteps(account, await createAccount(server.context, account), now));
+      const ownerId = await createAccount(server.context, account);
+      steps.push(
+        ...listSeedSteps(account, ownerId, now),
+        ...account.groups.flatMap((group) => listGroupSteps(group, ownerId, now)),
+      );
     }
   }
 
