@@ -66,7 +66,7 @@ describe('the seeded data', () => {
 
     await child.waitForUrl();
 
-    expect(await fetchDebtStatuses('pro@example.com')).toHaveLength(14);
+    expect(await fetchDebtStatuses('pro@example.com')).toHaveLength(20);
   });
 });
 

@@ -22,6 +22,8 @@ import type { RootState } from '../../../shared/store/rootState';
 /** The fields that store who sends a debt's reminders. */
 export type ReminderChoice = Pick<DebtFields, 'channels' | 'remindersPaused'>;
 
+export type ReminderSender = 'dueleaf' | 'lender';
+
 export const REMINDED_BY_LENDER: ReminderChoice = { channels: [], remindersPaused: true };
 
 export function listUsableChannels(debtor: Debtor, context: RuleContext): Channel[] {

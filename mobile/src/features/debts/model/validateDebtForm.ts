@@ -16,7 +16,7 @@ import { readDebtDraft } from './debtDraft';
 import type { DebtFormValues } from './debtFormValues';
 import { findRepaymentError } from './earlierRepayment';
 import { parseInstallmentCount } from './planFormValues';
-import { formatAmountError } from '../../../shared/forms/amountText';
+import { formatAmountError, isZeroOrBlank } from '../../../shared/forms/amountText';
 import { TRANSLATED_ERROR_TYPE } from '../../../shared/forms/TextField';
 
 interface DebtFormContext extends Omit<DebtRuleContext, 'debtor'> {
@@ -66,8 +66,7 @@ export function validateDebtForm(
     }
   }
 
-  const isRepaidTextZeroOrBlank = /^[\s0.,]*$/.test(values.repaidText);
-  if (values.loanDate && !isRepaidTextZeroOrBlank) {
+  if (values.loanDate && !isZeroOrBlank(values.repaidText)) {
     checkAmount('repaidText', values.repaidText);
     const repaymentError = findRepaymentError(draft, ruleContext.submittedDate);
     if (repaymentError) {

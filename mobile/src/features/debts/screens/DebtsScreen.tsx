@@ -60,7 +60,7 @@ export function DebtsScreen({ route }: { route: RouteProp<TabParams, 'Debts'> })
             onPress={() => navigation.navigate('Import', {})}
           />
           <SquareButton
-            icon="pie-chart-outline"
+            icon="receipt-outline"
             label={t('splits.start')}
             onPress={() => navigation.navigate('Split', {})}
           />

@@ -36,7 +36,7 @@ export function HomeScreen(): ReactNode {
           <ButtonRow>
             <Button
               variant="outline"
-              icon="pie-chart-outline"
+              icon="receipt-outline"
               label={t('splits.start')}
               onPress={() => navigation.navigate('Split', {})}
             />

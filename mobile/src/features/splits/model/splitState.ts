@@ -12,6 +12,7 @@ import { hasFigures } from './splitEdits';
 import type { Account } from '../../../shared/offline/account/account';
 import type { LocalFile } from '../../../shared/services/files';
 import { getDefaultDebtFields } from '../../debts/model/debtFormValues';
+import type { ReminderSender } from '../../debts/model/reminderChoice';
 
 export type SplitStepName = 'capture' | 'split' | 'review';
 
@@ -20,7 +21,7 @@ export interface GroupSettings extends Pick<
   DebtFields,
   'title' | 'startDate' | 'dueDate' | 'reminderIntervalDays'
 > {
-  sender: 'dueleaf' | 'lender';
+  sender: ReminderSender;
 }
 
 /** What the lender changed for one debtor. */

@@ -1,11 +1,12 @@
-import { isRemindedByLender, REMINDER_INTERVALS_DAYS } from '@dueleaf/domain';
+import { isRemindedByLender } from '@dueleaf/domain';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ChannelsField } from './ChannelsField';
+import { IntervalField } from './IntervalField';
 import { MissingAddressNotice } from './MissingAddressNotice';
-import { ChipField } from '../../../../shared/forms/ChipField';
+import { SenderField } from './SenderField';
 import {
   selectDebtor,
   selectRuleContext,
@@ -18,8 +19,6 @@ import {
   REMINDED_BY_LENDER,
   type ReminderChoice,
 } from '../../model/reminderChoice';
-
-const SENDERS = ['dueleaf', 'lender'] as const;
 
 /** Edits who sends the reminders. `children` are shown with the fields of automatic reminders. */
 export function ReminderFields({
@@ -47,10 +46,7 @@ export function ReminderFields({
 
   return (
     <>
-      <ChipField
-        label={t('reminders.sender.label')}
-        hint={isSentByLender ? t('reminders.sender.lenderHint') : undefined}
-        options={SENDERS.map((value) => ({ value, label: t(`reminders.sender.${value}`) }))}
+      <SenderField
         value={isSentByLender ? 'lender' : 'dueleaf'}
         onChange={(sender) => {
           if (sender === 'lender') {
@@ -62,12 +58,8 @@ export function ReminderFields({
       />
       {!isSentByLender && (
         <>
-          <ChipField
+          <IntervalField
             label={t(hasPlan ? 'reminders.arrearsInterval' : 'reminders.interval')}
-            options={REMINDER_INTERVALS_DAYS.map((count) => ({
-              value: count,
-              label: t('reminders.days', { count }),
-            }))}
             value={intervalField.value}
             onChange={intervalField.onChange}
           />

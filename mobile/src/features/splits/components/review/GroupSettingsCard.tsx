@@ -1,19 +1,18 @@
-import { debtFieldsSchema, REMINDER_INTERVALS_DAYS } from '@dueleaf/domain';
+import { debtFieldsSchema } from '@dueleaf/domain';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { CalendarField } from '../../../../shared/forms/CalendarField';
-import { ChipField } from '../../../../shared/forms/ChipField';
 import { TextField } from '../../../../shared/forms/TextField';
 import { useLocalTime } from '../../../../shared/time/useLocalTime';
 import { Card } from '../../../../shared/ui/Card';
+import { IntervalField } from '../../../debts/components/editor/IntervalField';
+import { SenderField } from '../../../debts/components/editor/SenderField';
 import { advanceDates } from '../../../debts/model/debtFormValues';
 import { useFormListener } from '../../hooks/useFormListener';
 import type { SplitFlow } from '../../hooks/useSplitFlow';
 import type { GroupSettings } from '../../model/splitState';
-
-const SENDERS = ['dueleaf', 'lender'] as const;
 
 export function GroupSettingsCard({ flow }: { flow: SplitFlow }): ReactNode {
   const { t } = useTranslation();
@@ -43,19 +42,10 @@ export function GroupSettingsCard({ flow }: { flow: SplitFlow }): ReactNode {
         minimumDate={settings.startDate}
         onSelect={(dueDate) => updateSettings({ dueDate })}
       />
-      <ChipField
-        label={t('reminders.sender.label')}
-        options={SENDERS.map((value) => ({ value, label: t(`reminders.sender.${value}`) }))}
-        value={settings.sender}
-        onChange={(sender) => updateSettings({ sender })}
-      />
+      <SenderField value={settings.sender} onChange={(sender) => updateSettings({ sender })} />
       {settings.sender === 'dueleaf' && (
-        <ChipField
+        <IntervalField
           label={t('reminders.interval')}
-          options={REMINDER_INTERVALS_DAYS.map((count) => ({
-            value: count,
-            label: t('reminders.days', { count }),
-          }))}
           value={settings.reminderIntervalDays}
           onChange={(reminderIntervalDays) => updateSettings({ reminderIntervalDays })}
         />

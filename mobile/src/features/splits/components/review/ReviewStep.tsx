@@ -70,7 +70,7 @@ export function ReviewStep({ flow, onEditDraft, onSave }: ReviewStepProps): Reac
         <GroupSettingsCard flow={flow} />
         <Panel>
           <ListRow onPress={() => flow.updateState({ step: 'split' })}>
-            <IconTile icon="pie-chart-outline" size={40} />
+            <IconTile icon="receipt-outline" size={40} />
             <RowText
               title={t('splits.totalAmount', { amount: formatMoney(totalMinor, split.currency) })}
               caption={t('splits.ownShare', { amount: formatMoney(lenderMinor, split.currency) })}

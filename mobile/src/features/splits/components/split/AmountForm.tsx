@@ -4,10 +4,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AmountField } from '../../../../shared/forms/AmountField';
+import { isZeroOrBlank } from '../../../../shared/forms/amountText';
 import { DialogForm } from '../../../../shared/forms/DialogForm';
 import { useAmountInput } from '../../../../shared/forms/useAmountInput';
-
-const ZERO_OR_BLANK_PATTERN = /^[\s0.,]*$/;
 
 interface AmountFormProps extends Balance {
   /** Receives 0 for a blank amount. */
@@ -26,7 +25,7 @@ export function AmountForm({
   const form = useForm({ defaultValues: { amountText: getInitialText(amountMinor, currency) } });
 
   function saveAmount({ amountText }: { amountText: string }): void {
-    const enteredMinor = ZERO_OR_BLANK_PATTERN.test(amountText) ? 0 : readAmount(form, currency);
+    const enteredMinor = isZeroOrBlank(amountText) ? 0 : readAmount(form, currency);
     if (enteredMinor !== null) {
       onChange(enteredMinor);
       onClose();

@@ -35,7 +35,7 @@ export function PhotoRow({ flow: { state, updateState } }: { flow: SplitFlow }):
 
   return (
     <>
-      <LabeledRow icon="receipt-outline" label={t('splits.photo')} onPress={openViewer}>
+      <LabeledRow icon="image-outline" label={t('splits.photo')} onPress={openViewer}>
         {uri && <Image source={{ uri }} resizeMethod="resize" style={styles.thumbnail} />}
         <Icon name="chevron-forward" size={16} />
       </LabeledRow>

@@ -7,8 +7,22 @@ import { buildSplitWrite, restoreSplitState } from '../splitWrites';
 
 const CONTEXT = { plan: 'pro', today: '2027-03-01', createLinkToken: () => '' };
 const DEBTORS = {
-  ana: { id: 'ana', name: 'Ana', email: 'ana@example.com', phone: null, optedOutChannels: [] },
-  ben: { id: 'ben', name: 'Ben', email: null, phone: null, optedOutChannels: [] },
+  ana: {
+    id: 'ana',
+    name: 'Ana',
+    email: 'ana@example.com',
+    phone: null,
+    optedOutChannels: [],
+    refusedChannels: [],
+  },
+  ben: {
+    id: 'ben',
+    name: 'Ben',
+    email: null,
+    phone: null,
+    optedOutChannels: [],
+    refusedChannels: [],
+  },
 };
 const ITEM_SPLIT = {
   ...createEmptySplit('EUR'),
