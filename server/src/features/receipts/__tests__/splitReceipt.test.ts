@@ -120,7 +120,7 @@ it('deletes the image with the last debt to which it is attached', async () => {
 });
 
 it('accepts 200 items that are each shared by 50 people', async () => {
-  const { lender } = await setUpLender({ plan: 'pro' });
+  const { lender } = await setUpLender({ lender: { plan: 'pro' } });
   const { body: receipt } = await uploadReceipt(lender);
   const debtors = Array.from({ length: 50 }, () => ({
     id: crypto.randomUUID(),
