@@ -19,10 +19,13 @@ export function getAlertEmailTime(type: NotificationType, now: Instant): Instant
   return EMAILED_TYPES.includes(type) ? addMilliseconds(now, ALERT_EMAIL_DELAY_MS) : null;
 }
 
-/** False once the claim or problem of `alert` is answered, or `alert` has expired. */
+/** False once the claim or problem of `alert` is answered or replaced, or `alert` has expired. */
 export function isAlertCurrent(alert: UnfetchedAlert, now: Instant): boolean {
   const { type, createdAt, claimedAt, disputedAt } = alert;
-  const isAnswered =
-    (type === 'claimed_paid' && !claimedAt) || (type === 'disputed' && !disputedAt);
-  return !isAnswered && getElapsedMs(createdAt, now) <= ALERT_EMAIL_LIFETIME_MS;
+  const isReplyOpen = (repliedAt: Instant | null): boolean =>
+    repliedAt !== null && repliedAt <= createdAt;
+  const isOutdated =
+    (type === 'claimed_paid' && !isReplyOpen(claimedAt)) ||
+    (type === 'disputed' && !isReplyOpen(disputedAt));
+  return !isOutdated && getElapsedMs(createdAt, now) <= ALERT_EMAIL_LIFETIME_MS;
 }

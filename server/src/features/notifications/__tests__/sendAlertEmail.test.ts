@@ -54,6 +54,16 @@ it('does not email a claim that was answered', async () => {
   expect(await listSubjectsAt('10:15')).toEqual([]);
 });
 
+it('does not email a withdrawn claim along with the claim that replaced it', async () => {
+  const { server, debt, listSubjectsAt } = await setUpClaim();
+  server.setTime('2027-03-01T10:05:00Z');
+
+  await server.submitForm(`/d/${debt.viewToken}/withdraw-claim`);
+  await server.submitForm(`/d/${debt.viewToken}/claim`);
+
+  expect(await listSubjectsAt('10:20')).toEqual(['Sam Carter says they’ve paid']);
+});
+
 it.each([{ alertEmailsEnabled: false }, { notificationSettings: { claimed_paid: false } }])(
   'emails nothing with the setting %j',
   async (settings) => {
