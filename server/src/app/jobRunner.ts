@@ -48,7 +48,7 @@ export function createJobRunner({
     statementTimeoutMs: JOB_STATEMENT_TIMEOUT_MS,
     onError: (error) => logger.error(error, 'Database connection failed'),
   });
-  const context = { ...serverContext, database: createDatabase(pool) };
+  const context = { ...serverContext, database: createDatabase(pool), lenderLockQueue: undefined };
   const stopController = new AbortController();
   const { sendEmailReminders, sendAlertEmail, sendSmsReminders, sendEmailCode, ...otherTasks } =
     createTaskList(context, (error) => logger.error(error, 'A job failed'), stopController.signal);

@@ -1,7 +1,7 @@
 import { createKeyedQueue } from '../security/keyedQueue';
 
 /** Who caused a transaction. A `link:` value ends with the token of a debtor's link. */
-export type Requester = 'lender' | 'passwordReset' | 'anonymous' | `link:${string}`;
+export type Requester = 'lender' | 'passwordReset' | 'smsGateway' | 'anonymous' | `link:${string}`;
 
 export type LenderLockQueue = <Result>(
   ownerId: string,

@@ -99,3 +99,17 @@ it('answers 404 for an unknown token', async () => {
 
   expect(response.status).toBe(404);
 });
+
+it('answers 404 for a report after 8 days', async () => {
+  const { server, sendReport } = await setUpAcceptedSms();
+
+  server.setTime('2027-03-09T10:00:00Z');
+
+  expect((await sendReport(2)).status).toBe(404);
+});
+
+it("does not log a report's token", async () => {
+  const { server, reportUrls } = await setUpAcceptedSms(1);
+
+  expect(server.logLines.join('')).not.toContain(new URL(reportUrls[0]).pathname);
+});

@@ -41,11 +41,16 @@ export async function insertSmsReport(
   return token;
 }
 
-export function findSmsReport(database: Database, token: string): Promise<SmsReport | undefined> {
+export function findSmsReport(
+  database: Database,
+  token: string,
+  now: Instant,
+): Promise<SmsReport | undefined> {
   return database
     .selectFrom('smsReports')
     .selectAll()
     .where('tokenHash', '=', computeSha256(token))
+    .where('expiresAt', '>', now)
     .executeTakeFirst();
 }
 

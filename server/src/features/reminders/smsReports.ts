@@ -10,7 +10,11 @@ import {
   setSmsReportResult,
   type SmsReport,
 } from './smsReportRepository';
-import { type LenderTransaction, runLenderTransaction } from '../../database/lenderTransaction';
+import {
+  type LenderTransaction,
+  runLenderTransaction,
+  type TransactionContext,
+} from '../../database/lenderTransaction';
 import { enqueueJobs } from '../../jobs/jobQueue';
 import type { ServerContext } from '../../services';
 import { listDebtsById } from '../debts/repositories/debtRepository';
@@ -22,13 +26,14 @@ export async function receiveSmsReport(
   token: string,
   result: SmsReport['result'],
 ): Promise<void> {
-  const report = await findSmsReport(context.database, token);
+  const report = await findSmsReport(context.database, token, context.clock.getTime());
   if (!report) {
     throw new ApiError('not_found', 'reportToken is unknown or expired');
   }
 
   if (result) {
-    await runLenderTransaction(context, report.ownerId, async (transaction) => {
+    const gatewayContext: TransactionContext = { ...context, requester: 'smsGateway' };
+    await runLenderTransaction(gatewayContext, report.ownerId, async (transaction) => {
       await setSmsReportResult(transaction, report, result);
       await enqueueJobs(transaction.database, 'sendSmsReminders', [{ ownerId: report.ownerId }]);
     });

@@ -125,17 +125,24 @@ describe('logs', () => {
   });
 
   it('contains no token or password', async () => {
-    const { server, lender, debt } = await setUpRemindedDebt({
+    const { server, lender, debtor, debt } = await setUpRemindedDebt({
       lender: { password: 'secret-password' },
     });
     const unsubscribePath = getUnsubscribePath(server.emails[0]);
 
     await server.get(`/d/${debt.viewToken}`);
     await server.get(`/d/${debt.viewToken}/unknown`);
+    await server.get(`/s/${debtor.statementToken}`);
     await server.get(unsubscribePath);
 
     const log = server.logLines.join('');
-    const secrets = ['secret-password', lender.token, debt.viewToken, unsubscribePath];
+    const secrets = [
+      'secret-password',
+      lender.token,
+      debt.viewToken,
+      debtor.statementToken,
+      unsubscribePath,
+    ];
     expect(secrets.filter((secret) => log.includes(secret))).toEqual([]);
   });
 });
