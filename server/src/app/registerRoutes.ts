@@ -45,6 +45,10 @@ export interface IpRateLimits {
   pageRequestsPerMinute: number;
 }
 
+/** With one connection for writes, a lender uses at most 8 of `REQUEST_CONNECTION_COUNT`. */
+const READ_CONCURRENCY = 5;
+const EXPORT_CONCURRENCY = 2;
+
 /** Encapsulates the hooks, parsers and error handler that `configureGroup` adds. */
 function registerGroup(
   app: HttpApp,
@@ -102,7 +106,7 @@ export function registerRoutes(app: HttpApp, context: ServerContext, limits: IpR
 
   registerGroup(app, '', (lenderGroup) => {
     requireSession(lenderGroup, context);
-    limitConcurrentReads(lenderGroup);
+    limitConcurrentReads(lenderGroup, READ_CONCURRENCY);
     registerAccountRoutes(lenderGroup, context);
     registerCredentialRoutes(lenderGroup, context);
     registerPlanRoutes(lenderGroup, context);
@@ -114,11 +118,17 @@ export function registerRoutes(app: HttpApp, context: ServerContext, limits: IpR
     registerSeriesRoutes(lenderGroup, context);
     registerActivityRoutes(lenderGroup);
     registerBalanceRoutes(lenderGroup);
-    registerExportRoutes(lenderGroup);
     registerNotificationRoutes(lenderGroup);
     registerRecordRoutes(lenderGroup);
     registerAttachmentRoutes(lenderGroup, context);
     registerReceiptRoutes(lenderGroup, context);
+  });
+
+  // An export can take minutes, so it must not delay the lender's other reads.
+  registerGroup(app, '', (exportGroup) => {
+    requireSession(exportGroup, context);
+    limitConcurrentReads(exportGroup, EXPORT_CONCURRENCY);
+    registerExportRoutes(exportGroup);
   });
 
   registerGroup(app, '', (uploadGroup) => {

@@ -1,16 +1,19 @@
 import type { HttpApp } from './createHttpApp';
 import { createKeyedQueue } from '../security/keyedQueue';
 
-/** Half of `REQUEST_CONNECTION_COUNT`. */
-const READ_CONCURRENCY = 5;
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** Exempts a route from `limitConcurrentReads`: its time is spent without a connection. */
+    isFileDownload?: boolean;
+  }
+}
 
-/** Queues the JSON reads of the encapsulated `app` per lender, so that none exhausts the pool. */
-export function limitConcurrentReads(app: HttpApp): void {
-  const enqueueRead = createKeyedQueue({ concurrency: READ_CONCURRENCY });
+/** Queues the reads of the encapsulated `app` per lender, so that none exhausts the pool. */
+export function limitConcurrentReads(app: HttpApp, concurrency: number): void {
+  const enqueueRead = createKeyedQueue({ concurrency });
 
   app.addHook('onRoute', (route) => {
-    // A route without a response schema is a download, whose duration depends on the client.
-    if ((route.method === 'GET' || route.method === 'HEAD') && route.schema?.response) {
+    if ((route.method === 'GET' || route.method === 'HEAD') && !route.config?.isFileDownload) {
       const { handler } = route;
       route.handler = (request, reply) =>
         enqueueRead(request.scope.ownerId, () => handler.call(app, request, reply));

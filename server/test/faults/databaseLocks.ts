@@ -74,3 +74,8 @@ export async function lockAttachmentCommit() {
 export function failJobCompletion() {
   return createCommitTrigger('DELETE ON graphile_worker._private_jobs', "RAISE 'injected fault'");
 }
+
+/** Suspends the exports and the printable record. */
+export function lockPayments() {
+  return holdLocks('LOCK TABLE payments');
+}

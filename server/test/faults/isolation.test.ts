@@ -1,7 +1,10 @@
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 
-import { lockDebtorBalances, lockLender } from './databaseLocks';
-import { createDebt, createLender } from '../factories';
+import { lockDebtorBalances, lockLender, lockPayments } from './databaseLocks';
+import { createJobRunner } from '../../src/app/jobRunner';
+import { createHttpApp } from '../../src/http/createHttpApp';
+import { testDatabaseUrl } from '../createTestServer';
+import { buildDebtRequest, createDebt, createLender } from '../factories';
 import { setUpDebt } from '../fixtures';
 
 /** Sends one request more than the limit. While a lock is held, only that one gets a response. */
@@ -88,4 +91,67 @@ it('accepts the lender and another link while one link is over its limit', async
     (responses) => responses.filter(({ status }) => status < 400).length,
   );
   expect(acceptedCounts).toEqual([100, 100, 100]);
+});
+
+it('accepts the lender while a statement link is over its limit', async () => {
+  const { server, lender, debtor } = await setUpDebt();
+  const lock = await lockLender(lender.id);
+  const views = await exceedLimit(() => server.get(`/s/${debtor.statementToken}`));
+  const writes = await exceedLimit(() => lender.post('/debtors', { name: 'Sam' }));
+
+  await lock.release();
+
+  const [responses] = await Promise.all([writes.responses, views.responses]);
+  expect(responses.filter(({ status }) => status === 201)).toHaveLength(100);
+});
+
+it.each(['/debtors/:id/record', '/export/payments.csv'])(
+  "serves another lender while a lender's requests for %s wait",
+  async (route) => {
+    const { server, lender, debtor } = await setUpDebt();
+    const otherLender = await createLender(server);
+    const lock = await lockPayments();
+    const { refusal, responses } = await exceedLimit(() =>
+      lender.get(route.replace(':id', debtor.id)),
+    );
+
+    const response = await otherLender.get('/me');
+    await lock.release();
+    await responses;
+
+    expect([refusal.status, response.status]).toEqual([429, 200]);
+  },
+);
+
+it("reads the bodies of only 4 of a lender's waiting batches", async () => {
+  const app = await createHttpApp({ logging: { level: 'silent' } });
+  const parsedUrls: string[] = [];
+  app.addHook('preValidation', async ({ url }) => void parsedUrls.push(url));
+  const { lender, debtor } = await setUpDebt({ app, lender: { plan: 'pro' } });
+  const lock = await lockLender(lender.id);
+  const { responses } = await exceedLimit(() =>
+    lender.post('/debts/batch', { debtors: [], debts: [buildDebtRequest(debtor.id)] }),
+  );
+  await lock.waitForBlockedQueries(1);
+
+  const parsedBatchCount = parsedUrls.filter((url) => url === '/debts/batch').length;
+  await lock.release();
+  await responses;
+
+  expect(parsedBatchCount).toBe(4);
+});
+
+it("keeps a job's transactions out of the request queue, which can refuse them", async () => {
+  const { server } = await setUpDebt();
+  const lenderLockQueue = vi.fn().mockRejectedValue(new Error('The queue is full'));
+  const jobRunner = createJobRunner({
+    databaseUrl: testDatabaseUrl,
+    serverContext: { ...server.context, lenderLockQueue },
+    concurrency: 1,
+  });
+  onTestFinished(jobRunner.stop);
+
+  jobRunner.start();
+
+  await expect.poll(() => server.emails.length, { timeout: 10_000 }).toBe(1);
 });

@@ -61,6 +61,7 @@ export function registerAttachmentRoutes(app: HttpApp, context: ServerContext): 
   });
 
   app.get('/attachments/:id', {
+    config: { isFileDownload: true },
     schema: { summary: "Get an attachment's content", params: idParamsSchema },
     handler: async ({ scope, params, method }, reply) => {
       const { storageKey, mimeType, fileName, sizeBytes } = await getAttachment(scope, params.id);
@@ -76,6 +77,7 @@ export function registerAttachmentRoutes(app: HttpApp, context: ServerContext): 
   });
 
   app.get('/attachments/:id/thumbnail', {
+    config: { isFileDownload: true },
     schema: { summary: 'Get a JPEG thumbnail of an attached image', params: idParamsSchema },
     handler: async ({ scope, params }, reply) => {
       const { storageKey } = await getAttachment(scope, params.id);

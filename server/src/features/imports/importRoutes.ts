@@ -11,6 +11,7 @@ import { z } from 'zod';
 import { createPreviewRunner } from './createPreviewRunner';
 import { configureMultipartBody, readMultipartBody } from '../../files/multipartBody';
 import type { HttpApp } from '../../http/createHttpApp';
+import { createLargeBodyQueue } from '../../http/createLargeBodyQueue';
 import { getTimeZone } from '../../time/timeZones';
 
 const fileSchema = z
@@ -26,6 +27,7 @@ export function registerImportRoutes(app: HttpApp): void {
   );
 
   app.post('/imports/preview', {
+    onRequest: createLargeBodyQueue(),
     schema: {
       summary: 'Read the debts in a spreadsheet or a Splitwise export, and store nothing',
       consumes: ['multipart/form-data'],

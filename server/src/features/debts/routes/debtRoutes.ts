@@ -13,6 +13,7 @@ import {
 } from '@dueleaf/domain';
 
 import type { HttpApp } from '../../../http/createHttpApp';
+import { createLargeBodyQueue } from '../../../http/createLargeBodyQueue';
 import { handleWrite } from '../../../http/handleWrite';
 import {
   createListFilterSchema,
@@ -58,6 +59,7 @@ export function registerDebtRoutes(app: HttpApp, context: ServerContext): void {
 
   app.post('/debts/batch', {
     bodyLimit: MAX_BATCH_BODY_BYTES,
+    onRequest: createLargeBodyQueue(),
     schema: {
       summary: 'Create several debtors and debts, all or none',
       body: createDebtBatchSchema,

@@ -84,3 +84,15 @@ it.each([
 ])('refuses %s', async (_description, content, code) => {
   expect((await uploadFile(content)).body.code).toBe(code);
 });
+
+it('previews 16 concurrent files of one lender', async () => {
+  const { lender } = await setUpLender();
+
+  const responses = await Promise.all(
+    Array.from({ length: 16 }, () =>
+      lender.post('/imports/preview', buildUpload('Name,Amount\nSam,5')),
+    ),
+  );
+
+  expect(responses.filter(({ status }) => status === 200)).toHaveLength(16);
+});
