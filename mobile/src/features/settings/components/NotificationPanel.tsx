@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { selectUser } from '../../../shared/offline/account/accountSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
+import { Notice } from '../../../shared/ui/feedback/Notice';
 import type { IconName } from '../../../shared/ui/Icon';
 import { Panel } from '../../../shared/ui/lists/Panel';
 import { ToggleRow } from '../../../shared/ui/lists/ToggleRow';
@@ -24,7 +25,11 @@ const TYPE_ICONS: Record<NotificationType, IconName> = {
 
 export function NotificationPanel(): ReactNode {
   const { t } = useTranslation();
-  const { notificationSettings, alertEmailsEnabled = true } = useAppSelector(selectUser);
+  const {
+    notificationSettings,
+    alertEmailsEnabled = true,
+    emailVerified,
+  } = useAppSelector(selectUser);
   const updateUser = useUpdateUser();
 
   return (
@@ -48,6 +53,9 @@ export function NotificationPanel(): ReactNode {
           onChange={(isOn) => updateUser({ alertEmailsEnabled: isOn })}
         />
       </Panel>
+      {alertEmailsEnabled && !emailVerified && (
+        <Notice tone="info" message={t('settings.alertEmailsUnverified')} />
+      )}
     </>
   );
 }
