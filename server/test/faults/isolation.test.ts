@@ -1,11 +1,15 @@
+import { once } from 'node:events';
+
 import { expect, it, onTestFinished, vi } from 'vitest';
 
 import { lockDebtorBalances, lockLender, lockPayments } from './databaseLocks';
+import { startStalledUpload } from './stalledUpload';
 import { createJobRunner } from '../../src/app/jobRunner';
 import { createHttpApp } from '../../src/http/createHttpApp';
 import { testDatabaseUrl } from '../createTestServer';
 import { buildDebtRequest, createDebt, createLender } from '../factories';
-import { setUpDebt } from '../fixtures';
+import { buildUpload } from '../files';
+import { setUpDebt, setUpLender } from '../fixtures';
 
 /** Sends one request more than the limit. While a lock is held, only that one gets a response. */
 async function exceedLimit<Response>(sendRequest: () => Promise<Response>) {
@@ -154,4 +158,21 @@ it("keeps a job's transactions out of the request queue, which can refuse them",
   jobRunner.start();
 
   await expect.poll(() => server.emails.length, { timeout: 10_000 }).toBe(1);
+});
+
+it('accepts an import preview after a full queue of stalled ones was aborted', async () => {
+  const { server, lender } = await setUpLender();
+  const origin = await server.app.listen({ host: '127.0.0.1', port: 0 });
+  const uploads = Array.from({ length: 101 }, () =>
+    startStalledUpload(`${origin}/imports/preview`, lender.token),
+  );
+  await Promise.any(uploads.map((upload) => once(upload, 'response')));
+
+  uploads.forEach((upload) => upload.destroy());
+
+  await expect
+    .poll(() => lender.post('/imports/preview', buildUpload('Name,Amount\nSam,5')), {
+      timeout: 10_000,
+    })
+    .toMatchObject({ status: 200 });
 });
