@@ -21,6 +21,7 @@ export function listDebtsOfClaim(debt: Debt, debtorDebts: readonly Debt[]): Debt
       other.id !== debt.id &&
       other.claimTotalMinor !== null &&
       other.claimTotalMinor === debt.claimTotalMinor &&
+      other.currency === debt.currency &&
       other.claimedAt === debt.claimedAt,
   );
   return [debt, ...otherDebts];
@@ -36,13 +37,15 @@ export function getDebtsClaimedAt(debts: readonly Debt[], claimedAt: Instant): D
   return listDebtsOfClaim(debt ?? throwClaimAnswered(claimedAt), debts);
 }
 
-/** What `confirm` records for the `debts` of one claim, which can exceed what is outstanding. */
+/**
+ * What `confirm` records for the `debts` of one claim: its whole amount, even if one of its debts
+ * was closed since, but no more than is outstanding.
+ */
 export function getConfirmedTotalMinor(debts: readonly Debt[]): number {
-  const claimedMinor = debts.reduce(
-    (sum, debt) => sum + (debt.claimedAmountMinor ?? debt.outstandingMinor),
-    0,
-  );
   const outstandingMinor = debts.reduce((sum, debt) => sum + debt.outstandingMinor, 0);
+  const [debt] = debts;
+  const claimedMinor = debt?.claimTotalMinor ?? debt?.claimedAmountMinor ?? outstandingMinor;
+
   return Math.min(claimedMinor, outstandingMinor);
 }
 

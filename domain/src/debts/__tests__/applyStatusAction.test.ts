@@ -102,6 +102,25 @@ describe('a claim of €120 over two debts of €100', () => {
     ]);
   });
 
+  it('moves the share of a debt that an unrelated payment has closed to the other debt', () => {
+    const closedDebt = getUpdatedDebt(payDebt(debts[0], { amountMinor: 10_000 }));
+
+    expect(changeStatus([debts[1], closedDebt], { action: 'confirm' }).newPayments).toMatchObject([
+      { debtId: 'b', amountMinor: 10_000 },
+    ]);
+  });
+
+  it('is separate from a simultaneous claim of the same amount in another currency', () => {
+    const dollarDebts = claimDebts(
+      [createSentDebt({ id: 'c', currency: 'USD' }), createSentDebt({ id: 'd', currency: 'USD' })],
+      12_000,
+    );
+
+    expect(
+      changeStatus([...debts, ...dollarDebts], { action: 'reject' }).updatedDebts,
+    ).toMatchObject([{ id: 'a' }, { id: 'b' }]);
+  });
+
   it('is not confirmed with another expectedTotalMinor', () => {
     const error = catchError(() =>
       changeStatus(debts, { action: 'confirm', expectedTotalMinor: 10_000 }),

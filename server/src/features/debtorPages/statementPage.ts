@@ -15,6 +15,7 @@ import {
   groupPayments,
   isolateText,
   isUnpaidStatus,
+  listConfirmedShares,
   listDebtsOfClaim,
   type Payment,
   pickFields,
@@ -54,6 +55,18 @@ async function buildCurrencySection(
   const formatMinor = (amountMinor: number): string | null =>
     amountMinor > 0 ? formatAmount(amountMinor, currency, link.locale) : null;
 
+  const claimedAmountsById = new Map(
+    listClaims(debts)
+      .flatMap((debt) => listConfirmedShares(listDebtsOfClaim(debt, debts)))
+      .map(({ debt, amountMinor }) => [debt.id, amountMinor]),
+  );
+  const payableMinor = sumDebts((debt) =>
+    getPayableMinor(
+      { ...debt, claimedAmountMinor: claimedAmountsById.get(debt.id) ?? null },
+      today,
+    ),
+  );
+
   const totalDueMinor = sumDebts(getAmountDueMinor);
   const claimableAmounts = getClaimableAmounts(debts, today);
   const title = (debts.length === 1 ? debts[0]?.title : debts[0]?.debtorName) ?? '';
@@ -74,14 +87,14 @@ async function buildCurrencySection(
     paymentCard: await buildPaymentCard(link, {
       title,
       currency,
-      amountMinor: sumDebts(getPayableMinor),
+      amountMinor: payableMinor,
     }),
     claimForm: claimableAmounts.outstandingMinor > 0 && claimableAmounts,
   };
 }
 
-/** Lists each waiting claim once, although it can cover several debts. */
-function listWaitingClaims({ debts, locale }: PageLink): object[] {
+/** Returns one debt per waiting claim, although a claim can cover several. */
+function listClaims(debts: readonly Debt[]): Debt[] {
   const debtsByClaim = new Map(
     debts
       .filter(({ status }) => status === 'claimed')
@@ -93,13 +106,13 @@ function listWaitingClaims({ debts, locale }: PageLink): object[] {
       ]),
   );
 
-  return Array.from(debtsByClaim.values(), (debt) => {
-    const debtsOfClaim = listDebtsOfClaim(debt, debts);
-    const waitingMinor = debtsOfClaim.reduce(
-      (sumMinor, item) => sumMinor + (item.claimedAmountMinor ?? 0),
-      0,
-    );
-    const excessMinor = waitingMinor - getConfirmedTotalMinor(debtsOfClaim);
+  return [...debtsByClaim.values()];
+}
+
+function listWaitingClaims({ debts, locale }: PageLink): object[] {
+  return listClaims(debts).map((debt) => {
+    const excessMinor =
+      getClaimedMinor(debt) - getConfirmedTotalMinor(listDebtsOfClaim(debt, debts));
     return {
       claimedAmount: formatAmount(getClaimedMinor(debt), debt.currency, locale),
       excessAmount: excessMinor > 0 && formatAmount(excessMinor, debt.currency, locale),

@@ -74,6 +74,16 @@ describe('the statement', () => {
     expect((await server.get(path)).body).toContain('https://paypal.me/lena/40.00EUR');
   });
 
+  it('leaves out the whole claim after another payment has closed one of its debts', async () => {
+    const { server, lender, pizza, path } = await setUpStatement();
+    await lender.patch('/me', { paymentMethods: [{ type: 'paypal', handle: 'lena' }] });
+    await server.submitForm(`${path}/claim`, { currency: 'EUR', amount: '30' });
+
+    await lender.post(`/debts/${pizza.id}/payments`, { amountMinor: 2000 });
+
+    expect((await server.get(path)).body).toContain('https://paypal.me/lena/20.00EUR');
+  });
+
   it('alerts once for views of it and of its debts', async () => {
     const { server, rent, path } = await setUpStatement();
 
