@@ -1,5 +1,4 @@
 import type { StatusActionRequest } from './debtRequestSchemas';
-import type { Debt } from './debtSchemas';
 import { setDebtStatus } from './debtState';
 import { getNextStatus, type LenderStatusAction } from './debtStatus';
 import { throwInvalidStatus } from '../api/ApiError';
@@ -7,6 +6,8 @@ import { sumAmounts } from '../money/balances';
 import { applyPayment, type PaymentRecords } from '../payments/applyPayment';
 import type { Payment } from '../payments/paymentSchemas';
 import { recordShares } from '../payments/recordShares';
+import { deactivateSeries } from '../recurrence/cycles';
+import type { Series } from '../recurrence/seriesSchemas';
 import { applyClaimRejection } from '../replies/applyClaimRejection';
 import { listConfirmedShares, listDebtsOfClaim, throwClaimAnswered } from '../replies/claims';
 import type { Changes } from '../rules/changes';
@@ -16,6 +17,7 @@ import type { RuleContext } from '../rules/ruleContext';
 export interface StatusActionRecords extends PaymentRecords {
   /** The debtor's payments on any debt. */
   debtorPayments: Payment[];
+  series?: Series;
 }
 
 function markPaid(
@@ -40,9 +42,14 @@ function confirmClaim(
   return recordShares({ shares, answeredDebts }, { paidDate, notifyDebtor }, context);
 }
 
-function cancelDebt(debt: Debt, context: RuleContext): Changes {
+function cancelDebt(
+  { debt, series }: StatusActionRecords,
+  { applyToSeries }: StatusActionRequest,
+  context: RuleContext,
+): Changes {
   return {
     updatedDebts: [setDebtStatus(debt, 'cancelled', context)],
+    updatedSeries: series && applyToSeries ? [deactivateSeries(series)] : [],
     events: [{ type: 'cancelled', actor: 'lender', debt }],
   };
 }
@@ -71,6 +78,6 @@ export function applyStatusAction(
     case 'reject':
       return applyClaimRejection(records, request, context);
     case 'cancel':
-      return cancelDebt(debt, context);
+      return cancelDebt(records, request, context);
   }
 }

@@ -78,6 +78,7 @@ export const statusActionSchema = debtActionSchema.extend({
     .describe('confirm: the sum that it is expected to record on all debts of the claim'),
   reason: rejectionReasonSchema.optional().describe('reject: the default is not_received'),
   message: lenderMessageSchema.optional().describe('reject: shown to the debtor'),
+  applyToSeries: z.boolean().optional().describe("cancel: also turns the debt's series off"),
 });
 export type StatusActionRequest = z.infer<typeof statusActionSchema>;
 

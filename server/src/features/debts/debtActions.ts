@@ -18,6 +18,7 @@ import {
 import { getDebtor, listDebtorsById } from './repositories/debtorRepository';
 import { getDebt, listClaimedDebts, listDebtsById } from './repositories/debtRepository';
 import { listPaymentsOfDebtor } from './repositories/paymentRepository';
+import { findSeries } from './repositories/seriesRepository';
 import { saveChanges, saveDebtChanges } from './saveChanges';
 import type { LenderTransaction } from '../../database/lenderTransaction';
 
@@ -31,8 +32,13 @@ export async function changeDebtStatus(
   const debtorPayments = debt.claimedAt
     ? await listPaymentsOfDebtor(transaction, debt.debtorId)
     : [];
+  const series = await findSeries(transaction, debt.parentSeriesId);
 
-  const changes = applyStatusAction({ debt, claimedDebts, debtorPayments }, request, transaction);
+  const changes = applyStatusAction(
+    { debt, claimedDebts, debtorPayments, series },
+    request,
+    transaction,
+  );
   return saveDebtChanges(transaction, debt, changes);
 }
 

@@ -44,20 +44,7 @@ export function useDebtActions(debt: Debt): DebtActions {
 
   function submitCancellation({ applyToSeries }: { applyToSeries: boolean }): void {
     const expected = { ...getShownBalance(debt), ...getShownReplies(debt) };
-    const isQueued = submitWrite({
-      type: 'changeDebtStatus',
-      recordId,
-      action: 'cancel',
-      expected,
-    });
-
-    if (isQueued && applyToSeries && debt.parentSeriesId) {
-      submitWrite({
-        type: 'updateSeries',
-        recordId: debt.parentSeriesId,
-        fields: { active: false },
-      });
-    }
+    submitWrite({ type: 'changeDebtStatus', recordId, action: 'cancel', applyToSeries, expected });
   }
 
   function submitDeletion({ applyToSeries }: { applyToSeries: boolean }): void {

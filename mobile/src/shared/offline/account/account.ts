@@ -59,6 +59,7 @@ export function getStatusActionRecords(account: Account, debtId: string): Status
 
   return {
     debt,
+    series: findSeriesOfDebt(account, debt),
     claimedDebts: Object.values(account.debts).filter(
       (item) => item.status === 'claimed' && item.debtorId === debtorId,
     ),

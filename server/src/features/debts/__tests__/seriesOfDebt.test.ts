@@ -83,3 +83,15 @@ it.each([
 
   expect(await fetchSeries(lender)).toMatchObject([{ active }]);
 });
+
+it.each([
+  [{}, true],
+  [{ applyToSeries: true }, false],
+  [{ applyToSeries: true, expected: { outstandingMinor: 1 } }, true],
+])('after a request to cancel its debt with %j, has active %s', async (body, active) => {
+  const { lender, debt } = await setUpSeries();
+
+  await lender.post(`/debts/${debt.id}/cancel`, body);
+
+  expect(await fetchSeries(lender)).toMatchObject([{ active }]);
+});
