@@ -5,6 +5,7 @@ import { currencySchema } from '../money/currencies';
 import { notificationTypeSchema } from '../notifications/notificationSchemas';
 import { paymentMethodsSchema } from '../payments/paymentMethodSchemas';
 import { planSchema } from '../plans/planLimits';
+import { createExpectedSchema } from '../rules/expectedValues';
 import { allowBlank, emailSchema, idSchema, singleLineTextSchema } from '../text/textSchemas';
 
 export const MIN_PASSWORD_LENGTH = 8;
@@ -37,7 +38,7 @@ export const signInSchema = z.object({
 });
 export type SignInRequest = z.infer<typeof signInSchema>;
 
-export const updateUserSchema = profileSchema
+const userFieldsSchema = profileSchema
   .extend({
     paymentMethods: paymentMethodsSchema,
     pushToken: allowBlank(singleLineTextSchema.max(1024)),
@@ -45,6 +46,11 @@ export const updateUserSchema = profileSchema
     alertEmailsEnabled: z.boolean(),
   })
   .partial();
+export type UserFields = z.infer<typeof userFieldsSchema>;
+
+export const updateUserSchema = userFieldsSchema.extend({
+  expected: createExpectedSchema(profileSchema),
+});
 export type UpdateUserRequest = z.infer<typeof updateUserSchema>;
 
 export const userSchema = profileSchema.extend({

@@ -60,7 +60,7 @@ export type StackParams = {
   UnsentChanges: undefined;
   PaymentMethods: undefined;
   PaymentMethodEditor: Pick<PaymentMethod, 'type'> & { refusedKey?: string };
-  NameEditor: undefined;
+  NameEditor: { refusedKey?: string } | undefined;
   AccountEmail: undefined;
   ChangePassword: undefined;
   DeleteAccount: undefined;

@@ -9,7 +9,7 @@ import {
   getWrittenValues,
   listFieldNames,
 } from '../writeTypes/fieldValues';
-import { getWriteType, isEdit } from '../writeTypes/writeTypes';
+import { getWriteType, isCreation } from '../writeTypes/writeTypes';
 
 /** An amount means nothing without its currency, so these fields are confirmed together. */
 const MONEY_FIELDS: FieldName[] = ['amountMinor', 'currency', 'installmentPlan'];
@@ -19,7 +19,7 @@ export interface Conflict {
   /** As shown when the write was confirmed. */
   oldValues: FieldValues;
   newValues: FieldValues;
-  /** The values that an edit sets. Empty for any other write. */
+  /** The values that the write sets on that record. */
   ownValues: FieldValues;
   /** The fields of `expected` that now have another value. */
   changedFields: FieldName[];
@@ -40,7 +40,7 @@ export function findConflict(write: SubmittedWrite, account: Account): Conflict 
   return {
     oldValues: { ...write.snapshot, ...expectedValues },
     newValues,
-    ownValues: isEdit(write) ? getWrittenValues(write) : {},
+    ownValues: isCreation(write) ? {} : getWrittenValues(write),
     changedFields: listChangedFields(newValues, expectedValues),
   };
 }

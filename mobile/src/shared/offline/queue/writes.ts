@@ -21,6 +21,7 @@ import type {
   StatusActionRequest,
   UpdateSeriesRequest,
   UpdateUserRequest,
+  UserFields,
 } from '@dueleaf/domain';
 
 import type { FailureCode } from '../../api/requestResult';
@@ -95,7 +96,7 @@ export type Write = { recordId: string } & (
       fields: Omit<UpdateSeriesRequest, 'expected'>;
       expected?: UpdateSeriesRequest['expected'];
     }
-  | { type: 'updateUser'; fields: UpdateUserRequest }
+  | { type: 'updateUser'; fields: UserFields; expected?: UpdateUserRequest['expected'] }
   | {
       type: 'changePaymentMethod';
       /** A lender has at most one method of each type, so the type identifies it. */

@@ -7,7 +7,7 @@ import type {
   ReceiptContent,
   StatusActionRequest,
   UpdateSeriesRequest,
-  UpdateUserRequest,
+  UserFields,
 } from '@dueleaf/domain';
 
 import type { Write } from '../queue/writes';
@@ -16,7 +16,7 @@ import type { Write } from '../queue/writes';
 export type FieldValues = Partial<
   DebtFields &
     DebtorFields &
-    UpdateUserRequest &
+    UserFields &
     ReceiptContent &
     Omit<PaymentFields, 'id'> &
     Omit<UpdateSeriesRequest, 'expected'> &

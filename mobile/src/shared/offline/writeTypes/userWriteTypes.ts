@@ -6,12 +6,20 @@ export const USER_EDIT: WriteType<'updateUser'> = {
   // Settings are independent of each other, so a refused one blocks no later one.
   kind: 'action',
   getIds: ({ recordId }) => ({ changed: [recordId] }),
-  getRequest: ({ fields }) => ({ method: 'PATCH', url: '/me', data: fields }),
-  applyRule: ({ fields }, { user }) => ({ user: applyUserEdit(user, fields) }),
+  getRequest: ({ fields, expected }) => ({
+    method: 'PATCH',
+    url: '/me',
+    data: { ...fields, expected },
+  }),
+  applyRule: ({ fields, expected }, { user }) => ({
+    user: applyUserEdit(user, { ...fields, expected }),
+  }),
   getSubject: ({ fields }, { user }) => ({ name: fields.displayName ?? user.displayName }),
   getContent: ({ fields }) => [fields],
-  getCorrection: () => null,
-  getCurrentValues: () => undefined,
+  // `displayName` is the only setting that is typed.
+  getCorrection: ({ fields }) =>
+    fields.displayName ? { action: 'correct', route: { name: 'NameEditor', params: {} } } : null,
+  getCurrentValues: (_write, { user }) => user,
 };
 
 export const PAYMENT_METHOD_CHANGE: WriteType<'changePaymentMethod'> = {

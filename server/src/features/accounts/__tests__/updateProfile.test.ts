@@ -11,6 +11,17 @@ it('changes only the fields of the request', async () => {
   expect(response.body).toMatchObject({ displayName: 'Lena', homeCurrency: 'JPY' });
 });
 
+it('refuses a change whose expected displayName is outdated', async () => {
+  const { lender } = await setUpLender({ lender: { displayName: 'Lena' } });
+
+  const response = await lender.patch('/me', {
+    displayName: 'Lena F.',
+    expected: { displayName: 'L.' },
+  });
+
+  expect(response).toMatchObject({ status: 409, body: { code: 'record_changed' } });
+});
+
 it('does not let a client set its plan', async () => {
   const { lender } = await setUpLender();
 
