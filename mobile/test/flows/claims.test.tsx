@@ -150,3 +150,23 @@ describe('a payment from a debtor with a waiting claim', () => {
     await expectItems(lender, '/debts', [{ status, outstandingMinor: 9000 }]);
   });
 });
+
+describe('"Mark paid" while a claim waits on another debt', () => {
+  it('can answer that claim', async () => {
+    const lender = await createLender();
+    const { debtorId } = await lender.createDebt();
+    const claimedDebt = await lender.createDebt({ debtorId, title: 'Taxi' });
+    await claimPaid(claimedDebt);
+    await launchOnDebt(lender);
+
+    await pressButton('Mark paid');
+    await selectOption('Yes, €50.00 for Taxi');
+    await pressButton('Save');
+    await pressButton('Yes, it’s paid');
+
+    await expectItems(lender, '/debts', [
+      { title: 'Taxi', status: 'active' },
+      { title: 'Concert tickets', status: 'paid' },
+    ]);
+  });
+});

@@ -4,13 +4,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useActionConfirmation } from './useActionConfirmation';
 import { useEditScope } from './useEditScope';
 import { useSubmitWrite } from '../../../shared/offline/queue/useSubmitWrite';
-import { useLocalTime } from '../../../shared/time/useLocalTime';
 import { getErasedValues, getShownBalance, getShownReplies } from '../model/shownValues';
 
 interface DebtActions {
   editDebt: () => void;
   togglePause: () => void;
-  markPaid: () => void;
   cancelDebt: () => void;
   deleteDebt: () => void;
 }
@@ -18,7 +16,6 @@ interface DebtActions {
 /** Each write carries the values of the `debt` that its dialog showed, even after a later poll. */
 export function useDebtActions(debt: Debt): DebtActions {
   const navigation = useNavigation();
-  const { getToday } = useLocalTime();
   const requestActionConfirmation = useActionConfirmation(debt);
   const requestEditScope = useEditScope();
   const submitWrite = useSubmitWrite();
@@ -29,17 +26,6 @@ export function useDebtActions(debt: Debt): DebtActions {
     const expected = { debtorId: debt.debtorId };
     const fields = { remindersPaused: !debt.remindersPaused };
     requestEditScope({ type: 'updateDebt', recordId, fields, expected }, submitWrite);
-  }
-
-  function submitPayment({ notifyDebtor }: { notifyDebtor?: boolean }): void {
-    submitWrite({
-      type: 'changeDebtStatus',
-      recordId,
-      action: 'mark-paid',
-      paidDate: getToday(),
-      notifyDebtor,
-      expected: getShownBalance(debt),
-    });
   }
 
   function submitCancellation({ applyToSeries }: { applyToSeries: boolean }): void {
@@ -57,7 +43,6 @@ export function useDebtActions(debt: Debt): DebtActions {
   return {
     editDebt: () => navigation.navigate('DebtEditor', { debtId: debt.id }),
     togglePause,
-    markPaid: () => requestActionConfirmation('mark-paid', submitPayment),
     cancelDebt: () => requestActionConfirmation('cancel', submitCancellation),
     deleteDebt: () => requestActionConfirmation('delete', submitDeletion),
   };

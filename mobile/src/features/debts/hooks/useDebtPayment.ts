@@ -22,12 +22,19 @@ import { getPaymentValues } from '../model/shownValues';
 
 interface DebtPaymentOptions {
   debt: Debt;
+  /** The default is the amount due of an installment plan, and otherwise an empty field. */
+  initialAmountMinor?: number;
   refusedWrite?: QueuedWrite & { type: 'createPayment' };
   onSaved: () => void;
 }
 
 /** The form for a payment on one debt. */
-export function useDebtPayment({ debt, refusedWrite, onSaved }: DebtPaymentOptions): {
+export function useDebtPayment({
+  debt,
+  initialAmountMinor,
+  refusedWrite,
+  onSaved,
+}: DebtPaymentOptions): {
   form: PaymentFormState;
   claims: Debt[];
   noticeLabel: string | undefined;
@@ -51,7 +58,8 @@ export function useDebtPayment({ debt, refusedWrite, onSaved }: DebtPaymentOptio
     currency: debt.currency,
     debtorDebts,
     initialFields: refusedWrite?.fields ?? {
-      amountMinor: debt.installmentPlan ? getAmountDueMinor(debt, today) : undefined,
+      amountMinor:
+        initialAmountMinor ?? (debt.installmentPlan ? getAmountDueMinor(debt, today) : undefined),
     },
   });
 

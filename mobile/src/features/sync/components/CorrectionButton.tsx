@@ -10,7 +10,7 @@ import type { Correction } from '../../../shared/offline/writeTypes/WriteType';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { Button } from '../../../shared/ui/controls/Button';
 import { useOverlay } from '../../../shared/ui/overlays/useOverlay';
-import { PaymentForm } from '../../debts/components/payments/PaymentForm';
+import { PaymentDialog } from '../../debts/components/payments/PaymentDialog';
 import { LumpSumForm } from '../../ledger/components/LumpSumForm';
 
 interface CorrectionButtonProps {
@@ -44,9 +44,7 @@ export function CorrectionButton({
       <Button variant="outline" label={t(`sync.${action}`)} onPress={openForm} />
       {draft.type === 'createAttachment' && <UploadTargetSheet {...overlay} upload={draft} />}
       {draft.type === 'createPayment' && debt && (
-        <FormDialog {...overlay} title={t('payments.record')}>
-          <PaymentForm debt={debt} refusedWrite={draft} onClose={overlay.onClose} />
-        </FormDialog>
+        <PaymentDialog {...overlay} debt={debt} refusedWrite={draft} />
       )}
       {draft.type === 'createLumpSum' && debtor && (
         <FormDialog {...overlay} title={t('payments.gotPaid')}>

@@ -7,15 +7,16 @@ import { Button } from '../../../../shared/ui/controls/Button';
 import { ButtonRow } from '../../../../shared/ui/controls/ButtonRow';
 import { BottomSheet } from '../../../../shared/ui/overlays/BottomSheet';
 import { useOverlay } from '../../../../shared/ui/overlays/useOverlay';
-import { useDebtActions } from '../../hooks/useDebtActions';
+import { useMarkPaid } from '../../hooks/useMarkPaid';
 import { useSendNow, type Wording } from '../../hooks/useSendNow';
 import { useShareActions } from '../../hooks/useShareActions';
 import { RecordPaymentButton } from '../installments/RecordPaymentButton';
+import { PaymentDialog } from '../payments/PaymentDialog';
 import { SendNowPreview } from '../preview/SendNowPreview';
 
 export function ActiveDebtButtons({ debt }: { debt: Debt }): ReactNode {
   const { t } = useTranslation();
-  const { markPaid } = useDebtActions(debt);
+  const { markPaid, paymentDialog } = useMarkPaid(debt);
   const { shareReminder } = useShareActions(debt);
   const { disabledReason, isSending, sendNow } = useSendNow(debt);
   const [previewSheet, openPreviewSheet] = useOverlay();
@@ -60,6 +61,7 @@ export function ActiveDebtButtons({ debt }: { debt: Debt }): ReactNode {
       <BottomSheet {...previewSheet} title={t('reminders.message.title')}>
         <SendNowPreview debt={debt} disabledReason={disabledReason} onSend={handleSend} />
       </BottomSheet>
+      <PaymentDialog {...paymentDialog} />
     </>
   );
 }

@@ -7,10 +7,13 @@ import { Header } from '../../../../shared/ui/layout/Header';
 import { MenuSheet } from '../../../../shared/ui/overlays/MenuSheet';
 import { useOverlay } from '../../../../shared/ui/overlays/useOverlay';
 import { useDebtActions } from '../../hooks/useDebtActions';
+import { useMarkPaid } from '../../hooks/useMarkPaid';
+import { PaymentDialog } from '../payments/PaymentDialog';
 
 export function DebtHeader({ debt }: { debt: Debt }): ReactNode {
   const { t } = useTranslation();
-  const { editDebt, togglePause, markPaid, cancelDebt, deleteDebt } = useDebtActions(debt);
+  const { editDebt, togglePause, cancelDebt, deleteDebt } = useDebtActions(debt);
+  const { markPaid, paymentDialog } = useMarkPaid(debt);
   const [menu, openMenu] = useOverlay();
   const isOpen = isOpenStatus(debt.status);
   const hasMarkPaidItem =
@@ -52,6 +55,7 @@ export function DebtHeader({ debt }: { debt: Debt }): ReactNode {
           },
         ]}
       />
+      <PaymentDialog {...paymentDialog} />
     </Header>
   );
 }

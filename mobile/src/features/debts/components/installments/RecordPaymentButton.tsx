@@ -2,10 +2,9 @@ import type { Debt } from '@dueleaf/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormDialog } from '../../../../shared/forms/FormDialog';
 import { Button } from '../../../../shared/ui/controls/Button';
 import { useOverlay } from '../../../../shared/ui/overlays/useOverlay';
-import { PaymentForm } from '../payments/PaymentForm';
+import { PaymentDialog } from '../payments/PaymentDialog';
 
 export function RecordPaymentButton({ debt }: { debt: Debt }): ReactNode {
   const { t } = useTranslation();
@@ -14,9 +13,7 @@ export function RecordPaymentButton({ debt }: { debt: Debt }): ReactNode {
   return (
     <>
       <Button label={t('debts.installments.recordPayment')} onPress={openDialog} />
-      <FormDialog {...dialog} title={t('payments.record')}>
-        <PaymentForm debt={debt} onClose={dialog.onClose} />
-      </FormDialog>
+      <PaymentDialog {...dialog} debt={debt} />
     </>
   );
 }

@@ -12,14 +12,16 @@ import { RefusalNotice } from '../../../../shared/offline/components/RefusalNoti
 import type { QueuedWrite } from '../../../../shared/offline/queue/writes';
 import { useDebtPayment } from '../../hooks/useDebtPayment';
 
-interface PaymentFormProps {
+export interface PaymentFormProps {
   debt: Debt;
+  initialAmountMinor?: number;
   refusedWrite?: QueuedWrite & { type: 'createPayment' };
   onClose: () => void;
 }
 
 export function PaymentForm({
   debt: currentDebt,
+  initialAmountMinor,
   refusedWrite,
   onClose,
 }: PaymentFormProps): ReactNode {
@@ -29,6 +31,7 @@ export function PaymentForm({
   const [debt] = useState(currentDebt);
   const { form, claims, noticeLabel, isBeforeLoan, submitPayment } = useDebtPayment({
     debt,
+    initialAmountMinor,
     refusedWrite,
     onSaved: onClose,
   });

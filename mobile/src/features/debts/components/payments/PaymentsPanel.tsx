@@ -2,9 +2,8 @@ import { type Debt, isUnpaidStatus, sortPaymentsByDate } from '@dueleaf/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PaymentForm } from './PaymentForm';
+import { PaymentDialog } from './PaymentDialog';
 import { PaymentRow } from './PaymentRow';
-import { FormDialog } from '../../../../shared/forms/FormDialog';
 import { selectPaymentsOfDebt } from '../../../../shared/offline/account/debtChildSelectors';
 import { useAppSelector } from '../../../../shared/store/storeHooks';
 import { ActionRow } from '../../../../shared/ui/lists/ActionRow';
@@ -29,9 +28,7 @@ export function PaymentsPanel({ debt }: { debt: Debt }): ReactNode {
           {isEditable && <ActionRow label={t('payments.record')} onPress={openDialog} />}
         </Panel>
       )}
-      <FormDialog {...dialog} title={t('payments.record')}>
-        <PaymentForm debt={debt} onClose={dialog.onClose} />
-      </FormDialog>
+      <PaymentDialog {...dialog} debt={debt} />
     </>
   );
 }
