@@ -2,7 +2,7 @@ import { type DebtorFields, normalizeSearchText } from '@dueleaf/domain';
 
 import type { AddressBookEntry } from '../../../shared/services/AddressBook';
 
-function getNameKey(name: string): string {
+export function getNameKey(name: string): string {
   return normalizeSearchText(name).replace(/\s+/g, ' ');
 }
 

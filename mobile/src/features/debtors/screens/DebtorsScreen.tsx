@@ -15,8 +15,10 @@ import { Screen } from '../../../shared/ui/layout/Screen';
 import { Column, Row } from '../../../shared/ui/Stack';
 import { ContactImportSheet } from '../components/contacts/ContactImportSheet';
 import { DebtorRow } from '../components/DebtorRow';
+import { DuplicateDebtorNotice } from '../components/DuplicateDebtorNotice';
 import { useContactImport } from '../hooks/useContactImport';
 import { DEBTOR_ORDERS, type DebtorOrder, useSortedDebtors } from '../hooks/useSortedDebtors';
+import { findDuplicateDebtors } from '../model/findDuplicateDebtors';
 import { getDebtorSearchText } from '../model/getDebtorSearchText';
 
 export function DebtorsScreen(): ReactNode {
@@ -24,6 +26,7 @@ export function DebtorsScreen(): ReactNode {
   const navigation = useNavigation();
   const [order, setOrder] = useState<DebtorOrder>('name');
   const debtors = useSortedDebtors(order);
+  const duplicates = useMemo(() => findDuplicateDebtors(debtors), [debtors]);
   const contactImport = useContactImport();
   const [searchText, setSearchText] = useState('');
   const query = useDeferredValue(searchText);
@@ -66,6 +69,7 @@ export function DebtorsScreen(): ReactNode {
                 onPress={contactImport.openSheet}
               />
             )}
+            {duplicates && <DuplicateDebtorNotice {...duplicates} />}
           </Column>
         }
         emptyContent={

@@ -12,7 +12,7 @@ import { BottomSheet } from '../../../shared/ui/overlays/BottomSheet';
 import type { OverlayState } from '../../../shared/ui/overlays/Overlay';
 import { formatMainAddress } from '../../debtors/model/formatMainAddress';
 import { getDebtorSearchText } from '../../debtors/model/getDebtorSearchText';
-import { useMergeDebtors } from '../hooks/useMergeDebtors';
+import { useMergeDebtors } from '../../debtors/hooks/useMergeDebtors';
 
 /** Asks which other debtor to merge into `debtor`. */
 export function MergeSheet({ debtor, ...sheet }: OverlayState & { debtor: Debtor }): ReactNode {
