@@ -2,9 +2,16 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { getDefaultDebtFields } from '../../src/features/debts/model/debtFormValues';
 import { launchOnDebt } from '../app';
-import { enterText, expectNoText, expectText, pressButton, selectOption } from '../interactions';
+import {
+  enterText,
+  expectItems,
+  expectNoText,
+  expectText,
+  pressButton,
+  selectOption,
+} from '../interactions';
 import { buildDebtCreation } from '../runtime';
-import { createLender } from '../server';
+import { claimPaid, createLender } from '../server';
 import { buildDebtEdit, buildPaymentCreation, launchWithQueuedWrites } from '../unsentChanges';
 
 async function refuseByDeletingDebt(buildWrites) {
@@ -22,6 +29,21 @@ describe('a change to a record that another device has deleted', () => {
     await pressButton('Show details');
 
     await expectText('Cash at lunch');
+  });
+
+  it('records a payment on another debt of the debtor', async () => {
+    const { lender } = await refuseByDeletingDebt(async (debt, { createDebt }) => {
+      await createDebt({ debtorId: debt.debtorId, title: 'Rent' });
+      return [buildPaymentCreation(debt)];
+    });
+
+    await pressButton('Record on other debts');
+    await pressButton('Save');
+
+    await expectText('Everything is sent');
+    expect(await lender.listItems('/debts')).toMatchObject([
+      { title: 'Rent', outstandingMinor: 4000 },
+    ]);
   });
 
   it('copies what was typed', async () => {
@@ -142,5 +164,31 @@ describe('a refused new debt with a later edit and payment', () => {
     await expectText(
       /• Edit debt · Taxi · €80.00 · Ben Okoro\s• Record payment · Taxi · €10.00 · Ben Okoro/,
     );
+  });
+});
+
+describe('an answer to a claim that a newer claim has replaced', () => {
+  it('can be sent for the newer claim with its message', async () => {
+    const { lender, network } = await launchWithQueuedWrites(async (debt) => {
+      await claimPaid(debt, { amount: '30' });
+      return [
+        {
+          type: 'changeDebtStatus',
+          recordId: debt.id,
+          action: 'reject',
+          claimedAt: '2027-02-28T10:00:00.000Z',
+          message: 'Which account?',
+        },
+      ];
+    });
+    network.reconnect();
+
+    await pressButton('Correct it');
+    await expectText('Ana Ruiz says €30.00 is paid');
+    await pressButton('Send answer');
+
+    await expectItems(lender, '/debts', [
+      { unsentAnswers: [{ type: 'not_received', message: 'Which account?' }] },
+    ]);
   });
 });

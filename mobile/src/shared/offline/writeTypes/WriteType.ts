@@ -21,7 +21,7 @@ type Route = {
 
 /** How the lender saves the content of a refused write. */
 export interface Correction {
-  action: 'correct' | 'saveAsNew' | 'attachElsewhere';
+  action: 'correct' | 'saveAsNew' | 'attachElsewhere' | 'recordElsewhere';
   /** The editor, which also receives `refusedKey`. Absent if `CorrectionButton` renders the form. */
   route?: Route;
   /** Fills the form in place of the refused write. */

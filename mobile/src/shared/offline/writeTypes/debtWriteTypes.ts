@@ -76,7 +76,8 @@ export const STATUS_ACTION: WriteType<'changeDebtStatus'> = {
     applyStatusAction(getStatusActionRecords(account, write.recordId), write, context),
   getSubject: ({ recordId }, account) => getDebtSubject(account, account.debts[recordId]),
   getContent: (write) => [pickFields(write, ['paidDate', 'notifyDebtor', 'reason', 'message'])],
-  getCorrection: () => null,
+  getCorrection: ({ recordId, action }, { debts }) =>
+    action === 'reject' && debts[recordId]?.claimedAt ? { action: 'correct' } : null,
   getCurrentValues: ({ recordId }, { debts }) => debts[recordId],
   getCurrentPreconditions({ recordId, expectedTotalMinor }, account) {
     if (expectedTotalMinor === undefined) {
@@ -100,7 +101,8 @@ export const DISPUTE_DISMISSAL: WriteType<'dismissDispute'> = {
     applyDisputeDismissal(getRecord(account.debts, write.recordId), write, context),
   getSubject: ({ recordId }, account) => getDebtSubject(account, account.debts[recordId]),
   getContent: ({ message }) => (message ? [{ message }] : []),
-  getCorrection: () => null,
+  getCorrection: ({ recordId }, { debts }) =>
+    debts[recordId]?.disputedAt ? { action: 'correct' } : null,
   getCurrentValues: ({ recordId }, { debts }) => debts[recordId],
 };
 

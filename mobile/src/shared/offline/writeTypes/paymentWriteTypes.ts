@@ -1,8 +1,35 @@
 import { applyPayment, applyPaymentDeletion, isUnpaidStatus } from '@dueleaf/domain';
 
 import { getDebtSubject } from './getDebtSubject';
-import type { WriteType } from './WriteType';
-import { getStatusActionRecords, listLumpSumShares } from '../account/account';
+import type { Correction, WriteType } from './WriteType';
+import { type Account, getStatusActionRecords, listLumpSumShares } from '../account/account';
+import type { WriteOfType } from '../queue/writes';
+
+/** Offers a payment whose debt is closed or deleted as a lump sum on its debtor's other debts. */
+function getLumpSumCorrection(
+  { recordId, fields, expected }: WriteOfType<'createPayment'>,
+  debts: Account['debts'],
+): Correction | null {
+  const otherDebt = Object.values(debts).find(
+    ({ debtorId, currency, status }) =>
+      debtorId === expected?.debtorId && currency === expected.currency && isUnpaidStatus(status),
+  );
+  if (!otherDebt) {
+    return null;
+  }
+
+  return {
+    action: 'recordElsewhere',
+    draft: {
+      type: 'createLumpSum',
+      recordId,
+      debtorId: otherDebt.debtorId,
+      fields: { ...fields, currency: otherDebt.currency },
+      allocations: [],
+      isAllocationCustom: false,
+    },
+  };
+}
 
 export const PAYMENT_CREATION: WriteType<'createPayment'> = {
   kind: 'create',
@@ -22,7 +49,7 @@ export const PAYMENT_CREATION: WriteType<'createPayment'> = {
   getCorrection(write, { debts }) {
     const debt = debts[write.debtId];
     if (!debt || !isUnpaidStatus(debt.status)) {
-      return null;
+      return getLumpSumCorrection(write, debts);
     }
 
     // The form would show `amountMinor` in the debt's new currency, so 0 leaves it empty.

@@ -1,6 +1,7 @@
 import {
   type Answer,
   type Debt,
+  getClaimedMinor,
   lenderMessageSchema,
   MAX_LENDER_MESSAGE_LENGTH,
 } from '@dueleaf/domain';
@@ -12,18 +13,20 @@ import { z } from 'zod';
 
 import { DialogForm } from '../../../../shared/forms/DialogForm';
 import { TextField } from '../../../../shared/forms/TextField';
+import { useFormatters } from '../../../../shared/i18n/useFormatters';
 import { usePredictWrite } from '../../../../shared/offline/account/usePredictWrite';
 import { useSubmitWrite } from '../../../../shared/offline/queue/useSubmitWrite';
-import type { Write } from '../../../../shared/offline/queue/writes';
+import type { QueuedWrite, Write } from '../../../../shared/offline/queue/writes';
 import { useReminderForecast } from '../../../../shared/reminders/useReminderForecast';
 import { AppText } from '../../../../shared/ui/AppText';
 import { Notice } from '../../../../shared/ui/feedback/Notice';
 
 const formSchema = z.object({ message: lenderMessageSchema });
 
-interface AnswerFormProps {
+export interface AnswerFormProps {
   debt: Debt;
   answerType: Answer['type'];
+  refusedWrite?: QueuedWrite & { type: 'changeDebtStatus' | 'dismissDispute' };
   onClose: () => void;
 }
 
@@ -44,20 +47,31 @@ function buildAnswerWrite(debt: Debt, { type, message }: Answer): Write {
 }
 
 /** Answers a claim without recording a payment, or answers a dispute. */
-export function AnswerForm({ debt: currentDebt, answerType, onClose }: AnswerFormProps): ReactNode {
+export function AnswerForm({
+  debt: currentDebt,
+  answerType,
+  refusedWrite,
+  onClose,
+}: AnswerFormProps): ReactNode {
   const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
   // Fixed at mount, so that a poll cannot redirect the answer to a reply that was not shown.
   const [debt] = useState(currentDebt);
   const { describeNextReminder } = useReminderForecast();
   const predictWrite = usePredictWrite();
   const submitWrite = useSubmitWrite();
   const isSavedRef = useRef(false);
-  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { message: '' } });
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { message: refusedWrite?.message ?? '' },
+  });
   const changes = predictWrite(buildAnswerWrite(debt, { type: answerType, message: null }));
   const name = debt.debtorName;
 
   function saveAnswer({ message }: { message: string | null }): void {
-    isSavedRef.current ||= submitWrite(buildAnswerWrite(debt, { type: answerType, message }));
+    const write = buildAnswerWrite(debt, { type: answerType, message });
+
+    isSavedRef.current ||= submitWrite(write, refusedWrite?.idempotencyKey);
     if (isSavedRef.current) {
       onClose();
     }
@@ -70,6 +84,14 @@ export function AnswerForm({ debt: currentDebt, answerType, onClose }: AnswerFor
       onCancel={onClose}
       onSave={() => void form.handleSubmit(saveAnswer)()}
     >
+      {refusedWrite && answerType !== 'dispute' && (
+        <AppText variant="strongBody">
+          {t('debts.claim.title', {
+            name,
+            amount: formatMoney(getClaimedMinor(debt), debt.currency),
+          })}
+        </AppText>
+      )}
       <AppText color="secondaryText">
         {t(`debts.answers.${answerType}.message`, { name, text: debt.disputeMessage })}
       </AppText>
