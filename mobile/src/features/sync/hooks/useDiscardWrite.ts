@@ -18,13 +18,15 @@ export function useDiscardWrite(write: QueuedWrite): () => void {
   return () => {
     const orphanedWrites = findOrphanedWrites(selectUnsentWrites(store.getState()), write);
     const count = orphanedWrites.length;
+    // Only a pending write can be stored already, if its response was lost.
+    const messageKey = write.status === 'refused' ? 'refused' : 'message';
 
     requestConfirmation({
       title: t('sync.discardDialog.title'),
       message:
         count > 0
           ? formatWriteList(t('sync.discardDialog.withDependents', { count }), orphanedWrites)
-          : t('sync.discardDialog.message'),
+          : t(`sync.discardDialog.${messageKey}`),
       confirmLabel: t('common.discard.confirm'),
       isDestructive: true,
       onConfirm: () => store.dispatch(writeDiscarded(write.idempotencyKey)),

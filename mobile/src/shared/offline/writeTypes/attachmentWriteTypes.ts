@@ -9,8 +9,7 @@ export const ATTACHMENT_CREATION: WriteType<'createAttachment'> = {
   applyRule: ({ recordId: id, debtId, file, submittedAt }) => ({
     newAttachments: [{ ...file, id, debtId, storageKey: '', createdAt: submittedAt }],
   }),
-  getSubject: ({ debtId, file }, account) =>
-    getDebtSubject(account, { ...account.debts[debtId], title: file.fileName }),
+  getSubject: ({ debtId }, account) => getDebtSubject(account, account.debts[debtId]),
   getContent: () => [],
   getCorrection: () => ({ action: 'attachElsewhere' }),
   getCurrentValues: () => undefined,

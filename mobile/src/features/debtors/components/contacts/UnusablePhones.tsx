@@ -25,6 +25,6 @@ export function UnusablePhones({ phones }: { phones: string[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // Aligned with the name beside the row's avatar.
-  text: { paddingLeft: 68, paddingRight: SPACING.lg, paddingBottom: SPACING.sm },
+  // Aligned with the name beside the row's avatar, and shifted into the row's bottom padding.
+  text: { top: -SPACING.md, paddingLeft: 68, paddingRight: SPACING.lg },
 });
