@@ -5,6 +5,7 @@ import { buildEntry, createFakeAddressBook } from '../fakes/addressBook';
 import { installFakeAppState, setAppState } from '../fakes/appState';
 import {
   enterText,
+  expectItems,
   expectNoText,
   expectText,
   pressButton,
@@ -348,5 +349,20 @@ describe('limited access', () => {
     await pressButton('Share more contacts');
 
     await expectText('Cléo Marchand');
+  });
+});
+
+describe('a contact that two offline phones have imported', () => {
+  it('is merged on request', async () => {
+    const lender = await createLender();
+    const { name, email } = await lender.createDebtor();
+    await lender.createDebtor({ name, email });
+    await launchApp(lender);
+    await selectTab('Debtors');
+
+    await pressButton('Merge them');
+    await pressButton('Merge');
+
+    await expectItems(lender, '/debtors', [{ name: 'Ana Ruiz' }]);
   });
 });
