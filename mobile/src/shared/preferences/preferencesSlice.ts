@@ -1,6 +1,7 @@
-import type { Language } from '@dueleaf/domain';
+import type { Language, ReminderTone } from '@dueleaf/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { writeEnqueued } from '../offline/queue/writeQueueSlice';
 import { signedOut } from '../session/sessionSlice';
 import type { AccentName } from '../theme/accents';
 import type { ThemeMode } from '../theme/palette';
@@ -14,6 +15,8 @@ export interface Preferences {
   /** Null selects the device language. */
   language: Language | null;
   isLockEnabled: boolean;
+  /** The `reminderTone` that was last saved on a debt from this device. */
+  lastReminderTone: ReminderTone | null;
 }
 
 export const DEFAULT_PREFERENCES: Preferences = {
@@ -21,6 +24,7 @@ export const DEFAULT_PREFERENCES: Preferences = {
   accentName: 'green',
   language: null,
   isLockEnabled: false,
+  lastReminderTone: null,
 };
 
 export const preferencesSlice = createSlice({
@@ -33,9 +37,17 @@ export const preferencesSlice = createSlice({
     }),
   },
   extraReducers: (builder) => {
+    builder.addCase(writeEnqueued, (preferences, { payload: { write } }) => {
+      const isDebtWrite = write.type === 'createDebt' || write.type === 'updateDebt';
+      if (isDebtWrite && write.fields.reminderTone) {
+        preferences.lastReminderTone = write.fields.reminderTone;
+      }
+    });
+
     builder.addCase(signedOut, (preferences, { payload: reason }) => {
       if (reason === 'requested') {
         preferences.isLockEnabled = false;
+        preferences.lastReminderTone = null;
       }
     });
   },

@@ -67,7 +67,8 @@ export function selectInitialChoice(
   return debtor && getInitialChoice(debtor, latestDebt, selectRuleContext(state));
 }
 
-/** Returns the `reminderTone` of the newest debt that has automatic reminders. */
+/** Falls back to the newest debt with automatic reminders while `lastReminderTone` is null. */
 export function selectLastTone(state: RootState): ReminderTone {
-  return selectDebts(state).find((debt) => !isRemindedByLender(debt))?.reminderTone ?? 'friendly';
+  const newestDebt = selectDebts(state).find((debt) => !isRemindedByLender(debt));
+  return state.preferences.lastReminderTone ?? newestDebt?.reminderTone ?? 'friendly';
 }

@@ -1,4 +1,4 @@
-import { type Debt, isOpenStatus, isRemindedByLender, isUnpaidStatus } from '@dueleaf/domain';
+import { type Debt, isOpenStatus, isRemindedByLender } from '@dueleaf/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -53,7 +53,7 @@ export function ReminderSection({ debt }: { debt: Debt }): ReactNode {
         {isActive && (
           <ActionRow icon="link-outline" label={t('debts.share.copyLink')} onPress={copyLink} />
         )}
-        {openPage && isUnpaidStatus(debt.status) && (
+        {openPage && (
           <ActionRow icon="open-outline" label={t('debts.share.seePage')} onPress={openPage} />
         )}
       </Panel>
