@@ -1,8 +1,10 @@
 import {
   type CalendarDate,
   type Currency,
+  type Debt,
   type DebtFields,
   getCycleDate,
+  getNextDueDate,
   type InstallmentPlan,
   MAX_INSTALLMENT_COUNT,
   normalizeDigits,
@@ -65,4 +67,24 @@ export function readInstallmentPlan(
 
   const amount = parseAmount(amountText, currency, locale);
   return amount.ok ? { amountMinor: amount.amountMinor, cadence, firstDueDate } : null;
+}
+
+/**
+ * Returns the `firstDueDate` for edited terms of `debt`'s plan. New terms cover only what is
+ * outstanding, so they start at the next uncovered installment. Any other selected date is kept.
+ */
+export function getReplacementFirstDate(
+  { basis, amountText, cadence, firstDueDate }: PlanFormValues,
+  debt: Debt,
+  locale: string,
+): CalendarDate {
+  const plan = debt.installmentPlan;
+  const nextDueDate = getNextDueDate(debt);
+  if (!plan || ![plan.firstDueDate, nextDueDate].includes(firstDueDate)) {
+    return firstDueDate;
+  }
+
+  const amount = parseAmount(amountText, debt.currency, locale);
+  const hasSameAmount = basis === 'amount' && amount.ok && amount.amountMinor === plan.amountMinor;
+  return hasSameAmount && cadence === plan.cadence ? plan.firstDueDate : nextDueDate;
 }

@@ -16,6 +16,7 @@ import { useAppSelector } from '../../../../shared/store/storeHooks';
 import { Card } from '../../../../shared/ui/Card';
 import { SectionTitle } from '../../../../shared/ui/SectionTitle';
 import type { DebtForm } from '../../hooks/useDebtForm';
+import { useReplacementFirstDate } from '../../hooks/useReplacementFirstDate';
 
 interface DatesCardProps {
   form: DebtForm;
@@ -36,6 +37,7 @@ export function DatesCard({
   );
   const hasPlan = useWatch({ control: form.control, name: 'plan.isEnabled' });
   const isRecurring = series && originalDebt?.recurrence !== 'none';
+  useReplacementFirstDate(form, originalDebt);
 
   return (
     <>

@@ -4,6 +4,7 @@ import { buildDebt } from '../../../../../test/records';
 import { createI18n } from '../../../../shared/i18n/createI18n';
 import { createDebtFormValues, getDefaultDebtFields } from '../debtFormValues';
 import { describeSchedule, listProgressSegments } from '../installmentDisplay';
+import { createPlanFormValues, getReplacementFirstDate } from '../planFormValues';
 import { validateDebtForm } from '../validateDebtForm';
 
 const TODAY = '2027-02-01';
@@ -78,4 +79,21 @@ it.each([
   ],
 ])('refuses the plan %j', (planValues, field, expectedMessage) => {
   expect(validateLoan(planValues).errors.plan[field].message).toBe(expectedMessage);
+});
+
+it.each([
+  [{ amountText: '200' }, '2027-03-01'],
+  [{ cadence: 'weekly' }, '2027-03-01'],
+  [{ basis: 'count' }, '2027-03-01'],
+  [{ amountText: '200', firstDueDate: '2027-03-15' }, '2027-03-15'],
+  [{ amountText: '250', firstDueDate: '2027-03-01' }, '2026-12-01'],
+])('starts a plan with 3 covered installments, edited to %j, on %s', (edits, expectedDate) => {
+  const debt = buildDebt({
+    amountMinor: 300_000,
+    outstandingMinor: 225_000,
+    installmentPlan: { amountMinor: 25_000, cadence: 'monthly', firstDueDate: '2026-12-01' },
+  });
+  const values = { ...createPlanFormValues(debt, 'en', TODAY), ...edits };
+
+  expect(getReplacementFirstDate(values, debt, 'en')).toBe(expectedDate);
 });
