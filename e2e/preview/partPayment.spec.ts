@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { test } from './fixtures';
 import {
   addEuroDebt,
+  advanceClock,
   claimPaid,
   confirmClaim,
   fetchLatestEmail,
@@ -10,8 +11,6 @@ import {
   pressButton,
   signUp,
 } from './steps';
-
-const EIGHT_DAYS_MS = 8 * 24 * 60 * 60 * 1000;
 
 test.use({ timezoneId: 'Europe/Berlin' });
 
@@ -33,10 +32,7 @@ test('a confirmed claim of 30.00 on 80.00 leaves 50.00 in the balance, the page 
   await pressButton(page, 'Back');
   await page.getByText('You recorded a payment of €30.00').waitFor();
   await debtorPage.reload();
-  const nextWeek = new Date(Date.now() + EIGHT_DAYS_MS).toISOString().slice(0, 10);
-  await page.request.post(`${preview.apiUrl}/dev/clock`, {
-    data: { now: `${nextWeek}T12:00:00Z` },
-  });
+  await advanceClock(page, preview.apiUrl, 8);
 
   await expect(page.getByTestId('balance')).toContainText('€50.00');
   await expect(debtorPage.getByText('€50.00', { exact: true })).toBeVisible();

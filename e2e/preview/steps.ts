@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { expect } from '@playwright/test';
 
+const DAY_MS = 24 * 60 * 60 * 1000;
+
 /** The label "Save" also matches the debt editor's longer labels, such as "Save and email Ana". */
 export function pressButton(page, label) {
   const name = label === 'Save' ? /^Save( and .+)?$/ : label;
@@ -40,9 +42,25 @@ export async function addEuroDebt(page, amount) {
   return debtorEmail;
 }
 
-export async function fetchLatestEmail(page, apiUrl, address) {
+export async function fetchEmails(page, apiUrl, address) {
   const { emails } = await (await page.request.get(`${apiUrl}/dev/messages`)).json();
-  return emails.findLast((email) => email.to === address);
+  return emails.filter((email) => email.to === address);
+}
+
+export async function fetchLatestEmail(page, apiUrl, address) {
+  return (await fetchEmails(page, apiUrl, address)).at(-1);
+}
+
+/** Sets the server's clock to 12:00 UTC, `dayCount` days later, and waits for the due jobs. */
+export async function advanceClock(page, apiUrl, dayCount) {
+  const { now } = await (await page.request.get(`${apiUrl}/dev/clock`)).json();
+  const date = new Date(Date.parse(now) + dayCount * DAY_MS).toISOString().slice(0, 10);
+  await page.request.post(`${apiUrl}/dev/clock`, { data: { now: `${date}T12:00:00Z` } });
+}
+
+/** Makes the app synchronize at once, instead of at its next poll. */
+export function triggerSync(page) {
+  return page.evaluate(() => dispatchEvent(new Event('online')));
 }
 
 /** Shows `email` in a new tab and follows its link to the debtor page. */
@@ -60,8 +78,7 @@ export async function claimPaid(debtorPage) {
 }
 
 export async function confirmClaim(page) {
-  // Makes the app synchronize at once, instead of at its next poll.
-  await page.evaluate(() => dispatchEvent(new Event('online')));
+  await triggerSync(page);
   await pressButton(page, 'Confirm');
   await pressButton(page, 'Yes, it’s paid');
 }
