@@ -5,9 +5,9 @@ import { validatePayment, validateReceivedAmount } from './validatePayment';
 import type { Instant } from '../dates/calendarDate';
 import type { Debt } from '../debts/debtSchemas';
 import { NO_PROMISE, setDebtStatus } from '../debts/debtState';
-import { getNextDueDate } from '../installments/installments';
 import { splitAmountProportionally } from '../money/splitAmount';
 import { recomputeNextReminder, resumeAfterInterval } from '../reminders/reminderSchedule';
+import { isPromiseKept } from '../replies/applyPromise';
 import { removeClaimAnswer } from '../replies/claims';
 import { type Changes, groupEvents, type NewAuditEvent } from '../rules/changes';
 import { deriveRecordId, type RuleContext } from '../rules/ruleContext';
@@ -67,11 +67,8 @@ function buildPayments(
   }));
 }
 
-/** A promise on an installment plan is kept once the installments up to its date are covered. */
 function clearKeptPromise(debt: Debt): Debt {
-  const isKept =
-    debt.installmentPlan && debt.promisedDate && getNextDueDate(debt) > debt.promisedDate;
-  return isKept ? { ...debt, ...NO_PROMISE } : debt;
+  return isPromiseKept(debt) ? { ...debt, ...NO_PROMISE } : debt;
 }
 
 function subtractPayment(

@@ -5,6 +5,7 @@ import { getInstantAtHour, type TimeZone } from '../dates/localTime';
 import type { Debt } from '../debts/debtSchemas';
 import { isRemindedByLender, updateDebt } from '../debts/debtState';
 import { iterateUnpaidInstallments } from '../installments/installments';
+import { isPromiseKept } from '../replies/applyPromise';
 import type { LenderAlert } from '../rules/changes';
 import type { RuleContext } from '../rules/ruleContext';
 
@@ -44,7 +45,7 @@ export function raiseDueAlerts(
     debt = updateDebt(debt, { claimAlertAt: null }, context);
   }
   if (isDue(debt.promiseAlertAt, now)) {
-    if (debt.status === 'active') {
+    if (debt.status === 'active' && !isPromiseKept(debt)) {
       alerts.push({ type: 'promise_missed', debt });
     }
     debt = updateDebt(debt, { promiseAlertAt: null }, context);

@@ -3,6 +3,7 @@ import { createFieldError, throwInvalidStatus } from '../api/ApiError';
 import { addDays, type CalendarDate } from '../dates/calendarDate';
 import { getInstantAtHour } from '../dates/localTime';
 import type { Debt } from '../debts/debtSchemas';
+import { getNextDueDate } from '../installments/installments';
 import { recomputeNextReminder } from '../reminders/reminderSchedule';
 import { SEND_WINDOW_START_HOUR } from '../reminders/sendWindow';
 import type { Changes } from '../rules/changes';
@@ -18,8 +19,17 @@ export function hasCurrentPromise({ promisedDate }: Debt, today: CalendarDate): 
   return promisedDate !== null && promisedDate >= today;
 }
 
-export function isPromiseMissed({ status, promisedDate }: Debt, today: CalendarDate): boolean {
-  return status === 'active' && promisedDate !== null && promisedDate < today;
+/** Whether `debt` has a plan with no uncovered installment on or before its `promisedDate`. */
+export function isPromiseKept(debt: Debt): boolean {
+  const { installmentPlan, promisedDate } = debt;
+  return installmentPlan !== null && promisedDate !== null && getNextDueDate(debt) > promisedDate;
+}
+
+export function isPromiseMissed(debt: Debt, today: CalendarDate): boolean {
+  const { status, promisedDate } = debt;
+  return (
+    status === 'active' && promisedDate !== null && promisedDate < today && !isPromiseKept(debt)
+  );
 }
 
 /** Only the first promise postpones reminders, so that a debtor cannot postpone them forever. */

@@ -9,6 +9,7 @@ import {
 } from '../../../test/builders';
 import { addDays } from '../../dates/calendarDate';
 import type { Debt } from '../../debts/debtSchemas';
+import { editOpenDebt } from '../../debts/editOpenDebt';
 import { applyPromise } from '../../replies/applyPromise';
 import { advanceDebts } from '../advanceDebts';
 
@@ -82,5 +83,13 @@ describe('alerts', () => {
     const debt = getUpdatedDebt(applyPromise(createSentDebt(), '2027-03-20', createContext()));
 
     expect(listAlerts(debt)).toEqual(['2027-03-21 promise_missed']);
+  });
+
+  it('report no missed promise once a plan starts after the promised date', () => {
+    const debt = getUpdatedDebt(applyPromise(createSentDebt(), '2027-03-20', createContext()));
+
+    const plannedDebt = editOpenDebt(debt, { installmentPlan: MONTHLY_PLAN }, createContext());
+
+    expect(listAlerts(plannedDebt)).toEqual([]);
   });
 });
