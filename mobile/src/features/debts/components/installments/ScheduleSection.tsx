@@ -2,6 +2,7 @@ import { type Debt, findNextInstallment, listInstallments } from '@dueleaf/domai
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
+import { Divider } from 'react-native-paper';
 
 import { InstallmentRow } from './InstallmentRow';
 import { ActionRow } from '../../../../shared/ui/lists/ActionRow';
@@ -47,6 +48,7 @@ export function ScheduleSection({ debt }: { debt: Debt }): ReactNode {
         <FlatList
           data={installments}
           keyExtractor={({ dueDate }) => dueDate}
+          ItemSeparatorComponent={Divider}
           renderItem={({ item }) => <InstallmentRow installment={item} currency={debt.currency} />}
         />
       </BottomSheet>
