@@ -29,6 +29,7 @@ export interface DebtModel extends Pick<
   resumeTime: number;
   pendingSends: Map<Channel, PendingSend>;
   hasFirstNotice: boolean;
+  pendingPaymentNotice: PendingSend | null;
   /** Set for a debt with an installment plan. */
   loan?: LoanModel;
 }
@@ -56,6 +57,7 @@ export function createDebtModel(debt: Debt, wallTime: number): DebtModel {
     resumeTime: 0,
     pendingSends: new Map(),
     hasFirstNotice: false,
+    pendingPaymentNotice: null,
   };
 }
 
@@ -129,8 +131,18 @@ export function startDueReminders(models: DebtModel[], wallTime: number) {
   }
 }
 
-/** Returns the sends that a scheduler run must attempt for `model`, and applies their results. */
-export function predictAttempts(
+export function isSendDue({ kind, earliestTime }: PendingSend, wallTime: number) {
+  return kind === 'immediate' || (earliestTime <= wallTime && isInWindow(wallTime));
+}
+
+export function getSendAfterFailure({ kind }: PendingSend, wallTime: number): PendingSend {
+  return kind === 'retry'
+    ? { earliestTime: getNextMorning(wallTime), kind: 'scheduled' }
+    : { earliestTime: wallTime + HOUR_MS, kind: 'retry' };
+}
+
+/** Returns the reminders that a scheduler run must attempt for `model`, and applies their results. */
+export function predictReminderAttempts(
   model: DebtModel,
   wallTime: number,
   failingChannels: readonly Channel[],
@@ -138,22 +150,15 @@ export function predictAttempts(
   const attempts = Array.from(model.pendingSends, ([channel, send]) => ({
     ...send,
     channel,
-  })).filter(
-    ({ kind, earliestTime }) =>
-      kind === 'immediate' || (earliestTime <= wallTime && isInWindow(wallTime)),
-  );
-  for (const { channel, kind } of attempts) {
-    model.pendingSends.delete(channel);
-    if (!failingChannels.includes(channel)) {
+  })).filter((send) => isSendDue(send, wallTime));
+
+  for (const { channel, ...send } of attempts) {
+    if (failingChannels.includes(channel)) {
+      model.pendingSends.set(channel, getSendAfterFailure(send, wallTime));
+    } else {
+      model.pendingSends.delete(channel);
       model.lastReminderTime = wallTime;
       model.hasFirstNotice = true;
-    } else if (kind !== 'retry') {
-      model.pendingSends.set(channel, { earliestTime: wallTime + HOUR_MS, kind: 'retry' });
-    } else {
-      model.pendingSends.set(channel, {
-        earliestTime: getNextMorning(wallTime),
-        kind: 'scheduled',
-      });
     }
   }
   return attempts;

@@ -1,6 +1,12 @@
 import type { Channel } from '@dueleaf/domain';
 
-import { isInWindow, predictAttempts, startDueReminders } from './debtModel';
+import {
+  type DebtModel,
+  isInWindow,
+  predictReminderAttempts,
+  startDueReminders,
+} from './debtModel';
+import { predictNoticeAttempts } from './paymentNoticeModel';
 import { createSimulatedLender, type LenderProfile, type SimulatedLender } from './simulatedLender';
 import { generateSteps, type SimulationStep } from './simulationSteps';
 import { startTestServer } from '../startTestServer';
@@ -15,15 +21,31 @@ const LENDER_PROFILES: LenderProfile[] = [
   { timeZone: 'Pacific/Auckland', paymentPattern: 'late' },
 ];
 
+const PAYMENT_NOTICE_PATTERN = /has recorded your (last )?payment/;
+const PREDICTORS = { reminder: predictReminderAttempts, paymentNotice: predictNoticeAttempts };
+
+type MessageType = keyof typeof PREDICTORS;
+
+interface SendAttempt {
+  messageType: MessageType;
+  channel: Channel;
+  text: string;
+}
+
+interface StepResult extends Pick<SimulationStep, 'at' | 'failingChannels'> {
+  attempts: SendAttempt[];
+}
+
 /** In-memory senders that record every attempt and refuse those on `failingChannels`. */
 function createProviders() {
   const state = {
     failingChannels: [] as readonly Channel[],
-    attempts: [] as { channel: Channel; text: string }[],
+    attempts: [] as SendAttempt[],
   };
 
   async function sendMessage(channel: Channel, { text }: { text: string }) {
-    state.attempts.push({ channel, text });
+    const messageType = PAYMENT_NOTICE_PATTERN.test(text) ? 'paymentNotice' : 'reminder';
+    state.attempts.push({ messageType, channel, text });
     if (state.failingChannels.includes(channel)) {
       throw new Error(`Simulated ${channel} failure`);
     }
@@ -41,31 +63,43 @@ function createProviders() {
   return { state, services };
 }
 
-/** Returns one observation per debt and channel with an expected or actual attempt in `step`. */
+/** Returns one observation per channel with an expected or actual attempt of `messageType`. */
 function compareWithModel(
-  lender: SimulatedLender,
-  step: SimulationStep,
-  attempts: { channel: Channel; text: string }[],
+  model: DebtModel,
+  messageType: MessageType,
+  wallTime: number,
+  { at, failingChannels, attempts }: StepResult,
 ) {
+  const expected = PREDICTORS[messageType](model, wallTime, failingChannels);
+  const actual = attempts.filter(
+    (attempt) => attempt.messageType === messageType && attempt.text.includes(model.viewToken),
+  );
+
+  const channels = new Set([...expected, ...actual].map(({ channel }) => channel));
+  return Array.from(channels, (channel) => ({
+    at,
+    debtId: model.id,
+    messageType,
+    channel,
+    status: model.status,
+    paymentPattern: model.loan?.paymentPattern,
+    paymentCount: model.loan?.paymentCount,
+    isInWindow: isInWindow(wallTime),
+    hasFailed: failingChannels.includes(channel),
+    expectedKind: expected.find((attempt) => attempt.channel === channel)?.kind,
+    attemptCount: actual.filter((attempt) => attempt.channel === channel).length,
+    text: actual.find((attempt) => attempt.channel === channel)?.text ?? '',
+  }));
+}
+
+function listObservations(lender: SimulatedLender, stepResult: StepResult) {
   const wallTime = lender.getCurrentWallTime();
   startDueReminders(lender.models, wallTime);
-  return lender.models.flatMap((model) => {
-    const expected = predictAttempts(model, wallTime, step.failingChannels);
-    const actual = attempts.filter(({ text }) => text.includes(model.viewToken));
-    const channels = new Set([...expected, ...actual].map(({ channel }) => channel));
-    return Array.from(channels, (channel) => ({
-      at: step.at,
-      debtId: model.id,
-      channel,
-      status: model.status,
-      paymentPattern: model.loan?.paymentPattern,
-      paymentCount: model.loan?.paymentCount,
-      isInWindow: isInWindow(wallTime),
-      hasFailed: step.failingChannels.includes(channel),
-      expectedKind: expected.find((attempt) => attempt.channel === channel)?.kind,
-      attemptCount: actual.filter((attempt) => attempt.channel === channel).length,
-    }));
-  });
+
+  return lender.models.flatMap((model) => [
+    ...compareWithModel(model, 'reminder', wallTime, stepResult),
+    ...compareWithModel(model, 'paymentNotice', wallTime, stepResult),
+  ]);
 }
 
 /** Simulates a year of five lenders on two workers that share the database at `databaseUrl`. */
@@ -93,7 +127,7 @@ export async function runSimulation(databaseUrl: string, seed: number) {
 
       for (const lender of lenders) {
         await lender.trackNewCycle();
-        observations.push(...compareWithModel(lender, step, state.attempts));
+        observations.push(...listObservations(lender, { ...step, attempts: state.attempts }));
       }
     }
 

@@ -12,6 +12,7 @@ import {
   startReminder,
 } from './debtModel';
 import { findDuePayment, LOAN_FIELDS, type LoanModel, type PaymentPattern } from './loanModel';
+import { queuePaymentNotice } from './paymentNoticeModel';
 import type { SimulationStep } from './simulationSteps';
 import { createDebt, createDebtor, createLender, type DebtOptions } from '../factories';
 import { fetchAllItems, reloadDebt } from '../queries';
@@ -50,7 +51,7 @@ export async function createSimulatedLender(
       startReminder(model, getCurrentWallTime(), ['email']);
     }
     models.push(model);
-    return debt;
+    return { debt, model };
   }
 
   async function editDebt(model: DebtModel, settings: SimulationStep['settings']) {
@@ -121,7 +122,7 @@ export async function createSimulatedLender(
     }
   }
 
-  const seriesDebt = await createModelledDebt({
+  const { debt: seriesDebt } = await createModelledDebt({
     startDate: SERIES_ANCHOR_DATE,
     recurrence: 'monthly',
     reminderIntervalDays: 14,
@@ -144,7 +145,7 @@ export async function createSimulatedLender(
   }
 
   const loan = { paymentPattern, paymentCount: 0 };
-  const loanDebt = await createModelledDebt(
+  const { model: loanDebtModel } = await createModelledDebt(
     { ...LOAN_FIELDS, startDate: getWallDate(getCurrentWallTime()) },
     loan,
   );
@@ -152,9 +153,13 @@ export async function createSimulatedLender(
   async function recordDueLoanPayment() {
     const amountMinor = findDuePayment(loan, getCurrentWallTime());
     if (amountMinor) {
-      const response = await client.post(`/debts/${loanDebt.id}/payments`, { amountMinor });
+      const response = await client.post(`/debts/${loanDebtModel.id}/payments`, {
+        amountMinor,
+        notifyDebtor: true,
+      });
       assert.equal(response.status, 201);
       loan.paymentCount += 1;
+      queuePaymentNotice(loanDebtModel, getCurrentWallTime());
     }
   }
 
