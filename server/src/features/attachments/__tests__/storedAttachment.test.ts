@@ -6,6 +6,7 @@ import { expect, it } from 'vitest';
 
 import { buildUpload, createPdf, createPng, listStoredKeys } from '../../../../test/files';
 import { setUpDebt } from '../../../../test/fixtures';
+import { fetchLatestEvent } from '../../../../test/queries';
 import { insertFileCleanup } from '../../../files/fileCleanupRepository';
 
 async function setUpAttachment(content: Buffer = createPdf()) {
@@ -76,6 +77,17 @@ it('has no thumbnail of a PDF', async () => {
   const { lender, attachment } = await setUpAttachment(createPdf());
 
   expect((await lender.get(`/attachments/${attachment.id}/thumbnail`)).status).toBe(415);
+});
+
+it('audits its removal with the file name', async () => {
+  const { lender, attachment } = await setUpAttachment();
+
+  await lender.delete(`/attachments/${attachment.id}`);
+
+  expect(await fetchLatestEvent(lender)).toMatchObject({
+    type: 'attachment_removed',
+    detail: "Zoë's loan.pdf",
+  });
 });
 
 it.each(['/attachments/:id', '/debts/:debtId', '/me'])(
