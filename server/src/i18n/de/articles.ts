@@ -10,7 +10,23 @@ export const articles = {
       },
       records: {
         heading: 'Was du einträgst',
-        text: 'Deine Forderungen mit Notizen, Ratenplänen, Zahlungen, Dateien und Belegen, deine Nachrichten an Schuldner und einen Verlauf mit dem alten und neuen Wert jeder Änderung. Außerdem deine Zahlungswege sowie Name, E-Mail-Adresse und Telefonnummer aller Schuldner. Nur die Kontakte, die du auswählst, verlassen dein Telefon. Belege werden auf unserem eigenen Server gelesen.',
+        text: 'Deine Forderungen mit Notizen, Ratenplänen, Zahlungen, Verrechnungen, erlassenen Beträgen, geteilten Rechnungen, Dateien und Belegen, deine Nachrichten an Schuldner und einen Verlauf mit dem alten und neuen Wert jeder Änderung. Außerdem deine Zahlungswege sowie Name, E-Mail-Adresse und Telefonnummer aller Schuldner.',
+      },
+      uploads: {
+        heading: 'Kontakte, Belege und importierte Listen',
+        text: 'Wir erhalten nur die Kontakte, die du auswählst. Belege und Listen werden auf unserem eigenen Server gelesen. Ein gescannter Beleg, den du nicht verwendest, wird nach 30 Tagen gelöscht. Die Datei einer Liste behalten wir nicht, nur die Forderungen und Schuldner, die du daraus speicherst.',
+      },
+      phone: {
+        heading: 'Auf deinem Telefon',
+        text: 'Die App speichert eine Kopie deiner Einträge, deine nicht gesendeten Änderungen und die Dateien, die du öffnest oder exportierst. Beim Abmelden werden sie von diesem Telefon gelöscht. Benachrichtigungen und das Widget zeigen Namen und Beträge, solange du die App-Sperre nicht einschaltest.',
+      },
+      messages: {
+        heading: 'Nachrichten, die wir senden',
+        text: 'Schuldner bekommen Erinnerungen per E-Mail oder SMS und, sofern du es nicht abwählst, eine E-Mail, wenn du eine Zahlung einträgst. Darin stehen dein Name und die betroffenen Forderungen. E-Mails können auch deine Zahlungswege enthalten und, sobald sie bestätigt ist, deine E-Mail-Adresse und deine eigenen Worte. Du bekommst per E-Mail Codes und wichtige Hinweise, die dein Telefon nicht abgerufen hat. Diese können Schuldner, Beträge und Antworten nennen. Hinweise per E-Mail kannst du in den Einstellungen ausschalten.',
+      },
+      delivery: {
+        heading: 'Zustellung und Hinweise',
+        text: 'Wir speichern, wann eine Erinnerung oder Zahlungsmitteilung gesendet wurde, ob das fehlschlug und ob eine Adresse abgelehnt wurde. Bei SMS gehört der Zustellbericht des Anbieters dazu. Außerdem speichern wir deine Hinweise, damit dein Telefon sie abrufen kann.',
       },
       debtors: {
         heading: 'Wenn du eine Erinnerung oder einen Link bekommst',
@@ -22,7 +38,7 @@ export const articles = {
       },
       sharing: {
         heading: 'Wer sonst Daten verarbeitet',
-        text: 'Nachrichten laufen über die E-Mail- und SMS-Anbieter, die sie zustellen. Unsere Serverprotokolle enthalten IP-Adresse und Zeitpunkt jeder Anfrage.',
+        text: 'Nachrichten laufen über die E-Mail- und SMS-Anbieter, die sie zustellen. Exporte, PDF-Aufstellungen und Texte, die du teilst, gehen an die Apps und Personen deiner Wahl. Der Text zu einer geteilten Rechnung zeigt die Namen und Beträge der Gruppe. Unsere Serverprotokolle enthalten IP-Adresse und Zeitpunkt jeder Anfrage.',
       },
       deletion: {
         heading: 'Daten löschen',
@@ -45,11 +61,11 @@ export const articles = {
       },
       erased: {
         heading: 'Was gelöscht wird',
-        text: 'Dein Profil sowie alle Schuldner, Forderungen, Zahlungen, Dateien, Belege und der Verlauf. Erinnerungen enden sofort, und die Links deiner Schuldner funktionieren nicht mehr.',
+        text: 'Dein Profil sowie alle Schuldner, Forderungen, Zahlungen, Dateien, Belege, Hinweise und der Verlauf, samt den Antworten und Abbestellungen deiner Schuldner und allen Zustellberichten. Auch die Kopie auf dem Telefon, das du dafür benutzt, wird gelöscht. Erinnerungen enden sofort, und die Links deiner Schuldner funktionieren nicht mehr.',
       },
       kept: {
         heading: 'Was bleibt',
-        text: 'Bereits zugestellte Nachrichten bleiben bei ihren Empfängern. Serverprotokolle und Sicherungen behalten ihre Kopien, bis sie ersetzt werden.',
+        text: 'Bereits zugestellte Nachrichten bleiben bei ihren Empfängern, ebenso Exporte und PDF-Aufstellungen, die du geteilt hast. Ein anderes Telefon behält seine Kopie deiner Einträge, bis Dueleaf dort mit Verbindung geöffnet wird, und nicht gesendete Änderungen, bis du die App entfernst. Serverprotokolle und Sicherungen behalten ihre Kopien, bis sie ersetzt werden.',
       },
     },
   },

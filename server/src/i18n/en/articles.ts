@@ -10,7 +10,23 @@ export const articles = {
       },
       records: {
         heading: 'What you record',
-        text: 'Your debts with their notes, instalment plans, payments, files and receipts, your messages to debtors, and a history with the old and new value of each edit. Also the ways to pay that you add, and each debtor’s name, email address and phone number. Only the contacts that you choose leave your phone. Receipts are read on our own server.',
+        text: 'Your debts with their notes, instalment plans, payments, offsets, forgiven amounts, split bills, files and receipts, your messages to debtors, and a history with the old and new value of each edit. Also the ways to pay that you add, and each debtor’s name, email address and phone number.',
+      },
+      uploads: {
+        heading: 'Contacts, receipts and imported lists',
+        text: 'Only the contacts that you choose are sent to us. Receipts and lists are read on our own server. A scanned receipt that you don’t use is erased after 30 days. We don’t keep a list’s file, only the debts and debtors that you save from it.',
+      },
+      phone: {
+        heading: 'On your phone',
+        text: 'The app keeps a copy of your records, your unsent changes and the files that you open or export. Signing out erases them from that phone. Notifications and the widget show names and amounts, unless you turn on the app lock.',
+      },
+      messages: {
+        heading: 'Messages we send',
+        text: 'Debtors get reminders by email or SMS and, unless you untick it, an email when you record a payment. These show your name and the debts concerned. Emails can also include your ways to pay and, once it is verified, your email address and your own words. You get codes by email, and important alerts that your phone hasn’t fetched, which can name debtors, amounts and replies. You can turn alert emails off in Settings.',
+      },
+      delivery: {
+        heading: 'Delivery and alerts',
+        text: 'We store when each reminder or payment notice was sent, whether it failed, and whether an address was refused. For an SMS, this includes the carrier’s delivery report. We also store your alerts, so that your phone can fetch them.',
       },
       debtors: {
         heading: 'If you receive a reminder or link',
@@ -22,7 +38,7 @@ export const articles = {
       },
       sharing: {
         heading: 'Who else handles data',
-        text: 'Messages pass through the email and SMS carriers that deliver them. Our server logs hold the IP address and time of each request.',
+        text: 'Messages pass through the email and SMS carriers that deliver them. Exports, PDF records and texts that you share go to the apps and people you choose. The text for a split bill shows the names and amounts of its group. Our server logs hold the IP address and time of each request.',
       },
       deletion: {
         heading: 'Deleting data',
@@ -44,11 +60,11 @@ export const articles = {
       },
       erased: {
         heading: 'What is erased',
-        text: 'Your profile, debtors, debts, payments, files, receipts and history. Reminders stop at once, and the links that your debtors have stop working.',
+        text: 'Your profile, debtors, debts, payments, files, receipts, alerts and history, with your debtors’ replies and opt-outs and all delivery reports. The copy on the phone that you use is erased too. Reminders stop at once, and the links that your debtors have stop working.',
       },
       kept: {
         heading: 'What remains',
-        text: 'Messages that were already delivered stay with their recipients. Server logs and backups keep their copies until they are replaced.',
+        text: 'Messages that were already delivered stay with their recipients, as do exports and PDF records that you shared. Another phone keeps its copy of your records until Dueleaf is opened there with a connection, and any unsent changes until you remove the app. Server logs and backups keep their copies until they are replaced.',
       },
     },
   },
