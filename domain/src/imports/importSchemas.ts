@@ -149,3 +149,17 @@ export const importPreviewSchema = z.object({
   isProposal: z.boolean().describe('Splitwise: the file does not determine who pays whom'),
 });
 export type ImportPreview = z.infer<typeof importPreviewSchema>;
+
+export const EMPTY_IMPORT_PREVIEW: ImportPreview = {
+  format: 'table',
+  questions: [],
+  rows: [],
+  problems: [],
+  warnings: [],
+  ignoredRowNumbers: [],
+  columns: [],
+  sheets: [],
+  sheet: null,
+  netBalances: [],
+  isProposal: false,
+};

@@ -71,7 +71,7 @@ export function readMultipartBody(
   maxFileBytes: number,
   readFile: ReadFile,
 ): Promise<object> {
-  return readParts(request, maxFileBytes, readFile).catch((error) =>
+  return readParts(request, maxFileBytes, readFile).catch((error: FastifyError) =>
     throwMultipartError(error, maxFileBytes),
   );
 }

@@ -17,7 +17,6 @@ export type ChildProcessTask<Input, Output> = (
 ) => Promise<Output | undefined>;
 
 const MAX_PROCESS_COUNT = 2;
-const MAX_LENDER_TASK_COUNT = 10;
 
 async function runProcess<Output>(
   moduleUrl: URL,
@@ -40,9 +39,9 @@ async function runProcess<Output>(
   // Sending fails only if the process has ended, which the `exit` event reports.
   child.send(input, () => {});
 
-  const [exitCode, signal] = await once(child, 'exit');
-  if (output === undefined && !signal) {
-    throw new Error(`${moduleUrl.pathname} exited with code ${exitCode} and no output`);
+  await once(child, 'exit');
+  if (output === undefined && !child.signalCode) {
+    throw new Error(`${moduleUrl.pathname} exited with code ${child.exitCode} and no output`);
   }
   return output;
 }
@@ -56,7 +55,7 @@ export function createChildProcessTask<Input extends object, Output>(
   limits: ProcessLimits,
 ): ChildProcessTask<Input, Output> {
   const limitConcurrency = pLimit(MAX_PROCESS_COUNT);
-  const enqueueTask = createKeyedQueue({ concurrency: 1, maxTaskCount: MAX_LENDER_TASK_COUNT });
+  const enqueueTask = createKeyedQueue({ concurrency: 1 });
 
   return (ownerId, input) =>
     enqueueTask(ownerId, () =>

@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import type { AuditEvent, AuditEventType, Page } from '@dueleaf/domain';
+import { z } from 'zod';
 
 import { baseApi } from './baseApi';
 

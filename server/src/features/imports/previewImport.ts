@@ -1,4 +1,4 @@
-import { ApiError, type ImportPreview } from '@dueleaf/domain';
+import { ApiError, EMPTY_IMPORT_PREVIEW, type ImportPreview } from '@dueleaf/domain';
 
 import { readSheets } from './files/readSheets';
 import type { Sheet } from './files/sheet';
@@ -8,20 +8,6 @@ import { findSplitwiseExport } from './splitwise/splitwiseExport';
 import { findTable, isDataRow } from './table/findTable';
 import { isPaymentExport, isSpliitExport } from './table/knownExports';
 import { previewTable } from './table/previewTable';
-
-const EMPTY_PREVIEW: ImportPreview = {
-  format: 'table',
-  questions: [],
-  rows: [],
-  problems: [],
-  warnings: [],
-  ignoredRowNumbers: [],
-  columns: [],
-  sheets: [],
-  sheet: null,
-  netBalances: [],
-  isProposal: false,
-};
 
 function listImportableSheets(allSheets: Sheet[]): Sheet[] {
   const filledSheets = allSheets.filter((sheet) => findTable(sheet).dataRows.length > 0);
@@ -60,7 +46,7 @@ function previewSheet(sheet: Sheet, context: ImportContext): Partial<ImportPrevi
 export async function previewImport(file: Buffer, context: ImportContext): Promise<ImportPreview> {
   const sheets = listImportableSheets(await readSheets(file));
   const sheetNames = sheets.flatMap(({ name }) => name ?? []);
-  const preview = { ...EMPTY_PREVIEW, sheets: sheetNames };
+  const preview = { ...EMPTY_IMPORT_PREVIEW, sheets: sheetNames };
 
   const sheet = selectSheet(sheets, context.answers.sheet);
   return sheet

@@ -1,3 +1,5 @@
+import { getMessageTexts } from '@dueleaf/domain';
+
 export const page = {
   description: 'Eine private Seite von Dueleaf. Öffne sie, um die Details zu sehen.',
   assurance: 'Wir fragen nie nach Kartendaten oder Passwörtern.',
@@ -63,15 +65,7 @@ export const page = {
     heading: 'So kannst du zahlen',
     text: 'Sende {{amount}} direkt an {{lenderName}}.',
     link: 'Mit {{methodName}} zahlen',
-    methods: {
-      bank_transfer: 'Überweisung',
-      paypal: 'PayPal',
-      venmo: 'Venmo',
-      cash_app: 'Cash App',
-      revolut: 'Revolut',
-      upi: 'UPI',
-      other: 'Sonstiges',
-    },
+    methods: getMessageTexts('de').email.paymentMethods,
     details: {
       accountHolder: 'Name',
       iban: 'IBAN',

@@ -1,3 +1,5 @@
+import { getMessageTexts } from '@dueleaf/domain';
+
 export const page = {
   description: 'A private page from Dueleaf. Open it to see the details.',
   assurance: 'We never ask for card details or passwords.',
@@ -63,15 +65,7 @@ export const page = {
     heading: 'How to pay',
     text: 'Send {{amount}} directly to {{lenderName}}.',
     link: 'Pay with {{methodName}}',
-    methods: {
-      bank_transfer: 'Bank transfer',
-      paypal: 'PayPal',
-      venmo: 'Venmo',
-      cash_app: 'Cash App',
-      revolut: 'Revolut',
-      upi: 'UPI',
-      other: 'Other',
-    },
+    methods: getMessageTexts('en').email.paymentMethods,
     details: {
       accountHolder: 'Name',
       iban: 'IBAN',

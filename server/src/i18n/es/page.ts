@@ -1,3 +1,5 @@
+import { getMessageTexts } from '@dueleaf/domain';
+
 export const page = {
   description: 'Una página privada de Dueleaf. Ábrela para ver los detalles.',
   assurance: 'Nunca pedimos datos de tarjetas ni contraseñas.',
@@ -63,15 +65,7 @@ export const page = {
     heading: 'Cómo pagar',
     text: 'Envía {{amount}} directamente a {{lenderName}}.',
     link: 'Pagar con {{methodName}}',
-    methods: {
-      bank_transfer: 'Transferencia bancaria',
-      paypal: 'PayPal',
-      venmo: 'Venmo',
-      cash_app: 'Cash App',
-      revolut: 'Revolut',
-      upi: 'UPI',
-      other: 'Otra forma',
-    },
+    methods: getMessageTexts('es').email.paymentMethods,
     details: {
       accountHolder: 'Titular',
       iban: 'IBAN',

@@ -1,5 +1,6 @@
 import {
   buildImportBatch,
+  EMPTY_IMPORT_PREVIEW,
   getDebtFields,
   type ImportPreview,
   type ImportRow,
@@ -61,19 +62,7 @@ export function restorePreview({
     return { ...debt, rowNumber: index + 1, debtorName: name, email, phone };
   });
 
-  return {
-    format: 'table',
-    questions: [],
-    rows,
-    problems: [],
-    warnings: [],
-    ignoredRowNumbers: [],
-    columns: [],
-    sheets: [],
-    sheet: null,
-    netBalances: [],
-    isProposal: false,
-  };
+  return { ...EMPTY_IMPORT_PREVIEW, rows };
 }
 
 /**

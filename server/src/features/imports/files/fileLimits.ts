@@ -58,7 +58,7 @@ async function exceedsUnpackedLimits(file: Buffer): Promise<boolean> {
       return true;
     }
     for await (const chunk of await archive.openReadStreamPromise(entry)) {
-      inflatedBytes += chunk.length;
+      inflatedBytes += (chunk as Buffer).length;
       if (inflatedBytes > MAX_UNPACKED_BYTES) {
         return true;
       }

@@ -14,7 +14,9 @@ export function isZipArchive(file: Buffer): boolean {
   return file.toString('latin1', 0, ZIP_SIGNATURE.length) === ZIP_SIGNATURE;
 }
 
-function convertToCell(value: unknown): Cell {
+type CellValue = string | number | boolean | Date | null;
+
+function convertToCell(value: CellValue): Cell {
   if (typeof value === 'number') {
     return Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT));
   }
@@ -27,7 +29,7 @@ function convertToCell(value: unknown): Cell {
     .trim();
 }
 
-function buildSheet(name: string | null, rowValues: unknown[][]): Sheet {
+function buildSheet(name: string | null, rowValues: CellValue[][]): Sheet {
   checkSheetSize(rowValues);
 
   const rows = rowValues

@@ -49,7 +49,7 @@ function getCellsByField(cells: Cell[], fields: ColumnFields): Record<ImportFiel
     const isPlaceholder = !TEXT_FIELDS.includes(field) && PLACEHOLDER_PATTERN.test(String(cell));
     return [field, isPlaceholder ? '' : cell];
   });
-  return Object.fromEntries(entries);
+  return Object.fromEntries(entries) as Record<ImportField, Cell>;
 }
 
 /** Omits total rows and repetitions of the header. */
