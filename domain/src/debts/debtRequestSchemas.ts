@@ -89,6 +89,11 @@ export type DismissDisputeRequest = z.infer<typeof dismissDisputeSchema>;
 
 export const releaseRemindersSchema = z.object({
   debtIds: z.array(idSchema).min(1).max(MAX_BATCH_ITEM_COUNT),
+  deferredDebtIds: z
+    .array(idSchema)
+    .max(MAX_BATCH_ITEM_COUNT)
+    .optional()
+    .describe('The debtIds whose first reminder is scheduled in the send window, not sent at once'),
   submittedAt: submittedAtSchema,
 });
 export type ReleaseRemindersRequest = z.infer<typeof releaseRemindersSchema>;

@@ -2,6 +2,7 @@ import { queueReminder, recomputeNextReminder, scheduleReminderAt } from './remi
 import { isInSendWindow, moveIntoSendWindow } from './sendWindow';
 import type { Instant } from '../dates/calendarDate';
 import { addMilliseconds, DAY_MS, getElapsedMs, MINUTE_MS } from '../dates/instants';
+import type { ReleaseRemindersRequest } from '../debts/debtRequestSchemas';
 import type { Debt } from '../debts/debtSchemas';
 import type { Changes } from '../rules/changes';
 import type { RuleContext } from '../rules/ruleContext';
@@ -47,9 +48,10 @@ export function startFirstReminder(
 /** Ends the holds that `holdFirstReminder` has set on `debts`. */
 export function applyReminderRelease(
   debts: Debt[],
-  submittedAt: Instant | undefined,
+  { submittedAt, deferredDebtIds }: Omit<ReleaseRemindersRequest, 'debtIds'>,
   context: RuleContext,
 ): Changes {
+  const deferredIds = new Set(deferredDebtIds);
   const updatedDebts = debts
     .filter((debt) => debt.syncHoldUntil !== null)
     .map((heldDebt) => {
@@ -57,7 +59,8 @@ export function applyReminderRelease(
         { ...heldDebt, syncHoldUntil: null, nextReminderAt: null },
         context,
       );
-      return debt.intervalStartAt ? debt : startFirstReminder(debt, submittedAt, context);
+      const followsSchedule = debt.intervalStartAt !== null || deferredIds.has(debt.id);
+      return followsSchedule ? debt : startFirstReminder(debt, submittedAt, context);
     });
   return { updatedDebts };
 }

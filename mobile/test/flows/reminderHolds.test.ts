@@ -120,6 +120,28 @@ describe('the first reminder of a debt with further queued changes', () => {
   );
 });
 
+it("sends one email for a debtor's debts if an edit is queued after startReminders", async () => {
+  const lender = await createLender();
+  const { id: debtorId, email } = await lender.createDebtor();
+  const device = await createDevice(lender);
+  const runtime = await startTestRuntime(device);
+  await runtime.synchronize();
+  device.network.disconnect();
+  const creations = [2500, 1000].map((amountMinor) =>
+    buildDebtCreation({ debtorId, amountMinor, channels: [], remindersPaused: true }),
+  );
+  const items = creations.map(({ recordId: id }) => ({ id, debtorId, channel: 'email' }));
+  creations.forEach((creation) => runtime.enqueue(creation));
+  runtime.enqueue({ type: 'startReminders', recordId: device.services.generateUuid(), items });
+  runtime.enqueue({ type: 'updateDebt', recordId: items[1].id, fields: { amountMinor: 1200 } });
+
+  device.network.reconnect();
+  await runtime.synchronize();
+  await runDueJobs();
+
+  expect(await getEmailsTo(email)).toMatchObject([{ text: expect.stringContaining('€37.00') }]);
+});
+
 describe('a debt with only a queued photo', () => {
   it('is sent without the header Queued-Changes', async () => {
     const { device, runtime, recordId } = await queueDebtOffline();

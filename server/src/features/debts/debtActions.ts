@@ -85,10 +85,10 @@ export async function requestManualReminder(
 
 export async function releaseReminders(
   transaction: LenderTransaction,
-  { debtIds, submittedAt }: ReleaseRemindersRequest,
+  request: ReleaseRemindersRequest,
 ): Promise<void> {
-  const debts = await listDebtsById(transaction, debtIds);
-  await saveChanges(transaction, applyReminderRelease(debts, submittedAt, transaction));
+  const debts = await listDebtsById(transaction, request.debtIds);
+  await saveChanges(transaction, applyReminderRelease(debts, request, transaction));
 }
 
 export async function startReminders(

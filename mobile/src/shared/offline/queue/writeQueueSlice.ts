@@ -11,6 +11,8 @@ export interface ReminderHold {
   debtId: string;
   ownerId: string;
   submittedAt: Instant;
+  /** Whether the first email would have been sent at once, and not in the send window. */
+  isImmediate: boolean;
 }
 
 export interface WriteQueueState {
@@ -94,8 +96,16 @@ export const writeQueueSlice = createSlice({
     },
 
     remindersHeld(queue, { payload: holds }: PayloadAction<ReminderHold[]>) {
+      // A held edit must not defer the email of a held creation.
+      const immediateIds = new Set(
+        [...queue.reminderHolds, ...holds]
+          .filter(({ isImmediate }) => isImmediate)
+          .map(({ debtId }) => debtId),
+      );
       removeHolds(queue, holds);
-      queue.reminderHolds.push(...holds);
+      queue.reminderHolds.push(
+        ...holds.map((hold) => ({ ...hold, isImmediate: immediateIds.has(hold.debtId) })),
+      );
     },
     remindersReleased(queue, { payload: holds }: PayloadAction<ReminderHold[]>) {
       removeHolds(queue, holds);

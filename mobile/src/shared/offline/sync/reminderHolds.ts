@@ -44,7 +44,13 @@ export function holdReminders(write: QueuedWrite): AppThunk<boolean> {
     }
 
     const { ownerId, submittedAt } = write;
-    dispatch(remindersHeld(debts.map(({ id }) => ({ debtId: id, ownerId, submittedAt }))));
+    const holds = debts.map(({ id, deliveries }) => ({
+      debtId: id,
+      ownerId,
+      submittedAt,
+      isImmediate: deliveries.length > 0,
+    }));
+    dispatch(remindersHeld(holds));
     return true;
   };
 }
@@ -65,6 +71,7 @@ function selectReleasableHolds(state: RootState): ReminderHold[] {
 export function buildReleaseRequest(holds: ReminderHold[]): ApiRequest {
   const data: ReleaseRemindersRequest = {
     debtIds: holds.map(({ debtId }) => debtId),
+    deferredDebtIds: holds.filter(({ isImmediate }) => !isImmediate).map(({ debtId }) => debtId),
     submittedAt: holds
       .map(({ submittedAt }) => submittedAt)
       .sort()

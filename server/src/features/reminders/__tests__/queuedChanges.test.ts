@@ -52,6 +52,28 @@ it('sends once after two releases', async () => {
   expect(server.emails).toHaveLength(1);
 });
 
+it('sends at once after a release outside the send window', async () => {
+  const { server, releaseReminder } = await setUpHeldDebt();
+  await server.runJobsAt('2027-03-01T22:00:00Z');
+
+  await releaseReminder();
+
+  expect(server.emails).toHaveLength(1);
+});
+
+it.each([
+  ['2027-03-01T22:01:00Z', 0],
+  ['2027-03-02T10:00:00Z', 1],
+])('after a deferred release at 22:00, by %s has sent %i emails', async (time, emailCount) => {
+  const { server, lender, debt } = await setUpHeldDebt();
+  await server.runJobsAt('2027-03-01T22:00:00Z');
+
+  await lender.post('/debts/release-reminders', { debtIds: [debt.id], deferredDebtIds: [debt.id] });
+  await server.runJobsAt(time);
+
+  expect(server.emails).toHaveLength(emailCount);
+});
+
 it("ignores another lender's release", async () => {
   const { server, releaseReminder } = await setUpHeldDebt();
 
