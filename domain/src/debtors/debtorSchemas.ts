@@ -29,6 +29,12 @@ export const createDebtorSchema = debtorFieldsSchema
   .extend({ id: idSchema.optional() });
 export type CreateDebtorRequest = z.infer<typeof createDebtorSchema>;
 
+export const addressAdditionSchema = debtorFieldsSchema
+  .pick({ email: true, phone: true })
+  .partial()
+  .extend({ debtorId: idSchema });
+export type AddressAddition = z.infer<typeof addressAdditionSchema>;
+
 export const debtorSchema = debtorFieldsSchema.extend({
   id: idSchema,
   ownerId: idSchema,

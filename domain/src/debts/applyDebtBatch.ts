@@ -1,6 +1,7 @@
 import { applyDebtCreation } from './applyDebtCreation';
 import type { CreateDebtBatchRequest } from './debtRequestSchemas';
 import { throwNotFound } from '../api/ApiError';
+import { addMissingAddresses } from '../debtors/addMissingAddresses';
 import { buildDebtor } from '../debtors/debtorRules';
 import type { Debtor } from '../debtors/debtorSchemas';
 import { type Changes, mergeChanges } from '../rules/changes';
@@ -19,7 +20,13 @@ export function getBatchId(context: RuleContext): string {
 /** Creates all of the request's debtors and debts, or throws. */
 export function applyDebtBatch(
   records: BatchRecords,
-  { debtors = [], debts, groupTitle, receiptId }: CreateDebtBatchRequest & { receiptId?: string },
+  {
+    debtors = [],
+    debts,
+    groupTitle,
+    addedAddresses = [],
+    receiptId,
+  }: CreateDebtBatchRequest & { receiptId?: string },
   context: RuleContext,
 ): Changes {
   const newDebtors = debtors.map((request, index) =>
@@ -28,8 +35,9 @@ export function applyDebtBatch(
       context,
     ),
   );
+  const updatedDebtors = addMissingAddresses(records.debtors, addedAddresses);
   const debtorsById = new Map(
-    [...records.debtors, ...newDebtors].map((debtor) => [debtor.id, debtor]),
+    [...records.debtors, ...updatedDebtors, ...newDebtors].map((debtor) => [debtor.id, debtor]),
   );
   const sharedValues = {
     batchId: getBatchId(context),
@@ -47,5 +55,5 @@ export function applyDebtBatch(
       context,
     );
   });
-  return mergeChanges([{ newDebtors }, ...debtChanges]);
+  return mergeChanges([{ newDebtors, updatedDebtors }, ...debtChanges]);
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { debtFieldsSchema, debtSchema } from './debtSchemas';
 import { calendarDateSchema, instantSchema } from '../dates/calendarDate';
-import { createDebtorSchema, debtorSchema } from '../debtors/debtorSchemas';
+import { addressAdditionSchema, createDebtorSchema, debtorSchema } from '../debtors/debtorSchemas';
 import { recurrenceSchema } from '../recurrence/cycleDates';
 import { channelSchema } from '../reminders/reminderSettings';
 import { lenderMessageSchema, rejectionReasonSchema } from '../replies/replySchemas';
@@ -42,6 +42,11 @@ export const createDebtBatchSchema = z.object({
   debtors: z.array(createDebtorSchema).max(MAX_BATCH_ITEM_COUNT).optional(),
   debts: z.array(createDebtSchema).min(1).max(MAX_BATCH_ITEM_COUNT),
   groupTitle: debtFieldsSchema.shape.title.optional(),
+  addedAddresses: z
+    .array(addressAdditionSchema)
+    .max(MAX_BATCH_ITEM_COUNT)
+    .optional()
+    .describe('For existing debtors of debts. An address that a debtor already has is kept.'),
 });
 export type CreateDebtBatchRequest = z.infer<typeof createDebtBatchSchema>;
 

@@ -1,7 +1,7 @@
 import type { ImportRow } from './importSchemas';
 import { ADDRESS_FIELD_NAMES, type ImportDebtor, type ReviewedRow } from './reviewImportRows';
 import { addDays, type CalendarDate } from '../dates/calendarDate';
-import type { CreateDebtorRequest, UpdateDebtorRequest } from '../debtors/debtorSchemas';
+import type { AddressAddition, CreateDebtorRequest } from '../debtors/debtorSchemas';
 import { DEFAULT_REMINDER_INTERVAL_DAYS, DEFAULT_TERM_DAYS } from '../debts/debtDefaults';
 import type { CreateDebtBatchRequest, CreateDebtRequest } from '../debts/debtRequestSchemas';
 import type { DebtFields } from '../debts/debtSchemas';
@@ -26,6 +26,20 @@ export function getImportedDates(
   const earliestDate = row.loanDate ?? row.startDate ?? dueDate;
   const isOlderLoan = earliestDate < startDate && earliestDate <= today;
   return { loanDate: isOlderLoan ? earliestDate : null, startDate, dueDate };
+}
+
+/** Lists the addresses that the file adds to existing debtors. */
+function listAddedAddresses(selectedRows: readonly ReviewedRow[]): AddressAddition[] {
+  const debtors = new Set(selectedRows.map(({ debtor }) => debtor));
+
+  return [...debtors].flatMap(({ existingDebtor, ...debtor }) => {
+    const fieldNames = ADDRESS_FIELD_NAMES.filter(
+      (name) => debtor[name] && !existingDebtor?.[name],
+    );
+    return existingDebtor && fieldNames.length > 0
+      ? [{ debtorId: existingDebtor.id, ...pickFields(debtor, fieldNames) }]
+      : [];
+  });
 }
 
 /** Builds the body of `POST /debts/batch`. No reminder is sent for its debts. */
@@ -65,21 +79,5 @@ export function buildImportBatch(
     email,
     phone,
   }));
-  return { debtors, debts };
-}
-
-/** Lists the addresses that the file adds to existing debtors, which a batch cannot edit. */
-export function listAddedAddresses(
-  selectedRows: readonly ReviewedRow[],
-): { debtorId: string; request: UpdateDebtorRequest }[] {
-  const debtors = new Set(selectedRows.map(({ debtor }) => debtor));
-
-  return [...debtors].flatMap(({ existingDebtor, ...debtor }) => {
-    const fieldNames = ADDRESS_FIELD_NAMES.filter(
-      (name) => debtor[name] && !existingDebtor?.[name],
-    );
-    return existingDebtor && fieldNames.length > 0
-      ? [{ debtorId: existingDebtor.id, request: pickFields(debtor, fieldNames) }]
-      : [];
-  });
+  return { debtors, debts, addedAddresses: listAddedAddresses(selectedRows) };
 }

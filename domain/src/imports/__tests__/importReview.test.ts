@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import type { Debtor } from '../../debtors/debtorSchemas';
 import { findDebtViolations } from '../../debts/debtRules';
 import type { Debt } from '../../debts/debtSchemas';
-import { buildImportBatch, listAddedAddresses } from '../buildImportBatch';
+import { buildImportBatch } from '../buildImportBatch';
 import type { ImportRow } from '../importSchemas';
 import { reviewImportRows } from '../reviewImportRows';
 
@@ -128,7 +128,7 @@ it('lists the addresses that rows add to an existing debtor', () => {
     { debtorName: 'Ben', email: 'ben@example.com' },
   );
 
-  expect(listAddedAddresses(rows)).toEqual([
-    { debtorId: 'ana', request: { phone: '+442079460123' } },
+  expect(buildImportBatch(rows, TIME, () => 'new').addedAddresses).toEqual([
+    { debtorId: 'ana', phone: '+442079460123' },
   ]);
 });

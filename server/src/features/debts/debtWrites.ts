@@ -54,8 +54,11 @@ export async function createDebtBatch(
   const changes = applyDebtBatch({ debtors, openDebtCount }, request, transaction);
   await saveChanges(transaction, changes);
 
-  const { newDebtors = [], newDebts = [] } = changes;
-  return { id: getBatchId(transaction), debtors: [...newDebtors, ...debtors], debts: newDebts };
+  const { newDebtors = [], updatedDebtors = [], newDebts = [] } = changes;
+  const debtorsById = new Map(
+    [...newDebtors, ...debtors, ...updatedDebtors].map((debtor) => [debtor.id, debtor]),
+  );
+  return { id: getBatchId(transaction), debtors: [...debtorsById.values()], debts: newDebts };
 }
 
 export async function findDebtBatch(scope: OwnerScope, id: string): Promise<DebtBatch | undefined> {

@@ -8,12 +8,7 @@ import { useServices } from '../../../shared/services/useServices';
 import { useAppDispatch } from '../../../shared/store/storeHooks';
 import { showToast } from '../../../shared/ui/feedback/showToast';
 import { usePlanCheck } from '../../plans/hooks/usePlanCheck';
-import {
-  buildAddressWrites,
-  buildImportWrite,
-  type ImportWrite,
-  restoreIds,
-} from '../model/importWrites';
+import { buildImportWrite, type ImportWrite, restoreIds } from '../model/importWrites';
 
 /** Returns a function that queues `rows` and returns the new debts' ids, or undefined if it cannot. */
 export function useSaveImport(
@@ -32,7 +27,7 @@ export function useSaveImport(
       return undefined;
     }
 
-    if (!dispatch(enqueueWrite(write, refusedWrite?.idempotencyKey, buildAddressWrites(rows)))) {
+    if (!dispatch(enqueueWrite(write, refusedWrite?.idempotencyKey))) {
       showToast({ tone: 'error', message: t('imports.review.tooLarge') });
       return undefined;
     }

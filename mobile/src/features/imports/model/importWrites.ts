@@ -4,14 +4,12 @@ import {
   getDebtFields,
   type ImportPreview,
   type ImportRow,
-  listAddedAddresses,
-  pickFields,
   type ReviewedRow,
   type RuleContext,
 } from '@dueleaf/domain';
 
 import { getRecord } from '../../../shared/offline/account/account';
-import type { Write, WriteOfType } from '../../../shared/offline/queue/writes';
+import type { WriteOfType } from '../../../shared/offline/queue/writes';
 
 export type ImportWrite = WriteOfType<'createDebtBatch'>;
 
@@ -20,10 +18,8 @@ export function buildImportWrite(
   context: RuleContext,
   createId: () => string,
 ): ImportWrite {
-  const { debtors, debts } = buildImportBatch(selectedRows, context, createId);
-  const existingDebtors = new Set(
-    selectedRows.flatMap(({ debtor }) => debtor.existingDebtor ?? []),
-  );
+  const { debtors, debts, addedAddresses } = buildImportBatch(selectedRows, context, createId);
+  const selectedDebtors = new Set(selectedRows.map(({ debtor }) => debtor));
 
   return {
     type: 'createDebtBatch',
@@ -32,20 +28,11 @@ export function buildImportWrite(
     debtors,
     // Omits each debt's `submittedAt`, which the queue stores once for the write.
     debts: debts.map((debt) => ({ id: debt.id, ...getDebtFields(debt) })),
-    existingDebtors: Array.from(existingDebtors, (debtor) =>
-      pickFields(debtor, ['id', 'name', 'email', 'phone']),
+    addedAddresses,
+    existingDebtors: [...selectedDebtors].flatMap(({ existingDebtor, ...fields }) =>
+      existingDebtor ? [{ id: existingDebtor.id, ...fields }] : [],
     ),
   };
-}
-
-/** Builds the edits that give existing debtors the addresses which they lack. */
-export function buildAddressWrites(selectedRows: readonly ReviewedRow[]): Write[] {
-  return listAddedAddresses(selectedRows).map(({ debtorId, request }) => ({
-    type: 'updateDebtor',
-    recordId: debtorId,
-    fields: request,
-    expected: Object.fromEntries(Object.keys(request).map((fieldName) => [fieldName, null])),
-  }));
 }
 
 /** Returns the debts of a refused `write` as rows. `rowNumber` is the debt's index plus 1. */

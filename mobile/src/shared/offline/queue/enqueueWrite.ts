@@ -3,7 +3,7 @@ import { getLocalDate } from '@dueleaf/domain';
 import { selectFoldedKeys } from './queueSelectors';
 import { writeEnqueued } from './writeQueueSlice';
 import type { QueuedWrite, Write } from './writes';
-import type { AppThunk } from '../../store/rootState';
+import type { AppThunk, RootState } from '../../store/rootState';
 import { selectAccount, selectTimeZone } from '../account/accountSelectors';
 import { getStoredByteCount, MAX_STORED_VALUE_BYTES } from '../cache/storedSize';
 import { localDateObserved } from '../sync/syncStatusSlice';
@@ -12,50 +12,36 @@ import { summarizeRecord } from '../writeTypes/writeTypes';
 /** Leaves space for the refusal code that each write may gain. */
 const MAX_QUEUE_BYTES = MAX_STORED_VALUE_BYTES * 0.85;
 
+/** Returns the unused size of the queue. The write with `replacedKey` is not counted. */
+export function selectFreeByteCount(state: RootState, replacedKey?: string): number {
+  return state.writeQueue.writes
+    .filter(({ idempotencyKey }) => idempotencyKey !== replacedKey)
+    .reduce((byteCount, write) => byteCount - getStoredByteCount(write), MAX_QUEUE_BYTES);
+}
+
 /**
  * Adds `write` to the queue, in place of the refused write with `replacedKey` if one is given.
- * `precedingWrites` are added before it, in the same action.
  * Returns false, and changes nothing, when the queue has reached its storage limit.
  */
-export function enqueueWrite(
-  write: Write,
-  replacedKey?: string,
-  precedingWrites: readonly Write[] = [],
-): AppThunk<boolean> {
+export function enqueueWrite(write: Write, replacedKey?: string): AppThunk<boolean> {
   return (dispatch, getState, { services }) => {
     const account = selectAccount(getState());
+    const queuedWrite: QueuedWrite = {
+      ...write,
+      idempotencyKey: services.generateUuid(),
+      ownerId: account.user.id,
+      submittedAt: services.clock.getNow().toISOString(),
+      ...summarizeRecord(write, account),
+      status: 'pending',
+    };
 
-    function buildQueuedWrite(item: Write): QueuedWrite {
-      return {
-        ...item,
-        idempotencyKey: services.generateUuid(),
-        ownerId: account.user.id,
-        submittedAt: services.clock.getNow().toISOString(),
-        ...summarizeRecord(item, account),
-        status: 'pending',
-      };
-    }
-
-    const queuedPrecedingWrites = precedingWrites.map(buildQueuedWrite);
-    const queuedWrite = buildQueuedWrite(write);
-
-    const byteCount = [...getState().writeQueue.writes, ...queuedPrecedingWrites, queuedWrite]
-      .filter(({ idempotencyKey }) => idempotencyKey !== replacedKey)
-      .reduce((sum, item) => sum + getStoredByteCount(item), 0);
-    if (byteCount > MAX_QUEUE_BYTES) {
+    if (getStoredByteCount(queuedWrite) > selectFreeByteCount(getState(), replacedKey)) {
       return false;
     }
 
     dispatch(localDateObserved(getLocalDate(queuedWrite.submittedAt, selectTimeZone(getState()))));
     const foldedKeys = selectFoldedKeys(getState(), replacedKey);
-    dispatch(
-      writeEnqueued({
-        write: queuedWrite,
-        precedingWrites: queuedPrecedingWrites,
-        replacedKey,
-        foldedKeys,
-      }),
-    );
+    dispatch(writeEnqueued({ write: queuedWrite, replacedKey, foldedKeys }));
     return true;
   };
 }

@@ -23,7 +23,6 @@ export interface WriteQueueState {
 
 interface Submission {
   write: QueuedWrite;
-  precedingWrites?: QueuedWrite[];
   /** The refused write that `write` corrects. Its dependents move behind `write`. */
   replacedKey?: string;
   /** The dependents that `write` includes, which are removed. */
@@ -50,14 +49,13 @@ export const writeQueueSlice = createSlice({
   initialState,
   reducers: {
     writeEnqueued(queue, action: PayloadAction<Submission>) {
-      const { write, precedingWrites = [], replacedKey, foldedKeys = [] } = action.payload;
+      const { write, replacedKey, foldedKeys = [] } = action.payload;
       const replacedWrite = replacedKey ? findWrite(queue, replacedKey) : undefined;
       const dependents = replacedWrite ? findDependentWrites(queue.writes, [replacedWrite]) : [];
       if (replacedWrite) {
         removeWrites(queue, [replacedWrite, ...dependents]);
       }
       queue.writes.push(
-        ...precedingWrites,
         write,
         ...dependents.filter(({ idempotencyKey }) => !foldedKeys.includes(idempotencyKey)),
       );

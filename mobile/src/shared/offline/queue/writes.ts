@@ -1,4 +1,5 @@
 import type {
+  AddressAddition,
   Balance,
   BillSplit,
   CreateDebtorRequest,
@@ -84,6 +85,7 @@ export type Write = { recordId: string } & (
   | ({
       type: 'createDebtBatch';
       source: BatchSource;
+      addedAddresses?: AddressAddition[];
       /** Not sent. Lets a refused import create a debtor again who was deleted meanwhile. */
       existingDebtors?: BatchContent['debtors'];
     } & BatchContent)

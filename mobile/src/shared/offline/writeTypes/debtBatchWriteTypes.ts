@@ -29,7 +29,13 @@ function getBatchIds({ debtors = [], debts }: BatchContent): WriteIds {
 
 function buildBatchRequest(write: SubmittedBatch): CreateDebtBatchRequest {
   const { debtors, debts, groupTitle, submittedAt } = write;
-  return { debts: debts.map((debt) => ({ ...debt, submittedAt })), debtors, groupTitle };
+  const addedAddresses = write.type === 'createDebtBatch' ? write.addedAddresses : undefined;
+  return {
+    debts: debts.map((debt) => ({ ...debt, submittedAt })),
+    debtors,
+    groupTitle,
+    addedAddresses,
+  };
 }
 
 function applyBatch(write: SubmittedBatch, account: Account, context: RuleContext): Changes {

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { buildDebtRequest } from '../../../../test/factories';
-import { setUpDebt, setUpLender } from '../../../../test/fixtures';
+import { setUpDebt, setUpDebtor, setUpLender } from '../../../../test/fixtures';
 import { fetchAllItems, fetchBalances } from '../../../../test/queries';
 
 /** Each debt has a new debtor. */
@@ -75,4 +75,35 @@ it('answers a repeated request with the stored debts', async () => {
     { groupTitle: 'Trip' },
     { groupTitle: 'Trip' },
   ]);
+});
+
+describe('addedAddresses', () => {
+  async function sendBatch({ storedEmail, debtFields = {} }) {
+    const { lender, debtor } = await setUpDebtor();
+    await lender.patch(`/debtors/${debtor.id}`, { email: storedEmail });
+
+    await lender.post('/debts/batch', {
+      debts: [buildDebtRequest(debtor.id, debtFields)],
+      addedAddresses: [{ debtorId: debtor.id, email: 'new@example.com' }],
+    });
+    return fetchAllItems(lender, '/debtors');
+  }
+
+  it('sets a missing email', async () => {
+    const debtors = await sendBatch({ storedEmail: null });
+
+    expect(debtors).toMatchObject([{ email: 'new@example.com' }]);
+  });
+
+  it('keeps a stored email', async () => {
+    const debtors = await sendBatch({ storedEmail: 'old@example.com' });
+
+    expect(debtors).toMatchObject([{ email: 'old@example.com' }]);
+  });
+
+  it('is not stored if a debt is refused', async () => {
+    const debtors = await sendBatch({ storedEmail: null, debtFields: { dueDate: '2027-01-01' } });
+
+    expect(debtors).toMatchObject([{ email: null }]);
+  });
 });
