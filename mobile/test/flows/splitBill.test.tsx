@@ -92,6 +92,21 @@ describe('splitting a bill without a photo', () => {
     await expectText('1 person gets an email right away.');
   });
 
+  it('starts with the tone of the latest debt', async () => {
+    const { lender, debtors } = await createLenderWithDebtors();
+    await lender.createDebt({ debtorId: debtors[0].id, reminderTone: 'firm' });
+    await launchApp(lender);
+    await expectText('€50.00');
+    await pressButton('Split a bill');
+    await enterText('Total', '90');
+    await addParticipants(['Ben Okoro']);
+    await pressButton('Review debts');
+
+    await pressButton('Save 1 debt');
+
+    await expectItems(lender, '/debts', [{ reminderTone: 'firm' }, { reminderTone: 'firm' }]);
+  });
+
   it('adjusts the debt of a person who was added by name', async () => {
     await launchOnSplit();
     await pressButton('Add people');

@@ -4,13 +4,17 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../../shared/i18n/useFormatters';
 import type { StackParams } from '../../../shared/navigation/routeParams';
-import { selectAccount } from '../../../shared/offline/account/accountSelectors';
+import {
+  selectAccount,
+  selectDebtsByDebtor,
+} from '../../../shared/offline/account/accountSelectors';
 import { useRuleContext } from '../../../shared/offline/account/useRuleContext';
 import { useRefusedWrite } from '../../../shared/offline/queue/useRefusedWrite';
 import type { QueuedWrite } from '../../../shared/offline/queue/writes';
 import { useServices } from '../../../shared/services/useServices';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { useLocalTime } from '../../../shared/time/useLocalTime';
+import { selectLastTone } from '../../debts/model/reminderChoice';
 import { createDrafts, type DraftDebt } from '../model/draftDebts';
 import { createSplitState, findSplitDebtor, type SplitState } from '../model/splitState';
 import {
@@ -40,15 +44,17 @@ export function useSplitFlow({ refusedKey, startsWithScan }: StackParams['Split'
   const { formatDay } = useFormatters();
   const getRuleContext = useRuleContext();
   const { debtors, user } = useAppSelector(selectAccount);
+  const debtsByDebtorId = useAppSelector(selectDebtsByDebtor);
+  const lastTone = useAppSelector(selectLastTone);
   const queuedWrite = useRefusedWrite(refusedKey);
   const refusedWrite = queuedWrite && isSplitWrite(queuedWrite) ? queuedWrite : undefined;
 
   const [state, setState] = useState((): SplitState => {
     if (refusedWrite) {
-      return restoreSplitState(refusedWrite, debtors, getRuleContext());
+      return restoreSplitState(refusedWrite, { debtors, debtsByDebtorId }, getRuleContext());
     }
     const step = startsWithScan ? 'capture' : 'split';
-    return { ...createSplitState(today, user.homeCurrency), step };
+    return { ...createSplitState(today, user.homeCurrency, lastTone), step };
   });
 
   const defaultTitle = t('splits.defaultTitle', { date: formatDay(today) });
@@ -66,7 +72,7 @@ export function useSplitFlow({ refusedKey, startsWithScan }: StackParams['Split'
   }
 
   function getDrafts(): DraftDebt[] {
-    return createDrafts(titledState, debtors, getRuleContext());
+    return createDrafts(titledState, { debtors, debtsByDebtorId }, getRuleContext());
   }
 
   return {

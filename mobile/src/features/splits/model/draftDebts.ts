@@ -1,8 +1,10 @@
 import {
   buildDebt,
   computeShares,
+  type Debt,
   type DebtFields,
   type Debtor,
+  isRemindedByLender,
   pickFields,
   type RuleContext,
   startFirstReminder,
@@ -13,9 +15,12 @@ import { getChangedFields } from '../../../shared/forms/getChangedFields';
 import type { Account } from '../../../shared/offline/account/account';
 import { advanceDates, getDefaultDebtFields } from '../../debts/model/debtFormValues';
 import {
+  getAutomaticChoice,
+  getInitialChoice,
   listUsableChannels,
   REMINDED_BY_LENDER,
   type ReminderChoice,
+  type ReminderSender,
 } from '../../debts/model/reminderChoice';
 
 export interface DraftDebt {
@@ -26,15 +31,24 @@ export interface DraftDebt {
   debtor: Debtor | undefined;
 }
 
+export interface DraftRecords {
+  debtors: Account['debtors'];
+  /** Each list is sorted newest first. */
+  debtsByDebtorId: Partial<Record<string, Debt[]>>;
+}
+
 function getReminderChoice(
   { sender }: GroupSettings,
   debtor: Debtor | undefined,
+  latestDebt: Debt | undefined,
   context: RuleContext,
 ): ReminderChoice {
-  const canEmail = debtor && listUsableChannels(debtor, context).includes('email');
-  return sender === 'dueleaf' && canEmail
-    ? { channels: ['email'], remindersPaused: false }
-    : REMINDED_BY_LENDER;
+  if (sender === 'lender' || !debtor || !listUsableChannels(debtor, context).includes('email')) {
+    return REMINDED_BY_LENDER;
+  }
+  return sender === 'dueleaf'
+    ? getAutomaticChoice(debtor, context)
+    : getInitialChoice(debtor, latestDebt, context);
 }
 
 /**
@@ -43,7 +57,7 @@ function getReminderChoice(
  */
 export function createDrafts(
   state: SplitState,
-  debtors: Account['debtors'],
+  { debtors, debtsByDebtorId }: DraftRecords,
   context: RuleContext,
 ): DraftDebt[] {
   const { split, settings, editsByDebtorId } = state;
@@ -57,14 +71,24 @@ export function createDrafts(
       edit?.share.amountMinor === shareMinor && edit.share.currency === currency;
     const fields = {
       ...getDefaultDebtFields(context.today, currency),
-      ...pickFields(settings, ['title', 'startDate', 'dueDate', 'reminderIntervalDays']),
-      ...getReminderChoice(settings, debtor, context),
+      ...pickFields(settings, [
+        'title',
+        'startDate',
+        'dueDate',
+        'reminderIntervalDays',
+        'reminderTone',
+      ]),
+      ...getReminderChoice(settings, debtor, debtsByDebtorId[debtorId]?.[0], context),
       ...edit?.fields,
       debtorId,
       amountMinor: isShareUnchanged ? (edit.fields.amountMinor ?? shareMinor) : shareMinor,
     };
     return { fields: advanceDates(fields, context.today), shareMinor, debtor };
   });
+}
+
+export function getGroupSender(debts: DebtFields[]): ReminderSender {
+  return debts.every(isRemindedByLender) ? 'lender' : 'dueleaf';
 }
 
 /** Adds the differences between `editedFields` and `draft` to the edit of its debtor. */

@@ -6,6 +6,7 @@ import {
   type Currency,
   type DebtFields,
   type Debtor,
+  type ReminderTone,
 } from '@dueleaf/domain';
 
 import { hasFigures } from './splitEdits';
@@ -19,9 +20,10 @@ export type SplitStepName = 'capture' | 'split' | 'review';
 /** The values that apply to every debt of a split, unless its `DraftEdit` replaces them. */
 export interface GroupSettings extends Pick<
   DebtFields,
-  'title' | 'startDate' | 'dueDate' | 'reminderIntervalDays'
+  'title' | 'startDate' | 'dueDate' | 'reminderIntervalDays' | 'reminderTone'
 > {
-  sender: ReminderSender;
+  /** Until the lender chooses, each debtor has the sender with which the debt editor starts. */
+  sender?: ReminderSender;
 }
 
 /** What the lender changed for one debtor. */
@@ -45,13 +47,17 @@ export interface SplitState {
   editsByDebtorId: Record<string, DraftEdit>;
 }
 
-export function createSplitState(today: CalendarDate, currency: Currency): SplitState {
+export function createSplitState(
+  today: CalendarDate,
+  currency: Currency,
+  reminderTone: ReminderTone,
+): SplitState {
   const { title, startDate, dueDate, reminderIntervalDays } = getDefaultDebtFields(today, currency);
   return {
     step: 'split',
     split: createEmptySplit(currency),
     newDebtors: [],
-    settings: { title, startDate, dueDate, reminderIntervalDays, sender: 'dueleaf' },
+    settings: { title, startDate, dueDate, reminderIntervalDays, reminderTone },
     editsByDebtorId: {},
   };
 }

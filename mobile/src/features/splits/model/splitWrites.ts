@@ -5,16 +5,20 @@ import {
   type Currency,
   getDebtFields,
   getSplitTotalMinor,
-  isRemindedByLender,
   pickFields,
   type ReceiptContent,
   type RuleContext,
 } from '@dueleaf/domain';
 
-import { applyDraftEdit, createDrafts, type DraftDebt } from './draftDebts';
+import {
+  applyDraftEdit,
+  createDrafts,
+  type DraftDebt,
+  type DraftRecords,
+  getGroupSender,
+} from './draftDebts';
 import { addParticipants, applyReceipt } from './splitEdits';
 import type { SplitState } from './splitState';
-import type { Account } from '../../../shared/offline/account/account';
 import type { Write, WriteOfType } from '../../../shared/offline/queue/writes';
 import { advanceDates } from '../../debts/model/debtFormValues';
 
@@ -82,7 +86,7 @@ function inferSplit(write: SplitWrite, currency: Currency): BillSplit {
 /** Returns the state from which `createDrafts` reproduces the debts of `write`. */
 export function restoreSplitState(
   write: SplitWrite,
-  debtors: Account['debtors'],
+  records: DraftRecords,
   context: RuleContext,
 ): SplitState {
   const debts = write.debts.map((debt) => advanceDates(debt, context.today));
@@ -97,14 +101,14 @@ export function restoreSplitState(
     split: write.split ?? inferSplit(write, firstDebt.currency),
     newDebtors: (write.debtors ?? []).map((debtor) => buildDebtor(debtor, context)),
     settings: {
-      ...pickFields(firstDebt, ['startDate', 'dueDate', 'reminderIntervalDays']),
+      ...pickFields(firstDebt, ['startDate', 'dueDate', 'reminderIntervalDays', 'reminderTone']),
       title: write.groupTitle ?? firstDebt.title,
-      sender: debts.every(isRemindedByLender) ? 'lender' : 'dueleaf',
+      sender: getGroupSender(debts),
     },
     editsByDebtorId: {},
   };
 
-  return createDrafts(state, debtors, context).reduce((editedState, draft) => {
+  return createDrafts(state, records, context).reduce((editedState, draft) => {
     const debt = debts.find(({ debtorId }) => debtorId === draft.fields.debtorId);
     return applyDraftEdit(editedState, draft, getDebtFields({ ...draft.fields, ...debt }));
   }, state);

@@ -12,12 +12,15 @@ import { SenderField } from '../../../debts/components/editor/SenderField';
 import { advanceDates } from '../../../debts/model/debtFormValues';
 import { useFormListener } from '../../hooks/useFormListener';
 import type { SplitFlow } from '../../hooks/useSplitFlow';
+import { getGroupSender } from '../../model/draftDebts';
 import type { GroupSettings } from '../../model/splitState';
 
 export function GroupSettingsCard({ flow }: { flow: SplitFlow }): ReactNode {
   const { t } = useTranslation();
   const { today } = useLocalTime();
   const settings = advanceDates(flow.state.settings, today);
+  const selectedSender =
+    settings.sender ?? getGroupSender(flow.getDrafts().map(({ fields }) => fields));
   const titleForm = useForm({ defaultValues: { title: settings.title } });
 
   function updateSettings(changes: Partial<GroupSettings>): void {
@@ -42,8 +45,8 @@ export function GroupSettingsCard({ flow }: { flow: SplitFlow }): ReactNode {
         minimumDate={settings.startDate}
         onSelect={(dueDate) => updateSettings({ dueDate })}
       />
-      <SenderField value={settings.sender} onChange={(sender) => updateSettings({ sender })} />
-      {settings.sender === 'dueleaf' && (
+      <SenderField value={selectedSender} onChange={(sender) => updateSettings({ sender })} />
+      {selectedSender === 'dueleaf' && (
         <IntervalField
           label={t('reminders.interval')}
           value={settings.reminderIntervalDays}

@@ -24,6 +24,7 @@ const DEBTORS = {
     refusedChannels: [],
   },
 };
+const RECORDS = { debtors: DEBTORS, debtsByDebtorId: {} };
 const ITEM_SPLIT = {
   ...createEmptySplit('EUR'),
   mode: 'items',
@@ -34,19 +35,19 @@ const ITEM_SPLIT = {
     { id: '1', label: 'Pie', amountMinor: 600, participantIds: ['ben', LENDER_ID] },
   ],
 };
-const STATE = { ...createSplitState('2027-03-01', 'EUR'), split: ITEM_SPLIT };
+const STATE = { ...createSplitState('2027-03-01', 'EUR', 'friendly'), split: ITEM_SPLIT };
 
-function getDebts(state, debtors = DEBTORS) {
-  return createDrafts(state, debtors, CONTEXT).map((draft) => draft.fields);
+function getDebts(state, records = {}) {
+  return createDrafts(state, { ...RECORDS, ...records }, CONTEXT).map((draft) => draft.fields);
 }
 
 function editFirstDraft(fields) {
-  const [draft] = createDrafts(STATE, DEBTORS, CONTEXT);
+  const [draft] = createDrafts(STATE, RECORDS, CONTEXT);
   return applyDraftEdit(STATE, draft, { ...draft.fields, ...fields });
 }
 
 function buildWrite(state, refusedWrite?) {
-  const drafts = createDrafts(state, DEBTORS, CONTEXT);
+  const drafts = createDrafts(state, RECORDS, CONTEXT);
   return buildSplitWrite(state, drafts, { refusedWrite, generateUuid: () => 'new' });
 }
 
@@ -61,8 +62,21 @@ describe('the drafts of a split', () => {
   it('email no debtor who has opted out', () => {
     const debtors = { ...DEBTORS, ana: { ...DEBTORS.ana, optedOutChannels: ['email'] } };
 
-    expect(getDebts(STATE, debtors)[0].channels).toEqual([]);
+    expect(getDebts(STATE, { debtors })[0].channels).toEqual([]);
   });
+
+  it.each([
+    [undefined, []],
+    ['dueleaf', ['email']],
+  ])(
+    'with sender %s, have channels %j after a debt that the lender reminds',
+    (sender, channels) => {
+      const state = { ...STATE, settings: { ...STATE.settings, sender } };
+      const debtsByDebtorId = { ana: [{ channels: [], remindersPaused: true }] };
+
+      expect(getDebts(state, { debtsByDebtorId })[0].channels).toEqual(channels);
+    },
+  );
 
   it("keep one debtor's due date when the common one changes", () => {
     const state = editFirstDraft({ dueDate: '2027-05-01' });
@@ -83,13 +97,13 @@ describe('the drafts of a split', () => {
 
 describe('a refused split', () => {
   it('reopens with its mode, tip and assignments', () => {
-    expect(restoreSplitState(buildWrite(STATE), DEBTORS, CONTEXT).split).toEqual(ITEM_SPLIT);
+    expect(restoreSplitState(buildWrite(STATE), RECORDS, CONTEXT).split).toEqual(ITEM_SPLIT);
   });
 
   it("reopens with each debtor's edit", () => {
     const write = buildWrite(editFirstDraft({ amountMinor: 900, dueDate: '2027-05-01' }));
 
-    expect(getDebts(restoreSplitState(write, DEBTORS, CONTEXT))).toMatchObject([
+    expect(getDebts(restoreSplitState(write, RECORDS, CONTEXT))).toMatchObject([
       { amountMinor: 900, dueDate: '2027-05-01' },
       { amountMinor: 330, dueDate: '2027-03-15' },
     ]);
