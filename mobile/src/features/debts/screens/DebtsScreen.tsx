@@ -1,4 +1,4 @@
-import { type RouteProp, useNavigation } from '@react-navigation/native';
+import type { RouteProp } from '@react-navigation/native';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,12 +13,11 @@ import { AddButton } from '../../../shared/ui/controls/AddButton';
 import { FilterChips } from '../../../shared/ui/controls/FilterChips';
 import { SearchInput } from '../../../shared/ui/controls/SearchInput';
 import { SortButton } from '../../../shared/ui/controls/SortButton';
-import { SquareButton } from '../../../shared/ui/controls/SquareButton';
 import { NoResults } from '../../../shared/ui/feedback/NoResults';
-import { Header } from '../../../shared/ui/layout/Header';
 import { Screen } from '../../../shared/ui/layout/Screen';
 import { Column, Row } from '../../../shared/ui/Stack';
 import { DebtRow } from '../components/DebtRow';
+import { DebtsHeader } from '../components/DebtsHeader';
 import { OpenGroups } from '../components/groups/OpenGroups';
 import { NoDebts } from '../components/NoDebts';
 import { useAddDebt } from '../hooks/useAddDebt';
@@ -27,7 +26,6 @@ import { DEBT_ORDERS, type DebtOrder, sortDebts } from '../model/sortDebts';
 
 export function DebtsScreen({ route }: { route: RouteProp<TabParams, 'Debts'> }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { today } = useLocalTime();
   const addDebt = useAddDebt();
   const debts = useAppSelector(selectDebts);
@@ -51,27 +49,7 @@ export function DebtsScreen({ route }: { route: RouteProp<TabParams, 'Debts'> })
   useReturnedParam(route.params, (params) => applyFilter(params.filter));
 
   return (
-    <Screen
-      header={
-        <Header isTab title={t('common.tabs.Debts')}>
-          <SquareButton
-            icon="push-outline"
-            label={t('imports.open')}
-            onPress={() => navigation.navigate('Import', {})}
-          />
-          <SquareButton
-            icon="receipt-outline"
-            label={t('splits.start')}
-            onPress={() => navigation.navigate('Split', {})}
-          />
-          <SquareButton
-            icon="repeat-outline"
-            label={t('series.title')}
-            onPress={() => navigation.navigate('SeriesList')}
-          />
-        </Header>
-      }
-    >
+    <Screen header={<DebtsHeader />}>
       <RecordList
         items={matchingDebts}
         renderRow={(debt) => <DebtRow debt={debt} hasAttentionReason={filter === 'attention'} />}
