@@ -110,6 +110,18 @@ describe('saving', () => {
     );
   });
 
+  it('imports the first rows of a list that exceeds the write queue', async () => {
+    const rows = Array.from({ length: 250 }, (_, index) => `Ana,${index + 1},${'語'.repeat(2000)}`);
+    const lender = await createLender({ plan: 'pro' });
+    await launchOnImport(lender, ['Name,Amount,Notes', ...rows].join('\n'));
+    await readChosenFile();
+    await saveImport();
+
+    await pressButton(/^Import$/);
+
+    await expectText('100 debts imported');
+  });
+
   it('saves a refused batch again after its debtor was deleted', async () => {
     const lender = await createLender();
     const debtor = await lender.createDebtor();

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useDiscardGuard } from '../../../shared/forms/useDiscardGuard';
 import type { ScreenProps } from '../../../shared/navigation/routeParams';
 import { useRefusedWrite } from '../../../shared/offline/queue/useRefusedWrite';
+import { useSubmitWrite } from '../../../shared/offline/queue/useSubmitWrite';
 import { ColumnsStep } from '../components/columns/ColumnsStep';
 import { IMPORT_STEPS, type ImportStep } from '../components/ImportStepScreen';
 import { ImportReviewStep } from '../components/review/ImportReviewStep';
@@ -29,7 +30,7 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): Reac
 
   const preview = restoredPreview ?? file.content?.preview;
   const review = useImportReview(preview?.rows, selection);
-  const saveImport = useSaveImport(refusedWrite);
+  const submitWrite = useSubmitWrite();
   const exceedsPlan = review.newEntries.length > review.capacity;
 
   const steps = IMPORT_STEPS.filter((name) => name !== 'limit' || exceedsPlan);
@@ -41,16 +42,13 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): Reac
     previousStep && (() => setStep(previousStep)),
   );
 
-  function saveSelection(): void {
-    let importedDebtIds: string[] | undefined;
+  const saveImport = useSaveImport(refusedWrite, (write) => {
+    const importedDebtIds = write.debts.map(({ id }) => id);
     saveAndLeave(
-      () => {
-        importedDebtIds = saveImport(review.selectedEntries);
-        return importedDebtIds !== undefined;
-      },
+      () => submitWrite(write, refusedWrite?.idempotencyKey),
       () => navigation.replace('StartReminders', { importedDebtIds }),
     );
-  }
+  });
 
   if (currentStep === 'source' || !preview) {
     return <SourceStep file={file} pasteForm={pasteForm} onResume={() => setStep('columns')} />;
@@ -68,7 +66,7 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): Reac
           preview={preview}
           review={review}
           refusedWrite={refusedWrite}
-          onSave={saveSelection}
+          onSave={() => saveImport(review.selectedEntries)}
         />
       );
   }
