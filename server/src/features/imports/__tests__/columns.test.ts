@@ -62,3 +62,16 @@ it('does not take a name or a title for the label of a total row', async () => {
 
   expect(rows.map(({ debtorName }) => debtorName)).toEqual(['Total Fitness', 'Ana']);
 });
+
+it.each([
+  'Ana Total',
+  'Total Ana',
+  'Ana Ergebnis',
+  'Gesamtergebnis',
+  'Total (2 rows)',
+  'Summe 2027',
+])('ignores the total row "%s"', async (label) => {
+  const { rows } = await previewFile(`Name,Amount\nAna,5\nAna,7\n${label},12`);
+
+  expect(rows.map(({ amountMinor }) => amountMinor)).toEqual([500, 700]);
+});

@@ -1,8 +1,9 @@
 import { type ColumnFields, IMPORT_FIELDS, type ImportField } from '@dueleaf/domain';
 
 import type { Table } from './findTable';
-import { findHeaderMarker, normalizeHeader } from './headers';
-import { type Cell, getCell, isFilledCell, type SheetRow } from '../files/sheet';
+import { findHeaderMarker } from './headers';
+import { omitTotalRows } from './omitTotalRows';
+import { type Cell, isFilledCell, type SheetRow } from '../files/sheet';
 import { splitAmountCell } from '../values/amounts';
 
 /** A data row with its cells by field. A field without a column has a blank cell. */
@@ -16,32 +17,10 @@ export interface TableRecord extends Record<ImportField, Cell> {
   excessCells: Cell[];
 }
 
-const TOTAL_LABEL_PATTERN =
-  /^((grand |sub ?)?total(s|es)?|suma?|(gesamt|zwischen|end)?summe|gesamt(betrag)?|insgesamt)( (owed|due|amount|outstanding|balance|general|total|pendiente|offen))?$/;
-
 /** What people type in a cell to say that it has no value. */
 const PLACEHOLDER_PATTERN = /^([-–—?]+|#?n\/a)$/i;
 
 const TEXT_FIELDS: ImportField[] = ['debtorName', 'title', 'notes'];
-
-function isTotalLabel(cell: Cell): boolean {
-  const text = String(cell);
-  return (
-    /total|sum|gesamt/i.test(text) &&
-    TOTAL_LABEL_PATTERN.test(normalizeHeader(text.replace(findHeaderMarker(text) ?? '', '')))
-  );
-}
-
-/** A total row has a label instead of a name, and no status. */
-function isTotalRow(row: SheetRow, fields: ColumnFields): boolean {
-  if (isFilledCell(getCell(row, fields.indexOf('status')))) {
-    return false;
-  }
-  const nameCells = [fields.indexOf('firstName'), fields.indexOf('debtorName')]
-    .map((index) => getCell(row, index))
-    .filter(isFilledCell);
-  return nameCells.length > 0 ? nameCells.every(isTotalLabel) : row.cells.some(isTotalLabel);
-}
 
 function getCellsByField(cells: Cell[], fields: ColumnFields): Record<ImportField, Cell> {
   const entries = IMPORT_FIELDS.map((field) => {
@@ -78,7 +57,7 @@ export function listRecords({ header, dataRows }: Table, fields: ColumnFields): 
     };
   }
 
-  return dataRows
-    .filter((row) => row.cells.join() !== headerText && !isTotalRow(row, fields))
+  return omitTotalRows(dataRows, fields)
+    .filter((row) => row.cells.join() !== headerText)
     .map(buildRecord);
 }
