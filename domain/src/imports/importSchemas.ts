@@ -143,6 +143,7 @@ export const importPreviewSchema = z.object({
   columns: z.array(importColumnSchema).describe('Empty for a Splitwise export'),
   sheets: z.array(z.string()).describe('The values that the answer sheet accepts'),
   sheet: z.string().nullable().describe('The sheet that was read'),
+  isEncodingGuessed: z.boolean().describe('Letters outside ASCII may be wrong'),
   netBalances: z
     .array(balanceSchema.extend({ name: z.string() }))
     .describe('Splitwise: positive for a member who is owed money'),
@@ -160,6 +161,7 @@ export const EMPTY_IMPORT_PREVIEW: ImportPreview = {
   columns: [],
   sheets: [],
   sheet: null,
+  isEncodingGuessed: false,
   netBalances: [],
   isProposal: false,
 };

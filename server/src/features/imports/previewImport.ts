@@ -1,6 +1,6 @@
 import { ApiError, EMPTY_IMPORT_PREVIEW, type ImportPreview } from '@dueleaf/domain';
 
-import { readSheets } from './files/readSheets';
+import { hasLegacyEncoding, readSheets } from './files/readSheets';
 import type { Sheet } from './files/sheet';
 import type { ImportContext } from './importContext';
 import { previewSplitwise } from './splitwise/previewSplitwise';
@@ -46,7 +46,11 @@ function previewSheet(sheet: Sheet, context: ImportContext): Partial<ImportPrevi
 export async function previewImport(file: Buffer, context: ImportContext): Promise<ImportPreview> {
   const sheets = listImportableSheets(await readSheets(file));
   const sheetNames = sheets.flatMap(({ name }) => name ?? []);
-  const preview = { ...EMPTY_IMPORT_PREVIEW, sheets: sheetNames };
+  const preview = {
+    ...EMPTY_IMPORT_PREVIEW,
+    sheets: sheetNames,
+    isEncodingGuessed: hasLegacyEncoding(file),
+  };
 
   const sheet = selectSheet(sheets, context.answers.sheet);
   return sheet

@@ -29,7 +29,9 @@ const PURCHASE_TOKEN = 'dev-pro-purchase';
 const PNG_CONTENT = await createPng();
 
 async function createPathParameter({ server, lender, debt }: Account, { url }: Route) {
-  switch (/^\/([\w-]+)\/:/.exec(url)?.[1]) {
+  switch (/\/([\w-]+)\/:/.exec(url)?.[1]) {
+    case 'accounts':
+      return lender.id;
     case 'debts':
       return debt.id;
     case 'debtors':

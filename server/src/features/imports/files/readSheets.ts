@@ -1,3 +1,5 @@
+import { isUtf8 } from 'node:buffer';
+
 // Like `checkUnpackedSize`, this entry point reads the archive through its central directory.
 import readExcelFile from 'read-excel-file/universal';
 
@@ -12,6 +14,11 @@ const SIGNIFICANT_DIGIT_COUNT = 15;
 
 export function isZipArchive(file: Buffer): boolean {
   return file.toString('latin1', 0, ZIP_SIGNATURE.length) === ZIP_SIGNATURE;
+}
+
+/** Such an encoding cannot be identified with certainty. UTF-16 text has NUL bytes. */
+export function hasLegacyEncoding(file: Buffer): boolean {
+  return !isZipArchive(file) && !isUtf8(file) && !file.includes(0);
 }
 
 type CellValue = string | number | boolean | Date | null;

@@ -1,8 +1,9 @@
+import { isUtf8 } from 'node:buffer';
+
 import { ApiError } from '@dueleaf/domain';
+import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
-
-import { detectEncoding } from './detectEncoding';
 
 /** The comma is last, because names and amounts can also contain one in every row. */
 const SEPARATORS = ['\t', ';', '|', ','];
@@ -15,7 +16,8 @@ const SAMPLE_LINE_COUNT = 50;
 const OTHER_FORMAT_PATTERN = /\0|^\s*(%PDF-|\{\\rtf|(\[\s*)?\{\s*"|<(\?xml|!doctype|html|table))/i;
 
 function decodeText(file: Buffer): string {
-  const encoding = detectEncoding(file);
+  // chardet reports ISO-8859-1 for some UTF-8 files that have few non-ASCII characters.
+  const encoding = isUtf8(file) ? 'UTF-8' : String(chardet.detect(file));
   const text = iconv.encodingExists(encoding) ? iconv.decode(file, encoding) : null;
   if (text === null || OTHER_FORMAT_PATTERN.test(text)) {
     throw new ApiError('unsupported_media_type', 'file is neither CSV text nor an .xlsx workbook');

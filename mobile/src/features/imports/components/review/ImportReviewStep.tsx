@@ -80,6 +80,9 @@ export function ImportReviewStep({
             {count > 0 && <ImportSummaryCard selectedEntries={selectedEntries} />}
             {count > capacity && <LimitNotice capacity={capacity} />}
             {preview.isProposal && <ProposalCard netBalances={preview.netBalances} />}
+            {preview.isEncodingGuessed && (
+              <Notice tone="warning" message={t('imports.review.guessedEncoding')} />
+            )}
             {duplicateCount > 0 && (
               <Notice
                 tone="info"
