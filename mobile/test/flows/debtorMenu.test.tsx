@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { launchApp, openDebtor } from '../app';
+import { launchApp, launchOnDebt, openDebtor } from '../app';
 import { expectItems, expectText, pressButton, toggleCheckbox } from '../interactions';
 import { createLender } from '../server';
 
@@ -41,6 +41,21 @@ it('shares the record of one debt as a PDF', async () => {
   );
   const [html] = pdfPrinter.printToFile.mock.calls[0];
   expect(html).toContain('Pizza');
+  expect(html).not.toContain('Gift');
+});
+
+it("shares a debt's record from its own screen", async () => {
+  const lender = await createLender();
+  const { debtorId } = await lender.createDebt();
+  await lender.createDebt({ debtorId, title: 'Gift' });
+  const { pdfPrinter, sharing } = (await launchOnDebt(lender)).services;
+
+  await pressButton('More actions');
+  await pressButton('Record as PDF');
+
+  await waitFor(() => expect(sharing.shareFile).toHaveBeenCalled());
+  const [html] = pdfPrinter.printToFile.mock.calls[0];
+  expect(html).toContain('Concert tickets');
   expect(html).not.toContain('Gift');
 });
 

@@ -19,7 +19,7 @@ import { BottomSheet } from '../../../shared/ui/overlays/BottomSheet';
 import { MenuSheet } from '../../../shared/ui/overlays/MenuSheet';
 import { useOverlay } from '../../../shared/ui/overlays/useOverlay';
 import { useDeleteDebtor } from '../../debtors/hooks/useDeleteDebtor';
-import { useRecordExport } from '../hooks/useRecordExport';
+import { useRecordExport } from '../../debts/hooks/useRecordExport';
 import { useStatementSharing } from '../hooks/useStatementSharing';
 
 export function DebtorHeader({ debtor }: { debtor: Debtor }): ReactNode {

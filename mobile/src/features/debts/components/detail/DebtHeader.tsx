@@ -1,6 +1,7 @@
 import { type Debt, isOpenStatus, isRemindedByLender } from '@dueleaf/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native-paper';
 
 import { SquareButton } from '../../../../shared/ui/controls/SquareButton';
 import { Header } from '../../../../shared/ui/layout/Header';
@@ -9,18 +10,21 @@ import { useOverlay } from '../../../../shared/ui/overlays/useOverlay';
 import { useDebtActions } from '../../hooks/useDebtActions';
 import { useMarkPaid } from '../../hooks/useMarkPaid';
 import { PaymentDialog } from '../payments/PaymentDialog';
+import { useRecordExport } from '../../hooks/useRecordExport';
 
 export function DebtHeader({ debt }: { debt: Debt }): ReactNode {
   const { t } = useTranslation();
   const { editDebt, togglePause, cancelDebt, deleteDebt } = useDebtActions(debt);
   const { markPaid, paymentDialog } = useMarkPaid(debt);
   const [menu, openMenu] = useOverlay();
+  const { isExporting, exportRecord } = useRecordExport(debt.debtorId);
   const isOpen = isOpenStatus(debt.status);
   const hasMarkPaidItem =
     debt.status === 'claimed' || (debt.status === 'active' && debt.installmentPlan !== null);
 
   return (
     <Header title={t('debts.debt')}>
+      {isExporting && <ActivityIndicator size={18} aria-label={t('debtors.record.title')} />}
       <SquareButton
         icon="create-outline"
         label={t(isOpen ? 'debts.edit' : 'debts.editNotes')}
@@ -42,6 +46,11 @@ export function DebtHeader({ debt }: { debt: Debt }): ReactNode {
               label: t(debt.remindersPaused ? 'reminders.resume' : 'reminders.pause'),
               onPress: togglePause,
             },
+          !isExporting && {
+            icon: 'document-text-outline',
+            label: t('debtors.record.title'),
+            onPress: () => exportRecord(debt.id),
+          },
           isOpen && {
             icon: 'close-circle-outline',
             label: t('debts.cancel'),
