@@ -60,17 +60,19 @@ function getShares(
 
 /** Two claims can have the same `claimedAt`, so an allocation's own debt is searched first. */
 function listAnsweredDebts(debts: Debt[], request: CreateLumpSumRequest): Debt[] {
-  const answeredDebts = new Set(
-    request.claimedAt ? getDebtsClaimedAt(debts, request.claimedAt) : [],
-  );
+  const requestDebts = request.claimedAt ? getDebtsClaimedAt(debts, request.claimedAt) : [];
+  const answeredDebtsById = new Map(requestDebts.map((debt) => [debt.id, debt]));
 
   for (const { debtId, claimedAt } of request.allocations ?? []) {
-    if (claimedAt) {
+    // A claim that covers many debts is searched for only once.
+    if (claimedAt && answeredDebtsById.get(debtId)?.claimedAt !== claimedAt) {
       const candidates = [...debts.filter(({ id }) => id === debtId), ...debts];
-      getDebtsClaimedAt(candidates, claimedAt).forEach((debt) => answeredDebts.add(debt));
+      for (const debt of getDebtsClaimedAt(candidates, claimedAt)) {
+        answeredDebtsById.set(debt.id, debt);
+      }
     }
   }
-  return [...answeredDebts];
+  return [...answeredDebtsById.values()];
 }
 
 /** Records one amount from a debtor on several of their debts. */

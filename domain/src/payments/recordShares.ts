@@ -21,9 +21,8 @@ interface Allocation {
 /** A share that closes a claimed debt ends its claim, even if `answeredDebts` is empty. */
 function findAnsweredClaimTime(
   { debt, amountMinor }: DebtShare,
-  answeredDebts: Debt[],
+  answeredDebt: Debt | undefined,
 ): Instant | null {
-  const answeredDebt = answeredDebts.find(({ id }) => id === debt.id) ?? answeredDebts[0];
   if (answeredDebt) {
     return answeredDebt.claimedAt;
   }
@@ -38,6 +37,7 @@ function buildPayments(
 ): { debt: Debt; payment: Payment }[] {
   const { id = deriveRecordId('payment', context), receivedAmountMinor, notifyDebtor } = fields;
   const isLumpSum = shares.length > 1;
+  const answeredDebtsById = new Map(answeredDebts.map((debt) => [debt.id, debt]));
   const receivedAmounts = receivedAmountMinor
     ? splitAmountProportionally(
         receivedAmountMinor,
@@ -58,7 +58,10 @@ function buildPayments(
       receivedCurrency: fields.receivedCurrency ?? null,
       paidDate: fields.paidDate ?? context.today,
       note: fields.note ?? null,
-      claimedAt: findAnsweredClaimTime({ debt, amountMinor }, answeredDebts),
+      claimedAt: findAnsweredClaimTime(
+        { debt, amountMinor },
+        answeredDebtsById.get(debt.id) ?? answeredDebts[0],
+      ),
       planVersion: debt.planVersion,
       noticeAt: notifyDebtor && allowsPaymentNotice(debt) ? getPaymentNoticeTime(context) : null,
       noticeRetry: null,

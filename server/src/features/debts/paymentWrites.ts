@@ -65,9 +65,13 @@ export async function deletePayment(transaction: LenderTransaction, id: string):
   const lumpSumId = (await findPayment(transaction, id))?.lumpSumId ?? id;
   const lumpSum = (await findLumpSum(transaction, lumpSumId)) ?? throwNotFound('payment', id);
 
-  const shares: PaymentWithDebt[] = [];
-  for (const payment of lumpSum.payments) {
-    shares.push({ payment, debt: await getDebt(transaction, payment.debtId) });
-  }
+  const debtIds = lumpSum.payments.map(({ debtId }) => debtId);
+  const debts = await listDebtsById(transaction, debtIds);
+  const debtsById = new Map(debts.map((debt) => [debt.id, debt]));
+
+  const shares = lumpSum.payments.map((payment): PaymentWithDebt => ({
+    payment,
+    debt: debtsById.get(payment.debtId) ?? throwNotFound('debt', payment.debtId),
+  }));
   await saveChanges(transaction, applyPaymentDeletion(shares, id, transaction));
 }

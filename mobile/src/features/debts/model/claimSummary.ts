@@ -48,14 +48,20 @@ export function summarizeClaim(
   };
 }
 
+/** The debts that one claim covers have the same key. */
+function getClaimKey({ id, debtorId, currency, claimedAt, claimTotalMinor }: Debt): string {
+  return claimTotalMinor === null ? id : `${debtorId} ${claimedAt} ${claimTotalMinor} ${currency}`;
+}
+
 /** Returns one debt per waiting claim, because a claim that covers several is answered once. */
 export function listWaitingClaims(debts: readonly Debt[]): Debt[] {
-  const claimedDebts = debts.filter(({ status }) => status === 'claimed');
+  const debtsByClaimKey = new Map<string, Debt>();
 
-  return claimedDebts.filter((debt, index) => {
-    const earlierDebts = claimedDebts
-      .slice(0, index)
-      .filter(({ debtorId }) => debtorId === debt.debtorId);
-    return listDebtsOfClaim(debt, earlierDebts).length === 1;
-  });
+  for (const debt of debts.filter(({ status }) => status === 'claimed')) {
+    const claimKey = getClaimKey(debt);
+    if (!debtsByClaimKey.has(claimKey)) {
+      debtsByClaimKey.set(claimKey, debt);
+    }
+  }
+  return [...debtsByClaimKey.values()];
 }

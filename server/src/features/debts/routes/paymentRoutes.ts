@@ -7,6 +7,7 @@ import {
   paymentSchema,
 } from '@dueleaf/domain';
 
+import { MAX_BATCH_BODY_BYTES } from './debtRoutes';
 import type { HttpApp } from '../../../http/createHttpApp';
 import { handleWrite } from '../../../http/handleWrite';
 import { idParamsSchema, noContentSchema } from '../../../http/routeSchemas';
@@ -45,6 +46,7 @@ export function registerPaymentRoutes(app: HttpApp, context: ServerContext): voi
   });
 
   app.post('/debtors/:id/payments', {
+    bodyLimit: MAX_BATCH_BODY_BYTES,
     schema: {
       summary: "Allocate one amount over a debtor's unpaid debts",
       params: idParamsSchema,

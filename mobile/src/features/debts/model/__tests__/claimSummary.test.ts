@@ -20,6 +20,15 @@ describe('a claim that covers two debts', () => {
     expect(listWaitingClaims(claimedDebts)).toMatchObject([{ title: 'Pizza' }]);
   });
 
+  it("is listed beside another debtor's claim with the same time and total", () => {
+    const otherDebt = buildClaimedDebt({ title: 'Taxi', debtorId: 'debtor-2' });
+
+    expect(listWaitingClaims([...claimedDebts, otherDebt])).toMatchObject([
+      { title: 'Pizza' },
+      { title: 'Taxi' },
+    ]);
+  });
+
   it('sums what Confirm records on both', () => {
     const records = { debt: claimedDebts[0], claimedDebts, debtorPayments: [] };
 
