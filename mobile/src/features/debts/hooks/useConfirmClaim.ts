@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useClaimWarnings } from './useClaimWarnings';
 import { usePaymentNoticeLabel } from './usePaymentNoticeLabel';
+import { usePaymentTexts } from './usePaymentTexts';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
 import { useSubmitWrite } from '../../../shared/offline/queue/useSubmitWrite';
 import { useLocalTime } from '../../../shared/time/useLocalTime';
@@ -18,6 +19,7 @@ export function useConfirmClaim(
 ): () => void {
   const { t } = useTranslation();
   const { formatMoney, formatDay } = useFormatters();
+  const { formatTitles } = usePaymentTexts();
   const { getToday } = useLocalTime();
   const requestConfirmation = useConfirmation();
   const submitWrite = useSubmitWrite();
@@ -28,16 +30,16 @@ export function useConfirmClaim(
   const amount = formatMoney(confirmedMinor, debt.currency);
 
   function describeResult(): string {
-    const closedTitles = shares
+    const closedDebts = shares
       .filter((share) => share.amountMinor === share.debt.outstandingMinor)
-      .map((share) => t('common.quotation', { text: share.debt.title }));
+      .map((share) => share.debt);
 
-    if (closedTitles.length === 0) {
+    if (closedDebts.length === 0) {
       return t('debts.dialogs.confirmPart', { name, amount });
     }
     return shares.length === 1
       ? t('debts.dialogs.confirm.message', { name, amount })
-      : t('debts.dialogs.confirmSeveral', { name, amount, titles: closedTitles.join(', ') });
+      : t('debts.dialogs.confirmSeveral', { name, amount, titles: formatTitles(closedDebts) });
   }
 
   function submitConfirmation(notifyDebtor: boolean): void {
