@@ -10,7 +10,7 @@ import { selectDebtorBalances } from '../../../shared/offline/account/accountSel
 import { RecordAvatar } from '../../../shared/offline/components/RecordAvatar';
 import { selectIsRecordPending } from '../../../shared/offline/queue/queueSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
-import { SPACING } from '../../../shared/theme/metrics';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../shared/theme/metrics';
 import { AppText } from '../../../shared/ui/AppText';
 import { Card } from '../../../shared/ui/Card';
 import { Notice } from '../../../shared/ui/feedback/Notice';
@@ -50,7 +50,7 @@ export function DebtorCard({ debtor }: { debtor: Debtor }): ReactNode {
       ))}
       <Divider bold />
       <Row isWrapping style={styles.sums}>
-        <Column>
+        <Column style={styles.balances}>
           <AppText variant="subtitle" color="secondaryText">
             {t(balances.length > 0 ? 'debtors.owesYou' : 'debtors.owesNothing')}
           </AppText>
@@ -74,4 +74,5 @@ export function DebtorCard({ debtor }: { debtor: Debtor }): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
   sums: { alignItems: 'flex-start', justifyContent: 'space-between' },
+  balances: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });
