@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { launchApp, renderApp } from '../app';
 import { createDevice } from '../device';
@@ -27,6 +27,16 @@ describe('Home', () => {
     renderApp(device);
 
     await expectText('Offline');
+  });
+
+  it('shows a balance in only the home currency once', async () => {
+    const lender = await createLender();
+    await lender.createDebt({ amountMinor: 5000, currency: 'EUR' });
+
+    await launchApp(lender);
+
+    await expectBalance('€50.00');
+    expect(within(screen.getByTestId('balance')).getAllByText('€50.00').length).toBe(1);
   });
 
   it('shows the converted total with the date of the rates', async () => {

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { screen } from '@testing-library/react-native';
 
 import { launchApp, openDebtor } from '../app';
@@ -9,7 +11,7 @@ import {
   pressButton,
   selectOption,
 } from '../interactions';
-import { claimPaid, createLender } from '../server';
+import { buildDebtFields, claimPaid, createLender } from '../server';
 
 /** Ana owes €10.00 for Pizza, which is due first, and €300.00 for Rent. */
 async function createFlatmate() {
@@ -163,4 +165,32 @@ it('leaves an offset out of the repaid sum on Home', async () => {
 
   await expectText('Not counted as repaid: €90.00 offset');
   expect(screen.getByLabelText('Mar: lent €310.00, repaid €0.00')).toBeOnTheScreen();
+});
+
+describe('the ledger of 1,000 debts', () => {
+  async function launchOnLargeLedger() {
+    const lender = await createLender({ plan: 'pro' });
+    const { id: debtorId } = await lender.createDebtor();
+    const debts = Array.from({ length: 1000 }, () =>
+      buildDebtFields({ id: randomUUID(), debtorId, channels: [], remindersPaused: true }),
+    );
+    await lender.callApi('POST', '/debts/batch', { debts });
+    await launchOnLedger(lender);
+    await expectText('Balance €50,000.00');
+  }
+
+  it('mounts only some rows of the history', async () => {
+    await launchOnLargeLedger();
+
+    expect(screen.getAllByText('+€50.00').length).toBeLessThan(50);
+  });
+
+  it('mounts only some of the open debts after "Show all"', async () => {
+    await launchOnLargeLedger();
+
+    await pressButton(/^Show all/);
+
+    await expectText('Show fewer');
+    expect(screen.getAllByText('Due Jun 1').length).toBeLessThan(50);
+  });
 });
