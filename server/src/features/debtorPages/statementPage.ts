@@ -162,12 +162,14 @@ function buildLists(
   const { debts, locale } = content.link;
   const titlesByDebtId = new Map(debts.map((debt) => [debt.id, isolateText(debt.title)]));
   const paymentsByDebtId = groupByDebtId(content.payments);
+  // A lump sum lists its debts in the order of its payments.
+  const orderedPayments = debts.flatMap((debt) => paymentsByDebtId.get(debt.id) ?? []);
   const buildRow = (debt: Debt): ListRow =>
     buildDebtRow(debt, paymentsByDebtId.get(debt.id) ?? [], content);
 
   return {
     unpaidDebts: debts.filter(({ status }) => isUnpaidStatus(status)).map(buildRow),
-    payments: groupPayments(content.payments)
+    payments: groupPayments(orderedPayments)
       .reverse()
       .map((lumpSum) => {
         const row = buildPaymentRow(lumpSum, locale);

@@ -43,7 +43,6 @@ export function renderRecord(record: PrintableRecord): string {
   const timeZone = getTimeZone(lender.timeZone);
   const today = getLocalDate(createdAt, timeZone);
 
-  const ledger = buildLedger(debts, payments, timeZone);
   const paymentsByDebtId = groupByDebtId(sortPaymentsByDate(payments));
   const eventsByDebtId = groupByDebtId(events);
   const sections = debts.map((debt, index) => ({
@@ -55,6 +54,10 @@ export function renderRecord(record: PrintableRecord): string {
     lastInstallment: listInstallments(debt).at(-1),
     arrearsMinor: isUnpaidStatus(debt.status) ? getArrearsMinor(debt, today) : 0,
   }));
+
+  // A lump sum lists its debts in the order of its payments.
+  const orderedPayments = sections.flatMap((section) => section.payments);
+  const ledger = buildLedger(debts, orderedPayments, timeZone);
 
   const html = renderTemplate('record/record', locale, {
     ...record,

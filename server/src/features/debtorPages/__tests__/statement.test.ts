@@ -56,6 +56,29 @@ describe('the statement', () => {
     expect(text.match(/Payment received \S+|Late again/g)).toEqual(['Payment received €30.00']);
   });
 
+  it("lists a lump sum's debts by due date", async () => {
+    const { server, lender, debtorId, pizza, rent, path } = await setUpStatement();
+    const allocations = [rent, pizza].map(({ id }) => ({ debtId: id, amountMinor: 100 }));
+
+    await lender.post(`/debtors/${debtorId}/payments`, {
+      amountMinor: 200,
+      currency: 'EUR',
+      allocations,
+    });
+
+    expect(await fetchPageText(server, path)).toContain('Pizza, Rent');
+  });
+
+  it('shows the totals of two currencies in one size', async () => {
+    const { server, lender, debtorId, path } = await setUpStatement();
+    const loan = await createDebt(lender, { debtorId, amountMinor: 100_000, currency: 'GBP' });
+    await lender.post(`/debts/${loan.id}/share`);
+
+    const { body } = await server.get(path);
+
+    expect(body.match(/(?<=class="amount amount-)\w+/g)).toEqual(['medium', 'medium']);
+  });
+
   it('omits a debt that was closed over 90 days ago', async () => {
     const { server, lender, pizza, path } = await setUpStatement();
     await lender.post(`/debts/${pizza.id}/mark-paid`);

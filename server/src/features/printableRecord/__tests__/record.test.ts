@@ -2,7 +2,12 @@ import pg from 'pg';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { createDebt, createDebtor, createDebts } from '../../../../test/factories';
-import { type FixtureOptions, setUpLender, setUpRemindedDebt } from '../../../../test/fixtures';
+import {
+  type FixtureOptions,
+  setUpDebtor,
+  setUpLender,
+  setUpRemindedDebt,
+} from '../../../../test/fixtures';
 import { fetchPageText } from '../../../../test/pages';
 
 async function setUpRecord(options?: FixtureOptions) {
@@ -23,6 +28,19 @@ it('ends the ledger at the balance', async () => {
 
   expect(await fetchPageText(lender, recordUrl)).toMatch(
     /Outstanding €30\.00.*Ledger.*-€20\.00 €30\.00/,
+  );
+});
+
+it("lists a lump sum's debts in the order of their numbers", async () => {
+  const { lender, debtor } = await setUpDebtor();
+  for (const [index, title] of ['Pizza', 'Taxi', 'Rent', 'Gas'].entries()) {
+    await createDebt(lender, { debtorId: debtor.id, title, loanDate: `2027-01-0${index + 1}` });
+  }
+
+  await lender.post(`/debtors/${debtor.id}/payments`, { amountMinor: 20_000, currency: 'EUR' });
+
+  expect(await fetchPageText(lender, `/debtors/${debtor.id}/record`)).toMatch(
+    /Payment received · Pizza[^·]+· Taxi[^·]+· Rent[^·]+· Gas/,
   );
 });
 
