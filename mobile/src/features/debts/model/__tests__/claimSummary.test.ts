@@ -13,7 +13,7 @@ function buildClaimedDebt(fields) {
 describe('a claim that covers two debts', () => {
   const claimedDebts = [
     buildClaimedDebt({ title: 'Pizza', amountMinor: 1500, claimedAmountMinor: 2000 }),
-    buildClaimedDebt({ title: 'Rent', amountMinor: 9000, claimedAmountMinor: 5000 }),
+    buildClaimedDebt({ title: 'Rent', amountMinor: 5000, claimedAmountMinor: 5000 }),
   ];
 
   it('is listed once', () => {
