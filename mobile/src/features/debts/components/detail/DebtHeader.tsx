@@ -9,8 +9,8 @@ import { MenuSheet } from '../../../../shared/ui/overlays/MenuSheet';
 import { useOverlay } from '../../../../shared/ui/overlays/useOverlay';
 import { useDebtActions } from '../../hooks/useDebtActions';
 import { useMarkPaid } from '../../hooks/useMarkPaid';
-import { PaymentDialog } from '../payments/PaymentDialog';
 import { useRecordExport } from '../../hooks/useRecordExport';
+import { PaymentDialog } from '../payments/PaymentDialog';
 
 export function DebtHeader({ debt }: { debt: Debt }): ReactNode {
   const { t } = useTranslation();
