@@ -29,18 +29,17 @@ const FOLLOWING_DATES = Array.from({ length: 15 }, (_, index) => `2026-03-${10 +
 test.use({ timezoneId: 'Europe/Berlin' });
 
 // The specs of a worker share one dev server.
-test.afterEach(({ request, preview }) => createServerClient(request, preview.apiUrl).resetClock());
+test.afterEach(({ page, preview }) => createServerClient(page, preview.apiUrl).resetClock());
 
 test('one transfer for eight weekly debts leaves the same remainder everywhere', async ({
   page,
   context,
-  request,
   preview: { apiUrl },
 }) => {
-  const anonymousClient = createServerClient(request, apiUrl);
+  const anonymousClient = createServerClient(page, apiUrl);
   await anonymousClient.setDate('2026-03-01');
   const lender = await createProLender(anonymousClient);
-  const server = createServerClient(request, apiUrl, lender.token);
+  const server = createServerClient(page, apiUrl, lender.token);
   const debtorEmail = await createWeeklyDebts(server, DEBTS);
 
   await test.step('the debtor gets one email a week, with the total', async () => {

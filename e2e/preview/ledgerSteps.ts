@@ -3,15 +3,15 @@ import { readFile } from 'node:fs/promises';
 
 import { expect } from '@playwright/test';
 
-import { enterText, pressButton } from './steps';
+import { enterText, fetchEmails, pressButton } from './steps';
 
 const PASSWORD = 'correct horse battery';
 
 /** Returns a client of the dev server, which calls the API as the lender of `token`. */
-export function createServerClient(request, apiUrl, token = '') {
+export function createServerClient(page, apiUrl, token = '') {
   async function postJson(path, data) {
     const headers = { authorization: `Bearer ${token}` };
-    const response = await request.post(apiUrl + path, { data, headers });
+    const response = await page.request.post(apiUrl + path, { data, headers });
     await expect(response).toBeOK();
     return response.json();
   }
@@ -28,9 +28,8 @@ export function createServerClient(request, apiUrl, token = '') {
     return postJson('/dev/clock', { now: new Date().toISOString() });
   }
 
-  async function listEmails(address) {
-    const { emails } = await (await request.get(`${apiUrl}/dev/messages`)).json();
-    return emails.filter((email) => email.to === address);
+  function listEmails(address) {
+    return fetchEmails(page, apiUrl, address);
   }
 
   return { postJson, setDate, resetClock, listEmails };
