@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
 import { useAppSelector } from '../../shared/store/storeHooks';
-import { KeyboardSafeView } from '../../shared/ui/layout/KeyboardSafeView';
 import { DialogHost } from '../../shared/ui/overlays/DialogHost';
 import { Navigation } from '../navigation/Navigation';
 
@@ -10,10 +9,8 @@ export function SessionRoot(): ReactNode {
 
   // The key unmounts every screen, sheet and dialog of an account when its session ends.
   return (
-    <KeyboardSafeView>
-      <DialogHost key={userId}>
-        <Navigation isSignedIn={userId !== undefined} />
-      </DialogHost>
-    </KeyboardSafeView>
+    <DialogHost key={userId}>
+      <Navigation isSignedIn={userId !== undefined} />
+    </DialogHost>
   );
 }

@@ -14,6 +14,7 @@ import { ServicesContext } from '../../shared/services/useServices';
 import { ThemeRoot } from '../../shared/theme/ThemeRoot';
 import { FONT_ASSETS } from '../../shared/theme/typography';
 import { ToastHost } from '../../shared/ui/feedback/ToastHost';
+import { KeyboardSafeView } from '../../shared/ui/layout/KeyboardSafeView';
 import { type Runtime, startRuntime } from '../startRuntime';
 import { SessionReadError } from '../storedState';
 
@@ -76,10 +77,12 @@ export function Startup({ services, i18n }: StartupProps): ReactNode {
       <Provider store={runtime.store}>
         <PreferredTheme>
           <LockLayout>
-            <CrashBoundary>
-              <SessionRoot />
-            </CrashBoundary>
-            <ToastHost />
+            <KeyboardSafeView>
+              <CrashBoundary>
+                <SessionRoot />
+              </CrashBoundary>
+              <ToastHost />
+            </KeyboardSafeView>
           </LockLayout>
         </PreferredTheme>
       </Provider>

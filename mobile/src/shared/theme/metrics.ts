@@ -4,7 +4,6 @@ export const RADIUS = { control: 12, panel: 16, card: 24, capsule: 999 } as cons
 
 export const MIN_TOUCH_SIZE = 44;
 export const CONTROL_HEIGHT = 48;
-export const SYNC_BANNER_HEIGHT = 36;
 
 /** Enlarges Paper's 40-point button inside a text input. */
 export const INPUT_BUTTON_STYLE = { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE };

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACING, SYNC_BANNER_HEIGHT } from '../../../shared/theme/metrics';
+import { SPACING } from '../../../shared/theme/metrics';
 import { getToneColor } from '../../../shared/theme/palette';
 import { useTheme } from '../../../shared/theme/theme';
 import { AppText } from '../../../shared/ui/AppText';
@@ -49,8 +49,9 @@ const styles = StyleSheet.create({
   banner: { zIndex: 1 },
   pressed: { opacity: 0.8 },
   content: {
-    minHeight: SYNC_BANNER_HEIGHT,
+    minHeight: 36,
     justifyContent: 'center',
+    paddingVertical: SPACING.xs,
     paddingHorizontal: SPACING.lg,
   },
   message: { flexShrink: 1 },

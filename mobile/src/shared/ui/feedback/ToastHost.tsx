@@ -4,15 +4,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import type { ToastContent } from './showToast';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING, SYNC_BANNER_HEIGHT } from '../../theme/metrics';
+import { RADIUS, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import { AppText } from '../AppText';
 import { TextButton } from '../controls/TextButton';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Stack';
 
-/** Keeps the toast below the banner and the header, so that it does not cover the back button. */
-const TOP_OFFSET = SYNC_BANNER_HEIGHT + MIN_TOUCH_SIZE + SPACING.lg;
+/** Clears the tab bar with the add button above it, and a footer of two stacked buttons. */
+const BOTTOM_OFFSET = 156;
 
 function ToastCard({ tone, message, action }: ToastContent): ReactNode {
   const { palette } = useTheme();
@@ -20,7 +20,10 @@ function ToastCard({ tone, message, action }: ToastContent): ReactNode {
   return (
     <Row
       gap="md"
-      style={[styles.card, { backgroundColor: palette.surface, borderColor: palette.outline }]}
+      style={[
+        styles.card,
+        { backgroundColor: palette[`${tone}Container`], borderColor: palette[tone] },
+      ]}
     >
       <Icon name={tone === 'error' ? 'alert-circle' : 'checkmark-circle'} size={22} color={tone} />
       <Column isFlexible style={styles.content}>
@@ -29,6 +32,7 @@ function ToastCard({ tone, message, action }: ToastContent): ReactNode {
           <Row style={styles.action}>
             <TextButton
               label={action.label}
+              color={tone}
               onPress={() => {
                 Toast.hide();
                 action.onPress();
@@ -47,10 +51,19 @@ const TOAST_CONFIG: ToastConfig = {
     isVisible && <ToastCard {...props} />,
 };
 
+/** Requires a `KeyboardSafeView` parent, because the library's `avoidKeyboard` works only on iOS. */
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
 
-  return <Toast config={TOAST_CONFIG} type="message" topOffset={insets.top + TOP_OFFSET} />;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      type="message"
+      position="bottom"
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      avoidKeyboard={false}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
