@@ -1,13 +1,17 @@
 import { NOTIFICATION_TYPES, type NotificationType } from '@dueleaf/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 
 import { selectUser } from '../../../shared/offline/account/accountSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { Notice } from '../../../shared/ui/feedback/Notice';
 import type { IconName } from '../../../shared/ui/Icon';
+import { LinkRow } from '../../../shared/ui/lists/LinkRow';
 import { Panel } from '../../../shared/ui/lists/Panel';
 import { ToggleRow } from '../../../shared/ui/lists/ToggleRow';
+import { BottomSheet } from '../../../shared/ui/overlays/BottomSheet';
+import { useOverlay } from '../../../shared/ui/overlays/useOverlay';
 import { useUpdateUser } from '../hooks/useUpdateUser';
 
 const TYPE_ICONS: Record<NotificationType, IconName> = {
@@ -31,21 +35,21 @@ export function NotificationPanel(): ReactNode {
     emailVerified,
   } = useAppSelector(selectUser);
   const updateUser = useUpdateUser();
+  const [sheet, openSheet] = useOverlay();
+  const enabledCount = NOTIFICATION_TYPES.filter((type) => notificationSettings[type]).length;
 
   return (
     <>
       <Panel>
-        {NOTIFICATION_TYPES.map((type) => (
-          <ToggleRow
-            key={type}
-            icon={TYPE_ICONS[type]}
-            label={t(`settings.notifications.${type}`)}
-            isOn={notificationSettings[type]}
-            onChange={(isOn) => updateUser({ notificationSettings: { [type]: isOn } })}
-          />
-        ))}
-      </Panel>
-      <Panel>
+        <LinkRow
+          icon="notifications-outline"
+          label={t('settings.alertTypes')}
+          value={t('settings.alertCount', {
+            enabled: enabledCount,
+            total: NOTIFICATION_TYPES.length,
+          })}
+          onPress={openSheet}
+        />
         <ToggleRow
           icon="mail-outline"
           label={t('settings.alertEmails')}
@@ -56,6 +60,19 @@ export function NotificationPanel(): ReactNode {
       {alertEmailsEnabled && !emailVerified && (
         <Notice tone="info" message={t('settings.alertEmailsUnverified')} />
       )}
+      <BottomSheet {...sheet} title={t('settings.notifyWhen')}>
+        <ScrollView>
+          {NOTIFICATION_TYPES.map((type) => (
+            <ToggleRow
+              key={type}
+              icon={TYPE_ICONS[type]}
+              label={t(`settings.notifications.${type}`)}
+              isOn={notificationSettings[type]}
+              onChange={(isOn) => updateUser({ notificationSettings: { [type]: isOn } })}
+            />
+          ))}
+        </ScrollView>
+      </BottomSheet>
     </>
   );
 }
