@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '../../shared/ui/controls/Button';
 import { Placeholder } from '../../shared/ui/feedback/Placeholder';
 import { Screen } from '../../shared/ui/layout/Screen';
 import { ScrollContent } from '../../shared/ui/layout/ScrollContent';
@@ -24,10 +23,10 @@ export function FailureScreen({ cause, onRetry, onSignInAgain }: FailureScreenPr
           title={t(`common.failure.${cause}.title`)}
           message={t(`common.failure.${cause}.message`)}
           action={{ label: t('common.tryAgain'), onPress: onRetry }}
+          secondaryAction={
+            onSignInAgain && { label: t('auth.signInAgain'), onPress: onSignInAgain }
+          }
         />
-        {onSignInAgain && (
-          <Button variant="outline" label={t('auth.signInAgain')} onPress={onSignInAgain} />
-        )}
       </ScrollContent>
     </Screen>
   );

@@ -4,6 +4,7 @@ import { ActivityIndicator } from 'react-native-paper';
 
 import type { ScreenProps } from '../../../shared/navigation/routeParams';
 import { useServices } from '../../../shared/services/useServices';
+import { AppText } from '../../../shared/ui/AppText';
 import { SquareButton } from '../../../shared/ui/controls/SquareButton';
 import { LoadError } from '../../../shared/ui/feedback/LoadError';
 import { Header } from '../../../shared/ui/layout/Header';
@@ -21,7 +22,7 @@ export function ImageViewerScreen({ route }: ScreenProps<'ImageViewer'>): ReactN
   return (
     <Screen
       header={
-        <Header title={fileName}>
+        <Header title={t('attachments.photo')}>
           {uri && (
             <SquareButton
               icon="share-outline"
@@ -30,6 +31,11 @@ export function ImageViewerScreen({ route }: ScreenProps<'ImageViewer'>): ReactN
             />
           )}
         </Header>
+      }
+      footer={
+        <AppText variant="subtitle" color="secondaryText" isCentered numberOfLines={2}>
+          {fileName}
+        </AppText>
       }
     >
       {uri ? (
