@@ -49,7 +49,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               color={color}
               numberOfLines={1}
               isCentered
-              maxFontSizeMultiplier={1.1}
               style={styles.label}
             >
               {t(`common.tabs.${name}`)}

@@ -56,10 +56,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
     minHeight: INPUT_HEIGHT,
+    paddingVertical: SPACING.sm,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.md,
     borderRadius: RADIUS.control,
     borderWidth: 1,
   },
-  text: { flexGrow: 1, flexShrink: 1 },
+  text: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
 });

@@ -12,6 +12,7 @@ import { TextInput, type TextInputProps } from 'react-native-paper';
 import { Field } from './Field';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
+import { DEFAULT_MAX_FONT_SCALE } from '../theme/typography';
 
 export const INPUT_HEIGHT = 52;
 
@@ -60,6 +61,7 @@ export function TextField<Values extends FieldValues, Output>({
         // A multiline input grows instead, so that the screen can keep its caret above the keyboard.
         scrollEnabled={!inputProps.multiline}
         keyboardAppearance={colorScheme}
+        maxFontSizeMultiplier={DEFAULT_MAX_FONT_SCALE}
         placeholderTextColor={palette.secondaryText}
         contentStyle={inputProps.multiline && styles.multilineContent}
         {...(onNext && { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: onNext })}

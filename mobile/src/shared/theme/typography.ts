@@ -58,3 +58,18 @@ export const TYPOGRAPHY = StyleSheet.create({
 });
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
+
+/** Text follows the system's font scale up to 200%, which WCAG 1.4.4 requires. */
+export const DEFAULT_MAX_FONT_SCALE = 2;
+
+/** Lower limits for the variants whose words or digits would no longer fit on a line. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.15,
+  pageTitle: 1.3,
+  sectionTitle: 1.3,
+  amount: 1.3,
+  longAmount: 1.3,
+  mediumAmount: 1.4,
+  smallAmount: 1.5,
+  tabLabel: 1,
+};

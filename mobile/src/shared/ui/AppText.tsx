@@ -4,7 +4,12 @@ import { Text } from 'react-native-paper';
 
 import type { PaletteColor } from '../theme/palette';
 import { useTheme } from '../theme/theme';
-import { type TextVariant, TYPOGRAPHY } from '../theme/typography';
+import {
+  DEFAULT_MAX_FONT_SCALE,
+  MAX_FONT_SCALES,
+  type TextVariant,
+  TYPOGRAPHY,
+} from '../theme/typography';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -25,6 +30,7 @@ export function AppText({
 
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
       {...textProps}
       style={[TYPOGRAPHY[variant], { color: palette[color], textAlign }, style]}
     />

@@ -22,7 +22,12 @@ export function Badge({ label, tone, icon, variant = 'caption' }: BadgeProps): R
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: palette[`${tone}Container`] }]}>
       {icon && <Icon name={icon} size={13} color={getToneColor(tone)} />}
-      <AppText variant={variant} color={getToneColor(tone)} maxFontSizeMultiplier={1.5}>
+      <AppText
+        variant={variant}
+        color={getToneColor(tone)}
+        maxFontSizeMultiplier={1.5}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Row>
@@ -30,5 +35,11 @@ export function Badge({ label, tone, icon, variant = 'caption' }: BadgeProps): R
 }
 
 const styles = StyleSheet.create({
-  badge: { borderRadius: RADIUS.capsule, paddingHorizontal: SPACING.sm, paddingVertical: 3 },
+  label: { flexShrink: 1 },
+  badge: {
+    maxWidth: '100%',
+    borderRadius: RADIUS.capsule,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 3,
+  },
 });

@@ -24,7 +24,7 @@ const styles = StyleSheet.create({
     marginTop: SPACING.sm,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
-    borderRadius: RADIUS.capsule,
+    borderRadius: RADIUS.panel,
   },
   title: { textTransform: 'uppercase', letterSpacing: 0.6 },
 });

@@ -19,7 +19,6 @@ export function LargeAmount({ text, color }: LargeAmountProps): ReactNode {
       color={color}
       numberOfLines={1}
       adjustsFontSizeToFit
-      maxFontSizeMultiplier={1.3}
     >
       {text}
     </AppText>

@@ -22,12 +22,7 @@ export function SectionTitle({ title, icon, action }: SectionTitleProps): ReactN
     <Row isWrapping style={styles.row}>
       <Row style={[styles.capsule, getCardSurface(palette)]}>
         <IconTile icon={icon} size={32} />
-        <AppText
-          variant="sectionTitle"
-          role="heading"
-          maxFontSizeMultiplier={1.5}
-          style={styles.title}
-        >
+        <AppText variant="sectionTitle" role="heading" style={styles.title}>
           {title}
         </AppText>
       </Row>
@@ -37,7 +32,7 @@ export function SectionTitle({ title, icon, action }: SectionTitleProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  row: { justifyContent: 'space-between', marginTop: SPACING.xs },
+  row: { justifyContent: 'space-between', rowGap: 0, marginTop: SPACING.xs },
   capsule: {
     flexShrink: 1,
     borderRadius: RADIUS.panel,

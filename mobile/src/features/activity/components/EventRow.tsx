@@ -8,6 +8,7 @@ import { useFormatters } from '../../../shared/i18n/useFormatters';
 import { joinDetails } from '../../../shared/text/joinDetails';
 import { AppText } from '../../../shared/ui/AppText';
 import { IconTile } from '../../../shared/ui/IconTile';
+import { useIsNarrowScreen } from '../../../shared/ui/layout/useIsNarrowScreen';
 import { ListRow } from '../../../shared/ui/lists/ListRow';
 import { Column } from '../../../shared/ui/Stack';
 import { describeEvent } from '../model/describeEvent';
@@ -37,6 +38,7 @@ export const EventRow = memo(function EventRow({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney, formatDay, formatTime, formatInstant } = useFormatters();
+  const isNarrowScreen = useIsNarrowScreen();
   const quotedMessage = MESSAGE_EVENT_TYPES.includes(event.type) && event.detail;
   const isGroup = eventCount > 1 && event.type !== 'viewed';
 
@@ -62,7 +64,7 @@ export const EventRow = memo(function EventRow({
             {t('common.quotation', { text: quotedMessage })}
           </AppText>
         )}
-        <AppText variant="subtitle" color="secondaryText" numberOfLines={1}>
+        <AppText variant="subtitle" color="secondaryText" numberOfLines={isNarrowScreen ? 2 : 1}>
           {joinDetails([
             isUnderDayHeading ? formatTime(event.at) : formatInstant(event.at),
             eventCount > 1 && !isGroup && t('activity.repeatCount', { count: eventCount }),

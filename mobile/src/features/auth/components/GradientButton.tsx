@@ -9,6 +9,7 @@ import { AppText } from '../../../shared/ui/AppText';
 import type { ButtonProps } from '../../../shared/ui/controls/Button';
 import { Tappable } from '../../../shared/ui/controls/Tappable';
 import { Icon } from '../../../shared/ui/Icon';
+import { useIsNarrowScreen } from '../../../shared/ui/layout/useIsNarrowScreen';
 import { Row } from '../../../shared/ui/Stack';
 
 type GradientButtonProps = Pick<ButtonProps, 'label' | 'icon' | 'onPress' | 'isLoading'>;
@@ -21,6 +22,7 @@ export function GradientButton({
 }: GradientButtonProps): ReactNode {
   const { palette } = useTheme();
   const gradientId = useId();
+  const labelVariant = useIsNarrowScreen() ? 'strongSmall' : 'strongBody';
 
   return (
     <Tappable onPress={onPress} disabled={isLoading} aria-busy={isLoading} style={styles.button}>
@@ -38,7 +40,7 @@ export function GradientButton({
       <Row style={styles.content}>
         {isLoading && <ActivityIndicator size={18} color={palette.onAccent} />}
         {icon && <Icon name={icon} color="onAccent" />}
-        <AppText variant="strongBody" color="onAccent" isCentered style={styles.label}>
+        <AppText variant={labelVariant} color="onAccent" isCentered style={styles.label}>
           {label}
         </AppText>
       </Row>
@@ -48,6 +50,6 @@ export function GradientButton({
 
 const styles = StyleSheet.create({
   button: { borderRadius: RADIUS.capsule, overflow: 'hidden' },
-  content: { minHeight: 56, justifyContent: 'center', paddingHorizontal: SPACING.xl },
+  content: { minHeight: 56, justifyContent: 'center', padding: SPACING.md },
   label: { flexShrink: 1 },
 });

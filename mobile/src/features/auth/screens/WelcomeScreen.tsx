@@ -24,7 +24,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
   return (
     <Screen>
       <ScrollContent contentContainerStyle={styles.content}>
-        <Row style={styles.topRow}>
+        <Row isWrapping style={styles.topRow}>
           <TextButton label={t('common.privacy')} color="text" onPress={openPrivacyPage} />
           <LanguageChips isCompact />
         </Row>
@@ -55,7 +55,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: SPACING.xl },
-  topRow: { justifyContent: 'space-between' },
+  topRow: { justifyContent: 'space-between', rowGap: 0 },
   introduction: {
     flexGrow: 1,
     alignItems: 'center',

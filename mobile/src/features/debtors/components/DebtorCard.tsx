@@ -58,7 +58,7 @@ export function DebtorCard({ debtor }: { debtor: Debtor }): ReactNode {
             <AppText
               key={currency}
               variant="mediumAmount"
-              maxFontSizeMultiplier={1.4}
+
               color="accentText"
             >
               {formatMoney(amountMinor, currency)}

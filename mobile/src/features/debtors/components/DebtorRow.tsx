@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import isEqual from 'lodash.isequal';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../../shared/i18n/useFormatters';
 import { selectDebtorBalances } from '../../../shared/offline/account/accountSelectors';
@@ -13,7 +12,6 @@ import { useAppSelector } from '../../../shared/store/storeHooks';
 import { Badge } from '../../../shared/ui/Badge';
 import { ListRow } from '../../../shared/ui/lists/ListRow';
 import { RowText } from '../../../shared/ui/lists/RowText';
-import { Column } from '../../../shared/ui/Stack';
 import { type Arrears, selectArrearsByDebtorId } from '../model/arrears';
 import { formatMainAddress } from '../model/formatMainAddress';
 
@@ -49,8 +47,7 @@ export const DebtorRow = memo(function DebtorRow({ debtor }: { debtor: Debtor })
         subtitle={arrears ? null : (formatMainAddress(debtor) ?? t('debtors.noAddress'))}
         caption={arrears && describeArrears(arrears)}
         captionColor="error"
-      />
-      <Column gap="xs" style={styles.balances}>
+      >
         {balances.slice(0, MAX_BALANCE_COUNT).map(({ amountMinor, currency }) => (
           <Badge
             key={currency}
@@ -67,11 +64,7 @@ export const DebtorRow = memo(function DebtorRow({ debtor }: { debtor: Debtor })
           />
         )}
         {balances.length === 0 && <Badge tone="neutral" label={t('debtors.owesNothing')} />}
-      </Column>
+      </RowText>
     </ListRow>
   );
-});
-
-const styles = StyleSheet.create({
-  balances: { alignItems: 'flex-end' },
 });

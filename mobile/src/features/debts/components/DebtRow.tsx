@@ -1,7 +1,6 @@
 import { type Debt, isOpenStatus } from '@dueleaf/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { RepaymentProgress } from './payments/RepaymentProgress';
 import { StatusBadge } from './StatusBadge';
@@ -12,10 +11,9 @@ import { selectIsRecordPending } from '../../../shared/offline/queue/queueSelect
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { joinDetails } from '../../../shared/text/joinDetails';
 import { AppText } from '../../../shared/ui/AppText';
-import { useIsNarrowScreen } from '../../../shared/ui/layout/useIsNarrowScreen';
+import { useIsLargeText } from '../../../shared/ui/layout/useIsLargeText';
 import { ListRow } from '../../../shared/ui/lists/ListRow';
 import { RowText } from '../../../shared/ui/lists/RowText';
-import { Column } from '../../../shared/ui/Stack';
 import { useAttentionText } from '../hooks/useAttentionText';
 import { useDebtCaption } from '../hooks/useDebtCaption';
 import { ATTENTION_APPEARANCE, findAttentionReason } from '../model/attention';
@@ -44,11 +42,13 @@ export const DebtRow = memo(function DebtRow({
       ? findAttentionReason(debt, selectDebtor(state, debt.debtorId), selectLocalDate(state))
       : null,
   );
-  const hasAvatar = !useIsNarrowScreen() && !isDebtorHidden;
+  const isLargeText = useIsLargeText();
 
   return (
     <ListRow onPress={() => navigation.navigate('DebtDetail', { debtId: debt.id })}>
-      {(isPending || hasAvatar) && <RecordAvatar name={debt.debtorName} isPending={isPending} />}
+      {(isPending || !isDebtorHidden) && (
+        <RecordAvatar name={debt.debtorName} isPending={isPending} />
+      )}
       <RowText
         title={isDebtorHidden ? debt.title : debt.debtorName}
         subtitle={isDebtorHidden ? null : debt.title}
@@ -58,22 +58,16 @@ export const DebtRow = memo(function DebtRow({
             : caption
         }
         captionColor={reason ? ATTENTION_APPEARANCE[reason].tone : undefined}
-      />
-      <Column gap="xs" style={styles.trailing}>
+      >
         <AppText
           variant="smallAmount"
           color={isOpenStatus(debt.status) && !isPending ? 'accentText' : 'secondaryText'}
-          maxFontSizeMultiplier={1.4}
         >
           {formatMoney(getDisplayedAmountMinor(debt), debt.currency)}
         </AppText>
-        <RepaymentProgress debt={debt} />
+        {!isLargeText && <RepaymentProgress debt={debt} />}
         <StatusBadge debt={debt} />
-      </Column>
+      </RowText>
     </ListRow>
   );
-});
-
-const styles = StyleSheet.create({
-  trailing: { alignItems: 'flex-end' },
 });

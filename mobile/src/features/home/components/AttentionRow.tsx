@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../../shared/i18n/useFormatters';
 import { useLocalTime } from '../../../shared/time/useLocalTime';
@@ -9,7 +8,6 @@ import { AppText } from '../../../shared/ui/AppText';
 import { IconTile } from '../../../shared/ui/IconTile';
 import { ListRow } from '../../../shared/ui/lists/ListRow';
 import { RowText } from '../../../shared/ui/lists/RowText';
-import { Column } from '../../../shared/ui/Stack';
 import { useAttentionText } from '../../debts/hooks/useAttentionText';
 import { ATTENTION_APPEARANCE } from '../../debts/model/attention';
 import { type AttentionItem, sumAttentionItem } from '../model/selectAttentionItems';
@@ -39,18 +37,13 @@ export function AttentionRow({ item }: { item: AttentionItem }): ReactNode {
         subtitle={debts.length > 1 ? t('activity.debtCount', { count: debts.length }) : debt.title}
         caption={describeReason(reason, debts)}
         captionColor={ATTENTION_APPEARANCE[reason].tone}
-      />
-      <Column style={styles.amounts}>
+      >
         {sumAttentionItem(item, today).map(({ amountMinor, currency }) => (
-          <AppText key={currency} variant="smallAmount" maxFontSizeMultiplier={1.4}>
+          <AppText key={currency} variant="smallAmount">
             {formatMoney(amountMinor, currency)}
           </AppText>
         ))}
-      </Column>
+      </RowText>
     </ListRow>
   );
 }
-
-const styles = StyleSheet.create({
-  amounts: { alignItems: 'flex-end' },
-});

@@ -24,14 +24,14 @@ export function CurrencySums({ balances }: { balances: Balance[] }): ReactNode {
   return (
     <Card style={[styles.card, { backgroundColor }]}>
       {balances.map(({ currency, amountMinor }) => (
-        <Row key={currency} accessible style={styles.row}>
+        <Row key={currency} accessible isWrapping style={styles.row}>
           <Badge tone="neutral" label={currency} />
           {!isNarrowScreen && (
             <AppText variant="small" color="secondaryText" numberOfLines={1} style={styles.name}>
               {t(`money.currencyNames.${currency}`)}
             </AppText>
           )}
-          <AppText variant="mediumAmount" color="accentText" maxFontSizeMultiplier={1.4}>
+          <AppText variant="mediumAmount" color="accentText">
             {formatMoney(amountMinor, currency)}
           </AppText>
         </Row>
@@ -42,6 +42,6 @@ export function CurrencySums({ balances }: { balances: Balance[] }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { marginTop: -CARD_OVERLAP, gap: SPACING.md },
-  row: { justifyContent: 'space-between' },
+  row: { justifyContent: 'space-between', rowGap: 0 },
   name: { flex: 1 },
 });

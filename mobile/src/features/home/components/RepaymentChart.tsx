@@ -64,11 +64,7 @@ export function RepaymentChart(): ReactNode {
               <AppText variant="label" color={CHART_SERIES_COLORS[series]}>
                 {t(`home.chart.${series}`)}
               </AppText>
-              <AppText
-                variant="mediumAmount"
-                maxFontSizeMultiplier={1.4}
-                color={CHART_SERIES_COLORS[series]}
-              >
+              <AppText variant="mediumAmount" color={CHART_SERIES_COLORS[series]}>
                 {formatMoney(
                   months.reduce((sum, month) => sum + month[series], 0),
                   homeCurrency,

@@ -39,9 +39,7 @@ export function AllocationPreview({ allocation, kind }: AllocationPreviewProps):
               : t('debts.claim.remainder', { title, amount })}
           </AppText>
         </Column>
-        <AppText variant="smallAmount" maxFontSizeMultiplier={1.4}>
-          {formatMoney(share.amountMinor, currency)}
-        </AppText>
+        <AppText variant="smallAmount">{formatMoney(share.amountMinor, currency)}</AppText>
       </Row>
     );
   }

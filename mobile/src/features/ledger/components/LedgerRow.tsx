@@ -1,7 +1,6 @@
 import type { LedgerEntry, Payment } from '@dueleaf/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../../shared/i18n/useFormatters';
 import { selectAccount } from '../../../shared/offline/account/accountSelectors';
@@ -12,7 +11,6 @@ import { AppText } from '../../../shared/ui/AppText';
 import { IconTile } from '../../../shared/ui/IconTile';
 import { ListRow } from '../../../shared/ui/lists/ListRow';
 import { RowText } from '../../../shared/ui/lists/RowText';
-import { Column } from '../../../shared/ui/Stack';
 import { usePaymentTexts } from '../../debts/hooks/usePaymentTexts';
 import { PAYMENT_KIND_APPEARANCE } from '../../debts/model/paymentKinds';
 
@@ -68,23 +66,17 @@ export function LedgerRow({ entry, onPress }: LedgerRowProps): ReactNode {
           isPayment && entry.lumpSum.kind === 'money' && describeKind(entry.lumpSum),
           isPending && t('sync.pending'),
         ])}
-      />
-      <Column style={styles.amounts}>
+      >
         <AppText
           variant="smallAmount"
           color={appearance.tone === 'neutral' ? 'text' : appearance.tone}
-          maxFontSizeMultiplier={1.4}
         >
           {sign + formatMoney(Math.abs(entry.amountMinor), entry.currency)}
         </AppText>
         <AppText variant="subtitle" color="secondaryText" maxFontSizeMultiplier={1.4}>
           {t('debtors.ledger.balance', { amount: formatMoney(entry.balanceMinor, entry.currency) })}
         </AppText>
-      </Column>
+      </RowText>
     </ListRow>
   );
 }
-
-const styles = StyleSheet.create({
-  amounts: { alignItems: 'flex-end' },
-});

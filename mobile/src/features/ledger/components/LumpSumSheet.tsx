@@ -64,11 +64,10 @@ export function LumpSumSheet({
         style={styles.list}
         renderItem={({ item: { payment, debt } }) => (
           <ListRow onPress={() => openDebt(debt.id)}>
-            <RowText title={debt.title} />
-            <StatusBadge debt={debt} />
-            <AppText variant="smallAmount" maxFontSizeMultiplier={1.4}>
-              {formatMoney(payment.amountMinor, currency)}
-            </AppText>
+            <RowText title={debt.title}>
+              <StatusBadge debt={debt} />
+              <AppText variant="smallAmount">{formatMoney(payment.amountMinor, currency)}</AppText>
+            </RowText>
           </ListRow>
         )}
       />

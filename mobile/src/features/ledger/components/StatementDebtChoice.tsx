@@ -77,8 +77,9 @@ export function StatementDebtChoice({
               <RowText
                 title={debt.title}
                 subtitle={formatMoney(getDisplayedAmountMinor(debt), debt.currency)}
-              />
-              <StatusBadge debt={debt} />
+              >
+                <StatusBadge debt={debt} />
+              </RowText>
             </ListRow>
           );
         }}

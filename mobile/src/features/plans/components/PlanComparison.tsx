@@ -49,12 +49,14 @@ function FeatureRow(props: { label: string; free: CellValue; pro: CellValue }): 
 
   return (
     <ListRow>
-      <Column style={{ flexGrow: 1, flexBasis: MIN_LABEL_WIDTH * fontScale }}>
-        <AppText variant="small">{props.label}</AppText>
-      </Column>
-      <Row gap="xs">
-        <PlanCell value={props.free} color="secondaryText" />
-        <PlanCell value={props.pro} color="accentText" />
+      <Row isFlexible isWrapping style={styles.row}>
+        <Column style={[styles.label, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
+          <AppText variant="small">{props.label}</AppText>
+        </Column>
+        <Row gap="xs">
+          <PlanCell value={props.free} color="secondaryText" />
+          <PlanCell value={props.pro} color="accentText" />
+        </Row>
       </Row>
     </ListRow>
   );
@@ -80,5 +82,7 @@ export function PlanComparison(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  row: { justifyContent: 'flex-end' },
+  label: { flexGrow: 1, flexShrink: 1 },
   cell: { width: 70, alignItems: 'center' },
 });

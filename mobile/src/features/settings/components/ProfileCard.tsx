@@ -17,8 +17,9 @@ export function ProfileCard(): ReactNode {
     <Card>
       <Row gap="md">
         <Avatar name={displayName} size={56} />
-        <RowText title={displayName} subtitle={email} />
-        <Badge tone={plan === 'pro' ? 'accent' : 'neutral'} label={t(`plans.names.${plan}`)} />
+        <RowText title={displayName} subtitle={email}>
+          <Badge tone={plan === 'pro' ? 'accent' : 'neutral'} label={t(`plans.names.${plan}`)} />
+        </RowText>
       </Row>
     </Card>
   );

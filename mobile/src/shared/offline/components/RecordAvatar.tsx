@@ -6,6 +6,7 @@ import { RADIUS } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import { Avatar } from '../../ui/Avatar';
 import { Icon } from '../../ui/Icon';
+import { useIsNarrowScreen } from '../../ui/layout/useIsNarrowScreen';
 
 interface RecordAvatarProps {
   name: string;
@@ -16,6 +17,7 @@ interface RecordAvatarProps {
 export function RecordAvatar({ name, isPending }: RecordAvatarProps): ReactNode {
   const { t } = useTranslation();
   const backgroundColor = useTheme().palette.warningContainer;
+  const isNarrowScreen = useIsNarrowScreen();
 
   if (!isPending) {
     return <Avatar name={name} />;
@@ -25,7 +27,7 @@ export function RecordAvatar({ name, isPending }: RecordAvatarProps): ReactNode 
       <View style={styles.dimmed}>
         <Avatar name={name} />
       </View>
-      <View style={[styles.clock, { backgroundColor }]}>
+      <View style={[styles.clock, !isNarrowScreen && styles.corner, { backgroundColor }]}>
         <Icon name="time-outline" size={16} color="warning" />
       </View>
     </View>
@@ -34,5 +36,6 @@ export function RecordAvatar({ name, isPending }: RecordAvatarProps): ReactNode 
 
 const styles = StyleSheet.create({
   dimmed: { opacity: 0.5 },
-  clock: { position: 'absolute', right: -4, bottom: -4, padding: 2, borderRadius: RADIUS.capsule },
+  corner: { position: 'absolute', right: -4, bottom: -4 },
+  clock: { padding: 2, borderRadius: RADIUS.capsule },
 });

@@ -5,7 +5,9 @@ import { Tappable } from './Tappable';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import { AppText } from '../AppText';
+import { Avatar } from '../Avatar';
 import { Icon, type IconName } from '../Icon';
+import { useIsNarrowScreen } from '../layout/useIsNarrowScreen';
 import { Row } from '../Stack';
 
 interface ChipProps {
@@ -15,7 +17,8 @@ interface ChipProps {
   isSelected?: boolean;
   /** Grows to fill the free width of its row. */
   isStretched?: boolean;
-  leading?: ReactNode;
+  /** Adds the `Avatar` of this name before the label. */
+  avatarName?: string;
   onPress: () => void;
   icon?: IconName;
 }
@@ -26,11 +29,12 @@ export function Chip({
   role,
   isSelected,
   isStretched,
-  leading,
+  avatarName,
   onPress,
   icon,
 }: ChipProps): ReactNode {
   const { palette } = useTheme();
+  const hasAvatar = !useIsNarrowScreen() && avatarName !== undefined;
   const color = isSelected ? 'accentText' : 'secondaryText';
   const surface = isSelected
     ? { backgroundColor: palette.accentContainer, borderColor: palette.accent }
@@ -50,12 +54,12 @@ export function Chip({
           styles.chip,
           surface,
           isStretched && styles.stretched,
-          leading !== undefined && styles.withLeading,
+          hasAvatar && styles.withAvatar,
         ]}
       >
-        {leading}
+        {hasAvatar && <Avatar name={avatarName} size={26} />}
         {icon && <Icon name={icon} size={15} color={color} />}
-        <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
+        <AppText variant="label" color={color} numberOfLines={2} style={styles.label}>
           {label}
         </AppText>
       </Row>
@@ -64,17 +68,18 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
+  touchTarget: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', paddingVertical: SPACING.xs },
   chip: {
     minHeight: 36,
     minWidth: 52,
     justifyContent: 'center',
     paddingHorizontal: SPACING.md,
-    borderRadius: RADIUS.capsule,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.card,
     borderWidth: 1,
   },
   stretchedTarget: { flexGrow: 1 },
   stretched: { paddingHorizontal: 6 },
-  withLeading: { paddingLeft: SPACING.xs },
+  withAvatar: { paddingLeft: SPACING.xs },
   label: { flexShrink: 1 },
 });

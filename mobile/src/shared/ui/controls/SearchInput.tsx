@@ -27,6 +27,7 @@ export function SearchInput({ label, value, onChange }: SearchInputProps): React
       autoCorrect={false}
       enterKeyHint="search"
       keyboardAppearance={colorScheme}
+      maxFontSizeMultiplier={1.3}
       left={<TextInput.Icon icon="search-outline" aria-hidden />}
       right={
         value !== '' && (

@@ -23,5 +23,10 @@ export function TextButton({ label, onPress, color = 'accentText' }: TextButtonP
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  button: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+    justifyContent: 'center',
+  },
 });

@@ -35,7 +35,7 @@ export function Placeholder({
         </View>
       </View>
       <Column gap="xs">
-        <AppText variant="sectionTitle" role="heading" maxFontSizeMultiplier={1.5} isCentered>
+        <AppText variant="sectionTitle" role="heading" isCentered>
           {title}
         </AppText>
         <AppText variant="small" color="secondaryText" isCentered>

@@ -47,7 +47,6 @@ export function Header({
               role="heading"
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.3}
               style={styles.title}
             >
               {title}
@@ -65,8 +64,7 @@ const styles = StyleSheet.create({
   capsule: {
     flexShrink: 1,
     minHeight: MIN_TOUCH_SIZE,
-
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.panel,
   },
   withLogo: { paddingLeft: SPACING.xs },

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ListRow } from './ListRow';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
+import { useIsLargeText } from '../layout/useIsLargeText';
 import { Column } from '../Stack';
 
 export interface ActionRowProps {
@@ -17,11 +18,13 @@ export function ActionRow({
   icon = 'add-circle-outline',
   onPress,
 }: ActionRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
+
   return (
     <ListRow onPress={onPress}>
-      <Icon name={icon} color="accentText" />
+      {!isLargeText && <Icon name={icon} color="accentText" />}
       <Column isFlexible>
-        <AppText variant="strongBody" color="accentText">
+        <AppText variant={isLargeText ? 'strongSmall' : 'strongBody'} color="accentText">
           {label}
         </AppText>
       </Column>

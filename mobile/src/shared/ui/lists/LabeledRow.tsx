@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { ListRow } from './ListRow';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
+import { useIsLargeText } from '../layout/useIsLargeText';
 import { Row } from '../Stack';
 
 export interface LabeledRowProps extends PropsWithChildren {
@@ -23,11 +24,17 @@ export function LabeledRow({
   onPress,
   children,
 }: LabeledRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
+
   return (
     <ListRow onPress={onPress}>
-      <Icon name={icon} color={isDestructive ? 'error' : 'secondaryText'} />
+      {!isLargeText && <Icon name={icon} color={isDestructive ? 'error' : 'secondaryText'} />}
       <Row isFlexible isWrapping style={styles.texts}>
-        <AppText color={isDestructive ? 'error' : 'text'} style={styles.text}>
+        <AppText
+          variant={isLargeText ? 'small' : 'body'}
+          color={isDestructive ? 'error' : 'text'}
+          style={styles.text}
+        >
           {label}
         </AppText>
         {value && (

@@ -22,7 +22,7 @@ export function ListRow({
   const { palette } = useTheme();
   const handlePress = useSinglePress(onPress);
   const content = (
-    <Row gap="md" isWrapping style={styles.content}>
+    <Row gap="md" style={styles.content}>
       {children}
     </Row>
   );
@@ -52,13 +52,6 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  content: {
-    minHeight: 52,
-    justifyContent: 'flex-end',
-    alignContent: 'center',
-    rowGap: SPACING.xs,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: 14,
-  },
+  content: { minHeight: 52, paddingHorizontal: SPACING.lg, paddingVertical: 14 },
   withControl: { gap: 0, paddingRight: SPACING.lg },
 });

@@ -1,14 +1,11 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
 
+import { RowBody } from './RowBody';
 import type { PaletteColor } from '../../theme/palette';
 import { AppText } from '../AppText';
-import { Column } from '../Stack';
+import { useIsNarrowScreen } from '../layout/useIsNarrowScreen';
 
-/** Sibling content wraps to the next line when the text would be narrower than this. */
-const MIN_TEXT_WIDTH = 96;
-
-interface RowTextProps {
+interface RowTextProps extends PropsWithChildren {
   title: string;
   subtitle?: string | null;
   /** Never truncated, so it suits a date or a reason. */
@@ -16,22 +13,25 @@ interface RowTextProps {
   captionColor?: PaletteColor;
 }
 
-/** The lines of text that fill the middle of a `ListRow`. */
+/** The lines of text in a `ListRow`. The children are the `values` of its `RowBody`. */
 export function RowText({
   title,
   subtitle,
   caption,
   captionColor = 'secondaryText',
+  children,
 }: RowTextProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const isNarrowScreen = useIsNarrowScreen();
+  // A `subtitle` without a space, such as an email address, could only wrap inside a word.
+  const canSubtitleWrap = isNarrowScreen && subtitle?.includes(' ');
 
   return (
-    <Column style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-      <AppText variant="strongBody" numberOfLines={2}>
+    <RowBody title={title} values={children}>
+      <AppText variant="strongBody" numberOfLines={3}>
         {title}
       </AppText>
       {Boolean(subtitle) && (
-        <AppText variant="subtitle" color="secondaryText" numberOfLines={1}>
+        <AppText variant="subtitle" color="secondaryText" numberOfLines={canSubtitleWrap ? 2 : 1}>
           {subtitle}
         </AppText>
       )}
@@ -40,10 +40,6 @@ export function RowText({
           {caption}
         </AppText>
       )}
-    </Column>
+    </RowBody>
   );
 }
-
-const styles = StyleSheet.create({
-  text: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
-});

@@ -17,12 +17,7 @@ export function OverlayHeader({ title, onClose }: OverlayHeaderProps): ReactNode
   return (
     <Row>
       <Column isFlexible>
-        <AppText
-          variant="sectionTitle"
-          role="heading"
-          maxFontSizeMultiplier={1.5}
-          numberOfLines={3}
-        >
+        <AppText variant="sectionTitle" role="heading" numberOfLines={3}>
           {title}
         </AppText>
       </Column>

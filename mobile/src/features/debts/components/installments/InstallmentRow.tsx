@@ -1,7 +1,6 @@
 import type { Currency, Installment } from '@dueleaf/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../../../shared/i18n/useFormatters';
 import { joinDetails } from '../../../../shared/text/joinDetails';
@@ -12,7 +11,6 @@ import { Badge } from '../../../../shared/ui/Badge';
 import type { IconName } from '../../../../shared/ui/Icon';
 import { ListRow } from '../../../../shared/ui/lists/ListRow';
 import { RowText } from '../../../../shared/ui/lists/RowText';
-import { Column } from '../../../../shared/ui/Stack';
 import { getInstallmentStatus, type InstallmentStatus } from '../../model/installmentDisplay';
 
 const STATUS_APPEARANCE: Record<InstallmentStatus, { icon: IconName; tone: Tone }> = {
@@ -44,15 +42,10 @@ export function InstallmentRow({ installment, currency }: InstallmentRowProps): 
           isPartlyCovered &&
             t('debts.installments.left', { amount: formatMoney(unpaidMinor, currency) }),
         ])}
-      />
-      <Column gap="xs" style={styles.trailing}>
+      >
         <AppText variant="smallAmount">{formatMoney(amountMinor, currency)}</AppText>
         <Badge {...STATUS_APPEARANCE[status]} label={t(`debts.installments.statuses.${status}`)} />
-      </Column>
+      </RowText>
     </ListRow>
   );
 }
-
-const styles = StyleSheet.create({
-  trailing: { alignItems: 'flex-end' },
-});

@@ -27,11 +27,7 @@ export function PaymentRow({ payment, debt }: { payment: Payment; debt: Debt }):
     <ListRow>
       {isPending ? <IconTile icon="time-outline" tone="neutral" /> : <IconTile {...appearance} />}
       <Column isFlexible>
-        <AppText
-          variant="smallAmount"
-          color={isPending ? 'secondaryText' : appearance.tone}
-          maxFontSizeMultiplier={1.4}
-        >
+        <AppText variant="smallAmount" color={isPending ? 'secondaryText' : appearance.tone}>
           {amount}
         </AppText>
         <AppText variant="subtitle" color="secondaryText">

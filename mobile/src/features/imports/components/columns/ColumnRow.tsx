@@ -28,14 +28,15 @@ export function ColumnRow({ column, columnNumber, onChange }: ColumnRowProps): R
   return (
     <>
       <ListRow onPress={openSheet}>
-        <RowText title={title} subtitle={joinDetails(column.samples)} />
-        <Row gap="xs">
-          <Badge
-            tone={column.field ? 'accent' : 'neutral'}
-            label={t(`imports.fields.${selectedId}`)}
-          />
-          <Icon name="chevron-down" size={16} />
-        </Row>
+        <RowText title={title} subtitle={joinDetails(column.samples)}>
+          <Row gap="xs">
+            <Badge
+              tone={column.field ? 'accent' : 'neutral'}
+              label={t(`imports.fields.${selectedId}`)}
+            />
+            <Icon name="chevron-down" size={16} />
+          </Row>
+        </RowText>
       </ListRow>
       <PickerSheet
         {...sheet}

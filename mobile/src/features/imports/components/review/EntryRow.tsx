@@ -1,7 +1,6 @@
 import { getImportedDates } from '@dueleaf/domain';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../../../shared/i18n/useFormatters';
 import { useLocalTime } from '../../../../shared/time/useLocalTime';
@@ -10,7 +9,6 @@ import { Badge } from '../../../../shared/ui/Badge';
 import { CheckboxIcon } from '../../../../shared/ui/controls/CheckboxIcon';
 import { ListRow } from '../../../../shared/ui/lists/ListRow';
 import { RowText } from '../../../../shared/ui/lists/RowText';
-import { Column } from '../../../../shared/ui/Stack';
 import type { SelectionOverrides } from '../../hooks/useSelectionOverrides';
 import type { ImportEntry } from '../../model/importEntries';
 
@@ -41,22 +39,13 @@ export const EntryRow = memo(function EntryRow({
         title={debtor.name}
         subtitle={row.title}
         caption={t('debts.dueOn', { date: formatDay(dueDate) })}
-      />
-      <Column gap="xs" style={styles.trailing}>
-        <AppText
-          variant="smallAmount"
-          color={isSelected ? 'accentText' : 'secondaryText'}
-          maxFontSizeMultiplier={1.4}
-        >
+      >
+        <AppText variant="smallAmount" color={isSelected ? 'accentText' : 'secondaryText'}>
           {formatMoney(row.amountMinor, row.currency)}
         </AppText>
         {isDuplicate && <Badge tone="info" label={t('imports.review.duplicate')} />}
         {!debtor.existingDebtor && <Badge tone="neutral" label={t('imports.review.newDebtor')} />}
-      </Column>
+      </RowText>
     </ListRow>
   );
-});
-
-const styles = StyleSheet.create({
-  trailing: { alignItems: 'flex-end' },
 });

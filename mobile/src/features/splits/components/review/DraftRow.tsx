@@ -50,12 +50,13 @@ export function DraftRow({ draft, edit, onEdit }: DraftRowProps): ReactNode {
           title={name}
           subtitle={editedDetails}
           caption={debtor && t(`splits.reminders.${getReminderKey(draft)}`)}
-        />
-        <Badge
-          tone="accent"
-          variant="smallAmount"
-          label={formatMoney(fields.amountMinor, fields.currency)}
-        />
+        >
+          <Badge
+            tone="accent"
+            variant="smallAmount"
+            label={formatMoney(fields.amountMinor, fields.currency)}
+          />
+        </RowText>
       </ListRow>
       <MissingAddressNotice debtorId={fields.debtorId} channels={fields.channels} />
     </>

@@ -74,10 +74,11 @@ export function ReviewStep({ flow, onEditDraft, onSave }: ReviewStepProps): Reac
             <RowText
               title={t('splits.totalAmount', { amount: formatMoney(totalMinor, split.currency) })}
               caption={t('splits.ownShare', { amount: formatMoney(lenderMinor, split.currency) })}
-            />
-            <AppText variant="strongSmall" color="accentText">
-              {t('splits.change')}
-            </AppText>
+            >
+              <AppText variant="strongSmall" color="accentText">
+                {t('splits.change')}
+              </AppText>
+            </RowText>
           </ListRow>
           {drafts.map((draft) => (
             <DraftRow

@@ -7,8 +7,8 @@ import { FormDialog } from '../../../../shared/forms/FormDialog';
 import { useFormatters } from '../../../../shared/i18n/useFormatters';
 import { AppText } from '../../../../shared/ui/AppText';
 import { ListRow } from '../../../../shared/ui/lists/ListRow';
+import { RowBody } from '../../../../shared/ui/lists/RowBody';
 import { useOverlay } from '../../../../shared/ui/overlays/useOverlay';
-import { Column } from '../../../../shared/ui/Stack';
 
 interface AmountRowProps extends Balance {
   label: string;
@@ -27,16 +27,20 @@ export function AmountRow({ label, leading, ...formProps }: AmountRowProps): Rea
     <>
       <ListRow onPress={openDialog}>
         {leading}
-        <Column isFlexible>
+        <RowBody
+          title={label}
+          values={
+            amountMinor === 0 ? (
+              <AppText variant="strongSmall" color="accentText">
+                {t('splits.addAmount')}
+              </AppText>
+            ) : (
+              <AppText variant="smallAmount">{formatMoney(amountMinor, currency)}</AppText>
+            )
+          }
+        >
           <AppText>{label}</AppText>
-        </Column>
-        {amountMinor === 0 ? (
-          <AppText variant="strongSmall" color="accentText">
-            {t('splits.addAmount')}
-          </AppText>
-        ) : (
-          <AppText variant="smallAmount">{formatMoney(amountMinor, currency)}</AppText>
-        )}
+        </RowBody>
       </ListRow>
       <FormDialog {...dialog} title={label}>
         <AmountForm {...formProps} onClose={dialog.onClose} />

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../../../shared/i18n/useFormatters';
 import { SPACING } from '../../../../shared/theme/metrics';
 import { AppText } from '../../../../shared/ui/AppText';
-import { Avatar } from '../../../../shared/ui/Avatar';
 import { Chip } from '../../../../shared/ui/controls/Chip';
 import { ListRow } from '../../../../shared/ui/lists/ListRow';
 import { RowText } from '../../../../shared/ui/lists/RowText';
@@ -31,8 +30,9 @@ export function ItemRow({ flow, item, onEdit }: ItemRowProps): ReactNode {
   return (
     <View>
       <ListRow onPress={onEdit}>
-        <RowText title={item.label} />
-        <AppText variant="smallAmount">{formatMoney(item.amountMinor, split.currency)}</AppText>
+        <RowText title={item.label}>
+          <AppText variant="smallAmount">{formatMoney(item.amountMinor, split.currency)}</AppText>
+        </RowText>
       </ListRow>
       {split.mode === 'items' && (
         <Row isWrapping style={styles.participants}>
@@ -40,7 +40,7 @@ export function ItemRow({ flow, item, onEdit }: ItemRowProps): ReactNode {
             <Chip
               key={id}
               role="checkbox"
-              leading={<Avatar name={getName(id)} size={26} />}
+              avatarName={getName(id)}
               label={(areFirstNamesUnique && firstNames[index]) || getName(id)}
               accessibilityLabel={t('splits.assignment', { item: item.label, name: getName(id) })}
               isSelected={item.participantIds.includes(id)}

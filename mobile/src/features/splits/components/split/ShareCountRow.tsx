@@ -25,30 +25,31 @@ export function ShareCountRow({ name, count, onChange }: ShareCountRowProps): Re
   return (
     <ListRow>
       <Avatar name={name} size={32} />
-      <RowText title={name} />
-      <Row gap="xs">
-        <Tappable
-          isRepeatable
-          aria-label={t('splits.fewerShares', { name })}
-          disabled={count <= 1}
-          onPress={() => onChange(count - 1)}
-          style={styles.button}
-        >
-          <IconTile icon="remove" size={32} />
-        </Tappable>
-        <AppText variant="smallAmount" isCentered aria-live="polite" style={styles.count}>
-          {count}
-        </AppText>
-        <Tappable
-          isRepeatable
-          aria-label={t('splits.moreShares', { name })}
-          disabled={count >= MAX_SHARE_COUNT}
-          onPress={() => onChange(count + 1)}
-          style={styles.button}
-        >
-          <IconTile icon="add" size={32} />
-        </Tappable>
-      </Row>
+      <RowText title={name}>
+        <Row gap="xs">
+          <Tappable
+            isRepeatable
+            aria-label={t('splits.fewerShares', { name })}
+            disabled={count <= 1}
+            onPress={() => onChange(count - 1)}
+            style={styles.button}
+          >
+            <IconTile icon="remove" size={32} />
+          </Tappable>
+          <AppText variant="smallAmount" isCentered aria-live="polite" style={styles.count}>
+            {count}
+          </AppText>
+          <Tappable
+            isRepeatable
+            aria-label={t('splits.moreShares', { name })}
+            disabled={count >= MAX_SHARE_COUNT}
+            onPress={() => onChange(count + 1)}
+            style={styles.button}
+          >
+            <IconTile icon="add" size={32} />
+          </Tappable>
+        </Row>
+      </RowText>
     </ListRow>
   );
 }

@@ -54,7 +54,7 @@ export function ShareTiles({ flow: { state, getName }, shares }: ShareTilesProps
           >
             {getName(participantId)}
           </AppText>
-          <AppText variant="smallAmount" color="accentText" maxFontSizeMultiplier={1.4}>
+          <AppText variant="smallAmount" color="accentText">
             {formatMoney(amountMinor, currency)}
           </AppText>
         </Column>
