@@ -31,7 +31,7 @@ export function CurrencySums({ balances }: { balances: Balance[] }): ReactNode {
               {t(`money.currencyNames.${currency}`)}
             </AppText>
           )}
-          <AppText variant="mediumAmount" color="accentText">
+          <AppText variant="mediumAmount" color="accentText" style={styles.amount}>
             {formatMoney(amountMinor, currency)}
           </AppText>
         </Row>
@@ -42,6 +42,7 @@ export function CurrencySums({ balances }: { balances: Balance[] }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { marginTop: -CARD_OVERLAP, gap: SPACING.md },
-  row: { justifyContent: 'space-between', rowGap: 0 },
+  row: { rowGap: 0 },
+  amount: { marginLeft: 'auto' },
   name: { flex: 1 },
 });

@@ -65,8 +65,8 @@ export function LumpSumSheet({
         renderItem={({ item: { payment, debt } }) => (
           <ListRow onPress={() => openDebt(debt.id)}>
             <RowText title={debt.title}>
-              <StatusBadge debt={debt} />
               <AppText variant="smallAmount">{formatMoney(payment.amountMinor, currency)}</AppText>
+              <StatusBadge debt={debt} />
             </RowText>
           </ListRow>
         )}

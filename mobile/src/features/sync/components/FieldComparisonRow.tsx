@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../../shared/theme/metrics';
 import { AppText } from '../../../shared/ui/AppText';
+import { useIsNarrowScreen } from '../../../shared/ui/layout/useIsNarrowScreen';
 import { Column, Row } from '../../../shared/ui/Stack';
 import type { FieldComparison } from '../model/describeConflict';
 
@@ -14,6 +15,7 @@ export function FieldComparisonRow({
   ownText,
 }: FieldComparison): ReactNode {
   const { t } = useTranslation();
+  const isNarrowScreen = useIsNarrowScreen();
   const versions = [
     { label: t('sync.conflict.old'), text: oldText, color: 'secondaryText' },
     { label: t('sync.conflict.new'), text: newText, color: 'text' },
@@ -26,8 +28,12 @@ export function FieldComparisonRow({
       {versions
         .filter(({ text }) => text !== undefined)
         .map(({ label, text, color }) => (
-          <Row key={label} style={styles.version}>
-            <AppText variant="small" color="secondaryText" style={styles.label}>
+          <Row key={label} isWrapping={isNarrowScreen} style={styles.version}>
+            <AppText
+              variant="small"
+              color="secondaryText"
+              style={isNarrowScreen ? styles.fullWidthLabel : styles.label}
+            >
               {label}
             </AppText>
             <AppText selectable variant="strongSmall" color={color} style={styles.text}>
@@ -41,7 +47,8 @@ export function FieldComparisonRow({
 
 const styles = StyleSheet.create({
   field: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  version: { alignItems: 'baseline' },
+  version: { alignItems: 'baseline', rowGap: 0 },
   label: { flex: 1 },
-  text: { flex: 3 },
+  fullWidthLabel: { width: '100%' },
+  text: { flex: 3, minWidth: '50%' },
 });

@@ -8,6 +8,7 @@ import type { PaletteColor } from '../../theme/palette';
 import { useTheme } from '../../theme/theme';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
+import { useIsLargeText } from '../layout/useIsLargeText';
 import { useIsNarrowScreen } from '../layout/useIsNarrowScreen';
 
 const VARIANT_COLORS = {
@@ -41,6 +42,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const { palette } = useTheme();
   const labelVariant = useIsNarrowScreen() ? 'strongSmall' : 'strongBody';
+  const isLargeText = useIsLargeText();
   const colors = VARIANT_COLORS[variant];
 
   return (
@@ -56,7 +58,7 @@ export function Button({
     >
       {isLoading && <ActivityIndicator size={18} color={palette[colors.label]} />}
       {!isLoading && logo}
-      {icon && !isLoading && <Icon name={icon} size={18} color={colors.label} />}
+      {icon && !isLoading && !isLargeText && <Icon name={icon} size={18} color={colors.label} />}
       <AppText variant={labelVariant} color={colors.label} isCentered style={styles.label}>
         {label}
       </AppText>

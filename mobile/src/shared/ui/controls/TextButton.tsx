@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Tappable } from './Tappable';
-import { MIN_TOUCH_SIZE } from '../../theme/metrics';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
 import type { PaletteColor } from '../../theme/palette';
 import { AppText } from '../AppText';
 
@@ -15,7 +15,7 @@ export interface TextButtonProps {
 export function TextButton({ label, onPress, color = 'accentText' }: TextButtonProps): ReactNode {
   return (
     <Tappable onPress={onPress} style={styles.button}>
-      <AppText variant="strongSmall" color={color} isCentered>
+      <AppText variant="strongSmall" color={color}>
         {label}
       </AppText>
     </Tappable>
@@ -27,6 +27,8 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
     maxWidth: '100%',
+    alignItems: 'center',
     justifyContent: 'center',
+    paddingVertical: SPACING.sm,
   },
 });

@@ -1,14 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { estimateMaxWordWidth } from '../../text/estimateMaxWordWidth';
 import { SPACING } from '../../theme/metrics';
 import { useIsLargeText } from '../layout/useIsLargeText';
 import { Column, Row } from '../Stack';
 
 const MIN_TEXT_WIDTH = 96;
-
-/** An estimate for the 16-point variants, in points. */
-const CHARACTER_WIDTH = 9.5;
 
 interface RowBodyProps extends PropsWithChildren {
   /** The text in `children` whose words must not break. */
@@ -23,8 +21,7 @@ interface RowBodyProps extends PropsWithChildren {
  */
 export function RowBody({ title, values, children }: RowBodyProps): ReactNode {
   const { fontScale } = useWindowDimensions();
-  const maxWordLength = Math.max(...title.split(/[\s-]/).map((word) => word.length));
-  const flexBasis = Math.max(MIN_TEXT_WIDTH, maxWordLength * CHARACTER_WIDTH) * fontScale;
+  const flexBasis = Math.max(MIN_TEXT_WIDTH, estimateMaxWordWidth(title)) * fontScale;
 
   if (useIsLargeText() || !values) {
     return (

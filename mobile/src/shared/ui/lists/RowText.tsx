@@ -1,9 +1,15 @@
 import type { PropsWithChildren, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { RowBody } from './RowBody';
+import { estimateMaxWordWidth } from '../../text/estimateMaxWordWidth';
 import type { PaletteColor } from '../../theme/palette';
+import { DEFAULT_MAX_FONT_SCALE } from '../../theme/typography';
 import { AppText } from '../AppText';
 import { useIsNarrowScreen } from '../layout/useIsNarrowScreen';
+
+/** The window width that a row uses for margins, padding and an icon. */
+const RESERVED_WIDTH = 110;
 
 interface RowTextProps extends PropsWithChildren {
   title: string;
@@ -22,12 +28,14 @@ export function RowText({
   children,
 }: RowTextProps): ReactNode {
   const isNarrowScreen = useIsNarrowScreen();
+  const fittingScale = (useWindowDimensions().width - RESERVED_WIDTH) / estimateMaxWordWidth(title);
+  const maxTitleScale = Math.max(1, Math.min(fittingScale, DEFAULT_MAX_FONT_SCALE));
   // A `subtitle` without a space, such as an email address, could only wrap inside a word.
   const canSubtitleWrap = isNarrowScreen && subtitle?.includes(' ');
 
   return (
     <RowBody title={title} values={children}>
-      <AppText variant="strongBody" numberOfLines={3}>
+      <AppText variant="strongBody" numberOfLines={3} maxFontSizeMultiplier={maxTitleScale}>
         {title}
       </AppText>
       {Boolean(subtitle) && (
