@@ -8,8 +8,8 @@ import { DEFAULT_MAX_FONT_SCALE } from '../../theme/typography';
 import { AppText } from '../AppText';
 import { useIsNarrowScreen } from '../layout/useIsNarrowScreen';
 
-/** The window width that a row uses for margins, padding and an icon. */
-const RESERVED_WIDTH = 110;
+/** The window width that a row uses for margins, padding and an icon tile. */
+const RESERVED_WIDTH = 126;
 
 interface RowTextProps extends PropsWithChildren {
   title: string;

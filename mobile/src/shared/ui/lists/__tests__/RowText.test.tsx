@@ -8,7 +8,7 @@ beforeAll(() => Dimensions.set({ window: { width: 320, height: 568, scale: 2, fo
 
 it.each([
   ['Ana Ruiz', 2],
-  ['Max Featherstonehaugh', 1.3],
+  ['Max Featherstonehaugh', 1.2],
   ['Wolfeschlegelsteinhausenbergerdorff', 1],
 ])('limits the font scale of the title %s to %d', async (title, expectedScale) => {
   render(<RowText title={title} />, { wrapper: ThemeRoot });
