@@ -19,6 +19,11 @@ export function hasOpenDebtLimit(plan: Plan): boolean {
   return plan === 'free';
 }
 
+/** Returns how many more open debts `plan` allows, which is `Infinity` without a limit. */
+export function getDebtCapacity(plan: Plan, openDebtCount: number): number {
+  return hasOpenDebtLimit(plan) ? Math.max(0, FREE_OPEN_DEBT_LIMIT - openDebtCount) : Infinity;
+}
+
 export function exceedsOpenDebtLimit(plan: Plan, openDebtCount: number): boolean {
   return hasOpenDebtLimit(plan) && openDebtCount > FREE_OPEN_DEBT_LIMIT;
 }

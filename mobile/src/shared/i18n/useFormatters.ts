@@ -1,4 +1,5 @@
 import {
+  type Balance,
   type CalendarDate,
   countDaysBetween,
   type Currency,
@@ -15,6 +16,8 @@ const RELATIVE_DAY_KEYS = ['common.yesterday', 'common.today', 'common.tomorrow'
 
 export interface Formatters {
   formatMoney: (amountMinor: number, currency: Currency) => string;
+  /** "€50.00 + $20.00". Empty if `balances` is empty. */
+  formatBalances: (balances: readonly Balance[]) => string;
   /** "Jun 1", with the year unless it is the current one. */
   formatDay: (date: CalendarDate) => string;
   /** "Yesterday", "Today", "Tomorrow", or as `formatDay`. */
@@ -30,6 +33,10 @@ export function useFormatters(): Formatters {
   const locale = useLocale();
   const { today, getLocalDate, getLocalDateTime } = useLocalTime();
 
+  function formatMoney(amountMinor: number, currency: Currency): string {
+    return formatAmount(amountMinor, currency, locale);
+  }
+
   function formatDay(date: CalendarDate): string {
     return formatCalendarDate(date, today, locale);
   }
@@ -44,7 +51,9 @@ export function useFormatters(): Formatters {
   }
 
   return {
-    formatMoney: (amountMinor, currency) => formatAmount(amountMinor, currency, locale),
+    formatMoney,
+    formatBalances: (balances) =>
+      balances.map(({ amountMinor, currency }) => formatMoney(amountMinor, currency)).join(' + '),
     formatDay,
     formatRelativeDay,
     formatTime,

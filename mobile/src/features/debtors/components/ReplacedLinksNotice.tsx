@@ -1,9 +1,10 @@
-import { type Debtor, isOpenStatus } from '@dueleaf/domain';
+import type { Debtor } from '@dueleaf/domain';
 import type { ReactNode } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getChangedFields } from '../../../shared/forms/getChangedFields';
+import { sortOpenFirst } from '../../../shared/offline/account/sortOpenFirst';
 import { usePredictWrite } from '../../../shared/offline/account/usePredictWrite';
 import { useReminderForecast } from '../../../shared/reminders/useReminderForecast';
 import { useServices } from '../../../shared/services/useServices';
@@ -48,10 +49,7 @@ export function ReplacedLinksNotice({ control, debtor }: ReplacedLinksNoticeProp
     return null;
   }
 
-  const listedDebts = [
-    ...debts.filter(({ status }) => isOpenStatus(status)),
-    ...debts.filter(({ status }) => !isOpenStatus(status)),
-  ].slice(0, MAX_LISTED_DEBT_COUNT);
+  const listedDebts = sortOpenFirst(debts).slice(0, MAX_LISTED_DEBT_COUNT);
   const lines: string[] = [
     t('debtors.newLinks.message', { count: debts.length }),
     ...listedDebts.map((debt) =>

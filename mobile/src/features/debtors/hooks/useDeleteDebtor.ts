@@ -1,4 +1,4 @@
-import { type Debtor, isDebtorInUse, pickFields } from '@dueleaf/domain';
+import { type Debtor, isDebtorInUse } from '@dueleaf/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +8,7 @@ import { useSubmitWrite } from '../../../shared/offline/queue/useSubmitWrite';
 import { useAppStore } from '../../../shared/store/storeHooks';
 import { showToast } from '../../../shared/ui/feedback/showToast';
 import { useConfirmation } from '../../../shared/ui/overlays/useConfirmation';
+import { getShownDebtorValues } from '../model/getShownDebtorValues';
 
 /** Returns a function that deletes `debtor` after confirmation, or says why that is blocked. */
 export function useDeleteDebtor(debtor: Debtor): () => void {
@@ -28,7 +29,7 @@ export function useDeleteDebtor(debtor: Debtor): () => void {
       confirmLabel: t('common.delete'),
       isDestructive: true,
       onConfirm: () => {
-        const expected = pickFields(debtor, ['name', 'email', 'phone']);
+        const expected = getShownDebtorValues(debtor);
         if (submitWrite({ type: 'deleteDebtor', recordId: debtor.id, expected })) {
           navigation.goBack();
         }

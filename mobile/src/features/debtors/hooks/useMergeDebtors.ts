@@ -6,7 +6,6 @@ import {
   formatPhoneNumber,
   listReplacedChannels,
   mergeDebtorFields,
-  pickFields,
 } from '@dueleaf/domain';
 import { useTranslation } from 'react-i18next';
 
@@ -20,8 +19,7 @@ import { sumUnpaidDebts } from '../../../shared/offline/account/unpaidBalances';
 import { useSubmitWrite } from '../../../shared/offline/queue/useSubmitWrite';
 import { useAppStore } from '../../../shared/store/storeHooks';
 import { useConfirmation } from '../../../shared/ui/overlays/useConfirmation';
-
-const SHOWN_FIELDS = ['name', 'email', 'phone'] as const;
+import { getShownDebtorValues } from '../model/getShownDebtorValues';
 
 function listAddresses({ email, phone }: Debtor, channels: readonly Channel[]): string[] {
   const addresses = { email, sms: phone && formatPhoneNumber(phone) };
@@ -31,7 +29,7 @@ function listAddresses({ email, phone }: Debtor, channels: readonly Channel[]): 
 /** Returns a function that summarizes the merge of `sourceDebtorId` into `debtor`, and asks first. */
 export function useMergeDebtors(debtor: Debtor): (sourceDebtorId: string) => void {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
+  const { formatBalances } = useFormatters();
   const store = useAppStore();
   const requestConfirmation = useConfirmation();
   const submitWrite = useSubmitWrite();
@@ -41,9 +39,7 @@ export function useMergeDebtors(debtor: Debtor): (sourceDebtorId: string) => voi
       ...selectDebtsOfDebtor(store.getState(), debtor.id),
       ...source.debts,
     ]);
-    const amount = balances
-      .map(({ amountMinor, currency }) => formatMoney(amountMinor, currency))
-      .join(' + ');
+    const amount = formatBalances(balances);
     const lines = [
       source.debts.length > 0 && t('debtors.merge.debts', { count: source.debts.length }),
       source.series.length > 0 && t('debtors.merge.series', { count: source.series.length }),
@@ -77,8 +73,8 @@ export function useMergeDebtors(debtor: Debtor): (sourceDebtorId: string) => voi
           type: 'mergeDebtors',
           recordId: debtor.id,
           sourceDebtorId,
-          expected: pickFields(debtor, SHOWN_FIELDS),
-          sourceExpected: pickFields(source.debtor, SHOWN_FIELDS),
+          expected: getShownDebtorValues(debtor),
+          sourceExpected: getShownDebtorValues(source.debtor),
         }),
     });
   };

@@ -1,7 +1,6 @@
-import type { Debt } from '@dueleaf/domain';
+import { type Debt, getPaidMinor } from '@dueleaf/domain';
 import type { TFunction } from 'i18next';
 
-import { getPaidAmount } from './debtAmounts';
 import { type DebtGroup, getGroupProgress } from './debtGroups';
 import type { Formatters } from '../../../shared/i18n/useFormatters';
 
@@ -16,7 +15,7 @@ export function formatGroupProgress(group: DebtGroup, t: TFunction): string {
 export function composeGroupSummary(
   group: DebtGroup,
   t: TFunction,
-  formatMoney: Formatters['formatMoney'],
+  { formatMoney, formatBalances }: Formatters,
 ): string {
   function formatDebtLine(debt: Debt): string {
     const name = debt.debtorName;
@@ -26,15 +25,13 @@ export function composeGroupSummary(
     if (debt.status === 'paid') {
       return t('splits.group.lines.paid', { name, amount });
     }
-    return getPaidAmount(debt)
+    return getPaidMinor(debt) > 0
       ? t('splits.group.lines.partlyPaid', { name, amount, outstanding })
       : t('splits.group.lines.unpaid', { name, amount });
   }
 
   const debtLines = group.debts.filter(({ status }) => status !== 'cancelled').map(formatDebtLine);
-  const amount = getGroupProgress(group)
-    .outstanding.map(({ amountMinor, currency }) => formatMoney(amountMinor, currency))
-    .join(' + ');
+  const amount = formatBalances(getGroupProgress(group).outstanding);
   const sumLine = amount ? t('splits.group.lines.sum', { amount }) : t('splits.group.settled');
 
   return [group.title, '', ...debtLines, '', sumLine].join('\n');

@@ -1,7 +1,8 @@
-import { type Debt, getNextDueDate, isOpenStatus, sortByKey } from '@dueleaf/domain';
+import { type Debt, getNextDueDate, sortByKey } from '@dueleaf/domain';
 
 import { getDisplayedAmountMinor } from './debtAmounts';
 import { sortByAmount, type Valuation } from '../../../shared/money/sortByAmount';
+import { sortOpenFirst } from '../../../shared/offline/account/sortOpenFirst';
 
 export const DEBT_ORDERS = ['newest', 'dueDate', 'amount'] as const;
 export type DebtOrder = (typeof DEBT_ORDERS)[number];
@@ -30,8 +31,5 @@ export function sortDebts(
           valuation,
         );
 
-  return [
-    ...sortedDebts.filter(({ status }) => isOpenStatus(status)),
-    ...sortedDebts.filter(({ status }) => !isOpenStatus(status)),
-  ];
+  return sortOpenFirst(sortedDebts);
 }

@@ -20,7 +20,7 @@ import { composeGroupSummary } from '../model/groupTexts';
 export function GroupScreen({ route }: ScreenProps<'Group'>): ReactNode {
   const { t } = useTranslation();
   const { sharing } = useServices();
-  const { formatMoney } = useFormatters();
+  const formatters = useFormatters();
   const refreshControl = useRefreshControl();
   const group = useAppSelector((state) => selectDebtGroup(state, route.params.batchId));
   const creation = useAppSelector((state) => selectGroupCreation(state, route.params.batchId));
@@ -36,7 +36,7 @@ export function GroupScreen({ route }: ScreenProps<'Group'>): ReactNode {
         <Button
           icon="share-outline"
           label={t('splits.group.share')}
-          onPress={() => void sharing.shareText(composeGroupSummary(group, t, formatMoney))}
+          onPress={() => void sharing.shareText(composeGroupSummary(group, t, formatters))}
         />
       }
     >

@@ -3,12 +3,11 @@ import {
   type Balance,
   type CalendarDate,
   type Debt,
+  getPaidMinor,
   type Payment,
   type PaymentKind,
   sumByCurrency,
 } from '@dueleaf/domain';
-
-import { getPaidAmount } from '../../debts/model/debtAmounts';
 
 const MONTH_COUNT = 6;
 
@@ -35,7 +34,8 @@ export function sumByMonth(
   today: CalendarDate,
 ): MonthlyTotal[] {
   const loans = Object.values(debts).filter(
-    (debt) => debt.status !== 'scheduled' && (debt.status !== 'cancelled' || getPaidAmount(debt)),
+    (debt) =>
+      debt.status !== 'scheduled' && (debt.status !== 'cancelled' || getPaidMinor(debt) > 0),
   );
   const repayments = Object.values(payments).filter((payment) => payment.debtId in debts);
 

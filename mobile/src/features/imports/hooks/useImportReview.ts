@@ -1,4 +1,4 @@
-import { type ImportRow, reviewImportRows } from '@dueleaf/domain';
+import { getDebtCapacity, type ImportRow, reviewImportRows } from '@dueleaf/domain';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +10,7 @@ import {
   selectUser,
 } from '../../../shared/offline/account/accountSelectors';
 import { useAppSelector } from '../../../shared/store/storeHooks';
-import { buildImportEntries, getDebtCapacity, type ImportEntry } from '../model/importEntries';
+import { buildImportEntries, type ImportEntry } from '../model/importEntries';
 
 export interface ImportReview {
   entries: ImportEntry[];

@@ -1,11 +1,4 @@
-import {
-  type Balance,
-  FREE_OPEN_DEBT_LIMIT,
-  hasOpenDebtLimit,
-  type Plan,
-  type ReviewedRow,
-  sumByCurrency,
-} from '@dueleaf/domain';
+import { type Balance, type ReviewedRow, sumByCurrency } from '@dueleaf/domain';
 
 export interface ImportEntry extends ReviewedRow {
   /** The row's index. `rowNumber` is not unique in a Splitwise export. */
@@ -17,11 +10,6 @@ export interface ImportSummary {
   sums: Balance[];
   newDebtorCount: number;
   existingDebtorCount: number;
-}
-
-/** Returns how many more open debts `plan` allows, which is `Infinity` without a limit. */
-export function getDebtCapacity(plan: Plan, openDebtCount: number): number {
-  return hasOpenDebtLimit(plan) ? Math.max(0, FREE_OPEN_DEBT_LIMIT - openDebtCount) : Infinity;
 }
 
 /** Selects the first `capacity` rows that are not duplicates, and then applies `overrides`. */

@@ -8,7 +8,6 @@ import {
   getLenderDailyLimit,
   getLocalDate,
   moveIntoSendWindow,
-  removeChannels,
   type RuleContext,
   type StartRemindersRequest,
 } from '@dueleaf/domain';
@@ -33,7 +32,7 @@ export function listReminderCandidates(
   const debtsByDebtorId = groupDebtsByDebtor(debts);
 
   return debtors.flatMap((debtor) => {
-    const [channel] = removeChannels(listUsableChannels(debtor, context), debtor.refusedChannels);
+    const [channel] = listUsableChannels(debtor, context);
     const debtorDebts = debtsByDebtorId[debtor.id] ?? [];
     return channel ? debtorDebts.map((debt) => ({ id: debt.id, debt, debtor, channel })) : [];
   });

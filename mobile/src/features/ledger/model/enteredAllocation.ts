@@ -6,6 +6,7 @@ import {
   sumAmounts,
 } from '@dueleaf/domain';
 
+import { isZeroOrBlank } from '../../../shared/forms/amountText';
 import { sumUnpaidDebts } from '../../../shared/offline/account/unpaidBalances';
 
 /** The text of each debt's share, by debt id. A missing, empty or zero text means no share. */
@@ -24,8 +25,6 @@ export interface EnteredAllocation {
   problem: AllocationProblem | null;
 }
 
-const ZERO_PATTERN = /^[0\s.,]*$/;
-
 function readCustomShares(
   debts: readonly Debt[],
   amountMinor: number,
@@ -35,7 +34,7 @@ function readCustomShares(
   const shares: DebtShare[] = [];
   for (const debt of debts) {
     const text = shareTexts[debt.id] ?? '';
-    if (ZERO_PATTERN.test(text)) {
+    if (isZeroOrBlank(text)) {
       continue;
     }
 

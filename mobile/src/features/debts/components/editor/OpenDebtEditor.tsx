@@ -1,3 +1,4 @@
+import { getPaidMinor } from '@dueleaf/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,7 +16,6 @@ import { Card } from '../../../../shared/ui/Card';
 import { SectionTitle } from '../../../../shared/ui/SectionTitle';
 import { AttachmentsPanel } from '../../../attachments/components/AttachmentsPanel';
 import { useDebtEditor } from '../../hooks/useDebtEditor';
-import { getPaidAmount } from '../../model/debtAmounts';
 
 /** The editor of a new or open debt. */
 export function OpenDebtEditor(props: ScreenProps<'DebtEditor'>): ReactNode {
@@ -24,7 +24,7 @@ export function OpenDebtEditor(props: ScreenProps<'DebtEditor'>): ReactNode {
     useDebtEditor(props);
   const isNewDebt = !originalDebt && !refusedWrite;
   const isClaimed = originalDebt?.status === 'claimed';
-  const hasPayments = originalDebt && getPaidAmount(originalDebt) !== undefined;
+  const hasPayments = originalDebt && getPaidMinor(originalDebt) > 0;
 
   return (
     <EditorScreen

@@ -1,4 +1,4 @@
-import { FREE_OPEN_DEBT_LIMIT, hasOpenDebtLimit } from '@dueleaf/domain';
+import { getDebtCapacity, hasOpenDebtLimit } from '@dueleaf/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -25,7 +25,7 @@ export function DebtLimitNotice({ newDebtCount, onUpgrade }: DebtLimitNoticeProp
     return null;
   }
 
-  const remainingCount = Math.max(FREE_OPEN_DEBT_LIMIT - openDebtCount, 0);
+  const remainingCount = getDebtCapacity(plan, openDebtCount);
   const message = t('splits.freeLimit', { count: remainingCount });
 
   return newDebtCount > remainingCount ? (
