@@ -7,7 +7,7 @@ import { createDevice } from './device';
 import { pressButton } from './interactions';
 import { startTestRuntime } from './runtime';
 import { createLender } from './server';
-import { getEditedValues } from '../src/features/debts/model/shownValues';
+import { getExpectedEditValues } from '../src/features/debts/model/shownValues';
 
 /** Starts the app with one debt of €50.00, disconnected and with the writes of `buildWrites` queued. */
 export async function launchWithQueuedWrites(buildWrites) {
@@ -32,7 +32,7 @@ export function buildDebtEdit(debt, fields) {
     type: 'updateDebt',
     recordId: debt.id,
     fields,
-    expected: getEditedValues(fields, debt),
+    expected: getExpectedEditValues(fields, debt),
   };
 }
 

@@ -12,7 +12,7 @@ import {
 } from '../interactions';
 import { createLender, setClock } from '../server';
 
-async function launchOnNewDebt() {
+async function launchOnStoredDebt() {
   const lender = await createLender();
   const debt = await lender.createDebt({ amountMinor: 10000 });
   const { network } = await launchOnDebt(lender);
@@ -21,7 +21,7 @@ async function launchOnNewDebt() {
 
 describe('a debt that another device has changed', () => {
   it('gets no payment in a currency that was not shown', async () => {
-    const { lender, url } = await launchOnNewDebt();
+    const { lender, url } = await launchOnStoredDebt();
     await pressButton('Record a payment');
     await enterText('Amount', '50');
     await lender.callApi('PATCH', url, { currency: 'JPY' });
@@ -33,7 +33,7 @@ describe('a debt that another device has changed', () => {
   });
 
   it('is not marked paid for an amount that arrived while the dialog was open', async () => {
-    const { lender, network, url } = await launchOnNewDebt();
+    const { lender, network, url } = await launchOnStoredDebt();
     await pressButton('Mark paid');
     network.disconnect();
     await lender.callApi('PATCH', url, { amountMinor: 30000 });
@@ -47,7 +47,7 @@ describe('a debt that another device has changed', () => {
   });
 
   it('is not deleted with a payment that was not shown', async () => {
-    const { lender, url } = await launchOnNewDebt();
+    const { lender, url } = await launchOnStoredDebt();
     await pressButton('More actions');
     await pressButton('Delete debt');
     await lender.callApi('POST', `${url}/payments`, { amountMinor: 1000 });
@@ -58,7 +58,7 @@ describe('a debt that another device has changed', () => {
   });
 
   it('refuses an amount that was entered in the previous currency', async () => {
-    const { lender, url } = await launchOnNewDebt();
+    const { lender, url } = await launchOnStoredDebt();
     await pressButton('Edit debt');
     await enterText('Amount', '70');
     await lender.callApi('PATCH', url, { currency: 'JPY' });
@@ -69,7 +69,7 @@ describe('a debt that another device has changed', () => {
   });
 
   it('merges an edit of a different field', async () => {
-    const { lender, url } = await launchOnNewDebt();
+    const { lender, url } = await launchOnStoredDebt();
     await pressButton('Edit debt');
     await enterText('Amount', '70');
     await lender.callApi('PATCH', url, { title: 'Opera' });
@@ -88,7 +88,7 @@ describe('the date of a payment', () => {
   }
 
   it('is the day on which the debt was marked paid offline', async () => {
-    const { lender, network, url } = await launchOnNewDebt();
+    const { lender, network, url } = await launchOnStoredDebt();
     network.disconnect();
     await pressButton('Mark paid');
     await pressButton('Yes, it’s paid');
@@ -100,7 +100,7 @@ describe('the date of a payment', () => {
   });
 
   it('is refused before the loan', async () => {
-    await launchOnNewDebt();
+    await launchOnStoredDebt();
     await enterPaymentBeforeLoan();
 
     await pressButton('Save');
@@ -109,7 +109,7 @@ describe('the date of a payment', () => {
   });
 
   it('can become the loan date', async () => {
-    const { lender } = await launchOnNewDebt();
+    const { lender } = await launchOnStoredDebt();
     await enterPaymentBeforeLoan();
 
     await toggleCheckbox('I lent it earlier: set the loan date to Feb 10');

@@ -5,9 +5,9 @@ import { getConfirmedTotalMinor, pickFields } from '@dueleaf/domain';
 import { getRuleContext, listDebtRecords, pickItem } from './simulation';
 import { getDefaultDebtFields } from '../../src/features/debts/model/debtFormValues';
 import {
-  getEditedValues,
-  getErasedValues,
-  getPaymentValues,
+  getExpectedDeletionValues,
+  getExpectedEditValues,
+  getExpectedPaymentValues,
   getShownBalance,
   getShownReplies,
 } from '../../src/features/debts/model/shownValues';
@@ -23,7 +23,12 @@ import { generateEmail } from '../server';
 export function buildEdit({ simulation, debt }, values) {
   const fields = getChangedFields(values, debt);
   simulation.untrackTexts(getPreviousValues(fields, debt));
-  return { type: 'updateDebt', recordId: debt.id, fields, expected: getEditedValues(fields, debt) };
+  return {
+    type: 'updateDebt',
+    recordId: debt.id,
+    fields,
+    expected: getExpectedEditValues(fields, debt),
+  };
 }
 
 function buildDebtorEdit({ simulation, debtor }, fields) {
@@ -78,7 +83,7 @@ export const WRITE_BUILDERS = {
       recordId: randomUUID(),
       debtId: debt.id,
       fields: { amountMinor, paidDate: today, note: simulation.typeText() },
-      expected: getPaymentValues(debt, amountMinor),
+      expected: getExpectedPaymentValues(debt, amountMinor),
     };
   },
   markPaid(view) {
@@ -104,7 +109,7 @@ export const WRITE_BUILDERS = {
     }),
   deleteDebt({ simulation, account, debt }) {
     simulation.untrackTexts(listDebtRecords(account, debt.id));
-    return { type: 'deleteDebt', recordId: debt.id, expected: getErasedValues(debt) };
+    return { type: 'deleteDebt', recordId: debt.id, expected: getExpectedDeletionValues(debt) };
   },
 };
 

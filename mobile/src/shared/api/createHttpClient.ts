@@ -23,7 +23,7 @@ function createRequestFailure(
   return { code: hasTimedOut ? 'timeout' : 'network_error' };
 }
 
-/** Returns false for a 2xx response whose empty or foreign body comes from a proxy. */
+/** Returns false for a 2xx response from a proxy, whose body is empty or has another shape. */
 function isApiResponse(
   { status, data, config }: AxiosResponse<unknown>,
   { responseSchema }: ApiRequest,

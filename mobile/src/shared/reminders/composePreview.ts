@@ -28,7 +28,7 @@ interface PreviewContext {
   publicUrl: string;
 }
 
-/** Has the length of an issued token, because the length of its links decides how an SMS is cut. */
+/** Has the length of an issued token, because link length determines how an SMS is truncated. */
 const PLACEHOLDER_TOKEN = 'placeholder'.padEnd(32, '0');
 
 /** Composes `reminder` as the server will. A token that the app does not have is shown as `…`. */

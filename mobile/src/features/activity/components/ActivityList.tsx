@@ -29,7 +29,7 @@ export function ActivityList({ feed, header, emptyContent }: ActivityListProps):
   const { formatRelativeDay } = useFormatters();
   const refreshControl = useRefreshControl();
   const hasEvents = feed.events.length > 0;
-  const isLoadingRest = feed.isLoadingMore || (feed.status === 'loading' && hasEvents);
+  const isLoadingMoreEvents = feed.isLoadingMore || (feed.status === 'loading' && hasEvents);
 
   return (
     <SectionList
@@ -57,8 +57,8 @@ export function ActivityList({ feed, header, emptyContent }: ActivityListProps):
       }
       ListFooterComponent={
         <View style={styles.verticalPadding}>
-          {isLoadingRest && <ActivityIndicator />}
-          {!isLoadingRest && feed.isIncomplete && feed.hasMore && (
+          {isLoadingMoreEvents && <ActivityIndicator />}
+          {!isLoadingMoreEvents && feed.isIncomplete && feed.hasMore && (
             <Button variant="outline" label={t('activity.showOlder')} onPress={feed.loadMore} />
           )}
         </View>

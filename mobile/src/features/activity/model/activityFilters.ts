@@ -1,6 +1,6 @@
 import type { AuditEventType } from '@dueleaf/domain';
 
-/** The event types of each filter, in the order of its chips. */
+/** The event types of each filter. The keys are in display order. */
 export const EVENT_TYPES_BY_FILTER = {
   all: undefined,
   payments: ['paid', 'payment_recorded', 'payment_deleted'],

@@ -5,8 +5,8 @@ import type { FieldValues } from '../../../shared/offline/writeTypes/fieldValues
 
 export type FieldChanges = NonNullable<AuditEvent['fieldChanges']>;
 
-/** The trail stores a change of debtor as `debtorName`, which is formatted like `name`. */
-function getValues(fieldChanges: FieldChanges, key: 'oldValue' | 'newValue'): FieldValues {
+/** The audit trail stores a change of debtor as `debtorName`, which is formatted like `name`. */
+function getFieldValues(fieldChanges: FieldChanges, key: 'oldValue' | 'newValue'): FieldValues {
   return Object.fromEntries(
     fieldChanges.map((change) => [
       change.field === 'debtorName' ? 'name' : change.field,
@@ -17,8 +17,8 @@ function getValues(fieldChanges: FieldChanges, key: 'oldValue' | 'newValue'): Fi
 
 /** Returns a line such as "Amount: €50.00 → €40.00" for each changed field. */
 export function describeFieldChanges(fieldChanges: FieldChanges, context: FormatContext): string[] {
-  const oldValues = getValues(fieldChanges, 'oldValue');
-  const newValues = getValues(fieldChanges, 'newValue');
+  const oldValues = getFieldValues(fieldChanges, 'oldValue');
+  const newValues = getFieldValues(fieldChanges, 'newValue');
 
   return listVisibleFields(newValues).map((field) =>
     context.t('activity.fieldChange', {

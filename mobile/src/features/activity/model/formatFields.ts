@@ -41,7 +41,7 @@ const formatMethod: Formatter<PaymentMethod> = (method, { t }) =>
     ...(method.type === 'bank_transfer' ? [method.bic, method.accountHolder] : []),
   ]);
 
-/** The device sets the other fields, so the lender never sees them. */
+/** Excludes the fields that the device sets, and `receivedCurrency`, which its amount shows. */
 export type VisibleFieldName = Exclude<FieldName, 'contactRef' | 'pushToken' | 'receivedCurrency'>;
 
 /** In display order. */

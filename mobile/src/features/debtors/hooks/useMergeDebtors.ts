@@ -53,7 +53,7 @@ export function useMergeDebtors(debtor: Debtor): (sourceDebtorId: string) => voi
     ].join('\n');
   }
 
-  function describeLosses(source: Debtor, mergedDebtor: Debtor): string {
+  function composeMergeWarning(source: Debtor, mergedDebtor: Debtor): string {
     const addresses = listAddresses(source, listReplacedChannels(source, mergedDebtor)).join(', ');
     const warning = t('debtors.merge.warning', { source: source.name });
     return addresses ? `${t('debtors.merge.dropped', { addresses })} ${warning}` : warning;
@@ -66,7 +66,7 @@ export function useMergeDebtors(debtor: Debtor): (sourceDebtorId: string) => voi
     requestConfirmation({
       title: t('debtors.merge.title', { source: source.debtor.name, name: debtor.name }),
       message: summarizeResult(source, mergedDebtor),
-      warning: describeLosses(source.debtor, mergedDebtor),
+      warning: composeMergeWarning(source.debtor, mergedDebtor),
       confirmLabel: t('debtors.merge.confirm'),
       onConfirm: () =>
         submitWrite({

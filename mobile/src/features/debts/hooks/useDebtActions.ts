@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useActionConfirmation } from './useActionConfirmation';
 import { useEditScope } from './useEditScope';
 import { useSubmitWrite } from '../../../shared/offline/queue/useSubmitWrite';
-import { getErasedValues, getShownBalance, getShownReplies } from '../model/shownValues';
+import { getExpectedDeletionValues, getShownBalance, getShownReplies } from '../model/shownValues';
 
 interface DebtActions {
   editDebt: () => void;
@@ -34,7 +34,7 @@ export function useDebtActions(debt: Debt): DebtActions {
   }
 
   function submitDeletion({ applyToSeries }: { applyToSeries: boolean }): void {
-    const expected = getErasedValues(debt);
+    const expected = getExpectedDeletionValues(debt);
     if (submitWrite({ type: 'deleteDebt', recordId, applyToSeries, expected })) {
       navigation.goBack();
     }

@@ -21,7 +21,7 @@ import { readDebtDraft } from '../model/debtDraft';
 import { getDefaultDebtFields } from '../model/debtFormValues';
 import { getCreationFields, listFollowUpWrites } from '../model/earlierRepayment';
 import { selectInitialChoice, selectLastTone } from '../model/reminderChoice';
-import { getEditedValues } from '../model/shownValues';
+import { getExpectedEditValues } from '../model/shownValues';
 
 interface DebtEditor {
   form: DebtForm;
@@ -79,7 +79,7 @@ export function useDebtEditor({ navigation, route }: ScreenProps<'DebtEditor'>):
 
   function saveEdit(fields: DebtFields, debt: Debt): void {
     const changedFields = getChangedFields(fields, debt);
-    const expected = getEditedValues(changedFields, debt);
+    const expected = getExpectedEditValues(changedFields, debt);
 
     requestEditScope(
       { type: 'updateDebt', recordId: debt.id, fields: changedFields, expected },

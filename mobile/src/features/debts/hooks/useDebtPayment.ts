@@ -18,7 +18,7 @@ import { useServices } from '../../../shared/services/useServices';
 import { useAppStore } from '../../../shared/store/storeHooks';
 import { useLocalTime } from '../../../shared/time/useLocalTime';
 import { useConfirmation } from '../../../shared/ui/overlays/useConfirmation';
-import { getPaymentValues } from '../model/shownValues';
+import { getExpectedPaymentValues } from '../model/shownValues';
 
 interface DebtPaymentOptions {
   debt: Debt;
@@ -100,7 +100,7 @@ export function useDebtPayment({
       debtId: debt.id,
       fields,
       claimedAt,
-      expected: getPaymentValues(debt, fields.amountMinor),
+      expected: getExpectedPaymentValues(debt, fields.amountMinor),
     };
     const loanDateEdit: Write = {
       type: 'updateDebt',

@@ -22,7 +22,7 @@ import { useAppSelector, useAppStore } from '../../../shared/store/storeHooks';
 import { useClockValue } from '../../../shared/time/useClockValue';
 import { showToast } from '../../../shared/ui/feedback/showToast';
 import { useSendReminderMutation } from '../api/remindersApi';
-import { getEditedValues, getShownBalance } from '../model/shownValues';
+import { getExpectedEditValues, getShownBalance } from '../model/shownValues';
 
 export type Wording = Pick<Debt, 'reminderTone' | 'reminderMessage'>;
 
@@ -108,7 +108,7 @@ export function useSendNow(debt: Debt): SendNowAction {
 
   function sendNow(wording: Wording): void {
     const fields = getChangedFields(wording, debt);
-    const expected = getEditedValues(fields, debt);
+    const expected = getExpectedEditValues(fields, debt);
 
     requestEditScope({ type: 'updateDebt', recordId: debt.id, fields, expected }, (edit) => {
       if (submitWrite(edit)) {

@@ -9,7 +9,7 @@ import {
 
 export interface ChannelProblem {
   channel: Channel;
-  /** A failed channel is tried again, and a refused one by "Send now". The others are stopped. */
+  /** `failed` is retried automatically and `refused` by "Send now". Other causes stop `channel`. */
   cause: 'optedOut' | 'needsPro' | 'unavailable' | 'refused' | 'failed';
 }
 

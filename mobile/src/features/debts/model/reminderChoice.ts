@@ -35,7 +35,7 @@ export function listUsableChannels(debtor: Debtor, context: RuleContext): Channe
   );
 }
 
-/** Selects the first channel that reaches `debtor`, or email if there is none. */
+/** Selects the first of `listUsableChannels`, or email if there is none. */
 export function getAutomaticChoice(
   debtor: Debtor | undefined,
   context: RuleContext,

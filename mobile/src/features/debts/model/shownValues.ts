@@ -2,7 +2,7 @@ import { type Debt, pickFields } from '@dueleaf/domain';
 
 import { getPreviousValues } from '../../../shared/forms/getChangedFields';
 
-/** Who owes how much. Each of these fields has its meaning only together with the others. */
+/** An edit that changes one of these fields has all of them in `expected`. */
 const OBLIGATION_FIELDS = ['debtorId', 'amountMinor', 'currency'] as const;
 
 type Obligation = Pick<Debt, (typeof OBLIGATION_FIELDS)[number]>;
@@ -17,14 +17,17 @@ export function getShownReplies(debt: Debt): Partial<Debt> {
   return pickFields(debt, ['claimedAmountMinor', 'disputeMessage']);
 }
 
-/** The `expected` values of a payment. Part payments from two devices still add up. */
-export function getPaymentValues(debt: Debt, amountMinor: number): Partial<Debt> {
+/**
+ * The `expected` values of a payment. They omit `outstandingMinor` for a partial payment, so that
+ * concurrent partial payments do not conflict.
+ */
+export function getExpectedPaymentValues(debt: Debt, amountMinor: number): Partial<Debt> {
   const closesDebt = amountMinor === debt.outstandingMinor;
   return closesDebt ? getShownBalance(debt) : pickFields(debt, ['debtorId', 'currency']);
 }
 
 /** The `expected` values of the deletion of `debt`. */
-export function getErasedValues(debt: Debt): Partial<Debt> {
+export function getExpectedDeletionValues(debt: Debt): Partial<Debt> {
   return {
     ...getShownBalance(debt),
     ...getShownReplies(debt),
@@ -32,8 +35,8 @@ export function getErasedValues(debt: Debt): Partial<Debt> {
   };
 }
 
-/** The `expected` values of an edit of a debt or series. Edits of unrelated fields still merge. */
-export function getEditedValues<Item extends Obligation>(
+/** The `expected` values of an edit of a debt or series: those that `changedFields` replace. */
+export function getExpectedEditValues<Item extends Obligation>(
   changedFields: Partial<NoInfer<Item>>,
   record: Item,
 ): Partial<Item> {

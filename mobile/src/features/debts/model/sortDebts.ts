@@ -7,7 +7,7 @@ import { sortOpenFirst } from '../../../shared/offline/account/sortOpenFirst';
 export const DEBT_ORDERS = ['newest', 'dueDate', 'amount'] as const;
 export type DebtOrder = (typeof DEBT_ORDERS)[number];
 
-/** Earliest first. The older debt wins a tie. */
+/** Sorts by `getNextDueDate` and then by `createdAt`, earliest first. */
 export function sortByNextDueDate(debts: readonly Debt[]): Debt[] {
   return sortByKey(debts, (debt) => `${getNextDueDate(debt)} ${debt.createdAt} ${debt.id}`);
 }

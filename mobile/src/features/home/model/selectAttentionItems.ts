@@ -32,7 +32,7 @@ export interface AttentionItem {
 }
 
 /** `due` and `overdue` share a rank, so that their items are ordered by age together. */
-function getRank({ reason }: AttentionItem): number {
+function getUrgencyRank({ reason }: AttentionItem): number {
   return ATTENTION_REASONS.indexOf(reason === 'due' ? 'overdue' : reason);
 }
 
@@ -58,7 +58,9 @@ export function listAttentionItems(
     }
   }
 
-  return [...itemsById.values()].sort((left, right) => getRank(left) - getRank(right));
+  return [...itemsById.values()].sort(
+    (left, right) => getUrgencyRank(left) - getUrgencyRank(right),
+  );
 }
 
 function getAttentionAmountMinor(debt: Debt, reason: AttentionReason, today: CalendarDate): number {

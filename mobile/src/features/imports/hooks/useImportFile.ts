@@ -33,7 +33,7 @@ export interface ImportFile {
   submitAnswers: (newAnswers: AnswerTexts) => void;
 }
 
-/** Has the server read a file, once more for each answer. Calls `onRead` after each success. */
+/** Uploads a file for its preview, and again with each answer. Calls `onRead` on each success. */
 export function useImportFile(onRead: () => void): ImportFile {
   const dispatch = useAppDispatch();
   const { fileStore } = useServices();

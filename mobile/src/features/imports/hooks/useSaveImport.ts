@@ -36,7 +36,7 @@ export function useSaveImport(
       return;
     }
 
-    // A part cannot replace `refusedWrite`, which may be the only copy of the other rows.
+    // A subset of `rows` must not replace `refusedWrite`, which may be the only copy of the rest.
     const rowCount = refusedWrite ? rows.length : countFittingRows(rows, buildWrite, freeByteCount);
     if (rowCount === rows.length || rowCount === 0) {
       onReady(write);

@@ -8,7 +8,7 @@ import {
 /** The answers as the form fields of `POST /imports/preview`. */
 export type AnswerTexts = Partial<Record<ImportQuestion['field'], string>>;
 
-/** A question whose answer is one of its `options`, and that only the question itself lists. */
+/** A question whose `options` are absent from the `ImportPreview` once it is answered. */
 export interface ChoiceQuestion extends ImportQuestion {
   field: Exclude<ImportQuestion['field'], 'sheet' | 'columns'>;
 }

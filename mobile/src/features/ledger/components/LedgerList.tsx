@@ -17,7 +17,7 @@ import { DebtRow } from '../../debts/components/DebtRow';
 import { NoDebts } from '../../debts/components/NoDebts';
 import { selectLedgerEntries, selectOpenDebtsOfDebtor } from '../model/ledgerSelectors';
 
-/** Keeps the history within reach, however many debts are open. */
+/** The number of open debts above the history while `isExpanded` is false. */
 const COLLAPSED_DEBT_COUNT = 3;
 
 interface LedgerSection {

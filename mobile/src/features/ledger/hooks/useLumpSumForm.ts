@@ -21,7 +21,7 @@ import {
   usePaymentForm,
 } from '../../debts/hooks/usePaymentForm';
 import { usePaymentNoticeLabel } from '../../debts/hooks/usePaymentNoticeLabel';
-import { getPaymentValues } from '../../debts/model/shownValues';
+import { getExpectedPaymentValues } from '../../debts/model/shownValues';
 
 interface LumpSumOptions {
   debtorId: string;
@@ -92,7 +92,7 @@ export function useLumpSumForm({
         debtId: debt.id,
         title: debt.title,
         amountMinor,
-        expected: getPaymentValues(debt, amountMinor),
+        expected: getExpectedPaymentValues(debt, amountMinor),
       })),
       isAllocationCustom: allocation.isCustom,
     };

@@ -21,7 +21,7 @@ import { LedgerList } from '../components/LedgerList';
 import { LumpSumForm } from '../components/LumpSumForm';
 import { selectLedgerEntries, selectOpenDebtsOfDebtor } from '../model/ledgerSelectors';
 
-/** The next claim gets its card when one of these is answered. */
+/** Further waiting claims are hidden until a visible one is answered. */
 const MAX_CLAIM_CARD_COUNT = 3;
 
 export function DebtorDetailScreen({ route }: ScreenProps<'DebtorDetail'>): ReactNode {

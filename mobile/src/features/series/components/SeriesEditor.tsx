@@ -18,7 +18,7 @@ import { TitleField } from '../../debts/components/editor/TitleField';
 import { WordingFields } from '../../debts/components/preview/WordingFields';
 import { useDebtForm } from '../../debts/hooks/useDebtForm';
 import { getDefaultDebtFields } from '../../debts/model/debtFormValues';
-import { getEditedValues } from '../../debts/model/shownValues';
+import { getExpectedEditValues } from '../../debts/model/shownValues';
 import { type Schedule, useScheduleForm } from '../hooks/useScheduleForm';
 
 interface SeriesEditorProps {
@@ -57,7 +57,7 @@ export function SeriesEditor({ series, refusedKey, routeDebtorId }: SeriesEditor
       type: 'updateSeries',
       recordId: series.id,
       fields: { ...fields, ...(refusedFields.active && { active: true }) },
-      expected: getEditedValues(fields, storedFields),
+      expected: getExpectedEditValues(fields, storedFields),
     });
   }
 

@@ -6,10 +6,10 @@ import { getFailureMessage } from '../../../shared/api/failureMessages';
 import type { RequestResult } from '../../../shared/api/requestResult';
 import type { LocalFile } from '../../../shared/services/files';
 import { useConfirmation } from '../../../shared/ui/overlays/useConfirmation';
-import { applyReceipt, hasFigures } from '../model/splitEdits';
+import { applyReceipt, hasTotalOrItems } from '../model/splitEdits';
 import { hasPhoto, type SplitState } from '../model/splitState';
 
-/** Returns a function that applies a scan. It replaces existing figures only on confirmation. */
+/** Returns a function that applies a scan. It asks before it replaces `totalMinor` or `items`. */
 export function useFinishCapture({
   state,
   updateState,
@@ -18,7 +18,7 @@ export function useFinishCapture({
   const requestConfirmation = useConfirmation();
 
   function reportFailure(reason: string, photo: Pick<SplitState, 'image' | 'receiptId'>): void {
-    if (hasPhoto(state) && hasFigures(state.split)) {
+    if (hasPhoto(state) && hasTotalOrItems(state.split)) {
       updateState({ scanErrorMessage: `${reason} ${t('splits.retakeFailed')}` });
     } else {
       updateState({ ...photo, scanErrorMessage: `${reason} ${t('splits.enterByHand')}` });
@@ -35,14 +35,14 @@ export function useFinishCapture({
     }
 
     const split = applyReceipt(state.split, receipt);
-    if (!hasFigures(split)) {
+    if (!hasTotalOrItems(split)) {
       reportFailure(t('splits.unreadable'), photo);
       return;
     }
 
     const scanErrorMessage = receipt.totalMinor === null ? t('splits.noTotal') : undefined;
     const scanChanges = { ...photo, split, scanErrorMessage };
-    if (!hasFigures(state.split)) {
+    if (!hasTotalOrItems(state.split)) {
       updateState(scanChanges);
       return;
     }

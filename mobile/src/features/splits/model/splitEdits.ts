@@ -8,7 +8,7 @@ import {
   type SplitItem,
 } from '@dueleaf/domain';
 
-export function hasFigures(split: BillSplit): boolean {
+export function hasTotalOrItems(split: BillSplit): boolean {
   return split.totalMinor !== null || split.items.length > 0;
 }
 

@@ -9,7 +9,7 @@ import {
   type ReminderTone,
 } from '@dueleaf/domain';
 
-import { hasFigures } from './splitEdits';
+import { hasTotalOrItems } from './splitEdits';
 import type { Account } from '../../../shared/offline/account/account';
 import type { LocalFile } from '../../../shared/services/files';
 import { getDefaultDebtFields } from '../../debts/model/debtFormValues';
@@ -22,7 +22,7 @@ export interface GroupSettings extends Pick<
   DebtFields,
   'title' | 'startDate' | 'dueDate' | 'reminderIntervalDays' | 'reminderTone'
 > {
-  /** Until the lender chooses, each debtor has the sender with which the debt editor starts. */
+  /** While it is undefined, `getInitialChoice` decides for each debtor. */
   sender?: ReminderSender;
 }
 
@@ -67,7 +67,7 @@ export function hasPhoto({ image, receiptId }: SplitState): boolean {
 }
 
 export function hasInput(state: SplitState): boolean {
-  return hasPhoto(state) || hasFigures(state.split) || state.split.participantIds.length > 0;
+  return hasPhoto(state) || hasTotalOrItems(state.split) || state.split.participantIds.length > 0;
 }
 
 /** Returns undefined for a debtor who has been deleted. */

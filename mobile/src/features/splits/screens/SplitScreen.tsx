@@ -62,7 +62,7 @@ export function SplitScreen({ navigation, route }: ScreenProps<'Split'>): ReactN
     case 'capture':
       return <CaptureStep flow={flow} />;
     case 'split':
-      // The key resets the total field when a scan replaces the figures.
+      // `key` resets the total field when a scan replaces `split.totalMinor`.
       return <SplitStep key={state.receiptId} flow={flow} />;
     case 'review':
       return <ReviewStep flow={flow} onEditDraft={editDraft} onSave={saveWrite} />;

@@ -17,7 +17,7 @@ import { selectHasStorageFailed } from '../sync/syncStatusSlice';
 
 afterEach(() => httpClient.createHttpClient.mockRestore?.());
 
-async function startSynchronized(device) {
+async function startSynchronizedRuntime(device) {
   const runtime = await startTestRuntime(device);
   await runtime.synchronize();
   return runtime;
@@ -27,7 +27,13 @@ async function startWithDebt() {
   const lender = await createLender();
   const debt = await lender.createDebt({ title: 'Rent' });
   const device = await createDevice(lender);
-  return { lender, debt, device, runtime: await startSynchronized(device), ...device.services };
+  return {
+    lender,
+    debt,
+    device,
+    runtime: await startSynchronizedRuntime(device),
+    ...device.services,
+  };
 }
 
 async function restartOffline(runtime, device) {
@@ -70,7 +76,7 @@ it('restarts offline with every list of an account of 10,000 debts complete', as
   }));
   await stubChangePages(lender, pages);
 
-  const runtime = await restartOffline(await startSynchronized(device), device);
+  const runtime = await restartOffline(await startSynchronizedRuntime(device), device);
 
   expect(runtime.select(selectDebts).length).toBe(10_000);
   expect(runtime.select(selectDebtors).length).toBe(1000);
@@ -111,7 +117,7 @@ describe('a pull that fails after its first page', () => {
     const device = await createDevice(lender);
     await stubChangePages(lender, [firstPage]);
 
-    const runtime = await restartOffline(await startSynchronized(device), device);
+    const runtime = await restartOffline(await startSynchronizedRuntime(device), device);
 
     expect(runtime.select(selectAreRecordsLoaded)).toBe(false);
   });
@@ -121,7 +127,7 @@ describe('a pull that fails after its first page', () => {
     await runtime.stop();
     await stubChangePages(lender, [firstPage]);
 
-    const restartedRuntime = await restartOffline(await startSynchronized(device), device);
+    const restartedRuntime = await restartOffline(await startSynchronizedRuntime(device), device);
 
     expect(listTitles(restartedRuntime)).toEqual(['Rent']);
   });
@@ -139,7 +145,7 @@ describe('a crash after a pull is stored and before the queue is', () => {
 
     await lender.callApi('PATCH', `/debts/${debt.id}`, { title: 'Fuel' });
     await stubChangePages(lender, [await lender.callApi('GET', '/changes')]);
-    await (await startSynchronized(device)).stop();
+    await (await startSynchronizedRuntime(device)).stop();
     stateStorage.values.set('persist:writeQueue', storedQueue);
 
     return { device, runtime: await startTestRuntime(device) };
@@ -207,7 +213,7 @@ describe('starting', () => {
     await runtime.stop();
     jest.spyOn(recordStore, 'readRecords').mockRejectedValue(new Error('Disk I/O error'));
 
-    expect(listTitles(await startSynchronized(device))).toEqual(['Rent']);
+    expect(listTitles(await startSynchronizedRuntime(device))).toEqual(['Rent']);
   });
 
   it('erases the records that an interrupted sign-out left', async () => {

@@ -95,13 +95,13 @@ export function selectAccount(state: RootState): Account {
   return selectPrediction(state).account;
 }
 
-/** The records that the next write meets on the server, as far as this device knows. */
+/** The cached records with only the `accepted` writes applied: the last known server state. */
 export function selectAcceptedAccount(state: RootState): Account {
   const writes = selectEffectiveWrites(state).filter(({ status }) => status === 'accepted');
   return applyWrites(selectCachedAccount(state), writes, selectRuleContext(state)).account;
 }
 
-/** The server's reason to refuse `write` or, while it cannot be asked, that of the local rule. */
+/** Returns `write.refusalCode` or, while offline, the code that the local rule predicts. */
 export function selectRefusalCode(state: RootState, write: QueuedWrite): FailureCode | undefined {
   const predictedCode = selectIsOffline(state)
     ? selectPrediction(state).refusalCodes.get(write)

@@ -35,7 +35,7 @@ interface PulledMetadata {
 export interface RecordsState extends RecordTables, PulledMetadata {
   /** The idempotency keys of the queued writes whose effects these records already include. */
   includedWriteKeys: string[];
-  /** The sums of the debts that stored state version 1 had no room for, until the next pull. */
+  /** The sums of the debts over the size limit of stored state version 1, until the next pull. */
   omittedBalances?: { total: Balance[]; byDebtorId: Record<string, Balance[]> } | null;
 }
 

@@ -11,7 +11,7 @@ import {
 } from '../writeTypes/fieldValues';
 import { getWriteType, isCreation } from '../writeTypes/writeTypes';
 
-/** An amount means nothing without its currency, so these fields are confirmed together. */
+/** `amountMinor` and `installmentPlan` depend on `currency`, so they are confirmed together. */
 const MONEY_FIELDS: FieldName[] = ['amountMinor', 'currency', 'installmentPlan'];
 
 /** The versions of a record that the lender compares after `record_changed`. */

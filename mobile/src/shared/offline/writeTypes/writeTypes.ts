@@ -54,7 +54,7 @@ export function isDeletion(write: Write): boolean {
   return getWriteType(write).kind === 'delete';
 }
 
-/** A deletion that finds no record has reached its goal. */
+/** A deletion that fails with `not_found` counts as accepted. */
 export function isAlreadyDeleted(write: Write, code: FailureCode): boolean {
   return isDeletion(write) && code === 'not_found';
 }

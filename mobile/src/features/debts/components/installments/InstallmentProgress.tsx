@@ -12,7 +12,7 @@ import { AppText } from '../../../../shared/ui/AppText';
 import { Row } from '../../../../shared/ui/Stack';
 import { listProgressSegments } from '../../model/installmentDisplay';
 
-/** A longer plan has several installments in each segment. */
+/** A plan with more installments than this has several in each segment. */
 const MAX_SEGMENT_COUNT = 24;
 
 export function InstallmentProgress({ debt }: { debt: Debt }): ReactNode {

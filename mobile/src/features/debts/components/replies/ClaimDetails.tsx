@@ -15,7 +15,7 @@ import { useClaimWarnings } from '../../hooks/useClaimWarnings';
 import { usePaymentTexts } from '../../hooks/usePaymentTexts';
 import type { ClaimSummary } from '../../model/claimSummary';
 
-/** What the lender needs to know before answering `claim`. */
+/** Shows the warnings, `shares` and `recentPayments` of `claim`. */
 export function ClaimDetails({ debt, claim }: { debt: Debt; claim: ClaimSummary }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney, formatDay, formatRelativeDay } = useFormatters();

@@ -40,7 +40,7 @@ export function PeopleList({ flow, renderActions }: PeopleListProps): ReactNode 
   const debtors = useMemo(() => [...newDebtors, ...storedDebtors], [newDebtors, storedDebtors]);
   const typedName = debtorFieldsSchema.shape.name.safeParse(searchText).data;
 
-  function addByName(name: string): void {
+  function addDebtorByName(name: string): void {
     const debtor = buildDebtor({ id: generateUuid(), name }, getRuleContext());
     flow.updateState({
       newDebtors: [...newDebtors, debtor],
@@ -83,7 +83,7 @@ export function PeopleList({ flow, renderActions }: PeopleListProps): ReactNode 
           typedName ? (
             <ActionRow
               label={t('splits.addByName', { name: typedName })}
-              onPress={() => addByName(typedName)}
+              onPress={() => addDebtorByName(typedName)}
             />
           ) : null
         }
