@@ -1,7 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { launchApp } from '../app';
-import { buildEntry, createFakeAddressBook } from '../fakes/addressBook';
+import { BEN, launchWithContacts, openImportFromDebtors } from '../contacts';
+import { buildEntry } from '../fakes/addressBook';
 import { installFakeAppState, setAppState } from '../fakes/appState';
 import {
   enterText,
@@ -13,38 +13,15 @@ import {
   selectTab,
   toggleCheckbox,
 } from '../interactions';
-import { createLender } from '../server';
 
-const BEN = { name: 'Ben Okafor', emails: ['ben@example.com'], phones: ['(202) 555-0111'] };
 const CLEO = { name: 'Cléo Marchand', emails: ['cleo@example.com'] };
 
 beforeAll(installFakeAppState);
-
-async function launchWithContacts({ debtor, ...addressBookState }) {
-  const lender = await createLender();
-  if (debtor) {
-    await lender.createDebtor(debtor);
-  }
-  const addressBook = createFakeAddressBook(addressBookState);
-  const { network } = await launchApp(lender, { addressBook });
-  return { lender, addressBook, network };
-}
-
-async function openImportFromDebtors() {
-  await selectTab('Debtors');
-  await pressButton('Import from contacts');
-}
 
 async function openImportFromEditor() {
   await pressButton('Add debt');
   await pressButton(/^Who owes you/);
   await pressButton('Import from contacts');
-}
-
-function expectDebtors(lender, expectedDebtors) {
-  return waitFor(async () =>
-    expect(await lender.listItems('/debtors')).toMatchObject(expectedDebtors),
-  );
 }
 
 describe('importing from Debtors', () => {
@@ -55,7 +32,7 @@ describe('importing from Debtors', () => {
 
     await pressButton('Add 1 debtor');
 
-    await expectDebtors(lender, [
+    await expectItems(lender, '/debtors', [
       { name: 'Ben Okafor', email: 'ben@example.com', phone: '+12025550111', contactRef: '1' },
     ]);
   });
@@ -73,7 +50,7 @@ describe('importing from Debtors', () => {
 
     await pressButton('Add 1 debtor');
 
-    await expectDebtors(lender, [{ email: 'b@example.com', phone: '+12025550122' }]);
+    await expectItems(lender, '/debtors', [{ email: 'b@example.com', phone: '+12025550122' }]);
   });
 
   it('keeps a choice that the search hides', async () => {
@@ -139,101 +116,6 @@ describe('importing from Debtors', () => {
     await pressButton('Try again');
 
     await expectText('Ben Okafor');
-  });
-});
-
-describe('a contact that may be a duplicate', () => {
-  it('adds its addresses to a typed debtor of the same name', async () => {
-    const { lender } = await launchWithContacts({
-      contacts: [BEN],
-      debtor: { name: 'ben okafor', email: null },
-    });
-    await openImportFromDebtors();
-    await toggleCheckbox('Ben Okafor');
-
-    await pressButton('Import 1 contact');
-
-    await expectDebtors(lender, [{ email: 'ben@example.com', phone: '+12025550111' }]);
-  });
-
-  it('adds its number to a debtor with the same email', async () => {
-    const { lender } = await launchWithContacts({
-      contacts: [BEN],
-      debtor: { name: 'Benny', email: 'ben@example.com' },
-    });
-    await openImportFromDebtors();
-    await toggleCheckbox('Ben Okafor');
-
-    await pressButton('Import 1 contact');
-
-    await expectDebtors(lender, [{ email: 'ben@example.com', phone: '+12025550111' }]);
-  });
-
-  it('becomes a second debtor when the lender says it is someone else', async () => {
-    const { lender } = await launchWithContacts({
-      contacts: [BEN],
-      debtor: { name: 'Ben Okafor', email: null },
-    });
-    await openImportFromDebtors();
-    await toggleCheckbox('Ben Okafor');
-    await selectOption('Someone else');
-
-    await pressButton('Add 1 debtor');
-
-    await expectDebtors(lender, [{ name: 'Ben Okafor' }, { name: 'Ben Okafor' }]);
-  });
-
-  it('becomes a second debtor by default when its email differs', async () => {
-    const { lender } = await launchWithContacts({
-      contacts: [BEN],
-      debtor: { name: 'Ben Okafor', email: 'other@example.com' },
-    });
-    await openImportFromDebtors();
-    await toggleCheckbox('Ben Okafor');
-
-    await pressButton('Add 1 debtor');
-
-    await expectDebtors(lender, [{ name: 'Ben Okafor' }, { name: 'Ben Okafor' }]);
-  });
-
-  it('is combined with another chosen contact of the same name', async () => {
-    const { lender } = await launchWithContacts({
-      contacts: [{ emails: BEN.emails }, { name: 'BEN OKAFOR', phones: BEN.phones }],
-    });
-    await openImportFromDebtors();
-    await toggleCheckbox('Ben Okafor');
-    await toggleCheckbox('BEN OKAFOR');
-
-    await pressButton('Import 2 contacts');
-
-    await expectDebtors(lender, [{ email: 'ben@example.com', phone: '+12025550111' }]);
-  });
-
-  it('is not added again after its import on another phone', async () => {
-    const { lender } = await launchWithContacts({
-      contacts: [{ name: 'Ben Okafor' }],
-      debtor: { name: 'Ben Okafor', email: null, contactRef: '99' },
-    });
-    await openImportFromDebtors();
-    await toggleCheckbox('Ben Okafor');
-
-    await pressButton('Import 1 contact');
-
-    await expectText('Already in your list');
-    await expectDebtors(lender, [{ contactRef: '99' }]);
-  });
-
-  it('is imported when it shares only a landline with a debtor', async () => {
-    const { lender } = await launchWithContacts({
-      contacts: [{ phones: ['+442079460123'] }],
-      debtor: { email: null, phone: '+442079460123' },
-    });
-    await openImportFromDebtors();
-    await toggleCheckbox('Ben Okafor');
-
-    await pressButton('Add 1 debtor');
-
-    await expectDebtors(lender, [{ phone: '+442079460123' }, { phone: '+442079460123' }]);
   });
 });
 
@@ -349,20 +231,5 @@ describe('limited access', () => {
     await pressButton('Share more contacts');
 
     await expectText('Cléo Marchand');
-  });
-});
-
-describe('a contact that two offline phones have imported', () => {
-  it('is merged on request', async () => {
-    const lender = await createLender();
-    const { name, email } = await lender.createDebtor();
-    await lender.createDebtor({ name, email });
-    await launchApp(lender);
-    await selectTab('Debtors');
-
-    await pressButton('Merge them');
-    await pressButton('Merge');
-
-    await expectItems(lender, '/debtors', [{ name: 'Ana Ruiz' }]);
   });
 });
