@@ -37,3 +37,7 @@ export function allocateAmount(debts: readonly Debt[], amountMinor: number): Deb
   }
   return Array.from(amountsByDebt, ([debt, shareMinor]) => ({ debt, amountMinor: shareMinor }));
 }
+
+export function closesDebt({ debt, amountMinor }: DebtShare): boolean {
+  return amountMinor === debt.outstandingMinor;
+}

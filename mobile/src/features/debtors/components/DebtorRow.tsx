@@ -20,16 +20,14 @@ const MAX_BALANCE_COUNT = 3;
 export const DebtorRow = memo(function DebtorRow({ debtor }: { debtor: Debtor }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatMoney, formatDay } = useFormatters();
+  const { formatMoney, formatBalances, formatDay } = useFormatters();
   const balances = useAppSelector((state) => selectDebtorBalances(state, debtor.id), isEqual);
   const arrears = useAppSelector((state) => selectArrearsByDebtorId(state)[debtor.id], isEqual);
   const isPending = useAppSelector((state) => selectIsRecordPending(state, debtor.id));
 
   function describeArrears({ dueDate, balances: overdueBalances }: Arrears): string {
     const date = formatDay(dueDate);
-    const amount = overdueBalances
-      .map(({ amountMinor, currency }) => formatMoney(amountMinor, currency))
-      .join(' + ');
+    const amount = formatBalances(overdueBalances);
     return isEqual(overdueBalances, balances)
       ? t('debtors.overdueSince', { date })
       : t('debts.row.arrears', { amount, date });

@@ -1,4 +1,4 @@
-import type { Debt } from '@dueleaf/domain';
+import { closesDebt, type Debt } from '@dueleaf/domain';
 import { useTranslation } from 'react-i18next';
 
 import { useClaimWarnings } from './useClaimWarnings';
@@ -30,9 +30,7 @@ export function useConfirmClaim(
   const amount = formatMoney(confirmedMinor, debt.currency);
 
   function describeResult(): string {
-    const closedDebts = shares
-      .filter((share) => share.amountMinor === share.debt.outstandingMinor)
-      .map((share) => share.debt);
+    const closedDebts = shares.filter(closesDebt).map((share) => share.debt);
 
     if (closedDebts.length === 0) {
       return t('debts.dialogs.confirmPart', { name, amount });

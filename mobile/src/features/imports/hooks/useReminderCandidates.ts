@@ -1,4 +1,4 @@
-import { canStartReminders } from '@dueleaf/domain';
+import { canStartReminders, MAX_BATCH_ITEM_COUNT } from '@dueleaf/domain';
 import { useMemo } from 'react';
 
 import {
@@ -10,6 +10,7 @@ import { useAppSelector } from '../../../shared/store/storeHooks';
 import { listReminderCandidates, type ReminderCandidate } from '../model/reminderCandidates';
 
 interface ReminderCandidates {
+  /** At most as many as one request takes. */
   candidates: ReminderCandidate[];
   /** How many of `debtIds` the account has. It is 0 after their batch is refused. */
   importedCount: number | undefined;
@@ -28,7 +29,7 @@ export function useReminderCandidates(debtIds: string[] | undefined): ReminderCa
     const eligibleDebts = debts.filter(canStartReminders);
     const candidates = listReminderCandidates(eligibleDebts, debtors, context);
     return {
-      candidates,
+      candidates: candidates.slice(0, MAX_BATCH_ITEM_COUNT),
       importedCount: debtIds && debts.length,
       unreachableCount: eligibleDebts.length - candidates.length,
     };

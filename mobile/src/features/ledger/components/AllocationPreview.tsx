@@ -1,4 +1,4 @@
-import type { DebtShare, PaymentKind } from '@dueleaf/domain';
+import { closesDebt, type DebtShare, type PaymentKind } from '@dueleaf/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +9,6 @@ import { AppText } from '../../../shared/ui/AppText';
 import { Icon } from '../../../shared/ui/Icon';
 import { Column, Row } from '../../../shared/ui/Stack';
 import type { AllocationState } from '../hooks/useAllocation';
-import { closesDebt } from '../model/enteredAllocation';
 
 interface AllocationPreviewProps {
   allocation: AllocationState;

@@ -1,4 +1,4 @@
-import type { Currency } from '@dueleaf/domain';
+import { closesDebt, type Currency } from '@dueleaf/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +6,7 @@ import { useFormatters } from '../../../shared/i18n/useFormatters';
 import { AppText } from '../../../shared/ui/AppText';
 import { Notice } from '../../../shared/ui/feedback/Notice';
 import { usePaymentTexts } from '../../debts/hooks/usePaymentTexts';
-import { closesDebt, type EnteredAllocation } from '../model/enteredAllocation';
+import type { EnteredAllocation } from '../model/enteredAllocation';
 
 interface AllocationSummaryProps {
   allocation: EnteredAllocation;

@@ -72,7 +72,3 @@ export function readAllocation(
     ? readCustomShares(debts, amountMinor, shareTexts, locale)
     : { shares: allocateAmount(debts, amountMinor), problem: null };
 }
-
-export function closesDebt({ debt, amountMinor }: DebtShare): boolean {
-  return amountMinor === debt.outstandingMinor;
-}

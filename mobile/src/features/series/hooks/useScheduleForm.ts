@@ -1,4 +1,4 @@
-import { cadenceSchema, updateSeriesSchema } from '@dueleaf/domain';
+import { cadenceSchema, normalizeDigits, updateSeriesSchema } from '@dueleaf/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
@@ -8,6 +8,7 @@ const formSchema = z.object({
   dueOffsetDays: z
     .string()
     .trim()
+    .overwrite(normalizeDigits)
     .regex(/^\d+$/)
     .transform(Number)
     .pipe(updateSeriesSchema.shape.dueOffsetDays.unwrap()),

@@ -54,7 +54,7 @@ it.each([
 });
 
 it("ignores unsupported currencies in the operator's file", async () => {
-  const { server } = await setUpRatesFile({ USD: 1.1, IDR: 19605.54 });
+  const { server } = await setUpRatesFile({ USD: 1.1, XAU: 0.00042 });
 
   expect((await server.get('/rates')).body.rates).toEqual({ USD: '1.1' });
 });
