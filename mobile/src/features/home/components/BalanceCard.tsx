@@ -31,6 +31,11 @@ export function BalanceCard(): ReactNode {
           <AppText variant="strongSmall" color="onAccent" role="heading" style={styles.heading}>
             {t('home.balance')}
           </AppText>
+          {!hasSums && (
+            <AppText variant="strongSmall" color="onAccent">
+              {homeCurrency}
+            </AppText>
+          )}
         </Row>
         {conversion.status === 'available' ? (
           <LargeAmount
@@ -67,6 +72,6 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: 0,
     borderBottomRightRadius: 0,
   },
-  heading: { flexShrink: 1 },
+  heading: { flex: 1 },
   note: { paddingVertical: 7 },
 });
