@@ -1,5 +1,6 @@
 import type { Instant, UnfetchedAlert } from '@dueleaf/domain';
 import { sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import type { Database, OwnerScope } from '../../database/connection';
 
@@ -29,6 +30,16 @@ export function listPendingAlerts({ database, ownerId }: OwnerScope): Promise<Pe
     .innerJoin('debts', 'debts.id', 'notifications.debtId')
     .selectAll('notifications')
     .select(['claimedAt', 'disputedAt'])
+    .select((builder) =>
+      jsonArrayFrom(
+        builder
+          .selectFrom('auditEvents')
+          .select(['auditEvents.type', 'auditEvents.detail'])
+          .whereRef('auditEvents.debtId', '=', 'notifications.debtId')
+          .whereRef('auditEvents.at', '>=', 'notifications.createdAt')
+          .orderBy('auditEvents.id'),
+      ).as('events'),
+    )
     .where('notifications.ownerId', '=', ownerId)
     .where('emailAt', 'is not', null)
     .orderBy('notifications.id')
