@@ -116,6 +116,7 @@ export * from './splits/billSplit';
 export * from './splits/computeShares';
 export * from './text/displayText';
 export * from './text/emailAddress';
+export * from './text/groupByKey';
 export * from './text/gsmAlphabet';
 export * from './text/languages';
 export * from './text/normalizeDigits';

@@ -1,6 +1,7 @@
 import type { ImportRow } from './importSchemas';
 import type { Debtor } from '../debtors/debtorSchemas';
 import type { Debt } from '../debts/debtSchemas';
+import { groupByKey } from '../text/groupByKey';
 
 export const ADDRESS_FIELD_NAMES = ['email', 'phone'] as const;
 
@@ -20,12 +21,6 @@ export interface ReviewedRow {
 /** Keeps accents, which can distinguish two people. */
 function getComparisonKey(text: string): string {
   return text.toLowerCase().replace(/[‘’]/g, "'");
-}
-
-function appendToGroup<Item>(groups: Map<string, Item[]>, key: string, item: Item): void {
-  const group = groups.get(key) ?? [];
-  group.push(item);
-  groups.set(key, group);
 }
 
 function hasDifferentAddress(row: ImportRow, debtor: ImportDebtor): boolean {
@@ -58,15 +53,12 @@ export function reviewImportRows(
   records: { debtors: readonly Debtor[]; debts: readonly Debt[] },
   defaultTitle: string,
 ): ReviewedRow[] {
-  const debtorsByName = new Map<string, ImportDebtor[]>();
-  for (const existingDebtor of records.debtors) {
+  const debtors = records.debtors.map((existingDebtor): ImportDebtor => {
     const { name, email, phone } = existingDebtor;
-    appendToGroup(debtorsByName, getComparisonKey(name), { name, email, phone, existingDebtor });
-  }
-  const debtsByDebtorId = new Map<string, Debt[]>();
-  for (const debt of records.debts) {
-    appendToGroup(debtsByDebtorId, debt.debtorId, debt);
-  }
+    return { name, email, phone, existingDebtor };
+  });
+  const debtorsByName = groupByKey(debtors, ({ name }) => getComparisonKey(name));
+  const debtsByDebtorId = groupByKey(records.debts, (debt) => debt.debtorId);
 
   function hasEqualDebt(row: ReviewedRow['row'], { existingDebtor }: ImportDebtor): boolean {
     const debts = (existingDebtor && debtsByDebtorId.get(existingDebtor.id)) ?? [];
@@ -85,7 +77,8 @@ export function reviewImportRows(
 
   function addDebtor(name: string): ImportDebtor {
     const debtor = { name, email: null, phone: null, existingDebtor: null };
-    appendToGroup(debtorsByName, getComparisonKey(name), debtor);
+    const key = getComparisonKey(name);
+    debtorsByName.set(key, [...(debtorsByName.get(key) ?? []), debtor]);
     return debtor;
   }
 

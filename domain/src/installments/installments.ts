@@ -2,6 +2,7 @@ import type { InstallmentPlan } from './installmentPlanSchema';
 import { addDays, type CalendarDate } from '../dates/calendarDate';
 import type { Debt } from '../debts/debtSchemas';
 import { getCycleDate } from '../recurrence/cycleDates';
+import { sortByKey } from '../text/sortByKey';
 
 /** The fields from which a debt's installments are computed. */
 export type InstallmentFields = Pick<
@@ -90,6 +91,11 @@ export function findNextInstallment(debt: InstallmentFields): Installment | unde
 /** The date of the next uncovered installment, or `dueDate` if there is no plan. */
 export function getNextDueDate(debt: InstallmentFields): CalendarDate {
   return (debt.installmentPlan && findNextInstallment(debt)?.dueDate) ?? debt.dueDate;
+}
+
+/** Earliest first, and then by `createdAt`. */
+export function sortByNextDueDate(debts: readonly Debt[]): Debt[] {
+  return sortByKey(debts, (debt) => `${getNextDueDate(debt)} ${debt.createdAt} ${debt.id}`);
 }
 
 function sumUnpaidBefore(debt: InstallmentFields, endDate: CalendarDate): number {

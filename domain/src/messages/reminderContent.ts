@@ -2,13 +2,17 @@ import type { User } from '../accounts/userSchemas';
 import { type CalendarDate, countDaysBetween } from '../dates/calendarDate';
 import type { Debtor } from '../debtors/debtorSchemas';
 import type { Debt } from '../debts/debtSchemas';
-import { getAmountDueMinor, getNextDueDate, isDebtOverdue } from '../installments/installments';
+import {
+  getAmountDueMinor,
+  getNextDueDate,
+  isDebtOverdue,
+  sortByNextDueDate,
+} from '../installments/installments';
 import type { PaymentMethod } from '../payments/paymentMethodSchemas';
 import { findDelivery } from '../reminders/deliveries';
 import type { Channel, ReminderTone } from '../reminders/reminderSettings';
 import type { Answer } from '../replies/replySchemas';
 import { getTextLocale } from '../text/languages';
-import { sortByKey } from '../text/sortByKey';
 
 export interface ReminderSubject {
   lender: Pick<User, 'displayName' | 'locale' | 'email' | 'emailVerified' | 'paymentMethods'>;
@@ -109,10 +113,7 @@ export function getReplyAddress({
 /** The lender's own text and reply address are included only once their email is verified. */
 export function buildReminderContent(subject: ReminderSubject, publicUrl: string): ReminderContent {
   const { lender, debtor, unsubscribeToken } = subject;
-  const debts = sortByKey(
-    subject.debts,
-    (debt) => `${getNextDueDate(debt)} ${debt.createdAt} ${debt.id}`,
-  );
+  const debts = sortByNextDueDate(subject.debts);
   const personalLines = new Set(debts.flatMap(({ reminderMessage }) => reminderMessage ?? []));
 
   return {

@@ -35,7 +35,7 @@ const SINGLE_SEPARATOR_PATTERN = /^[1-9]\d*([.,])\d{3}$/;
 const DECIMAL_PATTERN = /^(.*)([.,])(\d*)$/;
 
 /** Converts full-width forms, no-break spaces and other scripts' numerals to ASCII. */
-function normalizeCharacters(text: string): string {
+export function normalizeAmountText(text: string): string {
   return normalizeDigits(text.normalize('NFKC'))
     .replace(/\u066B/g, '.')
     .replace(/\u066C/g, ' ')
@@ -107,7 +107,7 @@ function parseNumber(numberText: string, currency: Currency, locale: string): Pa
  * In a three-decimal currency that input is a decimal, and the grouping is ambiguous instead.
  */
 export function parseAmount(text: string, currency: Currency, locale: string): ParsedAmount {
-  const normalizedText = normalizeCharacters(text);
+  const normalizedText = normalizeAmountText(text);
   if (normalizedText === '') {
     return { ok: false, reason: 'empty' };
   }

@@ -1,6 +1,7 @@
 import type { DebtShare } from './allocateAmount';
+import type { PaymentWithDebt } from './applyPaymentDeletion';
 import { allowsPaymentNotice, getPaymentNoticeTime } from './paymentNotices';
-import type { Payment, PaymentFields } from './paymentSchemas';
+import type { PaymentFields } from './paymentSchemas';
 import { validatePayment, validateReceivedAmount } from './validatePayment';
 import type { Instant } from '../dates/calendarDate';
 import type { Debt } from '../debts/debtSchemas';
@@ -34,7 +35,7 @@ function buildPayments(
   { shares, answeredDebts }: Allocation,
   fields: Partial<PaymentFields>,
   context: RuleContext,
-): { debt: Debt; payment: Payment }[] {
+): PaymentWithDebt[] {
   const { id = deriveRecordId('payment', context), receivedAmountMinor, notifyDebtor } = fields;
   const isLumpSum = shares.length > 1;
   const answeredDebtsById = new Map(answeredDebts.map((debt) => [debt.id, debt]));

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { LANGUAGES, type TimeZoneList } from '@dueleaf/domain';
+import { groupByKey, LANGUAGES, type TimeZoneList } from '@dueleaf/domain';
 import cityTimezones, { type CityData } from 'city-timezones';
 import moment from 'moment-timezone';
 
@@ -27,20 +27,10 @@ function findZoneOfCity({ iso2, timezone }: CityData): string | undefined {
 }
 
 /** Each zone's cities are in descending order of population. */
-function groupCitiesByZone(): Map<string, CityData[]> {
-  const citiesByZone = new Map<string, CityData[]>();
-  const cities = [...cityTimezones.cityMapping].sort((first, second) => second.pop - first.pop);
-
-  for (const city of cities) {
-    const zoneName = findZoneOfCity(city);
-    if (zoneName) {
-      citiesByZone.set(zoneName, [...(citiesByZone.get(zoneName) ?? []), city]);
-    }
-  }
-  return citiesByZone;
-}
-
-const CITIES_BY_ZONE = groupCitiesByZone();
+const CITIES_BY_ZONE = groupByKey(
+  [...cityTimezones.cityMapping].sort((first, second) => second.pop - first.pop),
+  findZoneOfCity,
+);
 
 function getCountryNames(countryCode: string): TimeZoneLocation['countryNames'] {
   return Object.fromEntries(

@@ -2,7 +2,7 @@ import {
   DECIMAL_SEPARATORS,
   type DecimalSeparator,
   listMarkerCurrencies,
-  normalizeDigits,
+  normalizeAmountText,
 } from '@dueleaf/domain';
 
 import type { Cell } from '../files/sheet';
@@ -28,10 +28,7 @@ const NEGATIVE_SIGN_PATTERN = /[-−–()]/g;
 
 /** Returns null unless `cell` is a number, with or without a known currency. */
 export function splitAmountCell(cell: Cell): AmountParts | null {
-  const text = normalizeDigits(String(cell).normalize('NFKC'))
-    .replace(/^'|\p{Cf}/gu, '')
-    .replaceAll('\u066B', '.')
-    .replaceAll('\u066C', ' ');
+  const text = normalizeAmountText(String(cell)).replace(/^'/, '');
   const match = text.length <= MAX_AMOUNT_LENGTH ? AMOUNT_PATTERN.exec(text) : null;
   const [, prefix = '', numberText, suffix = ''] = match ?? [];
   if (!numberText) {
