@@ -3,7 +3,7 @@ import assert from 'node:assert';
 import type { TestServer } from './startTestServer';
 
 /** Returns the text of the document's body, with single spaces between its elements. */
-export function extractText(html: string) {
+function extractText(html: string) {
   return html
     .slice(html.indexOf('<body'))
     .replace(/<[^>]*>/g, ' ')

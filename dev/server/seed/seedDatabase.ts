@@ -1,8 +1,9 @@
 import { addMilliseconds, DAY_MS, type Instant } from '@dueleaf/domain';
 
-import { SEED_ACCOUNTS, type SeedAccount, TEST_PASSWORD } from './seedData';
+import { SEED_ACCOUNTS, TEST_PASSWORD } from './seedData';
 import { listGroupSteps } from './seedGroup';
 import { listSeedSteps, type SeedStep } from './seedSteps';
+import type { SeedAccount } from './seedTypes';
 import { runLenderTransaction } from '../../../server/src/database/lenderTransaction';
 import { signUpWithEmail } from '../../../server/src/features/accounts/emailAuthentication';
 import { updateProfile } from '../../../server/src/features/accounts/updateProfile';

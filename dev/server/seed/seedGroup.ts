@@ -9,8 +9,8 @@ import {
   type Instant,
 } from '@dueleaf/domain';
 
-import type { SeedGroup } from './seedData';
 import type { SeedStep } from './seedSteps';
+import type { SeedGroup } from './seedTypes';
 import type { LenderTransaction } from '../../../server/src/database/lenderTransaction';
 import { createDebtBatch } from '../../../server/src/features/debts/debtWrites';
 import { getDebt } from '../../../server/src/features/debts/repositories/debtRepository';

@@ -20,7 +20,7 @@ import {
   type RuleContext,
 } from '@dueleaf/domain';
 
-import type { SeedAccount, SeedDebt, SeedEvent } from './seedData';
+import type { SeedAccount, SeedDebt, SeedEvent } from './seedTypes';
 import type { LenderTransaction } from '../../../server/src/database/lenderTransaction';
 import { createDebtor } from '../../../server/src/features/debts/debtorWrites';
 import { createDebt } from '../../../server/src/features/debts/debtWrites';

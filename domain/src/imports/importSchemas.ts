@@ -84,7 +84,7 @@ const importRowSchema = z.object({
 });
 export type ImportRow = z.infer<typeof importRowSchema>;
 
-export const IMPORT_PROBLEM_CODES = [
+const IMPORT_PROBLEM_CODES = [
   'already_paid',
   'cancelled',
   'too_many_cells',
@@ -113,7 +113,7 @@ const importProblemSchema = z.object({
 });
 export type ImportProblem = z.infer<typeof importProblemSchema>;
 
-export const IMPORT_WARNING_CODES = [
+const IMPORT_WARNING_CODES = [
   'invalid_email',
   'invalid_phone',
   'title_truncated',

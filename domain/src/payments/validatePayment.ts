@@ -7,7 +7,7 @@ import { isUnpaidStatus } from '../debts/debtStatus';
 import type { RuleContext } from '../rules/ruleContext';
 
 /** The earliest date on which a payment of `debt` can have been made. */
-export function getMinPaidDate(debt: Debt, timeZone: TimeZone): CalendarDate {
+function getMinPaidDate(debt: Debt, timeZone: TimeZone): CalendarDate {
   const creationDate = getLocalDate(debt.createdAt, timeZone);
   return debt.loanDate ?? (debt.startDate < creationDate ? debt.startDate : creationDate);
 }

@@ -57,16 +57,12 @@ export function listConfirmedShares(debts: readonly Debt[]): DebtShare[] {
   return allocateAmount(debts, getConfirmedTotalMinor(debts));
 }
 
-export function getRecentPaymentsStartDate(today: CalendarDate): CalendarDate {
-  return addDays(today, -RECENT_PAYMENT_DAYS);
-}
-
 /** Lists the debtor's payments that a claim is compared with, newest first and lump sums whole. */
 export function listRecentPayments(
   debtorPayments: readonly Payment[],
   today: CalendarDate,
 ): LumpSum[] {
-  const startDate = getRecentPaymentsStartDate(today);
+  const startDate = addDays(today, -RECENT_PAYMENT_DAYS);
   return groupPayments(debtorPayments.filter(({ paidDate }) => paidDate >= startDate)).reverse();
 }
 

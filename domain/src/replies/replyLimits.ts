@@ -6,7 +6,7 @@ import { updateDebt } from '../debts/debtState';
 import type { RuleContext } from '../rules/ruleContext';
 
 /** Per debt and local date. */
-export const DAILY_ACTION_LIMITS: Record<DebtorAction, number> = {
+const DAILY_ACTION_LIMITS: Record<DebtorAction, number> = {
   view: 10,
   claim: 5,
   promise: 5,

@@ -9,7 +9,6 @@ export const MAX_LENDER_MESSAGE_LENGTH = 200;
 export const lenderMessageSchema = allowBlank(singleLineTextSchema.max(MAX_LENDER_MESSAGE_LENGTH));
 
 export const rejectionReasonSchema = z.enum(['not_received', 'already_recorded']);
-export type RejectionReason = z.infer<typeof rejectionReasonSchema>;
 
 export const answerSchema = z.object({
   type: z.enum([...rejectionReasonSchema.options, 'dispute']),
