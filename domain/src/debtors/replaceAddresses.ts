@@ -25,7 +25,7 @@ export function listReplacedChannels(
   });
 }
 
-/** A due delivery counts as sent, because its message may be on a connection. */
+/** A due delivery counts as sent, because its send may be in progress. */
 export function wasLinkSent(debt: Debt, channels: Channel[], now: Instant): boolean {
   return channels.some(
     (channel) =>

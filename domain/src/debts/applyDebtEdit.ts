@@ -68,7 +68,7 @@ function editDebt(
   };
 }
 
-/** The trail shows a debtor by name. */
+/** Records a change of `debtorId` as one of `debtorName`. */
 function buildEditEvent(
   previous: Debt,
   debt: Debt,

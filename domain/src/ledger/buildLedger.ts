@@ -7,18 +7,18 @@ import { groupPayments } from '../payments/groupPayments';
 import type { LumpSum, Payment } from '../payments/paymentSchemas';
 import { sortByKey } from '../text/sortByKey';
 
-interface LedgerMovement extends Balance {
+interface EntryFields extends Balance {
   id: string;
   date: CalendarDate;
   /** Orders the entries of one date. */
   recordedAt: Instant;
 }
 
-type UnbalancedEntry = LedgerMovement &
+type EntryWithoutBalance = EntryFields &
   ({ type: 'debt' | 'cancellation'; debt: Debt } | { type: 'payment'; lumpSum: LumpSum });
 
 /** `amountMinor` is negative for a payment or cancellation. */
-export type LedgerEntry = UnbalancedEntry & {
+export type LedgerEntry = EntryWithoutBalance & {
   /** The balance in `currency` after this entry. */
   balanceMinor: number;
 };
@@ -27,10 +27,10 @@ export type LedgerEntry = UnbalancedEntry & {
 const TYPE_ORDER = { debt: 0, payment: 1, cancellation: 2 };
 
 /** A debt that has not started, or that was cancelled before it started, has no entry. */
-function listDebtEntries(debt: Debt, timeZone: TimeZone): UnbalancedEntry[] {
+function listDebtEntries(debt: Debt, timeZone: TimeZone): EntryWithoutBalance[] {
   const { id, status, currency, amountMinor, outstandingMinor, createdAt } = debt;
   const closedAt = debt.closedAt ?? debt.updatedAt;
-  const debtEntry: UnbalancedEntry = {
+  const debtEntry: EntryWithoutBalance = {
     type: 'debt',
     id,
     debt,
@@ -71,7 +71,7 @@ export function buildLedger(
   const debtEntries = debts.flatMap((debt) => listDebtEntries(debt, timeZone));
   const listedIds = new Set(debtEntries.map((entry) => entry.id));
   const paymentEntries = groupPayments(payments.filter(({ debtId }) => listedIds.has(debtId))).map(
-    (lumpSum): UnbalancedEntry => ({
+    (lumpSum): EntryWithoutBalance => ({
       type: 'payment',
       id: lumpSum.id,
       lumpSum,

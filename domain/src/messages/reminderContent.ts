@@ -69,7 +69,7 @@ function selectWording({ debts, channel, today }: ReminderSubject): ReminderCont
   return isFirst && isFriendlyEmail ? 'first' : 'overdue';
 }
 
-/** Scheduled reminders link to the statement, except an SMS about one debt, which has no room. */
+/** True for a digest or a scheduled email. An SMS about one debt omits the link to fit two segments. */
 export function linksToStatement({
   debts,
   channel,

@@ -10,7 +10,7 @@ export interface DebtShare {
 
 /**
  * Allocates `amountMinor` over `debts`, which share a currency. Each uncovered installment is paid in
- * order of its date, and the older debt wins a tie. Throws `payment_too_large` if anything is left.
+ * order of its date, and then of `createdAt`. Throws `payment_too_large` if there is a remainder.
  */
 export function allocateAmount(debts: readonly Debt[], amountMinor: number): DebtShare[] {
   const items = debts.flatMap((debt) =>

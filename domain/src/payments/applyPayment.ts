@@ -12,7 +12,7 @@ export interface PaymentRecords {
   claimedDebts: Debt[];
 }
 
-/** A claim stays unless `claimedAt` names it or nothing is left to pay. */
+/** Keeps the debt's claim unless `claimedAt` matches it or `outstandingMinor` becomes 0. */
 export function applyPayment(
   { debt, claimedDebts }: PaymentRecords,
   { expected, claimedAt, ...fields }: CreatePaymentRequest,

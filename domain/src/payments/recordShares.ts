@@ -99,7 +99,7 @@ function subtractPayment(
     : recomputeNextReminder(debt, context);
 }
 
-/** Records one payment per share. Every rule that records a payment ends here. */
+/** Records one payment per share. Every rule that records a payment calls this function. */
 export function recordShares(
   allocation: Allocation,
   fields: Partial<PaymentFields>,

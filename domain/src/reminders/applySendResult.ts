@@ -23,8 +23,8 @@ interface SendAttempt extends AttemptResult {
   channel: Channel;
 }
 
-/** The cooldown of "Send now" runs once one of its messages is sent or refused. */
-function settleCooldown(debt: Debt, delivery: Delivery, result: 'sent' | SendFailure): Debt {
+/** The cooldown of "Send now" starts once one of its messages is sent or refused. */
+function updateCooldown(debt: Debt, delivery: Delivery, result: 'sent' | SendFailure): Debt {
   if (!delivery.isCooldownPending) {
     return debt;
   }
@@ -63,7 +63,7 @@ function applyRejection(
   }
 
   const failedDebt = {
-    ...settleCooldown(debt, delivery, failure),
+    ...updateCooldown(debt, delivery, failure),
     failedChannels: addChannel(debt.failedChannels, channel),
   };
   const updatedDebt = nextAttempt
@@ -76,7 +76,7 @@ function applyRejection(
   };
 }
 
-/** Records that the debtor now has the link, and the answers with which an email opened. */
+/** Updates `sentChannels` and `disclosedAt`, and clears the `unsentAnswers` that were sent. */
 function markSent(debt: Debt, composedDebt: Debt, channel: Channel, context: RuleContext): Debt {
   const wereAnswersSent =
     (channel === 'email' || !debt.channels.includes('email')) &&
@@ -112,7 +112,7 @@ function applyResultToDebt(
   if (result === 'sent') {
     const sentDebt = markSent(debt, composedDebt, channel, context);
     const changes = isQueued
-      ? applySuccess(settleCooldown(sentDebt, delivery, result), delivery, context)
+      ? applySuccess(updateCooldown(sentDebt, delivery, result), delivery, context)
       : { updatedDebts: [sentDebt] };
     return { ...changes, events };
   }

@@ -38,7 +38,7 @@ export function updateDelivery(
   return updateDebt(debt, { deliveries }, context);
 }
 
-/** The send window applies to a rescheduled delivery, and its wait does not count as deferred. */
+/** Clears `isImmediate`, so that the send window applies, and resets `deferredSince`. */
 export function rescheduleDelivery(
   debt: Debt,
   channel: Channel,

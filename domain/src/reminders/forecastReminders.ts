@@ -96,7 +96,7 @@ function getMessageCounts(
   };
 }
 
-/** Takes the steps of the server's jobs at `context.now`, and assumes that every send succeeds. */
+/** Simulates the server's jobs at `context.now`, and assumes that every send succeeds. */
 function simulateRun(
   initialDebts: Debt[],
   input: ForecastInput,

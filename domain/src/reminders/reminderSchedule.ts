@@ -90,7 +90,7 @@ export function resumeAfterInterval(claimedDebt: Debt, context: RuleContext): De
   return restartInterval({ ...debt, lastReminderDate }, context);
 }
 
-/** Drops the deliveries and the interval of the previous recipient. Any other wait remains. */
+/** Clears `deliveries` and `intervalStartAt`. A pause, promise or hold still delays the reminder. */
 export function remindNewRecipient(debt: Debt, context: RuleContext): Debt {
   const dueAt = debt.intervalStartAt ? context.now : (debt.nextReminderAt ?? context.now);
   return scheduleReminderAt({ ...debt, deliveries: [] }, dueAt, context);

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { instantSchema } from '../dates/calendarDate';
 
-/** What the earlier attempts to send a reminder or payment notice have led to. */
+/** The state of a reminder or payment notice after its previous send attempts. */
 export const retryStateSchema = z.object({
   isRetry: z.boolean(),
   deferredSince: instantSchema.optional().describe("The provider's first temporary rejection"),

@@ -14,7 +14,7 @@ const DAILY_ACTION_LIMITS: Record<DebtorAction, number> = {
   opt_out: 5,
 };
 
-function getCounts(
+function getActionCounts(
   { dailyActionCounts }: Debt,
   today: CalendarDate,
 ): Partial<Record<DebtorAction, number>> {
@@ -26,7 +26,7 @@ export function isActionLimitReached(
   action: DebtorAction,
   today: CalendarDate,
 ): boolean {
-  return (getCounts(debt, today)[action] ?? 0) >= DAILY_ACTION_LIMITS[action];
+  return (getActionCounts(debt, today)[action] ?? 0) >= DAILY_ACTION_LIMITS[action];
 }
 
 /** Returns `debt` with one more `action` counted for today. Throws `rate_limited` over the limit. */
@@ -39,7 +39,7 @@ export function countAction(debt: Debt, action: DebtorAction, context: RuleConte
     );
   }
 
-  const previousCounts = getCounts(debt, today);
+  const previousCounts = getActionCounts(debt, today);
   const counts = { ...previousCounts, [action]: (previousCounts[action] ?? 0) + 1 };
   return updateDebt(debt, { dailyActionCounts: { date: today, counts } }, context);
 }

@@ -16,10 +16,10 @@ export const answerSchema = z.object({
 });
 export type Answer = z.infer<typeof answerSchema>;
 
-const debtorActionSchema = z.enum(['view', 'claim', 'promise', 'dispute', 'opt_out']);
-export type DebtorAction = z.infer<typeof debtorActionSchema>;
+const debtorActionTypeSchema = z.enum(['view', 'claim', 'promise', 'dispute', 'opt_out']);
+export type DebtorAction = z.infer<typeof debtorActionTypeSchema>;
 
 export const dailyActionCountsSchema = z.object({
   date: calendarDateSchema,
-  counts: z.partialRecord(debtorActionSchema, z.int()),
+  counts: z.partialRecord(debtorActionTypeSchema, z.int()),
 });

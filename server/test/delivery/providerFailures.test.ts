@@ -8,7 +8,7 @@ import {
 } from './deliveryFixtures';
 import { fetchFieldValues } from '../queries';
 
-it("says in the alert that the failure was not the address's", async () => {
+it('reports a provider failure in the alert', async () => {
   const { server } = await setUpAttemptedReminder(OUTAGE_REPLY);
 
   await server.runJobsAt('2027-03-01T11:00:00Z');

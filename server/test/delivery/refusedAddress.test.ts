@@ -83,7 +83,7 @@ it('sends the held reminder when "Send now" succeeds', async () => {
 });
 
 it.each(['550 5.7.1 Relaying denied', '553 5.1.8 Sender address rejected'])(
-  'does not blame the address for %s',
+  'does not mark the address as refused after %s',
   async (reply) => {
     const { lender, debtor } = await setUpAttemptedReminder(reply);
 

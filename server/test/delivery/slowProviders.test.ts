@@ -75,7 +75,7 @@ it('counts the 10 minutes of a code from when it is sent', async () => {
   expect(response.status).toBe(204);
 });
 
-it('lets lenders take turns', async () => {
+it('alternates between lenders', async () => {
   const server = await createTestServer();
   await createLenderWithDebts(server, 20);
   await createLenderWithDebts(server, 20);

@@ -14,6 +14,6 @@ it.each([
   expect(isOnStatement(createSentDebt(fields), START_TIME)).toBe(expected);
 });
 
-it('leaves what is claimed out of the payable amount', () => {
+it('excludes the claimed amount from the payable amount', () => {
   expect(getPayableMinor(createClaimedDebt(6000), '2027-03-01')).toBe(4000);
 });

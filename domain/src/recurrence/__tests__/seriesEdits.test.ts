@@ -9,7 +9,7 @@ import { buildSeries } from '../seriesOfDebt';
 const DEBT = createSentDebt({ recurrence: 'monthly', reminderMessage: 'Hi Ana' });
 const SERIES = buildSeries(DEBT, 'monthly', '2027-03-01', createContext());
 
-it('leaves the series alone when only the debt is edited', () => {
+it('does not change the series when only the debt is edited', () => {
   expect(editTestDebt(DEBT, { amountMinor: 1 }, { series: SERIES }).updatedSeries).toBeUndefined();
 });
 

@@ -33,7 +33,7 @@ export function getStatusLabel(debt: Debt, payments: Payment[], today: CalendarD
     : debt.status;
 }
 
-/** The page's largest figure: what is due, what was cancelled or what was settled. */
+/** Returns the amount due, cancelled or settled, depending on `debt.status`. */
 export function getHeadlineMinor(debt: Debt, today: CalendarDate): number {
   if (isOpenStatus(debt.status)) {
     return getAmountDueMinor(debt, today);

@@ -55,7 +55,7 @@ function getStatusReason({ action, form }: Submission, { debts }: PageLink): Con
   return statuses.includes('claimed') ? 'claim_waiting' : 'not_started';
 }
 
-function explainChange(
+function getChangeReason(
   { fieldErrors = {} }: ApiError,
   shownValues: ShownValues,
   locale: string,
@@ -72,7 +72,7 @@ function explainChange(
   return { reason: fieldErrors.disputedAt ? 'dispute_changed' : 'page_changed' };
 }
 
-/** Rethrows an `error` that is no refusal. `link` holds the current state of the debts. */
+/** Rethrows an `error` that is not a refusal. `link` holds the current state of the debts. */
 export function getRefusalCause(
   error: unknown,
   submission: Submission,
@@ -98,7 +98,7 @@ export function getRefusalCause(
     case 'record_changed':
       return {
         statusCode: 409,
-        ...explainChange(error, parseShownValues(submission.form), link.locale),
+        ...getChangeReason(error, parseShownValues(submission.form), link.locale),
       };
     case 'rate_limited':
       return { statusCode: 429, reason: 'limit_reached' };

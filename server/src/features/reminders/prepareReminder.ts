@@ -25,7 +25,10 @@ import { getDebtor } from '../debts/repositories/debtorRepository';
 import { listDebtsById } from '../debts/repositories/debtRepository';
 import { saveChanges } from '../debts/saveChanges';
 
-function createEmailSend(to: string, subject: ReminderSubject): PreparedMessage['sendMessage'] {
+function createEmailSendOperation(
+  to: string,
+  subject: ReminderSubject,
+): PreparedMessage['sendMessage'] {
   const messageKey = subject.debts
     .map((debt) => `${debt.viewToken}/${findDelivery(debt, 'email')?.queuedAt}`)
     .sort()
@@ -37,7 +40,7 @@ function createEmailSend(to: string, subject: ReminderSubject): PreparedMessage[
   };
 }
 
-function createSmsSend(
+function createSmsSendOperation(
   to: string,
   subject: ReminderSubject,
   reportToken: string,
@@ -115,8 +118,12 @@ export async function prepareReminder(
     canClearRefusal: canClearRefusal(subject),
     sendMessage:
       channel === 'email'
-        ? createEmailSend(address, subject)
-        : createSmsSend(address, subject, await insertSmsReport(transaction, recipientId, debts)),
+        ? createEmailSendOperation(address, subject)
+        : createSmsSendOperation(
+            address,
+            subject,
+            await insertSmsReport(transaction, recipientId, debts),
+          ),
     saveResult: (resultTransaction, sendResult) =>
       saveReminderResult(resultTransaction, subject, recipientId, sendResult),
   };

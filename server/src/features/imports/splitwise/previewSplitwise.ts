@@ -37,7 +37,7 @@ function needsProposal(balance: GroupBalance, lenderName: string): boolean {
   return getCreditMinor(balance, lenderName) > 0 && creditors.length > 1 && debtors.length > 1;
 }
 
-/** Beside another creditor, the lender's credit is split in proportion to the members' debts. */
+/** With several creditors, the lender's credit is split in proportion to the members' debts. */
 function listShareRows(balance: GroupBalance, lenderName: string): ImportRow[] {
   const { rowNumber, currency, members } = balance;
   const otherMembers = members.filter(({ name }) => name !== lenderName);

@@ -98,34 +98,34 @@ function isRowCounter({ samples }: Column): boolean {
 }
 
 function assignByValues(assignments: Assignments, columns: Column[], today: CalendarDate): void {
-  const listUnassigned = (kind: ValueKind): Column[] =>
+  const listUnassignedColumns = (kind: ValueKind): Column[] =>
     columns.filter((column) => column.kind === kind && !findField(assignments, column));
   const missingFields = listMissingFields([...assignments.keys()]);
 
   for (const field of ['email', 'currency'] as const) {
-    assignField(assignments, field, listUnassigned(field)[0]);
+    assignField(assignments, field, listUnassignedColumns(field)[0]);
   }
   if (missingFields.includes('debtorName')) {
-    assignField(assignments, 'debtorName', listUnassigned('text')[0]);
+    assignField(assignments, 'debtorName', listUnassignedColumns('text')[0]);
   }
-  const amountColumns = listUnassigned('amount').filter((column) => !isRowCounter(column));
+  const amountColumns = listUnassignedColumns('amount').filter((column) => !isRowCounter(column));
   if (missingFields.includes('amount') && amountColumns.length === 1) {
     assignField(assignments, 'amount', amountColumns[0]);
   }
 
-  // Beside known headers, an unknown one such as "Birthday" names data that is not imported.
+  // If the headers name all required fields, an unknown one such as "Birthday" is not imported.
   if (missingFields.length === 0) {
     return;
   }
-  const statusColumn = listUnassigned('text').find(({ samples }) =>
+  const statusColumn = listUnassignedColumns('text').find(({ samples }) =>
     samples.some(isClosedStatusText),
   );
   assignField(assignments, 'status', statusColumn);
-  assignField(assignments, 'phone', listUnassigned('phone')[0]);
-  assignField(assignments, 'title', listUnassigned('text')[0]);
-  assignField(assignments, 'notes', listUnassigned('text')[0]);
+  assignField(assignments, 'phone', listUnassignedColumns('phone')[0]);
+  assignField(assignments, 'title', listUnassignedColumns('text')[0]);
+  assignField(assignments, 'notes', listUnassignedColumns('text')[0]);
 
-  const [firstDateColumn, secondDateColumn] = listUnassigned('date');
+  const [firstDateColumn, secondDateColumn] = listUnassignedColumns('date');
   const hasFutureDate = firstDateColumn?.samples.some((cell) => (parseDate(cell) ?? today) > today);
   assignField(
     assignments,

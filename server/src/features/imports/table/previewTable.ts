@@ -19,7 +19,7 @@ type RecordResults = Pick<ImportPreview, 'rows' | 'problems' | 'warnings'>;
 
 const RESPONSE_SAMPLE_COUNT = 3;
 
-function describeColumns(columns: Column[], fields: ColumnFields): ImportColumn[] {
+function buildImportColumns(columns: Column[], fields: ColumnFields): ImportColumn[] {
   return columns.map(({ header, samples }, index) => ({
     header: formatSample(header) || null,
     samples: samples.slice(0, RESPONSE_SAMPLE_COUNT).map(formatSample),
@@ -92,7 +92,7 @@ export function previewTable(sheet: Sheet, context: ImportContext): Partial<Impo
   const missingFields = listMissingFields(fields);
   return {
     format,
-    columns: describeColumns(columns, fields),
+    columns: buildImportColumns(columns, fields),
     ignoredRowNumbers: sheet.rows
       .map(({ rowNumber }) => rowNumber)
       .filter((rowNumber) => !recordRowNumbers.has(rowNumber)),
