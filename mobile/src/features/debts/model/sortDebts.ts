@@ -1,4 +1,4 @@
-import { type Debt, getNextDueDate, sortByKey } from '@dueleaf/domain';
+import { type Debt, sortByNextDueDate } from '@dueleaf/domain';
 
 import { getDisplayedAmountMinor } from './debtAmounts';
 import { sortByAmount, type Valuation } from '../../../shared/money/sortByAmount';
@@ -6,11 +6,6 @@ import { sortOpenFirst } from '../../../shared/offline/account/sortOpenFirst';
 
 export const DEBT_ORDERS = ['newest', 'dueDate', 'amount'] as const;
 export type DebtOrder = (typeof DEBT_ORDERS)[number];
-
-/** Sorts by `getNextDueDate` and then by `createdAt`, earliest first. */
-export function sortByNextDueDate(debts: readonly Debt[]): Debt[] {
-  return sortByKey(debts, (debt) => `${getNextDueDate(debt)} ${debt.createdAt} ${debt.id}`);
-}
 
 /** `debts` must be sorted newest first. In any other `order`, closed debts follow the open ones. */
 export function sortDebts(

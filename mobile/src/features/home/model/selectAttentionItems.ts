@@ -6,6 +6,7 @@ import {
   getAmountDueMinor,
   getArrearsMinor,
   isOpenStatus,
+  sortByNextDueDate,
   sumByCurrency,
 } from '@dueleaf/domain';
 import { createSelector } from '@reduxjs/toolkit';
@@ -21,7 +22,6 @@ import {
   type AttentionReason,
   findAttentionReason,
 } from '../../debts/model/attention';
-import { sortByNextDueDate } from '../../debts/model/sortDebts';
 
 /** The debts of one debtor that need attention for the same reason. */
 export interface AttentionItem {

@@ -1,4 +1,4 @@
-import { buildLedger, isOpenStatus, type Payment } from '@dueleaf/domain';
+import { buildLedger, isOpenStatus, type Payment, sortByNextDueDate } from '@dueleaf/domain';
 import { createSelector } from '@reduxjs/toolkit';
 
 import {
@@ -7,7 +7,6 @@ import {
   selectTimeZone,
 } from '../../../shared/offline/account/accountSelectors';
 import type { RootState } from '../../../shared/store/rootState';
-import { sortByNextDueDate } from '../../debts/model/sortDebts';
 
 const selectPaymentsByDebtId = createSelector(
   [(state: RootState) => selectAccount(state).payments],
