@@ -12,6 +12,7 @@ import {
   type DeleteDebtRequest,
   FREE_OPEN_DEBT_LIMIT,
   getBatchId,
+  hasOpenDebtLimit,
   listEditedDebtorIds,
   type UpdateDebtRequest,
 } from '@dueleaf/domain';
@@ -24,9 +25,9 @@ import { saveChanges, saveDebtChanges } from './saveChanges';
 import type { OwnerScope } from '../../database/connection';
 import type { LenderTransaction } from '../../database/lenderTransaction';
 
-/** Only the free plan has a limit, so other plans need no count. */
+/** Returns 0 without a query if `plan` has no limit. */
 async function countLimitedDebts(transaction: LenderTransaction): Promise<number> {
-  return transaction.plan === 'free' ? countOpenDebts(transaction, FREE_OPEN_DEBT_LIMIT) : 0;
+  return hasOpenDebtLimit(transaction.plan) ? countOpenDebts(transaction, FREE_OPEN_DEBT_LIMIT) : 0;
 }
 
 export async function createDebt(
