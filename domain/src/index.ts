@@ -41,6 +41,7 @@ export * from './installments/installmentPlanSchema';
 export * from './installments/installments';
 export * from './ledger/buildLedger';
 export * from './ledger/statement';
+export * from './ledger/sumUnpaidDebts';
 export * from './messages/messageTexts';
 export * from './messages/noticeEmail';
 export * from './messages/reminderContent';

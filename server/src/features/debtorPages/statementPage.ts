@@ -19,7 +19,7 @@ import {
   listDebtsOfClaim,
   type Payment,
   pickFields,
-  sumByCurrency,
+  sumUnpaidDebts,
 } from '@dueleaf/domain';
 
 import { getHeadlineMinor, getStatusLabel } from './debtSummary';
@@ -185,11 +185,7 @@ export async function renderStatementPage(
   options: PageOptions,
 ): Promise<string> {
   const { link, reminderState } = content;
-  const balances = sumByCurrency(
-    link.debts
-      .filter(({ status }) => isUnpaidStatus(status))
-      .map(({ currency, outstandingMinor }) => ({ currency, amountMinor: outstandingMinor })),
-  );
+  const balances = sumUnpaidDebts(link.debts);
 
   return renderPage('statement', link.locale, {
     ...options,

@@ -6,6 +6,7 @@ import {
   formatPhoneNumber,
   listReplacedChannels,
   mergeDebtorFields,
+  sumUnpaidDebts,
 } from '@dueleaf/domain';
 import { useTranslation } from 'react-i18next';
 
@@ -15,7 +16,6 @@ import {
   selectAccount,
   selectDebtsOfDebtor,
 } from '../../../shared/offline/account/accountSelectors';
-import { sumUnpaidDebts } from '../../../shared/offline/account/unpaidBalances';
 import { useSubmitWrite } from '../../../shared/offline/queue/useSubmitWrite';
 import { useAppStore } from '../../../shared/store/storeHooks';
 import { useConfirmation } from '../../../shared/ui/overlays/useConfirmation';

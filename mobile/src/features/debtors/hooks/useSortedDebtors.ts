@@ -1,4 +1,4 @@
-import { type Debtor, sortByKey } from '@dueleaf/domain';
+import { type Debtor, sortByKey, sumUnpaidDebts } from '@dueleaf/domain';
 import { useMemo } from 'react';
 
 import { sortByAmount } from '../../../shared/money/sortByAmount';
@@ -7,7 +7,6 @@ import {
   selectDebtors,
   selectDebtsByDebtor,
 } from '../../../shared/offline/account/accountSelectors';
-import { sumUnpaidDebts } from '../../../shared/offline/account/unpaidBalances';
 import { useAppSelector } from '../../../shared/store/storeHooks';
 import { selectArrearsByDebtorId } from '../model/arrears';
 
@@ -28,7 +27,7 @@ export function useSortedDebtors(order: DebtorOrder): Debtor[] {
       case 'amount':
         return sortByAmount(
           debtors,
-          ({ id }) => sumUnpaidDebts(debtsByDebtorId[id] ?? []),
+          ({ id }) => sumUnpaidDebts(debtsByDebtorId.get(id) ?? []),
           valuation,
         );
       case 'overdue':

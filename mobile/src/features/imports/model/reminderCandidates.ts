@@ -7,12 +7,12 @@ import {
   type Debtor,
   getLenderDailyLimit,
   getLocalDate,
+  groupByKey,
   moveIntoSendWindow,
   type RuleContext,
   type StartRemindersRequest,
 } from '@dueleaf/domain';
 
-import { groupDebtsByDebtor } from '../../../shared/offline/account/unpaidBalances';
 import { listUsableChannels } from '../../debts/model/reminderChoice';
 
 /** A debt whose automatic reminders can be turned on, and the channel that they would use. */
@@ -29,11 +29,11 @@ export function listReminderCandidates(
   debtors: readonly Debtor[],
   context: RuleContext,
 ): ReminderCandidate[] {
-  const debtsByDebtorId = groupDebtsByDebtor(debts);
+  const debtsByDebtorId = groupByKey(debts, ({ debtorId }) => debtorId);
 
   return debtors.flatMap((debtor) => {
     const [channel] = listUsableChannels(debtor, context);
-    const debtorDebts = debtsByDebtorId[debtor.id] ?? [];
+    const debtorDebts = debtsByDebtorId.get(debtor.id) ?? [];
     return channel ? debtorDebts.map((debt) => ({ id: debt.id, debt, debtor, channel })) : [];
   });
 }

@@ -1,4 +1,10 @@
-import { sumAmounts, type Currency, type Debtor, isUnpaidStatus } from '@dueleaf/domain';
+import {
+  type Currency,
+  type Debtor,
+  isUnpaidStatus,
+  sumAmounts,
+  sumUnpaidDebts,
+} from '@dueleaf/domain';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +17,6 @@ import { DialogForm } from '../../../shared/forms/DialogForm';
 import { useAmountInput } from '../../../shared/forms/useAmountInput';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
 import { selectUser } from '../../../shared/offline/account/accountSelectors';
-import { sumUnpaidDebts } from '../../../shared/offline/account/unpaidBalances';
 import { RefusalNotice } from '../../../shared/offline/components/RefusalNotice';
 import type { QueuedWrite } from '../../../shared/offline/queue/writes';
 import { useAppSelector, useAppStore } from '../../../shared/store/storeHooks';

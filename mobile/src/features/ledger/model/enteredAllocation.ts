@@ -4,10 +4,10 @@ import {
   type DebtShare,
   parseAmount,
   sumAmounts,
+  sumUnpaidDebts,
 } from '@dueleaf/domain';
 
 import { isZeroOrBlank } from '../../../shared/forms/amountText';
-import { sumUnpaidDebts } from '../../../shared/offline/account/unpaidBalances';
 
 /** The text of each debt's share, by debt id. A missing, empty or zero text means no share. */
 export type ShareTexts = Record<string, string>;

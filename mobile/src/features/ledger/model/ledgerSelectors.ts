@@ -1,4 +1,4 @@
-import { buildLedger, isOpenStatus, type Payment, sortByNextDueDate } from '@dueleaf/domain';
+import { buildLedger, groupByKey, isOpenStatus, sortByNextDueDate } from '@dueleaf/domain';
 import { createSelector } from '@reduxjs/toolkit';
 
 import {
@@ -10,20 +10,14 @@ import type { RootState } from '../../../shared/store/rootState';
 
 const selectPaymentsByDebtId = createSelector(
   [(state: RootState) => selectAccount(state).payments],
-  (payments) => {
-    const paymentsByDebtId: Record<string, Payment[]> = {};
-    for (const payment of Object.values(payments)) {
-      (paymentsByDebtId[payment.debtId] ??= []).push(payment);
-    }
-    return paymentsByDebtId;
-  },
+  (payments) => groupByKey(Object.values(payments), ({ debtId }) => debtId),
 );
 
 /** One debtor's ledger, newest first. */
 export const selectLedgerEntries = createSelector(
   [selectDebtsOfDebtor, selectPaymentsByDebtId, selectTimeZone],
   (debts, paymentsByDebtId, timeZone) => {
-    const payments = debts.flatMap(({ id }) => paymentsByDebtId[id] ?? []);
+    const payments = debts.flatMap(({ id }) => paymentsByDebtId.get(id) ?? []);
     return buildLedger(debts, payments, timeZone).reverse();
   },
 );

@@ -34,7 +34,7 @@ export interface DraftDebt {
 export interface DraftRecords {
   debtors: Account['debtors'];
   /** Each list is sorted newest first. */
-  debtsByDebtorId: Partial<Record<string, Debt[]>>;
+  debtsByDebtorId: Map<string, Debt[]>;
 }
 
 function getReminderChoice(
@@ -78,7 +78,7 @@ export function createDrafts(
         'reminderIntervalDays',
         'reminderTone',
       ]),
-      ...getReminderChoice(settings, debtor, debtsByDebtorId[debtorId]?.[0], context),
+      ...getReminderChoice(settings, debtor, debtsByDebtorId.get(debtorId)?.[0], context),
       ...edit?.fields,
       debtorId,
       amountMinor: isShareUnchanged ? (edit.fields.amountMinor ?? shareMinor) : shareMinor,

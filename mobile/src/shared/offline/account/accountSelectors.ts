@@ -7,11 +7,13 @@ import {
   getLanguageOfLocale,
   getNameSortKey,
   getStartOfDay,
+  groupByKey,
   isOpenStatus,
   type RuleContext,
   type Series,
   sortByKey,
   sumByCurrency,
+  sumUnpaidDebts,
   type User,
 } from '@dueleaf/domain';
 import { createSelector } from '@reduxjs/toolkit';
@@ -19,7 +21,6 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { Account } from './account';
 import { applyWrites } from './applyWrites';
 import { sortByNewest } from './sortRecords';
-import { groupDebtsByDebtor, sumUnpaidDebts } from './unpaidBalances';
 import type { FailureCode } from '../../api/requestResult';
 import type { RootState } from '../../store/rootState';
 import { getUpdatedTable } from '../cache/recordsSlice';
@@ -175,10 +176,12 @@ export const selectBalances = createSelector(
   (debts, omitted = []) => sumByCurrency([...sumUnpaidDebts(debts), ...omitted]),
 );
 
-export const selectDebtsByDebtor = createSelector([selectDebts], groupDebtsByDebtor);
+export const selectDebtsByDebtor = createSelector([selectDebts], (debts) =>
+  groupByKey(debts, ({ debtorId }) => debtorId),
+);
 
 export function selectDebtsOfDebtor(state: RootState, debtorId: string): Debt[] {
-  return selectDebtsByDebtor(state)[debtorId] ?? NO_DEBTS;
+  return selectDebtsByDebtor(state).get(debtorId) ?? NO_DEBTS;
 }
 
 export const selectDebtorBalances = createSelector(

@@ -24,7 +24,7 @@ const DEBTORS = {
     refusedChannels: [],
   },
 };
-const RECORDS = { debtors: DEBTORS, debtsByDebtorId: {} };
+const RECORDS = { debtors: DEBTORS, debtsByDebtorId: new Map() };
 const ITEM_SPLIT = {
   ...createEmptySplit('EUR'),
   mode: 'items',
@@ -72,7 +72,7 @@ describe('the drafts of a split', () => {
     'with sender %s, have channels %j after a debt that the lender reminds',
     (sender, channels) => {
       const state = { ...STATE, settings: { ...STATE.settings, sender } };
-      const debtsByDebtorId = { ana: [{ channels: [], remindersPaused: true }] };
+      const debtsByDebtorId = new Map([['ana', [{ channels: [], remindersPaused: true }]]]);
 
       expect(getDebts(state, { debtsByDebtorId })[0].channels).toEqual(channels);
     },
