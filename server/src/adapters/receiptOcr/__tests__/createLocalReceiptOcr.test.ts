@@ -40,6 +40,7 @@ it.each([0, 90, 180, 270, 12, 250])('reads a receipt rotated by %i degrees', asy
       { label: 'Mushroom Pizza', amountMinor: 1450 },
       { label: 'Green Salad', amountMinor: 825 },
     ],
+    chargesMinor: 182,
     totalMinor: 2457,
   });
 });
