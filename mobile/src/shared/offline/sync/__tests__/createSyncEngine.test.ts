@@ -1,9 +1,14 @@
 import { AppState } from 'react-native';
 
 import { addCleanup } from '../../../../../test/cleanups';
+import { EMPTY_RECORDS } from '../../cache/recordsSlice';
 import { createSyncEngine } from '../createSyncEngine';
 
-const SIGNED_IN_STATE = { session: { user: { id: 'lender-1' } }, writeQueue: { writes: [] } };
+const SIGNED_IN_STATE = {
+  session: { user: { id: 'lender-1' } },
+  cache: { records: EMPTY_RECORDS },
+  writeQueue: { writes: [] },
+};
 
 /**
  * Starts an engine whose synchronizations all resolve with `hasSucceeded`. Returns the array that
