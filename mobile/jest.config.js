@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const TRANSPILED_PACKAGES = [
   'react-native',
   '@react-native',
@@ -26,7 +28,7 @@ function createProject(platform, testMatch) {
 
 module.exports = {
   // Each worker has a server process of its own.
-  maxWorkers: 2,
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   // Jest gives a worker 500 ms to exit, which on a busy machine is too short to free a large heap.
   workerIdleMemoryLimit: '600MB',
   testTimeout: 120_000,
