@@ -46,7 +46,3 @@ export function formatAmountError(error: AmountError, currency: Currency, t: TFu
     ? t('money.amountErrors.currency_mismatch', { typedCurrency: error.typedCurrency, currency })
     : t(`money.amountErrors.${error.reason}`);
 }
-
-export function isZeroOrBlank(amountText: string): boolean {
-  return /^[\s0.,]*$/.test(amountText);
-}

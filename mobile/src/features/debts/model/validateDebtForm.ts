@@ -16,7 +16,8 @@ import { readDebtDraft } from './debtDraft';
 import type { DebtFormValues } from './debtFormValues';
 import { findRepaymentError } from './earlierRepayment';
 import { parseInstallmentCount } from './planFormValues';
-import { formatAmountError, isZeroOrBlank } from '../../../shared/forms/amountText';
+import { formatAmountError } from '../../../shared/forms/amountText';
+import { isZeroOrBlank } from '../../../shared/forms/isZeroOrBlank';
 import { TRANSLATED_ERROR_TYPE } from '../../../shared/forms/TextField';
 
 interface DebtFormContext extends Omit<DebtRuleContext, 'debtor'> {

@@ -7,7 +7,7 @@ import {
   sumUnpaidDebts,
 } from '@dueleaf/domain';
 
-import { isZeroOrBlank } from '../../../shared/forms/amountText';
+import { isZeroOrBlank } from '../../../shared/forms/isZeroOrBlank';
 
 /** The text of each debt's share, by debt id. A missing, empty or zero text means no share. */
 export type ShareTexts = Record<string, string>;

@@ -4,8 +4,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AmountField } from '../../../../shared/forms/AmountField';
-import { isZeroOrBlank } from '../../../../shared/forms/amountText';
 import { DialogForm } from '../../../../shared/forms/DialogForm';
+import { isZeroOrBlank } from '../../../../shared/forms/isZeroOrBlank';
 import { useAmountInput } from '../../../../shared/forms/useAmountInput';
 
 interface AmountFormProps extends Balance {

@@ -1,0 +1,3 @@
+export function isZeroOrBlank(amountText: string): boolean {
+  return /^[\s0.,]*$/.test(amountText);
+}
