@@ -1,8 +1,8 @@
+import { signOut } from '../../src/features/auth/api/signOut';
 import { selectRefusedWrites } from '../../src/shared/offline/queue/queueSelectors';
 import { writeDiscarded } from '../../src/shared/offline/queue/writeQueueSlice';
 import { createDevice } from '../device';
 import { createJpegFile } from '../fakes/files';
-import { signOut } from '../../src/features/auth/api/signOut';
 import { buildDebtCreation, startTestRuntime } from '../runtime';
 import { createLender, generateEmail, getEmailsTo, runDueJobs } from '../server';
 

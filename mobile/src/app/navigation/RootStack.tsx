@@ -12,9 +12,9 @@ import { DebtorEditorScreen } from '../../features/debtors/screens/DebtorEditorS
 import { DebtDetailScreen } from '../../features/debts/screens/DebtDetailScreen';
 import { DebtEditorScreen } from '../../features/debts/screens/DebtEditorScreen';
 import { GroupScreen } from '../../features/debts/screens/GroupScreen';
-import { DebtorDetailScreen } from '../../features/ledger/screens/DebtorDetailScreen';
 import { ImportScreen } from '../../features/imports/screens/ImportScreen';
 import { StartRemindersScreen } from '../../features/imports/screens/StartRemindersScreen';
+import { DebtorDetailScreen } from '../../features/ledger/screens/DebtorDetailScreen';
 import { PaymentMethodEditorScreen } from '../../features/paymentMethods/screens/PaymentMethodEditorScreen';
 import { PaymentMethodsScreen } from '../../features/paymentMethods/screens/PaymentMethodsScreen';
 import { PaywallScreen } from '../../features/plans/screens/PaywallScreen';

@@ -10,9 +10,9 @@ import { RowText } from '../../../shared/ui/lists/RowText';
 import { SearchableList } from '../../../shared/ui/lists/SearchableList';
 import { BottomSheet } from '../../../shared/ui/overlays/BottomSheet';
 import type { OverlayState } from '../../../shared/ui/overlays/Overlay';
+import { useMergeDebtors } from '../../debtors/hooks/useMergeDebtors';
 import { formatMainAddress } from '../../debtors/model/formatMainAddress';
 import { getDebtorSearchText } from '../../debtors/model/getDebtorSearchText';
-import { useMergeDebtors } from '../../debtors/hooks/useMergeDebtors';
 
 /** Asks which other debtor to merge into `debtor`. */
 export function MergeSheet({ debtor, ...sheet }: OverlayState & { debtor: Debtor }): ReactNode {

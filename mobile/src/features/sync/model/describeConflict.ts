@@ -1,15 +1,15 @@
 import type { RuleContext } from '@dueleaf/domain';
 
+import type { Account, AccountChanges } from '../../../shared/offline/account/account';
+import { predictChanges } from '../../../shared/offline/account/applyWrites';
+import { type Conflict, rebaseWrite } from '../../../shared/offline/queue/conflicts';
+import type { QueuedWrite } from '../../../shared/offline/queue/writes';
 import {
   type FormatContext,
   formatField,
   listVisibleFields,
   type VisibleFieldName,
 } from '../../activity/model/formatFields';
-import type { Account, AccountChanges } from '../../../shared/offline/account/account';
-import { predictChanges } from '../../../shared/offline/account/applyWrites';
-import { type Conflict, rebaseWrite } from '../../../shared/offline/queue/conflicts';
-import type { QueuedWrite } from '../../../shared/offline/queue/writes';
 
 export interface FieldComparison {
   name: VisibleFieldName;
