@@ -52,20 +52,26 @@ export function findSeriesOfDebt(account: Account, { parentSeriesId }: Debt): Se
   return parentSeriesId ? account.series[parentSeriesId] : undefined;
 }
 
-/** Returns the records that the rules for a payment or status action on `debtId` read. */
+export function listClaimedDebts({ debts }: Account, debtorId: string): Debt[] {
+  return Object.values(debts).filter(
+    (debt) => debt.status === 'claimed' && debt.debtorId === debtorId,
+  );
+}
+
+function listPaymentsOfDebtor({ debts, payments }: Account, debtorId: string): Payment[] {
+  return Object.values(payments).filter(({ debtId }) => debts[debtId]?.debtorId === debtorId);
+}
+
+/** The rules read the debtor's other records only if the debt has a claim. */
 export function getStatusActionRecords(account: Account, debtId: string): StatusActionRecords {
   const debt = getRecord(account.debts, debtId);
-  const { debtorId } = debt;
+  const { debtorId, claimedAt } = debt;
 
   return {
     debt,
     series: findSeriesOfDebt(account, debt),
-    claimedDebts: Object.values(account.debts).filter(
-      (item) => item.status === 'claimed' && item.debtorId === debtorId,
-    ),
-    debtorPayments: Object.values(account.payments).filter(
-      (payment) => account.debts[payment.debtId]?.debtorId === debtorId,
-    ),
+    claimedDebts: claimedAt ? listClaimedDebts(account, debtorId) : [],
+    debtorPayments: claimedAt ? listPaymentsOfDebtor(account, debtorId) : [],
   };
 }
 

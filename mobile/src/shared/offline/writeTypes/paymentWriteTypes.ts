@@ -2,7 +2,7 @@ import { applyPayment, applyPaymentDeletion, isUnpaidStatus } from '@dueleaf/dom
 
 import { getDebtSubject } from './getDebtSubject';
 import type { Correction, WriteType } from './WriteType';
-import { type Account, getStatusActionRecords, listLumpSumShares } from '../account/account';
+import { type Account, getRecord, listClaimedDebts, listLumpSumShares } from '../account/account';
 import type { WriteOfType } from '../queue/writes';
 
 /** Offers a payment whose debt is closed or deleted as a lump sum on its debtor's other debts. */
@@ -40,8 +40,9 @@ export const PAYMENT_CREATION: WriteType<'createPayment'> = {
     data: { ...fields, id, expected, claimedAt },
   }),
   applyRule({ recordId: id, debtId, fields, expected, claimedAt }, account, context) {
-    const request = { ...fields, id, expected, claimedAt };
-    return applyPayment(getStatusActionRecords(account, debtId), request, context);
+    const debt = getRecord(account.debts, debtId);
+    const claimedDebts = claimedAt ? listClaimedDebts(account, debt.debtorId) : [];
+    return applyPayment({ debt, claimedDebts }, { ...fields, id, expected, claimedAt }, context);
   },
   getSubject: ({ debtId, fields }, account) =>
     getDebtSubject(account, { ...account.debts[debtId], ...fields }),
